@@ -1,0 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+/** @type {import('./types').StorageService} */
+export const storage = createAsyncStorage('changeover');
