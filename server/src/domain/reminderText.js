@@ -1,0 +1,60 @@
+const MINUTE_MS = 60_000;
+
+// Rounding to the minute first keeps a send that is seconds late from reading "71h".
+function formatTimeLeft(durationMs) {
+  const minutes = Math.max(1, Math.round(durationMs / MINUTE_MS));
+  return minutes < 60 ? `${minutes}m` : `${Math.floor(minutes / 60)}h`;
+}
+
+const PHRASE_BY_KIND = {
+  entry_deadline: 'Entry closes',
+  withdrawal_deadline: 'Withdrawal closes',
+  cancellation_deadline: 'Free cancellation ends',
+};
+
+/**
+ * One line, such as "Entry closes in 47h".
+ *
+ * @param {import('./reminders.js').PlannedReminder} reminder
+ * @param {number} sendTime In epoch milliseconds.
+ */
+export function composeSummary(reminder, sendTime) {
+  const [kind] = reminder.kinds;
+  if (kind === 'custom') {
+    return reminder.title;
+  }
+  const timeLeft = formatTimeLeft(Date.parse(reminder.deadlineAt) - sendTime);
+  return `${reminder.isFinal ? 'Final reminder: ' : ''}${PHRASE_BY_KIND[kind]} in ${timeLeft}`;
+}
+
+export const getBookingName = (travelItem) =>
+  travelItem.name || travelItem.company || `your ${travelItem.type}`;
+
+function composeBody(reminder, { travelItem, sendTime, formatDeadline }) {
+  const summary = composeSummary(reminder, sendTime);
+  if (!reminder.deadlineAt) {
+    return summary;
+  }
+  const booking = travelItem ? ` for ${getBookingName(travelItem)}` : '';
+  const sharedDeadline = reminder.kinds.length > 1 ? ' Withdrawal closes at the same time.' : '';
+  return `${summary}${booking} (${formatDeadline(reminder.deadlineAt)}).${sharedDeadline}`;
+}
+
+/**
+ * @param {import('./reminders.js').PlannedReminder} reminder
+ * @param {object} context
+ * @param {{name: string}} context.player
+ * @param {{id: string, name: string} | null} context.tournament
+ * @param {object | null} context.travelItem
+ * @param {number} context.sendTime When the text reaches the user, in epoch milliseconds.
+ * @param {(instant: string) => string} context.formatDeadline
+ */
+export function composeNotification(reminder, context) {
+  const { player, tournament } = context;
+  return {
+    id: reminder.key,
+    title: tournament ? `${player.name} · ${tournament.name}` : player.name,
+    body: composeBody(reminder, context),
+    data: tournament ? { tournamentId: tournament.id } : {},
+  };
+}

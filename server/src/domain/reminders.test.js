@@ -1,0 +1,153 @@
+import { describe, expect, it } from 'vitest';
+import {
+  applyPreferences,
+  getFirstReminderTime,
+  HOUR_MS,
+  isFinalRedundant,
+  isKeySuperseded,
+  planBookingReminders,
+  planCustomReminder,
+  planTournamentReminders,
+} from './reminders.js';
+
+const NOW = Date.parse('2027-01-10T12:00:00Z');
+const addHours = (hours) => new Date(NOW + hours * HOUR_MS).toISOString();
+
+const buildTournament = (fields) => ({
+  id: 'tournament-1',
+  status: 'planned',
+  entryDeadline: addHours(240),
+  withdrawalDeadline: addHours(360),
+  ...fields,
+});
+
+const planAll = (fields) => planTournamentReminders(buildTournament(fields), NOW);
+const planFirsts = (fields) => planAll(fields).filter(({ isFinal }) => !isFinal);
+const planFinal = (fields) => planAll(fields).find(({ isFinal }) => isFinal);
+
+describe('planTournamentReminders', () => {
+  it('fires 72 hours before each deadline', () => {
+    expect(planFirsts()).toMatchObject([
+      { kinds: ['entry_deadline'], fireAt: addHours(168) },
+      { kinds: ['withdrawal_deadline'], fireAt: addHours(288) },
+    ]);
+  });
+
+  it('plans nothing for a passed or missing deadline', () => {
+    expect(planAll({ entryDeadline: addHours(0), withdrawalDeadline: null })).toEqual([]);
+  });
+
+  it.each(['withdrawn', 'completed'])('plans nothing for a %s tournament', (status) => {
+    expect(planAll({ status })).toEqual([]);
+  });
+
+  it('merges two deadlines at one instant, however they are written', () => {
+    expect(planFirsts({ withdrawalDeadline: '2027-01-20T04:00:00-08:00' })).toMatchObject([
+      { kinds: ['entry_deadline', 'withdrawal_deadline'] },
+    ]);
+  });
+
+  it('keeps the key when a second deadline is added at the same instant', () => {
+    const [single] = planFirsts({ withdrawalDeadline: null });
+    const [merged] = planFirsts({ withdrawalDeadline: addHours(240) });
+
+    expect(merged.key).toBe(single.key);
+  });
+
+  it('changes the key when the deadline moves', () => {
+    expect(planFirsts({ entryDeadline: addHours(241) })[0].key).not.toBe(planFirsts()[0].key);
+  });
+
+  it.each([
+    ['planned', 'entry_deadline', 216],
+    ['entered', 'withdrawal_deadline', 336],
+  ])('while %s, plans the final reminder a day before %s', (status, kind, hours) => {
+    expect(planFinal({ status })).toMatchObject({ kinds: [kind], fireAt: addHours(hours) });
+  });
+
+  it('plans no final reminder once entered without a withdrawal deadline', () => {
+    expect(planFinal({ status: 'entered', withdrawalDeadline: null })).toBeUndefined();
+  });
+});
+
+describe('planBookingReminders', () => {
+  const hotel = { id: 'hotel-1', freeCancelUntil: addHours(100), isCancelled: false };
+
+  it('fires a day before free cancellation ends', () => {
+    expect(planBookingReminders(hotel, NOW)).toMatchObject([
+      { kinds: ['cancellation_deadline'], fireAt: addHours(76) },
+    ]);
+  });
+
+  it('plans nothing for a cancelled booking', () => {
+    expect(planBookingReminders({ ...hotel, isCancelled: true }, NOW)).toEqual([]);
+  });
+});
+
+describe('getFirstReminderTime', () => {
+  it.each([
+    ['72 hours before the nearest deadline', {}, NOW + 168 * HOUR_MS],
+    ['now for a deadline inside 72 hours', { entryDeadline: addHours(48) }, NOW],
+    ['null without a deadline', { entryDeadline: null, withdrawalDeadline: null }, null],
+  ])('returns %s', (_title, fields, expected) => {
+    expect(getFirstReminderTime(buildTournament(fields), NOW)).toBe(expected);
+  });
+});
+
+describe('isFinalRedundant', () => {
+  it.each([
+    [48, false],
+    [36, false],
+    [35, true],
+    [10, true],
+  ])('for a first reminder sent %i hours before the deadline returns %s', (hours, expected) => {
+    expect(isFinalRedundant(planFinal({ entryDeadline: addHours(hours) }), NOW)).toBe(expected);
+  });
+});
+
+describe('isKeySuperseded', () => {
+  const [{ key }] = planFirsts();
+
+  it('is true after the deadline moves', () => {
+    expect(isKeySuperseded(key, buildTournament({ entryDeadline: addHours(241) }))).toBe(true);
+  });
+
+  it('is false after a withdrawal', () => {
+    expect(isKeySuperseded(key, buildTournament({ status: 'withdrawn' }))).toBe(false);
+  });
+});
+
+describe('applyPreferences', () => {
+  const buildRecipient = ({ access = 'full', ...preferences }) => ({
+    access,
+    user: {
+      remindEntry: true,
+      remindWithdrawal: true,
+      remindCustom: true,
+      remindFinal: true,
+      ...preferences,
+    },
+  });
+
+  it('keeps the enabled half of a merged reminder', () => {
+    const [merged] = planFirsts({ withdrawalDeadline: addHours(240) });
+
+    expect(applyPreferences(merged, buildRecipient({ remindEntry: false })).kinds).toEqual([
+      'withdrawal_deadline',
+    ]);
+  });
+
+  it.each(['remindFinal', 'remindEntry'])('drops a final entry reminder when %s is off', (name) => {
+    expect(applyPreferences(planFinal(), buildRecipient({ [name]: false }))).toBeNull();
+  });
+
+  it('keeps a deadline reminder for a view-only member', () => {
+    expect(applyPreferences(planFinal(), buildRecipient({ access: 'calendar' }))).not.toBeNull();
+  });
+
+  it('drops a custom reminder for a view-only member', () => {
+    const custom = planCustomReminder({ id: 'custom-1', title: 'Restring', fireAt: addHours(1) });
+
+    expect(applyPreferences(custom, buildRecipient({ access: 'calendar' }))).toBeNull();
+  });
+});
