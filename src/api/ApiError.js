@@ -1,0 +1,16 @@
+/**
+ * The failure of an API request. `problem` is the server's problem document, or null when none
+ * arrived: then `code` is `timeout`, `unreachable`, `cancelled` or `session_ended`.
+ */
+export class ApiError extends Error {
+  constructor({ code, message, problem = null }) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.problem = problem;
+    this.status = problem?.status ?? null;
+  }
+}
+
+export const isConnectionError = (error) =>
+  error?.code === 'timeout' || error?.code === 'unreachable';

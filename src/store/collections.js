@@ -1,0 +1,53 @@
+const PLAYER_CHILD = { playerId: 'players' };
+const TOURNAMENT_CHILD = { tournamentId: 'tournaments' };
+
+/**
+ * The synchronized collections.
+ *
+ * - `parents`: foreign key to collection. A record is hidden while one of its parents is missing.
+ * - `optionalParents`: the same, but the foreign key reads as null and the record stays.
+ * - `labelField`: names a record in the list of rejected writes.
+ * - `getDefaults`: the fields that the server adds, for a record that it has not received yet.
+ */
+export const COLLECTIONS = {
+  players: {
+    path: '/v1/players',
+    labelField: 'name',
+    getDefaults: ({ createdAt }) => ({ createdAt, nonFoodAllergies: [] }),
+  },
+  tournaments: { path: '/v1/tournaments', parents: PLAYER_CHILD, labelField: 'name' },
+  checklistItems: { path: '/v1/checklist-items', parents: TOURNAMENT_CHILD, labelField: 'label' },
+  checklistTemplates: { path: '/v1/checklist-templates', labelField: 'label' },
+  travelItems: { path: '/v1/travel-items', parents: TOURNAMENT_CHILD, labelField: 'name' },
+  reminders: {
+    path: '/v1/reminders',
+    parents: { ...PLAYER_CHILD, ...TOURNAMENT_CHILD, travelItemId: 'travelItems' },
+    labelField: 'title',
+    getDefaults: () => ({
+      kind: 'custom',
+      status: 'scheduled',
+      createdBy: 'user',
+      tournamentId: null,
+      travelItemId: null,
+      deadlineAt: null,
+      isFinal: false,
+      sentAt: null,
+    }),
+  },
+  expenses: {
+    path: '/v1/expenses',
+    parents: PLAYER_CHILD,
+    optionalParents: TOURNAMENT_CHILD,
+    labelField: 'note',
+  },
+  budgets: { path: '/v1/budgets', parents: PLAYER_CHILD, labelField: 'season' },
+  collegeSteps: { path: '/v1/college-steps', parents: PLAYER_CHILD },
+  ratings: { path: '/v1/ratings', parents: PLAYER_CHILD, labelField: 'value' },
+  coachContacts: { path: '/v1/coach-contacts', parents: PLAYER_CHILD, labelField: 'school' },
+  mealSuggestions: { path: '/v1/meal-suggestions', parents: PLAYER_CHILD, labelField: 'title' },
+};
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
+
+/** The parts of `account` that take updates through the write queue. */
+export const SETTINGS_PATHS = { user: '/v1/me', family: '/v1/family' };

@@ -1,0 +1,134 @@
+import { createApiClient } from '../api/createApiClient';
+import { createSerialRunner } from './createSerialRunner';
+import { createSynchronizer } from './createSynchronizer';
+import { createWriteQueue } from './createWriteQueue';
+import { sessionEnded, sessionRestoreFailed, sessionStarted } from './sessionSlice';
+import { reachabilityChanged } from './syncSlice';
+
+/** Owns what lives as long as a session: the token, the write queue and the synchronizer. */
+export function createSessionManager({ store, services, persistence }) {
+  const { keychain, storage } = services;
+  const runSerially = createSerialRunner();
+  const flushCache = () => persistence.flushCache(store);
+  let session = null;
+  let isForeground = true;
+  let isStopped = false;
+  let unsubscribers = [];
+
+  const api = createApiClient({
+    baseUrl: services.apiBaseUrl,
+    getToken: () => session?.token ?? null,
+    onReachabilityChange: (isReachable) => store.dispatch(reachabilityChanged(isReachable)),
+    onUnauthorized: () => endSession({ isExpired: true }),
+  });
+
+  const synchronize = async () => (session ? session.synchronizer.synchronize() : false);
+
+  async function openSession(token) {
+    const queue = createWriteQueue({ store, storage });
+    if (store.getState().cache.account) {
+      // The banner reports an unreadable queue, and every sync cycle reads it again.
+      await queue.load().catch(() => {});
+    }
+    if (isStopped) {
+      return;
+    }
+    const synchronizer = createSynchronizer({
+      store,
+      api,
+      queue,
+      flushCache,
+      isForeground: () => isForeground,
+    });
+    session = { token, queue, synchronizer };
+    store.dispatch(sessionStarted());
+    synchronize();
+  }
+
+  function closeSession({ shouldRemoveQueue }) {
+    const closedSession = session;
+    session = null;
+    closedSession?.synchronizer.stop();
+    return closedSession?.queue.close({ shouldRemove: shouldRemoveQueue });
+  }
+
+  /** The one teardown. An expired session keeps its queue for the same user's next sign-in. */
+  function endSession({ isExpired }) {
+    const queueClosed = closeSession({ shouldRemoveQueue: !isExpired });
+    store.dispatch(sessionEnded({ isExpired }));
+    const cleanup = Promise.allSettled([
+      queueClosed,
+      keychain.clearToken(),
+      flushCache(),
+      services.notifications.cancelAll(),
+    ]);
+    return runSerially(() => cleanup);
+  }
+
+  async function restoreSession() {
+    let token;
+    try {
+      token = await keychain.getToken();
+    } catch {
+      // A locked keychain does not mean that the user signed out.
+      store.dispatch(sessionRestoreFailed());
+      return;
+    }
+    await (token ? openSession(token) : endSession({ isExpired: false }));
+  }
+
+  const beginSession = (token) =>
+    runSerially(async () => {
+      // The previous user's cache must be gone from storage before the next user's token is in it.
+      await flushCache();
+      await keychain.setToken(token);
+      await openSession(token);
+    });
+
+  function handleConnectivityChange(isConnected) {
+    // Without a session, no pull would correct the state.
+    if (!isConnected || !session) {
+      store.dispatch(reachabilityChanged(isConnected));
+    }
+    synchronize();
+  }
+
+  function handleLifecycleChange(isNowForeground) {
+    isForeground = isNowForeground;
+    if (isForeground) {
+      synchronize();
+    }
+  }
+
+  return {
+    api,
+    synchronize,
+    restoreSession,
+    beginSession,
+    endSession,
+
+    async updateQueue(transform) {
+      if (!session) {
+        throw new Error('The write queue cannot be updated without a session');
+      }
+      await session.queue.update(transform);
+      synchronize();
+    },
+
+    async start() {
+      unsubscribers = [
+        services.connectivity.onChange(handleConnectivityChange),
+        services.lifecycle.onChange(handleLifecycleChange),
+        services.push.onMessage(synchronize),
+      ];
+      await persistence.rehydrate(store);
+      await restoreSession();
+    },
+
+    async stop() {
+      isStopped = true;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      await closeSession({ shouldRemoveQueue: false });
+    },
+  };
+}

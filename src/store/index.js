@@ -1,0 +1,25 @@
+export {
+  changesPulled,
+  selectFamilyValue,
+  selectUserValue,
+  setFamilyValue,
+  setUserValue,
+} from './cacheReducer';
+export { createStore } from './createStore';
+export { selectThemePreference, setThemePreference } from './preferencesSlice';
+export {
+  selectIsQueueUnreadable,
+  selectPendingCount,
+  selectRejectedWrite,
+  selectRejectedWrites,
+} from './queueSlice';
+export * from './selectors';
+export {
+  selectIsSessionExpired,
+  selectSessionStatus,
+  sessionEnded,
+  sessionStarted,
+} from './sessionSlice';
+export { selectHasSyncFailed, selectIsOffline } from './syncSlice';
+export * from './thunks';
+export { applyFields, buildCreate, buildDelete, buildUpdate, generateId } from './writes';

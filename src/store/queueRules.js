@@ -1,0 +1,79 @@
+import { applyFields } from './writes';
+
+/**
+ * @typedef {object} RejectedWrite
+ * @property {import('./writes').Write} write
+ * @property {{code: string, errors?: object[], limit?: number}} problem
+ * @property {import('./writes').Write[]} dependents Later writes that need the rejected record.
+ *
+ * @typedef {{pending: import('./writes').Write[], rejected: RejectedWrite[]}} Queue
+ */
+
+const getReferencedIds = ({ id, fields }) => [id, fields.playerId, fields.tournamentId];
+
+const getCreatedIds = ({ type, id, fields }) =>
+  type === 'create' ? [id, ...(fields.checklistItems ?? []).map((item) => item.id)] : [];
+
+function findDependents(write, laterWrites) {
+  const missingIds = new Set(getCreatedIds(write));
+  const dependents = [];
+  for (const laterWrite of laterWrites) {
+    if (getReferencedIds(laterWrite).some((id) => missingIds.has(id))) {
+      dependents.push(laterWrite);
+      getCreatedIds(laterWrite).forEach((id) => missingIds.add(id));
+    }
+  }
+  return dependents;
+}
+
+/** Moves a pending write to the rejected list, with the writes that depend on it. */
+export function rejectWrite(queue, key, problem) {
+  const index = queue.pending.findIndex((write) => write.key === key);
+  const write = queue.pending[index];
+  const dependents = findDependents(write, queue.pending.slice(index + 1));
+  // Later edits of the record are merged into it. Sent afterwards, they would undo a correction.
+  const isEdit = ({ type, id }) => type === 'update' && id === write.id;
+  const fields = dependents
+    .filter(isEdit)
+    .reduce((merged, edit) => applyFields(merged, edit.fields), write.fields);
+  const movedWrites = new Set([write, ...dependents]);
+
+  return {
+    pending: queue.pending.filter((pendingWrite) => !movedWrites.has(pendingWrite)),
+    rejected: [
+      ...queue.rejected,
+      {
+        write: { ...write, fields },
+        problem,
+        dependents: dependents.filter((dependent) => !isEdit(dependent)),
+      },
+    ],
+  };
+}
+
+export const findRejectedWrite = (queue, key) =>
+  queue.rejected.find(({ write }) => write.key === key);
+
+export const removeRejectedWrite = (queue, key) => ({
+  pending: queue.pending,
+  rejected: queue.rejected.filter(({ write }) => write.key !== key),
+});
+
+/** Appends `writes`. They replace the rejected write `replacedKey`, whose dependents follow them. */
+export function appendWrites(queue, writes, replacedKey) {
+  const replaced = findRejectedWrite(queue, replacedKey);
+  return {
+    pending: [...queue.pending, ...writes, ...(replaced?.dependents ?? [])],
+    rejected: replaced ? removeRejectedWrite(queue, replacedKey).rejected : queue.rejected,
+  };
+}
+
+export function requeueRejectedWrite(queue, key) {
+  const rejected = findRejectedWrite(queue, key);
+  return rejected ? appendWrites(queue, [rejected.write], key) : queue;
+}
+
+export const removePendingWrites = (queue, keys) => ({
+  pending: queue.pending.filter((write) => !keys.has(write.key)),
+  rejected: queue.rejected,
+});

@@ -1,0 +1,127 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectUserValue, setUserValue } from './cacheReducer';
+import { COLLECTIONS } from './collections';
+import { applyWrite, applyWrites, expandWrite, resolveOrphans } from './overlay';
+import { selectHasSyncFailed, selectIsOffline } from './syncSlice';
+import { isWriteForFamily } from './writes';
+
+function hasSameEntries(first, second) {
+  if (first === second) {
+    return true;
+  }
+  const keys = Object.keys(first);
+  return (
+    keys.length === Object.keys(second).length && keys.every((key) => first[key] === second[key])
+  );
+}
+
+/** Makes a selector return its previous array or object while the entries are the same. */
+export const STABLE_RESULT = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: hasSameEntries },
+  // Returning an input unchanged is intended here, not the mistake that this check looks for.
+  devModeChecks: { identityFunctionCheck: 'never' },
+};
+
+const selectCachedAccount = (state) => state.cache.account;
+
+const selectVisibleWrites = createSelector(
+  [(state) => state.queue.pending, (state) => selectCachedAccount(state)?.family.id],
+  (writes, familyId) =>
+    writes
+      .filter((write) => isWriteForFamily(write, familyId))
+      .flatMap((write) => expandWrite(write)),
+);
+
+const createWritesSelector = (collection) =>
+  createSelector(
+    [selectVisibleWrites],
+    (writes) => writes.filter((write) => write.collection === collection),
+    STABLE_RESULT,
+  );
+
+const collectionSelectors = {};
+
+function createCollectionSelector(collection) {
+  const { parents, optionalParents = {} } = COLLECTIONS[collection];
+  const relations = Object.entries({ ...parents, ...optionalParents });
+  return createSelector(
+    [
+      createSelector(
+        [(state) => state.cache[collection], createWritesSelector(collection)],
+        applyWrites,
+      ),
+      ...relations.map(([, parent]) => collectionSelectors[parent]),
+    ],
+    (records, ...parentRecords) =>
+      relations.reduce(
+        (result, [foreignKey], index) =>
+          resolveOrphans(result, parentRecords[index], {
+            foreignKey,
+            isOptional: foreignKey in optionalParents,
+          }),
+        records,
+      ),
+    STABLE_RESULT,
+  );
+}
+
+// `COLLECTIONS` lists parents before their children.
+for (const collection of Object.keys(COLLECTIONS)) {
+  collectionSelectors[collection] = createCollectionSelector(collection);
+}
+
+/** Returns `{ [id]: record }`: the cache with the pending writes applied. */
+export const selectCollection = (state, collection) => collectionSelectors[collection](state);
+
+export const selectRecord = (state, collection, id) => selectCollection(state, collection)[id];
+
+const applySettingsWrites = (settings, writes) =>
+  writes.reduce((result, write) => applyWrite(result, write), settings);
+
+export const selectAccount = createSelector(
+  [selectCachedAccount, createWritesSelector('user'), createWritesSelector('family')],
+  (account, userWrites, familyWrites) =>
+    account && {
+      ...account,
+      user: applySettingsWrites(account.user, userWrites),
+      family: applySettingsWrites(account.family, familyWrites),
+    },
+);
+
+/** @returns {'full' | 'calendar' | null} */
+export const selectAccess = (state) => selectCachedAccount(state)?.access ?? null;
+
+export const selectHasLoaded = (state) =>
+  selectCachedAccount(state) !== null && state.queue.status !== 'unread';
+
+const selectPendingIds = createSelector(
+  [selectVisibleWrites],
+  (writes) => new Set(writes.map((write) => write.id)),
+);
+
+export const selectIsPending = (state, id) => selectPendingIds(state).has(id);
+
+/** A write that is on its way is pending, but it is not marked until sending has failed. */
+export const selectIsWaitingToSync = (state, id) =>
+  (selectIsOffline(state) || selectHasSyncFailed(state)) && selectIsPending(state, id);
+
+// A view-only member receives no `createdAt`.
+const getPlayerSortKey = (player) => `${player.createdAt ?? ''} ${player.name}`;
+
+/** The family's players, in the order in which they were added. */
+export const selectPlayers = createSelector([collectionSelectors.players], (players) =>
+  Object.values(players).sort((first, second) =>
+    getPlayerSortKey(first).localeCompare(getPlayerSortKey(second)),
+  ),
+);
+
+export const setActivePlayerId = (playerId) => setUserValue('activePlayerId', playerId);
+
+/** Falls back to the first player when none was chosen or the chosen one was deleted. */
+export const selectActivePlayer = (state) =>
+  selectRecord(state, 'players', selectUserValue(state, 'activePlayerId')) ??
+  selectPlayers(state)[0] ??
+  null;
+
+export const selectActivePlayerId = (state) => selectActivePlayer(state)?.id ?? null;

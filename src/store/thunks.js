@@ -1,0 +1,82 @@
+import { COLLECTIONS } from './collections';
+import { appendWrites, removeRejectedWrite, requeueRejectedWrite } from './queueRules';
+import { selectRecord } from './selectors';
+
+// Sign-out does not wait long for a server that may be unreachable.
+const SIGN_OUT_TIMEOUT_MS = 3_000;
+
+function getLabel(state, { collection, id, fields }) {
+  const labelField = COLLECTIONS[collection]?.labelField;
+  const label =
+    labelField && (fields[labelField] ?? selectRecord(state, collection, id)?.[labelField]);
+  return String(label ?? '');
+}
+
+/**
+ * Resolves once all of `writes` are stored, and rejects, storing none, when storage fails.
+ * `replacedKey` names a rejected write that they correct.
+ */
+export const saveWrites =
+  (writes, { replacedKey } = {}) =>
+  async (_dispatch, getState, { sessionManager }) => {
+    const state = getState();
+    const familyId = state.cache.account.family.id;
+    const queued = writes.map((write) => ({ ...write, familyId, label: getLabel(state, write) }));
+    await sessionManager.updateQueue((queue) => appendWrites(queue, queued, replacedKey));
+  };
+
+export const retryRejectedWrite =
+  (key) =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.updateQueue((queue) => requeueRejectedWrite(queue, key));
+
+export const discardRejectedWrite =
+  (key) =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.updateQueue((queue) => removeRejectedWrite(queue, key));
+
+/** Sends the pending writes and pulls. Resolves with whether that succeeded; never rejects. */
+export const pullChanges =
+  () =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.synchronize();
+
+/** Sends a request outside the queue. Resolves with the body, or rejects with an `ApiError`. */
+export const callApi =
+  (request) =>
+  async (_dispatch, _getState, { api }) =>
+    (await api.request(request)).data;
+
+export const restoreSession =
+  () =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.restoreSession();
+
+export const requestSignInCode = (email) =>
+  callApi({ method: 'post', url: '/v1/auth/codes', data: { email } });
+
+export const signIn =
+  ({ email, code }) =>
+  async (_dispatch, _getState, { api, services: { locale }, sessionManager }) => {
+    const { data } = await api.post('/v1/auth/sessions', {
+      email,
+      code,
+      timezone: locale.getTimezone(),
+      currency: locale.getCurrency(),
+    });
+    await sessionManager.beginSession(data.token);
+  };
+
+/** Clears the phone's data, unsent writes included, without calling the server. */
+export const clearSession =
+  () =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.endSession({ isExpired: false });
+
+export const signOut =
+  () =>
+  async (dispatch, _getState, { api }) => {
+    // The phone's data is cleared even when the session cannot be revoked.
+    await api.delete('/v1/auth/sessions/current', { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
+    await dispatch(clearSession());
+  };

@@ -1,0 +1,67 @@
+import { v4 as generateId } from 'uuid';
+import { COLLECTIONS, SETTINGS_PATHS } from './collections';
+
+/**
+ * @typedef {object} Write
+ * @property {string} key The idempotency key.
+ * @property {'create' | 'update' | 'delete'} type
+ * @property {string} collection A key of `COLLECTIONS` or `SETTINGS_PATHS`.
+ * @property {string} id The record's ID.
+ * @property {object} fields The request body.
+ * @property {string} createdAt
+ * @property {string} [familyId] Set when the write is queued.
+ * @property {string} [label] Set when the write is queued.
+ */
+
+const HTTP_METHODS = { create: 'post', update: 'patch', delete: 'delete' };
+
+export { generateId };
+
+function buildWrite(type, collection, id, fields) {
+  if (!COLLECTIONS[collection] && !SETTINGS_PATHS[collection]) {
+    throw new Error(`collection (${collection}) is not synchronized`);
+  }
+  return { key: generateId(), type, collection, id, fields, createdAt: new Date().toISOString() };
+}
+
+export const buildCreate = (collection, record) =>
+  buildWrite('create', collection, record.id, record);
+
+export const buildUpdate = (collection, id, changedFields) =>
+  buildWrite('update', collection, id, changedFields);
+
+export const buildDelete = (collection, id) => buildWrite('delete', collection, id, {});
+
+/** Returns `record` as it is after the server has applied the PATCH body `fields`. */
+export function applyFields(record, { addAllergies, removeAllergies, ...fields }) {
+  const result = { ...record, ...fields };
+  if (addAllergies || removeAllergies) {
+    const remaining = (result.allergies ?? []).filter((name) => !removeAllergies?.includes(name));
+    result.allergies = [...new Set([...remaining, ...(addAllergies ?? [])])];
+  }
+  return result;
+}
+
+/** A user's own settings follow the user into another family; every other write stays behind. */
+export const isWriteForFamily = (write, familyId) =>
+  write.collection === 'user' || write.familyId === familyId;
+
+function getUrl({ type, collection, id }) {
+  if (SETTINGS_PATHS[collection]) {
+    return SETTINGS_PATHS[collection];
+  }
+  const { path } = COLLECTIONS[collection];
+  return type === 'create' ? path : `${path}/${id}`;
+}
+
+export function toRequest(write) {
+  return {
+    method: HTTP_METHODS[write.type],
+    url: getUrl(write),
+    data: write.type === 'delete' ? undefined : write.fields,
+    headers: {
+      'Idempotency-Key': write.key,
+      ...(write.collection !== 'user' && { 'Family-Id': write.familyId }),
+    },
+  };
+}
