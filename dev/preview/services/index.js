@@ -1,0 +1,75 @@
+import { connectivity } from '../../../src/services/connectivity';
+import { lifecycle } from '../../../src/services/lifecycle';
+import { storage } from '../../../src/services/storage';
+import { createBillingStandIn } from '../../standIns/billing';
+import { createPushStandIn } from '../../standIns/push';
+import {
+  appendDeviceState,
+  onDeviceEvent,
+  readDeviceState,
+  writeDeviceState,
+} from '../deviceState';
+import { DatePicker } from './DatePicker';
+import { downloadFile, pickSpreadsheet } from './files';
+import { createNotifications, permissions } from './notifications';
+import { VenueMap } from './VenueMap';
+
+const keychain = {
+  getToken: async () => readDeviceState('sessionToken'),
+  setToken: async (token) => writeDeviceState('sessionToken', token),
+  clearToken: async () => writeDeviceState('sessionToken', null),
+};
+
+const clipboard = {
+  getText: async () => readDeviceState('clipboard') ?? '',
+  setText: async (text) => writeDeviceState('clipboard', text),
+};
+
+const locale = {
+  getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getCurrency: () => 'USD',
+  getFirstWeekday: () => new Intl.Locale(navigator.language).getWeekInfo().firstDay % 7,
+  is24HourClock: () => !Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
+};
+
+function createLinks() {
+  let launchUrl = new URLSearchParams(location.search).get('url');
+
+  return {
+    openUrl: async (url) => appendDeviceState('openedUrls', url),
+
+    onUrl(listener) {
+      if (launchUrl) {
+        listener(launchUrl);
+        launchUrl = null;
+      }
+      return onDeviceEvent('openurl', listener);
+    },
+  };
+}
+
+/** @returns {import('../../../src/services/types').Services} */
+export function createPreviewServices() {
+  const apiBaseUrl = location.origin;
+
+  return {
+    apiBaseUrl,
+    storage,
+    connectivity,
+    lifecycle,
+    keychain,
+    clipboard,
+    locale,
+    DatePicker,
+    VenueMap,
+    links: createLinks(),
+    notifications: createNotifications(),
+    push: createPushStandIn({ apiBaseUrl, storage: localStorage, permissions }),
+    billing: createBillingStandIn({ storage: localStorage }),
+    filePicker: { pickSpreadsheet },
+    share: {
+      shareText: async (content) => appendDeviceState('sharedTexts', content),
+      shareFile: downloadFile,
+    },
+  };
+}

@@ -1,0 +1,24 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./e2e/support/chromium');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.js' },
+    { name: 'screenshots', testMatch: 'screens/*.js', timeout: 600_000 },
+  ],
+  globalSetup: './e2e/support/globalSetup.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});
