@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@reduxjs/toolkit',
   '@hookform',
+  '@notifee',
   'immer',
   'react-redux',
   'standard-navigation',
