@@ -1,0 +1,48 @@
+import * as Keychain from 'react-native-keychain';
+import { keychain } from './keychain';
+
+// The library ships no mock. Its functions resolve with `false` when they have no result.
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
+  getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(async (_username, _password, { service }) => ({ service })),
+  resetGenericPassword: jest.fn(async () => true),
+}));
+
+test('returns the stored token', async () => {
+  Keychain.getGenericPassword.mockResolvedValueOnce({ username: 'session', password: 'token-1' });
+
+  expect(await keychain.getToken()).toBe('token-1');
+});
+
+test('returns null when no token is stored', async () => {
+  Keychain.getGenericPassword.mockResolvedValueOnce(false);
+
+  expect(await keychain.getToken()).toBeNull();
+});
+
+test('stores the token for this device only', async () => {
+  await keychain.setToken('token-1');
+
+  expect(Keychain.setGenericPassword).toHaveBeenLastCalledWith(
+    'session',
+    'token-1',
+    expect.objectContaining({ accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly' }),
+  );
+});
+
+test('rejects when the keychain does not store the token', async () => {
+  Keychain.setGenericPassword.mockResolvedValueOnce(false);
+
+  await expect(keychain.setToken('token-1')).rejects.toThrow('did not store the token');
+});
+
+test('clears the entry that holds the token', async () => {
+  await keychain.setToken('token-1');
+  const [, , { service }] = Keychain.setGenericPassword.mock.lastCall;
+
+  await keychain.clearToken();
+
+  expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service });
+});
