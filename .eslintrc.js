@@ -58,6 +58,7 @@ module.exports = {
     },
     { files: TEST_FILES, rules: { 'import/no-restricted-paths': 'off' } },
     { files: ['server/**', 'e2e/**', 'scripts/**', 'bench/**', '*.mjs'], env: { node: true } },
+    { files: ['*.mjs'], parserOptions: { ecmaVersion: 'latest', sourceType: 'module' } },
     { files: ['dev/preview/**', 'e2e/**', 'bench/**'], env: { browser: true } },
     { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {

@@ -1,6 +1,7 @@
 // Renders assets/icons.mjs into the image files of both native projects.
 import { chromium } from '@playwright/test';
 import { icons } from '../assets/icons.mjs';
+import { findChromium } from '../e2e/support/chromium.js';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Changeover/Images.xcassets';
@@ -38,7 +39,7 @@ const images = [
   ),
 ];
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
 for (const { path, svg, size, isOpaque } of images) {
   await page.setViewportSize({ width: size, height: size });
