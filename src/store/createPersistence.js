@@ -10,6 +10,7 @@ const CACHE_VERSION = 1;
 export function createPersistence(storage) {
   const storedCache = createStoredObject(storage, 'cache');
   let hasWriteFailed = false;
+  let flushedCache = null;
   let persistor;
 
   const cacheConfig = {
@@ -48,15 +49,22 @@ export function createPersistence(storage) {
 
     /** Resolves once the current cache is stored. `flush()` alone also resolves after a failure. */
     async flushCache(store) {
+      if (store.getState().cache === flushedCache) {
+        return;
+      }
       if (hasWriteFailed) {
         hasWriteFailed = false;
         // redux-persist writes again only after a state change.
         store.dispatch(cacheWriteRetried());
       }
-      await persistor.flush();
+      const flushed = persistor.flush();
+      // Read after the call, because the flush action replaces the state object.
+      const { cache } = store.getState();
+      await flushed;
       if (hasWriteFailed) {
         throw new Error('The cache could not be written to storage');
       }
+      flushedCache = cache;
     },
   };
 }

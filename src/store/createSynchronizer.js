@@ -66,8 +66,8 @@ export function createSynchronizer({ store, api, queue, flushCache, isForeground
     store.dispatch(syncFinished({ hasFailed }));
     if (!hasFailed && sender.hasUnsentWrites()) {
       synchronize();
-    } else if (isForeground()) {
-      timer = setTimeout(synchronize, getDelay(failureCount));
+    } else {
+      timer = setTimeout(synchronizeInForeground, getDelay(failureCount));
     }
     return !hasFailed;
   }
@@ -76,6 +76,12 @@ export function createSynchronizer({ store, api, queue, flushCache, isForeground
   function synchronize() {
     nextCycle ??= runSerially(runCycle);
     return nextCycle;
+  }
+
+  function synchronizeInForeground() {
+    if (isForeground()) {
+      synchronize();
+    }
   }
 
   return {

@@ -1,0 +1,162 @@
+import { v4 as generateId } from 'uuid';
+
+const CREATED_AT = '2026-01-01T00:00:00.000Z';
+
+const createBuilder = (defaults) => (overrides) => ({
+  id: generateId(),
+  ...defaults,
+  ...overrides,
+});
+
+export function buildAccount({ user: userFields, family: familyFields, ...overrides } = {}) {
+  const role = overrides.role ?? 'owner';
+  const user = {
+    id: generateId(),
+    email: 'dana@example.com',
+    displayName: 'Dana',
+    hasAiConsent: false,
+    notifyByPush: true,
+    notifyByEmail: true,
+    remindEntry: true,
+    remindWithdrawal: true,
+    remindCustom: true,
+    remindCancellation: true,
+    remindFinal: true,
+    ...userFields,
+  };
+  const family = {
+    id: generateId(),
+    ownerUserId: role === 'owner' ? user.id : generateId(),
+    timezone: 'America/Los_Angeles',
+    currency: 'USD',
+    subscriptionActive: false,
+    subscriptionExpiresAt: null,
+    ...familyFields,
+  };
+  return {
+    user,
+    family,
+    role,
+    access: 'full',
+    members: [{ userId: user.id, displayName: user.displayName, role, email: user.email }],
+    invites: [],
+    receivedInvites: [],
+    calendarFeeds: [],
+    ...overrides,
+  };
+}
+
+export const buildPlayer = createBuilder({
+  name: 'Maya',
+  birthDate: '2012-04-18',
+  playStyle: 'baseline',
+  hand: 'right',
+  allergies: [],
+  nonFoodAllergies: [],
+  colorIndex: 0,
+  graduationYear: null,
+  createdAt: CREATED_AT,
+});
+
+export const buildTournament = createBuilder({
+  name: 'Desert Junior Classic',
+  venueName: '',
+  address: '',
+  city: '',
+  lat: null,
+  lng: null,
+  startDate: '2027-01-23',
+  endDate: '2027-01-25',
+  timezone: 'America/Los_Angeles',
+  entryDeadline: null,
+  withdrawalDeadline: null,
+  division: '',
+  status: 'planned',
+  notes: '',
+  sourceUrl: '',
+  isAlternate: false,
+});
+
+export const buildChecklistItem = createBuilder({
+  category: 'equipment',
+  label: 'Grips',
+  done: false,
+  sortOrder: 0,
+});
+
+export const buildChecklistTemplate = createBuilder({ category: 'equipment', label: 'Sun hat' });
+
+export const buildTravelItem = createBuilder({
+  type: 'hotel',
+  carrier: '',
+  flightNumber: '',
+  departAt: null,
+  arriveAt: null,
+  departTimezone: null,
+  arriveTimezone: null,
+  departAirport: '',
+  arriveAirport: '',
+  name: 'Palm Court Inn',
+  address: '',
+  checkIn: '2027-01-22',
+  checkOut: '2027-01-25',
+  company: '',
+  pickupAt: null,
+  dropoffAt: null,
+  pickupTimezone: null,
+  dropoffTimezone: null,
+  confirmation: '',
+  freeCancelUntil: null,
+  freeCancelTimezone: null,
+  isCancelled: false,
+});
+
+export const buildReminder = createBuilder({
+  tournamentId: null,
+  travelItemId: null,
+  kind: 'custom',
+  title: 'Restring racquets',
+  fireAt: '2027-01-16T02:00:00.000Z',
+  deadlineAt: null,
+  isFinal: false,
+  status: 'scheduled',
+  sentAt: null,
+  createdBy: 'user',
+});
+
+export const buildExpense = createBuilder({
+  tournamentId: null,
+  amountCents: 5000,
+  refundCents: 0,
+  currency: 'USD',
+  category: 'entry_fee',
+  date: '2027-01-05',
+  note: '',
+});
+
+export const buildBudget = createBuilder({ season: 2027, amountCents: 500_000, currency: 'USD' });
+
+export const buildCollegeStep = createBuilder({ stepKey: 'track_rating', done: true });
+
+export const buildRating = createBuilder({
+  system: 'utr',
+  value: '6.42',
+  recordedOn: '2027-01-04',
+});
+
+export const buildCoachContact = createBuilder({
+  school: 'Lakeside University',
+  coachName: '',
+  contactedOn: '2027-01-04',
+  method: 'email',
+  notes: '',
+});
+
+export const buildMealSuggestion = createBuilder({
+  title: 'Rice bowl with chicken',
+  ingredients: ['rice', 'chicken'],
+  timing: 'pre_match',
+  avoidedAllergens: [],
+  checkedAllergies: [],
+  createdAt: CREATED_AT,
+});

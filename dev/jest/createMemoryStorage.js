@@ -1,0 +1,29 @@
+/** @returns {import('../../src/services/types').StorageService & {values: Map<string, string>}} */
+export function createMemoryStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+    getAllKeys: async () => [...values.keys()],
+  };
+}
+
+/** @returns {import('../../src/services/types').KeychainService} */
+export function createMemoryKeychain(initialToken = null) {
+  let token = initialToken;
+  return {
+    getToken: async () => token,
+    async setToken(nextToken) {
+      token = nextToken;
+    },
+    async clearToken() {
+      token = null;
+    },
+  };
+}

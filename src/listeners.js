@@ -1,0 +1,2 @@
+/** Each entry receives the store's `startListening` and adds one feature's listeners. */
+export const LISTENERS = [];
