@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, TONES, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Badge({ label, tone = 'neutral', icon, style }) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
+      {icon ? <Icon name={icon} size={14} color={foreground} /> : null}
+      <Text variant="badge" color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function BadgeRow({ style, children }) {
+  return <View style={[styles.row, style]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm + 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.input,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+});

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes, spacing, TONES, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DEFAULT_ICONS = {
+  neutral: 'information-outline',
+  accent: 'bell-ring-outline',
+  danger: 'alert-circle-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  info: 'information-outline',
+};
+
+/** `action` is `{ label, onPress }`. */
+export function Banner({
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  action,
+  onDismiss,
+  style,
+}) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon name={icon} color={foreground} />
+      <View style={styles.content}>
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          variant="secondary"
+          weight="medium"
+          color={foreground}
+          style={styles.message}
+        >
+          {title ? (
+            <Text variant="label" weight="bold" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          {title && message ? ' · ' : null}
+          {message}
+        </Text>
+        {action ? (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" weight="bold" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
+      {onDismiss ? (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          color={foreground}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.input,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md - 1 },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
+  dismiss: { marginRight: -spacing.md },
+});

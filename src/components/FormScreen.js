@@ -1,0 +1,75 @@
+import { useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { createThemedStyles, spacing } from '../theme';
+import { Button } from './Button';
+import { ScrollToFieldContext } from './fields/Field';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { useBottomInset } from './screenInsets';
+
+export function FormScreen({
+  title,
+  leading = 'close',
+  right,
+  saveLabel,
+  onSave,
+  isSaving = false,
+  isSaveDisabled = false,
+  children,
+}) {
+  const styles = useStyles();
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = Math.max(useBottomInset(), spacing.md);
+
+  const scrollToField = useCallback((fieldView) => {
+    fieldView.measureLayout(contentRef.current, (_x, y) => {
+      scrollRef.current.scrollTo({ y: y - spacing.lg });
+    });
+  }, []);
+
+  return (
+    <Screen header={<ScreenHeader title={title} leading={leading} right={right} />}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom }]}
+        >
+          <Button
+            label={saveLabel}
+            isLoading={isSaving}
+            isDisabled={isSaveDisabled}
+            onPress={() => onSave()}
+          />
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Icon } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * `trailing` is display-only content inside the row. `action` is a second control, rendered beside
+ * the row because screen readers cannot reach a control that is nested in another.
+ */
+export function ListRow({
+  title,
+  titleColor = 'text',
+  subtitle,
+  icon,
+  tone,
+  leading = icon ? <IconSquare icon={icon} tone={tone} /> : null,
+  value,
+  trailing,
+  action,
+  onPress,
+  hasChevron = Boolean(onPress) && !value && !trailing && !action,
+  children,
+  style,
+  ...containerProps
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Container
+        onPress={onPress}
+        style={[styles.main, action && styles.mainBeforeAction, style]}
+        {...containerProps}
+      >
+        {leading}
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" color={titleColor}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="secondary" color="textMuted">
+                {subtitle}
+              </Text>
+            ) : null}
+            {children}
+          </View>
+          {value ? (
+            <Text variant="bodyStrong" weight="bold" isTabular>
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </View>
+        {hasChevron ? <Icon name="chevron-right" color="textMuted" /> : null}
+      </Container>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - 1,
+  },
+  mainBeforeAction: { paddingRight: spacing.xs },
+  // A wide value wraps below the title when the title would get less than its `flexBasis`.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
+  action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+});

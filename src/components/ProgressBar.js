@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { createThemedStyles, durations, radius, useTheme } from '../theme';
+import { useTimedValue } from './useTimedValue';
+
+/** `progress` is clamped to the range 0 to 1. */
+export function ProgressBar({ progress, label, color = 'accentText', style }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
+  const animatedPercent = useTimedValue(percent, durations.long, 0);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, style]}
+    >
+      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    backgroundColor: colors.track,
+  },
+  fill: { height: '100%', borderRadius: radius.full },
+}));

@@ -1,0 +1,45 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radius, spacing } from '../theme';
+
+/** One row's slice of a card, so that a virtualized list can draw a group row by row. */
+export function GroupedRow({ isFirst, isLast, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {isFirst ? null : <View style={styles.divider} />}
+      {children}
+    </View>
+  );
+}
+
+/** A card with a divider between its children. */
+export function RowGroup({ style, children }) {
+  const rows = Children.toArray(children);
+  return (
+    <View style={style}>
+      {rows.map((row, index) => (
+        <GroupedRow key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </GroupedRow>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
+}));

@@ -1,0 +1,109 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { createThemedStyles, durations, radius, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useTimedValue } from './useTimedValue';
+
+const ICON_SIZE = 24;
+
+const TAB_ICONS = {
+  Tournaments: { active: 'trophy', inactive: 'trophy-outline' },
+  Season: { active: 'chart-box', inactive: 'chart-box-outline' },
+  Calendar: { active: 'calendar-month', inactive: 'calendar-month-outline' },
+  Assistant: { active: 'message-text', inactive: 'message-text-outline' },
+  More: { active: 'dots-horizontal-circle', inactive: 'dots-horizontal-circle-outline' },
+};
+
+function Tab({ name, isActive, onPress }) {
+  const styles = useStyles();
+  const color = isActive ? 'tabActive' : 'textMuted';
+  const scale = useTimedValue(isActive ? 1 : 0, durations.medium);
+  const indicatorStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scale.get() }] }));
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon
+        name={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
+        size={ICON_SIZE}
+        color={color}
+      />
+      <Animated.View style={[styles.indicator, indicatorStyle]} />
+      <Text
+        variant="caption"
+        weight={isActive ? 'bold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  function handlePress(route, isActive) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isActive && !event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          name={route.name}
+          isActive={index === state.index}
+          onPress={() => handlePress(route, index === state.index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  // Tabs share the width equally until a label needs more, as "Tournaments" does at 320 pt.
+  tab: {
+    flexGrow: 1,
+    minWidth: '17%',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  indicator: {
+    width: 18,
+    height: 3,
+    marginVertical: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.accentText,
+  },
+  label: { fontSize: 11 },
+}));

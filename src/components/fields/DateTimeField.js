@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useServices } from '../../services/ServicesContext';
+import { useToday } from '../../utils/clock';
+import { formatInstant } from '../../utils/dates';
+import { formatZoneLabel } from '../../utils/timezoneNames';
+import { convertToInstant } from '../../utils/timezones';
+import { useTimeFormat } from '../../utils/useTimeFormat';
+import { PickerField } from './PickerField';
+
+// Only where the picker opens. The field stays unchanged until the user confirms a time.
+const INITIAL_PICKER_TIME = '12:00';
+
+/** Holds the wall clock `YYYY-MM-DDTHH:mm` in `timezone`, or null. Asks for the date, then the time. */
+export function DateTimeField({
+  control,
+  name,
+  timezone,
+  initialDate,
+  minimumDate,
+  ...fieldProps
+}) {
+  const { DatePicker } = useServices();
+  const today = useToday(timezone);
+  const { is24Hour } = useTimeFormat();
+  const controller = useController({ control, name });
+  const { value, onChange } = controller.field;
+  const [savedDate, savedTime = INITIAL_PICKER_TIME] = value ? value.split('T') : [];
+  const [isOpen, setIsOpen] = useState(false);
+  const [pickedDate, setPickedDate] = useState(null);
+
+  function closePicker() {
+    setIsOpen(false);
+    setPickedDate(null);
+  }
+
+  function getPickerProps() {
+    if (!pickedDate) {
+      return {
+        mode: 'date',
+        title: fieldProps.label,
+        value: savedDate || initialDate || today,
+        minimumDate,
+        onConfirm: setPickedDate,
+      };
+    }
+    const instant = convertToInstant(`${pickedDate}T${savedTime}`, timezone);
+    return {
+      mode: 'time',
+      title: `Time in ${formatZoneLabel(timezone, instant)}`,
+      value: savedTime,
+      onConfirm: (time) => {
+        closePicker();
+        onChange(`${pickedDate}T${time}`);
+      },
+    };
+  }
+
+  return (
+    <PickerField
+      controller={controller}
+      icon="timer-outline"
+      text={value ? formatInstant(convertToInstant(value, timezone), { timezone, is24Hour }) : null}
+      placeholder="Add date and time"
+      isClearable
+      onOpen={() => setIsOpen(true)}
+      {...fieldProps}
+    >
+      {isOpen ? <DatePicker {...getPickerProps()} onDismiss={closePicker} /> : null}
+    </PickerField>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { formatZoneLabel } from '../../utils/timezoneNames';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Field } from './Field';
+import { TimezoneSheet } from './TimezoneSheet';
+
+/** Holds an IANA name. `date` (`YYYY-MM-DD`) selects between abbreviations such as PST and PDT. */
+export function TimezoneField({ control, name, label = 'Times are in', date }) {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const instant = date ? `${date}T12:00:00Z` : undefined;
+  const zoneLabel = formatZoneLabel(field.value, instant ?? Date.now());
+  return (
+    <Field ref={field.ref} error={fieldState.error?.message}>
+      <View style={styles.row}>
+        <Icon name="earth" size={16} color="textMuted" />
+        <Text variant="secondary" color="textMuted" style={styles.label}>
+          {label}
+        </Text>
+        <Button
+          variant="text"
+          isCompact
+          label={zoneLabel}
+          aria-label={`${label} ${zoneLabel}`}
+          trailingIcon="chevron-down"
+          onPress={() => setIsOpen(true)}
+          style={styles.button}
+        />
+      </View>
+      <TimezoneSheet
+        isOpen={isOpen}
+        value={field.value}
+        instant={instant}
+        onSelect={field.onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    marginVertical: -spacing.sm,
+  },
+  label: { flexGrow: 1 },
+  button: { maxWidth: '100%' },
+});

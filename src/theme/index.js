@@ -1,0 +1,4 @@
+export { PLAYER_PALETTE, TONES } from './colors';
+export { durations, radius, sizes, spacing } from './metrics';
+export { createThemedStyles, ThemeProvider, useTheme } from './ThemeProvider';
+export { fonts, typography } from './typography';

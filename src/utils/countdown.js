@@ -1,0 +1,30 @@
+const MINUTE_MS = 60_000;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const SOON_MINUTES = 72 * MINUTES_PER_HOUR;
+
+function formatMinutes(totalMinutes) {
+  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+  const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
+  return days > 0 ? `${days}d ${hours}h` : `${hours}h ${totalMinutes % MINUTES_PER_HOUR}m`;
+}
+
+/**
+ * Rounds down. `isUrgent` is under 24 hours and `isSoon` under 72; both are false once closed.
+ *
+ * @param {string} deadline An ISO instant.
+ * @param {number} now Epoch milliseconds.
+ */
+export function getCountdown(deadline, now) {
+  const remainingMs = Date.parse(deadline) - now;
+  if (remainingMs <= 0) {
+    return { text: 'Closed', isClosed: true, isUrgent: false, isSoon: false };
+  }
+  const totalMinutes = Math.floor(remainingMs / MINUTE_MS);
+  return {
+    text: formatMinutes(totalMinutes),
+    isClosed: false,
+    isUrgent: totalMinutes < MINUTES_PER_DAY,
+    isSoon: totalMinutes < SOON_MINUTES,
+  };
+}

@@ -1,0 +1,65 @@
+// List rows call these, so they work on strings and create no moment object.
+import moment from 'moment';
+import { convertToWallClock, getZoneAbbreviation } from './timezones';
+
+const MONTH_NAMES = moment.monthsShort();
+const WEEKDAY_NAMES = moment.weekdaysShort();
+
+/** @param {string} date `YYYY-MM-DD`. */
+export function getDateParts(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return { year, monthName: MONTH_NAMES[month - 1], day };
+}
+
+function formatYearSuffix(year) {
+  return year === new Date().getFullYear() ? '' : `, ${year}`;
+}
+
+/** `Jan 23`; outside the current year, `Jan 23, 2026`. */
+export function formatDate(date) {
+  const { year, monthName, day } = getDateParts(date);
+  return `${monthName} ${day}${formatYearSuffix(year)}`;
+}
+
+/** `Sat, Jan 23`. */
+export function formatWeekdayDate(date) {
+  return `${WEEKDAY_NAMES[new Date(date).getUTCDay()]}, ${formatDate(date)}`;
+}
+
+/** `Jan 23–25`, `Jan 30 – Feb 2` or `Dec 28, 2026 – Jan 2, 2027`. */
+export function formatDateRange(startDate, endDate) {
+  if (startDate === endDate) {
+    return formatDate(startDate);
+  }
+  const start = getDateParts(startDate);
+  const end = getDateParts(endDate);
+  const startText = `${start.monthName} ${start.day}`;
+  if (start.year !== end.year) {
+    return `${startText}, ${start.year} – ${end.monthName} ${end.day}, ${end.year}`;
+  }
+  if (start.monthName !== end.monthName) {
+    return `${startText} – ${formatDate(endDate)}`;
+  }
+  return `${startText}–${end.day}${formatYearSuffix(end.year)}`;
+}
+
+/** `3:59 PM` or `15:59`, from `HH:mm`. */
+export function formatClockTime(time, is24Hour) {
+  if (is24Hour) {
+    return time;
+  }
+  const [hours, minutes] = time.split(':');
+  return `${Number(hours) % 12 || 12}:${minutes} ${Number(hours) < 12 ? 'AM' : 'PM'}`;
+}
+
+/** `3:59 PM`. */
+export function formatTime(instant, { timezone, is24Hour }) {
+  return formatClockTime(convertToWallClock(instant, timezone).split('T')[1], is24Hour);
+}
+
+/** `Thu, Jan 14 · 3:59 PM PST`; with `isShort`, `Jan 14, 3:59 PM PST`. */
+export function formatInstant(instant, { timezone, is24Hour, isShort = false }) {
+  const [date, time] = convertToWallClock(instant, timezone).split('T');
+  const timeText = `${formatClockTime(time, is24Hour)} ${getZoneAbbreviation(timezone, instant)}`;
+  return isShort ? `${formatDate(date)}, ${timeText}` : `${formatWeekdayDate(date)} · ${timeText}`;
+}

@@ -1,0 +1,72 @@
+import timezoneData from './generated/timezoneData.json';
+import { normalizeSearchText } from './search';
+import { getZoneAbbreviation } from './timezones';
+
+const GMT_NAME = 'GMT (UTC)';
+
+// The tz database names one city per zone, so the cities that host junior events are added here.
+const FEATURED_ZONES = [
+  {
+    timezone: 'America/New_York',
+    name: 'Eastern',
+    region: 'New York, Atlanta, Orlando',
+    keywords:
+      'ET EST EDT Miami Tampa Boca Raton Delray Beach Bradenton Lake Nona Florida Boston Philadelphia Washington Baltimore College Park Charlotte Raleigh Cary Charleston Macon Georgia Cincinnati Columbus Cleveland Ohio Kalamazoo Michigan Indianapolis Pittsburgh Virginia Carolina New Jersey',
+  },
+  {
+    timezone: 'America/Chicago',
+    name: 'Central',
+    region: 'Chicago, Dallas, Houston',
+    keywords:
+      'CT CST CDT Austin San Antonio Waco Texas Mobile Alabama Nashville Memphis New Orleans Minneapolis Milwaukee St. Louis Kansas City Omaha Tulsa Oklahoma Little Rock Illinois',
+  },
+  {
+    timezone: 'America/Denver',
+    name: 'Mountain',
+    region: 'Denver, Salt Lake City',
+    keywords: 'MT MST MDT Colorado Springs Utah Albuquerque New Mexico El Paso',
+  },
+  {
+    timezone: 'America/Phoenix',
+    name: 'Arizona',
+    region: 'Phoenix, Tucson',
+    keywords: 'MST Scottsdale Mesa Tempe Surprise',
+  },
+  {
+    timezone: 'America/Los_Angeles',
+    name: 'Pacific',
+    region: 'Los Angeles, San Diego, Seattle',
+    keywords:
+      'PT PST PDT San Francisco San Jose Sacramento Irvine Carson Indian Wells Palm Springs California Las Vegas Nevada Portland Oregon',
+  },
+  { timezone: 'America/Anchorage', name: 'Alaska', region: 'Anchorage', keywords: 'AKST AKDT' },
+  { timezone: 'Pacific/Honolulu', name: 'Hawaii', region: 'Honolulu', keywords: 'HST Maui' },
+  { timezone: 'UTC', name: GMT_NAME, region: 'Used for ITF deadlines', keywords: 'Greenwich' },
+];
+
+const FEATURED_NAMES = new Map(FEATURED_ZONES.map(({ timezone, name }) => [timezone, name]));
+
+/** @returns {string} Such as `Eastern`, `GMT (UTC)` or `Buenos Aires`. */
+export function getZoneName(timezone) {
+  return FEATURED_NAMES.get(timezone) ?? timezone.split('/').pop().replace(/_/g, ' ');
+}
+
+/** @returns {string} Such as `Arizona (MST)`, with the abbreviation in effect at `instant`. */
+export function formatZoneLabel(timezone, instant) {
+  const name = getZoneName(timezone);
+  return ['UTC', GMT_NAME].includes(name)
+    ? GMT_NAME
+    : `${name} (${getZoneAbbreviation(timezone, instant)})`;
+}
+
+/** @returns {{timezone: string, region: string}[]} The US zones and GMT first, then by city. */
+export function searchZones(query) {
+  const otherZones = Object.entries(timezoneData.countryByZone)
+    .filter(([timezone]) => !FEATURED_NAMES.has(timezone))
+    .map(([timezone, region]) => ({ timezone, name: getZoneName(timezone), region, keywords: '' }))
+    .sort((first, second) => (first.name < second.name ? -1 : 1));
+  const wordPrefix = ` ${normalizeSearchText(query)}`;
+  return [...FEATURED_ZONES, ...otherZones].filter(({ timezone, name, region, keywords }) =>
+    ` ${normalizeSearchText(`${name} ${region} ${keywords} ${timezone}`)}`.includes(wordPrefix),
+  );
+}
