@@ -1,0 +1,51 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { bundle, createConfig } from '@redocly/openapi-core';
+import openapiTS, { astToString } from 'openapi-typescript';
+
+const SPEC_URL = new URL('../server/openapi.yaml', import.meta.url);
+const OUTPUT_DIRECTORY = new URL('../src/api/generated/', import.meta.url);
+const HEADER = '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.\n\n';
+
+/** Returns `{ [schema]: { [field]: value } }` for the fields on which `getValue` is defined. */
+function collectByField(schemas, getValue) {
+  const result = {};
+  for (const [name, schema] of Object.entries(schemas)) {
+    for (const [field, property] of Object.entries(schema.properties ?? {})) {
+      const value = getValue(property.items ?? property);
+      if (value !== undefined) {
+        result[name] = { ...result[name], [field]: value };
+      }
+    }
+  }
+  return result;
+}
+
+async function generateConstants() {
+  const config = await createConfig({});
+  const result = await bundle({ ref: fileURLToPath(SPEC_URL), config, dereference: true });
+  const { schemas } = result.bundle.parsed.components;
+  const constants = {
+    ENUMS: collectByField(schemas, (property) => property.enum),
+    MAX_LENGTHS: collectByField(schemas, (property) => property.maxLength),
+  };
+  return Object.entries(constants)
+    .map(([name, value]) => `export const ${name} = ${JSON.stringify(value, null, 2)};\n`)
+    .join('\n');
+}
+
+const outputs = {
+  'schema.d.ts': HEADER + astToString(await openapiTS(SPEC_URL)),
+  'constants.js': HEADER + (await generateConstants()),
+};
+
+for (const [fileName, content] of Object.entries(outputs)) {
+  const fileUrl = new URL(fileName, OUTPUT_DIRECTORY);
+  if (!process.argv.includes('--check')) {
+    mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+    writeFileSync(fileUrl, content);
+  } else if (!existsSync(fileUrl) || readFileSync(fileUrl, 'utf8') !== content) {
+    console.error(`src/api/generated/${fileName} is stale: run \`npm run generate:api\`.`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,66 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const DEFAULT_DATABASE_URL = 'postgres://localhost/changeover_dev';
+const UNKNOWN_DATABASE_CODE = '3D000';
+
+/** DATABASE_URL or its default, with the operating-system user when it names none. */
+export function getDatabaseUrl() {
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
+}
+
+export function replaceDatabaseName(databaseUrl, name) {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+function quoteDatabaseName(databaseUrl) {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
+async function runStatement(connectionString, sql) {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    await client.query(sql);
+  } finally {
+    await client.end();
+  }
+}
+
+function runMaintenanceStatement(databaseUrl, sql) {
+  return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), sql);
+}
+
+async function createDatabaseIfMissing(databaseUrl) {
+  try {
+    await runStatement(databaseUrl, 'SELECT 1');
+  } catch (error) {
+    if (error.code !== UNKNOWN_DATABASE_CODE) {
+      throw error;
+    }
+    await runMaintenanceStatement(databaseUrl, `CREATE DATABASE ${quoteDatabaseName(databaseUrl)}`);
+  }
+}
+
+export async function ensureDatabase(databaseUrl) {
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+  } catch (error) {
+    const { host, username } = new URL(databaseUrl);
+    throw new Error(
+      `Cannot use PostgreSQL at ${host} as "${username}": ${error.message || error.code}.\n` +
+        'Start PostgreSQL, or set DATABASE_URL to a login that may create databases, for example\n' +
+        '  DATABASE_URL=postgres://user:password@localhost:5432/changeover_dev',
+      { cause: error },
+    );
+  }
+}
+
+export function dropDatabase(databaseUrl) {
+  const sql = `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`;
+  return runMaintenanceStatement(databaseUrl, sql);
+}

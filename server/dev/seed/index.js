@@ -1,0 +1,23 @@
+import { toLocalDate } from '../../src/domain/dates.js';
+import { writeFamily } from '../../src/features/sync/familyWrite.js';
+import { hasDemoAccounts, seedAccounts } from './accounts.js';
+import { seedChecklists } from './checklists.js';
+import { seedPlayers } from './players.js';
+import { seedTournaments } from './tournaments.js';
+
+async function seedFeatures(write) {
+  const demo = { today: toLocalDate(write.now, write.family.timezone) };
+  demo.players = await seedPlayers(write, demo);
+  demo.tournaments = await seedTournaments(write, demo);
+  await seedChecklists(write, demo);
+}
+
+/** Seeds once, in one transaction: an existing demo account is left as it is. */
+export async function seedDemoFamily(dependencies) {
+  await dependencies.db.transaction(async (trx) => {
+    if (!(await hasDemoAccounts(trx))) {
+      const familyId = await seedAccounts(trx);
+      await writeFamily({ ...dependencies, db: trx }, familyId, seedFeatures);
+    }
+  });
+}

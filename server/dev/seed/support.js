@@ -1,0 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
+import { createRecords } from '../../src/features/records/recordService.js';
+
+export function seedRecords(write, resource, inputs) {
+  const inputsWithIds = inputs.map((input) => ({ id: randomUUID(), ...input }));
+  return createRecords(write, resource, inputsWithIds);
+}
+
+export function toInstant(date, time, zone) {
+  return DateTime.fromISO(`${date}T${time}`, { zone }).toUTC().toISO();
+}

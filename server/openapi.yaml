@@ -1,0 +1,58 @@
+openapi: 3.0.3
+info:
+  title: Changeover API
+  version: 1.0.0
+  description: >-
+    Each feature's operations and schemas are in openapi/. A record of another family is a 404, also
+    when it is referenced as a parent; insufficient access is a 403; an invalid field is a 422.
+security:
+  - session: []
+paths:
+  /health:
+    $ref: './openapi/health.yaml#/paths/~1health'
+  /v1/auth/codes:
+    $ref: './openapi/auth.yaml#/paths/~1v1~1auth~1codes'
+  /v1/auth/sessions:
+    $ref: './openapi/auth.yaml#/paths/~1v1~1auth~1sessions'
+  /v1/auth/sessions/current:
+    $ref: './openapi/auth.yaml#/paths/~1v1~1auth~1sessions~1current'
+  /v1/auth/sessions/current/push-token:
+    $ref: './openapi/auth.yaml#/paths/~1v1~1auth~1sessions~1current~1push-token'
+  /v1/me:
+    $ref: './openapi/account.yaml#/paths/~1v1~1me'
+  /v1/family:
+    $ref: './openapi/account.yaml#/paths/~1v1~1family'
+  /v1/sync:
+    $ref: './openapi/sync.yaml#/paths/~1v1~1sync'
+  /v1/players:
+    $ref: './openapi/players.yaml#/paths/~1v1~1players'
+  /v1/players/{id}:
+    $ref: './openapi/players.yaml#/paths/~1v1~1players~1{id}'
+  /v1/tournaments:
+    $ref: './openapi/tournaments.yaml#/paths/~1v1~1tournaments'
+  /v1/tournaments/{id}:
+    $ref: './openapi/tournaments.yaml#/paths/~1v1~1tournaments~1{id}'
+  /v1/checklist-items:
+    $ref: './openapi/checklistItems.yaml#/paths/~1v1~1checklist-items'
+  /v1/checklist-items/{id}:
+    $ref: './openapi/checklistItems.yaml#/paths/~1v1~1checklist-items~1{id}'
+components:
+  securitySchemes:
+    session: { type: http, scheme: bearer }
+  schemas:
+    Problem:
+      $ref: './openapi/common.yaml#/components/schemas/Problem'
+    Account:
+      $ref: './openapi/account.yaml#/components/schemas/Account'
+    User:
+      $ref: './openapi/account.yaml#/components/schemas/User'
+    Family:
+      $ref: './openapi/account.yaml#/components/schemas/Family'
+    Pull:
+      $ref: './openapi/sync.yaml#/components/schemas/Pull'
+    Player:
+      $ref: './openapi/players.yaml#/components/schemas/Player'
+    Tournament:
+      $ref: './openapi/tournaments.yaml#/components/schemas/Tournament'
+    ChecklistItem:
+      $ref: './openapi/checklistItems.yaml#/components/schemas/ChecklistItem'

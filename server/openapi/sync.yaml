@@ -1,0 +1,48 @@
+paths:
+  /v1/sync:
+    get:
+      operationId: pullChanges
+      parameters:
+        - name: cursor
+          in: query
+          description: From the previous pull. An absent or inapplicable cursor causes a full reset.
+          allowEmptyValue: true
+          schema: { type: string, maxLength: 500 }
+      responses:
+        '200':
+          description: What changed since the cursor, read from one snapshot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Pull' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+components:
+  schemas:
+    Pull:
+      description: account is present on a reset and when it changed. Empty collections are omitted.
+      type: object
+      additionalProperties: false
+      required: [cursor, isReset, changes, deletions]
+      properties:
+        cursor: { type: string }
+        isReset: { type: boolean, description: The changes replace all cached records. }
+        account: { $ref: './account.yaml#/components/schemas/Account' }
+        changes: { $ref: '#/components/schemas/Changes' }
+        deletions:
+          description: Ids of deleted records by collection.
+          type: object
+          additionalProperties:
+            type: array
+            items: { $ref: './common.yaml#/components/schemas/Uuid' }
+    Changes:
+      type: object
+      additionalProperties: false
+      properties:
+        players:
+          type: array
+          items: { $ref: './players.yaml#/components/schemas/Player' }
+        tournaments:
+          type: array
+          items: { $ref: './tournaments.yaml#/components/schemas/Tournament' }
+        checklistItems:
+          type: array
+          items: { $ref: './checklistItems.yaml#/components/schemas/ChecklistItem' }

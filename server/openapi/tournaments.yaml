@@ -1,0 +1,132 @@
+paths:
+  /v1/tournaments:
+    get:
+      operationId: listTournaments
+      responses:
+        '200':
+          description: The family's records.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: '#/components/schemas/Tournament' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+    post:
+      operationId: createTournament
+      description: Without checklistItems, the tournament gets the default checklist.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+        - $ref: './common.yaml#/components/parameters/FamilyId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TournamentCreate' }
+      responses:
+        '201':
+          description: The stored tournament.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Tournament' }
+        '204': { $ref: './common.yaml#/components/responses/Repeated' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /v1/tournaments/{id}:
+    patch:
+      operationId: updateTournament
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+        - $ref: './common.yaml#/components/parameters/FamilyId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TournamentPatch' }
+      responses:
+        '200':
+          description: The updated tournament.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Tournament' }
+        '204': { $ref: './common.yaml#/components/responses/Repeated' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+    delete:
+      operationId: deleteTournament
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+        - $ref: './common.yaml#/components/parameters/FamilyId'
+      responses:
+        '204': { $ref: './common.yaml#/components/responses/NoContent' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+components:
+  schemas:
+    Tournament:
+      description: Calendar access receives only the required fields.
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          playerId,
+          name,
+          startDate,
+          endDate,
+          venueName,
+          address,
+          city,
+          timezone,
+          status,
+          entryDeadline,
+          withdrawalDeadline,
+        ]
+      properties: &tournamentProperties
+        id: { $ref: './common.yaml#/components/schemas/Uuid' }
+        playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
+        name: { type: string, minLength: 1, maxLength: 80 }
+        startDate: { $ref: './common.yaml#/components/schemas/Date' }
+        endDate: { $ref: './common.yaml#/components/schemas/Date' }
+        venueName: { type: string, maxLength: 120 }
+        address: { type: string, maxLength: 300 }
+        city: { type: string, maxLength: 80 }
+        timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        status: { type: string, enum: [planned, entered, withdrawn, completed] }
+        entryDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
+        withdrawalDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
+        lat: { type: number, minimum: -90, maximum: 90, nullable: true }
+        lng: { type: number, minimum: -180, maximum: 180, nullable: true }
+        division: { type: string, maxLength: 80 }
+        notes: { type: string, maxLength: 5000 }
+        sourceUrl: { type: string, maxLength: 2000 }
+        isAlternate: { type: boolean }
+    TournamentCreate:
+      type: object
+      additionalProperties: false
+      required: [id, playerId, name, startDate, endDate]
+      properties:
+        id: { $ref: './common.yaml#/components/schemas/Uuid' }
+        playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
+        name: { $ref: '#/components/schemas/Tournament/properties/name' }
+        startDate: { $ref: './common.yaml#/components/schemas/Date' }
+        endDate: { $ref: './common.yaml#/components/schemas/Date' }
+        venueName: { $ref: '#/components/schemas/Tournament/properties/venueName' }
+        address: { $ref: '#/components/schemas/Tournament/properties/address' }
+        city: { $ref: '#/components/schemas/Tournament/properties/city' }
+        timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        status: { $ref: '#/components/schemas/Tournament/properties/status' }
+        entryDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
+        withdrawalDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
+        lat: { $ref: '#/components/schemas/Tournament/properties/lat' }
+        lng: { $ref: '#/components/schemas/Tournament/properties/lng' }
+        division: { $ref: '#/components/schemas/Tournament/properties/division' }
+        notes: { $ref: '#/components/schemas/Tournament/properties/notes' }
+        sourceUrl: { $ref: '#/components/schemas/Tournament/properties/sourceUrl' }
+        isAlternate: { $ref: '#/components/schemas/Tournament/properties/isAlternate' }
+        checklistItems:
+          type: array
+          maxItems: 200
+          items: { $ref: './checklistItems.yaml#/components/schemas/InitialChecklistItem' }
+    TournamentPatch:
+      type: object
+      additionalProperties: false
+      properties: *tournamentProperties

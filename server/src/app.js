@@ -1,0 +1,37 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { createAccountRouter } from './features/account/accountRoutes.js';
+import { createAuthRouter } from './features/auth/authRoutes.js';
+import { createHealthRouter } from './features/health/healthRoutes.js';
+import { createRecordRouter } from './features/records/recordRoutes.js';
+import { RESOURCES } from './features/resources.js';
+import { createSyncRouter } from './features/sync/syncRoutes.js';
+import { createRequestLogger } from './logger.js';
+import { createAuthenticator } from './middleware/authenticate.js';
+import { handleError, handleNotFound } from './middleware/handleError.js';
+import { createRequestValidator } from './middleware/validateRequest.js';
+
+export function createApp(dependencies) {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustProxy);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use('/v1', createAuthenticator(dependencies));
+  app.use(express.json({ limit: '100kb' }));
+  app.use(createRequestValidator(config));
+
+  app.use(createSyncRouter(dependencies));
+  app.use(createRecordRouter(dependencies, RESOURCES));
+  app.use(createAuthRouter(dependencies));
+  app.use(createAccountRouter(dependencies));
+  app.use(createHealthRouter(dependencies));
+
+  app.use(handleNotFound);
+  app.use(handleError);
+  return app;
+}

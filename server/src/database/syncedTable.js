@@ -1,0 +1,39 @@
+// Applied migrations depend on the output of these functions: extend them, never change it.
+
+/**
+ * Creates the table of a synced collection. Its triggers stamp each inserted or updated row with
+ * the family's revision, and leave a tombstone for each deleted row, cascaded deletions included.
+ */
+export async function createSyncedTable(knex, collection, defineColumns) {
+  await knex.schema.createTable(collection, (table) => {
+    table.uuid('id').primary();
+    table.uuid('familyId').notNullable().references('families.id').onDelete('CASCADE');
+    table.bigint('revision').notNullable();
+    table.unique(['familyId', 'id']);
+    table.index(['familyId', 'revision']);
+    defineColumns(table);
+  });
+  await knex.raw(
+    `CREATE TRIGGER stamp_revision BEFORE INSERT OR UPDATE ON ??
+     FOR EACH ROW EXECUTE FUNCTION stamp_revision('${collection}')`,
+    [collection],
+  );
+  await knex.raw(
+    `CREATE TRIGGER insert_tombstone AFTER DELETE ON ??
+     FOR EACH ROW EXECUTE FUNCTION insert_tombstone('${collection}')`,
+    [collection],
+  );
+}
+
+/** Adds a cascading reference to a record of the same family. */
+export function addParentKey(table, column, parentCollection, { isNullable = false } = {}) {
+  const builder = table.uuid(column).index();
+  if (!isNullable) {
+    builder.notNullable();
+  }
+  table
+    .foreign(['familyId', column])
+    .references(['familyId', 'id'])
+    .inTable(parentCollection)
+    .onDelete('CASCADE');
+}

@@ -1,0 +1,31 @@
+import { validateRequired } from './fieldErrors.js';
+
+const DEFAULT_LABELS = {
+  registration: ['Entry submitted', 'Entry confirmed'],
+  travel: ['Flight booked', 'Hotel booked', 'Car booked'],
+  equipment: ['Racquets strung', 'Shoes', 'Grips', 'Water bottle'],
+  documents: ['ID', 'Membership card'],
+};
+
+/** The default items, each category followed by the family's `templates`, without duplicates. */
+export function buildChecklistItems({ tournamentId, templates = [], generateId }) {
+  const items = Object.entries(DEFAULT_LABELS).flatMap(([category, defaultLabels]) => {
+    const templateLabels = templates
+      .filter((template) => template.category === category)
+      .map((template) => template.label)
+      .sort();
+    const labels = new Set([...defaultLabels, ...templateLabels]);
+    return [...labels].map((label) => ({ category, label }));
+  });
+  return items.map((item, sortOrder) => ({
+    id: generateId(),
+    tournamentId,
+    ...item,
+    done: false,
+    sortOrder,
+  }));
+}
+
+export function validateChecklistItem(item) {
+  return validateRequired(item, ['label']);
+}

@@ -1,0 +1,11 @@
+const MAX_EMAIL_LENGTH = 254;
+const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([\w-]+\.)+[\w-]{2,}$/;
+
+export function normalizeEmail(email) {
+  return email.trim().toLowerCase();
+}
+
+/** True for exactly one bare address: no display name, list or whitespace. */
+export function isEmailAddress(email) {
+  return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
+}

@@ -1,0 +1,39 @@
+import { Problem } from '../../problem.js';
+
+export function isSubscriptionActive({ subscriptionExpiresAt }, now) {
+  return subscriptionExpiresAt !== null && new Date(subscriptionExpiresAt) > now;
+}
+
+/** @returns {'full' | 'calendar'} */
+export function getAccess({ role, family, now }) {
+  return role === 'owner' || isSubscriptionActive(family, now) ? 'full' : 'calendar';
+}
+
+const PERMISSION_CHECKS = {
+  calendar: () => true,
+  full: (actor) => actor.access === 'full',
+  owner: (actor) => actor.role === 'owner',
+};
+
+/** @param {'calendar' | 'full' | 'owner'} permission */
+export function assertPermission(actor, permission) {
+  if (!PERMISSION_CHECKS[permission](actor)) {
+    const detail = `The operation requires ${permission} permission; role is ${actor.role} and access is ${actor.access}`;
+    throw new Problem(403, 'forbidden', detail);
+  }
+}
+
+export function getReadPermission(resource) {
+  return resource.calendarFields ? 'calendar' : 'full';
+}
+
+export function getReadableResources(resources, access) {
+  return access === 'full' ? resources : resources.filter((resource) => resource.calendarFields);
+}
+
+/** Restricts `query` to the fields and rows of `resource` that `access` may read. */
+export function selectReadable(query, resource, access) {
+  return access === 'full'
+    ? query.select(resource.fields)
+    : query.select(resource.calendarFields).modify(resource.calendarFilter);
+}

@@ -1,0 +1,46 @@
+import { validateRequired } from '../../domain/fieldErrors.js';
+import { assertValid } from '../../problem.js';
+import { markAccountChanged } from '../sync/familyWrite.js';
+import { FAMILY_FIELDS, getUser, serializeFamily } from './accountQueries.js';
+
+const MAX_DISPLAY_NAME_LENGTH = 40;
+
+export async function createFamily(trx, ownerUserId, { timezone = 'UTC', currency = 'USD' }) {
+  const [family] = await trx('families').insert({ ownerUserId, timezone, currency }, ['id']);
+  await trx('memberships').insert({ familyId: family.id, userId: ownerUserId, role: 'owner' });
+  return family.id;
+}
+
+export async function findOrCreateUser(trx, { email, timezone, currency }) {
+  const displayName = email.split('@')[0].slice(0, MAX_DISPLAY_NAME_LENGTH);
+  const [created] = await trx('users')
+    .insert({ email, displayName }, ['id'])
+    .onConflict('email')
+    .ignore();
+  if (created) {
+    await createFamily(trx, created.id, { timezone, currency });
+    return created.id;
+  }
+  const existing = await trx('users').where({ email }).first('id');
+  return existing.id;
+}
+
+export async function updateUser(write, userId, patch) {
+  const current = await getUser(write.trx, userId);
+  const user = { ...current, ...patch };
+  user.displayName = user.displayName.trim();
+  assertValid(validateRequired(user, ['displayName']));
+  await write.trx('users').where({ id: userId }).update(user);
+  await markAccountChanged(write);
+  return user;
+}
+
+export async function updateFamily(write, patch) {
+  const { id, timezone, currency } = { ...write.family, ...patch };
+  const [family] = await write
+    .trx('families')
+    .where({ id })
+    .update({ timezone, currency }, FAMILY_FIELDS);
+  await markAccountChanged(write);
+  return serializeFamily(family, write.now);
+}

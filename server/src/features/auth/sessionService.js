@@ -1,0 +1,67 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { getAccess } from '../access/policy.js';
+import { FAMILY_FIELDS } from '../account/accountQueries.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const TOKEN_BYTE_COUNT = 32;
+
+function hashToken(token) {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+function getExpiry(now) {
+  return new Date(now.getTime() + SESSION_LIFETIME_MS);
+}
+
+export async function createSession(trx, userId, now) {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await trx('sessions').where({ userId }).where('expiresAt', '<=', now).delete();
+  await trx('sessions').insert({ userId, tokenHash: hashToken(token), expiresAt: getExpiry(now) });
+  return token;
+}
+
+/** The query also reads everything that a sync cursor holds, so an unchanged pull needs no other. */
+export async function authenticateSession({ db, clock }, token) {
+  const now = clock.now();
+  const row = await db('sessions')
+    .join('users', 'users.id', 'sessions.userId')
+    .join('memberships', 'memberships.userId', 'sessions.userId')
+    .join('families', 'families.id', 'memberships.familyId')
+    .where({ tokenHash: hashToken(token) })
+    .where('sessions.expiresAt', '>', now)
+    .first(
+      { sessionId: 'sessions.id', epoch: db('databaseEpoch').first('epoch') },
+      'sessions.expiresAt',
+      'sessions.userId',
+      'hasAiConsent',
+      'role',
+      ...FAMILY_FIELDS,
+    );
+  if (!row) {
+    return undefined;
+  }
+  const { sessionId, expiresAt, userId, hasAiConsent, role, epoch, ...family } = row;
+  // Extending at most once a day keeps a write out of nearly every request.
+  if (getExpiry(now) - new Date(expiresAt) >= DAY_MS) {
+    await db('sessions')
+      .where({ id: sessionId })
+      .update({ expiresAt: getExpiry(now) });
+  }
+  const access = getAccess({ role, family, now });
+  return { sessionId, userId, hasAiConsent, role, access, family, epoch };
+}
+
+export async function setPushToken({ db }, sessionId, pushToken) {
+  await db.transaction(async (trx) => {
+    if (pushToken !== null) {
+      // A token identifies a phone, so it moves away from any session that the phone left behind.
+      await trx('sessions').where({ pushToken }).update({ pushToken: null });
+    }
+    await trx('sessions').where({ id: sessionId }).update({ pushToken });
+  });
+}
+
+export async function revokeSession({ db }, sessionId) {
+  await db('sessions').where({ id: sessionId }).delete();
+}

@@ -1,0 +1,76 @@
+import { isEmailAddress, normalizeEmail } from '../../domain/email.js';
+import { createFieldError } from '../../domain/fieldErrors.js';
+import { createValidationProblem, Problem } from '../../problem.js';
+import { findOrCreateUser } from '../account/accountService.js';
+import { createSession } from './sessionService.js';
+import { consumeCode, issueCode } from './signInCodes.js';
+import { createSignInLimiter } from './signInLimits.js';
+import { buildSignInMail } from './signInMail.js';
+
+const CODE_REJECTIONS = {
+  invalid: { code: 'invalid_code', detail: 'code does not match the latest code sent to email' },
+  expired: { code: 'code_expired', detail: 'code has expired or has no attempts left' },
+};
+
+function createEmailProblem(detail) {
+  return createValidationProblem([createFieldError('email', 'invalid', detail)]);
+}
+
+function parseEmail(text) {
+  const email = normalizeEmail(text);
+  if (!isEmailAddress(email)) {
+    throw createEmailProblem('email must be one e-mail address');
+  }
+  return email;
+}
+
+function toMailProblem(error) {
+  const isRecipientRejected = error.command === 'RCPT TO' && error.responseCode >= 500;
+  return isRecipientRejected
+    ? createEmailProblem('email was rejected by the mail server')
+    : new Problem(503, 'mail_unavailable', 'The mail server is unavailable', { cause: error });
+}
+
+/** Starts a session for a verified `email`, creating the user and their family on first use. */
+export async function signInUser(trx, { email, timezone, currency }, now) {
+  const userId = await findOrCreateUser(trx, { email, timezone, currency });
+  return createSession(trx, userId, now);
+}
+
+export function createSignInService(dependencies) {
+  const { db, clock, mailer } = dependencies;
+  const requestLimiter = createSignInLimiter(dependencies, 'codeRequests');
+  const attemptLimiter = createSignInLimiter(dependencies, 'failedAttempts');
+
+  async function sendCode(input, ip) {
+    const email = parseEmail(input.email);
+    await requestLimiter.consume({ email, ip });
+    const code = await issueCode(dependencies, email);
+    try {
+      await mailer.send(buildSignInMail(email, code));
+    } catch (error) {
+      throw toMailProblem(error);
+    }
+  }
+
+  async function exchangeCode(input, ip) {
+    const email = parseEmail(input.email);
+    // Counted first and refunded on success, so that parallel guesses cannot exceed the limit.
+    await attemptLimiter.consume({ email, ip });
+    const result = await db.transaction(async (trx) => {
+      const code = input.code.replace(/\s/g, '');
+      const outcome = await consumeCode(trx, dependencies, { email, code });
+      return outcome === 'accepted'
+        ? { token: await signInUser(trx, { ...input, email }, clock.now()) }
+        : { rejection: CODE_REJECTIONS[outcome] };
+    });
+    if (result.rejection) {
+      const { code, detail } = result.rejection;
+      throw new Problem(422, code, detail, { errors: [createFieldError('code', code, detail)] });
+    }
+    await attemptLimiter.refund({ email, ip });
+    return result.token;
+  }
+
+  return { sendCode, exchangeCode };
+}

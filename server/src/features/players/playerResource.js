@@ -1,0 +1,32 @@
+import { toLocalDate } from '../../domain/dates.js';
+import { applyPlayerPatch, validatePlayer } from '../../domain/player.js';
+import { defineResource } from '../records/resource.js';
+
+const CALENDAR_FIELDS = ['id', 'name', 'colorIndex'];
+
+export const playerResource = defineResource({
+  collection: 'players',
+  path: '/v1/players',
+  limit: 12,
+  fields: [
+    ...CALENDAR_FIELDS,
+    'birthDate',
+    'playStyle',
+    'hand',
+    'allergies',
+    'nonFoodAllergies',
+    'graduationYear',
+    'createdAt',
+  ],
+  calendarFields: CALENDAR_FIELDS,
+  getDefaults: ({ now }) => ({
+    colorIndex: 0,
+    allergies: [],
+    nonFoodAllergies: [],
+    graduationYear: null,
+    createdAt: now.toISOString(),
+  }),
+  applyPatch: applyPlayerPatch,
+  validate: (player, { write }) =>
+    validatePlayer(player, toLocalDate(write.now, write.family.timezone)),
+});

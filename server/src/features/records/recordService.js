@@ -1,0 +1,91 @@
+import { createFieldError } from '../../domain/fieldErrors.js';
+import { assertValid, Problem } from '../../problem.js';
+import {
+  countRecords,
+  createNotFoundProblem,
+  deleteRow,
+  findRecord,
+  getRecord,
+  hasTombstone,
+  insertRows,
+  loadParents,
+  updateRow,
+} from './recordQueries.js';
+
+/** Keeps the resource's fields and trims their text. */
+function normalizeRecord(resource, values) {
+  return Object.fromEntries(
+    resource.fields.map((field) => {
+      const value = values[field];
+      return [field, typeof value === 'string' ? value.trim() : value];
+    }),
+  );
+}
+
+function validateImmutableFields(resource, record, previous) {
+  return ['id', ...resource.immutableFields]
+    .filter((field) => record[field] !== previous[field])
+    .map((field) => createFieldError(field, 'immutable', `${field} must stay ${previous[field]}`));
+}
+
+async function assertWithinLimit(write, resource, addedCount) {
+  const { collection, limit } = resource;
+  if (limit !== undefined && (await countRecords(write, resource)) + addedCount > limit) {
+    const detail = `A family must not have more than ${limit} ${collection}`;
+    throw new Problem(422, 'limit_exceeded', detail, { limit });
+  }
+}
+
+async function runHooks(hooks, write, argument) {
+  for (const hook of hooks) {
+    await hook(write, argument);
+  }
+}
+
+/** Validates and inserts `inputs` in bulk, and returns the stored records in the same order. */
+export async function createRecords(write, resource, inputs) {
+  if (inputs.length === 0) {
+    return [];
+  }
+  const defaults = resource.getDefaults(write);
+  const records = inputs.map((input) => normalizeRecord(resource, { ...defaults, ...input }));
+  const parentsByIndex = await loadParents(write, resource, records);
+  records.forEach((record, index) => {
+    assertValid(resource.validate(record, { write, parents: parentsByIndex[index] }));
+  });
+  await assertWithinLimit(write, resource, records.length);
+  const stored = await insertRows(write, resource, records);
+  const changes = stored.map((record, index) => ({ record, input: inputs[index] }));
+  await runHooks(resource.afterSave, write, changes);
+  return stored;
+}
+
+export async function createRecord(write, resource, input) {
+  if (resource.isUpsert && (await findRecord(write.trx, resource, write.family.id, input.id))) {
+    return updateRecord(write, resource, input.id, input);
+  }
+  const [record] = await createRecords(write, resource, [input]);
+  return record;
+}
+
+export async function updateRecord(write, resource, id, patch) {
+  const previous = await getRecord(write.trx, resource, write.family.id, id);
+  const merged = normalizeRecord(resource, resource.applyPatch(previous, patch));
+  const [parents] = await loadParents(write, resource, [merged]);
+  assertValid(validateImmutableFields(resource, merged, previous));
+  assertValid(resource.validate(merged, { write, parents, previous }));
+  const record = await updateRow(write, resource, merged);
+  await runHooks(resource.afterSave, write, [{ record, previous, input: patch }]);
+  return record;
+}
+
+/** Deleting a record again succeeds, because two phones can each queue the same deletion. */
+export async function deleteRecord(write, resource, id) {
+  const record = await findRecord(write.trx, resource, write.family.id, id);
+  if (record) {
+    await runHooks(resource.beforeDelete, write, record);
+    await deleteRow(write, resource, id);
+  } else if (!(await hasTombstone(write, resource, id))) {
+    throw createNotFoundProblem(resource.collection, id);
+  }
+}

@@ -1,0 +1,5 @@
+import { checklistItemResource } from './checklistItems/checklistItemResource.js';
+import { playerResource } from './players/playerResource.js';
+import { tournamentResource } from './tournaments/tournamentResource.js';
+
+export const RESOURCES = [playerResource, tournamentResource, checklistItemResource];

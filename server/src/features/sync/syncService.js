@@ -1,0 +1,54 @@
+import { getReadableResources, isSubscriptionActive } from '../access/policy.js';
+import { getAccount } from '../account/accountQueries.js';
+import { listRecords } from '../records/recordQueries.js';
+import { RESOURCES } from '../resources.js';
+import { decodeCursor, encodeCursor } from './cursor.js';
+import { readSnapshot } from './snapshot.js';
+
+async function readChanges(trx, { family, access }, sinceRevision) {
+  const changes = {};
+  for (const resource of getReadableResources(RESOURCES, access)) {
+    const scope = { familyId: family.id, access, sinceRevision };
+    const records = await listRecords(trx, resource, scope);
+    if (records.length > 0) {
+      changes[resource.collection] = records;
+    }
+  }
+  return changes;
+}
+
+async function readDeletions(trx, { family, access }, sinceRevision) {
+  const collections = getReadableResources(RESOURCES, access).map(({ collection }) => collection);
+  const rows = await trx('tombstones')
+    .where({ familyId: family.id })
+    .where('revision', '>', sinceRevision)
+    .whereIn('collection', collections)
+    .groupBy('collection')
+    .select('collection', trx.raw('array_agg(id) AS ids'));
+  return Object.fromEntries(rows.map(({ collection, ids }) => [collection, ids]));
+}
+
+function hasAccountChanged(since, family, now) {
+  return (
+    family.accountRevision > since.revision ||
+    isSubscriptionActive(family, now) !== since.isSubscriptionActive
+  );
+}
+
+export async function pullChanges(dependencies, auth, cursor = '') {
+  if (cursor === encodeCursor(auth, dependencies.clock.now())) {
+    return { cursor, isReset: false, changes: {}, deletions: {} };
+  }
+  return readSnapshot(dependencies, auth, async (trx, reader, now) => {
+    const since = decodeCursor(cursor, reader);
+    const isReset = since === undefined;
+    const shouldSendAccount = isReset || hasAccountChanged(since, reader.family, now);
+    return {
+      cursor: encodeCursor(reader, now),
+      isReset,
+      ...(shouldSendAccount && { account: await getAccount(trx, reader, now) }),
+      changes: await readChanges(trx, reader, since?.revision),
+      deletions: isReset ? {} : await readDeletions(trx, reader, since.revision),
+    };
+  });
+}

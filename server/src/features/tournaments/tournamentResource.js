@@ -1,0 +1,46 @@
+import { applyTournamentPatch, validateTournament } from '../../domain/tournament.js';
+import { createChecklists } from '../checklistItems/createChecklists.js';
+import { defineResource } from '../records/resource.js';
+
+const CALENDAR_FIELDS = [
+  'id',
+  'playerId',
+  'name',
+  'startDate',
+  'endDate',
+  'venueName',
+  'address',
+  'city',
+  'timezone',
+  'status',
+  'entryDeadline',
+  'withdrawalDeadline',
+];
+
+export const tournamentResource = defineResource({
+  collection: 'tournaments',
+  path: '/v1/tournaments',
+  limit: 2000,
+  fields: [...CALENDAR_FIELDS, 'lat', 'lng', 'division', 'notes', 'sourceUrl', 'isAlternate'],
+  calendarFields: CALENDAR_FIELDS,
+  parents: { playerId: 'players' },
+  immutableFields: ['playerId'],
+  getDefaults: ({ family }) => ({
+    venueName: '',
+    address: '',
+    city: '',
+    timezone: family.timezone,
+    status: 'planned',
+    entryDeadline: null,
+    withdrawalDeadline: null,
+    lat: null,
+    lng: null,
+    division: '',
+    notes: '',
+    sourceUrl: '',
+    isAlternate: false,
+  }),
+  applyPatch: applyTournamentPatch,
+  validate: validateTournament,
+  afterSave: [createChecklists],
+});

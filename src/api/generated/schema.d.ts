@@ -1,0 +1,1056 @@
+// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/auth/codes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description E-mails a code. Known and unknown addresses get the same response. */
+        post: operations["sendSignInCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/auth/sessions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description The first sign-in creates a family with the given timezone and currency. */
+        post: operations["createSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/auth/sessions/current": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deleteSession"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/auth/sessions/current/push-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["setPushToken"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: operations["updateUser"];
+        trace?: never;
+    };
+    "/v1/family": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: operations["updateFamily"];
+        trace?: never;
+    };
+    "/v1/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["pullChanges"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/players": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listPlayers"];
+        put?: never;
+        post: operations["createPlayer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/players/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deletePlayer"];
+        options?: never;
+        head?: never;
+        patch: operations["updatePlayer"];
+        trace?: never;
+    };
+    "/v1/tournaments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listTournaments"];
+        put?: never;
+        /** @description Without checklistItems, the tournament gets the default checklist. */
+        post: operations["createTournament"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/tournaments/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deleteTournament"];
+        options?: never;
+        head?: never;
+        patch: operations["updateTournament"];
+        trace?: never;
+    };
+    "/v1/checklist-items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listChecklistItems"];
+        put?: never;
+        post: operations["createChecklistItem"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/v1/checklist-items/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deleteChecklistItem"];
+        options?: never;
+        head?: never;
+        patch: operations["updateChecklistItem"];
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @description An RFC 9457 problem document. */
+        Problem: {
+            type: string;
+            title: string;
+            status: number;
+            /** @description Stable and in snake_case. */
+            code: string;
+            detail: string;
+            errors?: components["schemas"]["FieldError"][];
+            /** @description The limit that the request exceeded. */
+            limit?: number;
+        };
+        Account: {
+            user: components["schemas"]["User"];
+            family: components["schemas"]["Family"];
+            /** @enum {string} */
+            role: "owner" | "member";
+            /** @enum {string} */
+            access: "full" | "calendar";
+            members: components["schemas"]["Member"][];
+        };
+        User: {
+            id: components["schemas"]["Uuid"];
+            email: string;
+            displayName: string;
+            hasAiConsent: boolean;
+            notifyByPush: boolean;
+            notifyByEmail: boolean;
+            remindEntry: boolean;
+            remindWithdrawal: boolean;
+            remindCustom: boolean;
+            remindCancellation: boolean;
+            remindFinal: boolean;
+        };
+        Family: {
+            id: components["schemas"]["Uuid"];
+            ownerUserId: components["schemas"]["Uuid"];
+            timezone: components["schemas"]["Timezone"];
+            currency: components["schemas"]["Currency"];
+            subscriptionActive: boolean;
+            subscriptionExpiresAt: components["schemas"]["NullableInstant"];
+        };
+        /** @description account is present on a reset and when it changed. Empty collections are omitted. */
+        Pull: {
+            cursor: string;
+            /** @description The changes replace all cached records. */
+            isReset: boolean;
+            account?: components["schemas"]["Account"];
+            changes: components["schemas"]["Changes"];
+            /** @description Ids of deleted records by collection. */
+            deletions: {
+                [key: string]: components["schemas"]["Uuid"][];
+            };
+        };
+        /** @description Calendar access receives only the required fields. */
+        Player: {
+            id: components["schemas"]["Uuid"];
+            name: string;
+            birthDate?: components["schemas"]["Date"];
+            /** @enum {string} */
+            playStyle?: "baseline" | "all_court" | "serve_and_volley" | "counterpuncher";
+            /** @enum {string} */
+            hand?: "left" | "right";
+            allergies?: components["schemas"]["AllergyList"];
+            nonFoodAllergies?: components["schemas"]["AllergyList"];
+            colorIndex: number;
+            graduationYear?: number | null;
+            createdAt?: components["schemas"]["Instant"];
+        };
+        /** @description Calendar access receives only the required fields. */
+        Tournament: {
+            id: components["schemas"]["Uuid"];
+            playerId: components["schemas"]["Uuid"];
+            name: string;
+            startDate: components["schemas"]["Date"];
+            endDate: components["schemas"]["Date"];
+            venueName: string;
+            address: string;
+            city: string;
+            timezone: components["schemas"]["Timezone"];
+            /** @enum {string} */
+            status: "planned" | "entered" | "withdrawn" | "completed";
+            entryDeadline: components["schemas"]["NullableInstant"];
+            withdrawalDeadline: components["schemas"]["NullableInstant"];
+            lat?: number | null;
+            lng?: number | null;
+            division?: string;
+            notes?: string;
+            sourceUrl?: string;
+            isAlternate?: boolean;
+        };
+        ChecklistItem: {
+            id: components["schemas"]["Uuid"];
+            tournamentId: components["schemas"]["Uuid"];
+            /** @enum {string} */
+            category: "registration" | "travel" | "equipment" | "documents";
+            label: string;
+            done: boolean;
+            sortOrder: number;
+        };
+        FieldError: {
+            field: string;
+            code: string;
+            detail: string;
+        };
+        SignInCodeRequest: {
+            email: string;
+        };
+        /**
+         * Format: time-zone
+         * @description An IANA zone name.
+         */
+        Timezone: string;
+        /** @description An ISO 4217 code. */
+        Currency: string;
+        SessionRequest: {
+            email: string;
+            code: string;
+            timezone?: components["schemas"]["Timezone"];
+            currency?: components["schemas"]["Currency"];
+        };
+        Session: {
+            token: string;
+        };
+        PushTokenRequest: {
+            pushToken: string | null;
+        };
+        /**
+         * Format: uuid
+         * @description Lowercase.
+         */
+        Uuid: string;
+        displayName: string;
+        UserPatch: {
+            displayName?: components["schemas"]["displayName"];
+            hasAiConsent?: boolean;
+            notifyByPush?: boolean;
+            notifyByEmail?: boolean;
+            remindEntry?: boolean;
+            remindWithdrawal?: boolean;
+            remindCustom?: boolean;
+            remindCancellation?: boolean;
+            remindFinal?: boolean;
+        };
+        FamilyPatch: {
+            timezone?: components["schemas"]["Timezone"];
+            currency?: components["schemas"]["Currency"];
+        };
+        /** Format: date-time */
+        NullableInstant: string | null;
+        Member: {
+            userId: components["schemas"]["Uuid"];
+            displayName: string;
+            /** @enum {string} */
+            role: "owner" | "member";
+            /** @description Only with full access. */
+            email?: string;
+        };
+        /**
+         * Format: date
+         * @description A calendar date from 1900 to 2199.
+         */
+        Date: string;
+        AllergyList: string[];
+        /** Format: date-time */
+        Instant: string;
+        Changes: {
+            players?: components["schemas"]["Player"][];
+            tournaments?: components["schemas"]["Tournament"][];
+            checklistItems?: components["schemas"]["ChecklistItem"][];
+        };
+        PlayerCreate: {
+            id: components["schemas"]["Uuid"];
+            name: string;
+            birthDate: components["schemas"]["Date"];
+            /** @enum {string} */
+            playStyle: "baseline" | "all_court" | "serve_and_volley" | "counterpuncher";
+            /** @enum {string} */
+            hand: "left" | "right";
+            allergies?: components["schemas"]["AllergyList"];
+            nonFoodAllergies?: components["schemas"]["AllergyList"];
+            colorIndex?: number;
+            graduationYear?: number | null;
+            createdAt?: components["schemas"]["Instant"];
+        };
+        name: string;
+        /** @enum {string} */
+        playStyle: "baseline" | "all_court" | "serve_and_volley" | "counterpuncher";
+        /** @enum {string} */
+        hand: "left" | "right";
+        colorIndex: number;
+        graduationYear: number | null;
+        PlayerPatch: {
+            name?: components["schemas"]["name"];
+            birthDate?: components["schemas"]["Date"];
+            playStyle?: components["schemas"]["playStyle"];
+            hand?: components["schemas"]["hand"];
+            colorIndex?: components["schemas"]["colorIndex"];
+            graduationYear?: components["schemas"]["graduationYear"];
+            nonFoodAllergies?: components["schemas"]["AllergyList"];
+            addAllergies?: components["schemas"]["AllergyList"];
+            removeAllergies?: components["schemas"]["AllergyList"];
+        };
+        "properties-name": string;
+        venueName: string;
+        address: string;
+        city: string;
+        /** @enum {string} */
+        status: "planned" | "entered" | "withdrawn" | "completed";
+        lat: number | null;
+        lng: number | null;
+        division: string;
+        notes: string;
+        sourceUrl: string;
+        isAlternate: boolean;
+        /** @description An item that is created with its tournament. */
+        InitialChecklistItem: {
+            id: components["schemas"]["Uuid"];
+            tournamentId?: components["schemas"]["Uuid"];
+            /** @enum {string} */
+            category: "registration" | "travel" | "equipment" | "documents";
+            label: string;
+            done?: boolean;
+            sortOrder?: number;
+        };
+        TournamentCreate: {
+            id: components["schemas"]["Uuid"];
+            playerId: components["schemas"]["Uuid"];
+            name: components["schemas"]["properties-name"];
+            startDate: components["schemas"]["Date"];
+            endDate: components["schemas"]["Date"];
+            venueName?: components["schemas"]["venueName"];
+            address?: components["schemas"]["address"];
+            city?: components["schemas"]["city"];
+            timezone?: components["schemas"]["Timezone"];
+            status?: components["schemas"]["status"];
+            entryDeadline?: components["schemas"]["NullableInstant"];
+            withdrawalDeadline?: components["schemas"]["NullableInstant"];
+            lat?: components["schemas"]["lat"];
+            lng?: components["schemas"]["lng"];
+            division?: components["schemas"]["division"];
+            notes?: components["schemas"]["notes"];
+            sourceUrl?: components["schemas"]["sourceUrl"];
+            isAlternate?: components["schemas"]["isAlternate"];
+            checklistItems?: components["schemas"]["InitialChecklistItem"][];
+        };
+        TournamentPatch: {
+            id?: components["schemas"]["Uuid"];
+            playerId?: components["schemas"]["Uuid"];
+            name?: string;
+            startDate?: components["schemas"]["Date"];
+            endDate?: components["schemas"]["Date"];
+            venueName?: string;
+            address?: string;
+            city?: string;
+            timezone?: components["schemas"]["Timezone"];
+            /** @enum {string} */
+            status?: "planned" | "entered" | "withdrawn" | "completed";
+            entryDeadline?: components["schemas"]["NullableInstant"];
+            withdrawalDeadline?: components["schemas"]["NullableInstant"];
+            lat?: number | null;
+            lng?: number | null;
+            division?: string;
+            notes?: string;
+            sourceUrl?: string;
+            isAlternate?: boolean;
+        };
+        ChecklistItemCreate: {
+            id: components["schemas"]["Uuid"];
+            tournamentId: components["schemas"]["Uuid"];
+            /** @enum {string} */
+            category: "registration" | "travel" | "equipment" | "documents";
+            label: string;
+            done?: boolean;
+            sortOrder?: number;
+        };
+        ChecklistItemPatch: {
+            id?: components["schemas"]["Uuid"];
+            tournamentId?: components["schemas"]["Uuid"];
+            /** @enum {string} */
+            category?: "registration" | "travel" | "equipment" | "documents";
+            label?: string;
+            done?: boolean;
+            sortOrder?: number;
+        };
+    };
+    responses: {
+        /** @description The request failed. */
+        Problem: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/problem+json": components["schemas"]["Problem"];
+            };
+        };
+        /** @description Done. */
+        NoContent: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content?: never;
+        };
+        /** @description The Idempotency-Key was used before; nothing changed. */
+        Repeated: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content?: never;
+        };
+    };
+    parameters: {
+        /** @description A repeat with the same key changes nothing and answers 204. */
+        IdempotencyKey: string;
+        /** @description The family for which the write was queued. 409 when the user has left it. */
+        FamilyId: components["schemas"]["Uuid"];
+        Id: components["schemas"]["Uuid"];
+    };
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The database answers and the background jobs are running. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        status: "ok";
+                    };
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    sendSignInCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInCodeRequest"];
+            };
+        };
+        responses: {
+            204: components["responses"]["NoContent"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    createSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SessionRequest"];
+            };
+        };
+        responses: {
+            /** @description The bearer token of the new session. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    deleteSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: components["responses"]["NoContent"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    setPushToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushTokenRequest"];
+            };
+        };
+        responses: {
+            204: components["responses"]["NoContent"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    updateUser: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UserPatch"];
+            };
+        };
+        responses: {
+            /** @description The updated user. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    updateFamily: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FamilyPatch"];
+            };
+        };
+        responses: {
+            /** @description The updated family. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Family"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    pullChanges: {
+        parameters: {
+            query?: {
+                /** @description From the previous pull. An absent or inapplicable cursor causes a full reset. */
+                cursor?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description What changed since the cursor, read from one snapshot. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Pull"];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    listPlayers: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The family's records. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Player"][];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    createPlayer: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PlayerCreate"];
+            };
+        };
+        responses: {
+            /** @description The stored player. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Player"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    deletePlayer: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: components["responses"]["NoContent"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    updatePlayer: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PlayerPatch"];
+            };
+        };
+        responses: {
+            /** @description The updated player. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Player"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    listTournaments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The family's records. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tournament"][];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    createTournament: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TournamentCreate"];
+            };
+        };
+        responses: {
+            /** @description The stored tournament. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tournament"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    deleteTournament: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: components["responses"]["NoContent"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    updateTournament: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TournamentPatch"];
+            };
+        };
+        responses: {
+            /** @description The updated tournament. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tournament"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    listChecklistItems: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The family's records. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChecklistItem"][];
+                };
+            };
+            default: components["responses"]["Problem"];
+        };
+    };
+    createChecklistItem: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChecklistItemCreate"];
+            };
+        };
+        responses: {
+            /** @description The stored item. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChecklistItem"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    deleteChecklistItem: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: components["responses"]["NoContent"];
+            default: components["responses"]["Problem"];
+        };
+    };
+    updateChecklistItem: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeat with the same key changes nothing and answers 204. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+                /** @description The family for which the write was queued. 409 when the user has left it. */
+                "Family-Id"?: components["parameters"]["FamilyId"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChecklistItemPatch"];
+            };
+        };
+        responses: {
+            /** @description The updated item. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChecklistItem"];
+                };
+            };
+            204: components["responses"]["Repeated"];
+            default: components["responses"]["Problem"];
+        };
+    };
+}
