@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.md + 1,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.full,
     borderWidth: 1,

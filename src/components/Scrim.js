@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durations, useTheme } from '../theme';
 import { useTimedValue } from './useTimedValue';
@@ -12,8 +12,8 @@ export function Scrim({ onPress }) {
     <Animated.View
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
-    >
-      <Pressable tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
-    </Animated.View>
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
   );
 }

@@ -45,6 +45,8 @@ export function SwipeToDelete({ label, onDelete, children }) {
       onSwipeableClose={() => setIsRevealed(false)}
     >
       {cloneElement(children, {
+        // The release that ends a swipe, and the tap that closes the row, are not presses.
+        isDisabled: isRevealed,
         accessibilityActions: DELETE_ACTIONS,
         onAccessibilityAction: () => onDelete(),
       })}

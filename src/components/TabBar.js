@@ -43,7 +43,9 @@ function Tab({ name, isActive, onPress }) {
         variant="caption"
         weight={isActive ? 'bold' : 'medium'}
         color={color}
+        align="center"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
@@ -68,7 +70,7 @@ export function TabBar({ state, navigation, insets }) {
     <View
       role="tablist"
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >
       {state.routes.map((route, index) => (
         <Tab
@@ -90,10 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // Tabs share the width equally until a label needs more, as "Tournaments" does at 320 pt.
   tab: {
-    flexGrow: 1,
-    minWidth: '17%',
+    flex: 1,
     alignItems: 'center',
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
@@ -105,5 +105,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.accentText,
   },
-  label: { fontSize: 11 },
+  // At 320 pt, "Tournaments" is slightly wider than its tab.
+  label: { width: '112%', maxWidth: '112%', fontSize: 11 },
 }));
