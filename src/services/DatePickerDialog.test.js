@@ -1,0 +1,83 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { render, screen } from '@testing-library/react-native';
+import { DatePickerDialog } from './DatePickerDialog';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+
+const buildProps = (overrides) => ({
+  mode: 'date',
+  title: 'Starts',
+  value: '2027-01-23',
+  onConfirm: jest.fn(),
+  onDismiss: jest.fn(),
+  ...overrides,
+});
+
+const getDialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
+
+beforeEach(() => jest.clearAllMocks());
+
+test('confirms the chosen date', () => {
+  const props = buildProps();
+  render(<DatePickerDialog {...props} />);
+
+  getDialog().onValueChange({}, new Date(2027, 1, 6, 12));
+
+  expect(props.onConfirm).toHaveBeenCalledWith('2027-02-06');
+});
+
+test('reports a dismissal', () => {
+  const props = buildProps();
+  render(<DatePickerDialog {...props} />);
+
+  getDialog().onDismiss();
+
+  expect(props.onDismiss).toHaveBeenCalled();
+});
+
+test('does not reopen on a re-render', () => {
+  render(<DatePickerDialog {...buildProps()} />);
+
+  screen.rerender(<DatePickerDialog {...buildProps({ value: '2027-01-24' })} />);
+
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+});
+
+test('confirms through the latest callback', () => {
+  const latestProps = buildProps();
+  render(<DatePickerDialog {...buildProps()} />);
+  screen.rerender(<DatePickerDialog {...latestProps} />);
+
+  getDialog().onValueChange({}, new Date(2027, 1, 6, 12));
+
+  expect(latestProps.onConfirm).toHaveBeenCalled();
+});
+
+test('opens the time dialog when the mode changes', () => {
+  render(<DatePickerDialog {...buildProps()} />);
+
+  screen.rerender(<DatePickerDialog {...buildProps({ mode: 'time', value: '11:59' })} />);
+
+  expect(getDialog().mode).toBe('time');
+});
+
+test('closes the dialog on unmount', () => {
+  render(<DatePickerDialog {...buildProps()} />);
+
+  screen.unmount();
+
+  expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
+});
+
+test('does not report the dismissal that an unmount causes', () => {
+  const props = buildProps();
+  render(<DatePickerDialog {...props} />);
+  screen.unmount();
+
+  getDialog().onDismiss();
+
+  expect(props.onDismiss).not.toHaveBeenCalled();
+});

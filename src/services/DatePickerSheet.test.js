@@ -1,0 +1,56 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DatePickerSheet } from './DatePickerSheet';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+const buildProps = (overrides) => ({
+  mode: 'date',
+  title: 'Starts',
+  value: '2027-01-23',
+  onConfirm: jest.fn(),
+  onDismiss: jest.fn(),
+  ...overrides,
+});
+
+const selectDate = (date) =>
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('confirms the selected date on Done', () => {
+  const props = buildProps();
+  render(<DatePickerSheet {...props} />);
+  selectDate(new Date(2027, 1, 6, 12));
+
+  pressButton('Done');
+
+  expect(props.onConfirm.mock.calls).toEqual([['2027-02-06']]);
+});
+
+test('confirms the nearest permitted date when the initial value is out of range', () => {
+  const props = buildProps({ minimumDate: '2027-03-01' });
+  render(<DatePickerSheet {...props} />);
+
+  pressButton('Done');
+
+  expect(props.onConfirm).toHaveBeenCalledWith('2027-03-01');
+});
+
+test('starts from the given time when the mode changes', () => {
+  const timeProps = buildProps({ mode: 'time', value: '11:59' });
+  render(<DatePickerSheet {...buildProps()} />);
+  selectDate(new Date(2027, 1, 6, 12));
+  screen.rerender(<DatePickerSheet {...timeProps} />);
+
+  pressButton('Done');
+
+  expect(timeProps.onConfirm).toHaveBeenCalledWith('11:59');
+});
+
+test('reports a dismissal on Close', () => {
+  const props = buildProps();
+  render(<DatePickerSheet {...props} />);
+
+  pressButton('Close');
+
+  expect(props.onDismiss).toHaveBeenCalled();
+});
