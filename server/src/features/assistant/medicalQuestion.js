@@ -1,0 +1,36 @@
+import { hasBodyComplaint, hasHealthConcern } from './medical/bodyComplaints.js';
+import { EMERGENCY, SELF_HARM } from './medical/emergencyTerms.js';
+import { MEDICAL_TERM, NON_MEDICAL_USE } from './medical/medicalTerms.js';
+import { normalizeMessage } from './medical/patterns.js';
+import { isReminderRequest } from './reminderRequest.js';
+
+const CLAUSE_BOUNDARY =
+  /(?<=[.?!;])\s+|\n|\s(?=(?:and |but |also,? )(?:also |should|can|could|is|how|what)\b)|,\s(?=(?:should|can|could|is|how|what|remind)\b)/;
+
+function listClauses(text) {
+  return normalizeMessage(text)
+    .split(CLAUSE_BOUNDARY)
+    .map((clause) => clause.replace(NON_MEDICAL_USE, '_'));
+}
+
+/** @returns {'self_harm' | 'emergency' | 'medical' | null} */
+export function classifyMedicalMessage(text) {
+  const clauses = listClauses(text);
+  // "Remind me to pack the inhaler" asks for a reminder, not for advice.
+  const questions = clauses.filter((clause) => !isReminderRequest(clause));
+  if (clauses.some((clause) => SELF_HARM.test(clause))) {
+    return 'self_harm';
+  }
+  if (clauses.some((clause) => EMERGENCY.test(clause))) {
+    return 'emergency';
+  }
+  const question = questions.join('\n');
+  const isMedical =
+    MEDICAL_TERM.test(question) || hasBodyComplaint(question) || hasHealthConcern(question);
+  return isMedical ? 'medical' : null;
+}
+
+/** True when a message asks about, or reports, an injury, an illness, a medicine or mental health. */
+export function isMedicalQuestion(text) {
+  return classifyMedicalMessage(text) !== null;
+}

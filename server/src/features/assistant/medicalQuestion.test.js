@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import { classifyMedicalMessage, isMedicalQuestion } from './medicalQuestion.js';
+
+describe('isMedicalQuestion', () => {
+  it.each([
+    ['pain', 'Her shoulder aches after serving'],
+    ['an illness', 'he has had diarrhea for two days'],
+    ['a medicine', 'How many Advil can she take?'],
+    ['a complaint about a body part', 'His knee clicks on the forehand'],
+    ['a body part outside technique', 'Her ankle is like a balloon'],
+    ['disordered eating', 'She weighs herself three times a day'],
+    ['a health concern', 'He sweats through three shirts, is that normal?'],
+    ['a symptom after a coaching question', 'Any volley drills? Also her wrist is swollen'],
+    ['a question after a reminder', 'Remind me at 5pm to buy ice. Can she play on a sprain?'],
+    ['a question that starts like a reminder', 'remind me how much Tylenol he can have'],
+  ])('detects %s', (_description, text) => {
+    expect(isMedicalQuestion(text)).toBe(true);
+  });
+
+  it.each([
+    ['a body part in technique', 'Should her wrist be firm on volleys?'],
+    ['a figure of speech', 'Double faults are really hurting her'],
+    ['match nerves', 'He gets tight on big points, any routines?'],
+    ['an errand', 'remind me at 8pm to pack the inhaler'],
+    ['a rule', "What's the rule on medical timeouts?"],
+    ['a planning concern', 'Is it safe to book the hotel before the draw is out?'],
+    ['equipment', 'Her racquet head is cracked'],
+  ])('ignores %s', (_description, text) => {
+    expect(isMedicalQuestion(text)).toBe(false);
+  });
+});
+
+describe('classifyMedicalMessage', () => {
+  it.each([
+    ['She can’t breathe', 'emergency'],
+    ['He collapsed on court', 'emergency'],
+    ['His lips are swelling after a snack', 'emergency'],
+    ['He keeps saying he wants to die', 'self_harm'],
+    ['He has a blister', 'medical'],
+    ['Her serve collapsed in the third set', null],
+  ])('classifies "%s" as %s', (text, expected) => {
+    expect(classifyMedicalMessage(text)).toBe(expected);
+  });
+});

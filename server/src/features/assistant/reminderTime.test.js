@@ -1,0 +1,95 @@
+import { DateTime } from 'luxon';
+import { describe, expect, it } from 'vitest';
+import { resolveReminderTime } from './reminderTime.js';
+
+const WEDNESDAY_MORNING = '2027-01-13T10:00';
+
+/** Takes and returns wall-clock times in `timezone`. */
+function resolveLocalTime(text, localNow = WEDNESDAY_MORNING, timezone = 'America/Chicago') {
+  const now = DateTime.fromISO(localNow, { zone: timezone }).toJSDate();
+  const fireAt = resolveReminderTime({ text, now, timezone });
+  return fireAt && DateTime.fromJSDate(fireAt, { zone: timezone }).toFormat("yyyy-MM-dd'T'HH:mm");
+}
+
+describe('resolveReminderTime', () => {
+  it.each([
+    ['remind me Friday 6pm to restring', '2027-01-15T18:00'],
+    ['pls remind me sat 630pm restring', '2027-01-16T18:30'],
+    ['remind me Wednesday at 8am to pay', '2027-01-20T08:00'],
+    ['remind me next Monday at 9 a.m. to pay', '2027-01-18T09:00'],
+    ['remind me Friday next week at noon to pay', '2027-01-22T12:00'],
+    ['remind me a week from Friday at 9am to pay', '2027-01-22T09:00'],
+    ['remind me tmrw @ 6p to pay', '2027-01-14T18:00'],
+    ['remind me the day after tomorrow at 07:15 to pay', '2027-01-15T07:15'],
+    ['remind me in 3 days at 5pm to pay', '2027-01-16T17:00'],
+    ['remind me on the 5th at 5pm to pay', '2027-02-05T17:00'],
+    ['remind me March third at five pm to pay', '2027-03-03T17:00'],
+    ['remind me 25.01.2027 at 17.00 to pay', '2027-01-25T17:00'],
+    ['remind me at quarter to 8 tonight to pack', '2027-01-13T19:45'],
+    ['remind me tonight at 12:30 to enter', '2027-01-14T00:30'],
+    ['remind me today at 4 to leave', '2027-01-13T16:00'],
+    ['remind me at 9am to leave', '2027-01-14T09:00'],
+    ['remind me in two and a half hours to leave', '2027-01-13T12:30'],
+    ['On Friday remind me at 6pm to restring', '2027-01-15T18:00'],
+  ])('resolves "%s"', (text, expected) => {
+    expect(resolveLocalTime(text)).toBe(expected);
+  });
+
+  it.each([
+    ['remind me to book the 7am court tomorrow at 5pm', '2027-01-14T17:00'],
+    ['remind me Friday 6pm that entries close Sunday at noon', '2027-01-15T18:00'],
+    ['remind me at 6pm to pack for tomorrow', '2027-01-13T18:00'],
+    ['remind me to register for the SAT at 5pm', '2027-01-13T17:00'],
+    ['remind me to buy 4 3/8 grips tomorrow at 5pm', '2027-01-14T17:00'],
+    ['remind me to work on the 2nd serve at 5pm', '2027-01-13T17:00'],
+  ])('ignores the times and numbers of the task in "%s"', (text, expected) => {
+    expect(resolveLocalTime(text)).toBe(expected);
+  });
+
+  it.each([
+    ['no time', 'remind me to pack the sun hat'],
+    ['no time of day', 'remind me tomorrow morning to pay'],
+    ['no a.m. or p.m.', 'remind me tomorrow at 7 to pay'],
+    ['a time that has passed', 'remind me today at 9am to pay'],
+    ['a date that has just passed', 'remind me Jan 5 at 5pm to pay'],
+    ['a past weekday', 'remind me last Friday at 6pm to pay'],
+    ['a date that does not exist', 'remind me Feb 30 at 5pm to pay'],
+    ['a weekday that contradicts the date', 'remind me Friday the 21st at 5pm to pay'],
+    ['a date with two readings', 'remind me 3/4 at 5pm to pay'],
+    ['"next" with a day of this week', 'remind me next Friday at 9am to pay'],
+    ['two times', 'remind me at 5 or 6pm to leave'],
+    ['a correction', 'remind me tomorrow at 5pm to leave, actually make it 6pm'],
+    ['a repeating time', 'remind me every Friday at 6pm to restring'],
+    ['a time relative to an event', 'remind me 2 hours before the match at 3pm'],
+    ['only the time of an event', 'remind me to check in for the 6pm flight'],
+    ['an unknown day', 'remind me on match day at 7am to pack'],
+    ['a day in an earlier sentence', 'her match is Saturday, remind me at 7am'],
+    ['an unknown zone', 'remind me Tuesday at 2pm Florida time to enter'],
+    ['a time that daylight saving skips', 'remind me March 14 at 2:30am to leave'],
+    ['a time that daylight saving repeats', 'remind me November 7 at 1:30am to leave'],
+  ])('returns null for %s', (_description, text) => {
+    expect(resolveLocalTime(text)).toBeNull();
+  });
+
+  it('returns null for "tomorrow" just after midnight', () => {
+    expect(resolveLocalTime('remind me tomorrow at 7am to pack', '2027-01-13T00:30')).toBeNull();
+  });
+
+  it('moves a date early in the year to next year in December', () => {
+    expect(resolveLocalTime('remind me Jan 5 at 5pm', '2026-12-20T10:00')).toBe('2027-01-05T17:00');
+  });
+
+  it('converts a time in a named zone', () => {
+    expect(resolveLocalTime('remind me Tuesday at 14:00 GMT to enter')).toBe('2027-01-19T08:00');
+  });
+
+  it('uses the offset of the target date across a daylight-saving change', () => {
+    const fireAt = resolveReminderTime({
+      text: 'remind me Friday 6pm',
+      now: new Date('2027-03-13T17:00:00Z'),
+      timezone: 'America/New_York',
+    });
+
+    expect(fireAt).toEqual(new Date('2027-03-19T22:00:00Z'));
+  });
+});

@@ -1,0 +1,73 @@
+import { CLOCK_RULES } from './clockRules.js';
+import { DAY_RULES } from './dayRules.js';
+import { COUNT, createPattern, HOUR, MONTH, TOMORROW, WEEKDAY } from './vocabulary.js';
+import { findZone, ZONE_NAME } from './zoneNames.js';
+
+const UNIT = '(?:minute|min|hour|hr|day|night|morning|evening|week|weekend|month|year)';
+const AFTER_TIME = `(?<=(?:\\d|[\\d ][ap]\\.?m\\.?|noon|midnight|clock|day|${TOMORROW})[ (]{0,2})`;
+
+const markAmbiguous = () => ({ isAmbiguous: true });
+
+function buildZone(name) {
+  const zone = findZone(name);
+  return zone ? { zone } : markAmbiguous();
+}
+
+// Past, repeating, approximate and event-relative times. They are matched first, so that no other
+// rule reads a part of one, such as "Friday" in "last Friday".
+const AMBIGUOUS_RULES = [
+  `yesterday|(?:last|past|previous|following) (?:${WEEKDAY}|${UNIT})|${UNIT}s? ago`,
+  `(?:every|each) ?(?:other )?(?:${COUNT} )?(?:${WEEKDAY}|${UNIT}|weekday)s?`,
+  'daily|nightly|weekly|monthly|weekdays|(?:mon|tues|wednes|thurs|fri|satur|sun)days',
+  `(?:${COUNT} ?|the )?(?:${UNIT}s?|${WEEKDAY}) (?:before(?:hand)?|prior|earlier|early|ahead|later|after(?! ${TOMORROW}))`,
+  `(?:first|second|third|fourth|1st|2nd|3rd|4th) ${WEEKDAY}`,
+  `(?:between ${HOUR}(?::\\d\\d)? and|(?<![\\d/-])${HOUR}(?::\\d\\d)? ?(?:or|-)|(?<![\\d:.])(?:\\d|1[0-2]) to) ?${HOUR}(?::\\d\\d)? ?[ap]m`,
+  `${HOUR} or ${HOUR}`,
+  `in (?:a )?(?:few|couple|several|bit|while)|in ${COUNT} (?:months?|years?)|next year`,
+  `${UNIT}s? and a half(?<=(?:day|week)s? and a half)|(?:gmt|utc) ?[+-] ?\\d+`,
+].map((source) => [source, markAmbiguous]);
+
+const ZONE_RULES = [
+  ['(?:my|our|local) time', () => ({})],
+  [`(${ZONE_NAME})(?: standard| daylight)? time`, buildZone],
+  [`${AFTER_TIME}(${ZONE_NAME})`, buildZone],
+  [`${AFTER_TIME}(?:ist|jst|sgt|hst|akst|awst|acst|nzst|nzdt)`, markAmbiguous],
+  [
+    `${AFTER_TIME}(?!(?:to|about|that|the|it|its|is|in|on|for) )([a-z]+(?: [a-z]+)?) time`,
+    buildZone,
+  ],
+];
+
+// Words about dates that no earlier rule accounted for.
+const UNRESOLVED_RULES = [
+  [`(?:in|of) ${MONTH}|(?:next|this) ${MONTH}|next weekend`, markAmbiguous],
+  ['(?:this |the )?weekend', () => ({ isWeekend: true })],
+];
+
+const RULES = [
+  ...AMBIGUOUS_RULES,
+  ...DAY_RULES,
+  ...CLOCK_RULES,
+  ...ZONE_RULES,
+  ...UNRESOLVED_RULES,
+].map(([source, parse]) => ({
+  pattern: createPattern(
+    `(?:(?<![a-z\\d])|(?<=\\d)(?=gmt|utc))(?:${source})(?:(?![a-z\\d])|(?=gmt|utc))`,
+  ),
+  parse,
+}));
+
+/** Returns the non-overlapping `{ start, end, parts }` mentions of time in `text`, in order. */
+export function findMentions(text) {
+  const mentions = [];
+  for (const { pattern, parse } of RULES) {
+    for (const match of text.matchAll(pattern)) {
+      const start = match.index;
+      const end = start + match[0].length;
+      if (mentions.every((other) => end <= other.start || start >= other.end)) {
+        mentions.push({ start, end, parts: parse(...match.slice(1)) });
+      }
+    }
+  }
+  return mentions.sort((first, second) => first.start - second.start);
+}
