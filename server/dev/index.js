@@ -6,6 +6,7 @@ import { systemClock } from '../src/clock.js';
 import { createDatabase } from '../src/database/connection.js';
 import { registerShutdown, startHttpServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
+import { startAiStandIns } from './aiStandIns.js';
 import { ensureDatabase, getDatabaseUrl } from './database.js';
 import { createDevRouter } from './devRoutes.js';
 import { startMailInbox } from './mailInbox.js';
@@ -43,12 +44,14 @@ const logger = createLogger({ level: env.LOG_LEVEL });
 const db = createDatabase(databaseUrl, logger);
 const inbox = await startMailInbox();
 const mailer = createMailer({ smtpUrl: inbox.smtpUrl, from: config.mailFrom });
+const aiStandIns = await startAiStandIns({ clock: systemClock, environment: process.env });
 
 const dependencies = {
   config,
   logger,
   db,
   mailer,
+  ...aiStandIns.clients,
   clock: systemClock,
   healthChecks: [],
 };
@@ -69,5 +72,6 @@ registerShutdown(logger, async () => {
   await server.close();
   mailer.close();
   await inbox.close();
+  await aiStandIns.close();
   await db.destroy();
 });

@@ -3,6 +3,7 @@ import { createApp } from './app.js';
 import { systemClock } from './clock.js';
 import { loadConfig } from './config.js';
 import { createDatabase } from './database/connection.js';
+import { loadAiClients } from './features/ai/aiConfig.js';
 import { registerShutdown, startHttpServer } from './lifecycle.js';
 import { createLogger } from './logger.js';
 
@@ -16,6 +17,7 @@ const dependencies = {
   logger,
   db,
   mailer,
+  ...loadAiClients(process.env),
   clock: systemClock,
   healthChecks: [],
 };
