@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -18,6 +18,7 @@ const DEFAULT_ICONS = {
 export function Banner({
   tone = 'info',
   icon = DEFAULT_ICONS[tone],
+  isLoading = false,
   title,
   message,
   action,
@@ -28,7 +29,11 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} color={foreground} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        <Icon name={icon} color={foreground} />
+      )}
       <View style={styles.content}>
         <Text
           role={tone === 'danger' ? 'alert' : undefined}

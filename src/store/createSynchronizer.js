@@ -2,9 +2,10 @@ import { isConnectionError } from '../api/ApiError';
 import { changesPulled } from './cacheReducer';
 import { createSerialRunner } from './createSerialRunner';
 import { createWriteSender } from './createWriteSender';
-import { syncFinished } from './syncSlice';
+import { syncDelayed, syncFinished } from './syncSlice';
 
 const POLL_INTERVAL_MS = 15_000;
+const SLOW_CYCLE_MS = 2_000;
 const FIRST_RETRY_DELAY_MS = 1_000;
 
 const getDelay = (failureCount) =>
@@ -53,12 +54,14 @@ export function createSynchronizer({ store, api, queue, flushCache, isForeground
     if (isStopped) {
       return false;
     }
+    timer = setTimeout(() => store.dispatch(syncDelayed()), SLOW_CYCLE_MS);
     try {
       await sendAndPull();
       failureCount = 0;
     } catch {
       failureCount += 1;
     }
+    clearTimeout(timer);
     if (isStopped) {
       return false;
     }

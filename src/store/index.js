@@ -13,6 +13,7 @@ export {
   selectRejectedWrite,
   selectRejectedWrites,
 } from './queueSlice';
+export { selectRejectedRecord } from './selectRejectedRecord';
 export * from './selectors';
 export {
   selectIsSessionExpired,
@@ -20,6 +21,6 @@ export {
   sessionEnded,
   sessionStarted,
 } from './sessionSlice';
-export { selectHasSyncFailed, selectIsOffline } from './syncSlice';
+export { selectHasSyncFailed, selectIsOffline, selectIsSyncBlocked } from './syncSlice';
 export * from './thunks';
 export { applyFields, buildCreate, buildDelete, buildUpdate, generateId } from './writes';

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectUserValue, setUserValue } from './cacheReducer';
 import { COLLECTIONS } from './collections';
 import { applyWrite, applyWrites, expandWrite, resolveOrphans } from './overlay';
-import { selectHasSyncFailed, selectIsOffline } from './syncSlice';
+import { selectIsSyncBlocked } from './syncSlice';
 import { isWriteForFamily } from './writes';
 
 function hasSameEntries(first, second) {
@@ -102,9 +102,9 @@ const selectPendingIds = createSelector(
 
 export const selectIsPending = (state, id) => selectPendingIds(state).has(id);
 
-/** A write that is on its way is pending, but it is not marked until sending has failed. */
+/** A write that is on its way is pending, but it is not marked until sending fails or is slow. */
 export const selectIsWaitingToSync = (state, id) =>
-  (selectIsOffline(state) || selectHasSyncFailed(state)) && selectIsPending(state, id);
+  selectIsSyncBlocked(state) && selectIsPending(state, id);
 
 // A view-only member receives no `createdAt`.
 const getPlayerSortKey = (player) => `${player.createdAt ?? ''} ${player.name}`;

@@ -1,0 +1,36 @@
+import { useDispatch } from 'react-redux';
+import { Button, showToast } from '../../../components';
+import { requestSignInCode } from '../../../store';
+import { describeApiError } from '../../sync/describeApiError';
+import { useServerCall } from '../../sync/hooks/useServerCall';
+import { useCooldown } from '../hooks/useCooldown';
+import { SIGN_IN_MESSAGES } from '../signInRules';
+
+const RESEND_COOLDOWN_SECONDS = 30;
+
+export function ResendCodeButton({ email, onSent }) {
+  const dispatch = useDispatch();
+  const { remainingSeconds, restart } = useCooldown(RESEND_COOLDOWN_SECONDS);
+  const { run, isRunning, isOffline } = useServerCall(() => dispatch(requestSignInCode(email)));
+
+  async function resend() {
+    const { isSuccess, error } = await run();
+    if (isSuccess) {
+      restart();
+      onSent();
+      showToast('New code sent');
+    } else if (error) {
+      showToast(describeApiError(error, SIGN_IN_MESSAGES), { isError: true });
+    }
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'}
+      isLoading={isRunning}
+      isDisabled={isOffline || remainingSeconds > 0}
+      onPress={resend}
+    />
+  );
+}

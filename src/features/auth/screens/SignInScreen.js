@@ -1,0 +1,84 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { BallLogo, Banner, Button, CourtLines, Text, TextField } from '../../../components';
+import { requestSignInCode, selectIsSessionExpired } from '../../../store';
+import { createThemedStyles, sizes, spacing } from '../../../theme';
+import { useServerCall } from '../../sync/hooks/useServerCall';
+import { SignInBanner } from '../components/SignInBanner';
+import { emailSchema, SIGN_IN_MESSAGES } from '../signInRules';
+
+export function SignInScreen({ navigation }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const dispatch = useDispatch();
+  const isSessionExpired = useSelector(selectIsSessionExpired);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email: '' },
+    resolver: yupResolver(emailSchema),
+  });
+  const { run, isRunning, isOffline, errorMessage } = useServerCall(
+    async ({ email }) => {
+      await dispatch(requestSignInCode(email));
+      navigation.navigate('SignInCode', { email });
+    },
+    { messages: SIGN_IN_MESSAGES },
+  );
+  const submit = () => handleSubmit(run)();
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <CourtLines size={620} style={styles.court} />
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.button + spacing.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+      >
+        <View style={styles.logo}>
+          <BallLogo size={60} />
+        </View>
+        <Text variant="overline" color="accentText">
+          Changeover
+        </Text>
+        <Text role="heading" variant="hero">
+          The whole season, under control.
+        </Text>
+        <Text color="textMuted" style={styles.introduction}>
+          Deadlines, travel and costs for your junior player, shared with the whole family.
+        </Text>
+        {isSessionExpired ? (
+          <Banner message="You were signed out. Sign in with the same address, and anything that was waiting will sync." />
+        ) : null}
+        <SignInBanner errorMessage={errorMessage} />
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          icon="email-outline"
+          placeholder="you@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+        <Button label="Sign in" isLoading={isRunning} isDisabled={isOffline} onPress={submit} />
+        <Text variant="caption" color="textMuted" align="center">
+          We send you a code. No password needed.
+        </Text>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  court: { top: '-24%', left: -20 },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xxl },
+  logo: { flexGrow: 1, minHeight: 120, alignItems: 'center', justifyContent: 'center' },
+  introduction: { marginBottom: spacing.md },
+}));

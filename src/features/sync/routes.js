@@ -1,0 +1,3 @@
+import { RejectedWritesScreen } from './screens/RejectedWritesScreen';
+
+export const routes = [{ name: 'RejectedWrites', component: RejectedWritesScreen }];

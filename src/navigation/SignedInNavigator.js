@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ScreenBannerContext } from '../components';
+import { SyncBanner } from '../features/sync/components/SyncBanner';
+import { ROUTES } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const SYNC_BANNER = <SyncBanner />;
+const playerFormRoute = ROUTES.find(({ name }) => name === 'PlayerForm');
+
+export function SignedInNavigator({ isOnboarding }) {
+  return (
+    <ScreenBannerContext value={SYNC_BANNER}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isOnboarding && playerFormRoute ? (
+          <Stack.Screen
+            name="Onboarding"
+            component={playerFormRoute.component}
+            initialParams={{ isFirstPlayer: true }}
+          />
+        ) : (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {ROUTES.map((route) => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </ScreenBannerContext>
+  );
+}

@@ -1,0 +1,2 @@
+/** The tabs, as `{ name, component }`, in order: Tournaments, Season, Calendar, Assistant, More. */
+export const TABS = [];
