@@ -25,23 +25,33 @@ function lookUpFoods(key) {
   return ALLERGY_TERMS.get(key) ?? CLAIMS.get(key) ?? FOODS.get(key)?.contents;
 }
 
-function isSpecific(foods) {
+function isSpecificFood(key) {
+  const foods = lookUpFoods(key);
   return foods.length > 0 && !foods.includes(UNKNOWN_CONTENT);
 }
 
-/** Returns the base foods to avoid, or null unless every part of `allergy` is understood. */
-export function getAvoidedFoods(allergy) {
+/** Returns the food names that each part of `allergy` may mean; none for an unknown part. */
+function parseAllergy(allergy) {
   const words = splitWords(allergy);
   const phrases = removeNestedPhrases(
     findPhrases(words, (key) => isFiller(key) || lookUpFoods(key) !== undefined),
   );
-  const parts = [
-    ...phrases.filter(({ key }) => !isFiller(key)).map(({ key }) => lookUpFoods(key)),
-    ...findUnmatchedWords(words, phrases).map((word) =>
-      findSpellingCandidates(word).flatMap(lookUpFoods),
-    ),
+  return [
+    ...phrases.filter(({ key }) => !isFiller(key)).map(({ key }) => [key].filter(isSpecificFood)),
+    ...findUnmatchedWords(words, phrases).map(findSpellingCandidates),
     // "egg soy milk" may be a list of three allergies.
-    ...(words.includes('milk') ? [lookUpFoods('milk')] : []),
+    ...(words.includes('milk') ? [['milk']] : []),
   ];
-  return parts.length > 0 && parts.every(isSpecific) ? parts.flat() : null;
+}
+
+/** Returns the base foods to avoid, or null unless every part of `allergy` is understood. */
+export function getAvoidedFoods(allergy) {
+  const parts = parseAllergy(allergy);
+  const isResolved = parts.length > 0 && parts.every((names) => names.length > 0);
+  return isResolved ? parts.flat().flatMap(lookUpFoods) : null;
+}
+
+/** Returns the foods that `allergy` mentions, whether or not the rest is understood. */
+export function findMentionedFoods(allergy) {
+  return parseAllergy(allergy).flat();
 }

@@ -1,0 +1,21 @@
+import { buildAllergyProfile } from './allergyProfile.js';
+import { mealResource } from './mealResource.js';
+
+export async function listAllergyProfiles({ trx, family }) {
+  const players = await trx('players')
+    .where({ familyId: family.id })
+    .orderBy('createdAt')
+    .select('id', 'allergies', 'nonFoodAllergies');
+  return players.map(buildAllergyProfile);
+}
+
+export function listMeals({ trx, family }, playerId) {
+  return trx('mealSuggestions')
+    .where({ familyId: family.id, playerId })
+    .select(mealResource.fields);
+}
+
+export async function deleteMeals({ trx, family }, meals) {
+  const ids = meals.map(({ id }) => id);
+  await trx('mealSuggestions').where({ familyId: family.id }).whereIn('id', ids).delete();
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { getAge } from '../../domain/age.js';
+import { toLocalDate } from '../../domain/dates.js';
+import { createFieldError } from '../../domain/fieldErrors.js';
+import { Problem } from '../../problem.js';
+import { playerResource } from '../players/playerResource.js';
+import { getRecord } from '../records/recordQueries.js';
+import { createRecords } from '../records/recordService.js';
+import { writeAsUser } from '../sync/familyWrite.js';
+import { buildAllergyProfile, checkMeals } from './allergyProfile.js';
+import { isSuitableForChildren } from './childGuidelines.js';
+import { requestMeals } from './mealPrompt.js';
+import { deleteMeals, listAllergyProfiles, listMeals } from './mealQueries.js';
+import { mealResource } from './mealResource.js';
+
+function assertResolved({ unresolvedAllergies }) {
+  if (unresolvedAllergies.length > 0) {
+    const errors = unresolvedAllergies.map((allergy) =>
+      createFieldError('allergies', 'unresolved', allergy),
+    );
+    const detail = `${errors.length} of the player's allergies cannot be resolved to foods`;
+    throw new Problem(422, 'unresolved_allergies', detail, { errors });
+  }
+}
+
+function getMealKey({ timing, title }) {
+  return `${timing} ${title.trim().toLowerCase()}`;
+}
+
+/**
+ * Saves the proposals that pass the filter for the allergies as they are under the write's lock.
+ * A meal replaces a saved one of the same timing and title.
+ */
+export async function saveSafeMeals(write, playerId, proposals) {
+  const player = await getRecord(write.trx, playerResource, write.family.id, playerId);
+  assertResolved(buildAllergyProfile(player));
+  const suitableMeals = proposals.filter(isSuitableForChildren);
+  const safeMeals = checkMeals(suitableMeals, playerId, await listAllergyProfiles(write));
+  const mealsByKey = new Map(safeMeals.map((meal) => [getMealKey(meal), meal]));
+
+  const savedMeals = await listMeals(write, playerId);
+  const replacedMeals = savedMeals.filter((meal) => mealsByKey.has(getMealKey(meal)));
+  await deleteMeals(write, replacedMeals);
+  const inputs = [...mealsByKey.values()].map((meal) => ({ ...meal, id: randomUUID(), playerId }));
+  return createRecords(write, mealResource, inputs);
+}
+
+export async function suggestMeals(dependencies, auth, playerId) {
+  const { db, clock, aiGate } = dependencies;
+  const player = await getRecord(db, playerResource, auth.family.id, playerId);
+  const profile = buildAllergyProfile(player);
+  assertResolved(profile);
+
+  const age = getAge(player.birthDate, toLocalDate(clock.now(), auth.family.timezone));
+  const proposals = await aiGate.runAiRequest(auth, ({ ai, signal }) =>
+    requestMeals(ai, { signal, age, allergies: profile.filterAllergies }),
+  );
+  const { result } = await writeAsUser(dependencies, auth, { permission: 'full' }, (write) =>
+    saveSafeMeals(write, playerId, proposals),
+  );
+  return result;
+}

@@ -1,0 +1,211 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { buildPlayer } from '../../../test/builders.js';
+import { useAiTestServer } from '../../../test/useAiTestServer.js';
+
+const RICE = { title: 'Rice bowl', timing: 'pre_match', ingredients: ['rice', 'chicken'] };
+const SATAY = { title: 'Noodles', timing: 'post_match', ingredients: ['rice noodles', 'satay'] };
+
+const ai = { requestData: vi.fn() };
+const server = useAiTestServer({ ai });
+let owner;
+
+beforeEach(async () => {
+  ai.requestData.mockReset().mockResolvedValue({ meals: [RICE, SATAY] });
+  owner = await server.signInWithConsent();
+});
+
+const createPlayer = (fields) => owner.create('/v1/players', buildPlayer(fields));
+const updatePlayer = (player, patch) => owner.patch(`/v1/players/${player.id}`, patch);
+const suggestMeals = (player, user = owner) =>
+  user.post(`/v1/players/${player.id}/meal-suggestions`);
+
+async function listMeals() {
+  const { body } = await owner.get('/v1/meal-suggestions');
+  return body.sort((left, right) => left.title.localeCompare(right.title));
+}
+
+async function createPlayerWithMeals(fields) {
+  const player = await createPlayer(fields);
+  await suggestMeals(player);
+  return player;
+}
+
+describe('suggesting meals', () => {
+  it('saves and returns only the safe meals, with the allergies that they avoid', async () => {
+    const player = await createPlayer({ allergies: ['peanut'] });
+
+    const { body } = await suggestMeals(player);
+
+    expect(body).toMatchObject([
+      { ...RICE, playerId: player.id, avoidedAllergens: ['peanut'], checkedAllergies: ['peanut'] },
+    ]);
+    expect(await listMeals()).toEqual(body);
+  });
+
+  it('returns an empty list when no meal is safe', async () => {
+    const response = await suggestMeals(await createPlayer({ allergies: ['rice'] }));
+
+    expect(response).toMatchObject({ status: 200, body: [] });
+  });
+
+  it('sends the model only the age and the allergies', async () => {
+    await createPlayerWithMeals({ birthDate: '2012-06-01', allergies: ['egg'] });
+
+    expect(ai.requestData.mock.calls[0][0].input).toEqual({ age: 14, allergies: ['egg'] });
+  });
+
+  it('applies an allergy that is added while the model is answering', async () => {
+    const player = await createPlayer();
+    ai.requestData.mockImplementation(async () => {
+      await updatePlayer(player, { addAllergies: ['peanut'] });
+      return { meals: [RICE, SATAY] };
+    });
+
+    const { body } = await suggestMeals(player);
+
+    expect(body).toMatchObject([{ title: RICE.title, checkedAllergies: ['peanut'] }]);
+  });
+
+  it('drops a meal with caffeine for a player with no allergy', async () => {
+    ai.requestData.mockResolvedValue({ meals: [{ ...RICE, ingredients: ['rice', 'cola'] }] });
+
+    await createPlayerWithMeals();
+
+    expect(await listMeals()).toEqual([]);
+  });
+
+  it('saves a repeated meal once', async () => {
+    const player = await createPlayerWithMeals();
+
+    await suggestMeals(player);
+
+    expect(await listMeals()).toHaveLength(2);
+  });
+
+  it('notes the sibling for whom a meal is unsafe', async () => {
+    const sibling = await createPlayer({ name: 'Leo', allergies: ['peanut'] });
+
+    await createPlayerWithMeals();
+
+    expect(await listMeals()).toMatchObject([
+      { title: SATAY.title, unsafeSiblingIds: [sibling.id] },
+      { title: RICE.title, unsafeSiblingIds: [] },
+    ]);
+  });
+});
+
+describe('unresolved allergies', () => {
+  it('names the allergy without asking the model', async () => {
+    const response = await suggestMeals(await createPlayer({ allergies: ['egg', 'latex'] }));
+
+    expect(response).toMatchObject({
+      status: 422,
+      body: { code: 'unresolved_allergies', errors: [{ detail: 'latex' }] },
+    });
+    expect(ai.requestData).not.toHaveBeenCalled();
+  });
+
+  it('suggests meals once the allergy is marked as not a food', async () => {
+    await createPlayerWithMeals({ allergies: ['latex'], nonFoodAllergies: ['latex'] });
+
+    const [meal] = await listMeals();
+    expect(meal).toMatchObject({ avoidedAllergens: [], checkedAllergies: ['latex'] });
+  });
+
+  it('still avoids a food that a marked allergy mentions', async () => {
+    const allergies = ['peanuts and latex'];
+
+    await createPlayerWithMeals({ allergies, nonFoodAllergies: allergies });
+
+    expect(await listMeals()).toMatchObject([{ title: RICE.title }]);
+  });
+});
+
+describe('changing allergies', () => {
+  it('deletes the unsafe meals and records the check on the others', async () => {
+    const player = await createPlayerWithMeals();
+    const [satay, rice] = await listMeals();
+    const { cursor } = await owner.pull();
+
+    await updatePlayer(player, { addAllergies: ['peanut'] });
+
+    expect(await owner.pull(cursor)).toMatchObject({
+      changes: { mealSuggestions: [{ id: rice.id, checkedAllergies: ['peanut'] }] },
+      deletions: { mealSuggestions: [satay.id] },
+    });
+  });
+
+  it('keeps the meals, unchecked, when the new allergy is unresolved', async () => {
+    const player = await createPlayerWithMeals();
+
+    await updatePlayer(player, { addAllergies: ['latex'] });
+
+    expect(await listMeals()).toMatchObject([{ checkedAllergies: [] }, { checkedAllergies: [] }]);
+  });
+
+  it('checks the meals when the allergy is marked as not a food', async () => {
+    const player = await createPlayerWithMeals();
+    await updatePlayer(player, { addAllergies: ['latex'] });
+
+    await updatePlayer(player, { nonFoodAllergies: ['latex'] });
+
+    const [meal] = await listMeals();
+    expect(meal.checkedAllergies).toEqual(['latex']);
+  });
+
+  it('notes a new sibling on the saved meals', async () => {
+    await createPlayerWithMeals();
+
+    const sibling = await createPlayer({ name: 'Leo', allergies: ['peanut'] });
+
+    const [satay] = await listMeals();
+    expect(satay.unsafeSiblingIds).toEqual([sibling.id]);
+  });
+});
+
+describe('deleting', () => {
+  it('deletes one meal', async () => {
+    await createPlayerWithMeals();
+    const [satay, rice] = await listMeals();
+
+    await owner.delete(`/v1/meal-suggestions/${satay.id}`);
+
+    expect(await listMeals()).toEqual([rice]);
+  });
+
+  it('deletes the meals with their player', async () => {
+    const player = await createPlayerWithMeals();
+
+    await owner.delete(`/v1/players/${player.id}`);
+
+    expect(await listMeals()).toEqual([]);
+  });
+});
+
+describe('access', () => {
+  it('refuses a user who has not consented', async () => {
+    await owner.patch('/v1/me', { hasAiConsent: false });
+
+    const { body } = await suggestMeals(await createPlayer());
+
+    expect(body.code).toBe('ai_consent_required');
+  });
+
+  it('refuses a view-only member', async () => {
+    const { body } = await suggestMeals(await createPlayer(), await server.addMember(owner));
+
+    expect(body.code).toBe('forbidden');
+  });
+
+  it("answers 404 for another family's player", async () => {
+    const response = await suggestMeals(await createPlayer(), await server.signInWithConsent());
+
+    expect(response.status).toBe(404);
+  });
+
+  it('rejects a meal that a client writes itself', async () => {
+    const response = await owner.post('/v1/meal-suggestions', SATAY);
+
+    expect(response.status).toBe(405);
+  });
+});
