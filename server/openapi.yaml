@@ -36,6 +36,12 @@ paths:
     $ref: './openapi/checklistItems.yaml#/paths/~1v1~1checklist-items'
   /v1/checklist-items/{id}:
     $ref: './openapi/checklistItems.yaml#/paths/~1v1~1checklist-items~1{id}'
+  /v1/meal-suggestions:
+    $ref: './openapi/mealSuggestions.yaml#/paths/~1v1~1meal-suggestions'
+  /v1/meal-suggestions/{id}:
+    $ref: './openapi/mealSuggestions.yaml#/paths/~1v1~1meal-suggestions~1{id}'
+  /v1/players/{id}/meal-suggestions:
+    $ref: './openapi/mealSuggestions.yaml#/paths/~1v1~1players~1{id}~1meal-suggestions'
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -56,3 +62,5 @@ components:
       $ref: './openapi/tournaments.yaml#/components/schemas/Tournament'
     ChecklistItem:
       $ref: './openapi/checklistItems.yaml#/components/schemas/ChecklistItem'
+    MealSuggestion:
+      $ref: './openapi/mealSuggestions.yaml#/components/schemas/MealSuggestion'

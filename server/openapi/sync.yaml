@@ -46,3 +46,6 @@ components:
         checklistItems:
           type: array
           items: { $ref: './checklistItems.yaml#/components/schemas/ChecklistItem' }
+        mealSuggestions:
+          type: array
+          items: { $ref: './mealSuggestions.yaml#/components/schemas/MealSuggestion' }

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { createAccountRouter } from './features/account/accountRoutes.js';
 import { createAuthRouter } from './features/auth/authRoutes.js';
 import { createHealthRouter } from './features/health/healthRoutes.js';
+import { createMealRouter } from './features/meals/mealRoutes.js';
 import { createRecordRouter } from './features/records/recordRoutes.js';
 import { RESOURCES } from './features/resources.js';
 import { createSyncRouter } from './features/sync/syncRoutes.js';
@@ -29,6 +30,7 @@ export function createApp(dependencies) {
   app.use(createRecordRouter(dependencies, RESOURCES));
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));
+  app.use(createMealRouter(dependencies));
   app.use(createHealthRouter(dependencies));
 
   app.use(handleNotFound);

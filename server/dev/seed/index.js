@@ -2,6 +2,7 @@ import { toLocalDate } from '../../src/domain/dates.js';
 import { writeFamily } from '../../src/features/sync/familyWrite.js';
 import { hasDemoAccounts, seedAccounts } from './accounts.js';
 import { seedChecklists } from './checklists.js';
+import { seedMeals } from './meals.js';
 import { seedPlayers } from './players.js';
 import { seedTournaments } from './tournaments.js';
 
@@ -10,6 +11,7 @@ async function seedFeatures(write) {
   demo.players = await seedPlayers(write, demo);
   demo.tournaments = await seedTournaments(write, demo);
   await seedChecklists(write, demo);
+  await seedMeals(write, demo);
 }
 
 /** Seeds once, in one transaction: an existing demo account is left as it is. */

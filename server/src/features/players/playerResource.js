@@ -1,5 +1,6 @@
 import { toLocalDate } from '../../domain/dates.js';
 import { applyPlayerPatch, validatePlayer } from '../../domain/player.js';
+import { recheckMeals } from '../meals/recheckMeals.js';
 import { defineResource } from '../records/resource.js';
 
 const CALENDAR_FIELDS = ['id', 'name', 'colorIndex'];
@@ -29,4 +30,5 @@ export const playerResource = defineResource({
   applyPatch: applyPlayerPatch,
   validate: (player, { write }) =>
     validatePlayer(player, toLocalDate(write.now, write.family.timezone)),
+  afterSave: [recheckMeals],
 });
