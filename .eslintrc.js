@@ -60,7 +60,7 @@ module.exports = {
     { files: ['server/**', 'e2e/**', 'scripts/**', 'bench/**', '*.mjs'], env: { node: true } },
     { files: ['*.mjs'], parserOptions: { ecmaVersion: 'latest', sourceType: 'module' } },
     { files: ['dev/preview/**', 'e2e/**', 'bench/**'], env: { browser: true } },
-    { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+    { files: ['e2e/**', 'server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {
       files: ['scripts/**', 'bench/**', 'dev/**', 'server/dev/**', 'server/bench/**'],
       rules: { 'no-console': 'off' },
