@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 import { COLLECTIONS, SETTINGS_PATHS } from '../../src/store/collections';
 import { expandWrite } from '../../src/store/overlay';
-import { applyFields } from '../../src/store/writes';
+import { applyUpdate } from '../../src/store/writes';
 
 const WRITE_TYPES = { post: 'create', patch: 'update', delete: 'delete' };
 const NETWORK_ERROR_CODES = { timeout: 'ECONNABORTED', unreachable: 'ERR_NETWORK' };
@@ -70,7 +70,7 @@ export function createFakeApi({ account: initialAccount, records = {} }) {
       setEntry(
         write.collection,
         write.id,
-        type === 'delete' ? null : applyFields(base, write.fields),
+        type === 'delete' ? null : applyUpdate(base ?? {}, write),
       );
     }
   }

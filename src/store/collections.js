@@ -1,21 +1,31 @@
+import { applyPlayerPatch } from '../../server/src/domain/player.js';
+import { applyTournamentPatch } from '../../server/src/domain/tournament.js';
+
 const PLAYER_CHILD = { playerId: 'players' };
 const TOURNAMENT_CHILD = { tournamentId: 'tournaments' };
 
 /**
- * The synchronized collections.
+ * The synchronized collections, parents before their children.
  *
  * - `parents`: foreign key to collection. A record is hidden while one of its parents is missing.
  * - `optionalParents`: the same, but the foreign key reads as null and the record stays.
  * - `labelField`: names a record in the list of rejected writes.
+ * - `applyPatch`: the server's rule for an update that is more than a merge.
  * - `getDefaults`: the fields that the server adds, for a record that it has not received yet.
  */
 export const COLLECTIONS = {
   players: {
     path: '/v1/players',
     labelField: 'name',
+    applyPatch: applyPlayerPatch,
     getDefaults: ({ createdAt }) => ({ createdAt, nonFoodAllergies: [] }),
   },
-  tournaments: { path: '/v1/tournaments', parents: PLAYER_CHILD, labelField: 'name' },
+  tournaments: {
+    path: '/v1/tournaments',
+    parents: PLAYER_CHILD,
+    labelField: 'name',
+    applyPatch: applyTournamentPatch,
+  },
   checklistItems: { path: '/v1/checklist-items', parents: TOURNAMENT_CHILD, labelField: 'label' },
   checklistTemplates: { path: '/v1/checklist-templates', labelField: 'label' },
   travelItems: { path: '/v1/travel-items', parents: TOURNAMENT_CHILD, labelField: 'name' },

@@ -23,4 +23,4 @@ export {
 } from './sessionSlice';
 export { selectHasSyncFailed, selectIsOffline, selectIsSyncBlocked } from './syncSlice';
 export * from './thunks';
-export { applyFields, buildCreate, buildDelete, buildUpdate, generateId } from './writes';
+export { buildCreate, buildDelete, buildUpdate, generateId } from './writes';

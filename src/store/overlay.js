@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { COLLECTIONS } from './collections';
-import { applyFields } from './writes';
+import { applyUpdate } from './writes';
 
 // These three are memoized by identity, so that a record that a new write does not touch keeps its
 // identity and its row does not render again.
@@ -24,7 +24,7 @@ export const applyWrite = weakMapMemoize((record, write) => {
   if (write.type === 'create') {
     return { ...COLLECTIONS[write.collection].getDefaults?.(write), ...record, ...write.fields };
   }
-  return write.type === 'update' && record ? applyFields(record, write.fields) : undefined;
+  return write.type === 'update' && record ? applyUpdate(record, write) : undefined;
 });
 
 const clearForeignKey = weakMapMemoize((record, foreignKey) => ({ ...record, [foreignKey]: null }));

@@ -1,4 +1,4 @@
-import { applyFields } from './writes';
+import { applyUpdate, generateId } from './writes';
 
 /**
  * @typedef {object} RejectedWrite
@@ -33,9 +33,7 @@ export function rejectWrite(queue, key, problem) {
   const dependents = findDependents(write, queue.pending.slice(index + 1));
   // Later edits of the record are merged into it. Sent afterwards, they would undo a correction.
   const isEdit = ({ type, id }) => type === 'update' && id === write.id;
-  const fields = dependents
-    .filter(isEdit)
-    .reduce((merged, edit) => applyFields(merged, edit.fields), write.fields);
+  const fields = dependents.filter(isEdit).reduce(applyUpdate, write.fields);
   const movedWrites = new Set([write, ...dependents]);
 
   return {
@@ -68,9 +66,10 @@ export function appendWrites(queue, writes, replacedKey) {
   };
 }
 
+// The key is new because the fields may include merged edits, which a repeat would not apply.
 export function requeueRejectedWrite(queue, key) {
   const rejected = findRejectedWrite(queue, key);
-  return rejected ? appendWrites(queue, [rejected.write], key) : queue;
+  return rejected ? appendWrites(queue, [{ ...rejected.write, key: generateId() }], key) : queue;
 }
 
 export const removePendingWrites = (queue, keys) => ({

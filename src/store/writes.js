@@ -32,15 +32,9 @@ export const buildUpdate = (collection, id, changedFields) =>
 
 export const buildDelete = (collection, id) => buildWrite('delete', collection, id, {});
 
-/** Returns `record` as it is after the server has applied the PATCH body `fields`. */
-export function applyFields(record, { addAllergies, removeAllergies, ...fields }) {
-  const result = { ...record, ...fields };
-  if (addAllergies || removeAllergies) {
-    const remaining = (result.allergies ?? []).filter((name) => !removeAllergies?.includes(name));
-    result.allergies = [...new Set([...remaining, ...(addAllergies ?? [])])];
-  }
-  return result;
-}
+/** Returns `record` as it is after the server has applied the write's fields. */
+export const applyUpdate = (record, { collection, fields }) =>
+  COLLECTIONS[collection]?.applyPatch?.(record, fields) ?? { ...record, ...fields };
 
 /** A user's own settings follow the user into another family; every other write stays behind. */
 export const isWriteForFamily = (write, familyId) =>

@@ -1,13 +1,17 @@
 import { object, string } from 'yup';
+import { isEmailAddress, normalizeEmail } from '../../../server/src/domain/email.js';
 
 export const CODE_LENGTH = 6;
 
 export const emailSchema = object({
   email: string()
-    .trim()
-    .lowercase()
+    .transform(normalizeEmail)
     .required('Enter your e-mail address')
-    .email('That doesn’t look like an e-mail address'),
+    .test(
+      'address',
+      'That doesn’t look like an e-mail address',
+      (email) => !email || isEmailAddress(email),
+    ),
 });
 
 export const SIGN_IN_MESSAGES = {

@@ -22,6 +22,7 @@ const REASONS = {
   not_found: 'It, or something it belongs to, was deleted on another phone.',
   family_changed: 'It was made in a family that you’re no longer part of.',
   validation_failed: 'Some of its details weren’t accepted.',
+  duplicate_id: 'An earlier version of it is already saved.',
   body_too_large: 'It’s too long to save.',
 };
 

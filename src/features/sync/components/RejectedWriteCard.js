@@ -16,7 +16,13 @@ import { getFormRoute, hasForm } from '../formRoutes';
 import { reportStorageFailure } from '../hooks/useSaveWrites';
 
 // The same write would get the same answer.
-const FINAL_CODES = ['family_changed', 'not_found', 'validation_failed', 'body_too_large'];
+const FINAL_CODES = [
+  'family_changed',
+  'not_found',
+  'validation_failed',
+  'body_too_large',
+  'duplicate_id',
+];
 
 export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const { write, problem, dependents } = rejected;
