@@ -1,0 +1,78 @@
+import { useController } from 'react-hook-form';
+import { MAX_ALLERGY_LENGTH } from '../../../../server/src/domain/player.js';
+import { Field, IconButton, Input, Pill, PillRow } from '../../../components';
+import { addAllergy, COMMON_ALLERGIES } from '../allergies';
+
+const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
+
+export function AllergyField({ control }) {
+  const { field, fieldState } = useController({ control, name: 'allergies' });
+  const { field: typedField } = useController({ control, name: 'typedAllergy' });
+  const allergies = field.value;
+
+  function removeAllergy(allergy) {
+    field.onChange(allergies.filter((existing) => existing !== allergy));
+  }
+
+  function addTypedAllergy() {
+    field.onChange(addAllergy(allergies, typedField.value));
+    typedField.onChange('');
+  }
+
+  return (
+    <Field
+      ref={field.ref}
+      label="Allergies"
+      hint="Meal suggestions leave these out."
+      error={fieldState.error?.message}
+    >
+      <PillRow role="group" aria-label="Allergies">
+        {COMMON_ALLERGIES.map((allergy) => {
+          const isSelected = allergies.includes(allergy);
+          return (
+            <Pill
+              key={allergy}
+              role="checkbox"
+              label={capitalize(allergy)}
+              isSelected={isSelected}
+              onPress={() =>
+                isSelected ? removeAllergy(allergy) : field.onChange([...allergies, allergy])
+              }
+            />
+          );
+        })}
+        {allergies
+          .filter((allergy) => !COMMON_ALLERGIES.includes(allergy))
+          .map((allergy) => (
+            <Pill
+              key={allergy}
+              label={allergy}
+              aria-label={`Remove ${allergy}`}
+              trailingIcon="close"
+              isSelected
+              onPress={() => removeAllergy(allergy)}
+            />
+          ))}
+      </PillRow>
+      <Input
+        aria-label="Another allergy"
+        placeholder="Another allergy, such as kiwi"
+        value={typedField.value}
+        maxLength={MAX_ALLERGY_LENGTH}
+        enterKeyHint="done"
+        onChangeText={typedField.onChange}
+        onSubmitEditing={addTypedAllergy}
+        trailing={
+          <IconButton
+            icon="plus"
+            label="Add allergy"
+            variant="plain"
+            color="accentText"
+            isDisabled={!typedField.value.trim()}
+            onPress={addTypedAllergy}
+          />
+        }
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Avatar, HeaderBar, Icon, Text, TitleHeader, Touchable } from '../../../components';
+import { selectActivePlayer } from '../../../store';
+import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { useFamilyToday } from '../hooks/useFamilyToday';
+import { usePlayerDeadlines } from '../hooks/usePlayerDeadlines';
+import { formatAge } from '../playerLabels';
+import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
+
+export function PlayerHeader({ right }) {
+  const styles = useStyles();
+  const activePlayer = useSelector(selectActivePlayer);
+  const playerDeadlines = usePlayerDeadlines();
+  const today = useFamilyToday();
+  const [isOpen, setIsOpen] = useState(false);
+
+  // A view-only member can be in a family that has no players yet.
+  if (!activePlayer) {
+    return <TitleHeader title="Changeover" right={right} />;
+  }
+
+  const ageLabel = formatAge(activePlayer, today);
+  const hasDot = playerDeadlines.some(
+    ({ player, countdown }) => player.id !== activePlayer.id && countdown?.isSoon,
+  );
+  const accessibleName = [
+    'Switch player',
+    activePlayer.name,
+    ageLabel,
+    hasDot && 'another player has a deadline within 3 days',
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <HeaderBar>
+      <View style={styles.slot}>
+        <Touchable
+          aria-label={accessibleName}
+          aria-expanded={isOpen}
+          onPress={() => setIsOpen(true)}
+          style={styles.switcher}
+        >
+          <View>
+            <Avatar name={activePlayer.name} colorIndex={activePlayer.colorIndex} />
+            {hasDot ? <View style={styles.dot} /> : null}
+          </View>
+          <View style={styles.shrink}>
+            <View style={styles.nameRow}>
+              <Text variant="heading" numberOfLines={1} style={styles.shrink}>
+                {activePlayer.name}
+              </Text>
+              <Icon name="chevron-down" size={18} />
+            </View>
+            {ageLabel ? (
+              <Text variant="secondary" color="textMuted">
+                {ageLabel}
+              </Text>
+            ) : null}
+          </View>
+        </Touchable>
+      </View>
+      {right}
+      <PlayerSwitcherSheet
+        playerDeadlines={playerDeadlines}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </HeaderBar>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  slot: { flex: 1, flexDirection: 'row' },
+  switcher: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  shrink: { flexShrink: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    width: 14,
+    height: 14,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Avatar, Badge, BadgeRow, OptionRow, Sheet } from '../../../components';
+import { selectAccess, selectActivePlayerId, setActivePlayerId } from '../../../store';
+import { spacing } from '../../../theme';
+import { getDeadlineLabel } from '../../tournaments/deadlines';
+import { useFamilyToday } from '../hooks/useFamilyToday';
+import { formatAge } from '../playerLabels';
+import { AddPlayerButton } from './AddPlayerButton';
+
+function NextDeadlineBadge({ deadline, countdown }) {
+  if (!deadline) {
+    return <Badge label="No open deadlines" />;
+  }
+  const soonTone = countdown.isSoon ? 'warning' : 'accent';
+  return (
+    <Badge
+      icon="timer-outline"
+      tone={countdown.isUrgent ? 'danger' : soonTone}
+      label={`${getDeadlineLabel(deadline.kind)} in ${countdown.text}`}
+    />
+  );
+}
+
+export function PlayerSwitcherSheet({ playerDeadlines, isOpen, onClose }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const activePlayerId = useSelector(selectActivePlayerId);
+  const hasFullAccess = useSelector(selectAccess) === 'full';
+  const today = useFamilyToday();
+
+  function handleSelect(playerId) {
+    onClose();
+    dispatch(setActivePlayerId(playerId));
+  }
+
+  function handleAdd() {
+    onClose();
+    navigation.navigate('PlayerForm');
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title="Switch player"
+      onClose={onClose}
+      footer={hasFullAccess ? <AddPlayerButton variant="secondary" onPress={handleAdd} /> : null}
+    >
+      <View role="radiogroup" aria-label="Players" style={styles.rows}>
+        {playerDeadlines.map(({ player, deadline, countdown }) => (
+          <OptionRow
+            key={player.id}
+            leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
+            title={player.name}
+            subtitle={[formatAge(player, today), deadline?.tournament.name]
+              .filter(Boolean)
+              .join(' · ')}
+            isSelected={player.id === activePlayerId}
+            onPress={() => handleSelect(player.id)}
+          >
+            <BadgeRow style={styles.badges}>
+              <NextDeadlineBadge deadline={deadline} countdown={countdown} />
+            </BadgeRow>
+          </OptionRow>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -spacing.lg },
+  badges: { marginTop: spacing.xs + 2 },
+});

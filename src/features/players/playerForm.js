@@ -1,0 +1,75 @@
+import * as yup from 'yup';
+import { MAX_ALLERGY_COUNT, validatePlayer } from '../../../server/src/domain/player.js';
+import { MAX_LENGTHS } from '../../api/generated/constants';
+import { PLAYER_PALETTE } from '../../theme';
+import { addAllergy, diffAllergies } from './allergies';
+
+export const PLAY_STYLE_OPTIONS = [
+  { value: 'baseline', label: 'Baseline' },
+  { value: 'all_court', label: 'All-court' },
+  { value: 'serve_and_volley', label: 'Serve and volley' },
+  { value: 'counterpuncher', label: 'Counterpuncher' },
+];
+
+export const HAND_OPTIONS = [
+  { value: 'right', label: 'Right' },
+  { value: 'left', label: 'Left' },
+];
+
+const ERROR_MESSAGES = {
+  name: {
+    required: 'Enter the player’s name',
+    too_long: `Use ${MAX_LENGTHS.Player.name} characters or fewer`,
+  },
+  birthDate: {
+    required: 'Add the date of birth',
+    in_future: 'Date of birth can’t be in the future',
+  },
+  allergies: { too_long: `List ${MAX_ALLERGY_COUNT} allergies or fewer` },
+};
+
+export function describePlayerError({ field, code }) {
+  return { name: field, message: ERROR_MESSAGES[field]?.[code] ?? 'Check this and try again' };
+}
+
+/** The first color that the fewest of `players` use. */
+export function chooseColorIndex(players) {
+  const useCounts = PLAYER_PALETTE.map(
+    (_, index) => players.filter((player) => player.colorIndex === index).length,
+  );
+  return useCounts.indexOf(Math.min(...useCounts));
+}
+
+export function toPlayerValues(player, defaultColorIndex) {
+  return {
+    name: player?.name ?? '',
+    birthDate: player?.birthDate ?? null,
+    playStyle: player?.playStyle ?? 'baseline',
+    hand: player?.hand ?? 'right',
+    colorIndex: player?.colorIndex ?? defaultColorIndex,
+    allergies: player?.allergies ?? [],
+    typedAllergy: '',
+  };
+}
+
+/** An allergy that was typed but not added is saved too: dropping it could endanger the player. */
+export function toPlayerFields({ typedAllergy, ...values }) {
+  return {
+    ...values,
+    name: values.name.trim(),
+    allergies: addAllergy(values.allergies, typedAllergy),
+  };
+}
+
+export function toPlayerPatch({ allergies, ...changedFields }, initialFields) {
+  return { ...changedFields, ...(allergies && diffAllergies(initialFields.allergies, allergies)) };
+}
+
+export function buildPlayerSchema(today) {
+  return yup.object().test('player', (values, context) => {
+    const errors = validatePlayer(toPlayerFields(values), today)
+      .map(describePlayerError)
+      .map(({ name, message }) => context.createError({ path: name, message }));
+    return errors.length === 0 || new yup.ValidationError(errors);
+  });
+}

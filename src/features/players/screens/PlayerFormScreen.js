@@ -1,0 +1,143 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useDispatch, useSelector } from 'react-redux';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  FormScreen,
+  showToast,
+  SummaryCard,
+  Text,
+  TextField,
+  useConfirm,
+} from '../../../components';
+import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
+import { formatDate, getDateParts } from '../../../utils/dates';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { AllergyField } from '../components/AllergyField';
+import { ColorField } from '../components/ColorField';
+import { useFamilyToday } from '../hooks/useFamilyToday';
+import {
+  buildPlayerSchema,
+  chooseColorIndex,
+  describePlayerError,
+  HAND_OPTIONS,
+  PLAY_STYLE_OPTIONS,
+  toPlayerFields,
+  toPlayerPatch,
+  toPlayerValues,
+} from '../playerForm';
+
+// The birth date picker opens near a junior's birth year, not on today.
+const TYPICAL_AGE = 12;
+
+export function PlayerFormScreen({ navigation, route }) {
+  const { playerId, rejectedWriteKey, isFirstPlayer = false } = route.params ?? {};
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const saveWrites = useSaveWrites();
+  const players = useSelector(selectPlayers);
+  const today = useFamilyToday();
+
+  function handleSaved({ id, isNew }) {
+    // The navigator replaces this screen with the tabs once the first player exists.
+    if (isFirstPlayer) {
+      return;
+    }
+    if (isNew) {
+      dispatch(setActivePlayerId(id));
+      navigation.popTo('Tabs', { screen: 'Tournaments' });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const { form, record, isNew, save, isSaving, close } = useRecordForm({
+    collection: 'players',
+    recordId: playerId,
+    rejectedWriteKey,
+    resolver: yupResolver(buildPlayerSchema(today)),
+    toValues: (player) => toPlayerValues(player, chooseColorIndex(players)),
+    toFields: toPlayerFields,
+    toPatch: toPlayerPatch,
+    buildCreateFields: () => ({
+      nonFoodAllergies: [],
+      graduationYear: null,
+      createdAt: new Date().toISOString(),
+    }),
+    describeFieldError: describePlayerError,
+    onSaved: handleSaved,
+  });
+  const { control } = form;
+
+  async function handleDelete() {
+    const isConfirmed = await confirm({
+      title: `Delete ${record.name}?`,
+      message: `This also deletes ${record.name}’s tournaments, travel, expenses and everything else in their season, for the whole family. It can’t be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await saveWrites([buildDelete('players', record.id)]))) {
+      showToast(`${record.name} deleted`);
+      close();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={isNew ? 'New player' : 'Edit player'}
+      leading={isFirstPlayer ? 'none' : 'close'}
+      saveLabel="Save player"
+      isSaving={isSaving}
+      onSave={save}
+    >
+      {isFirstPlayer ? (
+        <SummaryCard>
+          <Text variant="overline" color="accentText">
+            Welcome
+          </Text>
+          <Text variant="title">Who’s playing?</Text>
+          <Text variant="secondary" color="textMuted">
+            Start with one player. You can add siblings later.
+          </Text>
+        </SummaryCard>
+      ) : null}
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="First name or nickname"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.Player.name}
+      />
+      <DateField
+        control={control}
+        name="birthDate"
+        label="Date of birth"
+        initialDate={`${getDateParts(today).year - TYPICAL_AGE}-01-01`}
+        maximumDate={today}
+        formatValue={formatDate}
+      />
+      <ChoiceField
+        control={control}
+        name="playStyle"
+        label="Playing style"
+        options={PLAY_STYLE_OPTIONS}
+      />
+      <ChoiceField control={control} name="hand" label="Dominant hand" options={HAND_OPTIONS} />
+      <AllergyField control={control} />
+      <ColorField control={control} />
+      {record && !isNew ? (
+        <Button
+          label="Delete player"
+          variant="danger"
+          icon="trash-can-outline"
+          onPress={handleDelete}
+        />
+      ) : null}
+    </FormScreen>
+  );
+}

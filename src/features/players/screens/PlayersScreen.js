@@ -1,0 +1,76 @@
+import { useSelector } from 'react-redux';
+import {
+  Avatar,
+  BadgeRow,
+  ListRow,
+  RowGroup,
+  ScreenHeader,
+  ScrollScreen,
+  Text,
+  ViewOnlyState,
+} from '../../../components';
+import { selectAccess, selectPlayers } from '../../../store';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { AddPlayerButton } from '../components/AddPlayerButton';
+import { useFamilyToday } from '../hooks/useFamilyToday';
+import { PLAY_STYLE_OPTIONS } from '../playerForm';
+import { formatAge } from '../playerLabels';
+
+function PlayerRow({ player, onPress }) {
+  const today = useFamilyToday();
+  const playStyle = PLAY_STYLE_OPTIONS.find(({ value }) => value === player.playStyle);
+  return (
+    <ListRow
+      leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
+      title={player.name}
+      subtitle={`${formatAge(player, today)} · ${playStyle.label}`}
+      onPress={onPress}
+    >
+      {player.allergies.length > 0 ? (
+        <Text variant="secondary" color="textMuted">
+          Allergies: {player.allergies.join(', ')}
+        </Text>
+      ) : null}
+      <BadgeRow>
+        <WaitingToSync id={player.id} />
+      </BadgeRow>
+    </ListRow>
+  );
+}
+
+export function PlayersScreen({ navigation }) {
+  const players = useSelector(selectPlayers);
+  const hasFullAccess = useSelector(selectAccess) === 'full';
+  const header = <ScreenHeader title="Players" />;
+
+  if (!hasFullAccess) {
+    return (
+      <ScrollScreen header={header}>
+        <ViewOnlyState
+          subject="player profiles"
+          onOpenCalendar={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      header={header}
+      footer={<AddPlayerButton onPress={() => navigation.navigate('PlayerForm')} />}
+    >
+      <RowGroup>
+        {players.map((player) => (
+          <PlayerRow
+            key={player.id}
+            player={player}
+            onPress={() => navigation.navigate('PlayerForm', { playerId: player.id })}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="secondary" color="textMuted" align="center">
+        Each player has their own tournaments and season.
+      </Text>
+    </ScrollScreen>
+  );
+}
