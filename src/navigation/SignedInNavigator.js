@@ -1,21 +1,21 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ScreenBannerContext } from '../components';
+import { PlayerFormScreen } from '../features/players/screens/PlayerFormScreen';
 import { SyncBanner } from '../features/sync/components/SyncBanner';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 const SYNC_BANNER = <SyncBanner />;
-const playerFormRoute = ROUTES.find(({ name }) => name === 'PlayerForm');
 
 export function SignedInNavigator({ isOnboarding }) {
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isOnboarding && playerFormRoute ? (
+        {isOnboarding ? (
           <Stack.Screen
             name="Onboarding"
-            component={playerFormRoute.component}
+            component={PlayerFormScreen}
             initialParams={{ isFirstPlayer: true }}
           />
         ) : (

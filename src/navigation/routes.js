@@ -1,4 +1,5 @@
+import { routes as playerRoutes } from '../features/players/routes';
 import { routes as syncRoutes } from '../features/sync/routes';
 
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
-export const ROUTES = [...syncRoutes];
+export const ROUTES = [...playerRoutes, ...syncRoutes];

@@ -1,5 +1,6 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
+export const MAX_PLAYER_COUNT = 12;
 export const MAX_ALLERGY_COUNT = 50;
 
 export function validatePlayer(player, today) {

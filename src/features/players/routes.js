@@ -1,7 +1,7 @@
 import { PlayerFormScreen } from './screens/PlayerFormScreen';
 import { PlayersScreen } from './screens/PlayersScreen';
 
-export const playerRoutes = [
+export const routes = [
   { name: 'PlayerForm', component: PlayerFormScreen },
   { name: 'Players', component: PlayersScreen },
 ];

@@ -1,5 +1,5 @@
 import { toLocalDate } from '../../domain/dates.js';
-import { applyPlayerPatch, validatePlayer } from '../../domain/player.js';
+import { applyPlayerPatch, MAX_PLAYER_COUNT, validatePlayer } from '../../domain/player.js';
 import { recheckMeals } from '../meals/recheckMeals.js';
 import { defineResource } from '../records/resource.js';
 
@@ -8,7 +8,7 @@ const CALENDAR_FIELDS = ['id', 'name', 'colorIndex'];
 export const playerResource = defineResource({
   collection: 'players',
   path: '/v1/players',
-  limit: 12,
+  limit: MAX_PLAYER_COUNT,
   fields: [
     ...CALENDAR_FIELDS,
     'birthDate',

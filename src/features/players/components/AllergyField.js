@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { MAX_ALLERGY_LENGTH } from '../../../../server/src/domain/player.js';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Field, IconButton, Input, Pill, PillRow } from '../../../components';
 import { addAllergy, COMMON_ALLERGIES } from '../allergies';
 
@@ -58,7 +58,7 @@ export function AllergyField({ control }) {
         aria-label="Another allergy"
         placeholder="Another allergy, such as kiwi"
         value={typedField.value}
-        maxLength={MAX_ALLERGY_LENGTH}
+        maxLength={MAX_LENGTHS.Player.allergies}
         enterKeyHint="done"
         onChangeText={typedField.onChange}
         onSubmitEditing={addTypedAllergy}

@@ -1,7 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Avatar,
-  BadgeRow,
   ListRow,
   RowGroup,
   ScreenHeader,
@@ -10,6 +10,7 @@ import {
   ViewOnlyState,
 } from '../../../components';
 import { selectAccess, selectPlayers } from '../../../store';
+import { spacing } from '../../../theme';
 import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { AddPlayerButton } from '../components/AddPlayerButton';
 import { useFamilyToday } from '../hooks/useFamilyToday';
@@ -31,9 +32,7 @@ function PlayerRow({ player, onPress }) {
           Allergies: {player.allergies.join(', ')}
         </Text>
       ) : null}
-      <BadgeRow>
-        <WaitingToSync id={player.id} />
-      </BadgeRow>
+      <WaitingToSync id={player.id} style={styles.badge} />
     </ListRow>
   );
 }
@@ -74,3 +73,5 @@ export function PlayersScreen({ navigation }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });
