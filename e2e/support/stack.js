@@ -101,4 +101,4 @@ async function startStack() {
   };
 }
 
-module.exports = { startStack };
+module.exports = { startApi, startStack };
