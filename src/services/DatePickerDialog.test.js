@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
+import { buildDatePickerProps } from '../../dev/jest/datePickerProps';
 import { DatePickerDialog } from './DatePickerDialog';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -7,21 +8,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 
-const buildProps = (overrides) => ({
-  mode: 'date',
-  title: 'Starts',
-  value: '2027-01-23',
-  onConfirm: jest.fn(),
-  onDismiss: jest.fn(),
-  ...overrides,
-});
-
 const getDialog = () => DateTimePickerAndroid.open.mock.lastCall[0];
 
 beforeEach(() => jest.clearAllMocks());
 
 test('confirms the chosen date', () => {
-  const props = buildProps();
+  const props = buildDatePickerProps();
   render(<DatePickerDialog {...props} />);
 
   getDialog().onValueChange({}, new Date(2027, 1, 6, 12));
@@ -30,7 +22,7 @@ test('confirms the chosen date', () => {
 });
 
 test('reports a dismissal', () => {
-  const props = buildProps();
+  const props = buildDatePickerProps();
   render(<DatePickerDialog {...props} />);
 
   getDialog().onDismiss();
@@ -39,16 +31,16 @@ test('reports a dismissal', () => {
 });
 
 test('does not reopen on a re-render', () => {
-  render(<DatePickerDialog {...buildProps()} />);
+  render(<DatePickerDialog {...buildDatePickerProps()} />);
 
-  screen.rerender(<DatePickerDialog {...buildProps({ value: '2027-01-24' })} />);
+  screen.rerender(<DatePickerDialog {...buildDatePickerProps({ value: '2027-01-24' })} />);
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
 test('confirms through the latest callback', () => {
-  const latestProps = buildProps();
-  render(<DatePickerDialog {...buildProps()} />);
+  const latestProps = buildDatePickerProps();
+  render(<DatePickerDialog {...buildDatePickerProps()} />);
   screen.rerender(<DatePickerDialog {...latestProps} />);
 
   getDialog().onValueChange({}, new Date(2027, 1, 6, 12));
@@ -57,15 +49,15 @@ test('confirms through the latest callback', () => {
 });
 
 test('opens the time dialog when the mode changes', () => {
-  render(<DatePickerDialog {...buildProps()} />);
+  render(<DatePickerDialog {...buildDatePickerProps()} />);
 
-  screen.rerender(<DatePickerDialog {...buildProps({ mode: 'time', value: '11:59' })} />);
+  screen.rerender(<DatePickerDialog {...buildDatePickerProps({ mode: 'time', value: '11:59' })} />);
 
   expect(getDialog().mode).toBe('time');
 });
 
 test('closes the dialog on unmount', () => {
-  render(<DatePickerDialog {...buildProps()} />);
+  render(<DatePickerDialog {...buildDatePickerProps()} />);
 
   screen.unmount();
 
@@ -73,7 +65,7 @@ test('closes the dialog on unmount', () => {
 });
 
 test('does not report the dismissal that an unmount causes', () => {
-  const props = buildProps();
+  const props = buildDatePickerProps();
   render(<DatePickerDialog {...props} />);
   screen.unmount();
 

@@ -1,23 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { buildDatePickerProps } from '../../dev/jest/datePickerProps';
 import { DatePickerSheet } from './DatePickerSheet';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
-const buildProps = (overrides) => ({
-  mode: 'date',
-  title: 'Starts',
-  value: '2027-01-23',
-  onConfirm: jest.fn(),
-  onDismiss: jest.fn(),
-  ...overrides,
-});
 
 const selectDate = (date) =>
   fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('confirms the selected date on Done', () => {
-  const props = buildProps();
+  const props = buildDatePickerProps();
   render(<DatePickerSheet {...props} />);
   selectDate(new Date(2027, 1, 6, 12));
 
@@ -27,7 +19,7 @@ test('confirms the selected date on Done', () => {
 });
 
 test('confirms the nearest permitted date when the initial value is out of range', () => {
-  const props = buildProps({ minimumDate: '2027-03-01' });
+  const props = buildDatePickerProps({ minimumDate: '2027-03-01' });
   render(<DatePickerSheet {...props} />);
 
   pressButton('Done');
@@ -36,8 +28,8 @@ test('confirms the nearest permitted date when the initial value is out of range
 });
 
 test('starts from the given time when the mode changes', () => {
-  const timeProps = buildProps({ mode: 'time', value: '11:59' });
-  render(<DatePickerSheet {...buildProps()} />);
+  const timeProps = buildDatePickerProps({ mode: 'time', value: '11:59' });
+  render(<DatePickerSheet {...buildDatePickerProps()} />);
   selectDate(new Date(2027, 1, 6, 12));
   screen.rerender(<DatePickerSheet {...timeProps} />);
 
@@ -47,7 +39,7 @@ test('starts from the given time when the mode changes', () => {
 });
 
 test('reports a dismissal on Close', () => {
-  const props = buildProps();
+  const props = buildDatePickerProps();
   render(<DatePickerSheet {...props} />);
 
   pressButton('Close');
