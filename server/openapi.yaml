@@ -42,6 +42,34 @@ paths:
     $ref: './openapi/mealSuggestions.yaml#/paths/~1v1~1meal-suggestions~1{id}'
   /v1/players/{id}/meal-suggestions:
     $ref: './openapi/mealSuggestions.yaml#/paths/~1v1~1players~1{id}~1meal-suggestions'
+  /v1/checklist-templates:
+    $ref: './openapi/checklistTemplates.yaml#/paths/~1v1~1checklist-templates'
+  /v1/checklist-templates/{id}:
+    $ref: './openapi/checklistTemplates.yaml#/paths/~1v1~1checklist-templates~1{id}'
+  /v1/travel-items:
+    $ref: './openapi/travelItems.yaml#/paths/~1v1~1travel-items'
+  /v1/travel-items/{id}:
+    $ref: './openapi/travelItems.yaml#/paths/~1v1~1travel-items~1{id}'
+  /v1/expenses:
+    $ref: './openapi/expenses.yaml#/paths/~1v1~1expenses'
+  /v1/expenses/{id}:
+    $ref: './openapi/expenses.yaml#/paths/~1v1~1expenses~1{id}'
+  /v1/budgets:
+    $ref: './openapi/budgets.yaml#/paths/~1v1~1budgets'
+  /v1/budgets/{id}:
+    $ref: './openapi/budgets.yaml#/paths/~1v1~1budgets~1{id}'
+  /v1/college-steps:
+    $ref: './openapi/collegeSteps.yaml#/paths/~1v1~1college-steps'
+  /v1/college-steps/{id}:
+    $ref: './openapi/collegeSteps.yaml#/paths/~1v1~1college-steps~1{id}'
+  /v1/ratings:
+    $ref: './openapi/ratings.yaml#/paths/~1v1~1ratings'
+  /v1/ratings/{id}:
+    $ref: './openapi/ratings.yaml#/paths/~1v1~1ratings~1{id}'
+  /v1/coach-contacts:
+    $ref: './openapi/coachContacts.yaml#/paths/~1v1~1coach-contacts'
+  /v1/coach-contacts/{id}:
+    $ref: './openapi/coachContacts.yaml#/paths/~1v1~1coach-contacts~1{id}'
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -64,3 +92,17 @@ components:
       $ref: './openapi/checklistItems.yaml#/components/schemas/ChecklistItem'
     MealSuggestion:
       $ref: './openapi/mealSuggestions.yaml#/components/schemas/MealSuggestion'
+    ChecklistTemplate:
+      $ref: './openapi/checklistTemplates.yaml#/components/schemas/ChecklistTemplate'
+    TravelItem:
+      $ref: './openapi/travelItems.yaml#/components/schemas/TravelItem'
+    Expense:
+      $ref: './openapi/expenses.yaml#/components/schemas/Expense'
+    Budget:
+      $ref: './openapi/budgets.yaml#/components/schemas/Budget'
+    CollegeStep:
+      $ref: './openapi/collegeSteps.yaml#/components/schemas/CollegeStep'
+    Rating:
+      $ref: './openapi/ratings.yaml#/components/schemas/Rating'
+    CoachContact:
+      $ref: './openapi/coachContacts.yaml#/components/schemas/CoachContact'

@@ -49,3 +49,24 @@ components:
         mealSuggestions:
           type: array
           items: { $ref: './mealSuggestions.yaml#/components/schemas/MealSuggestion' }
+        checklistTemplates:
+          type: array
+          items: { $ref: './checklistTemplates.yaml#/components/schemas/ChecklistTemplate' }
+        travelItems:
+          type: array
+          items: { $ref: './travelItems.yaml#/components/schemas/TravelItem' }
+        expenses:
+          type: array
+          items: { $ref: './expenses.yaml#/components/schemas/Expense' }
+        budgets:
+          type: array
+          items: { $ref: './budgets.yaml#/components/schemas/Budget' }
+        collegeSteps:
+          type: array
+          items: { $ref: './collegeSteps.yaml#/components/schemas/CollegeStep' }
+        ratings:
+          type: array
+          items: { $ref: './ratings.yaml#/components/schemas/Rating' }
+        coachContacts:
+          type: array
+          items: { $ref: './coachContacts.yaml#/components/schemas/CoachContact' }

@@ -19,3 +19,42 @@ export const buildTournament = defineBuilder({
 });
 
 export const buildChecklistItem = defineBuilder({ category: 'equipment', label: 'Sunscreen' });
+
+export const buildFlight = defineBuilder({
+  type: 'flight',
+  carrier: 'Southwest',
+  flightNumber: 'WN 1482',
+  departAt: '2027-01-23T00:10:00.000Z',
+  departTimezone: 'America/Los_Angeles',
+  arriveAt: '2027-01-23T01:25:00.000Z',
+  arriveTimezone: 'America/Phoenix',
+});
+
+export const buildHotel = defineBuilder({
+  type: 'hotel',
+  name: 'Foothills Inn',
+  checkIn: '2027-01-22',
+  checkOut: '2027-01-25',
+});
+
+export const buildExpense = defineBuilder({
+  amountCents: 5000,
+  category: 'food',
+  date: '2027-01-10',
+});
+
+export const buildBudget = defineBuilder({ season: 2027, amountCents: 1_200_000 });
+
+export const buildCollegeStep = defineBuilder({ stepKey: 'core_courses', done: true });
+
+export const buildRating = defineBuilder({
+  system: 'utr',
+  value: '6.42',
+  recordedOn: '2027-01-10',
+});
+
+export const buildCoachContact = defineBuilder({
+  school: 'Lakeside University',
+  contactedOn: '2027-01-04',
+  method: 'email',
+});

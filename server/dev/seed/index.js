@@ -2,15 +2,21 @@ import { toLocalDate } from '../../src/domain/dates.js';
 import { writeFamily } from '../../src/features/sync/familyWrite.js';
 import { hasDemoAccounts, seedAccounts } from './accounts.js';
 import { seedChecklists } from './checklists.js';
+import { seedCollege } from './college.js';
+import { seedExpenses } from './expenses.js';
 import { seedMeals } from './meals.js';
 import { seedPlayers } from './players.js';
 import { seedTournaments } from './tournaments.js';
+import { seedTravelItems } from './travelItems.js';
 
 async function seedFeatures(write) {
   const demo = { today: toLocalDate(write.now, write.family.timezone) };
   demo.players = await seedPlayers(write, demo);
   demo.tournaments = await seedTournaments(write, demo);
   await seedChecklists(write, demo);
+  await seedTravelItems(write, demo);
+  await seedExpenses(write, demo);
+  await seedCollege(write, demo);
   await seedMeals(write, demo);
 }
 

@@ -12,6 +12,6 @@ export function isDatabaseUnavailable(error) {
   );
 }
 
-export function isPrimaryKeyViolation(error) {
-  return error.code === '23505' && error.constraint.endsWith('_pkey');
+export function isUniqueViolation(error) {
+  return error.code === '23505';
 }

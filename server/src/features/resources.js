@@ -1,6 +1,27 @@
+import { budgetResource } from './budgets/budgetResource.js';
 import { checklistItemResource } from './checklistItems/checklistItemResource.js';
+import { checklistTemplateResource } from './checklistItems/checklistTemplateResource.js';
+import {
+  coachContactResource,
+  collegeStepResource,
+  ratingResource,
+} from './college/collegeResources.js';
+import { expenseResource } from './expenses/expenseResource.js';
 import { mealResource } from './meals/mealResource.js';
 import { playerResource } from './players/playerResource.js';
 import { tournamentResource } from './tournaments/tournamentResource.js';
+import { travelItemResource } from './travelItems/travelItemResource.js';
 
-export const RESOURCES = [playerResource, tournamentResource, checklistItemResource, mealResource];
+export const RESOURCES = [
+  playerResource,
+  tournamentResource,
+  checklistItemResource,
+  checklistTemplateResource,
+  travelItemResource,
+  expenseResource,
+  budgetResource,
+  collegeStepResource,
+  ratingResource,
+  coachContactResource,
+  mealResource,
+];

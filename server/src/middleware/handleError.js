@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import { isDatabaseUnavailable, isPrimaryKeyViolation } from '../database/errors.js';
+import { isDatabaseUnavailable, isUniqueViolation } from '../database/errors.js';
 import { createFieldError } from '../domain/fieldErrors.js';
 import { createValidationProblem, Problem } from '../problem.js';
 
@@ -41,8 +41,8 @@ function toProblem(error) {
     const code = STATUS_CODES[error.status].toLowerCase().replaceAll(' ', '_');
     return new Problem(error.status, code, error.message);
   }
-  if (isPrimaryKeyViolation(error)) {
-    return new Problem(409, 'duplicate_id', 'A record with this id already exists');
+  if (isUniqueViolation(error)) {
+    return new Problem(409, 'duplicate_id', 'A record with this id or natural key already exists');
   }
   if (isDatabaseUnavailable(error)) {
     return new Problem(503, 'database_unavailable', 'The database is unavailable');

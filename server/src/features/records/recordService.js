@@ -13,7 +13,7 @@ import {
 } from './recordQueries.js';
 
 /** Keeps the resource's fields and trims their text. */
-function normalizeRecord(resource, values) {
+function pickFields(resource, values) {
   return Object.fromEntries(
     resource.fields.map((field) => {
       const value = values[field];
@@ -26,6 +26,12 @@ function validateImmutableFields(resource, record, previous) {
   return ['id', ...resource.immutableFields]
     .filter((field) => record[field] !== previous[field])
     .map((field) => createFieldError(field, 'immutable', `${field} must stay ${previous[field]}`));
+}
+
+function prepareRecord(resource, values, context) {
+  const record = resource.normalize(values, context);
+  assertValid(resource.validate(record, context));
+  return record;
 }
 
 async function assertWithinLimit(write, resource, addedCount) {
@@ -48,11 +54,11 @@ export async function createRecords(write, resource, inputs) {
     return [];
   }
   const defaults = resource.getDefaults(write);
-  const records = inputs.map((input) => normalizeRecord(resource, { ...defaults, ...input }));
-  const parentsByIndex = await loadParents(write, resource, records);
-  records.forEach((record, index) => {
-    assertValid(resource.validate(record, { write, parents: parentsByIndex[index] }));
-  });
+  const candidates = inputs.map((input) => pickFields(resource, { ...defaults, ...input }));
+  const parentsByIndex = await loadParents(write, resource, candidates);
+  const records = candidates.map((values, index) =>
+    prepareRecord(resource, values, { write, parents: parentsByIndex[index] }),
+  );
   await assertWithinLimit(write, resource, records.length);
   const stored = await insertRows(write, resource, records);
   const changes = stored.map((record, index) => ({ record, input: inputs[index] }));
@@ -70,11 +76,11 @@ export async function createRecord(write, resource, input) {
 
 export async function updateRecord(write, resource, id, patch) {
   const previous = await getRecord(write.trx, resource, write.family.id, id);
-  const merged = normalizeRecord(resource, resource.applyPatch(previous, patch));
+  const merged = pickFields(resource, resource.applyPatch(previous, patch));
   const [parents] = await loadParents(write, resource, [merged]);
   assertValid(validateImmutableFields(resource, merged, previous));
-  assertValid(resource.validate(merged, { write, parents, previous }));
-  const record = await updateRow(write, resource, merged);
+  const prepared = prepareRecord(resource, merged, { write, parents, previous });
+  const record = await updateRow(write, resource, prepared);
   await runHooks(resource.afterSave, write, [{ record, previous, input: patch }]);
   return record;
 }

@@ -13,6 +13,8 @@
  * @property {boolean} [isUpsert] Ids derive from a natural key: creating one again updates it.
  * @property {(write: object) => object} [getDefaults] Values of the fields that a create omits.
  * @property {(previous: object, patch: object) => object} [applyPatch]
+ * @property {(record: object, context: { write, parents, previous }) => object} [normalize]
+ *   Returns the record in its stored form. Runs before `validate`.
  * @property {(record: object, context: { write, parents, previous }) => object[]} [validate]
  *   Returns field errors. `parents` holds the parent rows by referencing field.
  * @property {Array<(write: object, changes: { record, previous, input }[]) => Promise<void>>} [afterSave]
@@ -30,6 +32,7 @@ export function defineResource(declaration) {
     calendarFilter: () => {},
     getDefaults: () => ({}),
     applyPatch: (previous, patch) => ({ ...previous, ...patch }),
+    normalize: (record) => record,
     validate: () => [],
     afterSave: [],
     beforeDelete: [],

@@ -1,0 +1,42 @@
+import { addDays } from '../../src/domain/dates.js';
+import {
+  coachContactResource,
+  ratingResource,
+} from '../../src/features/college/collegeResources.js';
+import { seedRecords } from './support.js';
+
+const RATING_INTERVAL_DAYS = 60;
+
+// Newest first.
+const RATING_HISTORY = {
+  utr: ['6.42', '6.24', '6.05', '5.96', '5.68', '5.71', '5.61'],
+  wtn: ['24.10', '24.90', '25.80', '26.30'],
+};
+
+export async function seedCollege(write, { today, players }) {
+  const playerId = players.maya.id;
+  const ratings = Object.entries(RATING_HISTORY).flatMap(([system, values]) =>
+    values.map((value, index) => {
+      const recordedOn = addDays(today, -index * RATING_INTERVAL_DAYS);
+      return { playerId, system, value, recordedOn };
+    }),
+  );
+  await seedRecords(write, ratingResource, ratings);
+  await seedRecords(write, coachContactResource, [
+    {
+      playerId,
+      school: 'Lakeside University',
+      coachName: 'Coach Alvarez',
+      contactedOn: addDays(today, -6),
+      method: 'email',
+      notes: 'Sent the spring schedule and a match video.',
+    },
+    {
+      playerId,
+      school: 'Northfield College',
+      coachName: 'Coach Whitman',
+      contactedOn: addDays(today, -176),
+      method: 'camp',
+    },
+  ]);
+}

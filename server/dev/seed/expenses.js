@@ -1,0 +1,44 @@
+import { addDays } from '../../src/domain/dates.js';
+import { expenseResource } from '../../src/features/expenses/expenseResource.js';
+import { seedRecords } from './support.js';
+
+// Tournament key, days before today, category, amountCents, note.
+const TOURNAMENT_EXPENSES = [
+  ['desert', 2, 'travel', 46_800, 'Foothills Inn'],
+  ['desert', 4, 'travel', 37_820, 'Flights to Tucson'],
+  ['coastal', 1, 'entry_fee', 9_500, 'Singles and doubles'],
+  ['spring', 3, 'travel', 31_240, 'Rental car'],
+  ['valley', 0, 'entry_fee', 4_500, ''],
+  ['harbor', 25, 'entry_fee', 11_000, ''],
+  ['harbor', 5, 'food', 8_640, 'Lunches at the courts'],
+  ['foothill', 50, 'entry_fee', 8_500, ''],
+  ['sectionals', 85, 'entry_fee', 13_500, ''],
+  ['sectionals', 70, 'travel', 52_400, 'Hotel, three nights'],
+  ['starter', 40, 'entry_fee', 4_000, ''],
+];
+
+// Player key, then as above.
+const UNASSIGNED_EXPENSES = [
+  ['maya', 0, 'coaching', 36_000, 'Four private lessons'],
+  ['maya', 3, 'equipment', 13_999, 'Court shoes'],
+  ['maya', 6, 'equipment', 7_200, 'Restringing'],
+  ['leo', 1, 'coaching', 18_000, 'Group clinic'],
+];
+
+export async function seedExpenses(write, { today, players, tournaments }) {
+  function buildFields([daysAgo, category, amountCents, note]) {
+    return { date: addDays(today, -daysAgo), category, amountCents, note };
+  }
+
+  await seedRecords(write, expenseResource, [
+    ...TOURNAMENT_EXPENSES.map(([key, ...values]) => ({
+      playerId: tournaments[key].playerId,
+      tournamentId: tournaments[key].id,
+      ...buildFields(values),
+    })),
+    ...UNASSIGNED_EXPENSES.map(([key, ...values]) => ({
+      playerId: players[key].id,
+      ...buildFields(values),
+    })),
+  ]);
+}

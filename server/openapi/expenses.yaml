@@ -1,0 +1,87 @@
+paths:
+  /v1/expenses:
+    get:
+      operationId: listExpenses
+      responses:
+        '200':
+          description: The family's records.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: '#/components/schemas/Expense' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+    post:
+      operationId: createExpense
+      parameters:
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+        - $ref: './common.yaml#/components/parameters/FamilyId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ExpenseCreate' }
+      responses:
+        '201':
+          description: The stored expense.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Expense' }
+        '204': { $ref: './common.yaml#/components/responses/Repeated' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /v1/expenses/{id}:
+    patch:
+      operationId: updateExpense
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+        - $ref: './common.yaml#/components/parameters/FamilyId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ExpensePatch' }
+      responses:
+        '200':
+          description: The updated expense.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Expense' }
+        '204': { $ref: './common.yaml#/components/responses/Repeated' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+    delete:
+      operationId: deleteExpense
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+        - $ref: './common.yaml#/components/parameters/FamilyId'
+      responses:
+        '204': { $ref: './common.yaml#/components/responses/NoContent' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+components:
+  schemas:
+    Expense:
+      description: Amounts are hundredths of the currency unit, in every currency.
+      type: object
+      additionalProperties: false
+      required:
+        [id, playerId, tournamentId, amountCents, refundCents, currency, category, date, note]
+      properties: &expenseProperties
+        id: { $ref: './common.yaml#/components/schemas/Uuid' }
+        playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
+        tournamentId: { $ref: './common.yaml#/components/schemas/NullableUuid' }
+        amountCents: { type: integer, minimum: 1, maximum: 100000000 }
+        refundCents: { type: integer, minimum: 0, maximum: 100000000 }
+        currency: { $ref: './common.yaml#/components/schemas/Currency' }
+        category: { type: string, enum: [entry_fee, travel, equipment, coaching, food, other] }
+        date: { $ref: './common.yaml#/components/schemas/Date' }
+        note: { type: string, maxLength: 5000 }
+    ExpenseCreate:
+      type: object
+      additionalProperties: false
+      required: [id, playerId, amountCents, category, date]
+      properties: *expenseProperties
+    ExpensePatch:
+      type: object
+      additionalProperties: false
+      properties: *expenseProperties
