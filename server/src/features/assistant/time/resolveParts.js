@@ -7,7 +7,7 @@ const NIGHT_END_HOUR = 4;
 const PERIOD_HOURS = { morning: [0, 11], afternoon: [12, 18], evening: [16, 23], night: [17, 28] };
 
 // A date without a year that is further ahead than this has just passed and is not next year's.
-const MAX_DAYS_WITHOUT_YEAR = 320;
+export const MAX_DAYS_WITHOUT_YEAR = 320;
 
 /** Returns the possible hours since the start of the named day; 25 is 1 a.m. of the next day. */
 function listHours({ hour, meridiem, period, is24Hour }) {

@@ -1,0 +1,133 @@
+paths:
+  /v1/assistant/messages:
+    get:
+      operationId: listChatMessages
+      parameters:
+        - name: playerId
+          in: query
+          required: true
+          schema: { $ref: './common.yaml#/components/schemas/Uuid' }
+        - name: beforeId
+          in: query
+          description: The oldest message of the previous page.
+          schema: { $ref: './common.yaml#/components/schemas/Uuid' }
+      responses:
+        '200': { $ref: '#/components/responses/ChatPage' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+    post:
+      operationId: sendChatMessage
+      description: >-
+        Stores the message and the reply, and returns the latest page. A repeated id changes nothing.
+        A failed request stores nothing. A message that needs the model needs hasAiConsent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChatMessageCreate' }
+      responses:
+        '200': { $ref: '#/components/responses/ChatPage' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /v1/assistant/booking-drafts:
+    post:
+      operationId: createBookingDraft
+      description: Reads a pasted confirmation and stores nothing. Needs hasAiConsent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingText' }
+      responses:
+        '200':
+          description: The values that the text contains. Without any, a 422 booking_not_found.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BookingDraft' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+components:
+  responses:
+    ChatPage:
+      description: Up to 30 messages, newest first.
+      content:
+        application/json:
+          schema:
+            type: object
+            additionalProperties: false
+            required: [messages, hasMore]
+            properties:
+              messages:
+                type: array
+                items: { $ref: '#/components/schemas/ChatMessage' }
+              hasMore: { type: boolean }
+  schemas:
+    ChatMessageCreate:
+      type: object
+      additionalProperties: false
+      required: [id, playerId, text, timezone]
+      properties:
+        id: { $ref: './common.yaml#/components/schemas/Uuid' }
+        playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
+        text: { type: string, pattern: '\S', maxLength: 10000 }
+        timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+    ChatMessage:
+      type: object
+      additionalProperties: false
+      required: [id, playerId, role, text, actions, createdAt]
+      properties:
+        id: { $ref: './common.yaml#/components/schemas/Uuid' }
+        playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
+        role: { type: string, enum: [user, assistant] }
+        text: { type: string, description: Empty when an action is the whole reply. }
+        actions:
+          type: array
+          items: { $ref: '#/components/schemas/ChatAction' }
+        createdAt: { $ref: './common.yaml#/components/schemas/Instant' }
+    ChatAction:
+      type: object
+      additionalProperties: false
+      required: [type]
+      properties:
+        type: { type: string, enum: [tournament_draft, reminder, disclaimer, medical, emergency] }
+        draft:
+          description: The tournament fields that the source states.
+          allOf:
+            - $ref: './tournaments.yaml#/components/schemas/TournamentPatch'
+        reminder:
+          description: The reminder as it was created. The reminders collection has its status.
+          type: object
+          additionalProperties: false
+          required: [id, title, fireAt]
+          properties:
+            id: { $ref: './common.yaml#/components/schemas/Uuid' }
+            title: { type: string }
+            fireAt: { $ref: './common.yaml#/components/schemas/Instant' }
+    BookingText:
+      type: object
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: { type: string, pattern: '\S', maxLength: 20000 }
+    WallClock:
+      description: A local time as printed, without a zone.
+      type: string
+      pattern: '^\d{4}-\d\d-\d\dT\d\d:\d\d$'
+    BookingDraft:
+      type: object
+      additionalProperties: false
+      required: [type]
+      properties:
+        type: { type: string, enum: [flight, hotel, car] }
+        confirmation: { type: string, maxLength: 60 }
+        carrier: { type: string, maxLength: 80 }
+        flightNumber: { type: string, maxLength: 20 }
+        departAirport: { type: string, maxLength: 60 }
+        arriveAirport: { type: string, maxLength: 60 }
+        departAt: { $ref: '#/components/schemas/WallClock' }
+        arriveAt: { $ref: '#/components/schemas/WallClock' }
+        name: { type: string, maxLength: 120 }
+        address: { type: string, maxLength: 300 }
+        checkIn: { $ref: './common.yaml#/components/schemas/Date' }
+        checkOut: { $ref: './common.yaml#/components/schemas/Date' }
+        company: { type: string, maxLength: 80 }
+        pickupAt: { $ref: '#/components/schemas/WallClock' }
+        dropoffAt: { $ref: '#/components/schemas/WallClock' }
+        freeCancelUntil: { $ref: '#/components/schemas/WallClock' }

@@ -1,0 +1,27 @@
+import { Router } from 'express';
+import { assertPermission } from '../access/policy.js';
+import { createBookingService } from './bookingService.js';
+import { createChatService } from './chatService.js';
+
+export function createAssistantRouter(dependencies) {
+  const chat = createChatService(dependencies);
+  const bookings = createBookingService(dependencies);
+  const router = Router();
+
+  router.get('/v1/assistant/messages', async (req, res) => {
+    assertPermission(req.auth, 'full');
+    res.json(await chat.getPage(req.auth, req.query));
+  });
+
+  router.post('/v1/assistant/messages', async (req, res) => {
+    assertPermission(req.auth, 'full');
+    res.json(await chat.sendMessage(req.auth, req.body));
+  });
+
+  router.post('/v1/assistant/booking-drafts', async (req, res) => {
+    assertPermission(req.auth, 'full');
+    res.json(await bookings.readBooking(req.auth, req.body.text));
+  });
+
+  return router;
+}
