@@ -1,0 +1,76 @@
+import {
+  callApi,
+  pullChanges,
+  selectAccess,
+  selectFamilyValue,
+  selectPlayers,
+  setFamilyValue,
+} from '../../store';
+
+const MESSAGES_URL = '/v1/assistant/messages';
+const CACHE_NAME = 'chatPages';
+// Keeps pasted pages from filling the phone's storage.
+const MAX_CACHED_TEXT_LENGTH = 1500;
+
+export const selectCachedPage = (state, playerId) =>
+  selectFamilyValue(state, CACHE_NAME)?.[playerId] ?? null;
+
+/** Combines the latest `page` with the older messages of `history`. Both are newest first. */
+export function mergeLatestPage(history, page) {
+  const oldestId = page.messages.at(-1)?.id;
+  const overlapIndex = history?.messages.findIndex(({ id }) => id === oldestId) ?? -1;
+  if (overlapIndex === -1) {
+    return page;
+  }
+  // A slow response can be older than the history that is already shown.
+  if (overlapIndex >= page.messages.length) {
+    return history;
+  }
+  return { ...history, messages: [...page.messages, ...history.messages.slice(overlapIndex + 1)] };
+}
+
+const cachePage = (playerId, page) => (dispatch, getState) => {
+  const state = getState();
+  if (selectAccess(state) !== 'full') {
+    return;
+  }
+  const messages = page.messages.map((message) => ({
+    ...message,
+    text: message.text.slice(0, MAX_CACHED_TEXT_LENGTH),
+  }));
+  // Rebuilding from the current players drops the page of a deleted one.
+  const entries = selectPlayers(state).map(({ id }) => [
+    id,
+    id === playerId ? { ...page, messages } : selectCachedPage(state, id),
+  ]);
+  dispatch(setFamilyValue(CACHE_NAME, Object.fromEntries(entries)));
+};
+
+export const fetchLatestPage = (playerId) => async (dispatch) => {
+  const page = await dispatch(callApi({ url: MESSAGES_URL, params: { playerId } }));
+  dispatch(cachePage(playerId, page));
+  return page;
+};
+
+export const fetchOlderPage = (playerId, beforeId) =>
+  callApi({ url: MESSAGES_URL, params: { playerId, beforeId } });
+
+/** Resolves to the latest page, which starts with the reply. */
+export const postMessage =
+  (message) =>
+  async (dispatch, _getState, { services }) => {
+    const data = { ...message, timezone: services.locale.getTimezone() };
+    try {
+      const page = await dispatch(callApi({ method: 'post', url: MESSAGES_URL, data }));
+      dispatch(cachePage(message.playerId, page));
+      // The reply may have created a reminder.
+      await dispatch(pullChanges());
+      return page;
+    } catch (error) {
+      if (error.code === 'ai_consent_required') {
+        // The consent may have been withdrawn on another phone since the last pull.
+        await dispatch(pullChanges());
+      }
+      throw error;
+    }
+  };

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { findListedTournament } from '../../../../server/src/domain/tournamentMatch';
+import { Button, Card, Icon, showToast, Text, Touchable } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { selectCollection } from '../../../store';
+import { sizes, spacing } from '../../../theme';
+import { useToday } from '../../../utils/clock';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { getHost, listDraftLines } from '../draftText';
+
+function useListedTournament(draft, playerId) {
+  const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
+  const today = useToday();
+  return useMemo(() => {
+    const own = Object.values(tournaments).filter((tournament) => tournament.playerId === playerId);
+    return findListedTournament(own, draft, today);
+  }, [draft, playerId, today, tournaments]);
+}
+
+function SourceLink({ url }) {
+  const { links } = useServices();
+  const openSource = () =>
+    links.openUrl(url).catch(() => showToast('We couldn’t open that link.', { isError: true }));
+  return (
+    <Touchable role="link" aria-label={getHost(url)} onPress={openSource} style={styles.link}>
+      <Icon name="open-in-new" size={16} color="info" />
+      <Text variant="label" color="info" style={styles.host}>
+        {getHost(url)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function DraftCard({ draft, playerId }) {
+  const navigation = useNavigation();
+  const timeFormat = useTimeFormat();
+  const listed = useListedTournament(draft, playerId);
+  return (
+    <Card style={styles.card}>
+      <Text variant="overline" color="textMuted">
+        {listed ? 'On the list' : 'Draft · Check before saving'}
+      </Text>
+      <Text variant="heading">{draft.name}</Text>
+      {listDraftLines(draft, timeFormat).map((line) => (
+        <Text key={line} variant="secondary" color="textMuted">
+          {line}
+        </Text>
+      ))}
+      {draft.sourceUrl ? <SourceLink url={draft.sourceUrl} /> : null}
+      <Button
+        isCompact
+        label={listed ? 'Open tournament' : 'Add this tournament'}
+        variant={listed ? 'secondary' : 'primary'}
+        onPress={() =>
+          listed
+            ? navigation.navigate('TournamentDetail', { tournamentId: listed.id })
+            : navigation.navigate('TournamentForm', { draft })
+        }
+        style={draft.sourceUrl ? null : styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  host: { flexShrink: 1 },
+  button: { marginTop: spacing.md },
+});

@@ -1,0 +1,22 @@
+import { formatDateRange, formatInstant } from '../../utils/dates';
+
+export const getHost = (url) => url.replace(/^https?:\/\/(?:[^/?#\\]*@)?([^/?#\\]*).*$/i, '$1');
+
+function describeDeadline(label, instant, timeFormat) {
+  return instant
+    ? `${label} closes ${formatInstant(instant, timeFormat)}`
+    : `${label} deadline not found`;
+}
+
+/** The lines under a draft's name. A missing date or deadline is stated, not left out. */
+export function listDraftLines(draft, timeFormat) {
+  const { startDate, endDate = startDate, city, venueName, notes } = draft;
+  const dates = startDate ? formatDateRange(startDate, endDate) : 'Dates not found';
+  return [
+    [dates, city].filter(Boolean).join(' · '),
+    venueName,
+    describeDeadline('Entry', draft.entryDeadline, timeFormat),
+    describeDeadline('Withdrawal', draft.withdrawalDeadline, timeFormat),
+    notes && `Check the date, time and zone of: “${notes}”`,
+  ].filter(Boolean);
+}

@@ -1,0 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectIsOffline, selectIsPending } from '../../../store';
+import { useServerCall } from '../../sync/hooks/useServerCall';
+import { fetchLatestPage, fetchOlderPage, mergeLatestPage, selectCachedPage } from '../chatPages';
+
+/** `history` is `{ messages, hasMore }`, newest first, or null until a page is known. */
+export function useChatHistory(playerId) {
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
+  const isPlayerPending = useSelector((state) => selectIsPending(state, playerId));
+  const cachedPage = useSelector((state) => selectCachedPage(state, playerId));
+  const [history, setHistory] = useState(cachedPage);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+
+  const showLatestPage = useCallback((page) => {
+    setHistory((current) => mergeLatestPage(current, page));
+  }, []);
+
+  const loadLatest = useCallback(() => {
+    // The server does not know a player whose creation is still queued.
+    if (!isOffline && !isPlayerPending) {
+      setHasLoadFailed(false);
+      dispatch(fetchLatestPage(playerId)).then(showLatestPage, () => setHasLoadFailed(true));
+    }
+  }, [dispatch, isOffline, isPlayerPending, playerId, showLatestPage]);
+  useFocusEffect(loadLatest);
+
+  const olderCall = useServerCall(async () => {
+    const beforeId = history.messages.at(-1).id;
+    const { messages, hasMore } = await dispatch(fetchOlderPage(playerId, beforeId));
+    setHistory((current) =>
+      current.messages.at(-1).id === beforeId
+        ? { messages: [...current.messages, ...messages], hasMore }
+        : current,
+    );
+  });
+
+  return { history, hasLoadFailed, loadLatest, showLatestPage, olderCall };
+}

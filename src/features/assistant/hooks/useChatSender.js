@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { generateId } from '../../../store';
+import { requestReminderPermission } from '../../reminders/permission';
+import { useServerCall } from '../../sync/hooks/useServerCall';
+import { AI_ERROR_MESSAGES } from '../aiErrorMessages';
+import { postMessage } from '../chatPages';
+import { useAiConsent } from './useAiConsent';
+
+/** `outgoing` is the message that is being sent, or that failed. */
+export function useChatSender({ playerId, setDraftText, onReply }) {
+  const dispatch = useDispatch();
+  const { requestConsent, consentSheet } = useAiConsent();
+  const [outgoing, setOutgoing] = useState(null);
+
+  // Reminders and medical redirects need no AI provider, so the server says when to ask.
+  async function postWithConsent(message) {
+    try {
+      return await dispatch(postMessage(message));
+    } catch (error) {
+      if (error.code === 'ai_consent_required' && (await requestConsent())) {
+        return dispatch(postMessage(message));
+      }
+      throw error;
+    }
+  }
+
+  function handleReply(page) {
+    const [reply] = page.messages;
+    setOutgoing(null);
+    onReply(page);
+    AccessibilityInfo.announceForAccessibility(reply.text || 'The assistant replied');
+    if (reply.actions.some(({ type }) => type === 'reminder')) {
+      dispatch(requestReminderPermission());
+    }
+  }
+
+  async function deliverText(text) {
+    // A retry keeps its ID, so that the server stores the message and its reminder once.
+    const message = outgoing?.text === text ? outgoing : { id: generateId(), playerId, text };
+    setOutgoing(message);
+    setDraftText((current) => (current.trim() === text ? '' : current));
+    try {
+      handleReply(await postWithConsent(message));
+    } catch (error) {
+      setDraftText((current) => current || text);
+      throw error;
+    }
+  }
+
+  const { run, isRunning, errorMessage, clearError } = useServerCall(deliverText, {
+    messages: AI_ERROR_MESSAGES,
+  });
+
+  return { sendText: run, isSending: isRunning, outgoing, errorMessage, clearError, consentSheet };
+}
