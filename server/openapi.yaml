@@ -70,6 +70,12 @@ paths:
     $ref: './openapi/coachContacts.yaml#/paths/~1v1~1coach-contacts'
   /v1/coach-contacts/{id}:
     $ref: './openapi/coachContacts.yaml#/paths/~1v1~1coach-contacts~1{id}'
+  /v1/imports/previews:
+    $ref: './openapi/spreadsheets.yaml#/paths/~1v1~1imports~1previews'
+  /v1/imports:
+    $ref: './openapi/spreadsheets.yaml#/paths/~1v1~1imports'
+  /v1/exports:
+    $ref: './openapi/spreadsheets.yaml#/paths/~1v1~1exports'
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -106,3 +112,9 @@ components:
       $ref: './openapi/ratings.yaml#/components/schemas/Rating'
     CoachContact:
       $ref: './openapi/coachContacts.yaml#/components/schemas/CoachContact'
+    ImportOptions:
+      $ref: './openapi/spreadsheets.yaml#/components/schemas/ImportOptions'
+    ImportPreview:
+      $ref: './openapi/spreadsheets.yaml#/components/schemas/ImportPreview'
+    ImportRow:
+      $ref: './openapi/spreadsheets.yaml#/components/schemas/ImportRow'

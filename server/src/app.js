@@ -3,7 +3,10 @@ import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/accountRoutes.js';
 import { createAuthRouter } from './features/auth/authRoutes.js';
+import { createExportRouter } from './features/exports/exportRoutes.js';
 import { createHealthRouter } from './features/health/healthRoutes.js';
+import { createImportRouter } from './features/imports/importRoutes.js';
+import { parseUpload } from './features/imports/upload.js';
 import { createMealRouter } from './features/meals/mealRoutes.js';
 import { createRecordRouter } from './features/records/recordRoutes.js';
 import { RESOURCES } from './features/resources.js';
@@ -23,6 +26,7 @@ export function createApp(dependencies) {
   app.use(helmet());
   app.use(compression());
   app.use('/v1', createAuthenticator(dependencies));
+  app.use('/v1/imports', parseUpload);
   app.use(express.json({ limit: '100kb' }));
   app.use(createRequestValidator(config));
 
@@ -31,6 +35,8 @@ export function createApp(dependencies) {
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createMealRouter(dependencies));
+  app.use(createImportRouter(dependencies));
+  app.use(createExportRouter(dependencies));
   app.use(createHealthRouter(dependencies));
 
   app.use(handleNotFound);

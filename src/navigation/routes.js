@@ -1,5 +1,6 @@
 import { routes as playerRoutes } from '../features/players/routes';
+import { routes as spreadsheetRoutes } from '../features/spreadsheets/routes';
 import { routes as syncRoutes } from '../features/sync/routes';
 
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
-export const ROUTES = [...playerRoutes, ...syncRoutes];
+export const ROUTES = [...playerRoutes, ...spreadsheetRoutes, ...syncRoutes];

@@ -1,15 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import OpenApiValidator from 'express-openapi-validator';
-import { IANAZone } from 'luxon';
 import { isCalendarDate } from '../domain/dates.js';
 import { createFieldError } from '../domain/fieldErrors.js';
 import { assertValid } from '../problem.js';
+import { isIanaZone } from '../timezones.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
-
-// Intl also accepts offsets and ambiguous abbreviations such as "IST", which the app cannot resolve.
-const NON_IANA_ZONE_PATTERN = /^([^a-z]|SystemV|(?!UTC|GMT)[a-z]{3}$)/i;
 
 function isInstant(text) {
   return (
@@ -23,7 +20,7 @@ const FORMATS = {
   uuid: UUID_PATTERN,
   date: isCalendarDate,
   'date-time': isInstant,
-  'time-zone': (text) => !NON_IANA_ZONE_PATTERN.test(text) && IANAZone.isValidZone(text),
+  'time-zone': isIanaZone,
 };
 
 /** PostgreSQL cannot store a NUL character or an unpaired surrogate. */

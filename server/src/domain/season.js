@@ -1,0 +1,24 @@
+export function getTournamentSeason(tournament) {
+  return Number(tournament.startDate.slice(0, 4));
+}
+
+/** An expense on a `tournament` is in that tournament's season, whenever it was paid. */
+export function getExpenseSeason(expense, tournament) {
+  return tournament ? getTournamentSeason(tournament) : Number(expense.date.slice(0, 4));
+}
+
+/**
+ * Totals net of refunds, one per currency: `familyCurrency` first, the others alphabetically.
+ *
+ * @returns {{currency: string, cents: number}[]}
+ */
+export function sumByCurrency(expenses, familyCurrency) {
+  const centsByCurrency = new Map();
+  for (const { currency, amountCents, refundCents } of expenses) {
+    centsByCurrency.set(currency, (centsByCurrency.get(currency) ?? 0) + amountCents - refundCents);
+  }
+  const getSortKey = ({ currency }) => (currency === familyCurrency ? '' : currency);
+  return [...centsByCurrency]
+    .map(([currency, cents]) => ({ currency, cents }))
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}

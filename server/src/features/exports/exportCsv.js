@@ -1,0 +1,99 @@
+import { stringify } from 'csv-stringify/sync';
+import { DateTime } from 'luxon';
+import { formatPlainAmount } from '../../domain/money.js';
+import { escapeFormula } from './formulaEscaping.js';
+
+const WALL_CLOCK_FORMAT = 'yyyy-MM-dd HH:mm';
+
+function formatKeyword(keyword) {
+  return keyword[0].toUpperCase() + keyword.slice(1).replace('_', ' ');
+}
+
+/** Wall-clock time in `zone`, or ISO 8601 where that would lose seconds or a repeated DST hour. */
+function formatDeadline(instant, zone) {
+  if (!instant) {
+    return '';
+  }
+  const deadline = DateTime.fromISO(instant, { zone });
+  const isExact =
+    deadline.equals(deadline.startOf('minute')) && deadline.getPossibleOffsets().length === 1;
+  return isExact ? deadline.toFormat(WALL_CLOCK_FORMAT) : deadline.toISO();
+}
+
+// The headers are names that the import matches; see imports/columns.js.
+function buildTournamentCells(tournament, { playerName, formatNumber }) {
+  return {
+    Player: playerName,
+    Tournament: tournament.name,
+    'Start date': tournament.startDate,
+    'End date': tournament.endDate,
+    City: tournament.city,
+    Venue: tournament.venueName,
+    Address: tournament.address,
+    Division: tournament.division,
+    Status: formatKeyword(tournament.status),
+    Alternate: tournament.isAlternate ? 'Yes' : '',
+    'Entry deadline': formatDeadline(tournament.entryDeadline, tournament.timezone),
+    'Withdrawal deadline': formatDeadline(tournament.withdrawalDeadline, tournament.timezone),
+    'Time zone': tournament.timezone,
+    Notes: tournament.notes,
+    Link: tournament.sourceUrl,
+    Latitude: formatNumber(String(tournament.lat ?? '')),
+    Longitude: formatNumber(String(tournament.lng ?? '')),
+  };
+}
+
+function buildExpenseCells(expense, { playerName, tournament, formatNumber }) {
+  return {
+    Player: playerName,
+    Date: expense.date,
+    Category: formatKeyword(expense.category),
+    Amount: formatNumber(formatPlainAmount(expense.amountCents)),
+    Refund: formatNumber(formatPlainAmount(expense.refundCents)),
+    'Net cost': formatNumber(formatPlainAmount(expense.amountCents - expense.refundCents)),
+    Currency: expense.currency,
+    Note: expense.note,
+    Tournament: tournament?.name ?? '',
+    'Tournament start': tournament?.startDate ?? '',
+    'Tournament division': tournament?.division ?? '',
+  };
+}
+
+const CELL_BUILDERS = { tournaments: buildTournamentCells, expenses: buildExpenseCells };
+
+/** Players who share a name are numbered, so that an import can tell their rows apart. */
+function getPlayerNamesById(players) {
+  return new Map(
+    players.map((player) => {
+      const namesakes = players.filter(({ name }) => name === player.name);
+      const suffix = namesakes.length > 1 ? ` (${namesakes.indexOf(player) + 1})` : '';
+      return [player.id, player.name + suffix];
+    }),
+  );
+}
+
+/**
+ * Writes UTF-8 with a BOM, without which Excel garbles accents. Where the decimal separator is a
+ * comma, Excel expects semicolons between fields.
+ */
+export function buildCsv({ collection, records, players, tournaments, hasDecimalComma }) {
+  const playerNamesById = getPlayerNamesById(players);
+  const tournamentsById = new Map(tournaments.map((tournament) => [tournament.id, tournament]));
+  // A number is wrapped so that it is not escaped: "-117.2" is not a formula.
+  const formatNumber = (text) => ({ numeral: hasDecimalComma ? text.replace('.', ',') : text });
+  const rows = records.map((record) =>
+    CELL_BUILDERS[collection](record, {
+      playerName: playerNamesById.get(record.playerId),
+      tournament: tournamentsById.get(record.tournamentId),
+      formatNumber,
+    }),
+  );
+  return stringify(rows, {
+    bom: true,
+    header: true,
+    delimiter: hasDecimalComma ? ';' : ',',
+    record_delimiter: 'windows',
+    quoted_match: /[;\t\r\n]|,\D/,
+    cast: { string: escapeFormula, object: ({ numeral }) => numeral },
+  });
+}

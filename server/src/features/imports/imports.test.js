@@ -1,0 +1,110 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { buildTournament } from '../../../test/builders.js';
+import { createImporter } from '../../../test/spreadsheets.js';
+import { useTestServer } from '../../../test/useTestServer.js';
+
+const TOURNAMENTS = { collection: 'tournaments' };
+const EXPENSES = { collection: 'expenses' };
+const TOURNAMENT_ROWS = [
+  'Tournament,Start,Entry deadline',
+  'Harvest Open,2026-11-07,2026-10-30 11:59 ET',
+  'Desert Open,2027-01-23,2027-01-20 11:59 ET',
+].join('\n');
+const EXPENSE_ROWS = 'Date\tAmount\n2027-01-02\t50\n2027-01-03\tfree\n2027-01-04\t30';
+
+const server = useTestServer();
+let importer;
+
+beforeEach(async () => {
+  importer = await createImporter(server);
+});
+
+describe('preview', () => {
+  it('saves nothing', async () => {
+    await importer.getPreview(Buffer.from(TOURNAMENT_ROWS), TOURNAMENTS);
+    expect(await importer.list('tournaments')).toEqual([]);
+  });
+
+  it.each([
+    ['file', Buffer.alloc(2 * 1024 * 1024 + 1, 'a')],
+    ['paste', 'a'.repeat(2 * 1024 * 1024 + 1)],
+  ])('rejects a %s over 2 MB', async (_, source) => {
+    const { status, body } = await importer.requestPreview(source, EXPENSES);
+    expect({ status, code: body.code }).toEqual({ status: 413, code: 'file_too_large' });
+  });
+
+  it('is refused to a view-only member', async () => {
+    const member = await server.addMember(importer.owner);
+    expect((await importer.requestPreview(EXPENSE_ROWS, EXPENSES, member)).status).toBe(403);
+  });
+
+  it('does not find another family’s player', async () => {
+    const stranger = await server.signIn();
+    expect((await importer.requestPreview(EXPENSE_ROWS, EXPENSES, stranger)).status).toBe(404);
+  });
+
+  it('rejects an answer that is not valid', async () => {
+    const options = { ...EXPENSES, answers: { timezone: 'Mars/Olympus' } };
+    expect((await importer.requestPreview(EXPENSE_ROWS, options)).status).toBe(422);
+  });
+});
+
+describe('confirmation', () => {
+  it('saves the previewed records and leaves invalid rows out', async () => {
+    const { rows } = await importer.getPreview(EXPENSE_ROWS, EXPENSES);
+    await importer.importRows(EXPENSE_ROWS, EXPENSES);
+    const expenses = await importer.list('expenses');
+    expenses.sort((first, second) => first.date.localeCompare(second.date));
+    expect(expenses).toMatchObject([rows[0].record, rows[2].record]);
+  });
+
+  it('gives each tournament the default checklist', async () => {
+    await importer.importRows(TOURNAMENT_ROWS, TOURNAMENTS);
+    expect(await importer.list('checklist-items')).toHaveLength(22);
+  });
+
+  it('schedules reminders for open deadlines only', async () => {
+    await importer.importRows(TOURNAMENT_ROWS, TOURNAMENTS);
+    const deadlines = (await importer.list('reminders')).map((reminder) => reminder.deadlineAt);
+    expect(new Set(deadlines)).toEqual(new Set(['2027-01-20T16:59:00.000Z']));
+  });
+
+  it('saves once when the request is retried at the same time', async () => {
+    const { previewHash } = await importer.getPreview(EXPENSE_ROWS, EXPENSES);
+    const sendRequest = () =>
+      importer
+        .requestImport(EXPENSE_ROWS, { ...EXPENSES, previewHash })
+        .set('Idempotency-Key', 'k');
+    const responses = await Promise.all([sendRequest(), sendRequest()]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 204]);
+    expect(await importer.list('expenses')).toHaveLength(2);
+  });
+
+  it('leaves duplicates out', async () => {
+    await importer.importRows(EXPENSE_ROWS, EXPENSES);
+    expect(await importer.importRows(EXPENSE_ROWS, EXPENSES)).toEqual({ savedCount: 0 });
+  });
+
+  it('saves duplicates on request', async () => {
+    await importer.importRows(EXPENSE_ROWS, EXPENSES);
+    const options = { ...EXPENSES, shouldSaveDuplicates: true };
+    expect(await importer.importRows(EXPENSE_ROWS, options)).toEqual({ savedCount: 2 });
+  });
+
+  it('saves nothing when the rows have changed since the preview', async () => {
+    const { previewHash } = await importer.getPreview(TOURNAMENT_ROWS, TOURNAMENTS);
+    const tournament = buildTournament({ playerId: importer.player.id, name: 'Desert Open' });
+    await importer.owner.create('/v1/tournaments', tournament);
+    const { body } = await importer.requestImport(TOURNAMENT_ROWS, { ...TOURNAMENTS, previewHash });
+    expect(body.code).toBe('preview_outdated');
+    expect(await importer.list('tournaments')).toHaveLength(1);
+  });
+
+  it('saves nothing when the rows exceed the family’s limit', async () => {
+    const text = ['Tournament,Start', ...Array(2001).fill('Open,2027-01-23')].join('\n');
+    const { previewHash } = await importer.getPreview(text, TOURNAMENTS);
+    const { body } = await importer.requestImport(text, { ...TOURNAMENTS, previewHash });
+    expect(body).toMatchObject({ code: 'limit_exceeded', limit: 2000 });
+    expect(await importer.list('tournaments')).toEqual([]);
+  });
+});

@@ -1,0 +1,21 @@
+import { toMatchKey } from '../cells/text.js';
+
+/**
+ * Returns the ID of the row's player: the one that its Player cell names, or else the default.
+ * Null means that the user left that name out, or has not yet said whose it is.
+ */
+export function readPlayerId(row, { players, defaultPlayerId, questions }) {
+  const name = row.getLine('player');
+  if (!name) {
+    return defaultPlayerId;
+  }
+  const exactMatches = players.filter((player) => player.name === name);
+  const matches = exactMatches.length
+    ? exactMatches
+    : players.filter((player) => toMatchKey(player.name) === toMatchKey(name));
+  if (matches.length === 1) {
+    return matches[0].id;
+  }
+  const answer = questions.ask(`player:${toMatchKey(name)}`, { example: name });
+  return players.find((player) => player.id === answer)?.id ?? null;
+}

@@ -1,0 +1,140 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { describe, expect, it } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
+import { previewSheet } from '../../../../test/previewSheet.js';
+
+const HEADER = 'Date,Amount,Note';
+const CSV = `${HEADER}\n2027-01-23,"$1,234.50",Café – Peña’s\n2027-02-14,86.40,"Lunch, team"\n`;
+const EXPECTED_RECORDS = [
+  { date: '2027-01-23', amountCents: 123450, note: 'Café – Peña’s' },
+  { date: '2027-02-14', amountCents: 8640, note: 'Lunch, team' },
+];
+
+const previewExpenses = (source, options) => previewSheet('expenses', source, options);
+const createDateCell = (isoText) => ({ value: new Date(isoText), format: 'm/d/yy' });
+const createWorkbook = (sheets) => writeWorkbook(sheets).toBuffer();
+const EXPENSE_SHEET = {
+  sheet: 'Costs',
+  data: [
+    ['Maya’s season'],
+    [],
+    HEADER.split(','),
+    [createDateCell('2027-01-23T00:00Z'), 1234.5, 'Café – Peña’s'],
+    [createDateCell('2027-02-14T00:00Z'), 86.39999999999999, 'Lunch, team'],
+  ],
+};
+
+describe('CSV', () => {
+  it.each([
+    ['utf8', false],
+    ['utf8', true],
+    ['utf16le', true],
+    ['utf16be', true],
+    ['utf16le', false],
+    ['windows-1252', false],
+  ])('reads %s (BOM: %s)', async (encoding, addBOM) => {
+    const { records } = await previewExpenses(iconv.encode(CSV, encoding, { addBOM }));
+    expect(records).toMatchObject(EXPECTED_RECORDS);
+  });
+
+  it('reads long UTF-8 text that has a single accent', async () => {
+    const lines = Array(200).fill('2027-01-23,5,the entry and the hotel for the weekend');
+    const { records } = await previewExpenses([HEADER, ...lines, '2027-01-23,5,Café']);
+    expect(records.at(-1).note).toBe('Café');
+  });
+
+  it.each([';', '\t'])('reads %j between fields, below a title with commas', async (delimiter) => {
+    const lines = [
+      'Maya, season 2027, costs',
+      'Date|Amount|Note',
+      '23.01.2027|1.234,50|Café – Peña’s',
+      '14.02.2027|86,40|Lunch, team',
+    ].map((line) => line.replaceAll('|', delimiter));
+    expect((await previewExpenses(lines)).records).toMatchObject(EXPECTED_RECORDS);
+  });
+
+  it('numbers rows as a spreadsheet program does', async () => {
+    const lines = ['Title', '', HEADER, '2027-01-23,5,"two\nlines"', ',,', '2027-01-24,6,'];
+    const { rows } = await previewExpenses(lines);
+    expect(rows.map((row) => row.rowNumber)).toEqual([4, 6]);
+  });
+
+  it('names the row of a quote that is never closed', async () => {
+    const lines = [HEADER, '2027-01-23,5,', '2027-01-24,6,"grips', '2027-01-25,7,'];
+    await expect(previewExpenses(lines)).rejects.toMatchObject({
+      code: 'malformed_csv',
+      errors: [{ field: 'rows.3' }],
+    });
+  });
+
+  it('accepts 5,000 rows', async () => {
+    const { records } = await previewExpenses([HEADER, ...Array(5000).fill('2027-01-23,5,')]);
+    expect(records).toHaveLength(5000);
+  });
+
+  it.each([5001, 50_000])('rejects %i rows', async (rowCount) => {
+    const lines = [HEADER, ...Array(rowCount).fill('2027-01-23,5,')];
+    await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'too_many_rows' });
+  });
+
+  it.each([[['']], [[HEADER]]])('rejects %j, which has no data rows', async (lines) => {
+    await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'no_rows' });
+  });
+});
+
+describe('XLSX', () => {
+  const tournamentSheet = {
+    sheet: 'Schedule',
+    data: [
+      ['Tournament', 'Date', 'Entry deadline', 'Time zone'],
+      ['Desert Open', createDateCell('2027-01-23'), createDateCell('2027-01-14T11:59Z'), 'ET'],
+    ],
+  };
+
+  it('reads Excel’s own dates and numbers from the sheet that fits', async () => {
+    const preview = await previewExpenses(await createWorkbook([tournamentSheet, EXPENSE_SHEET]));
+    expect(preview).toMatchObject({ sheetName: 'Costs', records: EXPECTED_RECORDS });
+  });
+
+  it('reads the sheet that the user names', async () => {
+    const workbook = await createWorkbook([tournamentSheet, EXPENSE_SHEET]);
+    const preview = await previewExpenses(workbook, { sheetName: 'Schedule' });
+    expect(preview.columns[0].header).toBe('Tournament');
+  });
+
+  it('keeps the time of day of a date cell', async () => {
+    const { records } = await previewSheet('tournaments', await createWorkbook([tournamentSheet]));
+    expect(records[0].entryDeadline).toBe('2027-01-14T16:59:00.000Z');
+  });
+
+  it('rejects a small file that unpacks to more than 2 MB', async () => {
+    const entries = unzipSync(await createWorkbook([EXPENSE_SHEET]));
+    const workbook = zipSync({ ...entries, 'xl/styles.xml': strToU8(' '.repeat(2_200_000)) });
+    await expect(previewExpenses(Buffer.from(workbook))).rejects.toMatchObject({
+      code: 'workbook_too_large',
+    });
+  });
+
+  it('rejects a sheet with a stray value in its very last cell', async () => {
+    const entries = unzipSync(await createWorkbook([EXPENSE_SHEET]));
+    const lastRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+    const xml = Buffer.from(entries['xl/worksheets/sheet1.xml']).toString();
+    entries['xl/worksheets/sheet1.xml'] = strToU8(xml.replace('</sheetData>', lastRow));
+    await expect(previewExpenses(Buffer.from(zipSync(entries)))).rejects.toMatchObject({
+      code: 'workbook_too_large',
+    });
+  });
+
+  it('rejects a truncated workbook', async () => {
+    const workbook = (await createWorkbook([EXPENSE_SHEET])).subarray(0, 500);
+    await expect(previewExpenses(workbook)).rejects.toMatchObject({ code: 'unreadable_workbook' });
+  });
+});
+
+it.each([
+  ['d0cf11e0a1b11ae1', 'legacy_workbook'],
+  ['255044462d312e37', 'unsupported_file'],
+])('rejects the file signature %s with %s', async (signature, code) => {
+  await expect(previewExpenses(Buffer.from(signature, 'hex'))).rejects.toMatchObject({ code });
+});

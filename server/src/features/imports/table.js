@@ -1,0 +1,100 @@
+import { Problem } from '../../problem.js';
+import { parseDateText } from './cells/dateText.js';
+import { getCellText } from './cells/text.js';
+import { countKnownHeaders, hasRequiredColumns, matchColumns } from './columns.js';
+import {
+  createColumnLimitProblem,
+  createRowLimitProblem,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  MAX_READ_ROW_COUNT,
+} from './sheets/limits.js';
+
+const MIN_HEADER_CELL_COUNT = 2;
+const MAX_SAMPLE_LENGTH = 60;
+
+function findBest(items, getScore) {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}
+
+function hasDate({ cells }) {
+  return cells
+    .map(getCellText)
+    .some((text) => parseDateText(text, 'month_first') || parseDateText(text, 'day_first'));
+}
+
+function countFilledCells({ cells }) {
+  return cells.filter((cell) => getCellText(cell)).length;
+}
+
+/** The row with the most known column names, or else the fullest row above the first date. */
+function findHeaderRow(rows) {
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const candidates = topRows.filter((row) => !hasDate(row));
+  const namedRow = findBest(candidates, (row) => countKnownHeaders(row.cells));
+  if (namedRow && countKnownHeaders(namedRow.cells) >= MIN_HEADER_CELL_COUNT) {
+    return namedRow;
+  }
+  const rowsAboveData = topRows.slice(0, Math.max(0, topRows.findIndex(hasDate)));
+  const fullestRow = findBest(rowsAboveData, countFilledCells);
+  return fullestRow && countFilledCells(fullestRow) >= MIN_HEADER_CELL_COUNT ? fullestRow : null;
+}
+
+function splitSheet({ name, rows }) {
+  const headerRow = findHeaderRow(rows);
+  return {
+    sheetName: name,
+    headers: headerRow?.cells.map(getCellText) ?? [],
+    rows: rows.slice(rows.indexOf(headerRow) + 1),
+    readRowCount: rows.length,
+  };
+}
+
+function scoreTable(collection, { headers }) {
+  const columnIndexes = matchColumns(collection, headers);
+  const bonus = hasRequiredColumns(collection, columnIndexes) ? MAX_COLUMN_COUNT : 0;
+  return Object.keys(columnIndexes).length + bonus;
+}
+
+function describeColumns({ headers, rows }) {
+  const columnCount = Math.max(
+    ...[headers, ...rows.map((row) => row.cells)].map(
+      (cells) => cells.findLastIndex((cell) => cell !== '') + 1,
+    ),
+  );
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw createColumnLimitProblem();
+  }
+  return Array.from({ length: columnCount }, (_, index) => {
+    const sampleRow = rows.find((row) => getCellText(row.cells[index]));
+    return {
+      header: headers[index] ?? '',
+      sample: getCellText(sampleRow?.cells[index]).slice(0, MAX_SAMPLE_LENGTH),
+    };
+  });
+}
+
+/**
+ * Picks the sheet named `sheetName`, or else the one that fits `collection` best, and separates
+ * its header from its data rows.
+ *
+ * @param {import('./sheets/readSheets.js').Sheet[]} sheets
+ */
+export function selectTable(sheets, { collection, sheetName }) {
+  const tables = sheets.map(splitSheet).filter((table) => table.rows.length > 0);
+  if (tables.length === 0) {
+    throw new Problem(422, 'no_rows', 'The spreadsheet has no data rows');
+  }
+  const table =
+    tables.find((candidate) => candidate.sheetName === sheetName) ??
+    findBest(tables, (candidate) => scoreTable(collection, candidate));
+  if (table.readRowCount > MAX_READ_ROW_COUNT) {
+    throw createRowLimitProblem();
+  }
+  return {
+    ...table,
+    sheetNames: tables.map((candidate) => candidate.sheetName),
+    columns: describeColumns(table),
+  };
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { sumByCurrency } from '../../../../server/src/domain/season';
+import { SummaryCard, Text } from '../../../components';
+import { selectAccount } from '../../../store';
+import { formatMoney } from '../../../utils/money';
+import { formatCount } from '../labels';
+
+/** The number of `records` and, for expenses, their totals. */
+export function RecordSummary({ label, collection, records }) {
+  const familyCurrency = useSelector(selectAccount).family.currency;
+  const totals = useMemo(
+    () => (collection === 'expenses' ? sumByCurrency(records, familyCurrency) : []),
+    [collection, records, familyCurrency],
+  );
+  return (
+    <SummaryCard>
+      <Text variant="overline" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="title">{formatCount(records.length, collection)}</Text>
+      {totals.length > 0 ? (
+        <Text variant="subheading" color="accentText" isTabular>
+          {totals.map(({ cents, currency }) => formatMoney(cents, currency)).join(' + ')}
+        </Text>
+      ) : null}
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import moment from 'moment';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button, Pill, PillGroup, PillRow, TimezoneSheet } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { selectPlayers } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { formatClockTime, getDateParts } from '../../../utils/dates';
+import { getZoneName } from '../../../utils/timezoneNames';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+
+const YEAR_OFFSETS = [-3, -2, -1, 0, 1];
+const MONTH_OPTIONS = moment
+  .monthsShort()
+  .map((label, index) => ({ value: `${index + 1}`, label }));
+
+// Only where the picker opens. The question stays open until the user confirms a time.
+const INITIAL_PICKER_TIME = '12:00';
+
+export function YearAnswer(props) {
+  const { year } = getDateParts(useToday());
+  const years = YEAR_OFFSETS.map((offset) => String(year + offset));
+  return <PillGroup {...props} options={years.map((value) => ({ value, label: value }))} />;
+}
+
+export function MonthAnswer(props) {
+  return <PillGroup {...props} options={MONTH_OPTIONS} />;
+}
+
+export function PlayerAnswer(props) {
+  const navigation = useNavigation();
+  const options = useSelector(selectPlayers).map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <>
+      <PillGroup {...props} options={[...options, { value: 'skip', label: 'Leave out' }]} />
+      <Button
+        label="Add a player"
+        icon="plus"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('PlayerForm')}
+      />
+    </>
+  );
+}
+
+function PickerPill({ text, placeholder, ...pillProps }) {
+  return (
+    <PillRow>
+      <Pill
+        label={text ?? placeholder}
+        isSelected={Boolean(text)}
+        trailingIcon="chevron-down"
+        {...pillProps}
+      />
+    </PillRow>
+  );
+}
+
+export function TimeAnswer({ value, onChange }) {
+  const { DatePicker } = useServices();
+  const { is24Hour } = useTimeFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerPill
+        icon="clock-outline"
+        text={value ? formatClockTime(value, is24Hour) : null}
+        placeholder="Choose a time"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen ? (
+        <DatePicker
+          mode="time"
+          title="Deadline time"
+          value={value ?? INITIAL_PICKER_TIME}
+          onConfirm={(time) => {
+            setIsOpen(false);
+            onChange(time);
+          }}
+          onDismiss={() => setIsOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function ZoneAnswer({ value, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerPill
+        icon="earth"
+        text={value ? getZoneName(value) : null}
+        placeholder="Choose a time zone"
+        onPress={() => setIsOpen(true)}
+      />
+      <TimezoneSheet
+        isOpen={isOpen}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

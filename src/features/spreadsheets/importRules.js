@@ -1,0 +1,36 @@
+/** Moves `field` to the column, which gives up its earlier field. A null `field` only clears it. */
+export function assignColumn(columnIndexes, columnIndex, field) {
+  const others = Object.entries(columnIndexes).filter(([, index]) => index !== columnIndex);
+  return Object.fromEntries(field ? [...others, [field, columnIndex]] : others);
+}
+
+export function listMissingFields(fields, columnIndexes) {
+  return fields.filter(({ name, isRequired }) => isRequired && !(name in columnIndexes));
+}
+
+export function hasOpenQuestions({ questions }) {
+  return questions.some((question) => question.answer === null);
+}
+
+export function listRecordsToSave(rows, shouldSaveDuplicates) {
+  return rows
+    .filter(({ status }) => status === 'new' || (shouldSaveDuplicates && status === 'duplicate'))
+    .map((row) => row.record);
+}
+
+const ROW_FILTERS = [
+  { value: 'all', label: 'All', isMatch: () => true },
+  { value: 'invalid', label: 'Problems', isMatch: (row) => row.status === 'invalid' },
+  { value: 'adjusted', label: 'To check', isMatch: (row) => row.record && row.issues.length > 0 },
+  { value: 'duplicate', label: 'Duplicates', isMatch: (row) => row.status === 'duplicate' },
+  { value: 'skipped', label: 'Skipped', isMatch: (row) => row.status === 'skipped' },
+];
+
+/** The filters that match any of `rows`, each with its rows. The first has them all. */
+export function groupRows(rows) {
+  return ROW_FILTERS.map(({ value, label, isMatch }) => ({
+    value,
+    label,
+    rows: rows.filter(isMatch),
+  })).filter((group) => group.rows.length > 0);
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { ScreenHeader, ScrollScreen, Text } from '../../../components';
+import { selectActivePlayerId, selectPlayers } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { getDateParts } from '../../../utils/dates';
+import { useServerCall } from '../../sync/hooks/useServerCall';
+import { FullAccessGate } from '../components/FullAccessGate';
+import { LabeledPills } from '../components/LabeledPills';
+import { RecordSummary } from '../components/RecordSummary';
+import { StepFooter } from '../components/StepFooter';
+import { COLLECTION_OPTIONS } from '../labels';
+import { shareExport } from '../requests';
+import { selectRecordsBySeason } from '../selectors';
+
+const NO_RECORDS = [];
+const MESSAGES = { nothing_to_export: 'There’s nothing in that season to export.' };
+
+function ExportForm() {
+  const dispatch = useDispatch();
+  const players = useSelector(selectPlayers);
+  const currentSeason = getDateParts(useToday()).year;
+  const [collection, setCollection] = useState('expenses');
+  const [playerId, setPlayerId] = useState(useSelector(selectActivePlayerId));
+  const [season, setSeason] = useState(currentSeason);
+  const recordsBySeason = useSelector((state) =>
+    selectRecordsBySeason(state, collection, playerId),
+  );
+  const records = recordsBySeason[season] ?? NO_RECORDS;
+  const seasons = [
+    ...new Set([...Object.keys(recordsBySeason).map(Number), currentSeason, season]),
+  ];
+  const player = players.find(({ id }) => id === playerId);
+  const request = useServerCall(() => dispatch(shareExport({ collection, season, player })), {
+    messages: MESSAGES,
+  });
+
+  const footer = (
+    <StepFooter
+      request={request}
+      label="Share CSV file"
+      icon="export-variant"
+      isDisabled={records.length === 0}
+      onPress={() => request.run()}
+    />
+  );
+  return (
+    <ScrollScreen header={<ScreenHeader title="Export" />} footer={footer}>
+      <RecordSummary
+        label={`${player?.name ?? 'All players'} · ${season}`}
+        collection={collection}
+        records={records}
+      />
+      <LabeledPills
+        label="What to export"
+        options={COLLECTION_OPTIONS}
+        value={collection}
+        onChange={setCollection}
+      />
+      {players.length > 1 ? (
+        <LabeledPills
+          label="Player"
+          options={[
+            ...players.map(({ id, name }) => ({ value: id, label: name })),
+            { value: null, label: 'All players' },
+          ]}
+          value={playerId}
+          onChange={setPlayerId}
+        />
+      ) : null}
+      <LabeledPills
+        label="Season"
+        options={seasons.sort().map((value) => ({ value, label: String(value) }))}
+        value={season}
+        onChange={setSeason}
+      />
+      <Text variant="secondary" color="textMuted">
+        {records.length > 0
+          ? 'The file opens in Excel, Numbers and Google Sheets, and you can import it again.'
+          : `There are no ${collection} in ${season} yet. Choose another season, or add some first.`}
+      </Text>
+    </ScrollScreen>
+  );
+}
+
+export function ExportScreen() {
+  return (
+    <FullAccessGate title="Export">
+      <ExportForm />
+    </FullAccessGate>
+  );
+}

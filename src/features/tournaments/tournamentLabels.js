@@ -1,0 +1,6 @@
+export const STATUS_LABELS = {
+  planned: 'Planned',
+  entered: 'Entered',
+  withdrawn: 'Withdrawn',
+  completed: 'Completed',
+};

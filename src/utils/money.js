@@ -1,0 +1,19 @@
+// Constructing a formatter is slow in Hermes, and list rows call this.
+const formatters = new Map();
+
+function getFormatter(currency, decimalCount) {
+  const key = `${currency}:${decimalCount}`;
+  if (!formatters.has(key)) {
+    const digits = { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount };
+    formatters.set(
+      key,
+      new Intl.NumberFormat(undefined, { style: 'currency', currency, ...digits }),
+    );
+  }
+  return formatters.get(key);
+}
+
+/** `$86.40`; a whole amount has no decimals: `$1,265`, `¥5,000`. */
+export function formatMoney(cents, currency) {
+  return getFormatter(currency, cents % 100 === 0 ? 0 : 2).format(cents / 100);
+}
