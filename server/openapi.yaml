@@ -76,6 +76,10 @@ paths:
     $ref: './openapi/spreadsheets.yaml#/paths/~1v1~1imports'
   /v1/exports:
     $ref: './openapi/spreadsheets.yaml#/paths/~1v1~1exports'
+  /v1/reminders:
+    $ref: './openapi/reminders.yaml#/paths/~1v1~1reminders'
+  /v1/reminders/{id}:
+    $ref: './openapi/reminders.yaml#/paths/~1v1~1reminders~1{id}'
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -118,3 +122,5 @@ components:
       $ref: './openapi/spreadsheets.yaml#/components/schemas/ImportPreview'
     ImportRow:
       $ref: './openapi/spreadsheets.yaml#/components/schemas/ImportRow'
+    Reminder:
+      $ref: './openapi/reminders.yaml#/components/schemas/Reminder'

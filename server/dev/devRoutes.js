@@ -5,7 +5,7 @@ import { handleError } from '../src/middleware/handleError.js';
 import { Problem } from '../src/problem.js';
 import { DEMO_LOGINS, DEMO_TIMEZONE } from './seed/accounts.js';
 
-export function createDevRouter({ db, clock }, { inbox }) {
+export function createDevRouter({ db, clock }, { inbox, pushInbox }) {
   const router = express.Router().use(express.json());
 
   router.get('/logins', (_req, res) => {
@@ -24,6 +24,10 @@ export function createDevRouter({ db, clock }, { inbox }) {
 
   router.get('/mail', (req, res) => {
     res.json(inbox.list(normalizeEmail(String(req.query.to ?? ''))));
+  });
+
+  router.get('/pushes', (req, res) => {
+    res.json(pushInbox.list(req.query.token));
   });
 
   return router.use(handleError);

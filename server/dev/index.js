@@ -4,12 +4,14 @@ import { createMailer } from '../src/adapters/mailer.js';
 import { createApp } from '../src/app.js';
 import { systemClock } from '../src/clock.js';
 import { createDatabase } from '../src/database/connection.js';
+import { MAX_CONCURRENT_SENDS, startReminderJob } from '../src/jobs/reminderJob.js';
 import { registerShutdown, startHttpServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
 import { startAiStandIns } from './aiStandIns.js';
 import { ensureDatabase, getDatabaseUrl } from './database.js';
 import { createDevRouter } from './devRoutes.js';
 import { startMailInbox } from './mailInbox.js';
+import { createPushInbox } from './pushInbox.js';
 import { seedDemoFamily } from './seed/index.js';
 
 const env = cleanEnv(process.env, {
@@ -43,7 +45,10 @@ try {
 const logger = createLogger({ level: env.LOG_LEVEL });
 const db = createDatabase(databaseUrl, logger);
 const inbox = await startMailInbox();
-const mailer = createMailer({ smtpUrl: inbox.smtpUrl, from: config.mailFrom });
+const pushInbox = createPushInbox(logger);
+const mailOptions = { smtpUrl: inbox.smtpUrl, from: config.mailFrom };
+const mailer = createMailer(mailOptions);
+const reminderMailer = createMailer({ ...mailOptions, poolSize: MAX_CONCURRENT_SENDS });
 const aiStandIns = await startAiStandIns({ clock: systemClock, environment: process.env });
 
 const dependencies = {
@@ -51,6 +56,8 @@ const dependencies = {
   logger,
   db,
   mailer,
+  reminderMailer,
+  pushSender: pushInbox,
   ...aiStandIns.clients,
   clock: systemClock,
   healthChecks: [],
@@ -62,14 +69,19 @@ if (env.SEED_DEMO) {
 }
 
 const app = express();
-app.use('/dev', createDevRouter(dependencies, { inbox }));
+app.use('/dev', createDevRouter(dependencies, { inbox, pushInbox }));
 app.use(createApp(dependencies));
+
+const reminderJob = startReminderJob(dependencies);
+dependencies.healthChecks.push(reminderJob.isRunning);
 
 const server = await startHttpServer(app, config);
 console.log(`API listening on ${server.url}`);
 
 registerShutdown(logger, async () => {
   await server.close();
+  await reminderJob.stop();
+  reminderMailer.close();
   mailer.close();
   await inbox.close();
   await aiStandIns.close();

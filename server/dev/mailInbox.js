@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 /** A loopback SMTP server that keeps the messages that it receives in memory. */
-export async function startMailInbox({ port = 0 } = {}) {
+export async function startMailInbox({ port = 0, ...smtpOptions } = {}) {
   const messages = [];
 
   async function storeMessage(stream, { envelope }) {
@@ -19,6 +19,7 @@ export async function startMailInbox({ port = 0 } = {}) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...smtpOptions,
     onData: (stream, session, callback) =>
       storeMessage(stream, session).then(() => callback(), callback),
   });

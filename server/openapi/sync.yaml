@@ -43,6 +43,9 @@ components:
         tournaments:
           type: array
           items: { $ref: './tournaments.yaml#/components/schemas/Tournament' }
+        reminders:
+          type: array
+          items: { $ref: './reminders.yaml#/components/schemas/Reminder' }
         checklistItems:
           type: array
           items: { $ref: './checklistItems.yaml#/components/schemas/ChecklistItem' }

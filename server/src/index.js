@@ -4,29 +4,39 @@ import { systemClock } from './clock.js';
 import { loadConfig } from './config.js';
 import { createDatabase } from './database/connection.js';
 import { loadAiClients } from './features/ai/aiConfig.js';
+import { MAX_CONCURRENT_SENDS, startReminderJob } from './jobs/reminderJob.js';
 import { registerShutdown, startHttpServer } from './lifecycle.js';
 import { createLogger } from './logger.js';
 
 const config = loadConfig(process.env);
 const logger = createLogger({ level: config.logLevel });
 const db = createDatabase(config.databaseUrl, logger);
-const mailer = createMailer({ smtpUrl: config.smtpUrl, from: config.mailFrom });
+const mailOptions = { smtpUrl: config.smtpUrl, from: config.mailFrom };
+const mailer = createMailer(mailOptions);
+const reminderMailer = createMailer({ ...mailOptions, poolSize: MAX_CONCURRENT_SENDS });
 
 const dependencies = {
   config,
   logger,
   db,
   mailer,
+  reminderMailer,
+  pushSender: null,
   ...loadAiClients(process.env),
   clock: systemClock,
   healthChecks: [],
 };
+
+const reminderJob = startReminderJob(dependencies);
+dependencies.healthChecks.push(reminderJob.isRunning);
 
 const server = await startHttpServer(createApp(dependencies), config);
 logger.info({ url: server.url }, 'listening');
 
 registerShutdown(logger, async () => {
   await server.close();
+  await reminderJob.stop();
+  reminderMailer.close();
   mailer.close();
   await db.destroy();
 });

@@ -6,6 +6,7 @@ import { seedCollege } from './college.js';
 import { seedExpenses } from './expenses.js';
 import { seedMeals } from './meals.js';
 import { seedPlayers } from './players.js';
+import { seedReminders } from './reminders.js';
 import { seedTournaments } from './tournaments.js';
 import { seedTravelItems } from './travelItems.js';
 
@@ -15,6 +16,7 @@ async function seedFeatures(write) {
   demo.tournaments = await seedTournaments(write, demo);
   await seedChecklists(write, demo);
   await seedTravelItems(write, demo);
+  await seedReminders(write, demo);
   await seedExpenses(write, demo);
   await seedCollege(write, demo);
   await seedMeals(write, demo);

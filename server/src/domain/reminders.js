@@ -1,3 +1,5 @@
+import { createFieldError, validateRequired } from './fieldErrors.js';
+
 export const HOUR_MS = 3_600_000;
 export const DEADLINE_LEAD_MS = 72 * HOUR_MS;
 const FINAL_LEAD_MS = 24 * HOUR_MS;
@@ -124,6 +126,20 @@ export function getFirstReminderTime(tournament, now) {
 export const isFinalRedundant = (finalReminder, firstSendTime) =>
   Date.parse(finalReminder.fireAt) - firstSendTime < MIN_FINAL_GAP_MS;
 
+/** Whether a final reminder that has not been scheduled yet is left out; a late one always is. */
+export const isFinalSkipped = (finalReminder, firstSendTime, now) =>
+  Date.parse(finalReminder.fireAt) <= now || isFinalRedundant(finalReminder, firstSendTime);
+
+/** The key of the plan that a Reminder record was made from. */
+export function getStoredKey(reminder) {
+  if (reminder.kind === 'custom') {
+    return planCustomReminder(reminder).key;
+  }
+  return reminder.travelItemId
+    ? buildKey(reminder.travelItemId, 'cancellation', reminder.deadlineAt)
+    : buildKey(reminder.tournamentId, reminder.isFinal ? 'final' : 'deadline', reminder.deadlineAt);
+}
+
 export const getKeySubjectId = (key) => key.split(':')[0];
 
 /**
@@ -152,4 +168,12 @@ export function applyPreferences(reminder, { user, access }) {
       user[PREFERENCE_BY_KIND[kind]] && (access === 'full' || DEADLINE_KINDS.includes(kind)),
   );
   return kinds.length > 0 ? { ...reminder, kinds } : null;
+}
+
+/** @param {number} earliestTime `fireAt` must be later than this, in epoch milliseconds. */
+export function validateCustomReminder(reminder, earliestTime) {
+  const errors = validateRequired(reminder, ['title', 'fireAt']);
+  return Date.parse(reminder.fireAt) <= earliestTime
+    ? [...errors, createFieldError('fireAt', 'in_past', `fireAt (${reminder.fireAt}) has passed`)]
+    : errors;
 }

@@ -9,6 +9,7 @@ import {
 import { expenseResource } from './expenses/expenseResource.js';
 import { mealResource } from './meals/mealResource.js';
 import { playerResource } from './players/playerResource.js';
+import { reminderResource } from './reminders/reminderResource.js';
 import { tournamentResource } from './tournaments/tournamentResource.js';
 import { travelItemResource } from './travelItems/travelItemResource.js';
 
@@ -18,6 +19,7 @@ export const RESOURCES = [
   checklistItemResource,
   checklistTemplateResource,
   travelItemResource,
+  reminderResource,
   expenseResource,
   budgetResource,
   collegeStepResource,

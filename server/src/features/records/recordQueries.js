@@ -9,7 +9,7 @@ export function createNotFoundProblem(collection, id) {
 }
 
 export function listRecords(trx, resource, { familyId, access, sinceRevision }) {
-  const query = trx(resource.collection).where({ familyId });
+  const query = trx(resource.collection).where({ familyId }).modify(resource.filter);
   if (sinceRevision !== undefined) {
     query.where('revision', '>', sinceRevision);
   }

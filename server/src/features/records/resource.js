@@ -9,6 +9,7 @@
  * @property {Record<string, string>} [parents] Parent collection by referencing field.
  * @property {string[]} [immutableFields] Fields that an update must not change.
  * @property {string[]} [calendarFields] What calendar access may read; nothing when absent.
+ * @property {(query: object) => void} [filter] Restricts the rows that are listed and synced.
  * @property {(query: object) => void} [calendarFilter] Restricts the rows for calendar access.
  * @property {boolean} [isUpsert] Ids derive from a natural key: creating one again updates it.
  * @property {(write: object) => object} [getDefaults] Values of the fields that a create omits.
@@ -29,6 +30,7 @@ export function defineResource(declaration) {
     parents: {},
     immutableFields: [],
     isUpsert: false,
+    filter: () => {},
     calendarFilter: () => {},
     getDefaults: () => ({}),
     applyPatch: (previous, patch) => ({ ...previous, ...patch }),

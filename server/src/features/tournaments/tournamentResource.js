@@ -1,6 +1,7 @@
 import { applyTournamentPatch, validateTournament } from '../../domain/tournament.js';
 import { createChecklists } from '../checklistItems/createChecklists.js';
 import { defineResource } from '../records/resource.js';
+import { reconcileTournamentReminders } from '../reminders/reconciliation.js';
 
 const CALENDAR_FIELDS = [
   'id',
@@ -42,5 +43,5 @@ export const tournamentResource = defineResource({
   }),
   applyPatch: applyTournamentPatch,
   validate: validateTournament,
-  afterSave: [createChecklists],
+  afterSave: [createChecklists, reconcileTournamentReminders],
 });

@@ -4,6 +4,7 @@ import {
   validateTravelItem,
 } from '../../domain/travelItem.js';
 import { defineResource } from '../records/resource.js';
+import { reconcileBookingReminders } from '../reminders/reconciliation.js';
 
 const COMMON_FIELDS = ['id', 'tournamentId', 'type', 'confirmation', 'isCancelled'];
 
@@ -39,4 +40,5 @@ export const travelItemResource = defineResource({
   getDefaults: () => TRAVEL_DEFAULTS,
   normalize: normalizeTravelItem,
   validate: validateTravelItem,
+  afterSave: [reconcileBookingReminders],
 });

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { composeSummary } from '../../domain/reminderText.js';
+import {
+  getKeySubjectId,
+  getSendTime,
+  isKeySuperseded,
+  planBookingReminders,
+  planTournamentReminders,
+} from '../../domain/reminders.js';
+
+// Keeps a statement under PostgreSQL's limit of 65,535 parameters.
+const UPSERT_CHUNK_SIZE = 2000;
+
+function buildScheduledRow(plan, now) {
+  const sendTime = getSendTime(plan, now);
+  return {
+    id: randomUUID(),
+    key: plan.key,
+    kind: plan.kinds[0],
+    title: composeSummary(plan, sendTime),
+    fireAt: new Date(sendTime).toISOString(),
+    deadlineAt: plan.deadlineAt,
+    isFinal: plan.isFinal,
+    status: 'scheduled',
+    createdBy: 'system',
+    sentAt: null,
+  };
+}
+
+function reconcilePlannedRow(row, plan, now) {
+  if (!row || row.status === 'cancelled') {
+    // An edit made in the last 24 hours must not send a final reminder at once.
+    const isTooLate = plan.isFinal && Date.parse(plan.fireAt) <= now;
+    return isTooLate ? row : { ...buildScheduledRow(plan, now), ...(row && { id: row.id }) };
+  }
+  return row.status === 'sent'
+    ? row
+    : { ...row, kind: plan.kinds[0], title: composeSummary(plan, Date.parse(row.fireAt)) };
+}
+
+function reconcileUnplannedRow(row, subject) {
+  if (row.status === 'sent') {
+    return isKeySuperseded(row.key, subject) ? { ...row, key: null } : row;
+  }
+  return { ...row, status: 'cancelled' };
+}
+
+function listChangedRows({ subject, plans, parentIds }, rows, now) {
+  const rowsByKey = new Map(rows.map((row) => [row.key, row]));
+  const plansByKey = new Map(plans.map((plan) => [plan.key, plan]));
+
+  return [...new Set([...rowsByKey.keys(), ...plansByKey.keys()])].flatMap((key) => {
+    const [row, plan] = [rowsByKey.get(key), plansByKey.get(key)];
+    const reconciled = plan
+      ? reconcilePlannedRow(row, plan, now)
+      : reconcileUnplannedRow(row, subject);
+    const nextRow = reconciled && { ...reconciled, ...parentIds };
+    return isDeepStrictEqual(nextRow, row) ? [] : [nextRow];
+  });
+}
+
+/** Makes the stored reminders of each schedule's subject match its plans. */
+async function reconcileSchedules({ trx, family, now }, subjectColumn, schedules) {
+  const rowsBySubjectId = new Map(schedules.map(({ subject }) => [subject.id, []]));
+  const rows = await trx('reminders')
+    .whereIn(subjectColumn, [...rowsBySubjectId.keys()])
+    .whereNotNull('key');
+  for (const row of rows) {
+    rowsBySubjectId.get(getKeySubjectId(row.key))?.push(row);
+  }
+
+  const changedRows = schedules
+    .flatMap((schedule) =>
+      listChangedRows(schedule, rowsBySubjectId.get(schedule.subject.id), now.getTime()),
+    )
+    .map((row) => ({ ...row, familyId: family.id }));
+  for (let index = 0; index < changedRows.length; index += UPSERT_CHUNK_SIZE) {
+    await trx('reminders')
+      .insert(changedRows.slice(index, index + UPSERT_CHUNK_SIZE))
+      .onConflict('id')
+      .merge();
+  }
+}
+
+/** An `afterSave` hook of tournaments. */
+export async function reconcileTournamentReminders(write, changes) {
+  const schedules = changes.map(({ record: tournament }) => ({
+    subject: tournament,
+    plans: planTournamentReminders(tournament, write.now.getTime()),
+    parentIds: { playerId: tournament.playerId, tournamentId: tournament.id, travelItemId: null },
+  }));
+  await reconcileSchedules(write, 'tournamentId', schedules);
+}
+
+/** An `afterSave` hook of travel items. The reminder follows a booking to another tournament. */
+export async function reconcileBookingReminders(write, changes) {
+  const tournaments = await write
+    .trx('tournaments')
+    .select('id', 'playerId')
+    .whereIn(
+      'id',
+      changes.map(({ record }) => record.tournamentId),
+    );
+  const playerIdByTournamentId = new Map(tournaments.map(({ id, playerId }) => [id, playerId]));
+
+  const schedules = changes.map(({ record: travelItem }) => ({
+    subject: travelItem,
+    plans: planBookingReminders(travelItem, write.now.getTime()),
+    parentIds: {
+      playerId: playerIdByTournamentId.get(travelItem.tournamentId),
+      tournamentId: travelItem.tournamentId,
+      travelItemId: travelItem.id,
+    },
+  }));
+  await reconcileSchedules(write, 'travelItemId', schedules);
+}

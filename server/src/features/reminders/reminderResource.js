@@ -1,0 +1,80 @@
+import { createFieldError } from '../../domain/fieldErrors.js';
+import { CUSTOM_GRACE_MS, DEADLINE_KINDS, validateCustomReminder } from '../../domain/reminders.js';
+import { Problem } from '../../problem.js';
+import { defineResource } from '../records/resource.js';
+
+const FIELDS = [
+  'id',
+  'playerId',
+  'tournamentId',
+  'travelItemId',
+  'kind',
+  'title',
+  'fireAt',
+  'deadlineAt',
+  'isFinal',
+  'status',
+  'createdBy',
+  'sentAt',
+];
+
+function assertCustom(reminder) {
+  if (reminder.kind !== 'custom') {
+    throw new Problem(403, 'forbidden', `kind (${reminder.kind}) must be custom to be changed`);
+  }
+}
+
+const isMoved = (reminder, previous) =>
+  Date.parse(reminder.fireAt) !== Date.parse(previous?.fireAt);
+
+function applyPatch(reminder, patch) {
+  assertCustom(reminder);
+  const patched = { ...reminder, ...patch };
+  return patched.status === 'sent' && isMoved(patched, reminder)
+    ? { ...patched, status: 'scheduled', sentAt: null }
+    : patched;
+}
+
+function validateTournamentOwner({ playerId }, tournament) {
+  if (!tournament || tournament.playerId === playerId) {
+    return [];
+  }
+  const detail = `tournamentId (${tournament.id}) must belong to playerId (${playerId})`;
+  return [createFieldError('tournamentId', 'other_player', detail)];
+}
+
+function validate(reminder, { write, parents, previous }) {
+  // A write that was queued offline may arrive after its fireAt; it is then sent at once.
+  const earliestTime = isMoved(reminder, previous)
+    ? write.now.getTime() - CUSTOM_GRACE_MS
+    : -Infinity;
+  return [
+    ...validateCustomReminder(reminder, earliestTime),
+    ...validateTournamentOwner(reminder, parents.tournamentId),
+  ];
+}
+
+export const reminderResource = defineResource({
+  collection: 'reminders',
+  path: '/v1/reminders',
+  fields: FIELDS,
+  getDefaults: () => ({
+    tournamentId: null,
+    travelItemId: null,
+    kind: 'custom',
+    deadlineAt: null,
+    isFinal: false,
+    status: 'scheduled',
+    createdBy: 'user',
+    sentAt: null,
+  }),
+  parents: { playerId: 'players', tournamentId: 'tournaments' },
+  // A deadline lists one reminder. Its final reminder may be skipped, so it appears once sent.
+  filter: (query) => query.whereRaw("(not is_final or status = 'sent')"),
+  calendarFields: FIELDS,
+  calendarFilter: (query) => query.whereIn('kind', DEADLINE_KINDS),
+  limit: 20_000,
+  applyPatch,
+  validate,
+  beforeDelete: [(_write, reminder) => assertCustom(reminder)],
+});
