@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -11,9 +12,12 @@ import { useServerCall } from '../../sync/hooks/useServerCall';
 import { SignInBanner } from '../components/SignInBanner';
 import { emailSchema, SIGN_IN_MESSAGES } from '../signInRules';
 
+const COURT_SIZE = 680;
+
 export function SignInScreen({ navigation }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const [logoAreaHeight, setLogoAreaHeight] = useState(0);
   const dispatch = useDispatch();
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const { control, handleSubmit } = useForm({
@@ -31,13 +35,20 @@ export function SignInScreen({ navigation }) {
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
-      <CourtLines size={620} style={styles.court} />
+      {/* The court ends where the text begins, at any screen and text size. */}
+      <CourtLines
+        size={COURT_SIZE}
+        style={[styles.court, { top: top + logoAreaHeight - COURT_SIZE }]}
+      />
       <KeyboardAwareScrollView
         bottomOffset={sizes.button + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
       >
-        <View style={styles.logo}>
+        <View
+          onLayout={({ nativeEvent }) => setLogoAreaHeight(nativeEvent.layout.height)}
+          style={styles.logo}
+        >
           <BallLogo size={60} />
         </View>
         <Text variant="overline" color="accentText">
@@ -77,7 +88,7 @@ export function SignInScreen({ navigation }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  court: { top: '-24%', left: -20 },
+  court: { left: -56 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xxl },
   logo: { flexGrow: 1, minHeight: 120, alignItems: 'center', justifyContent: 'center' },
   introduction: { marginBottom: spacing.md },

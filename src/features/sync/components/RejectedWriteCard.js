@@ -40,7 +40,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
       title: 'Discard this change?',
       message:
         dependents.length > 0 ? `This also discards ${relatedText}.` : 'You can’t undo this.',
-      confirmLabel: 'Discard',
+      confirmLabel: 'Yes, discard',
       isDestructive: true,
     });
     if (isConfirmed) {

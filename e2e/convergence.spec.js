@@ -1,0 +1,104 @@
+const { mock } = require('node:test');
+const { expect, test } = require('@playwright/test');
+const { selectCollection } = require('../src/store');
+const { connectDatabase } = require('./convergence/database');
+const { EDITED_COLLECTIONS } = require('./convergence/edits');
+const { replayWrites } = require('./convergence/replayWrites');
+const { startSimulation } = require('./convergence/simulation');
+const { startApi } = require('./support/stack');
+
+const ROUND_COUNT = process.env.SOAK ? 100 : 4;
+const EDITS_PER_ROUND = 100;
+const SEED = Number(process.env.SEED ?? 20_270_110);
+
+const indexById = (records = []) =>
+  Object.fromEntries(records.map((record) => [record.id, record]));
+
+async function expectDeviceToMatchServer(device) {
+  const { changes } = await device.downloadSnapshot();
+  for (const name of EDITED_COLLECTIONS) {
+    expect(device.select(selectCollection, name), `${name} of ${device.email}`).toEqual(
+      indexById(changes[name]),
+    );
+  }
+}
+
+/** An edit of a record whose create was rejected is shown as part of that create. */
+function isShownAsRejected({ write, device }) {
+  return [...device.shownRejections.values()].some(
+    (rejected) =>
+      [rejected.write, ...rejected.dependents].some(({ key }) => key === write.key) ||
+      (write.type === 'update' &&
+        rejected.write.type === 'create' &&
+        rejected.write.id === write.id),
+  );
+}
+
+function expectEveryEditAppliedOrShown({ savedEdits, refusedEdits }, appliedKeys) {
+  const isApplied = ({ write }) => appliedKeys.has(write.key);
+  const lostEdits = savedEdits.filter((edit) => !isApplied(edit) && !isShownAsRejected(edit));
+  expect(
+    lostEdits.map(({ write }) => write),
+    'writes lost in silence',
+  ).toEqual([]);
+  expect(
+    refusedEdits.filter(isApplied).map(({ write }) => write),
+    'refused writes applied',
+  ).toEqual([]);
+}
+
+async function expectEachWriteAppliedOnce({ devices: [owner], familyId, savedEdits }, appliedKeys) {
+  const familyEdits = savedEdits.filter((edit) => edit.familyId === familyId);
+  const writesByKey = new Map(familyEdits.map(({ write }) => [write.key, write]));
+  const expected = replayWrites([...appliedKeys].flatMap((key) => writesByKey.get(key) ?? []));
+  const { changes } = await owner.downloadSnapshot();
+  const actual = indexById(EDITED_COLLECTIONS.flatMap((name) => changes[name] ?? []));
+  expect(Object.keys(actual).sort()).toEqual(Object.keys(expected).sort());
+  expect(actual).toMatchObject(expected);
+}
+
+let api;
+let database;
+let simulation;
+
+test.beforeAll(async () => {
+  // redux-persist logs every injected storage failure.
+  mock.method(console, 'error', () => {});
+  api = await startApi();
+  database = await connectDatabase(api.databaseUrl);
+  simulation = await startSimulation({ apiUrl: api.url, database, seed: SEED });
+});
+
+test.afterAll(async () => {
+  await simulation?.stop();
+  await database?.close();
+  await api?.stop();
+  mock.restoreAll();
+});
+
+test('three devices converge with the server and lose no write under faults', async () => {
+  test.setTimeout(ROUND_COUNT * 120_000);
+
+  for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
+    await simulation.runEdits(EDITS_PER_ROUND);
+    await simulation.synchronizeAll();
+
+    const appliedKeys = new Set(await database.listAppliedKeys());
+    await Promise.all(simulation.devices.map(expectDeviceToMatchServer));
+    await expectEachWriteAppliedOnce(simulation, appliedKeys);
+  }
+
+  const appliedKeys = new Set(await database.listAppliedKeys());
+  expectEveryEditAppliedOrShown(simulation, appliedKeys);
+  const { savedEdits, refusedEdits, eventCounts } = simulation;
+  const appliedEdits = savedEdits.filter(({ write }) => appliedKeys.has(write.key));
+  expect(new Set(appliedEdits.map(({ write }) => write.collection))).toEqual(
+    new Set(EDITED_COLLECTIONS),
+  );
+  const editCounts = {
+    saved: savedEdits.length,
+    applied: appliedKeys.size,
+    refused: refusedEdits.length,
+  };
+  process.stdout.write(`${JSON.stringify({ seed: SEED, ...editCounts, ...eventCounts })}\n`);
+});

@@ -1,0 +1,94 @@
+const {
+  buildCreate,
+  buildDelete,
+  buildUpdate,
+  generateId,
+  selectCollection,
+} = require('../../src/store');
+
+const ALLERGIES = ['peanut', 'milk', 'egg', 'soy'];
+const MAX_PLAYER_COUNT = 4;
+
+function buildPlayerEdits({ random, text, records }) {
+  const player = random.pickItem(records.players);
+  const create = buildCreate('players', {
+    id: generateId(),
+    name: text,
+    birthDate: '2012-06-01',
+    playStyle: 'baseline',
+    hand: 'right',
+    allergies: [],
+  });
+  if (!player) {
+    return [create];
+  }
+  const isFamilyFull = records.players.length >= MAX_PLAYER_COUNT;
+  const shouldDelete = isFamilyFull && random.nextBoolean(0.2);
+  return [
+    ...(isFamilyFull ? [] : [create]),
+    buildUpdate('players', player.id, { addAllergies: [random.pickItem(ALLERGIES)] }),
+    shouldDelete
+      ? buildDelete('players', player.id)
+      : buildUpdate('players', player.id, { removeAllergies: [random.pickItem(ALLERGIES)] }),
+  ];
+}
+
+function buildTournamentEdits({ random, text, records }) {
+  const player = random.pickItem(records.players);
+  const tournament = random.pickItem(records.tournaments);
+  const id = generateId();
+  const item = { id: generateId(), tournamentId: id, category: 'travel', label: text, done: false };
+  return [
+    player &&
+      buildCreate('tournaments', {
+        id,
+        playerId: player.id,
+        name: text,
+        startDate: '2027-03-10',
+        // An end before the start is rejected, with the writes that depend on it.
+        endDate: random.nextBoolean(0.1) ? '2027-03-09' : '2027-03-12',
+        checklistItems: [item],
+      }),
+    tournament && buildUpdate('tournaments', tournament.id, { name: text }),
+    tournament && buildUpdate('tournaments', tournament.id, { notes: text }),
+    tournament && random.nextBoolean(0.5) && buildDelete('tournaments', tournament.id),
+  ];
+}
+
+function buildChildEdits({ random, text, records }) {
+  const tournament = records.tournaments.at(-1);
+  const item = random.pickItem(records.checklistItems);
+  const expense = random.pickItem(records.expenses);
+  const amountCents = 1 + random.nextInteger(100_000);
+  return [
+    tournament &&
+      buildCreate('expenses', {
+        id: generateId(),
+        playerId: tournament.playerId,
+        tournamentId: tournament.id,
+        amountCents,
+        currency: 'USD',
+        category: 'food',
+        date: '2027-03-10',
+      }),
+    expense && buildUpdate('expenses', expense.id, { amountCents }),
+    expense && buildUpdate('expenses', expense.id, { note: text }),
+    expense && random.nextBoolean(0.5) && buildDelete('expenses', expense.id),
+    item && buildUpdate('checklistItems', item.id, { done: !item.done }),
+  ];
+}
+
+const EDITED_COLLECTIONS = ['players', 'tournaments', 'checklistItems', 'expenses'];
+
+/** Returns a random write to the records that `device` shows. `text` is unique to the edit. */
+function buildRandomEdit(device, random, text) {
+  const records = Object.fromEntries(
+    EDITED_COLLECTIONS.map((name) => [name, Object.values(device.select(selectCollection, name))]),
+  );
+  const edits = [buildPlayerEdits, buildTournamentEdits, buildChildEdits].flatMap((buildEdits) =>
+    buildEdits({ random, text, records }),
+  );
+  return random.pickItem(edits.filter(Boolean));
+}
+
+module.exports = { EDITED_COLLECTIONS, buildRandomEdit };

@@ -1,0 +1,27 @@
+const { generateEmail } = require('../support/api');
+const { captureScreen } = require('../support/captureScreen');
+const { expect, test } = require('../support/fixtures');
+const { launchApp } = require('../support/phone');
+
+test('sign-in', async ({ page, context }) => {
+  const signInButton = page.getByRole('button', { name: 'Sign in' });
+  await launchApp(page);
+  await expect(signInButton).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await page.getByLabel('E-mail').fill('dana@');
+  await signInButton.click();
+  await context.setOffline(true);
+  await expect(signInButton).toBeDisabled();
+  await captureScreen(page, 'sign-in-offline-error');
+
+  await context.setOffline(false);
+  await page.getByLabel('E-mail').fill(generateEmail());
+  await signInButton.click();
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await captureScreen(page, 'sign-in-code');
+
+  await page.getByRole('textbox', { name: 'Code' }).fill('000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-error');
+});

@@ -1,0 +1,67 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildExpense, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import { createProblem } from '../../../../dev/jest/createFakeApi';
+import { renderScreen } from '../../../../dev/jest/render';
+import { buildCreate, buildUpdate, pullChanges, saveWrites } from '../../../store';
+
+const player = buildPlayer();
+const tournament = buildTournament({ playerId: player.id, name: 'Spring Cup' });
+const expense = buildExpense({ playerId: player.id, tournamentId: tournament.id });
+const FORBIDDEN = createProblem(403, 'forbidden');
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function renderRejected(problem, writes = [buildCreate('tournaments', tournament)]) {
+  const context = await renderScreen('RejectedWrites', { records: { players: [player] } });
+  context.api.failNext(writes[0].type === 'create' ? 'post' : 'patch', '/v1/', problem);
+  await act(async () => {
+    await context.store.dispatch(saveWrites(writes));
+    await context.store.dispatch(pullChanges());
+  });
+  return context;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('shows what was rejected and why', async () => {
+  await renderRejected(createProblem(422, 'limit_exceeded', { limit: 200 }));
+
+  expect(screen.getByText('Spring Cup')).toBeOnTheScreen();
+  expect(screen.getByText('New tournament')).toBeOnTheScreen();
+  expect(screen.getByText('Your family has reached its limit of 200.')).toBeOnTheScreen();
+});
+
+it('sends the change again on request', async () => {
+  const { api, user } = await renderRejected(FORBIDDEN);
+
+  await user.press(getButton('Try again: Spring Cup'));
+
+  expect(api.list('tournaments')).toEqual([tournament]);
+});
+
+it('discards a change after a confirmation', async () => {
+  const { user } = await renderRejected(FORBIDDEN);
+
+  await user.press(getButton('Discard: Spring Cup'));
+  await user.press(getButton('Yes, discard'));
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+it('names the dependent changes that a discard takes with it', async () => {
+  const writes = [buildCreate('tournaments', tournament), buildCreate('expenses', expense)];
+  const { user } = await renderRejected(FORBIDDEN, writes);
+
+  await user.press(getButton('Discard: Spring Cup'));
+
+  expect(screen.getByText('This also discards 1 change made after it.')).toBeOnTheScreen();
+});
+
+it('offers no edit of a record that was deleted', async () => {
+  const write = buildUpdate('tournaments', tournament.id, { name: 'Spring Cup' });
+
+  await renderRejected(createProblem(404, 'not_found'), [write]);
+
+  expect(screen.queryByRole('button', { name: 'Edit: Spring Cup' })).toBeNull();
+});
