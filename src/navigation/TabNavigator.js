@@ -6,9 +6,6 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export function TabNavigator() {
-  if (TABS.length === 0) {
-    return null;
-  }
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map((tab) => (

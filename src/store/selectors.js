@@ -11,7 +11,7 @@ function hasSameEntries(first, second) {
   }
   const keys = Object.keys(first);
   return (
-    keys.length === Object.keys(second).length && keys.every((key) => first[key] === second[key])
+    keys.every((key) => first[key] === second[key]) && keys.length === Object.keys(second).length
   );
 }
 
