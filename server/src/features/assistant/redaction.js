@@ -6,7 +6,7 @@ const COMMON_WORD =
   /^(?:will|may|april|june|august|ace|max|mark|chase|grace|hope|drew|miles|pat)$/i;
 
 // Here a name is a month or a place: "May 3", "near Austin", "Austin, TX", "the Madison Open".
-const NOT_AFTER_PLACE_WORD = '(?<!\\b(?:in|near|around) )';
+const NOT_AFTER_PLACE_WORD = '(?<!\\b(?:tournament|event)s? (?:in|near|around) )';
 const NOT_BEFORE_PLACE_WORD =
   '(?!\\.? \\d{1,2}(?:st|nd|rd|th|,|-)|, [A-Z]{2}\\b| (?:[Oo]pen|[Jj]unior|[Cc]lassic|[Cc]up|[Tt]ennis [CA]))';
 
