@@ -17,14 +17,14 @@ export const selectCachedPage = (state, playerId) =>
 
 /** Combines the latest `page` with the older messages of `history`. Both are newest first. */
 export function mergeLatestPage(history, page) {
-  const oldestId = page.messages.at(-1)?.id;
-  const overlapIndex = history?.messages.findIndex(({ id }) => id === oldestId) ?? -1;
+  const findIndex = (message) => history.messages.findIndex(({ id }) => id === message.id);
+  // A slow response can be older than the history that is already shown.
+  if (history && (page.messages.length === 0 || findIndex(page.messages[0]) > 0)) {
+    return history;
+  }
+  const overlapIndex = history ? findIndex(page.messages.at(-1)) : -1;
   if (overlapIndex === -1) {
     return page;
-  }
-  // A slow response can be older than the history that is already shown.
-  if (overlapIndex >= page.messages.length) {
-    return history;
   }
   return { ...history, messages: [...page.messages, ...history.messages.slice(overlapIndex + 1)] };
 }
