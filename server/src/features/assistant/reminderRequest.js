@@ -9,9 +9,9 @@ const NEGATION_PATTERN =
   /\b(?:don'?t|do not|never|stop|no need to|did (?:you|i)|didn'?t(?: you)?|how (?:do|can) i) $/i;
 
 const FILLER =
-  '[\\s,.:;@()~-]|\\b(?:at|on|the|of|in|around|about|approx|by|for|please|pls|plz|again|sharp|ish|early|late|later|this|exactly|can|could|would|will|you|u)\\b|ish\\b';
+  '[\\s,.:;@()~-]|\\b(?:at|on|the|of|in|around|about|approx|by|for|please|pls|plz|again|sharp|early|late|later|this|exactly|can|could|would|will|you|u)\\b|ish\\b';
 const CORRECTION =
-  '\\b(?:or|and|no|not|wait|actually|sorry|i mean|make (?:it|that)|instead|again)\\b';
+  '\\b(?:or|and|no|not|wait|actually|sorry|i mean|make (?:it|that)|instead)\\b';
 const ONLY_FILLER = new RegExp(`^(?:${FILLER})*$`, 'i');
 const ONLY_CONNECTORS = new RegExp(`^(?:(?!for|(?<!at )about)(?:${FILLER})|${CORRECTION})*$`, 'i');
 const AFTER_CORRECTION =
