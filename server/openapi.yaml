@@ -80,6 +80,10 @@ paths:
     $ref: './openapi/reminders.yaml#/paths/~1v1~1reminders'
   /v1/reminders/{id}:
     $ref: './openapi/reminders.yaml#/paths/~1v1~1reminders~1{id}'
+  /v1/assistant/messages:
+    $ref: './openapi/assistant.yaml#/paths/~1v1~1assistant~1messages'
+  /v1/assistant/booking-drafts:
+    $ref: './openapi/assistant.yaml#/paths/~1v1~1assistant~1booking-drafts'
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -124,3 +128,11 @@ components:
       $ref: './openapi/spreadsheets.yaml#/components/schemas/ImportRow'
     Reminder:
       $ref: './openapi/reminders.yaml#/components/schemas/Reminder'
+    ChatMessage:
+      $ref: './openapi/assistant.yaml#/components/schemas/ChatMessage'
+    ChatMessageCreate:
+      $ref: './openapi/assistant.yaml#/components/schemas/ChatMessageCreate'
+    BookingText:
+      $ref: './openapi/assistant.yaml#/components/schemas/BookingText'
+    BookingDraft:
+      $ref: './openapi/assistant.yaml#/components/schemas/BookingDraft'

@@ -160,3 +160,10 @@ export const buildMealSuggestion = createBuilder({
   checkedAllergies: [],
   createdAt: CREATED_AT,
 });
+
+export const buildChatMessage = createBuilder({
+  role: 'assistant',
+  text: 'Turn the shoulders early.',
+  actions: [],
+  createdAt: CREATED_AT,
+});

@@ -2,6 +2,7 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/accountRoutes.js';
+import { createAssistantRouter } from './features/assistant/assistantRoutes.js';
 import { createAuthRouter } from './features/auth/authRoutes.js';
 import { createExportRouter } from './features/exports/exportRoutes.js';
 import { createHealthRouter } from './features/health/healthRoutes.js';
@@ -37,6 +38,7 @@ export function createApp(dependencies) {
   app.use(createMealRouter(dependencies));
   app.use(createImportRouter(dependencies));
   app.use(createExportRouter(dependencies));
+  app.use(createAssistantRouter(dependencies));
   app.use(createHealthRouter(dependencies));
 
   app.use(handleNotFound);

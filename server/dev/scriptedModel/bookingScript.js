@@ -43,7 +43,7 @@ const EXTRACTORS = [
   [/\bcheck.?in\b/i, extractHotel],
 ];
 
-export function runBookingScript({ text: input }) {
+export function answerBookingRequest({ text: input }) {
   const { text, today } = JSON.parse(input);
   const [, extractFields] = EXTRACTORS.find(([pattern]) => pattern.test(text)) ?? [];
   if (!extractFields) {

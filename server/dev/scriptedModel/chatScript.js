@@ -37,7 +37,7 @@ function writeCoachingTip(text, { age, playStyle }) {
   return [topicTip, TIPS_BY_STYLE[playStyle], ageTip].filter(Boolean).join(' ');
 }
 
-export function runChatScript({ text, messages }) {
+export function answerChatRequest({ text, messages }) {
   const profile = JSON.parse(messages[0].content.split('\n').at(-1));
   const report = extractTournament(text, profile.today);
   if (report.name && report.startDate) {

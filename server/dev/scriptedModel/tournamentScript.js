@@ -20,7 +20,7 @@ export function extractTournament(text, today) {
   };
 }
 
-export function runTournamentScript({ text }) {
+export function answerTournamentRequest({ text }) {
   const { pages, today } = JSON.parse(text);
   const report = { pageIndex: 0, ...extractTournament(pages[0].text, today) };
   // An invented deadline, which the server must drop.

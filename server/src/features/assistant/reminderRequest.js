@@ -10,8 +10,7 @@ const NEGATION_PATTERN =
 
 const FILLER =
   '[\\s,.:;@()~-]|\\b(?:at|on|the|of|in|around|about|approx|by|for|please|pls|plz|again|sharp|early|late|later|this|exactly|can|could|would|will|you|u)\\b|ish\\b';
-const CORRECTION =
-  '\\b(?:or|and|no|not|wait|actually|sorry|i mean|make (?:it|that)|instead)\\b';
+const CORRECTION = '\\b(?:or|and|no|not|wait|actually|sorry|i mean|make (?:it|that)|instead)\\b';
 const ONLY_FILLER = new RegExp(`^(?:${FILLER})*$`, 'i');
 const ONLY_CONNECTORS = new RegExp(`^(?:(?!for|(?<!at )about)(?:${FILLER})|${CORRECTION})*$`, 'i');
 const AFTER_CORRECTION =
