@@ -1,0 +1,3 @@
+import { MealsScreen } from './screens/MealsScreen';
+
+export const routes = [{ name: 'Meals', component: MealsScreen }];

@@ -1,0 +1,181 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAccount, buildMealSuggestion, buildPlayer } from '../../../../dev/jest/builders';
+import { createProblem } from '../../../../dev/jest/createFakeApi';
+import { renderScreen } from '../../../../dev/jest/render';
+import { buildUpdate, saveWrites } from '../../../store';
+
+const maya = buildPlayer({ name: 'Maya', allergies: ['peanut'] });
+const leo = buildPlayer({ name: 'Leo', createdAt: '2099-01-01T00:00:00.000Z' });
+const SUGGEST_URL = `/v1/players/${maya.id}/meal-suggestions`;
+
+const buildMeal = (fields) =>
+  buildMealSuggestion({
+    playerId: maya.id,
+    title: 'Rice bowl',
+    avoidedAllergens: ['peanut'],
+    checkedAllergies: ['peanut'],
+    ...fields,
+  });
+
+function renderMeals({ player = maya, meals = [], hasAiConsent = true } = {}) {
+  const account = buildAccount();
+  return renderScreen('Meals', {
+    records: { players: [player, leo], mealSuggestions: meals },
+    account: { ...account, user: { ...account.user, hasAiConsent } },
+  });
+}
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+describe('saved meals', () => {
+  it('shows the allergens that a meal avoids', async () => {
+    await renderMeals({ meals: [buildMeal()] });
+
+    expect(screen.getByText('Avoids peanut')).toBeOnTheScreen();
+  });
+
+  it('advises checking labels', async () => {
+    await renderMeals();
+
+    expect(screen.getByText(/Always check labels/)).toBeOnTheScreen();
+  });
+
+  it('lists the meals of one request in match-day order', async () => {
+    const meals = [
+      buildMeal({ title: 'Dinner', timing: 'post_match' }),
+      buildMeal({ title: 'Porridge', timing: 'pre_match' }),
+    ];
+
+    await renderMeals({ meals });
+
+    expect(screen.getAllByText(/Dinner|Porridge/)[0]).toHaveTextContent('Porridge');
+  });
+
+  it('omits the meals of another player', async () => {
+    await renderMeals({ meals: [buildMeal({ playerId: leo.id })] });
+
+    expect(screen.getByText('No meals yet')).toBeOnTheScreen();
+  });
+
+  it('names the sibling for whom a meal may be unsafe', async () => {
+    await renderMeals({ meals: [buildMeal({ unsafeSiblingIds: [leo.id] })] });
+
+    expect(screen.getByText('May not be safe for Leo')).toBeOnTheScreen();
+  });
+
+  it('hides a meal when an allergy is added offline', async () => {
+    const { store, services } = await renderMeals({ meals: [buildMeal()] });
+    await act(async () => services.connectivity.emit(false));
+
+    const write = buildUpdate('players', maya.id, { addAllergies: ['rice'] });
+    await act(() => store.dispatch(saveWrites([write])));
+
+    expect(screen.queryByText('Rice bowl')).toBeNull();
+    expect(screen.getByText('Saved meals are hidden')).toBeOnTheScreen();
+  });
+
+  it('deletes a meal after confirmation', async () => {
+    const { api, user } = await renderMeals({ meals: [buildMeal()] });
+
+    await user.press(getButton('Delete Rice bowl'));
+    await user.press(getButton('Delete'));
+
+    await waitFor(() => expect(api.list('mealSuggestions')).toEqual([]));
+  });
+
+  it('shows a view-only member the view-only state', async () => {
+    await renderScreen('Meals', { account: buildAccount({ access: 'calendar', role: 'member' }) });
+
+    expect(screen.getByText('You have view-only access')).toBeOnTheScreen();
+  });
+});
+
+describe('suggesting meals', () => {
+  it('shows the meals that the server saved', async () => {
+    const { api, user } = await renderMeals();
+    api.on('post', SUGGEST_URL, () => {
+      const meal = buildMeal();
+      api.put('mealSuggestions', meal);
+      return [meal];
+    });
+
+    await user.press(getButton('Suggest meals'));
+
+    expect(await screen.findByText('Rice bowl')).toBeOnTheScreen();
+  });
+
+  it('says so when no meal is safe', async () => {
+    const { api, user } = await renderMeals();
+    api.on('post', SUGGEST_URL, () => []);
+
+    await user.press(getButton('Suggest meals'));
+
+    expect(await screen.findByText('No safe suggestions; try again')).toBeOnTheScreen();
+  });
+
+  it('offers a retry after a failure', async () => {
+    const { api, user } = await renderMeals();
+    api.failNext('post', SUGGEST_URL, createProblem(502, 'ai_failed'));
+
+    await user.press(getButton('Suggest meals'));
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('sends no request before the user consents', async () => {
+    const { api, user } = await renderMeals({ hasAiConsent: false });
+
+    await user.press(getButton('Suggest meals'));
+
+    expect(api.requests.map(({ url }) => url)).not.toContain(SUGGEST_URL);
+  });
+
+  it('is disabled offline, and says why', async () => {
+    const { services } = await renderMeals();
+
+    await act(async () => services.connectivity.emit(false));
+
+    expect(getButton('Suggest meals')).toBeDisabled();
+    expect(screen.getByText('Suggestions need a connection.')).toBeOnTheScreen();
+  });
+});
+
+describe('unresolved allergies', () => {
+  const player = { ...maya, allergies: ['peanut', 'latex'] };
+
+  it('names the allergy for which the server refused a request', async () => {
+    const { api, user } = await renderMeals({ player });
+    const errors = [{ field: 'allergies', code: 'unresolved', detail: 'latex' }];
+    api.failNext('post', SUGGEST_URL, createProblem(422, 'unresolved_allergies', { errors }));
+
+    await user.press(getButton('Suggest meals'));
+
+    expect(await screen.findByText('We don’t recognize “latex”')).toBeOnTheScreen();
+  });
+
+  it('names the allergy that saved meals could not be checked against', async () => {
+    await renderMeals({ player, meals: [buildMeal()] });
+
+    expect(screen.getByText('We don’t recognize “latex”')).toBeOnTheScreen();
+  });
+
+  it('allows suggestions once the allergy is marked as not a food', async () => {
+    const { api, user } = await renderMeals({ player, meals: [buildMeal()] });
+
+    await user.press(getButton('Not a food: latex'));
+
+    await waitFor(() => expect(api.list('players')[0].nonFoodAllergies).toEqual(['latex']));
+    expect(getButton('Suggest meals')).toBeEnabled();
+  });
+
+  it('hides the meals when the mark is undone', async () => {
+    const { user } = await renderMeals({
+      player: { ...player, nonFoodAllergies: ['latex'] },
+      meals: [buildMeal({ checkedAllergies: ['peanut', 'latex'] })],
+    });
+
+    await user.press(getButton('Undo'));
+
+    expect(await screen.findByText('Saved meals are hidden')).toBeOnTheScreen();
+  });
+});
