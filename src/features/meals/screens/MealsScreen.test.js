@@ -18,10 +18,9 @@ const buildMeal = (fields) =>
   });
 
 function renderMeals({ player = maya, meals = [], hasAiConsent = true } = {}) {
-  const account = buildAccount();
   return renderScreen('Meals', {
     records: { players: [player, leo], mealSuggestions: meals },
-    account: { ...account, user: { ...account.user, hasAiConsent } },
+    account: buildAccount({ user: { hasAiConsent } }),
   });
 }
 
