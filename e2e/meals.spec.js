@@ -4,7 +4,10 @@ const { createConsentedPlayer, openMeals, suggestMeals } = require('./support/me
 // Each of the scripted model's menus proposes at least one of these.
 const PEANUT_FOODS = /peanut butter|trail mix|satay|pesto/i;
 
-test('acceptance check 8: no suggestion lists peanut or a derivative', async ({ page, account }) => {
+test('acceptance check 8: no suggestion lists peanut or a derivative', async ({
+  page,
+  account,
+}) => {
   await createConsentedPlayer(account, { allergies: ['peanut'] });
   await openMeals(page, account);
 
@@ -15,7 +18,10 @@ test('acceptance check 8: no suggestion lists peanut or a derivative', async ({ 
   expect(JSON.stringify(await account.listRecords('mealSuggestions'))).not.toMatch(PEANUT_FOODS);
 });
 
-test('suggests meals once an unknown allergy is marked as not a food', async ({ page, account }) => {
+test('suggests meals once an unknown allergy is marked as not a food', async ({
+  page,
+  account,
+}) => {
   await createConsentedPlayer(account, { allergies: ['egg', 'bee stings'] });
   await openMeals(page, account);
   await suggestMeals(page);

@@ -24,7 +24,9 @@ const TIMING_DISPLAYS = {
 export const MealCard = memo(function MealCard({ meal }) {
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
-  const siblings = useSelector(selectPlayers).filter(({ id }) => meal.unsafeSiblingIds.includes(id));
+  const siblings = useSelector(selectPlayers).filter(({ id }) =>
+    meal.unsafeSiblingIds.includes(id),
+  );
   const { label, icon } = TIMING_DISPLAYS[meal.timing];
 
   async function deleteMeal() {

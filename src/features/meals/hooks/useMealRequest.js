@@ -9,8 +9,7 @@ import { selectPlayerMeals } from '../selectors';
 
 const ERROR_MESSAGES = {
   ...AI_ERROR_MESSAGES,
-  ai_unavailable: 'Meal suggestions aren’t available right now.',
-  ai_refused: 'We couldn’t get suggestions for that. Try again.',
+  ai_refused: AI_ERROR_MESSAGES.ai_failed,
   limit_exceeded: 'Your family has too many saved meals. Delete some, then try again.',
 };
 

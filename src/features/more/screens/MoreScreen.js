@@ -1,12 +1,25 @@
 import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, ScrollScreen, Section } from '../../../components';
-import { selectPlayers } from '../../../store';
+import { selectActivePlayer, selectPlayers } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 
 export function MoreScreen({ navigation }) {
   const players = useSelector(selectPlayers);
+  const activePlayer = useSelector(selectActivePlayer);
   return (
     <ScrollScreen header={<PlayerHeader />}>
+      {activePlayer ? (
+        <Section title={`For ${activePlayer.name}`}>
+          <RowGroup>
+            <ListRow
+              icon="food-apple-outline"
+              title="Meals"
+              subtitle="Before, between and after matches"
+              onPress={() => navigation.navigate('Meals')}
+            />
+          </RowGroup>
+        </Section>
+      ) : null}
       <Section title="Your family">
         <RowGroup>
           <ListRow
