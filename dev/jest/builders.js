@@ -158,6 +158,7 @@ export const buildMealSuggestion = createBuilder({
   timing: 'pre_match',
   avoidedAllergens: [],
   checkedAllergies: [],
+  unsafeSiblingIds: [],
   createdAt: CREATED_AT,
 });
 
