@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ScreenBannerContext } from '../components';
 import { PlayerFormScreen } from '../features/players/screens/PlayerFormScreen';
+import { useNotificationPress } from '../features/reminders/hooks/useNotificationPress';
 import { SyncBanner } from '../features/sync/components/SyncBanner';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -9,6 +10,7 @@ const Stack = createNativeStackNavigator();
 const SYNC_BANNER = <SyncBanner />;
 
 export function SignedInNavigator({ isOnboarding }) {
+  useNotificationPress();
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,7 +1,14 @@
 import { routes as mealRoutes } from '../features/meals/routes';
 import { routes as playerRoutes } from '../features/players/routes';
 import { routes as spreadsheetRoutes } from '../features/spreadsheets/routes';
+import { routes as reminderRoutes } from '../features/reminders/routes';
 import { routes as syncRoutes } from '../features/sync/routes';
 
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
-export const ROUTES = [...mealRoutes, ...playerRoutes, ...spreadsheetRoutes, ...syncRoutes];
+export const ROUTES = [
+  ...mealRoutes,
+  ...playerRoutes,
+  ...spreadsheetRoutes,
+  ...reminderRoutes,
+  ...syncRoutes,
+];

@@ -119,7 +119,6 @@ export function createSessionManager({ store, services, persistence }) {
       unsubscribers = [
         services.connectivity.onChange(handleConnectivityChange),
         services.lifecycle.onChange(handleLifecycleChange),
-        services.push.onMessage(synchronize),
       ];
       await persistence.rehydrate(store);
       await restoreSession();

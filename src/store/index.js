@@ -21,6 +21,11 @@ export {
   sessionEnded,
   sessionStarted,
 } from './sessionSlice';
-export { selectHasSyncFailed, selectIsOffline, selectIsSyncBlocked } from './syncSlice';
+export {
+  selectHasSyncFailed,
+  selectIsOffline,
+  selectIsSyncBlocked,
+  syncFinished,
+} from './syncSlice';
 export * from './thunks';
 export { buildCreate, buildDelete, buildUpdate, generateId } from './writes';

@@ -2,12 +2,13 @@ import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, ScrollScreen, Section } from '../../../components';
 import { selectActivePlayer, selectPlayers } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
+import { ReminderBell } from '../../reminders/components/ReminderBell';
 
 export function MoreScreen({ navigation }) {
   const players = useSelector(selectPlayers);
   const activePlayer = useSelector(selectActivePlayer);
   return (
-    <ScrollScreen header={<PlayerHeader />}>
+    <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
       {activePlayer ? (
         <Section title={`For ${activePlayer.name}`}>
           <RowGroup>

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Badge, BadgeRow, IconButton, ListRow, useConfirm } from '../../../components';
+import { buildUpdate } from '../../../store';
+import { formatInstant } from '../../../utils/dates';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+
+const ICON_BY_KIND = {
+  entry_deadline: 'timer-outline',
+  withdrawal_deadline: 'timer-outline',
+  cancellation_deadline: 'calendar-remove-outline',
+  custom: 'bell-outline',
+};
+
+function CancelButton({ reminderId, title }) {
+  const confirm = useConfirm();
+  const saveWrites = useSaveWrites();
+
+  async function cancelReminder() {
+    const isConfirmed = await confirm({
+      title: 'Cancel this reminder?',
+      message: `Nobody in your family will be reminded of “${title}”.`,
+      confirmLabel: 'Cancel reminder',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveWrites([buildUpdate('reminders', reminderId, { status: 'cancelled' })]);
+    }
+  }
+
+  return (
+    <IconButton icon="close" variant="plain" label={`Cancel ${title}`} onPress={cancelReminder} />
+  );
+}
+
+function TimeBadge({ instant, state }) {
+  const time = formatInstant(instant, useTimeFormat());
+  if (state === 'sent') {
+    return <Badge label={`Sent ${time}`} icon="check" tone="neutral" />;
+  }
+  return (
+    <Badge label={state === 'due' ? 'Due now' : time} icon="bell-ring-outline" tone="accent" />
+  );
+}
+
+/** Takes the fields of a `ReminderRow`. Without `tournamentId`, a deadline's row opens nothing. */
+export const ReminderRow = memo(function ReminderRowContent(props) {
+  const { kind, title, subtitle, instant, state, sourceId, tournamentId } = props;
+  const navigation = useNavigation();
+  const isEditable = kind === 'custom' && state !== 'sent';
+  const openForm = () => navigation.navigate('ReminderForm', { reminderId: sourceId });
+  const openTournament = tournamentId
+    ? () => navigation.navigate('TournamentDetail', { tournamentId })
+    : undefined;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={ICON_BY_KIND[kind]}
+      tone={state === 'sent' ? 'neutral' : 'accent'}
+      onPress={isEditable ? openForm : openTournament}
+      hasChevron={!isEditable ? Boolean(tournamentId) : null}
+      action={isEditable ? <CancelButton reminderId={sourceId} title={title} /> : null}
+    >
+      <BadgeRow>
+        <TimeBadge instant={instant} state={state} />
+        {state === 'sent' ? null : <WaitingToSync id={sourceId} />}
+      </BadgeRow>
+    </ListRow>
+  );
+});

@@ -1,0 +1,116 @@
+import { shallowEqual } from 'react-redux';
+import { selectAccount, selectUserValue, setUserValue } from '../../store';
+import { formatInstant } from '../../utils/dates';
+import { getShownEntries, listLocalNotifications } from './localSchedule';
+import { listPlannedReminders } from './plannedReminders';
+import { selectReminderRecords } from './selectors';
+
+const LEDGER_NAME = 'reminderLedger';
+const PUSH_TOKEN_NAME = 'registeredPushToken';
+
+// `schedule` rejects a timestamp that has passed by the time that it reaches the native module.
+const MIN_SCHEDULE_DELAY_MS = 2000;
+
+/**
+ * Shows each reminder of one session once, whether a push or the phone's own schedule brings it.
+ * The caller runs one method at a time. `signal` aborts when the session ends.
+ */
+export function createNotifier({ dispatch, getState, signal, extra: { api, services } }) {
+  const { locale, notifications, push } = services;
+  let hasAskedPermission = false;
+
+  /** @returns {import('./localSchedule').Ledger} */
+  const getLedger = () => selectUserValue(getState(), LEDGER_NAME) ?? {};
+  const getRegisteredToken = () => selectUserValue(getState(), PUSH_TOKEN_NAME) ?? null;
+
+  function saveValue(name, value) {
+    if (!signal.aborted && !shallowEqual(selectUserValue(getState(), name) ?? {}, value)) {
+      dispatch(setUserValue(name, value));
+    }
+  }
+
+  const formatDeadline = (instant) =>
+    formatInstant(instant, { timezone: locale.getTimezone(), is24Hour: locale.is24HourClock() });
+
+  async function registerPushToken() {
+    const pushToken = await push.getToken();
+    if (pushToken !== getRegisteredToken() && !signal.aborted) {
+      await api.put('/v1/auth/sessions/current/push-token', { pushToken });
+      saveValue(PUSH_TOKEN_NAME, pushToken);
+    }
+  }
+
+  /** Asks once there is something to remind of, whoever in the family saved it. */
+  async function ensurePermission() {
+    const permission = await push.getPermission();
+    const shouldAsk =
+      permission === 'undetermined' &&
+      !hasAskedPermission &&
+      listPlannedReminders(selectReminderRecords(getState()), Date.now()).length > 0;
+    hasAskedPermission ||= shouldAsk;
+    return (shouldAsk ? await push.requestPermission() : permission) === 'granted';
+  }
+
+  /** Resolves to the notification's ledger entry. */
+  async function displayNotification(notification) {
+    await notifications.cancelScheduled(notification.id);
+    await notifications.display(notification);
+    return { timestamp: Date.now() };
+  }
+
+  /** Resolves to the notification's ledger entry. */
+  async function scheduleNotification({ notification, timestamp }, scheduledEntry) {
+    if (timestamp - Date.now() < MIN_SCHEDULE_DELAY_MS) {
+      return displayNotification(notification);
+    }
+    const entry = { timestamp, title: notification.title, body: notification.body };
+    if (shallowEqual(entry, scheduledEntry)) {
+      return scheduledEntry;
+    }
+    await notifications.schedule(notification, timestamp);
+    return entry;
+  }
+
+  async function rebuildSchedule() {
+    const isEnabled = selectAccount(getState()).user.notifyByPush && (await ensurePermission());
+    const scheduledIds = await notifications.listScheduledIds();
+    if (signal.aborted) {
+      return;
+    }
+    const account = selectAccount(getState());
+    const records = selectReminderRecords(getState());
+    const now = Date.now();
+    const previousLedger = getLedger();
+    const shown = getShownEntries(previousLedger, { records, scheduledIds, now });
+    const isLocal = isEnabled && getRegisteredToken() === null;
+    const planned = isLocal ? listPlannedReminders(records, now) : [];
+    const items = listLocalNotifications(planned, { account, shown, now, formatDeadline });
+
+    const ledger = { ...shown };
+    for (const id of scheduledIds) {
+      if (!items.some(({ notification }) => notification.id === id)) {
+        await notifications.cancelScheduled(id);
+      } else if (previousLedger[id]) {
+        ledger[id] = previousLedger[id];
+      }
+    }
+    try {
+      for (const item of items) {
+        const { id } = item.notification;
+        ledger[id] = await scheduleNotification(item, ledger[id]);
+      }
+    } finally {
+      saveValue(LEDGER_NAME, ledger);
+    }
+  }
+
+  async function displayPush(notification) {
+    const isShown = getLedger()[notification.id]?.timestamp <= Date.now();
+    if (!isShown) {
+      const entry = await displayNotification(notification);
+      saveValue(LEDGER_NAME, { ...getLedger(), [notification.id]: entry });
+    }
+  }
+
+  return { displayPush, rebuildSchedule, registerPushToken };
+}

@@ -1,0 +1,57 @@
+import {
+  pullChanges,
+  selectAccount,
+  selectHasLoaded,
+  sessionEnded,
+  sessionStarted,
+  syncFinished,
+} from '../../store';
+import { createSerialRunner } from '../../store/createSerialRunner';
+import { createNotifier } from './createNotifier';
+import { selectReminderRecords } from './selectors';
+
+// A sync cycle follows every launch, foreground and reconnect, so it also notices a changed
+// permission or token and retries whatever failed.
+const shouldRefresh = (action, state, previousState) =>
+  selectHasLoaded(state) &&
+  (syncFinished.match(action) ||
+    [selectReminderRecords, selectAccount].some(
+      (selectValue) => selectValue(previousState) !== selectValue(state),
+    ));
+
+async function runSession(startListening, listenerApi) {
+  const { dispatch, getState, signal } = listenerApi;
+  const { notifications, push } = listenerApi.extra.services;
+  const notifier = createNotifier(listenerApi);
+  const runSerially = createSerialRunner();
+  const runTask = (task) => runSerially(() => signal.aborted || task()).catch(() => {});
+
+  function refresh() {
+    runTask(notifier.registerPushToken);
+    runTask(notifier.rebuildSchedule);
+  }
+
+  const unsubscribers = [
+    startListening({ predicate: shouldRefresh, effect: refresh }),
+    push.onMessage((notification) => {
+      runTask(() => notifier.displayPush(notification));
+      dispatch(pullChanges());
+    }),
+  ];
+  signal.addEventListener('abort', () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
+  if (selectHasLoaded(getState())) {
+    refresh();
+  }
+
+  await listenerApi.take(sessionEnded.match);
+  listenerApi.cancel();
+  // The session's teardown has cancelled everything, but a task in progress may have added more.
+  await runSerially(() => notifications.cancelAll());
+}
+
+export function addReminderListeners(startListening) {
+  startListening({
+    actionCreator: sessionStarted,
+    effect: (_action, listenerApi) => runSession(startListening, listenerApi),
+  });
+}

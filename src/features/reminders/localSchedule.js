@@ -1,0 +1,62 @@
+import { composeNotification } from '../../../server/src/domain/reminderText';
+import {
+  applyPreferences,
+  DEADLINE_LEAD_MS,
+  getKeySubjectId,
+  getSendTime,
+  isFinalSkipped,
+  isKeySuperseded,
+} from '../../../server/src/domain/reminders';
+
+// Android keeps about 50 pending triggers and iOS 64.
+export const MAX_SCHEDULED_COUNT = 50;
+
+// Outlasts the longest time for which a shown reminder is still planned.
+const RETENTION_MS = 2 * DEADLINE_LEAD_MS;
+
+/**
+ * What this phone has shown or scheduled, by notification ID.
+ *
+ * @typedef {Record<string, {timestamp: number, title?: string, body?: string}>} Ledger
+ */
+
+/**
+ * The part of the ledger that has been shown and could still be planned again.
+ * An overdue notification that the system still holds has not been shown.
+ *
+ * @param {Ledger} ledger
+ * @returns {Ledger}
+ */
+export function getShownEntries(ledger, { records, scheduledIds, now }) {
+  const isShown = ([id, { timestamp }]) => timestamp <= now && !scheduledIds.includes(id);
+  const isRelevant = ([id, { timestamp }]) => {
+    const subjectId = getKeySubjectId(id);
+    const subject = records.tournaments[subjectId] ?? records.travelItems[subjectId];
+    return now - timestamp <= RETENTION_MS && !(subject && isKeySuperseded(id, subject));
+  };
+  return Object.fromEntries(Object.entries(ledger).filter(isShown).filter(isRelevant));
+}
+
+/**
+ * The nearest notifications that this phone still has to show. A due one has `now` as timestamp.
+ *
+ * @param {ReturnType<import('./plannedReminders').listPlannedReminders>} plannedReminders
+ */
+export function listLocalNotifications(plannedReminders, { account, shown, now, formatDeadline }) {
+  const plansByKey = new Map(plannedReminders.map(({ plan }) => [plan.key, plan]));
+  const getFirstSendTime = ({ firstKey }) =>
+    shown[firstKey]?.timestamp ?? getSendTime(plansByKey.get(firstKey), now);
+  const isSkipped = (plan) => plan.isFinal && isFinalSkipped(plan, getFirstSendTime(plan), now);
+
+  const entries = plannedReminders
+    .filter(({ plan }) => !shown[plan.key] && !isSkipped(plan))
+    .map((entry) => ({ ...entry, plan: applyPreferences(entry.plan, account) }))
+    .filter(({ plan }) => plan);
+  const dueCount = entries.filter(({ plan }) => getSendTime(plan, now) === now).length;
+
+  return entries.slice(0, dueCount + MAX_SCHEDULED_COUNT).map(({ plan, ...context }) => {
+    const sendTime = getSendTime(plan, now);
+    const notification = composeNotification(plan, { ...context, sendTime, formatDeadline });
+    return { notification, timestamp: sendTime };
+  });
+}

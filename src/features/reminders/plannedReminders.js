@@ -1,0 +1,55 @@
+import {
+  CUSTOM_GRACE_MS,
+  planBookingReminders,
+  planCustomReminder,
+  planTournamentReminders,
+} from '../../../server/src/domain/reminders';
+
+/**
+ * @typedef {object} ReminderRecords Collections keyed by ID, with pending writes applied.
+ * @property {Record<string, object>} players
+ * @property {Record<string, object>} tournaments
+ * @property {Record<string, object>} travelItems
+ * @property {Record<string, object>} reminders
+ */
+
+const isActiveCustom = (reminder, now) =>
+  reminder.kind === 'custom' &&
+  reminder.status !== 'cancelled' &&
+  Date.parse(reminder.fireAt) > now - CUSTOM_GRACE_MS;
+
+/** The records that a reminder's text names. */
+export function getReminderContext(records, { playerId, tournamentId, travelItemId }) {
+  const tournament = records.tournaments[tournamentId] ?? null;
+  return {
+    player: records.players[playerId ?? tournament.playerId],
+    tournament,
+    travelItem: records.travelItems[travelItemId] ?? null,
+  };
+}
+
+/**
+ * Every reminder that is due or still to come, nearest first. It is derived from the records
+ * instead of read from the server's reminders, so that an edit made offline counts at once.
+ *
+ * @param {ReminderRecords} records
+ */
+export function listPlannedReminders(records, now) {
+  const attachContext = (plans, ids) =>
+    plans.map((plan) => ({ plan, ...getReminderContext(records, ids) }));
+
+  return [
+    ...Object.values(records.tournaments).flatMap((tournament) =>
+      attachContext(planTournamentReminders(tournament, now), { tournamentId: tournament.id }),
+    ),
+    ...Object.values(records.travelItems).flatMap((travelItem) =>
+      attachContext(planBookingReminders(travelItem, now), {
+        tournamentId: travelItem.tournamentId,
+        travelItemId: travelItem.id,
+      }),
+    ),
+    ...Object.values(records.reminders)
+      .filter((reminder) => isActiveCustom(reminder, now))
+      .flatMap((reminder) => attachContext([planCustomReminder(reminder)], reminder)),
+  ].sort((left, right) => Date.parse(left.plan.fireAt) - Date.parse(right.plan.fireAt));
+}

@@ -1,0 +1,86 @@
+import { getBookingName } from '../../../server/src/domain/reminderText';
+import {
+  getKeySubjectId,
+  getStoredKey,
+  isFinalSkipped,
+} from '../../../server/src/domain/reminders';
+import { getReminderContext, listPlannedReminders } from './plannedReminders';
+
+/**
+ * @typedef {object} ReminderRow
+ * @property {string} key
+ * @property {string} kind
+ * @property {string} title
+ * @property {string} subtitle
+ * @property {string | null} bookingName
+ * @property {string} instant When it goes out or went out.
+ * @property {'scheduled' | 'due' | 'sent'} state
+ * @property {string} sourceId The record whose edits change the row.
+ * @property {string | null} tournamentId
+ */
+
+const LABEL_BY_KINDS = {
+  entry_deadline: 'Entry deadline',
+  withdrawal_deadline: 'Withdrawal deadline',
+  'entry_deadline,withdrawal_deadline': 'Entry and withdrawal deadline',
+  cancellation_deadline: 'Free cancellation ends',
+};
+
+function describeContext({ player, tournament, travelItem }) {
+  const bookingName = travelItem && getBookingName(travelItem);
+  return {
+    subtitle: [player.name, tournament?.name, bookingName].filter(Boolean).join(' · '),
+    bookingName,
+    tournamentId: tournament?.id ?? null,
+  };
+}
+
+function getPlanTitle({ kinds, title, isFinal }) {
+  const label = title ?? LABEL_BY_KINDS[kinds.join()];
+  return isFinal ? `Final reminder: ${label.toLowerCase()}` : label;
+}
+
+const listSent = ({ reminders }) =>
+  Object.values(reminders).filter(({ status }) => status === 'sent');
+
+/**
+ * A deadline has one row: its final reminder is listed only once the first has gone out.
+ *
+ * @returns {ReminderRow[]} Nearest first.
+ */
+export function listScheduledRows(records, now) {
+  const sentTimes = new Map(
+    listSent(records).map((reminder) => [getStoredKey(reminder), Date.parse(reminder.sentAt)]),
+  );
+  const isListed = ({ plan }) =>
+    plan.isFinal
+      ? sentTimes.has(plan.firstKey) && !isFinalSkipped(plan, sentTimes.get(plan.firstKey), now)
+      : !sentTimes.has(plan.key);
+
+  return listPlannedReminders(records, now)
+    .filter(isListed)
+    .map(({ plan, ...context }) => ({
+      key: plan.key,
+      kind: plan.kinds[0],
+      title: getPlanTitle(plan),
+      instant: plan.fireAt,
+      state: Date.parse(plan.fireAt) <= now ? 'due' : 'scheduled',
+      sourceId: getKeySubjectId(plan.key),
+      ...describeContext(context),
+    }));
+}
+
+/** @returns {ReminderRow[]} Latest first. */
+export function listSentRows(records) {
+  return listSent(records)
+    .sort((left, right) => Date.parse(right.sentAt) - Date.parse(left.sentAt))
+    .map((reminder) => ({
+      key: reminder.id,
+      kind: reminder.kind,
+      title: reminder.title,
+      instant: reminder.sentAt,
+      state: 'sent',
+      sourceId: reminder.id,
+      ...describeContext(getReminderContext(records, reminder)),
+    }));
+}

@@ -1,0 +1,92 @@
+import { useSelector } from 'react-redux';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import {
+  Banner,
+  ChoiceField,
+  DateTimeField,
+  FormScreen,
+  showToast,
+  TextField,
+} from '../../../components';
+import { selectActivePlayerId, selectPlayers, selectRecord } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import {
+  convertToFields,
+  convertToValues,
+  createResolver,
+  describeFieldError,
+} from '../reminderForm';
+
+export function ReminderFormScreen({ navigation, route: { params = {} } }) {
+  const { timezone } = useTimeFormat();
+  const today = useToday();
+  const players = useSelector(selectPlayers);
+  const activePlayerId = useSelector(selectActivePlayerId);
+  const tournament = useSelector((state) =>
+    selectRecord(state, 'tournaments', params.tournamentId),
+  );
+
+  const { form, record, isNew, save, isSaving } = useRecordForm({
+    collection: 'reminders',
+    recordId: params.reminderId,
+    rejectedWriteKey: params.rejectedWriteKey,
+    resolver: createResolver(timezone),
+    describeFieldError,
+    toValues: (reminder) => ({
+      ...convertToValues(reminder, timezone),
+      playerId: reminder?.playerId ?? tournament?.playerId ?? activePlayerId,
+      tournamentId: reminder?.tournamentId ?? tournament?.id ?? null,
+    }),
+    toFields: (values) => ({
+      ...convertToFields(values, timezone),
+      playerId: values.playerId,
+      tournamentId: values.tournamentId,
+    }),
+    onSaved() {
+      showToast('Reminder set');
+      navigation.goBack();
+    },
+  });
+  const hasPlayerChoice = isNew && players.length > 1 && !tournament && !record?.tournamentId;
+
+  return (
+    <FormScreen
+      title={isNew ? 'New reminder' : 'Edit reminder'}
+      saveLabel="Save reminder"
+      onSave={save}
+      isSaving={isSaving}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label="Remind us to"
+        placeholder="Restring the racquets"
+        hint={tournament ? `For ${tournament.name}` : undefined}
+        maxLength={MAX_LENGTHS.Reminder.title}
+        returnKeyType="done"
+      />
+      <DateTimeField
+        control={form.control}
+        name="fireAt"
+        label="When"
+        timezone={timezone}
+        minimumDate={today}
+        isClearable={false}
+      />
+      {hasPlayerChoice ? (
+        <ChoiceField
+          control={form.control}
+          name="playerId"
+          label="Player"
+          options={players.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      ) : null}
+      <Banner
+        tone="accent"
+        message="Everyone in your family with full access gets this reminder."
+      />
+    </FormScreen>
+  );
+}

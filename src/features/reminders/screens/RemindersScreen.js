@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  AddButton,
+  Banner,
+  EmptyState,
+  GroupedRow,
+  PillGroup,
+  Screen,
+  ScreenHeader,
+  useListContentStyle,
+} from '../../../components';
+import { selectAccess, selectActivePlayerId } from '../../../store';
+import { spacing } from '../../../theme';
+import { useNow } from '../../../utils/clock';
+import { useRefresh } from '../../sync/hooks/useRefresh';
+import { PermissionBanner } from '../components/PermissionBanner';
+import { ReminderRow } from '../components/ReminderRow';
+import { listScheduledRows, listSentRows } from '../reminderRows';
+import { selectReminderRecords } from '../selectors';
+
+const EMPTY_TEXT = {
+  scheduled: {
+    title: 'No reminders coming up',
+    message: 'Give a tournament a deadline and your family hears about it 3 days before.',
+  },
+  sent: { title: 'Nothing sent yet', message: 'Reminders move here once they have gone out.' },
+};
+
+export function RemindersScreen({ navigation }) {
+  const [filter, setFilter] = useState('scheduled');
+  const records = useSelector(selectReminderRecords);
+  const isViewOnly = useSelector(selectAccess) !== 'full';
+  const hasPlayer = useSelector(selectActivePlayerId) !== null;
+  const hasAddButton = hasPlayer && !isViewOnly;
+  const now = useNow();
+  const { isRefreshing, refresh } = useRefresh();
+  const contentStyle = useListContentStyle({ hasAddButton });
+
+  const scheduledRows = useMemo(() => listScheduledRows(records, now), [now, records]);
+  const sentRows = useMemo(() => listSentRows(records), [records]);
+  const rows = filter === 'scheduled' ? scheduledRows : sentRows;
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <PermissionBanner />
+      {isViewOnly ? (
+        <Banner
+          tone="info"
+          icon="eye-outline"
+          title="View only"
+          message="You get deadline reminders. You can add your own once the family’s owner subscribes."
+        />
+      ) : null}
+      <PillGroup
+        label="Show reminders"
+        value={filter}
+        onChange={setFilter}
+        options={[
+          { value: 'scheduled', label: `Scheduled ${scheduledRows.length}` },
+          { value: 'sent', label: `Sent ${sentRows.length}` },
+        ]}
+      />
+    </View>
+  );
+
+  const renderRow = ({ item: { key: _key, ...row }, index }) => (
+    <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
+      <ReminderRow {...row} />
+    </GroupedRow>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Reminders" leading="back" />}>
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={<EmptyState {...EMPTY_TEXT[filter]} />}
+        contentContainerStyle={contentStyle}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+      />
+      {hasAddButton ? (
+        <AddButton label="Add reminder" onPress={() => navigation.navigate('ReminderForm')} />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md, marginBottom: spacing.md },
+});
