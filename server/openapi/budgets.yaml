@@ -13,7 +13,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
     post:
       operationId: createBudget
-      description: The client derives id from playerId and season. Creating an existing id updates the record.
+      description: id is the UUID v5 of season in the namespace playerId. Creating an existing id updates the record.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'

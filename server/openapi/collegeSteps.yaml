@@ -13,7 +13,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
     post:
       operationId: createCollegeStep
-      description: The client derives id from playerId and stepKey. Creating an existing id updates the record.
+      description: id is the UUID v5 of stepKey in the namespace playerId. Creating an existing id updates the record.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'

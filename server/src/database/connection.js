@@ -42,7 +42,10 @@ function convertResult(result) {
   return isRow(result) ? convertRows([result])[0] : result;
 }
 
-/** Identifiers are camelCase in the query builder and its rows, and snake_case in raw SQL. */
+/**
+ * Identifiers are camelCase in the query builder and its rows, and snake_case in raw SQL and in
+ * `pluck()`, which reads its column before the rows are converted.
+ */
 export function createKnexConfig(databaseUrl) {
   return {
     client: 'pg',
