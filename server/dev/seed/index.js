@@ -1,6 +1,7 @@
 import { toLocalDate } from '../../src/domain/dates.js';
 import { writeFamily } from '../../src/features/sync/familyWrite.js';
 import { hasDemoAccounts, seedAccounts } from './accounts.js';
+import { seedBudgets } from './budgets.js';
 import { seedChecklists } from './checklists.js';
 import { seedCollege } from './college.js';
 import { seedExpenses } from './expenses.js';
@@ -18,6 +19,7 @@ async function seedFeatures(write) {
   await seedTravelItems(write, demo);
   await seedReminders(write, demo);
   await seedExpenses(write, demo);
+  await seedBudgets(write, demo);
   await seedCollege(write, demo);
   await seedMeals(write, demo);
 }
