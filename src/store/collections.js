@@ -9,30 +9,38 @@ const TOURNAMENT_CHILD = { tournamentId: 'tournaments' };
  *
  * - `parents`: foreign key to collection. A record is hidden while one of its parents is missing.
  * - `optionalParents`: the same, but the foreign key reads as null and the record stays.
- * - `labelField`: names a record in the list of rejected writes.
+ * - `labelFields`: the first one with a value names a record in the list of rejected writes.
  * - `applyPatch`: the server's rule for an update that is more than a merge.
  * - `getDefaults`: the fields that the server adds, for a record that it has not received yet.
  */
 export const COLLECTIONS = {
   players: {
     path: '/v1/players',
-    labelField: 'name',
+    labelFields: ['name'],
     applyPatch: applyPlayerPatch,
     getDefaults: ({ createdAt }) => ({ createdAt, nonFoodAllergies: [] }),
   },
   tournaments: {
     path: '/v1/tournaments',
     parents: PLAYER_CHILD,
-    labelField: 'name',
+    labelFields: ['name'],
     applyPatch: applyTournamentPatch,
   },
-  checklistItems: { path: '/v1/checklist-items', parents: TOURNAMENT_CHILD, labelField: 'label' },
-  checklistTemplates: { path: '/v1/checklist-templates', labelField: 'label' },
-  travelItems: { path: '/v1/travel-items', parents: TOURNAMENT_CHILD, labelField: 'name' },
+  checklistItems: {
+    path: '/v1/checklist-items',
+    parents: TOURNAMENT_CHILD,
+    labelFields: ['label'],
+  },
+  checklistTemplates: { path: '/v1/checklist-templates', labelFields: ['label'] },
+  travelItems: {
+    path: '/v1/travel-items',
+    parents: TOURNAMENT_CHILD,
+    labelFields: ['name', 'carrier', 'company'],
+  },
   reminders: {
     path: '/v1/reminders',
     parents: { ...PLAYER_CHILD, ...TOURNAMENT_CHILD, travelItemId: 'travelItems' },
-    labelField: 'title',
+    labelFields: ['title'],
     getDefaults: () => ({
       kind: 'custom',
       status: 'scheduled',
@@ -48,13 +56,13 @@ export const COLLECTIONS = {
     path: '/v1/expenses',
     parents: PLAYER_CHILD,
     optionalParents: TOURNAMENT_CHILD,
-    labelField: 'note',
+    labelFields: ['note'],
   },
-  budgets: { path: '/v1/budgets', parents: PLAYER_CHILD, labelField: 'season' },
+  budgets: { path: '/v1/budgets', parents: PLAYER_CHILD, labelFields: ['season'] },
   collegeSteps: { path: '/v1/college-steps', parents: PLAYER_CHILD },
-  ratings: { path: '/v1/ratings', parents: PLAYER_CHILD, labelField: 'value' },
-  coachContacts: { path: '/v1/coach-contacts', parents: PLAYER_CHILD, labelField: 'school' },
-  mealSuggestions: { path: '/v1/meal-suggestions', parents: PLAYER_CHILD, labelField: 'title' },
+  ratings: { path: '/v1/ratings', parents: PLAYER_CHILD, labelFields: ['value'] },
+  coachContacts: { path: '/v1/coach-contacts', parents: PLAYER_CHILD, labelFields: ['school'] },
+  mealSuggestions: { path: '/v1/meal-suggestions', parents: PLAYER_CHILD, labelFields: ['title'] },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

@@ -11,6 +11,8 @@ export function createSessionManager({ store, services, persistence }) {
   const runSerially = createSerialRunner();
   const flushCache = () => persistence.flushCache(store);
   let session = null;
+  // Outlives its session: a sign-out whose own request gets a 401 must still remove it.
+  let queue = null;
   let isForeground = true;
   let isStopped = false;
   let unsubscribers = [];
@@ -25,7 +27,7 @@ export function createSessionManager({ store, services, persistence }) {
   const synchronize = async () => (session ? session.synchronizer.synchronize() : false);
 
   async function openSession(token) {
-    const queue = createWriteQueue({ store, storage });
+    queue = createWriteQueue({ store, storage });
     if (store.getState().cache.account) {
       // The banner reports an unreadable queue, and every sync cycle reads it again.
       await queue.load().catch(() => {});
@@ -40,16 +42,15 @@ export function createSessionManager({ store, services, persistence }) {
       flushCache,
       isForeground: () => isForeground,
     });
-    session = { token, queue, synchronizer };
+    session = { token, synchronizer };
     store.dispatch(sessionStarted());
     synchronize();
   }
 
   function closeSession({ shouldRemoveQueue }) {
-    const closedSession = session;
+    session?.synchronizer.stop();
     session = null;
-    closedSession?.synchronizer.stop();
-    return closedSession?.queue.close({ shouldRemove: shouldRemoveQueue });
+    return queue?.close({ shouldRemove: shouldRemoveQueue });
   }
 
   /** The one teardown. An expired session keeps its queue for the same user's next sign-in. */
@@ -111,7 +112,7 @@ export function createSessionManager({ store, services, persistence }) {
       if (!session) {
         throw new Error('The write queue cannot be updated without a session');
       }
-      await session.queue.update(transform);
+      await queue.update(transform);
       synchronize();
     },
 

@@ -62,6 +62,17 @@ describe('sign-out', () => {
     expect([...services.storage.values.values()].join()).not.toContain(player.id);
   });
 
+  it('removes the queue when the session turns out to be expired', async () => {
+    const { api, services, store } = await startStore();
+    api.on('post', '/v1/expenses', () => Promise.reject('timeout'));
+    await store.dispatch(saveExpense());
+    api.failNext('delete', '/v1/auth/sessions', createProblem(401, 'unauthorized'));
+
+    await store.dispatch(signOut());
+
+    expect([...services.storage.values.values()].join()).not.toContain(player.id);
+  });
+
   it("ignores the first user's response that arrives after the second has signed in", async () => {
     const { api, account, store } = await startStore();
     let respond;

@@ -6,6 +6,10 @@ export const syncSlice = createSlice({
   initialState: { isOffline: false, hasFailed: false, isSlow: false },
   reducers: {
     reachabilityChanged(state, { payload: isReachable }) {
+      if (state.isOffline && isReachable) {
+        // The lost connection caused the failure, and the cycle that follows may take a while.
+        state.hasFailed = false;
+      }
       state.isOffline = !isReachable;
     },
     syncDelayed(state) {

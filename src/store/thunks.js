@@ -6,10 +6,13 @@ import { selectRecord } from './selectors';
 const SIGN_OUT_TIMEOUT_MS = 3_000;
 
 function getLabel(state, { collection, id, fields }) {
-  const labelField = COLLECTIONS[collection]?.labelField;
-  const label =
-    labelField && (fields[labelField] ?? selectRecord(state, collection, id)?.[labelField]);
-  return String(label ?? '');
+  if (!COLLECTIONS[collection]?.labelFields) {
+    return '';
+  }
+  const record = { ...selectRecord(state, collection, id), ...fields };
+  return String(
+    COLLECTIONS[collection].labelFields.map((name) => record[name]).find(Boolean) ?? '',
+  );
 }
 
 /**
