@@ -38,3 +38,14 @@ test('keeps an allergy that the other parent added during an edit', async ({ pag
     .poll(() => account.listRecords('players'))
     .toMatchObject([{ allergies: ['milk', 'peanut', 'sesame'] }]);
 });
+
+test('scrolls to a missing date of birth on save', async ({ page, account }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, { account });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Leo');
+  await page.getByRole('radio', { name: 'Pink' }).click();
+
+  await page.getByRole('button', { name: 'Save player' }).click();
+
+  await expect(page.getByText('Add the date of birth')).toBeInViewport();
+});

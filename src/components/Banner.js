@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radius, sizes, spacing, TONES, useTheme } from '../theme';
+import { fonts, radius, sizes, spacing, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -42,11 +42,7 @@ export function Banner({
           color={foreground}
           style={styles.message}
         >
-          {title ? (
-            <Text variant="label" weight="bold" color={foreground}>
-              {title}
-            </Text>
-          ) : null}
+          {title ? <NativeText style={styles.title}>{title}</NativeText> : null}
           {title && message ? ' · ' : null}
           {message}
         </Text>
@@ -87,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
+  title: { fontFamily: fonts.bold },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md - 1 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },

@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radius.full,
+    borderRadius: radius.pill,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   primary: { backgroundColor: colors.accent },

@@ -48,15 +48,15 @@ function ConfirmDialog({
               {title}
             </Text>
             {message ? <Text color="textMuted">{message}</Text> : null}
-            <View style={styles.buttons}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                onPress={() => onAnswer(true)}
-              />
-              <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
-            </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => onAnswer(true)}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
+          </View>
         </View>
       </View>
     </TopLayer>
@@ -104,11 +104,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 360,
+    gap: spacing.xl,
+    paddingVertical: spacing.xxl,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xxl },
-  buttons: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xxl },
+  buttons: { gap: spacing.sm, paddingHorizontal: spacing.xxl },
 }));

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radius.full,
+    borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -70,7 +70,7 @@ export function TabBar({ state, navigation, insets }) {
     <View
       role="tablist"
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {state.routes.map((route, index) => (
         <Tab
@@ -96,7 +96,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
   },
   indicator: {
     width: 18,

@@ -14,7 +14,7 @@ export function FieldError({ message }) {
   }, [message]);
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle-outline" size={16} color="danger" style={styles.errorIcon} />
+      <Icon name="alert-circle-outline" size={16} color="danger" />
       <Text role="alert" variant="secondary" weight="medium" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -60,8 +60,7 @@ export function FieldRow({ children: [first, second] }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },
-  error: { flexDirection: 'row', gap: spacing.xs },
-  errorIcon: { marginTop: 1 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
   column: { flexGrow: 1, flexShrink: 1 },

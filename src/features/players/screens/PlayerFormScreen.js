@@ -75,7 +75,8 @@ export function PlayerFormScreen({ navigation, route }) {
   async function handleDelete() {
     const isConfirmed = await confirm({
       title: `Delete ${record.name}?`,
-      message: `This also deletes ${record.name}’s tournaments, travel, expenses and everything else in their season, for the whole family. It can’t be undone.`,
+      message:
+        'Their tournaments, travel, expenses and all their other records are deleted for the whole family. This can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
