@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Text as NativeText, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fonts, radius, sizes, spacing, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
