@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.md - 1,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
