@@ -1,6 +1,13 @@
 const { mock } = require('node:test');
 const { expect, test } = require('@playwright/test');
-const { selectCollection } = require('../src/store');
+const { buildChecklistItem, buildPlayer, buildTournament } = require('../dev/jest/builders');
+const {
+  buildCreate,
+  buildUpdate,
+  saveWrites,
+  selectCollection,
+  selectRecord,
+} = require('../src/store');
 const { connectDatabase } = require('./convergence/database');
 const { EDITED_COLLECTIONS } = require('./convergence/edits');
 const { replayWrites } = require('./convergence/replayWrites');
@@ -61,7 +68,7 @@ let api;
 let database;
 let simulation;
 
-test.beforeAll(async () => {
+test.beforeEach(async () => {
   // redux-persist logs every injected storage failure.
   mock.method(console, 'error', () => {});
   api = await startApi();
@@ -69,7 +76,7 @@ test.beforeAll(async () => {
   simulation = await startSimulation({ apiUrl: api.url, database, seed: SEED });
 });
 
-test.afterAll(async () => {
+test.afterEach(async () => {
   await simulation?.stop();
   await database?.close();
   await api?.stop();
@@ -101,4 +108,25 @@ test('three devices converge with the server and lose no write under faults', as
     refused: refusedEdits.length,
   };
   process.stdout.write(`${JSON.stringify({ seed: SEED, ...editCounts, ...eventCounts })}\n`);
+});
+
+test('an item that a member checks stays checked on both phones', async () => {
+  const [owner, member] = simulation.devices;
+  const player = buildPlayer();
+  const tournament = buildTournament({ playerId: player.id });
+  const item = buildChecklistItem({ tournamentId: tournament.id });
+  await simulation.synchronizeAll();
+  await owner.dispatch(
+    saveWrites([
+      buildCreate('players', player),
+      buildCreate('tournaments', { ...tournament, checklistItems: [item] }),
+    ]),
+  );
+  await simulation.synchronizeAll();
+
+  await member.dispatch(saveWrites([buildUpdate('checklistItems', item.id, { done: true })]));
+  await simulation.synchronizeAll();
+
+  expect(owner.select(selectRecord, 'checklistItems', item.id).done).toBe(true);
+  expect(member.select(selectRecord, 'checklistItems', item.id).done).toBe(true);
 });

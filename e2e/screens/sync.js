@@ -1,6 +1,12 @@
 const { captureScreen } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
 const { launchApp, setServerReachable } = require('../support/phone');
+const {
+  getVisibleText,
+  launchOnPlayers,
+  rejectNextRequest,
+  renamePlayer,
+} = require('../support/sync');
 
 test('first load', async ({ page, account }) => {
   await page.route('**/v1/sync*', () => {});
@@ -12,4 +18,32 @@ test('first load', async ({ page, account }) => {
   await page.reload();
   await expect(page.getByText('We couldn’t load your season')).toBeVisible();
   await captureScreen(page, 'first-load-offline');
+});
+
+test('sync banners and rejected writes', async ({ page, context, account }) => {
+  await launchOnPlayers(page, account);
+  const rejections = [
+    ['Maximiliana Alexandrovna Featherstonhaug', { status: 422, code: 'validation_failed' }],
+    ['Mia', { status: 403, code: 'forbidden' }],
+  ];
+  for (const [index, [name, problem]] of rejections.entries()) {
+    await rejectNextRequest(page, '**/v1/players/*', problem);
+    await renamePlayer(page, 'Maya', name);
+    await expect(getVisibleText(page, new RegExp(`^${index + 1} changes? couldn’t`))).toBeVisible();
+  }
+  await context.setOffline(true);
+  await renamePlayer(page, 'Maya', 'Maya Rose');
+  await captureScreen(page, 'sync-banners');
+
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(getVisibleText(page, /waiting to sync/i)).toHaveCount(0);
+  await captureScreen(page, 'rejected-writes');
+
+  for (const [name] of rejections) {
+    await page.getByRole('button', { name: `Discard: ${name}` }).click();
+    await page.getByRole('button', { name: 'Yes, discard' }).click();
+  }
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await captureScreen(page, 'rejected-writes-empty');
 });

@@ -1,3 +1,7 @@
+import { formatPlainAmount } from '../../../server/src/domain/money.js';
+import { formatDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+
 const COLLECTION_DESCRIPTIONS = {
   players: { noun: 'player', icon: 'account-outline' },
   tournaments: { noun: 'tournament', icon: 'trophy-outline' },
@@ -46,14 +50,26 @@ function describeReason({ code, limit }) {
   return REASONS[code] ?? 'Something went wrong on our side.';
 }
 
-/** Returns the user's words for what a write was. */
-export function describeWrite({ type, collection, label }) {
+// An update carries its currency only when that changed too.
+const formatAmount = ({ amountCents, currency }) =>
+  currency ? formatMoney(amountCents, currency) : formatPlainAmount(amountCents);
+
+/** Returns the user's words for a rejected write. `notes` is long text worth copying. */
+export function describeRejectedWrite({ write, problem }) {
+  const { type, collection, label, fields } = write;
   const { noun, icon } = COLLECTION_DESCRIPTIONS[collection];
   const action = `${ACTION_WORDS[type]} ${noun}`;
-  return { icon, title: label || action, subtitle: label ? action : null };
+  const date = fields.date ?? fields.startDate;
+  const details = [
+    label && action,
+    fields.amountCents && formatAmount(fields),
+    date && formatDate(date),
+  ];
+  return {
+    icon,
+    title: label || action,
+    subtitle: details.filter(Boolean).join(' · '),
+    notes: fields.notes,
+    reason: describeReason(problem),
+  };
 }
-
-export const describeRejectedWrite = ({ write, problem }) => ({
-  ...describeWrite(write),
-  reason: describeReason(problem),
-});

@@ -31,7 +31,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const confirm = useConfirm();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const record = useSelector((state) => selectRejectedRecord(state, write.key), shallowEqual);
-  const { icon, title, subtitle, reason } = describeRejectedWrite(rejected);
+  const { icon, title, subtitle, notes, reason } = describeRejectedWrite(rejected);
   const isEditable = hasFullAccess && Boolean(record) && hasForm(write.collection);
   const relatedText = `${formatChangeCount(dependents.length)} made after it`;
 
@@ -62,6 +62,11 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   return (
     <Card style={styles.card}>
       <ListRow icon={icon} tone="neutral" title={title} subtitle={subtitle} style={styles.row} />
+      {notes ? (
+        <Text selectable variant="secondary">
+          {notes}
+        </Text>
+      ) : null}
       <Banner tone="danger" message={reason} />
       {dependents.length > 0 ? (
         <Text variant="secondary" color="textMuted">
