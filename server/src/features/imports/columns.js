@@ -1,5 +1,6 @@
 import { findHeaderCurrencyLabel } from './cells/amounts.js';
 import { getCellText, toMatchKey } from './cells/text.js';
+import { MAX_COLUMN_COUNT } from './sheets/limits.js';
 
 const PLAYER_HEADERS = 'player, player name, child, kid, athlete, who';
 
@@ -65,7 +66,7 @@ function toHeaderKey(cell) {
 
 /** @returns {Record<string, number>} The column index of each field that the header names. */
 export function matchColumns(collection, headerCells) {
-  const headerKeys = headerCells.map(toHeaderKey);
+  const headerKeys = headerCells.slice(0, MAX_COLUMN_COUNT).map(toHeaderKey);
   const entries = HEADER_KEYS[collection].map(({ field, keys }) => [
     field,
     keys.map((key) => headerKeys.indexOf(key)).find((index) => index >= 0),

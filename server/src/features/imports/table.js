@@ -20,6 +20,7 @@ function findBest(items, getScore) {
 
 function hasDate({ cells }) {
   return cells
+    .slice(0, MAX_COLUMN_COUNT)
     .map(getCellText)
     .some((text) => parseDateText(text, 'month_first') || parseDateText(text, 'day_first'));
 }

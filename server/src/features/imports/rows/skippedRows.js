@@ -1,7 +1,7 @@
 import { parseDateText } from '../cells/dateText.js';
 import { getCellText, toMatchKey } from '../cells/text.js';
 
-const TOTAL_LABEL = /^(\S+ ){0,2}(sub-?)?totals?( \S+){0,3}$|^(sum|average):?$|totals?:$/i;
+const TOTAL_LABEL = /^(\S+ ){0,2}(sub-?)?totals?:?( \S+){0,3}$|^(sum|average):?$/i;
 
 function hasValidDate(row, dateField) {
   const text = row.getValue(dateField);

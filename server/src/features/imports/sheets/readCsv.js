@@ -22,7 +22,8 @@ function decodeText(bytes) {
 // Papa Parse goes by field counts, which a title and decimal commas upset, so a delimiter that
 // yields more known column names overrides its choice.
 function selectDelimiter(text) {
-  const sample = text.trimStart().split(LINE_BREAK, HEADER_SEARCH_ROW_COUNT).join('\n');
+  const topLines = text.trimStart().split(LINE_BREAK, HEADER_SEARCH_ROW_COUNT);
+  const sample = topLines.filter((line) => /[,;\t]/.test(line)).join('\n');
   const options = { delimitersToGuess: DELIMITERS, skipEmptyLines: true };
   const candidates = ['', ...DELIMITERS].map((delimiter) => {
     const { data, meta } = Papa.parse(sample, { ...options, delimiter });

@@ -78,6 +78,11 @@ describe('CSV', () => {
     await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'too_many_rows' });
   });
 
+  it('rejects more than 100 columns', async () => {
+    const lines = [HEADER + ',x'.repeat(98), '2027-01-23,5,'];
+    await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'too_many_columns' });
+  });
+
   it.each([[['']], [[HEADER]]])('rejects %j, which has no data rows', async (lines) => {
     await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'no_rows' });
   });
