@@ -1,0 +1,78 @@
+const { createAccount, getDateInDays } = require('../support/api');
+const { captureScreen } = require('../support/captureScreen');
+const { expect, test } = require('../support/fixtures');
+const { launchApp } = require('../support/phone');
+const {
+  answerTournamentQuestions,
+  buildTournamentFile,
+  chooseFile,
+  matchDeadlineColumn,
+  openSpreadsheetScreen,
+  pasteRows,
+} = require('../support/spreadsheets');
+
+const SEASON = Number(getDateInDays(0).slice(0, 4));
+const EXPENSE_TEXT = [
+  'Date,Amount,Type,Tournament,Note',
+  '2026-03-14,50,Food,,Lunch',
+  '2026-03-15,"€1.234,50",Physio,Copa Ibérica,Three sessions after the long quarter-final on clay',
+  '2026-03-16,free,Travel,,Parking',
+  'Total,1284.50',
+].join('\n');
+
+async function captureWhenVisible(page, text, name) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('tournament import', async ({ page, account }) => {
+  await account.createPlayer();
+  await account.createPlayer({ name: 'Leo' });
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await captureWhenVisible(page, 'Bring your season in', 'import-source');
+  await chooseFile(page, buildTournamentFile(SEASON));
+  await captureWhenVisible(page, 'Match columns', 'import-columns');
+  await matchDeadlineColumn(page);
+  await captureWhenVisible(page, 'Which year?', 'import-questions');
+  await answerTournamentQuestions(page, SEASON);
+  await captureWhenVisible(page, 'Ready to import', 'import-preview');
+  await page.getByRole('button', { name: 'Import 35 tournaments' }).click();
+  await captureWhenVisible(page, '35 tournaments imported', 'import-done');
+});
+
+test('expense import with problems', async ({ page, account }) => {
+  const { id: playerId } = await account.createPlayer();
+  const expense = { playerId, date: '2026-03-14', amountCents: 5000, category: 'food' };
+  await account.createRecord('/v1/expenses', expense);
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await page.getByRole('radio', { name: 'Expenses' }).click();
+  await chooseFile(page, { name: 'a.pdf', mimeType: 'text/csv', buffer: Buffer.from('%PDF-1.7') });
+  await captureWhenVisible(page, 'That isn’t a spreadsheet', 'import-error');
+  await pasteRows(page, EXPENSE_TEXT);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureWhenVisible(page, 'Paste what I copied', 'import-paste');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('heading', { name: 'Match columns' }).waitFor();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureWhenVisible(page, 'Ready to import', 'import-preview-expenses');
+  await page.getByText('Row 5').scrollIntoViewIfNeeded();
+  await page.route('**/v1/imports', () => {});
+  await page.getByRole('button', { name: 'Import 1 expense' }).click();
+  await captureScreen(page, 'import-saving');
+});
+
+test('export', async ({ page }) => {
+  await launchApp(page, { account: await createAccount('dana@example.com') });
+  await openSpreadsheetScreen(page, 'Export a season');
+  await captureWhenVisible(page, 'What to export', 'export-filled');
+});
+
+test('export, empty and offline', async ({ page, account, context }) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Export a season');
+  await context.setOffline(true);
+  await captureWhenVisible(page, 'Spreadsheets need a connection', 'export-empty-offline');
+});

@@ -1,0 +1,115 @@
+const fs = require('node:fs/promises');
+const moment = require('moment-timezone');
+const { createAccount, getDateInDays } = require('./support/api');
+const { expect, test } = require('./support/fixtures');
+const { launchApp } = require('./support/phone');
+const {
+  answerTournamentQuestions,
+  buildExpenseText,
+  buildTournamentFile,
+  chooseFile,
+  listTournaments,
+  matchDeadlineColumn,
+  openSpreadsheetScreen,
+  pasteRows,
+} = require('./support/spreadsheets');
+
+const THIS_YEAR = Number(getDateInDays(0).slice(0, 4));
+
+const clickButton = (page, name) => page.getByRole('button', { name }).click();
+
+function listExpectedTournaments(season) {
+  return listTournaments(season).map(({ name, city, start, end, deadline }) => ({
+    name,
+    city,
+    startDate: start.format('YYYY-MM-DD'),
+    endDate: end.format('YYYY-MM-DD'),
+    entryDeadline: moment.tz(deadline.format('YYYY-MM-DD 11:59'), 'America/New_York').toISOString(),
+  }));
+}
+
+test('imports an untidy sheet of 35 tournaments and then its expenses', async ({
+  page,
+  account,
+}) => {
+  const season = THIS_YEAR - 1;
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+
+  await chooseFile(page, buildTournamentFile(season));
+  await matchDeadlineColumn(page);
+  await answerTournamentQuestions(page, season);
+  await page.getByRole('radio', { name: 'Problems 1' }).click();
+  await expect(page.getByText('Start date “after Christmas” isn’t a date')).toBeVisible();
+  await expect(page.getByText('Row 42')).toBeVisible();
+  expect(await account.listRecords('tournaments')).toEqual([]);
+  await clickButton(page, 'Import 35 tournaments');
+
+  await clickButton(page, 'Import expenses next');
+  await pasteRows(page, buildExpenseText(season));
+  await clickButton(page, 'Continue');
+  await expect(page.getByText('$46,291.50', { exact: true })).toBeVisible();
+  await clickButton(page, 'Import 71 expenses');
+  await expect(page.getByRole('heading', { name: '71 expenses imported' })).toBeVisible();
+
+  const tournaments = await account.listRecords('tournaments');
+  const expenses = await account.listRecords('expenses');
+  const getTotal = ({ id }) =>
+    expenses.reduce((sum, item) => sum + (item.tournamentId === id ? item.amountCents : 0), 0);
+  tournaments.sort((first, second) => first.startDate.localeCompare(second.startDate));
+  expect(tournaments).toMatchObject(listExpectedTournaments(season));
+  expect(tournaments.map(getTotal)).toEqual(Array(35).fill(8640 + 123450));
+  expect(await account.listRecords('checklistItems')).toHaveLength(35 * 11);
+  expect(await account.listRecords('reminders')).toEqual([]);
+});
+
+test('saves an import once when its response is lost and the parent retries', async ({
+  page,
+  account,
+}) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await page.getByRole('radio', { name: 'Expenses' }).click();
+  await pasteRows(page, 'Date,Amount\n2026-01-23,50\n2026-01-24,30');
+  await clickButton(page, 'Continue');
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/v1/imports', dropResponse, { times: 1 });
+
+  await clickButton(page, 'Import 2 expenses');
+  await expect(page.getByText('We couldn’t reach Changeover')).toBeVisible();
+  await clickButton(page, 'Import 2 expenses');
+
+  await expect(page.getByRole('heading', { name: '2 expenses imported' })).toBeVisible();
+  expect(await account.listRecords('expenses')).toHaveLength(2);
+});
+
+test('another family imports the shared export', async ({ page, account, secondPhone }) => {
+  const fields = { amountCents: 8640, category: 'food', date: getDateInDays(0), note: '=Café' };
+  const player = await account.createPlayer();
+  await account.createRecord('/v1/expenses', { ...fields, playerId: player.id });
+  const otherAccount = await createAccount();
+  await otherAccount.createPlayer();
+
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Export a season');
+  const downloadEvent = page.waitForEvent('download');
+  await clickButton(page, 'Share CSV file');
+  const download = await downloadEvent;
+  const buffer = await fs.readFile(await download.path());
+
+  await launchApp(secondPhone, { account: otherAccount });
+  await openSpreadsheetScreen(secondPhone, 'Import a spreadsheet');
+  await secondPhone.getByRole('radio', { name: 'Expenses' }).click();
+  await chooseFile(secondPhone, {
+    name: download.suggestedFilename(),
+    mimeType: 'text/csv',
+    buffer,
+  });
+  await clickButton(secondPhone, 'Continue');
+  await clickButton(secondPhone, 'Import 1 expense');
+
+  await expect(secondPhone.getByRole('heading', { name: '1 expense imported' })).toBeVisible();
+  expect(await otherAccount.listRecords('expenses')).toMatchObject([fields]);
+});
