@@ -1,12 +1,14 @@
 import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, ScrollScreen, Section } from '../../../components';
-import { selectActivePlayer, selectPlayers } from '../../../store';
+import { selectAccess, selectActivePlayer, selectPlayers } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
+import { SpreadsheetRows } from '../../spreadsheets/components/SpreadsheetRows';
 
 export function MoreScreen({ navigation }) {
   const players = useSelector(selectPlayers);
   const activePlayer = useSelector(selectActivePlayer);
+  const hasFullAccess = useSelector(selectAccess) === 'full';
   return (
     <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
       {activePlayer ? (
@@ -31,6 +33,11 @@ export function MoreScreen({ navigation }) {
           />
         </RowGroup>
       </Section>
+      {hasFullAccess ? (
+        <Section title="Spreadsheets">
+          <SpreadsheetRows />
+        </Section>
+      ) : null}
     </ScrollScreen>
   );
 }
