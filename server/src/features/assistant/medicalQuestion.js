@@ -1,8 +1,11 @@
 import { hasBodyComplaint, hasHealthConcern } from './medical/bodyComplaints.js';
-import { EMERGENCY, SELF_HARM } from './medical/emergencyTerms.js';
-import { MEDICAL_TERM, NON_MEDICAL_USE } from './medical/medicalTerms.js';
-import { normalizeMessage } from './medical/patterns.js';
+import { loadTerms, normalizeMessage } from './medical/patterns.js';
 import { isReminderRequest } from './reminderRequest.js';
+
+const SELF_HARM = loadTerms('self-harm');
+const EMERGENCY = loadTerms('emergency');
+const MEDICAL_TERM = loadTerms('medical');
+const NON_MEDICAL_USE = loadTerms('non-medical-uses', 'g');
 
 const CLAUSE_BOUNDARY =
   /(?<=[.?!;])\s+|\n|\s(?=(?:and |but |also,? )(?:also |should|can|could|is|how|what)\b)|,\s(?=(?:should|can|could|is|how|what|remind)\b)/;

@@ -14,7 +14,7 @@ const CORRECTION = '\\b(?:or|and|no|not|wait|actually|sorry|i mean|make (?:it|th
 const ONLY_FILLER = new RegExp(`^(?:${FILLER})*$`, 'i');
 const ONLY_CONNECTORS = new RegExp(`^(?:(?!for|(?<!at )about)(?:${FILLER})|${CORRECTION})*$`, 'i');
 const AFTER_CORRECTION =
-  /\b(?:or|and again|and also|actually|sorry|i mean|make (?:it|that)|no wait|scratch that)(?:,| at| on)* $/i;
+  /\b(?:or|and again|and also|actually|sorry|i mean|make (?:it|that)|no wait|scratch that|no|oops|rather)(?:,| at| on)* $/i;
 
 // A time in these positions describes the task: "the 7am court", "pack for Saturday".
 const AFTER_MODIFIER =
@@ -97,8 +97,11 @@ function selectPhrases(phrases, request, text) {
   const hasContextDay =
     !hasDay(parts) &&
     preceding.some((phrase) => hasDay(phrase.parts) && phrase.parts.dayOffset !== 0);
-  const hasBookingTime = leading.length > 0 && trailing.length > 0 && SCHEDULING_VERB.test(text);
-  return (hasContextDay && !isComplete(parts)) || hasBookingTime ? null : selected;
+  const isTrailingTimeUnclear =
+    leading.length > 0 &&
+    trailing.length > 0 &&
+    (SCHEDULING_VERB.test(text) || !ONLY_FILLER.test(text.slice(trailing.at(-1).end)));
+  return (hasContextDay && !isComplete(parts)) || isTrailingTimeUnclear ? null : selected;
 }
 
 function removeRanges(text, ranges) {

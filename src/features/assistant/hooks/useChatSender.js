@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { generateId } from '../../../store';
-import { requestReminderPermission } from '../../reminders/permission';
 import { useServerCall } from '../../sync/hooks/useServerCall';
 import { AI_ERROR_MESSAGES } from '../aiErrorMessages';
 import { postMessage } from '../chatPages';
@@ -31,9 +30,6 @@ export function useChatSender({ playerId, setDraftText, onReply }) {
     setOutgoing(null);
     onReply(page);
     AccessibilityInfo.announceForAccessibility(reply.text || 'The assistant replied');
-    if (reply.actions.some(({ type }) => type === 'reminder')) {
-      dispatch(requestReminderPermission());
-    }
   }
 
   async function deliverText(text) {

@@ -1,8 +1,13 @@
-/** Compiles lines of `|`-separated alternatives into a whole-word pattern. `*` ends a stem. */
-export function compileTerms(lines, flags = '') {
-  const source = lines
-    .trim()
-    .split(/\n\s*/)
+import { readFileSync } from 'node:fs';
+
+/**
+ * Compiles a file in terms/ into a whole-word pattern for normalized messages. Each line is a
+ * regular expression in which `*` after a letter ends a stem. `#` starts a comment line.
+ */
+export function loadTerms(name, flags = '') {
+  const source = readFileSync(new URL(`terms/${name}.txt`, import.meta.url), 'utf8')
+    .split(/\r?\n/)
+    .filter((line) => line && !line.startsWith('#'))
     .join('|')
     .replace(/(?<=[a-z])\*/g, '[a-z]*');
   return new RegExp(`\\b(?:${source})\\b`, flags);

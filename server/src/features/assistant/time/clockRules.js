@@ -73,9 +73,13 @@ export const CLOCK_RULES = [
   [`(?:${AFTER_AT}|(?<=${DAY_WORD} ))(0\\d|1[3-9]|2[0-3])([0-5]\\d)`, build24HourClock],
   ['(\\d{1,2}):([0-5]\\d)', buildClock],
   [`(?:${AFTER_AT}|(?<=${DAY_WORD} ))(\\d{1,2})[. ]?([0-5]\\d)${NOT_QUANTITY}`, buildClock],
-  // A bare number above 12 is more often a string tension than an hour.
+  [
+    `(?<=\\b(?:me|us) (?:on )?(?:${DAY_WORD} )?at )(1[3-9]|2[0-3])(?= to |$)`,
+    (hour) => buildClock(hour),
+  ],
+  // Inside the task, a bare number above 12 is more often a string tension than an hour.
   [`${AFTER_AT}(?!1[3-9]|[2-9]\\d)(${HOUR})\\b${NOT_QUANTITY}`, (hour) => buildClock(hour)],
-  [`(?<=${DAY_WORD},? )(${HOUR})(?= to |$)`, (hour) => buildClock(hour)],
+  [`(?<=${DAY_WORD},? )(${HOUR})(?:ish)?(?= to |$)`, (hour) => buildClock(hour)],
   [
     `(?<=^|(?:me|us|for) )(${HOUR})(?:\\.([0-5]\\d))?(?= (?:${DAY_WORD}|this|in the|at night)\\b|$)`,
     buildClock,
@@ -85,6 +89,7 @@ export const CLOCK_RULES = [
     '(?:after|before) (?:school|work|practice|training|lunch|dinner)(?=,? (?:at|around) )',
     () => ({}),
   ],
+  ['lunch ?time(?=,? (?:at|around) (?:12|1|2)\\b)', () => ({ period: 'afternoon' })],
   ['arvo', () => ({ period: 'afternoon' })],
   [`(?<=(?:${DAY_WORD}|this) )eve`, () => ({ period: 'evening' })],
   [

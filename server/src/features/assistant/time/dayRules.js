@@ -42,7 +42,7 @@ export const DAY_RULES = [
   ['(?<!\\b4 )(\\d{1,2})/(\\d{1,2})', parseNumericDate],
   ['(?<=\\bon )(\\d{1,2})[.-](\\d{1,2})\\.?(?= at )', parseNumericDate],
   [
-    `(${MONTH})\\.? ?(?:the )?${DAY}${YEAR}`,
+    `(?<!\\b(?:we|i|he|she|they|you) )(${MONTH})\\.? ?(?:the )?${DAY}${YEAR}`,
     (month, day, year) => buildDate(parseMonth(month), parseNumber(day), year),
   ],
   [

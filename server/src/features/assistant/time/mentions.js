@@ -28,6 +28,11 @@ const AMBIGUOUS_RULES = [
 ].map((source) => [source, markAmbiguous]);
 
 const ZONE_RULES = [
+  // "5pm in New York" may name a zone or a place.
+  [
+    `${AFTER_TIME}in ([a-z]+(?: (?:york|angeles))?)`,
+    (name) => (findZone(name) ? markAmbiguous() : null),
+  ],
   ['(?:my|our|local) time', () => ({})],
   [`(${ZONE_NAME})(?: standard| daylight)? time`, buildZone],
   [`${AFTER_TIME}(${ZONE_NAME})`, buildZone],
@@ -64,8 +69,10 @@ export function findMentions(text) {
     for (const match of text.matchAll(pattern)) {
       const start = match.index;
       const end = start + match[0].length;
-      if (mentions.every((other) => end <= other.start || start >= other.end)) {
-        mentions.push({ start, end, parts: parse(...match.slice(1)) });
+      const isFree = mentions.every((other) => end <= other.start || start >= other.end);
+      const parts = isFree && parse(...match.slice(1));
+      if (parts) {
+        mentions.push({ start, end, parts });
       }
     }
   }
