@@ -1,4 +1,8 @@
+import { AssistantScreen } from '../features/assistant/screens/AssistantScreen';
 import { MoreScreen } from '../features/more/screens/MoreScreen';
 
 /** The tabs, as `{ name, component }`, in order: Tournaments, Season, Calendar, Assistant, More. */
-export const TABS = [{ name: 'More', component: MoreScreen }];
+export const TABS = [
+  { name: 'Assistant', component: AssistantScreen },
+  { name: 'More', component: MoreScreen },
+];
