@@ -135,6 +135,7 @@ export function createFakeApi({ account: initialAccount, records = {} }) {
 
   api.on('get', '/health', () => ({}));
   api.on('get', '/v1/sync', pull);
+  api.on('get', '/v1/assistant/messages', () => ({ messages: [], hasMore: false }));
   api.on('post', '/v1/auth/codes', () => {});
   api.on('post', '/v1/auth/sessions', () => ({ token: `token-${api.requests.length}` }));
   api.on('delete', '/v1/auth/sessions/current', () => {});

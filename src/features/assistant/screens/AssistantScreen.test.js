@@ -7,7 +7,7 @@ import {
   buildTournament,
 } from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
-import { renderApp } from '../../../../dev/jest/render';
+import { renderScreen } from '../../../../dev/jest/render';
 import { setActivePlayerId } from '../../../store';
 
 const URL = '/v1/assistant/messages';
@@ -36,7 +36,10 @@ async function openAssistant({
   records,
   account,
 } = {}) {
-  const context = await renderApp({ account, records: { players: [player], ...records } });
+  const context = await renderScreen('More', {
+    account,
+    records: { players: [player], ...records },
+  });
   context.api.on('get', URL, getPage);
   context.api.on('post', URL, answerWithTip);
   await context.user.press(screen.getByRole('tab', { name: 'Assistant' }));
