@@ -10,6 +10,11 @@ test('filled', async ({ page }) => {
   await captureScreen(page, 'meals-filled');
 });
 
+test('view-only', async ({ page }) => {
+  await openMeals(page, await createAccount('sam@example.com'));
+  await captureScreen(page, 'meals-view-only');
+});
+
 test('empty and loading', async ({ page, account }) => {
   await createConsentedPlayer(account);
   await openMeals(page, account);

@@ -39,6 +39,12 @@ export function findUnresolvedAllergies(player, syncedMeals, error) {
 /** The API also accepts allergen keys such as `tree_nut`. */
 export const formatAllergy = (allergy) => allergy.replace(/_/g, ' ');
 
+/** Shortens "peanut allergy (severe)" to "Avoids peanut". */
+export function formatAvoidance(allergy) {
+  const name = allergy.replace(/\s+(allergy\b|\(.*?\))/gi, '');
+  return `Avoids ${formatAllergy(name)}`;
+}
+
 export function formatIngredients(ingredients) {
   const text = ingredients.join(', ');
   return text.charAt(0).toUpperCase() + text.slice(1);

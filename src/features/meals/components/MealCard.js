@@ -13,7 +13,7 @@ import {
 import { buildDelete, selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
-import { formatAllergy, formatIngredients } from '../mealRules';
+import { formatAvoidance, formatIngredients } from '../mealRules';
 
 const TIMING_DISPLAYS = {
   pre_match: { label: 'Before the match', icon: 'rice' },
@@ -55,12 +55,7 @@ export const MealCard = memo(function MealCard({ meal }) {
         </Text>
         <BadgeRow style={styles.badges}>
           {meal.avoidedAllergens.map((allergy) => (
-            <Badge
-              key={allergy}
-              label={`Avoids ${formatAllergy(allergy)}`}
-              tone="success"
-              icon="check"
-            />
+            <Badge key={allergy} label={formatAvoidance(allergy)} tone="success" icon="check" />
           ))}
           {siblings.map(({ id, name }) => (
             <Badge

@@ -33,6 +33,15 @@ describe('saved meals', () => {
     expect(screen.getByText('Avoids peanut')).toBeOnTheScreen();
   });
 
+  it('omits the remarks in a free-text allergy from the badge', async () => {
+    const allergies = ['kiwi allergy (severe)'];
+    const meal = buildMeal({ avoidedAllergens: allergies, checkedAllergies: allergies });
+
+    await renderMeals({ player: { ...maya, allergies }, meals: [meal] });
+
+    expect(screen.getByText('Avoids kiwi')).toBeOnTheScreen();
+  });
+
   it('advises checking labels', async () => {
     await renderMeals();
 
