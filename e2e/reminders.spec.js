@@ -100,7 +100,7 @@ test('the final reminder is listed once the first has gone out', async ({ page, 
   await launchApp(page, { account });
   await getBell(page).click();
 
-  await expect(page.getByText('Final reminder: withdrawal deadline')).toBeVisible();
+  await expect(page.getByText('Final withdrawal reminder')).toBeVisible();
 });
 
 test("a withdrawn tournament's hotel still reminds before free cancellation ends", async ({

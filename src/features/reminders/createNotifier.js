@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { selectAccount, selectUserValue, setUserValue } from '../../store';
 import { formatInstant } from '../../utils/dates';
 import { getShownEntries, listLocalNotifications } from './localSchedule';
+import { readPermission, requestPermission, selectPermission } from './permission';
 import { listPlannedReminders } from './plannedReminders';
 import { selectReminderRecords } from './selectors';
 
@@ -42,13 +43,16 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
 
   /** Asks once there is something to remind of, whoever in the family saved it. */
   async function ensurePermission() {
-    const permission = await push.getPermission();
+    await dispatch(readPermission());
     const shouldAsk =
-      permission === 'undetermined' &&
+      selectPermission(getState()) === 'undetermined' &&
       !hasAskedPermission &&
       listPlannedReminders(selectReminderRecords(getState()), Date.now()).length > 0;
-    hasAskedPermission ||= shouldAsk;
-    return (shouldAsk ? await push.requestPermission() : permission) === 'granted';
+    if (shouldAsk) {
+      hasAskedPermission = true;
+      await dispatch(requestPermission());
+    }
+    return selectPermission(getState()) === 'granted';
   }
 
   /** Resolves to the notification's ledger entry. */

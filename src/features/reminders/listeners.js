@@ -8,6 +8,7 @@ import {
 } from '../../store';
 import { createSerialRunner } from '../../store/createSerialRunner';
 import { createNotifier } from './createNotifier';
+import { selectPermission } from './permission';
 import { selectReminderRecords } from './selectors';
 
 // A sync cycle follows every launch, foreground and reconnect, so it also notices a changed
@@ -15,7 +16,7 @@ import { selectReminderRecords } from './selectors';
 const shouldRefresh = (action, state, previousState) =>
   selectHasLoaded(state) &&
   (syncFinished.match(action) ||
-    [selectReminderRecords, selectAccount].some(
+    [selectReminderRecords, selectAccount, selectPermission].some(
       (selectValue) => selectValue(previousState) !== selectValue(state),
     ));
 

@@ -19,11 +19,12 @@ import { getReminderContext, listPlannedReminders } from './plannedReminders';
  * @property {string | null} tournamentId
  */
 
+// Each says "reminder", so that the time beside it is not mistaken for the deadline.
 const LABEL_BY_KINDS = {
-  entry_deadline: 'Entry deadline',
-  withdrawal_deadline: 'Withdrawal deadline',
-  'entry_deadline,withdrawal_deadline': 'Entry and withdrawal deadline',
-  cancellation_deadline: 'Free cancellation ends',
+  entry_deadline: 'Entry reminder',
+  withdrawal_deadline: 'Withdrawal reminder',
+  'entry_deadline,withdrawal_deadline': 'Entry and withdrawal reminder',
+  cancellation_deadline: 'Free cancellation reminder',
 };
 
 function describeContext({ player, tournament, travelItem }) {
@@ -37,7 +38,7 @@ function describeContext({ player, tournament, travelItem }) {
 
 function getPlanTitle({ kinds, title, isFinal }) {
   const label = title ?? LABEL_BY_KINDS[kinds.join()];
-  return isFinal ? `Final reminder: ${label.toLowerCase()}` : label;
+  return isFinal ? `Final ${label.toLowerCase()}` : label;
 }
 
 const listSent = ({ reminders }) =>

@@ -34,7 +34,7 @@ const buildCustom = (fields) => buildReminder({ playerId: player.id, ...fields }
 
 it('lists one row for a deadline whose first reminder has not gone out', () => {
   expect(listScheduledRows(buildRecords({ deadlineHours: 240 }), NOW)).toMatchObject([
-    { title: 'Entry deadline', instant: getInstant(168), state: 'scheduled' },
+    { title: 'Entry reminder', instant: getInstant(168), state: 'scheduled' },
   ]);
 });
 
@@ -43,7 +43,7 @@ it('lists one row for two deadlines at one instant', () => {
 
   expect(
     listScheduledRows(buildRecords({ deadlineHours: 240, tournamentFields }), NOW),
-  ).toMatchObject([{ title: 'Entry and withdrawal deadline' }]);
+  ).toMatchObject([{ title: 'Entry and withdrawal reminder' }]);
 });
 
 it('marks a reminder as due until the server has sent it', () => {
@@ -54,7 +54,7 @@ it('marks a reminder as due until the server has sent it', () => {
 
 it('lists the final reminder once the first has gone out', () => {
   expect(listScheduledRows(buildRecords({ deadlineHours: 48, isSent: true }), NOW)).toMatchObject([
-    { title: 'Final reminder: entry deadline', instant: getInstant(24) },
+    { title: 'Final entry reminder', instant: getInstant(24) },
   ]);
 });
 

@@ -1,23 +1,32 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../../components';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useServices } from '../../../services/ServicesContext';
+import { readPermission, requestPermission, selectPermission } from '../permission';
 
 /** Renders nothing once notifications are allowed. */
-export function PermissionBanner({ style }) {
-  const { permission, enableNotifications } = useNotificationPermission();
-  if (permission === null || permission === 'granted') {
-    return null;
-  }
-  return (
+export function PermissionBanner() {
+  const dispatch = useDispatch();
+  const { lifecycle, notifications } = useServices();
+  const permission = useSelector(selectPermission);
+
+  useEffect(() => {
+    dispatch(readPermission());
+    return lifecycle.onChange(() => dispatch(readPermission()));
+  }, [dispatch, lifecycle]);
+
+  const action = {
+    denied: { label: 'Settings', onPress: () => notifications.openSettings() },
+    undetermined: { label: 'Allow', onPress: () => dispatch(requestPermission()) },
+  }[permission];
+
+  return action ? (
     <Banner
       tone="warning"
       icon="bell-off-outline"
       title="Notifications are off"
       message="Deadline reminders need your permission to show on this phone."
-      action={{
-        label: permission === 'denied' ? 'Settings' : 'Allow',
-        onPress: enableNotifications,
-      }}
-      style={style}
+      action={action}
     />
-  );
+  ) : null;
 }

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge, BadgeRow, IconButton, ListRow, useConfirm } from '../../../components';
 import { buildUpdate } from '../../../store';
-import { formatInstant } from '../../../utils/dates';
+import { spacing } from '../../../theme';
+import { formatTime, formatWeekdayDate } from '../../../utils/dates';
+import { getDateInZone } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
@@ -37,7 +40,9 @@ function CancelButton({ reminderId, title }) {
 }
 
 function TimeBadge({ instant, state }) {
-  const time = formatInstant(instant, useTimeFormat());
+  const timeFormat = useTimeFormat();
+  const date = getDateInZone(instant, timeFormat.timezone);
+  const time = `${formatWeekdayDate(date)} · ${formatTime(instant, timeFormat)}`;
   if (state === 'sent') {
     return <Badge label={`Sent ${time}`} icon="check" tone="neutral" />;
   }
@@ -66,10 +71,14 @@ export const ReminderRow = memo(function ReminderRowContent(props) {
       hasChevron={!isEditable ? Boolean(tournamentId) : null}
       action={isEditable ? <CancelButton reminderId={sourceId} title={title} /> : null}
     >
-      <BadgeRow>
+      <BadgeRow style={styles.badges}>
         <TimeBadge instant={instant} state={state} />
         {state === 'sent' ? null : <WaitingToSync id={sourceId} />}
       </BadgeRow>
     </ListRow>
   );
+});
+
+const styles = StyleSheet.create({
+  badges: { marginTop: spacing.xs },
 });
