@@ -1,4 +1,12 @@
+import { getCountdown } from '../../utils/countdown';
+import { formatInstant, formatTime } from '../../utils/dates';
+import { convertToWallClock, getDateInZone, getZoneAbbreviation } from '../../utils/timezones';
+
 const INACTIVE_STATUSES = ['withdrawn', 'completed'];
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Whether the tournament's deadlines still matter. */
+export const isActive = ({ status }) => !INACTIVE_STATUSES.includes(status);
 
 /**
  * The deadline that a tournament counts down to: the earliest open one, except that the withdrawal
@@ -8,7 +16,7 @@ const INACTIVE_STATUSES = ['withdrawn', 'completed'];
  * @returns {{kind: 'entry' | 'withdrawal', at: string} | null}
  */
 export function getNextDeadline({ status, entryDeadline, withdrawalDeadline }, now) {
-  if (INACTIVE_STATUSES.includes(status)) {
+  if (!isActive({ status })) {
     return null;
   }
   const [entry, withdrawal] = [
@@ -38,4 +46,36 @@ export function findEarliestDeadline(tournaments, now) {
 /** `Entry closes` or `Withdrawal closes`. */
 export function getDeadlineLabel(kind) {
   return kind === 'entry' ? 'Entry closes' : 'Withdrawal closes';
+}
+
+/** @returns {{label: string, tone: string} | null} Null when a row shows only its status. */
+export function getDeadlineBadge(tournament, now) {
+  if (!isActive(tournament) || !(tournament.entryDeadline || tournament.withdrawalDeadline)) {
+    return null;
+  }
+  const deadline = getNextDeadline(tournament, now);
+  if (!deadline) {
+    return { label: 'Closed', tone: 'neutral' };
+  }
+  const { text, isUrgent } = getCountdown(deadline.at, now);
+  const label = `${getDeadlineLabel(deadline.kind)} in ${text}`;
+  if (isUrgent) {
+    return { label, tone: 'danger' };
+  }
+  return { label, tone: Date.parse(deadline.at) - now < WEEK_MS ? 'accent' : 'neutral' };
+}
+
+/**
+ * `instant` in the tournament's `timezone`, or null when the phone's clock reads the same. It names
+ * the zone, not the city: an ITF deadline is in GMT wherever the tournament is played.
+ */
+export function formatOrganizerTime(instant, timezone, phoneTimeFormat) {
+  const phoneTimezone = phoneTimeFormat.timezone;
+  if (convertToWallClock(instant, timezone) === convertToWallClock(instant, phoneTimezone)) {
+    return null;
+  }
+  const timeFormat = { ...phoneTimeFormat, timezone };
+  return getDateInZone(instant, timezone) === getDateInZone(instant, phoneTimezone)
+    ? `${formatTime(instant, timeFormat)} ${getZoneAbbreviation(timezone, instant)}`
+    : formatInstant(instant, { ...timeFormat, isShort: true });
 }

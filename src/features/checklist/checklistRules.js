@@ -1,0 +1,46 @@
+import { ENUMS } from '../../api/generated/constants';
+import { buildCreate, generateId } from '../../store';
+
+export const CATEGORIES = ENUMS.ChecklistItem.category;
+
+export const CATEGORY_LABELS = {
+  registration: 'Registration',
+  travel: 'Travel',
+  equipment: 'Equipment',
+  documents: 'Documents',
+};
+
+/** Two phones can add an item with the same `sortOrder`, so the label breaks the tie. */
+export const compareItems = (first, second) =>
+  CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category) ||
+  first.sortOrder - second.sortOrder ||
+  first.label.localeCompare(second.label);
+
+const normalizeLabel = (label) => label.trim().toLowerCase();
+
+/** Compares items or templates by category and label, ignoring case. */
+export const isSameEntry = (first, second) =>
+  first.category === second.category &&
+  normalizeLabel(first.label) === normalizeLabel(second.label);
+
+export const countDone = (items) => items.filter((item) => item.done).length;
+
+export const buildTemplateCreate = ({ category, label }) =>
+  buildCreate('checklistTemplates', { id: generateId(), category, label });
+
+/** The writes that append an item to `items` and, with `shouldKeep`, to the family's templates. */
+export function buildAddWrites({ category, label, shouldKeep }, { tournamentId, items, templates }) {
+  const item = {
+    id: generateId(),
+    tournamentId,
+    category,
+    label: label.trim(),
+    done: false,
+    sortOrder: Math.max(-1, ...items.map(({ sortOrder }) => sortOrder)) + 1,
+  };
+  const isKept = templates.some((template) => isSameEntry(template, item));
+  return [
+    buildCreate('checklistItems', item),
+    ...(shouldKeep && !isKept ? [buildTemplateCreate(item)] : []),
+  ];
+}

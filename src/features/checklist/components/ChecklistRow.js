@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.js';
+import { CheckRow, IconButton, showToast, SwipeToDelete } from '../../../components';
+import { buildCreate, buildDelete, buildUpdate, generateId } from '../../../store';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { useKeptItems } from '../hooks/useKeptItems';
+
+function KeepButton({ item }) {
+  const { isKept, keepItem, stopKeepingItem } = useKeptItems();
+  return isKept(item) ? (
+    <IconButton
+      variant="plain"
+      icon="pin"
+      color="accentText"
+      label={`Stop keeping ${item.label}`}
+      onPress={() => stopKeepingItem(item)}
+    />
+  ) : (
+    <IconButton
+      variant="plain"
+      icon="pin-outline"
+      color="textMuted"
+      label={`Keep ${item.label} for future tournaments`}
+      onPress={() => keepItem(item)}
+    />
+  );
+}
+
+export const ChecklistRow = memo(function ChecklistRowContent({ item }) {
+  const saveWrites = useSaveWrites();
+  const { id, label, done } = item;
+
+  async function deleteItem() {
+    const restoreItem = () =>
+      saveWrites([buildCreate('checklistItems', { ...item, id: generateId() })]);
+    if (await saveWrites([buildDelete('checklistItems', id)])) {
+      showToast(`${label} deleted`, { action: { label: 'Undo', onPress: restoreItem } });
+    }
+  }
+
+  return (
+    <SwipeToDelete label={`Delete ${label}`} onDelete={deleteItem}>
+      <CheckRow
+        title={label}
+        titleColor={done ? 'textMuted' : 'text'}
+        isChecked={done}
+        onChange={(isChecked) =>
+          saveWrites([buildUpdate('checklistItems', id, { done: isChecked })])
+        }
+        action={isDefaultChecklistItem(item) ? null : <KeepButton item={item} />}
+      >
+        <WaitingToSync id={id} />
+      </CheckRow>
+    </SwipeToDelete>
+  );
+});

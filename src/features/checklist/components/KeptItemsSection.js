@@ -1,0 +1,36 @@
+import { IconButton, ListRow, RowGroup, Section } from '../../../components';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { CATEGORY_LABELS } from '../checklistRules';
+import { useKeptItems } from '../hooks/useKeptItems';
+
+export function KeptItemsSection() {
+  const { templates, stopKeepingItem } = useKeptItems();
+  if (templates.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Kept for future tournaments">
+      <RowGroup>
+        {templates.map((template) => (
+          <ListRow
+            key={template.id}
+            icon="pin"
+            title={template.label}
+            subtitle={CATEGORY_LABELS[template.category]}
+            action={
+              <IconButton
+                variant="plain"
+                icon="close"
+                color="textMuted"
+                label={`Remove ${template.label} from future tournaments`}
+                onPress={() => stopKeepingItem(template)}
+              />
+            }
+          >
+            <WaitingToSync id={template.id} />
+          </ListRow>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

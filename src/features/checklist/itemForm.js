@@ -1,0 +1,18 @@
+import { validateChecklistItem } from '../../../server/src/domain/checklist.js';
+import { buildRecordSchema } from '../sync/buildRecordSchema';
+import { isSameEntry } from './checklistRules';
+
+const LABEL_ERRORS = {
+  required: 'Enter what to remember',
+  duplicate: 'That’s already on the list',
+};
+
+export function buildItemSchema(items) {
+  return buildRecordSchema(
+    (values) =>
+      items.some((item) => isSameEntry(item, values))
+        ? [{ field: 'label', code: 'duplicate' }]
+        : validateChecklistItem(values),
+    ({ field, code }) => ({ name: field, message: LABEL_ERRORS[code] }),
+  );
+}

@@ -1,0 +1,3 @@
+import { ChecklistScreen } from './screens/ChecklistScreen';
+
+export const routes = [{ name: 'Checklist', component: ChecklistScreen }];

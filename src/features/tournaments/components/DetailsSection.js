@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { ListRow, RowGroup, Section, Text, useOpenUrl } from '../../../components';
+import { spacing } from '../../../theme';
+import { getHost } from '../../../utils/urls';
+
+
+/** A view-only member's record has no `sourceUrl` and no `notes`. */
+export function DetailsSection({ tournament: { venueName, address, city, sourceUrl, notes } }) {
+  const openUrl = useOpenUrl();
+  const [venueTitle, ...venueLines] = [venueName, address, address.includes(city) ? '' : city].filter(Boolean);
+  if (!venueTitle && !sourceUrl && !notes) {
+    return null;
+  }
+  return (
+    <Section title="Details">
+      <RowGroup>
+        {venueTitle ? (
+          <ListRow icon="map-marker-outline" title={venueTitle} subtitle={venueLines.join('\n')} />
+        ) : null}
+        {sourceUrl ? (
+          <ListRow
+            role="link"
+            icon="open-in-new"
+            title="Tournament page"
+            subtitle={getHost(sourceUrl)}
+            onPress={() => openUrl(sourceUrl)}
+          />
+        ) : null}
+        {notes ? (
+          <View style={styles.notes}>
+            <Text variant="overline" color="textMuted">
+              Notes
+            </Text>
+            <Text selectable>{notes}</Text>
+          </View>
+        ) : null}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { gap: spacing.xs, padding: spacing.lg } });

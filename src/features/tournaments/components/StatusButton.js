@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Button, OptionSheet } from '../../../components';
+import { buildUpdate } from '../../../store';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { DISPLAY_STATUSES, getDisplayStatus, toStatusFields } from '../displayStatus';
+import { useWithdrawal } from '../hooks/useWithdrawal';
+
+const OPTIONS = Object.entries(DISPLAY_STATUSES).map(([value, option]) => ({ value, ...option }));
+
+export function StatusButton({ tournament, style }) {
+  const saveWrites = useSaveWrites();
+  const { confirmWithdrawal } = useWithdrawal();
+  const [isOpen, setIsOpen] = useState(false);
+  const currentStatus = getDisplayStatus(tournament);
+  const { label } = DISPLAY_STATUSES[currentStatus];
+
+  async function changeStatus(status) {
+    if (status === currentStatus) {
+      return;
+    }
+    if (status !== 'withdrawn' || (await confirmWithdrawal(tournament))) {
+      await saveWrites([buildUpdate('tournaments', tournament.id, toStatusFields(status))]);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        isCompact
+        variant="secondary"
+        label={label}
+        aria-label={`Status, ${label}`}
+        aria-expanded={isOpen}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+        style={style}
+      />
+      <OptionSheet
+        title="Status"
+        isOpen={isOpen}
+        options={OPTIONS}
+        value={currentStatus}
+        onSelect={changeStatus}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

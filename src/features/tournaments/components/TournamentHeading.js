@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { BadgeRow, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDateRange } from '../../../utils/dates';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { joinDetails } from '../tournamentLabels';
+import { PlayerLabel } from './PlayerLabel';
+import { StatusBadge } from './StatusBadge';
+import { StatusButton } from './StatusButton';
+
+export function TournamentHeading({ tournament, hasFullAccess }) {
+  const { id, playerId, name, startDate, endDate, division, venueName, city } = tournament;
+  return (
+    <View style={styles.heading}>
+      <PlayerLabel playerId={playerId} />
+      <Text role="heading" variant="title">
+        {name}
+      </Text>
+      <Text variant="secondary" color="textMuted">
+        {joinDetails([formatDateRange(startDate, endDate), division, venueName || city])}
+      </Text>
+      {hasFullAccess ? (
+        <WaitingToSync id={id} />
+      ) : (
+        <BadgeRow>
+          <StatusBadge tournament={tournament} />
+        </BadgeRow>
+      )}
+      <View style={styles.actions}>
+        {hasFullAccess ? <StatusButton tournament={tournament} style={styles.action} /> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  action: { flexGrow: 1, flexBasis: 136 },
+});

@@ -1,0 +1,40 @@
+import { useWatch } from 'react-hook-form';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { TextField } from '../../../components';
+import { getCurrentPin } from '../tournamentForm';
+
+export function VenueFields({ control }) {
+  const [pin, address] = useWatch({ control, name: ['pin', 'address'] });
+  const isPinCleared = Boolean(pin) && !getCurrentPin({ pin, address });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="venueName"
+        label="Venue"
+        icon="map-marker-outline"
+        placeholder="Club or tennis center"
+        autoCapitalize="words"
+        maxLength={MAX_LENGTHS.Tournament.venueName}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        placeholder="For directions on the day"
+        hint={isPinCleared ? 'A new address removes the old map pin.' : undefined}
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.Tournament.address}
+      />
+      <TextField
+        control={control}
+        name="city"
+        label="City"
+        placeholder="Like Tucson, AZ"
+        autoCapitalize="words"
+        maxLength={MAX_LENGTHS.Tournament.city}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { buildChecklistItems } from '../../../../server/src/domain/checklist.js';
+import { generateId, selectAccount, selectActivePlayerId } from '../../../store';
+import { selectChecklistTemplates } from '../../checklist/selectors';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import {
+  describeTournamentError,
+  toTournamentFields,
+  toTournamentValues,
+  tournamentSchema,
+} from '../tournamentForm';
+
+/** `useRecordForm` for a tournament, plus the `playerId` that it belongs to. */
+export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {} }) {
+  const navigation = useNavigation();
+  const familyTimezone = useSelector((state) => selectAccount(state).family.timezone);
+  const activePlayerId = useSelector(selectActivePlayerId);
+  const templates = useSelector(selectChecklistTemplates);
+  const newPlayerId = draft.playerId ?? activePlayerId;
+
+  function handleSaved({ id, isNew }) {
+    if (isNew) {
+      navigation.replace('TournamentDetail', { tournamentId: id });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const recordForm = useRecordForm({
+    collection: 'tournaments',
+    recordId: tournamentId,
+    rejectedWriteKey,
+    resolver: yupResolver(tournamentSchema),
+    toValues: (tournament) => toTournamentValues(tournament ?? draft, familyTimezone),
+    toFields: toTournamentFields,
+    buildCreateFields: (id) => ({
+      playerId: newPlayerId,
+      checklistItems: buildChecklistItems({ tournamentId: id, templates, generateId }),
+    }),
+    describeFieldError: describeTournamentError,
+    onSaved: handleSaved,
+  });
+
+  return { ...recordForm, playerId: recordForm.record?.playerId ?? newPlayerId };
+}

@@ -1,0 +1,42 @@
+import { useSelector } from 'react-redux';
+import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
+import { selectAccess, selectRecord } from '../../../store';
+import { ChecklistSection } from '../../checklist/components/ChecklistSection';
+import { TournamentReminders } from '../../reminders/components/TournamentReminders';
+import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
+import { DeadlineCards } from '../components/DeadlineCards';
+import { DetailsSection } from '../components/DetailsSection';
+import { MissingTournament } from '../components/MissingTournament';
+import { TournamentHeading } from '../components/TournamentHeading';
+import { TournamentMenu } from '../components/TournamentMenu';
+
+export function TournamentDetailScreen({ route }) {
+  const { tournamentId } = route.params;
+  const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
+  const hasFullAccess = useSelector(selectAccess) === 'full';
+  const refreshControl = useRefreshControl();
+  if (!tournament) {
+    return <MissingTournament />;
+  }
+
+  const menu = hasFullAccess ? <TournamentMenu tournament={tournament} /> : null;
+  return (
+    <ScrollScreen header={<ScreenHeader right={menu} />} refreshControl={refreshControl}>
+      <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
+      <DeadlineCards tournament={tournament} />
+      {hasFullAccess ? (
+        <>
+          <ChecklistSection tournament={tournament} />
+        </>
+      ) : (
+        <Banner
+          icon="lock-outline"
+          title="View only"
+          message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
+        />
+      )}
+      <TournamentReminders tournament={tournament} />
+      <DetailsSection tournament={tournament} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { FormScreen, TextField } from '../../../components';
+import { DateFields } from '../components/DateFields';
+import { DeadlineFields } from '../components/DeadlineFields';
+import { PlayerLabel } from '../components/PlayerLabel';
+import { StatusFields } from '../components/StatusFields';
+import { VenueFields } from '../components/VenueFields';
+import { useTournamentForm } from '../hooks/useTournamentForm';
+import { useWithdrawal } from '../hooks/useWithdrawal';
+import { toTournamentFields } from '../tournamentForm';
+
+export function TournamentFormScreen({ route: { params = {} } }) {
+  const { form, id, playerId, record, isNew, save, isSaving } = useTournamentForm(params);
+  const { confirmWithdrawal } = useWithdrawal();
+  const { control } = form;
+
+  async function handleSave() {
+    const tournament = { ...toTournamentFields(form.getValues()), id, playerId };
+    const isWithdrawing = tournament.status === 'withdrawn' && record?.status !== 'withdrawn';
+    // An invalid form skips the question: `save` then only shows its errors.
+    if (isWithdrawing && (await form.trigger()) && !(await confirmWithdrawal(tournament))) {
+      return;
+    }
+    await save();
+  }
+
+  return (
+    <FormScreen
+      title={isNew ? 'New tournament' : 'Edit tournament'}
+      saveLabel="Save tournament"
+      isSaving={isSaving}
+      onSave={handleSave}
+    >
+      <PlayerLabel playerId={playerId} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="As on the tournament’s page"
+        autoCapitalize="words"
+        maxLength={MAX_LENGTHS.Tournament.name}
+      />
+      <DateFields form={form} />
+      <DeadlineFields form={form} isNew={isNew} />
+      <StatusFields control={control} />
+      <VenueFields control={control} />
+      <TextField
+        control={control}
+        name="division"
+        label="Draw or age division"
+        placeholder="Like Girls 14 singles"
+        maxLength={MAX_LENGTHS.Tournament.division}
+      />
+      <TextField
+        control={control}
+        name="sourceUrl"
+        label="Tournament page"
+        icon="link-variant"
+        placeholder="Paste a link"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.Tournament.sourceUrl}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Doubles partner, check-in time, parking"
+        multiline
+        maxLength={MAX_LENGTHS.Tournament.notes}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildChecklistTemplate,
+  buildPlayer,
+  buildTournament,
+} from '../../../../dev/jest/builders';
+import { pickDate } from '../../../../dev/jest/FakeDatePicker';
+import { renderScreen } from '../../../../dev/jest/render';
+
+const player = buildPlayer();
+const draft = { name: 'Desert Winter Open', startDate: '2027-01-23', endDate: '2027-01-25' };
+
+const getButton = (name) => screen.getByRole('button', { name });
+const listPatches = (api) =>
+  api.requests.filter(({ method }) => method === 'patch').map(({ data }) => data);
+
+const renderNewForm = (params, records) =>
+  renderScreen('TournamentForm', { params, records: { players: [player], ...records } });
+
+function renderEditForm(fields) {
+  const tournament = buildTournament({ playerId: player.id, ...fields });
+  return renderNewForm({ tournamentId: tournament.id }, { tournaments: [tournament] });
+}
+
+async function saveAndGetTournament({ user, api }) {
+  await user.press(getButton('Save tournament'));
+  await waitFor(() => expect(api.list('tournaments')).toHaveLength(1));
+  return api.list('tournaments')[0];
+}
+
+describe('a new tournament', () => {
+  it('names each missing required field', async () => {
+    const { user } = await renderNewForm();
+
+    await user.press(getButton('Save tournament'));
+
+    expect(screen.getByText('Enter the tournament’s name')).toBeOnTheScreen();
+    expect(screen.getByText('Add the start date')).toBeOnTheScreen();
+    expect(screen.getByText('Add the end date')).toBeOnTheScreen();
+  });
+
+  it('clears the end date’s error when the start date is corrected', async () => {
+    const { user } = await renderNewForm({ draft: { ...draft, endDate: '2027-01-22' } });
+    await user.press(getButton('Save tournament'));
+    expect(screen.getByText('End date can’t be before the start date')).toBeOnTheScreen();
+
+    await user.press(getButton(/^Starts,/));
+    await pickDate('2027-01-20');
+
+    await waitFor(() => expect(screen.queryByText(/^End date can’t/)).toBeNull());
+  });
+
+  it('saves a draft for the active player, in the family’s zone', async () => {
+    const tournament = await saveAndGetTournament(await renderNewForm({ draft }));
+
+    expect(tournament).toMatchObject({
+      ...draft,
+      playerId: player.id,
+      timezone: 'America/Los_Angeles',
+    });
+  });
+
+  it('opens the saved tournament with its checklist while offline', async () => {
+    const { user, services } = await renderNewForm({ draft });
+    await act(async () => services.connectivity.emit(false));
+
+    await user.press(getButton('Save tournament'));
+
+    expect(await screen.findByText('0 of 11')).toBeOnTheScreen();
+  });
+
+  it('adds the family’s kept items to the checklist', async () => {
+    const { user } = await renderNewForm({ draft }, { checklistTemplates: [buildChecklistTemplate()] });
+
+    await user.press(getButton('Save tournament'));
+
+    expect(await screen.findByText('0 of 12')).toBeOnTheScreen();
+  });
+
+  it('copies the entry deadline with “Same as entry”', async () => {
+    const entryDeadline = '2027-01-12T14:00:00.000Z';
+    const context = await renderNewForm({ draft: { ...draft, entryDeadline } });
+
+    await context.user.press(getButton('Same as entry'));
+
+    expect(await saveAndGetTournament(context)).toMatchObject({ withdrawalDeadline: entryDeadline });
+  });
+
+  it('marks an entered tournament as on the alternate list', async () => {
+    const context = await renderNewForm({ draft });
+
+    await context.user.press(screen.getByRole('radio', { name: 'Entered' }));
+    await context.user.press(screen.getByRole('switch', { name: /On the alternate list/ }));
+
+    expect(await saveAndGetTournament(context)).toMatchObject({ isAlternate: true });
+  });
+});
+
+describe('an existing tournament', () => {
+  it('sends only the edited field', async () => {
+    const { user, api } = await renderEditForm({ entryDeadline: '2027-01-12T14:00:30.000Z' });
+
+    await user.type(screen.getByLabelText('Notes'), 'Court 4');
+    await user.press(getButton('Save tournament'));
+
+    await waitFor(() => expect(listPatches(api)).toEqual([{ notes: 'Court 4' }]));
+  });
+
+  it('clears the pin with a changed address', async () => {
+    const { user, api } = await renderEditForm({ address: '1 Main St', lat: 0, lng: 32.5 });
+
+    await user.type(screen.getByLabelText('Address'), ' N');
+    await user.press(getButton('Save tournament'));
+
+    await waitFor(() =>
+      expect(listPatches(api)).toEqual([{ address: '1 Main St N', lat: null, lng: null }]),
+    );
+  });
+
+  it('asks before it saves a withdrawal', async () => {
+    const { user, api } = await renderEditForm();
+
+    await user.press(screen.getByRole('radio', { name: 'Withdrawn' }));
+    await user.press(getButton('Save tournament'));
+    expect(listPatches(api)).toEqual([]);
+    await user.press(getButton('Mark as withdrawn'));
+
+    await waitFor(() => expect(listPatches(api)).toEqual([{ status: 'withdrawn' }]));
+  });
+});

@@ -1,0 +1,28 @@
+import { normalizeSearchText } from '../../utils/search';
+
+export function compareByStartDate(first, second) {
+  if (first.startDate === second.startDate) {
+    return first.name.localeCompare(second.name);
+  }
+  return first.startDate < second.startDate ? -1 : 1;
+}
+
+/** Keeps the tournaments whose name, city, venue and division hold every word of `query`. */
+export function searchTournaments(tournaments, query) {
+  const words = normalizeSearchText(query).split(' ').filter(Boolean);
+  if (words.length === 0) {
+    return tournaments;
+  }
+  return tournaments.filter(({ name, city, venueName, division }) => {
+    const text = normalizeSearchText([name, city, venueName, division].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** Takes `tournaments` by start date. Both periods begin with the one nearest to `today`. */
+export function groupByPeriod(tournaments, today) {
+  return {
+    upcoming: tournaments.filter(({ endDate }) => endDate >= today),
+    past: tournaments.filter(({ endDate }) => endDate < today).reverse(),
+  };
+}

@@ -1,0 +1,1 @@
+export const getHost = (url) => url.replace(/^https?:\/\/(?:[^/?#\\]*@)?([^/?#\\]*).*$/i, '$1');
