@@ -35,6 +35,7 @@ export { ToastHost, showToast } from './Toast';
 export { Touchable } from './Touchable';
 export { ViewOnlyState } from './ViewOnlyState';
 export { useBottomInset, useListContentStyle } from './screenInsets';
+export { useOpenUrl } from './useOpenUrl';
 export { useTimedValue } from './useTimedValue';
 export { ChoiceField } from './fields/ChoiceField';
 export { DateField } from './fields/DateField';

@@ -1,4 +1,3 @@
-
 import { useServices } from '../services/ServicesContext';
 import { showToast } from './Toast';
 

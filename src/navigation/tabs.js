@@ -1,8 +1,10 @@
 import { AssistantScreen } from '../features/assistant/screens/AssistantScreen';
 import { MoreScreen } from '../features/more/screens/MoreScreen';
+import { TournamentsScreen } from '../features/tournaments/screens/TournamentsScreen';
 
 /** The tabs, as `{ name, component }`, in order: Tournaments, Season, Calendar, Assistant, More. */
 export const TABS = [
+  { name: 'Tournaments', component: TournamentsScreen },
   { name: 'Assistant', component: AssistantScreen },
   { name: 'More', component: MoreScreen },
 ];

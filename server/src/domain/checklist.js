@@ -7,6 +7,9 @@ const DEFAULT_LABELS = {
   documents: ['ID', 'Membership card'],
 };
 
+export const isDefaultChecklistItem = ({ category, label }) =>
+  DEFAULT_LABELS[category].includes(label);
+
 /** The default items, each category followed by the family's `templates`, without duplicates. */
 export function buildChecklistItems({ tournamentId, templates = [], generateId }) {
   const items = Object.entries(DEFAULT_LABELS).flatMap(([category, defaultLabels]) => {

@@ -1,7 +1,5 @@
 import { formatDateRange, formatInstant } from '../../utils/dates';
 
-export const getHost = (url) => url.replace(/^https?:\/\/(?:[^/?#\\]*@)?([^/?#\\]*).*$/i, '$1');
-
 function describeDeadline(label, instant, timeFormat) {
   return instant
     ? `${label} closes ${formatInstant(instant, timeFormat)}`

@@ -29,7 +29,10 @@ export const buildTemplateCreate = ({ category, label }) =>
   buildCreate('checklistTemplates', { id: generateId(), category, label });
 
 /** The writes that append an item to `items` and, with `shouldKeep`, to the family's templates. */
-export function buildAddWrites({ category, label, shouldKeep }, { tournamentId, items, templates }) {
+export function buildAddWrites(
+  { category, label, shouldKeep },
+  { tournamentId, items, templates },
+) {
   const item = {
     id: generateId(),
     tournamentId,

@@ -1,7 +1,7 @@
-import * as yup from 'yup';
 import { MAX_ALLERGY_COUNT, validatePlayer } from '../../../server/src/domain/player.js';
 import { MAX_LENGTHS } from '../../api/generated/constants';
 import { PLAYER_PALETTE } from '../../theme';
+import { buildRecordSchema } from '../sync/buildRecordSchema';
 import { addAllergy, diffAllergies } from './allergies';
 
 export const PLAY_STYLE_OPTIONS = [
@@ -66,10 +66,8 @@ export function toPlayerPatch({ allergies, ...changedFields }, initialFields) {
 }
 
 export function buildPlayerSchema(today) {
-  return yup.object().test('player', (values, context) => {
-    const errors = validatePlayer(toPlayerFields(values), today)
-      .map(describePlayerError)
-      .map(({ name, message }) => context.createError({ path: name, message }));
-    return errors.length === 0 || new yup.ValidationError(errors);
-  });
+  return buildRecordSchema(
+    (values) => validatePlayer(toPlayerFields(values), today),
+    describePlayerError,
+  );
 }

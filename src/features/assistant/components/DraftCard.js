@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { findListedTournament } from '../../../../server/src/domain/tournamentMatch';
-import { Button, Card, Icon, showToast, Text, Touchable } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { Button, Card, Icon, Text, Touchable, useOpenUrl } from '../../../components';
 import { selectCollection } from '../../../store';
 import { sizes, spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
+import { getHost } from '../../../utils/urls';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { getHost, listDraftLines } from '../draftText';
+import { listDraftLines } from '../draftText';
 
 function useListedTournament(draft, playerId) {
   const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
@@ -21,11 +21,14 @@ function useListedTournament(draft, playerId) {
 }
 
 function SourceLink({ url }) {
-  const { links } = useServices();
-  const openSource = () =>
-    links.openUrl(url).catch(() => showToast('We couldn’t open that link.', { isError: true }));
+  const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" aria-label={getHost(url)} onPress={openSource} style={styles.link}>
+    <Touchable
+      role="link"
+      aria-label={getHost(url)}
+      onPress={() => openUrl(url)}
+      style={styles.link}
+    >
       <Icon name="open-in-new" size={16} color="info" />
       <Text variant="label" color="info" style={styles.host}>
         {getHost(url)}

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { RowGroup, ScreenHeader, ScrollScreen, Section, SummaryCard, Text } from '../../../components';
+import {
+  RowGroup,
+  ScreenHeader,
+  ScrollScreen,
+  Section,
+  SummaryCard,
+  Text,
+} from '../../../components';
 import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
@@ -15,7 +22,10 @@ import { selectChecklistItems } from '../selectors';
 function CategorySection({ category, items, onAdd }) {
   const title = CATEGORY_LABELS[category];
   return (
-    <Section title={title} action={{ label: 'Add', 'aria-label': `Add to ${title}`, onPress: onAdd }}>
+    <Section
+      title={title}
+      action={{ label: 'Add', 'aria-label': `Add to ${title}`, onPress: onAdd }}
+    >
       {items.length > 0 ? (
         <RowGroup>
           {items.map((item) => (

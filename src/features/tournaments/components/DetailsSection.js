@@ -3,11 +3,14 @@ import { ListRow, RowGroup, Section, Text, useOpenUrl } from '../../../component
 import { spacing } from '../../../theme';
 import { getHost } from '../../../utils/urls';
 
-
 /** A view-only member's record has no `sourceUrl` and no `notes`. */
 export function DetailsSection({ tournament: { venueName, address, city, sourceUrl, notes } }) {
   const openUrl = useOpenUrl();
-  const [venueTitle, ...venueLines] = [venueName, address, address.includes(city) ? '' : city].filter(Boolean);
+  const [venueTitle, ...venueLines] = [
+    venueName,
+    address,
+    address.includes(city) ? '' : city,
+  ].filter(Boolean);
   if (!venueTitle && !sourceUrl && !notes) {
     return null;
   }

@@ -70,7 +70,10 @@ describe('a new tournament', () => {
   });
 
   it('adds the family’s kept items to the checklist', async () => {
-    const { user } = await renderNewForm({ draft }, { checklistTemplates: [buildChecklistTemplate()] });
+    const { user } = await renderNewForm(
+      { draft },
+      { checklistTemplates: [buildChecklistTemplate()] },
+    );
 
     await user.press(getButton('Save tournament'));
 
@@ -83,7 +86,9 @@ describe('a new tournament', () => {
 
     await context.user.press(getButton('Same as entry'));
 
-    expect(await saveAndGetTournament(context)).toMatchObject({ withdrawalDeadline: entryDeadline });
+    expect(await saveAndGetTournament(context)).toMatchObject({
+      withdrawalDeadline: entryDeadline,
+    });
   });
 
   it('marks an entered tournament as on the alternate list', async () => {
