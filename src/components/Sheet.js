@@ -79,6 +79,26 @@ function SheetPanel({ title, onClose, footer, hasList = false, children }) {
   );
 }
 
+/** The route options of a screen that renders a `SheetScreen`, which animates itself. */
+export const SHEET_SCREEN_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** A sheet as a screen of its own. Unlike in a Modal, `autoFocus` opens Android's keyboard. */
+export function SheetScreen(panelProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <Scrim onPress={() => panelProps.onClose()} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
 /**
  * `children` are mounted only while `isOpen`. With `hasList` the sheet takes the full height and
  * leaves scrolling to the virtualized list among them.
@@ -98,10 +118,7 @@ export function Sheet({ isOpen, ...panelProps }) {
       onRequestClose={() => panelProps.onClose()}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Scrim onPress={() => panelProps.onClose()} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <SheetPanel {...panelProps} />
-        </KeyboardAvoidingView>
+        <SheetScreen {...panelProps} />
       </GestureHandlerRootView>
     </Modal>
   );

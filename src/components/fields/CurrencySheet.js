@@ -7,7 +7,11 @@ import { Text } from '../Text';
 function CurrencySearchSheet(sheetProps) {
   const [query, setQuery] = useState('');
   const options = useMemo(
-    () => searchCurrencies(query).map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
+    () =>
+      searchCurrencies(query).map(({ code, name }) => ({
+        value: code,
+        label: `${code} · ${name}`,
+      })),
     [query],
   );
   const header = (

@@ -31,8 +31,3 @@ export const FIELD_LABELS = {
   tournamentDivision: 'Tournament division',
   player: 'Player',
 };
-
-/** `1 expense` or `1,200 expenses`, from the plural `expenses`. */
-export function formatCount(count, pluralNoun) {
-  return `${count.toLocaleString()} ${count === 1 ? pluralNoun.slice(0, -1) : pluralNoun}`;
-}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { Button, EmptyState, ScreenHeader, ScrollScreen } from '../../../components';
 import { setActivePlayerId } from '../../../store';
-import { formatCount } from '../labels';
+import { formatCount } from '../../../utils/formatCount';
 
 const OUTCOMES = {
   tournaments: {

@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { groupRows, listRecordsToSave } from '../importRules';
-import { formatCount } from '../labels';
+import { formatCount } from '../../../utils/formatCount';
 import { PreviewRow } from './PreviewRow';
 import { RecordSummary } from './RecordSummary';
 import { StepFooter } from './StepFooter';

@@ -4,7 +4,7 @@ import { sumByCurrency } from '../../../../server/src/domain/season';
 import { SummaryCard, Text } from '../../../components';
 import { selectAccount } from '../../../store';
 import { formatMoney } from '../../../utils/money';
-import { formatCount } from '../labels';
+import { formatCount } from '../../../utils/formatCount';
 
 /** The number of `records` and, for expenses, their totals. */
 export function RecordSummary({ label, collection, records }) {
