@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { ActionSheet, IconButton, showToast, useConfirm } from '../../../components';
 import { buildDelete } from '../../../store';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { useCopyActions } from '../hooks/useCopyActions';
 
 export function TournamentMenu({ tournament }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
+  const copyActions = useCopyActions(tournament);
   const [isOpen, setIsOpen] = useState(false);
 
   async function deleteTournament() {
@@ -30,6 +32,7 @@ export function TournamentMenu({ tournament }) {
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('TournamentForm', { tournamentId: tournament.id }),
     },
+    ...copyActions,
     { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: deleteTournament },
   ];
 

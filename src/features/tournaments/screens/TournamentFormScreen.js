@@ -1,5 +1,6 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { FormScreen, TextField } from '../../../components';
+import { Banner, FormScreen, TextField } from '../../../components';
+import { ConflictWarnings } from '../components/ConflictWarnings';
 import { DateFields } from '../components/DateFields';
 import { DeadlineFields } from '../components/DeadlineFields';
 import { PlayerLabel } from '../components/PlayerLabel';
@@ -32,6 +33,7 @@ export function TournamentFormScreen({ route: { params = {} } }) {
       onSave={handleSave}
     >
       <PlayerLabel playerId={playerId} />
+      {params.notice ? <Banner message={params.notice} /> : null}
       <TextField
         control={control}
         name="name"
@@ -41,9 +43,11 @@ export function TournamentFormScreen({ route: { params = {} } }) {
         maxLength={MAX_LENGTHS.Tournament.name}
       />
       <DateFields form={form} />
+      <ConflictWarnings control={control} id={id} playerId={playerId} kind="overlap" />
       <DeadlineFields form={form} isNew={isNew} />
       <StatusFields control={control} />
       <VenueFields control={control} />
+      <ConflictWarnings control={control} id={id} playerId={playerId} kind="different_cities" />
       <TextField
         control={control}
         name="division"

@@ -1,0 +1,78 @@
+import { normalizeSearchText } from '../../utils/search';
+import { formatDateRange } from '../../utils/dates';
+import { compareByStartDate } from './tournamentList';
+
+/**
+ * @typedef {object} Conflict
+ * @property {string} key Changes with the shared days, so a dismissal ends when they move.
+ * @property {'overlap' | 'different_cities'} kind
+ * @property {object} first The tournament that starts first.
+ * @property {object} second
+ * @property {string} startDate The first shared day.
+ * @property {string} endDate The last shared day.
+ */
+
+const isCounted = ({ status }) => status !== 'withdrawn';
+
+// `Tucson`, `Tucson AZ` and `Tucson, Arizona` are one city.
+const normalizeCity = (city) => normalizeSearchText(city.split(',')[0]).replace(/ [a-z]{2}$/, '');
+
+function getConflictKind(first, second) {
+  if (first.playerId === second.playerId) {
+    return 'overlap';
+  }
+  const [firstCity, secondCity] = [first.city, second.city].map(normalizeCity);
+  return firstCity && secondCity && firstCity !== secondCity ? 'different_cities' : null;
+}
+
+/** `first` must not start after `second`. */
+function getConflict(first, second) {
+  const { startDate } = second;
+  const endDate = first.endDate < second.endDate ? first.endDate : second.endDate;
+  const kind = startDate <= endDate && getConflictKind(first, second);
+  if (!kind) {
+    return null;
+  }
+  const key = [...[first.id, second.id].sort(), startDate, endDate].join(' ');
+  return { key, kind, first, second, startDate, endDate };
+}
+
+/** @returns {Conflict[]} Every conflict among the family's `tournaments`, by first shared day. */
+export function listConflicts(tournaments) {
+  const conflicts = [];
+  let ongoing = [];
+  for (const tournament of tournaments.filter(isCounted).sort(compareByStartDate)) {
+    ongoing = ongoing.filter(({ endDate }) => endDate >= tournament.startDate);
+    conflicts.push(...ongoing.map((earlier) => getConflict(earlier, tournament)).filter(Boolean));
+    ongoing.push(tournament);
+  }
+  return conflicts;
+}
+
+/** @returns {Conflict[]} The conflicts of `tournament`, which replaces its stored version. */
+export function listTournamentConflicts(tournament, tournaments) {
+  if (!tournament.startDate || !tournament.endDate || !isCounted(tournament)) {
+    return [];
+  }
+  return tournaments
+    .filter((other) => other.id !== tournament.id && isCounted(other))
+    .map((other) => getConflict(...[other, tournament].sort(compareByStartDate)))
+    .filter(Boolean);
+}
+
+/** `players` is `{ [id]: player }`. */
+export function describeConflict({ kind, first, second, startDate, endDate }, players) {
+  const dates = formatDateRange(startDate, endDate);
+  const getPlayerName = ({ playerId }) => players[playerId].name;
+  if (kind === 'overlap') {
+    const [firstName, secondName] = [first, second].map(({ name }) => name || 'this tournament');
+    return {
+      title: 'Overlapping dates',
+      message: `${getPlayerName(first)} has both ${firstName} and ${secondName} on ${dates}.`,
+    };
+  }
+  return {
+    title: 'Two cities at once',
+    message: `${getPlayerName(first)} is in ${first.city} and ${getPlayerName(second)} is in ${second.city} on ${dates}.`,
+  };
+}
