@@ -26,6 +26,7 @@ describe('parseReminderRequest', () => {
     ['Could you remind me to call Coach Ana tomorrow at 5pm please?', 'Call Coach Ana'],
     ["remind me at 6pm to pack for tomorrow's match", "Pack for tomorrow's match"],
     ['I need to pay the fee, remind me tomorrow at 4pm', 'I need to pay the fee'],
+    ['remind me at 5pm to re-grip the racquets', 'Re-grip the racquets'],
     ['remind me in 20 minutes', ''],
   ])('takes the title from "%s"', (text, expected) => {
     expect(parseReminderRequest(text).title).toBe(expected);

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { IconButton, Input, Text } from '../../../components';
 import { radius, sizes, spacing } from '../../../theme';
 
 const MAX_TEXT_LENGTH = MAX_LENGTHS.ChatMessageCreate.text;
-const LINE_HEIGHT = sizes.touchTarget + 2;
+const MAX_PLACEHOLDER_NAME_LENGTH = 7;
+const MIN_INPUT_HEIGHT = sizes.touchTarget + 2;
 
 function getBlockedReason({ isOffline, text }) {
   if (isOffline) {
@@ -24,10 +25,8 @@ export function Composer({
   isSending,
   isOffline,
 }) {
-  const { fontScale } = useWindowDimensions();
   const blockedReason = getBlockedReason({ isOffline, text });
-  // A long placeholder must not make the empty field grow.
-  const heightStyle = text ? null : { maxHeight: LINE_HEIGHT * fontScale };
+  const subject = playerName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'the' : `${playerName}’s`;
   return (
     <>
       {blockedReason ? (
@@ -40,11 +39,12 @@ export function Composer({
           ref={inputRef}
           multiline
           aria-label="Message"
-          placeholder={`Ask about ${playerName}’s season`}
+          placeholder={`Ask about ${subject} season`}
+          numberOfLines={text ? undefined : 1}
           value={text}
           onChangeText={onChangeText}
           frameStyle={styles.frame}
-          style={[styles.input, heightStyle]}
+          style={styles.input}
         />
         <IconButton
           icon="arrow-up"
@@ -62,6 +62,10 @@ export function Composer({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   frame: { flex: 1, borderRadius: radius.card + spacing.xs },
-  input: { minHeight: LINE_HEIGHT, maxHeight: 3 * LINE_HEIGHT, paddingHorizontal: spacing.lg },
+  input: {
+    minHeight: MIN_INPUT_HEIGHT,
+    maxHeight: 3 * MIN_INPUT_HEIGHT,
+    paddingHorizontal: spacing.lg,
+  },
   send: { marginBottom: 2 },
 });
