@@ -1,0 +1,32 @@
+paths:
+  /invites/{code}:
+    get:
+      operationId: getInvitePage
+      description: Opens the app and shows the code. Loading it does not use the invite.
+      security: []
+      parameters:
+        - { name: code, in: path, required: true, schema: { type: string } }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        '404': { $ref: '#/components/responses/Page' }
+        '410': { $ref: '#/components/responses/Page' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /terms:
+    get:
+      operationId: getTermsPage
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+  /privacy:
+    get:
+      operationId: getPrivacyPage
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+components:
+  responses:
+    Page:
+      description: A page for a browser.
+      content:
+        text/html:
+          schema: { type: string }

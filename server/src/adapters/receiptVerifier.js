@@ -1,0 +1,18 @@
+/**
+ * @typedef {object} Purchase
+ * @property {string} transactionId Identifies the subscription; the same across its renewals.
+ * @property {Date} expiresAt The latest expiry that the store knows.
+ */
+
+/**
+ * @typedef {object} ReceiptVerifier
+ * @property {(receipt: string) => Promise<Purchase | null>} verify Resolves with null for an
+ *   invalid receipt. Rejects, within 10 seconds, when the store does not answer.
+ */
+
+/**
+ * No store is wired in, so every receipt is invalid.
+ *
+ * @type {ReceiptVerifier}
+ */
+export const receiptVerifier = { verify: async () => null };

@@ -1,0 +1,29 @@
+import { Router } from 'express';
+import { createWriteHandler } from '../sync/familyWrite.js';
+import { deleteAccount } from './deleteAccount.js';
+import { removeMember } from './memberService.js';
+
+export function createMemberRouter(dependencies) {
+  const router = Router();
+
+  router.delete(
+    '/v1/members/:id',
+    createWriteHandler(dependencies, { permission: 'owner' }, (write, req) =>
+      removeMember(write, req.params.id),
+    ),
+  );
+
+  router.delete(
+    '/v1/me/membership',
+    createWriteHandler(dependencies, { permission: 'calendar' }, (write) =>
+      removeMember(write, write.actor.userId),
+    ),
+  );
+
+  router.delete('/v1/me', async (req, res) => {
+    await deleteAccount(dependencies, req.auth);
+    res.status(204).end();
+  });
+
+  return router;
+}
