@@ -22,6 +22,24 @@ paths:
     $ref: './openapi/account.yaml#/paths/~1v1~1me'
   /v1/family:
     $ref: './openapi/account.yaml#/paths/~1v1~1family'
+  /v1/me/membership:
+    $ref: './openapi/family.yaml#/paths/~1v1~1me~1membership'
+  /v1/members/{id}:
+    $ref: './openapi/family.yaml#/paths/~1v1~1members~1{id}'
+  /v1/invites:
+    $ref: './openapi/family.yaml#/paths/~1v1~1invites'
+  /v1/invites/accept:
+    $ref: './openapi/family.yaml#/paths/~1v1~1invites~1accept'
+  /v1/invites/{id}:
+    $ref: './openapi/family.yaml#/paths/~1v1~1invites~1{id}'
+  /v1/subscription:
+    $ref: './openapi/family.yaml#/paths/~1v1~1subscription'
+  /invites/{code}:
+    $ref: './openapi/pages.yaml#/paths/~1invites~1{code}'
+  /terms:
+    $ref: './openapi/pages.yaml#/paths/~1terms'
+  /privacy:
+    $ref: './openapi/pages.yaml#/paths/~1privacy'
   /v1/sync:
     $ref: './openapi/sync.yaml#/paths/~1v1~1sync'
   /v1/players:
@@ -96,6 +114,10 @@ components:
       $ref: './openapi/account.yaml#/components/schemas/User'
     Family:
       $ref: './openapi/account.yaml#/components/schemas/Family'
+    Invite:
+      $ref: './openapi/family.yaml#/components/schemas/Invite'
+    ReceivedInvite:
+      $ref: './openapi/family.yaml#/components/schemas/ReceivedInvite'
     Pull:
       $ref: './openapi/sync.yaml#/components/schemas/Pull'
     Player:

@@ -1,11 +1,14 @@
 import express from 'express';
 import { isEmailAddress, normalizeEmail } from '../src/domain/email.js';
 import { signInUser } from '../src/features/auth/signInService.js';
+import { createAuthenticator } from '../src/middleware/authenticate.js';
 import { handleError } from '../src/middleware/handleError.js';
 import { Problem } from '../src/problem.js';
+import { lapseSubscription } from './lapseSubscription.js';
 import { DEMO_LOGINS, DEMO_TIMEZONE } from './seed/accounts.js';
 
-export function createDevRouter({ db, clock }, { inbox, pushInbox }) {
+export function createDevRouter(dependencies, { inbox, pushInbox }) {
+  const { db, clock } = dependencies;
   const router = express.Router().use(express.json());
 
   router.get('/logins', (_req, res) => {
@@ -28,6 +31,11 @@ export function createDevRouter({ db, clock }, { inbox, pushInbox }) {
 
   router.get('/pushes', (req, res) => {
     res.json(pushInbox.list(req.query.token));
+  });
+
+  router.delete('/subscription', createAuthenticator(dependencies), async (req, res) => {
+    await lapseSubscription(dependencies, req.auth.family.id);
+    res.status(204).end();
   });
 
   return router.use(handleError);

@@ -5,11 +5,13 @@ import { createApp } from '../src/app.js';
 import { systemClock } from '../src/clock.js';
 import { createDatabase } from '../src/database/connection.js';
 import { MAX_CONCURRENT_SENDS, startReminderJob } from '../src/jobs/reminderJob.js';
+import { startSubscriptionJob } from '../src/jobs/subscriptionJob.js';
 import { registerShutdown, startHttpServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
 import { startAiStandIns } from './aiStandIns.js';
 import { ensureDatabase, getDatabaseUrl } from './database.js';
 import { createDevRouter } from './devRoutes.js';
+import { createFakeStore } from './fakeStore.js';
 import { startMailInbox } from './mailInbox.js';
 import { createPushInbox } from './pushInbox.js';
 import { seedDemoFamily } from './seed/index.js';
@@ -58,6 +60,7 @@ const dependencies = {
   mailer,
   reminderMailer,
   pushSender: pushInbox,
+  receiptVerifier: createFakeStore(systemClock),
   ...aiStandIns.clients,
   clock: systemClock,
   healthChecks: [],
@@ -73,14 +76,15 @@ app.use('/dev', createDevRouter(dependencies, { inbox, pushInbox }));
 app.use(createApp(dependencies));
 
 const reminderJob = startReminderJob(dependencies);
-dependencies.healthChecks.push(reminderJob.isRunning);
+const subscriptionJob = startSubscriptionJob(dependencies);
+dependencies.healthChecks.push(reminderJob.isRunning, subscriptionJob.isRunning);
 
 const server = await startHttpServer(app, config);
 console.log(`API listening on ${server.url}`);
 
 registerShutdown(logger, async () => {
   await server.close();
-  await reminderJob.stop();
+  await Promise.all([reminderJob.stop(), subscriptionJob.stop()]);
   reminderMailer.close();
   mailer.close();
   await inbox.close();

@@ -27,6 +27,7 @@ export async function up(knex) {
     table.timestamp('subscriptionExpiresAt');
     table.text('subscriptionReceipt');
     table.text('subscriptionTransactionId').unique();
+    table.timestamp('subscriptionVerifyAt').index();
     table.bigint('revision').notNullable().defaultTo(0);
     table.bigint('accountRevision').notNullable().defaultTo(0);
     table.check("currency ~ '^[A-Z]{3}$'");

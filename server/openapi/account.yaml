@@ -18,6 +18,12 @@ paths:
               schema: { $ref: '#/components/schemas/User' }
         '204': { $ref: './common.yaml#/components/responses/Repeated' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
+    delete:
+      operationId: deleteAccount
+      description: Deleting the owner deletes the family, and each member gets a new empty one.
+      responses:
+        '204': { $ref: './common.yaml#/components/responses/NoContent' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
   /v1/family:
     patch:
       operationId: updateFamily
@@ -110,7 +116,7 @@ components:
     Account:
       type: object
       additionalProperties: false
-      required: [user, family, role, access, members]
+      required: [user, family, role, access, members, invites, receivedInvites]
       properties:
         user: { $ref: '#/components/schemas/User' }
         family: { $ref: '#/components/schemas/Family' }
@@ -119,3 +125,10 @@ components:
         members:
           type: array
           items: { $ref: '#/components/schemas/Member' }
+        invites:
+          description: Empty for a member.
+          type: array
+          items: { $ref: './family.yaml#/components/schemas/Invite' }
+        receivedInvites:
+          type: array
+          items: { $ref: './family.yaml#/components/schemas/ReceivedInvite' }

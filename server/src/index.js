@@ -1,10 +1,12 @@
 import { createMailer } from './adapters/mailer.js';
+import { receiptVerifier } from './adapters/receiptVerifier.js';
 import { createApp } from './app.js';
 import { systemClock } from './clock.js';
 import { loadConfig } from './config.js';
 import { createDatabase } from './database/connection.js';
 import { loadAiClients } from './features/ai/aiConfig.js';
 import { MAX_CONCURRENT_SENDS, startReminderJob } from './jobs/reminderJob.js';
+import { startSubscriptionJob } from './jobs/subscriptionJob.js';
 import { registerShutdown, startHttpServer } from './lifecycle.js';
 import { createLogger } from './logger.js';
 
@@ -22,20 +24,22 @@ const dependencies = {
   mailer,
   reminderMailer,
   pushSender: null,
+  receiptVerifier,
   ...loadAiClients(process.env),
   clock: systemClock,
   healthChecks: [],
 };
 
 const reminderJob = startReminderJob(dependencies);
-dependencies.healthChecks.push(reminderJob.isRunning);
+const subscriptionJob = startSubscriptionJob(dependencies);
+dependencies.healthChecks.push(reminderJob.isRunning, subscriptionJob.isRunning);
 
 const server = await startHttpServer(createApp(dependencies), config);
 logger.info({ url: server.url }, 'listening');
 
 registerShutdown(logger, async () => {
   await server.close();
-  await reminderJob.stop();
+  await Promise.all([reminderJob.stop(), subscriptionJob.stop()]);
   reminderMailer.close();
   mailer.close();
   await db.destroy();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeStore } from '../dev/fakeStore.js';
 import { startMailInbox } from '../dev/mailInbox.js';
 import { createMailer } from '../src/adapters/mailer.js';
 import { createApp } from '../src/app.js';
@@ -26,12 +27,14 @@ export async function startTestServer({ config, ...overrides } = {}) {
   const database = await createTestDatabase(logger);
   const inbox = await startMailInbox();
   const mailer = createMailer({ smtpUrl: inbox.smtpUrl, from: TEST_CONFIG.mailFrom });
+  const testClock = createTestClock();
   const dependencies = {
     config: { ...TEST_CONFIG, ...config },
     logger,
     db: database.db,
     mailer,
-    clock: createTestClock(),
+    clock: testClock,
+    receiptVerifier: createFakeStore(testClock),
     healthChecks: [],
     ...overrides,
   };

@@ -4,19 +4,28 @@ export const DEMO_TIMEZONE = 'America/Los_Angeles';
 
 const OWNER = { email: 'dana@example.com', displayName: 'Dana' };
 const MEMBER = { email: 'sam@example.com', displayName: 'Sam' };
+const COACH = { email: 'rivera@example.com', displayName: 'Coach Rivera' };
+const USERS = [OWNER, MEMBER, COACH];
+export const INVITEE_EMAIL = 'nana@example.com';
 
 export const DEMO_LOGINS = [
   { email: OWNER.email, label: 'Dana (owner)' },
   { email: MEMBER.email, label: 'Sam (member)' },
+  { email: INVITEE_EMAIL, label: 'Nana (invited)' },
 ];
 
 export async function hasDemoAccounts(trx) {
-  return Boolean(await trx('users').whereIn('email', [OWNER.email, MEMBER.email]).first('id'));
+  const emails = USERS.map(({ email }) => email);
+  return Boolean(await trx('users').whereIn('email', emails).first('id'));
 }
 
 export async function seedAccounts(trx) {
-  const [owner, member] = await trx('users').insert([OWNER, MEMBER], ['id']);
+  const [owner, ...members] = await trx('users').insert(USERS, ['id']);
   const familyId = await createFamily(trx, owner.id, { timezone: DEMO_TIMEZONE });
-  await trx('memberships').insert({ familyId, userId: member.id, role: 'member' });
+  for (const member of members) {
+    // Members are listed in joining order, and now() is constant within a transaction.
+    const createdAt = trx.raw('clock_timestamp()');
+    await trx('memberships').insert({ familyId, userId: member.id, role: 'member', createdAt });
+  }
   return familyId;
 }

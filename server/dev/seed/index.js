@@ -5,6 +5,7 @@ import { seedBudgets } from './budgets.js';
 import { seedChecklists } from './checklists.js';
 import { seedCollege } from './college.js';
 import { seedExpenses } from './expenses.js';
+import { seedInvites } from './invites.js';
 import { seedMeals } from './meals.js';
 import { seedPlayers } from './players.js';
 import { seedReminders } from './reminders.js';
@@ -22,6 +23,7 @@ async function seedFeatures(write) {
   await seedBudgets(write, demo);
   await seedCollege(write, demo);
   await seedMeals(write, demo);
+  await seedInvites(write);
 }
 
 /** Seeds once, in one transaction: an existing demo account is left as it is. */

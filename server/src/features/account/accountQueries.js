@@ -1,4 +1,9 @@
 import { isSubscriptionActive } from '../access/policy.js';
+import {
+  listPendingInvites,
+  listReceivedInvites,
+  serializeInvite,
+} from '../invites/inviteQueries.js';
 
 export const FAMILY_FIELDS = [
   'id',
@@ -34,7 +39,7 @@ export function serializeFamily(family, now) {
   return { id, ownerUserId, timezone, currency, subscriptionActive, subscriptionExpiresAt };
 }
 
-function listMembers(trx, familyId, access) {
+export function listMembers(trx, familyId, access) {
   return trx('memberships')
     .join('users', 'users.id', 'memberships.userId')
     .where({ familyId })
@@ -42,12 +47,16 @@ function listMembers(trx, familyId, access) {
     .select('userId', 'displayName', 'role', ...(access === 'full' ? ['email'] : []));
 }
 
-export async function getAccount(trx, { userId, role, access, family }, now) {
+export async function getAccount(trx, { userId, role, access, family }, { publicUrl, now }) {
+  const user = await getUser(trx, userId);
+  const invites = role === 'owner' ? await listPendingInvites(trx, family.id) : [];
   return {
-    user: await getUser(trx, userId),
+    user,
     family: serializeFamily(family, now),
     role,
     access,
     members: await listMembers(trx, family.id, access),
+    invites: invites.map((invite) => serializeInvite(invite, { publicUrl, now })),
+    receivedInvites: await listReceivedInvites(trx, user.email, now),
   };
 }

@@ -16,7 +16,7 @@ function createEmailProblem(detail) {
   return createValidationProblem([createFieldError('email', 'invalid', detail)]);
 }
 
-function parseEmail(text) {
+export function parseEmail(text) {
   const email = normalizeEmail(text);
   if (!isEmailAddress(email)) {
     throw createEmailProblem('email must be one e-mail address');

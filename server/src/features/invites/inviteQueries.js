@@ -20,9 +20,7 @@ function joinOwner(trx) {
 }
 
 export function findInviteByCode(trx, code) {
-  return joinOwner(trx)
-    .where({ code })
-    .first('invites.*', { ownerName: 'users.displayName' });
+  return joinOwner(trx).where({ code }).first('invites.*', { ownerName: 'users.displayName' });
 }
 
 /** Includes the expired ones that the owner has neither revoked nor replaced. */

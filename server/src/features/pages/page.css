@@ -24,7 +24,9 @@ body {
   padding: 32px 24px;
   background: var(--background);
   color: var(--text);
-  font: 1.0625rem/1.5 system-ui, sans-serif;
+  font:
+    1.0625rem/1.5 system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 

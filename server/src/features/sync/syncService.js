@@ -39,6 +39,7 @@ export async function pullChanges(dependencies, auth, cursor = '') {
   if (cursor === encodeCursor(auth, dependencies.clock.now())) {
     return { cursor, isReset: false, changes: {}, deletions: {} };
   }
+  const { publicUrl } = dependencies.config;
   return readSnapshot(dependencies, auth, async (trx, reader, now) => {
     const since = decodeCursor(cursor, reader);
     const isReset = since === undefined;
@@ -46,7 +47,7 @@ export async function pullChanges(dependencies, auth, cursor = '') {
     return {
       cursor: encodeCursor(reader, now),
       isReset,
-      ...(shouldSendAccount && { account: await getAccount(trx, reader, now) }),
+      ...(shouldSendAccount && { account: await getAccount(trx, reader, { publicUrl, now }) }),
       changes: await readChanges(trx, reader, since?.revision),
       deletions: isReset ? {} : await readDeletions(trx, reader, since.revision),
     };
