@@ -27,12 +27,10 @@ function describeTournament(tournament, { is24Hour }) {
 
 function describeExpense(expense, { tournament }) {
   const { note, currency, refundCents } = expense;
-  const category = CATEGORY_LABELS[expense.category];
   return {
-    title: note || category,
-    value: formatMoney(expense.amountCents, currency),
+    title: joinParts(formatMoney(expense.amountCents, currency), CATEGORY_LABELS[expense.category]),
     details: [
-      joinParts(formatDate(expense.date), note && category),
+      joinParts(formatDate(expense.date), note),
       tournament ? `${tournament.name}, ${formatDate(tournament.startDate)}` : 'No tournament',
       refundCents > 0 && `${formatMoney(refundCents, currency)} refunded`,
     ],
@@ -41,8 +39,8 @@ function describeExpense(expense, { tournament }) {
 
 const DESCRIBERS = { tournaments: describeTournament, expenses: describeExpense };
 
-/** @returns {{title: string, value?: string, details: string[]}} What the preview shows of a record. */
+/** @returns {{title: string, details: string[]}} What the preview shows of a record. */
 export function describeRecord(collection, record, context) {
-  const { details, ...heading } = DESCRIBERS[collection](record, context);
-  return { ...heading, details: details.filter(Boolean) };
+  const { title, details } = DESCRIBERS[collection](record, context);
+  return { title, details: details.filter(Boolean) };
 }

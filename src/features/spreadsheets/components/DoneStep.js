@@ -31,11 +31,6 @@ export function DoneStep({ flow }) {
     navigation.popTo('Tabs', { screen: tab });
   }
 
-  function importExpenses() {
-    flow.changeTarget({ collection: 'expenses' });
-    flow.goToStep('source');
-  }
-
   return (
     <ScrollScreen header={<ScreenHeader leading="close" />}>
       <EmptyState
@@ -45,7 +40,7 @@ export function DoneStep({ flow }) {
         message={leftOutCount > 0 ? `${message} ${leftOutText}` : message}
       >
         <Button label={tabLabel} onPress={openTab} />
-        <Button label={nextLabel} variant="secondary" onPress={importExpenses} />
+        <Button label={nextLabel} variant="secondary" onPress={() => flow.restart('expenses')} />
       </EmptyState>
     </ScrollScreen>
   );

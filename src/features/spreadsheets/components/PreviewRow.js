@@ -22,7 +22,7 @@ export const PreviewRow = memo(function PreviewRow({ row, collection, isFirst, i
   const tournament = useSelector((state) =>
     selectRecord(state, 'tournaments', record?.tournamentId),
   );
-  const { title, value, details } = record
+  const { title, details } = record
     ? describeRecord(collection, record, { tournament, is24Hour })
     : { title: row.summary, details: [] };
   return (
@@ -32,7 +32,6 @@ export const PreviewRow = memo(function PreviewRow({ row, collection, isFirst, i
         title={title}
         titleColor={record ? 'text' : 'textMuted'}
         subtitle={details.join('\n')}
-        value={value}
       >
         {row.issues.map((issue) => (
           <Text

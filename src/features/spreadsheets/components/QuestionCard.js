@@ -17,11 +17,11 @@ const QUESTION_TYPES = {
   }),
   year: ({ example }) => ({
     title: 'Which year?',
-    description: `Dates like “${example}” have no year. Choose the year the sheet starts in.`,
+    description: `Dates like “${example}” have no year. Choose the year of the earliest one.`,
     Control: YearAnswer,
   }),
   startMonth: () => ({
-    title: 'Which month does the sheet start in?',
+    title: 'Which month do those dates start in?',
     description:
       'Earlier months count as the following year. If it’s all one year, choose January.',
     Control: MonthAnswer,

@@ -43,6 +43,18 @@ export function useImportFlow(initialCollection) {
     setState({ ...state, step });
   }
 
+  // A running request was made for the current target, and its preview must belong to it.
+  function changeTarget(changes) {
+    if (!call.isRunning) {
+      setTarget({ ...target, ...changes });
+    }
+  }
+
+  function restart(collection) {
+    changeTarget({ collection });
+    setState({ step: 'source' });
+  }
+
   const previousStep = getPreviousStep(state);
   usePreventRemove(Boolean(previousStep), () => {
     if (!call.isRunning) {
@@ -86,7 +98,8 @@ export function useImportFlow(initialCollection) {
     isOffline: call.isOffline,
     isOutdated: call.error?.code === 'preview_outdated',
     errorMessage: describeDetailedError(call.error, target.collection) ?? call.errorMessage,
-    changeTarget: (changes) => setTarget({ ...target, ...changes }),
+    changeTarget,
+    restart,
     goToStep,
     pickFile: () => call.run(pickFile),
     submitText: (text) => call.run(() => openSheet({ text })),
