@@ -17,3 +17,8 @@ function getFormatter(currency, decimalCount) {
 export function formatMoney(cents, currency) {
   return getFormatter(currency, cents % 100 === 0 ? 0 : 2).format(cents / 100);
 }
+
+/** `$`, `CA$` or `CHF`. Hermes on iOS has no `formatToParts`. */
+export function getCurrencySymbol(currency) {
+  return formatMoney(0, currency).replace(/[\d\s]/g, '');
+}

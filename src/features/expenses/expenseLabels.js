@@ -1,3 +1,7 @@
+import { formatDateRange } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { STATUS_LABELS } from '../tournaments/tournamentLabels';
+
 export const CATEGORY_LABELS = {
   entry_fee: 'Entry fee',
   travel: 'Travel',
@@ -6,3 +10,51 @@ export const CATEGORY_LABELS = {
   food: 'Food',
   other: 'Other',
 };
+
+export const CATEGORY_ICONS = {
+  entry_fee: 'ticket-confirmation-outline',
+  travel: 'bag-suitcase-outline',
+  equipment: 'tennis',
+  coaching: 'whistle-outline',
+  food: 'silverware-fork-knife',
+  other: 'receipt-text-outline',
+};
+
+export const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+/** `$80 + €30`, from the result of `sumByCurrency`. */
+export function formatTotals(totals, familyCurrency) {
+  return totals.length === 0
+    ? formatMoney(0, familyCurrency)
+    : totals.map(({ cents, currency }) => formatMoney(cents, currency)).join(' + ');
+}
+
+/** `Jan 23–25 · Tucson, AZ`. */
+export function describeTournament({ startDate, endDate, city, status }) {
+  return [
+    formatDateRange(startDate, endDate),
+    city,
+    status === 'withdrawn' && STATUS_LABELS.withdrawn,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeRefund({ amountCents, refundCents, currency }) {
+  const refundText = formatMoney(refundCents, currency);
+  return refundCents === amountCents
+    ? `${refundText} refunded in full`
+    : `${refundText} of ${formatMoney(amountCents, currency)} refunded`;
+}
+
+const MAX_TITLE_LENGTH = 60;
+
+/** Shortens a note to the title of a row. */
+export function summarizeNote(note) {
+  const characters = [...note.replace(/\s+/g, ' ')];
+  const title = characters.slice(0, MAX_TITLE_LENGTH).join('');
+  return characters.length > MAX_TITLE_LENGTH ? `${title.trimEnd()}…` : title;
+}

@@ -1,0 +1,98 @@
+import { useImperativeHandle, useRef } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { FieldError, Text } from '../../../components';
+import { spacing, typography, useTheme } from '../../../theme';
+import { getCurrencySymbol } from '../../../utils/money';
+
+const PLACEHOLDER = '0';
+const MAX_TEXT_LENGTH = 16;
+const MAX_FONT_SCALE = 1.3;
+// Room for a digit that the native input shows before the width is measured again.
+const INPUT_OVERHANG = 48;
+
+function chooseVariant(characterCount) {
+  if (characterCount <= 8) {
+    return 'display';
+  }
+  return characterCount <= 10 ? 'hero' : 'title';
+}
+
+/** The large, focused input of a form that has the values `amount` and `currency`. */
+export function AmountField({ control, label, autoFocus = true }) {
+  const { colors, isDark } = useTheme();
+  const { field, fieldState } = useController({ control, name: 'amount' });
+  const symbol = getCurrencySymbol(useWatch({ control, name: 'currency' }));
+  const variant = chooseVariant(symbol.length + field.value.length);
+  const color = fieldState.invalid ? 'danger' : 'text';
+  const textProps = { variant, maxFontSizeMultiplier: MAX_FONT_SCALE, 'aria-hidden': true };
+  // iOS shifts the text of an input that has a line height.
+  const { fontFamily, fontSize, letterSpacing } = typography[variant];
+  const inputRef = useRef(null);
+  useImperativeHandle(field.ref, () => inputRef.current);
+
+  return (
+    <View>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current.focus()}
+        style={styles.row}
+      >
+        <Text color={color} {...textProps}>
+          {symbol}
+        </Text>
+        <View style={styles.inputSlot}>
+          {/* This invisible copy sizes the input, so that symbol and amount are centered together. */}
+          <Text numberOfLines={1} style={styles.invisible} {...textProps}>
+            {field.value || PLACEHOLDER}
+          </Text>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={fieldState.invalid}
+            autoFocus={autoFocus}
+            inputMode="decimal"
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            maxLength={MAX_TEXT_LENGTH}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            placeholder={PLACEHOLDER}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.accentText}
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            style={[styles.input, { fontFamily, fontSize, letterSpacing, color: colors[color] }]}
+          />
+        </View>
+      </Pressable>
+      {fieldState.error ? <FieldError message={fieldState.error.message} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: typography.display.lineHeight + spacing.xs,
+    overflow: 'hidden',
+  },
+  inputSlot: {
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingRight: INPUT_OVERHANG,
+    marginRight: -INPUT_OVERHANG,
+  },
+  invisible: { opacity: 0 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

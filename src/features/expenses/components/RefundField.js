@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { Button, TextField } from '../../../components';
+import { spacing } from '../../../theme';
+
+export function RefundField({ form }) {
+  function handleFullRefund() {
+    form.setValue('refund', form.getValues('amount'), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <TextField
+      control={form.control}
+      name="refund"
+      label="Refund"
+      hint="Totals count what you paid, less the refund."
+      icon="cash-refund"
+      placeholder="0"
+      inputMode="decimal"
+      trailing={
+        <Button
+          label="Full refund"
+          variant="text"
+          isCompact
+          style={styles.fullRefund}
+          onPress={handleFullRefund}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fullRefund: { marginRight: spacing.lg } });

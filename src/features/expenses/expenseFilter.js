@@ -1,0 +1,32 @@
+import { getExpenseSeason } from '../../../server/src/domain/season.js';
+
+/**
+ * Returns the expenses that match every given criterion, newest first.
+ *
+ * @param {{expenses: object, tournaments: object}} records Collections, by ID.
+ * @param {{playerId?: string, tournamentId?: string, season?: number, category?: string}} filter
+ */
+export function filterExpenses(
+  { expenses, tournaments },
+  { playerId, tournamentId, season, category },
+) {
+  return Object.values(expenses)
+    .filter(
+      (expense) =>
+        (!playerId || expense.playerId === playerId) &&
+        (!tournamentId || expense.tournamentId === tournamentId) &&
+        (!category || expense.category === category) &&
+        (!season || getExpenseSeason(expense, tournaments[expense.tournamentId]) === season),
+    )
+    .sort(createNewestFirstComparator('date'));
+}
+
+/** Compares with operators, because `localeCompare` is slow in Hermes. IDs keep ties in one order. */
+export function createNewestFirstComparator(dateField) {
+  return (first, second) => {
+    if (first[dateField] === second[dateField]) {
+      return first.id < second.id ? -1 : 1;
+    }
+    return first[dateField] > second[dateField] ? -1 : 1;
+  };
+}

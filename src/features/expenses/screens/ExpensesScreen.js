@@ -1,0 +1,76 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  AddButton,
+  EmptyState,
+  GroupedRow,
+  Screen,
+  ScreenHeader,
+  Text,
+  useListContentStyle,
+} from '../../../components';
+import { selectCollection } from '../../../store';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatCount';
+import { ExpenseRow } from '../components/ExpenseRow';
+import { TotalCard } from '../components/TotalCard';
+import { CATEGORY_ICONS, CATEGORY_LABELS } from '../expenseLabels';
+import { useFilteredExpenses } from '../hooks/useFilteredExpenses';
+import { selectTournamentsById } from '../selectors';
+
+/** Lists a tournament's expenses, or a season's in one category: one player's, or everyone's. */
+export function ExpensesScreen({ navigation, route }) {
+  const { playerId, tournamentId, season, category } = route.params;
+  const { expenses, totals } = useFilteredExpenses(route.params);
+  const tournaments = useSelector(selectTournamentsById);
+  const players = useSelector((state) => selectCollection(state, 'players'));
+  const contentStyle = useListContentStyle({ hasAddButton: true });
+  const isAllPlayers = !playerId && !tournamentId;
+  const scope = tournamentId
+    ? tournaments[tournamentId]?.name
+    : `${players[playerId]?.name ?? 'All players'} · ${season}`;
+
+  function describeExpense(expense) {
+    if (isAllPlayers) {
+      return players[expense.playerId].name;
+    }
+    return tournamentId ? null : tournaments[expense.tournamentId]?.name;
+  }
+
+  const totalCard = (
+    <TotalCard label="Total" totals={totals}>
+      <Text variant="secondary" color="textMuted">
+        {`${scope} · ${formatCount(expenses.length, 'expenses')}`}
+      </Text>
+    </TotalCard>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={CATEGORY_LABELS[category] ?? 'Expenses'} />}>
+      <FlatList
+        data={expenses}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={expenses.length > 0 ? totalCard : null}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={
+          <EmptyState
+            icon={CATEGORY_ICONS[category ?? 'other']}
+            title="Nothing spent here yet"
+            message="Add an expense and it shows up here with its total."
+          />
+        }
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === expenses.length - 1}>
+            <ExpenseRow expense={item} detail={describeExpense(item)} />
+          </GroupedRow>
+        )}
+      />
+      <AddButton
+        label="Add expense"
+        onPress={() => navigation.navigate('ExpenseForm', { tournamentId, category })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginBottom: spacing.md } });

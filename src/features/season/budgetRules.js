@@ -1,0 +1,39 @@
+import { v5 as deriveId } from 'uuid';
+import * as yup from 'yup';
+import { parseAmount } from '../../../server/src/domain/money.js';
+import { formatMoney } from '../../utils/money';
+import { findAmountError, toAmountText } from '../expenses/amountRules';
+import { getCents } from './seasonSummary';
+
+/** Derived, so that two phones that set the same budget offline write one record. */
+export const getBudgetId = (playerId, season) => deriveId(String(season), playerId);
+
+/** Only spending in the budget's own currency counts against it. */
+export function getBudgetStatus({ amountCents, currency }, totals) {
+  const spentCents = getCents(totals, currency);
+  const isOver = spentCents > amountCents;
+  const difference = formatMoney(Math.abs(amountCents - spentCents), currency);
+  return {
+    progress: spentCents / amountCents,
+    isOver,
+    hasOtherCurrencies: totals.some((total) => total.currency !== currency),
+    text: `${difference} ${isOver ? 'over' : 'left of'} ${formatMoney(amountCents, currency)}`,
+  };
+}
+
+export function toBudgetValues(budget, familyCurrency) {
+  return {
+    amount: budget ? toAmountText(budget.amountCents) : '',
+    currency: budget?.currency ?? familyCurrency,
+  };
+}
+
+export const toBudgetFields = ({ amount, currency }) => ({
+  amountCents: parseAmount(amount).cents,
+  currency,
+});
+
+export const BUDGET_SCHEMA = yup.object().test('budget', ({ amount, currency }, context) => {
+  const message = findAmountError(amount, currency);
+  return !message || context.createError({ path: 'amount', message });
+});

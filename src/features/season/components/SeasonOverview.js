@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AddButton, GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
+import { spacing } from '../../../theme';
+import { ExpenseRow } from '../../expenses/components/ExpenseRow';
+import { formatTotals } from '../../expenses/expenseLabels';
+import { selectFamilyCurrency } from '../../expenses/selectors';
+import { useRefresh } from '../../sync/hooks/useRefresh';
+import { useBudget } from '../hooks/useBudget';
+import { useSeasonSummary } from '../hooks/useSeasonSummary';
+import { AllPlayersRow } from './AllPlayersRow';
+import { CategoryChart } from './CategoryChart';
+import { EmptySeason } from './EmptySeason';
+import { SeasonTotalCard } from './SeasonTotalCard';
+import { TournamentTotalRow } from './TournamentTotalRow';
+
+const COLLAPSED_TOURNAMENT_COUNT = 4;
+
+export function SeasonOverview({ player, season }) {
+  const navigation = useNavigation();
+  const filter = { playerId: player.id, season };
+  const summary = useSeasonSummary(filter);
+  const budget = useBudget(player.id, season);
+  const familyCurrency = useSelector(selectFamilyCurrency);
+  const { isRefreshing, refresh } = useRefresh();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasExpenses = summary.totals.length > 0;
+  const isEmpty = !hasExpenses && !budget;
+  const contentStyle = useListContentStyle({ hasAddButton: !isEmpty });
+
+  const expandAction = {
+    label: isExpanded ? 'Show fewer' : 'See all',
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  const sections = [
+    {
+      key: 'tournaments',
+      title: 'By tournament',
+      action: summary.tournaments.length > COLLAPSED_TOURNAMENT_COUNT ? expandAction : null,
+      data: isExpanded
+        ? summary.tournaments
+        : summary.tournaments.slice(0, COLLAPSED_TOURNAMENT_COUNT),
+      keyExtractor: ({ tournament }) => tournament.id,
+      renderRow: ({ tournament, totals }) => (
+        <TournamentTotalRow
+          tournament={tournament}
+          totalText={formatTotals(totals, familyCurrency)}
+        />
+      ),
+    },
+    {
+      key: 'unassigned',
+      title: 'No tournament',
+      detail: formatTotals(summary.unassigned.totals, familyCurrency),
+      data: summary.unassigned.expenses,
+      renderRow: (expense) => <ExpenseRow expense={expense} />,
+    },
+  ].filter(({ data }) => !isEmpty && data.length > 0);
+
+  const header = (
+    <View style={styles.header}>
+      {isEmpty ? (
+        <EmptySeason player={player} season={season} />
+      ) : (
+        <SeasonTotalCard summary={summary} budget={budget} filter={filter} />
+      )}
+      {hasExpenses ? <CategoryChart summary={summary} filter={filter} /> : null}
+      <AllPlayersRow season={season} />
+    </View>
+  );
+
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={header}
+        renderSectionHeader={({ section: { title, detail, action } }) => (
+          <SectionHeader
+            title={title}
+            detail={detail}
+            action={action}
+            style={styles.sectionHeader}
+          />
+        )}
+        renderItem={({ item, index, section }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
+            {section.renderRow(item)}
+          </GroupedRow>
+        )}
+      />
+      {isEmpty ? null : (
+        <AddButton label="Add expense" onPress={() => navigation.navigate('ExpenseForm')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  sectionHeader: { marginTop: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, Pill, PillRow, SheetScreen, showToast, Text } from '../../../components';
+import { buildDelete, selectRecord } from '../../../store';
+import { AmountField } from '../../expenses/components/AmountField';
+import { CurrencyPill } from '../../expenses/components/CurrencyPill';
+import { selectFamilyCurrency } from '../../expenses/selectors';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { BUDGET_SCHEMA, getBudgetId, toBudgetFields, toBudgetValues } from '../budgetRules';
+
+export function BudgetFormScreen({ navigation, route }) {
+  const { playerId, season } = route.params;
+  const saveWrites = useSaveWrites();
+  const familyCurrency = useSelector(selectFamilyCurrency);
+  const playerName = useSelector((state) => selectRecord(state, 'players', playerId)?.name);
+  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+    collection: 'budgets',
+    recordId: getBudgetId(playerId, season),
+    resolver: yupResolver(BUDGET_SCHEMA),
+    toValues: (budget) => toBudgetValues(budget, familyCurrency),
+    toFields: toBudgetFields,
+    buildCreateFields: () => ({ playerId, season }),
+  });
+
+  async function handleRemove() {
+    if (await saveWrites([buildDelete('budgets', id)])) {
+      showToast('Budget removed');
+      close();
+    }
+  }
+
+  return (
+    <SheetScreen
+      title={`${season} budget`}
+      footer={<Button label="Save budget" isLoading={isSaving} onPress={save} />}
+      onClose={() => navigation.goBack()}
+    >
+      <AmountField control={form.control} label="Budget" />
+      <Text variant="secondary" color="textMuted" align="center">
+        {`What you plan to spend on ${playerName ?? 'this player'}’s season.`}
+      </Text>
+      <PillRow style={styles.pills}>
+        <CurrencyPill control={form.control} />
+        {isNew ? null : (
+          <Pill label="Remove budget" icon="trash-can-outline" onPress={handleRemove} />
+        )}
+      </PillRow>
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({ pills: { justifyContent: 'center' } });

@@ -1,0 +1,69 @@
+import {
+  getExpenseSeason,
+  getTournamentSeason,
+  sumByCurrency,
+} from '../../../server/src/domain/season.js';
+import { ENUMS } from '../../api/generated/constants';
+import { createNewestFirstComparator, filterExpenses } from '../expenses/expenseFilter';
+
+function groupExpenses(expenses, field) {
+  const groups = new Map();
+  for (const expense of expenses) {
+    if (!groups.has(expense[field])) {
+      groups.set(expense[field], []);
+    }
+    groups.get(expense[field]).push(expense);
+  }
+  return groups;
+}
+
+/**
+ * Everything that the Season screens show. Each `totals` is a result of `sumByCurrency`.
+ *
+ * @param {{expenses: object, tournaments: object}} records Collections, by ID.
+ * @param {{season: number, playerId?: string}} filter Without `playerId`, the whole family's.
+ */
+export function summarizeSeason(records, { season, playerId }, familyCurrency) {
+  const expenses = filterExpenses(records, { season, playerId });
+  const tournaments = Object.values(records.tournaments)
+    .filter((tournament) => !playerId || tournament.playerId === playerId)
+    .filter((tournament) => getTournamentSeason(tournament) === season)
+    .sort(createNewestFirstComparator('startDate'));
+  const byCategory = groupExpenses(expenses, 'category');
+  const byTournament = groupExpenses(expenses, 'tournamentId');
+  const sumGroup = (group = []) => sumByCurrency(group, familyCurrency);
+  const hasExpenses = ({ id }) => byTournament.has(id);
+
+  return {
+    totals: sumGroup(expenses),
+    tournamentCount: tournaments.filter(({ status }) => status !== 'withdrawn').length,
+    categories: ENUMS.Expense.category.map((category) => ({
+      category,
+      totals: sumGroup(byCategory.get(category)),
+    })),
+    tournaments: [
+      ...tournaments.filter(hasExpenses),
+      ...tournaments.filter((tournament) => !hasExpenses(tournament)),
+    ].map((tournament) => ({ tournament, totals: sumGroup(byTournament.get(tournament.id)) })),
+    unassigned: {
+      expenses: byTournament.get(null) ?? [],
+      totals: sumGroup(byTournament.get(null)),
+    },
+  };
+}
+
+/** The amount of `currency` in `totals`. */
+export const getCents = (totals, currency) =>
+  totals.find((total) => total.currency === currency)?.cents ?? 0;
+
+/** The years in which the family has a tournament or an expense, and `extraSeasons`; newest first. */
+export function listSeasons({ expenses, tournaments }, extraSeasons) {
+  const seasons = new Set([
+    ...extraSeasons,
+    ...Object.values(tournaments).map(getTournamentSeason),
+    ...Object.values(expenses).map((expense) =>
+      getExpenseSeason(expense, tournaments[expense.tournamentId]),
+    ),
+  ]);
+  return [...seasons].sort((first, second) => second - first);
+}
