@@ -1,6 +1,8 @@
 import { routes as checklistRoutes } from '../features/checklist/routes';
+import { routes as expenseRoutes } from '../features/expenses/routes';
 import { routes as mealRoutes } from '../features/meals/routes';
 import { routes as playerRoutes } from '../features/players/routes';
+import { routes as seasonRoutes } from '../features/season/routes';
 import { routes as spreadsheetRoutes } from '../features/spreadsheets/routes';
 import { routes as reminderRoutes } from '../features/reminders/routes';
 import { routes as syncRoutes } from '../features/sync/routes';
@@ -9,8 +11,10 @@ import { routes as tournamentRoutes } from '../features/tournaments/routes';
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
 export const ROUTES = [
   ...checklistRoutes,
+  ...expenseRoutes,
   ...mealRoutes,
   ...playerRoutes,
+  ...seasonRoutes,
   ...spreadsheetRoutes,
   ...reminderRoutes,
   ...syncRoutes,

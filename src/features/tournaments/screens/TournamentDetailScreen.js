@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
 import { selectAccess, selectRecord } from '../../../store';
 import { ChecklistSection } from '../../checklist/components/ChecklistSection';
+import { TournamentExpenses } from '../../expenses/components/TournamentExpenses';
 import { TournamentReminders } from '../../reminders/components/TournamentReminders';
 import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { DeadlineCards } from '../components/DeadlineCards';
@@ -27,6 +28,7 @@ export function TournamentDetailScreen({ route }) {
       {hasFullAccess ? (
         <>
           <ChecklistSection tournament={tournament} />
+          <TournamentExpenses tournamentId={tournament.id} />
         </>
       ) : (
         <Banner
