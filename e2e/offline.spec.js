@@ -1,6 +1,7 @@
 const { createAccount, listMail } = require('./support/api');
+const { grantAiConsent } = require('./support/assistant');
 const { expect, test } = require('./support/fixtures');
-const { setServerReachable } = require('./support/phone');
+const { launchApp, setServerReachable } = require('./support/phone');
 const {
   getVisibleText,
   launchOnPlayers,
@@ -12,6 +13,28 @@ const PLAYER_URL = '**/v1/players/*';
 
 const expectServerName = (account, name) =>
   expect.poll(() => account.listRecords('players')).toMatchObject([{ name }]);
+
+test('acceptance check 10: offline, a tournament opens and the assistant cannot send', async ({
+  page,
+  context,
+  account,
+}) => {
+  await account.createTournament(await account.createPlayer(), { notes: 'Courts 5 to 8' });
+  await grantAiConsent(account);
+  await launchApp(page, { account });
+  const tournamentRow = page.getByRole('button', { name: /Desert Winter Open/ });
+  await expect(tournamentRow).toBeVisible();
+
+  await context.setOffline(true);
+  await tournamentRow.click();
+
+  await expect(page.getByText('Courts 5 to 8')).toBeVisible();
+  await expect(getVisibleText(page, /^Offline$/).last()).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Assistant' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('When does entry close?');
+  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeDisabled();
+});
 
 test('an edit made in airplane mode is sent on reconnect', async ({ page, context, account }) => {
   await launchOnPlayers(page, account);

@@ -38,7 +38,7 @@ it('opens the tabs when a failed first download is retried', async () => {
   device.api.isReachable = true;
   await userEvent.press(retryButton);
 
-  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Tournaments' })).toBeOnTheScreen();
 });
 
 it('asks for a player when the family has none', async () => {
