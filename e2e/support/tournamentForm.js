@@ -1,4 +1,4 @@
-const { confirmPicker } = require('./phone');
+const { confirmPicker, launchApp } = require('./phone');
 
 async function pickValues(page, label, values) {
   await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
@@ -35,7 +35,13 @@ const getTournamentRow = (page, name) => page.getByRole('button', { name: new Re
 
 const openTournament = (page, name) => getTournamentRow(page, name).click();
 
-const openChecklist = (page) => page.getByRole('button', { name: /^Open checklist/ }).click();
+/** Creates the player Maya with one tournament, launches the app and opens that tournament. */
+async function launchOnTournament(page, account, fields) {
+  const tournament = await account.createTournament(await account.createPlayer(), fields);
+  await launchApp(page, { account });
+  await openTournament(page, tournament.name);
+  return tournament;
+}
 
 async function chooseMenuAction(page, name) {
   await page.getByRole('button', { name: 'Tournament options' }).click();
@@ -52,7 +58,7 @@ module.exports = {
   chooseMenuAction,
   fillTournamentForm,
   getTournamentRow,
-  openChecklist,
+  launchOnTournament,
   openTournament,
   openTournamentForm,
   saveTournament,

@@ -1,0 +1,46 @@
+const { expect, test } = require('./support/fixtures');
+const { launchApp } = require('./support/phone');
+const { addChecklistItem, openChecklist, swipeItem } = require('./support/checklist');
+const { launchOnTournament, openTournament } = require('./support/tournamentForm');
+
+const getItem = (page, name) => page.getByRole('checkbox', { name });
+const listLabels = async (account) =>
+  (await account.listRecords('checklistItems')).map(({ label }) => label);
+
+test('a checked item is checked on a second phone', async ({ page, secondPhone, account }) => {
+  const { name } = await launchOnTournament(page, account);
+  await openChecklist(page);
+
+  await getItem(page, 'Grips').click();
+
+  await expect
+    .poll(() => account.listRecords('checklistItems'))
+    .toContainEqual(expect.objectContaining({ label: 'Grips', done: true }));
+  await launchApp(secondPhone, { account });
+  await openTournament(secondPhone, name);
+  await openChecklist(secondPhone);
+  await expect(getItem(secondPhone, 'Grips')).toBeChecked();
+});
+
+test('an item added offline is sent on reconnect', async ({ page, context, account }) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await context.setOffline(true);
+
+  await addChecklistItem(page, 'Sun hat');
+
+  await expect(getItem(page, 'Sun hat')).toContainText('Waiting to sync');
+  await context.setOffline(false);
+  await expect.poll(() => listLabels(account)).toContain('Sun hat');
+});
+
+test('swiping an item deletes it', async ({ page, account }) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+
+  await swipeItem(page, 'Car booked');
+  await page.getByRole('button', { name: 'Delete Car booked' }).click();
+
+  await expect(page.getByText('0 of 10 done')).toBeVisible();
+  await expect.poll(() => listLabels(account)).not.toContain('Car booked');
+});

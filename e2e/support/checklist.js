@@ -1,0 +1,23 @@
+const SWIPE_DISTANCE = 150;
+
+const openChecklist = (page) => page.getByRole('button', { name: /^Open checklist/ }).click();
+
+async function addChecklistItem(page, label, { shouldKeep = false } = {}) {
+  await page.getByRole('button', { name: 'Add to Equipment' }).click();
+  await page.getByRole('textbox', { name: 'Item' }).fill(label);
+  if (shouldKeep) {
+    await page.getByRole('switch', { name: /^Keep for future tournaments/ }).click();
+  }
+  await page.getByRole('button', { name: 'Add item' }).click();
+}
+
+async function swipeItem(page, name) {
+  const item = page.getByRole('checkbox', { name });
+  await item.hover();
+  const { x, y, width, height } = await item.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+module.exports = { addChecklistItem, openChecklist, swipeItem };
