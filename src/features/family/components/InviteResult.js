@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { formatInviteCode } from '../../../../server/src/domain/invites.js';
+import { Button, Card, EmptyState, ScreenHeader, ScrollScreen, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { useNow } from '../../../utils/clock';
+import { formatExpiry } from '../familyRules';
+import { useShareInvite } from '../hooks/useShareInvite';
+
+function describeOutcome({ email, isMailSent }) {
+  return isMailSent
+    ? {
+        icon: 'email-check-outline',
+        tone: 'success',
+        title: 'Invite sent',
+        message: `We e-mailed ${email}. You can also send the link in a message.`,
+      }
+    : {
+        icon: 'email-alert-outline',
+        tone: 'warning',
+        title: 'Send the link yourself',
+        message: `The invite is ready, but we couldn’t e-mail ${email} just now.`,
+      };
+}
+
+export function InviteResult({ invite }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const shareInvite = useShareInvite();
+  const footer = (
+    <>
+      <Button label="Share link" icon="export-variant" onPress={() => shareInvite(invite)} />
+      <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
+    </>
+  );
+  return (
+    <ScrollScreen header={<ScreenHeader leading="close" />} footer={footer}>
+      <EmptyState {...describeOutcome(invite)}>
+        <Card style={styles.card}>
+          <Text variant="overline" color="textMuted">
+            Invite code
+          </Text>
+          <Text selectable variant="headline" align="center">
+            {formatInviteCode(invite.code)}
+          </Text>
+          <Text variant="secondary" color="textMuted" align="center">
+            {formatExpiry(invite, now)}
+          </Text>
+        </Card>
+      </EmptyState>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: 'center', gap: spacing.xs } });

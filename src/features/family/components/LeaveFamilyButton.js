@@ -1,0 +1,26 @@
+import { Button } from '../../../components';
+import { OfflineNote } from '../../sync/components/OfflineNote';
+import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
+import { leaveFamily } from '../requests';
+
+export function LeaveFamilyButton({ ownerName }) {
+  const { run, isRunning, isOffline } = useConfirmedCall();
+  const dialog = {
+    title: `Leave ${ownerName}’s family?`,
+    message:
+      'Their season is removed from your phone and reminders stop. You need a new invite to come back.',
+    confirmLabel: 'Leave',
+  };
+  return (
+    <>
+      <OfflineNote action="leave the family" />
+      <Button
+        label="Leave family"
+        variant="danger"
+        isLoading={isRunning}
+        isDisabled={isOffline}
+        onPress={() => run(dialog, leaveFamily())}
+      />
+    </>
+  );
+}

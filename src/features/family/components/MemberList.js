@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { ActionSheet, Avatar, Badge, ListRow, RowGroup, Section } from '../../../components';
+import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
+import { getRoleBadge } from '../familyRules';
+import { removeMember } from '../requests';
+
+export function MemberList({ account }) {
+  const { members, family, user } = account;
+  const [selectedMember, setSelectedMember] = useState(null);
+  const { run, isRunning, isOffline } = useConfirmedCall();
+  const isRemovalAllowed = account.role === 'owner' && !isOffline && !isRunning;
+
+  function confirmRemoval({ userId, displayName }) {
+    const dialog = {
+      title: `Remove ${displayName}?`,
+      message: 'They lose access and stop getting reminders. What they added stays.',
+      confirmLabel: 'Remove',
+    };
+    run(dialog, removeMember(userId));
+  }
+
+  function renderMember(member, index) {
+    const isSelf = member.userId === user.id;
+    // `user` includes a name change that is waiting to sync.
+    const name = isSelf ? user.displayName : member.displayName;
+    return (
+      <ListRow
+        key={member.userId}
+        leading={<Avatar name={name} colorIndex={index} />}
+        title={isSelf ? `${name} (you)` : name}
+        subtitle={member.email}
+        trailing={<Badge {...getRoleBadge(member, family)} />}
+        onPress={isRemovalAllowed && !isSelf ? () => setSelectedMember(member) : undefined}
+      />
+    );
+  }
+
+  return (
+    <Section title="Members" detail={isRunning ? 'Removing…' : null}>
+      <RowGroup>{members.map(renderMember)}</RowGroup>
+      <ActionSheet
+        isOpen={selectedMember !== null}
+        onClose={() => setSelectedMember(null)}
+        title={selectedMember?.displayName}
+        actions={[
+          {
+            label: 'Remove from family',
+            icon: 'account-remove-outline',
+            isDestructive: true,
+            onPress: () => confirmRemoval(selectedMember),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

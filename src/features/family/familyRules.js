@@ -1,0 +1,66 @@
+import { object, string } from 'yup';
+import {
+  formatInviteCode,
+  INVITE_CODE_LENGTH,
+  isInviteExpired,
+  parseInviteCode,
+} from '../../../server/src/domain/invites.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const inviteCodeSchema = object({
+  code: string()
+    .trim()
+    .required('Enter the code from your invite')
+    .test(
+      'code',
+      `An invite code has ${INVITE_CODE_LENGTH} letters and digits`,
+      (code) => !code || parseInviteCode(code) !== null,
+    ),
+});
+
+export const getOwnerName = ({ members }) =>
+  members.find(({ role }) => role === 'owner').displayName;
+
+export const listOpenInvites = ({ receivedInvites }, now) =>
+  receivedInvites.filter((invite) => !isInviteExpired(invite, now));
+
+export function getRoleBadge(member, family) {
+  if (member.role === 'owner') {
+    return { label: 'Owner', tone: 'accent' };
+  }
+  return family.subscriptionActive
+    ? { label: 'Full access', tone: 'success' }
+    : { label: 'View only', tone: 'neutral' };
+}
+
+export function formatExpiry(invite, now) {
+  if (isInviteExpired(invite, now)) {
+    return 'Expired';
+  }
+  const dayCount = (new Date(invite.expiresAt) - now) / DAY_MS;
+  if (dayCount < 1) {
+    return 'Expires within a day';
+  }
+  return Math.round(dayCount) === 1 ? 'Expires in 1 day' : `Expires in ${Math.round(dayCount)} days`;
+}
+
+export const buildShareContent = ({ url, email, code }) => ({
+  title: 'Join our family in Changeover',
+  message: `Follow our tennis season in Changeover: ${url}\n\nSign in with ${email}. Your invite code is ${formatInviteCode(code)}.`,
+});
+
+/** Explains why the app has just returned to its first screen; null when it has not. */
+export function describeAccountChange(previous, current) {
+  if (previous.family.id !== current.family.id) {
+    return current.role === 'member'
+      ? `You joined ${getOwnerName(current)}’s family`
+      : 'You’re no longer in that family';
+  }
+  if (previous.access === current.access) {
+    return null;
+  }
+  return current.access === 'full'
+    ? `${getOwnerName(current)} subscribed. You have full access.`
+    : 'The subscription ended. You have view-only access.';
+}

@@ -1,0 +1,32 @@
+import { callApi, pullChanges } from '../../store';
+
+/** Pulls after a failure too: a rejection usually means that the cached account is out of date. */
+export const callAndPull = (request) => async (dispatch) => {
+  try {
+    const body = await dispatch(callApi(request));
+    await dispatch(pullChanges());
+    return body;
+  } catch (error) {
+    dispatch(pullChanges());
+    throw error;
+  }
+};
+
+/** Queued writes belong to the current family, so they are sent before the user leaves it. */
+const changeFamily = (request) => async (dispatch) => {
+  await dispatch(pullChanges());
+  await dispatch(callAndPull(request));
+};
+
+export const createInvite = (email) =>
+  callAndPull({ method: 'post', url: '/v1/invites', data: { email } });
+
+export const revokeInvite = (id) => callAndPull({ method: 'delete', url: `/v1/invites/${id}` });
+
+export const removeMember = (userId) =>
+  callAndPull({ method: 'delete', url: `/v1/members/${userId}` });
+
+export const acceptInvite = (code) =>
+  changeFamily({ method: 'post', url: '/v1/invites/accept', data: { code } });
+
+export const leaveFamily = () => changeFamily({ method: 'delete', url: '/v1/me/membership' });

@@ -1,0 +1,51 @@
+import { RefreshControl } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, ScreenHeader, ScrollScreen } from '../../../components';
+import { selectAccount, selectIsOffline } from '../../../store';
+import { OfflineNote } from '../../sync/components/OfflineNote';
+import { useRefresh } from '../../sync/hooks/useRefresh';
+import { AccessCard } from '../components/AccessCard';
+import { JoinFamilyButton } from '../components/JoinFamilyButton';
+import { LeaveFamilyButton } from '../components/LeaveFamilyButton';
+import { MemberList } from '../components/MemberList';
+import { ReceivedInvites } from '../components/ReceivedInvites';
+import { SentInvites } from '../components/SentInvites';
+import { getOwnerName } from '../familyRules';
+
+export function FamilyScreen({ navigation }) {
+  const account = useSelector(selectAccount);
+  const isOffline = useSelector(selectIsOffline);
+  const { isRefreshing, refresh } = useRefresh();
+
+  const ownerFooter = (
+    <>
+      <OfflineNote action="invite or remove people" />
+      <Button
+        label="Invite someone"
+        icon="account-plus-outline"
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('InviteForm')}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Family" />}
+      footer={
+        account.role === 'owner' ? (
+          ownerFooter
+        ) : (
+          <LeaveFamilyButton ownerName={getOwnerName(account)} />
+        )
+      }
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+    >
+      <ReceivedInvites />
+      <AccessCard account={account} />
+      <MemberList account={account} />
+      {account.invites.length > 0 ? <SentInvites invites={account.invites} /> : null}
+      {account.members.length === 1 ? <JoinFamilyButton /> : null}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { formatInviteCode, parseInviteCode } from '../../../../server/src/domain/invites.js';
+import { FormScreen, Text, TextField } from '../../../components';
+import { OfflineNote } from '../../sync/components/OfflineNote';
+import { JoinError } from '../components/JoinError';
+import { inviteCodeSchema } from '../familyRules';
+import { useJoinFamily } from '../hooks/useJoinFamily';
+
+export function JoinFamilyScreen({ route }) {
+  const linkCode = route.params?.code;
+  const { control, handleSubmit } = useForm({
+    // Unlike `defaultValues`, these follow a second link that arrives while the screen is open.
+    values: { code: linkCode ? formatInviteCode(linkCode) : '' },
+    resolver: yupResolver(inviteCodeSchema),
+  });
+  const { run, isRunning, isOffline, error, errorMessage } = useJoinFamily();
+  const submit = handleSubmit(({ code }) => run(parseInviteCode(code)));
+
+  return (
+    <FormScreen
+      title="Join a family"
+      saveLabel="Join family"
+      isSaving={isRunning}
+      isSaveDisabled={isOffline}
+      onSave={submit}
+    >
+      <Text color="textMuted">
+        The code is in the e-mail or message that invited you. You can paste the link too.
+      </Text>
+      <TextField
+        control={control}
+        name="code"
+        label="Invite code"
+        icon="ticket-confirmation-outline"
+        placeholder="XXXX-XXXX-XXXX"
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <JoinError error={error} errorMessage={errorMessage} />
+      <OfflineNote action="join a family" />
+    </FormScreen>
+  );
+}

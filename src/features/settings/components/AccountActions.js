@@ -1,0 +1,29 @@
+import { Button, Section } from '../../../components';
+import { useSignOut } from '../../auth/hooks/useSignOut';
+import { OfflineNote } from '../../sync/components/OfflineNote';
+import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
+import { buildDeletionDialog, deleteAccount } from '../accountDeletion';
+
+export function AccountActions({ account }) {
+  const { signOut, isSigningOut } = useSignOut();
+  const { run, isRunning, isOffline } = useConfirmedCall();
+  return (
+    <Section title="Account">
+      <Button
+        label="Sign out"
+        icon="logout"
+        variant="secondary"
+        isLoading={isSigningOut}
+        onPress={signOut}
+      />
+      <Button
+        label="Delete account"
+        variant="danger"
+        isLoading={isRunning}
+        isDisabled={isOffline}
+        onPress={() => run(buildDeletionDialog(account), deleteAccount())}
+      />
+      <OfflineNote action="delete your account" />
+    </Section>
+  );
+}

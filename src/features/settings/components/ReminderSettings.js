@@ -1,0 +1,53 @@
+import { Banner, RowGroup, Section, SwitchRow } from '../../../components';
+import { PermissionBanner } from '../../reminders/components/PermissionBanner';
+import { useSaveSetting } from '../hooks/useSaveSetting';
+
+const CHANNELS = [
+  { field: 'notifyByPush', title: 'Notifications', icon: 'bell-outline' },
+  { field: 'notifyByEmail', title: 'E-mail', icon: 'email-outline' },
+];
+
+const KINDS = [
+  { field: 'remindEntry', title: 'Entry deadlines', subtitle: '3 days before' },
+  { field: 'remindWithdrawal', title: 'Withdrawal deadlines', subtitle: '3 days before' },
+  { field: 'remindFinal', title: 'Final reminder', subtitle: 'FINALSUB' },
+  {
+    field: 'remindCancellation',
+    title: 'Free cancellation',
+    subtitle: 'Before it ends for a hotel or car',
+    isFullAccessOnly: true,
+  },
+  {
+    field: 'remindCustom',
+    title: 'Custom reminders',
+    subtitle: 'Set by your family or the assistant',
+    isFullAccessOnly: true,
+  },
+];
+
+export function ReminderSettings({ account: { user, access } }) {
+  const saveSetting = useSaveSetting('user');
+  const kinds = KINDS.filter(({ isFullAccessOnly }) => access === 'full' || !isFullAccessOnly);
+
+  const renderSwitch = ({ field, title, subtitle, icon }) => (
+    <SwitchRow
+      key={field}
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      isOn={user[field]}
+      onChange={(isOn) => saveSetting({ [field]: isOn })}
+    />
+  );
+
+  return (
+    <Section title="Reminders">
+      <PermissionBanner />
+      <RowGroup>{CHANNELS.map(renderSwitch)}</RowGroup>
+      {user.notifyByPush || user.notifyByEmail ? null : (
+        <Banner tone="warning" message="With both off, you won’t get any reminders." />
+      )}
+      <RowGroup>{kinds.map(renderSwitch)}</RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { object, string } from 'yup';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { FormScreen, TextField } from '../../../components';
+import { selectAccount } from '../../../store';
+import { useDiscardGuard } from '../../sync/hooks/useDiscardGuard';
+import { useSaveSetting } from '../hooks/useSaveSetting';
+
+const resolver = yupResolver(object({ displayName: string().trim().required('Enter your name') }));
+
+export function DisplayNameScreen({ navigation }) {
+  const { user } = useSelector(selectAccount);
+  const saveSetting = useSaveSetting('user');
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { displayName: user.displayName },
+    resolver,
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  const submit = handleSubmit(async (fields) => {
+    if (await saveSetting(fields)) {
+      allowLeaving();
+      navigation.popTo('Settings');
+    }
+  });
+
+  return (
+    <FormScreen
+      title="Your name"
+      saveLabel="Save name"
+      isSaving={formState.isSubmitting}
+      onSave={submit}
+    >
+      <TextField
+        control={control}
+        name="displayName"
+        label="Name"
+        hint="Your family sees it, and so does anyone you invite."
+        maxLength={MAX_LENGTHS.User.displayName}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={() => submit()}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { Card, Icon, Text } from '../../../components';
+import { createThemedStyles, radius, spacing } from '../../../theme';
+
+const BENEFITS = [
+  { label: 'Calendar and deadline reminders', isFree: true },
+  { label: 'Add and edit tournaments' },
+  { label: 'Travel and checklists' },
+  { label: 'Expenses and season totals' },
+  { label: 'Meals, college path and assistant' },
+];
+
+const COLUMN_WIDTH = 60;
+const MAX_COLUMN_FONT_SCALE = 1.3;
+
+function ColumnTitle({ color, children }) {
+  const styles = useStyles();
+  return (
+    <Text
+      variant="badge"
+      color={color}
+      align="center"
+      maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+      style={styles.cell}
+    >
+      {children}
+    </Text>
+  );
+}
+
+export function BenefitTable() {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.highlight} />
+      <View style={styles.row}>
+        <Text role="heading" variant="bodyStrong" weight="bold" style={styles.label}>
+          People you invite get
+        </Text>
+        <ColumnTitle color="textMuted">Free</ColumnTitle>
+        <ColumnTitle color="accentText">Family</ColumnTitle>
+      </View>
+      {BENEFITS.map(({ label, isFree }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${isFree ? 'always free' : 'with the subscription'}`}
+          style={styles.row}
+        >
+          <Text variant="secondary" style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.cell}>
+            <Icon name={isFree ? 'check' : 'minus'} color="textMuted" />
+          </View>
+          <View style={styles.cell}>
+            <Icon name="check-circle" size={22} color="accentText" />
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingVertical: spacing.md, paddingRight: spacing.sm },
+  highlight: {
+    position: 'absolute',
+    top: spacing.sm,
+    bottom: spacing.sm,
+    right: spacing.sm,
+    width: COLUMN_WIDTH,
+    borderRadius: radius.input,
+    backgroundColor: colors.accentSurface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 36, paddingVertical: spacing.xs },
+  label: { flex: 1 },
+  cell: { width: COLUMN_WIDTH, alignItems: 'center' },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme';
+import { useOpenUrl } from '../hooks/useOpenUrl';
+
+const PAGES = [
+  { label: 'Terms', path: '/terms' },
+  { label: 'Privacy', path: '/privacy' },
+];
+
+/** `children` are further links for the same row. */
+export function LegalLinks({ children }) {
+  const { apiBaseUrl } = useServices();
+  const openUrl = useOpenUrl();
+  return (
+    <View style={styles.row}>
+      {children}
+      {PAGES.map(({ label, path }) => (
+        <Button
+          key={path}
+          role="link"
+          label={label}
+          variant="text"
+          isCompact
+          onPress={() => openUrl(`${apiBaseUrl}${path}`)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl },
+});

@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+import { Button } from '../../../components';
+import { useOpenUrl } from '../hooks/useOpenUrl';
+import { LegalLinks } from './LegalLinks';
+
+const STORE_SUBSCRIPTIONS_URL =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
+export function ManageFooter() {
+  const openUrl = useOpenUrl();
+  return (
+    <>
+      <Button
+        label="Manage subscription"
+        variant="secondary"
+        trailingIcon="open-in-new"
+        onPress={() => openUrl(STORE_SUBSCRIPTIONS_URL)}
+      />
+      <LegalLinks />
+    </>
+  );
+}

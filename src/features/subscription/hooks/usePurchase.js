@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useServices } from '../../../services/ServicesContext';
+import { useServerCall } from '../../sync/hooks/useServerCall';
+import { getSubmissionOutcome } from '../purchaseNotices';
+import { submitReceipt } from '../requests';
+
+const SLOW_STORE_MS = 10_000;
+
+const OUTCOMES = {
+  purchase: { success: 'purchased', noReceipt: 'cancelled', failure: 'purchaseFailed' },
+  restore: { success: 'restored', noReceipt: 'nothingToRestore', failure: 'restoreFailed' },
+};
+
+/**
+ * `start('purchase' | 'restore')` calls the store and submits its receipt, also after the screen
+ * has closed. `outcome` is a key of `PURCHASE_NOTICES`.
+ */
+export function usePurchase() {
+  const dispatch = useDispatch();
+  const { billing } = useServices();
+  const [operation, setOperation] = useState(null);
+  const [outcome, setOutcome] = useState(null);
+
+  async function resolveOutcome(name) {
+    const result = await billing[name]().catch(() => null);
+    if (!result?.receipt) {
+      return result ? OUTCOMES[name].noReceipt : OUTCOMES[name].failure;
+    }
+    return dispatch(submitReceipt(result.receipt)).then(
+      () => OUTCOMES[name].success,
+      getSubmissionOutcome,
+    );
+  }
+
+  const { run, isOffline } = useServerCall(async (name) => {
+    setOperation(name);
+    setOutcome(null);
+    const timer = setTimeout(() => setOutcome('slow'), SLOW_STORE_MS);
+    setOutcome(await resolveOutcome(name));
+    clearTimeout(timer);
+    setOperation(null);
+  });
+
+  return { start: run, operation, outcome, isOffline };
+}

@@ -1,0 +1,39 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { selectAccount, sessionEnded, sessionStarted, syncFinished } from '../../store';
+import { isReceiptRejected, submitReceipt } from './requests';
+
+const RETRY_DELAY_MS = 60_000;
+
+const isOwnerSynced = (action, state) =>
+  syncFinished.match(action) && !action.payload.hasFailed && selectAccount(state)?.role === 'owner';
+
+/** Resolves with whether the outcome is final. */
+async function resendReceipt({ dispatch, extra, pause }) {
+  try {
+    const { receipt } = await pause(extra.services.billing.getStatus());
+    if (receipt) {
+      await dispatch(submitReceipt(receipt));
+    }
+    return true;
+  } catch (error) {
+    return isReceiptRejected(error);
+  }
+}
+
+/** Sends the store's receipt once per launch, for a purchase whose confirmation was lost. */
+export function addSubscriptionListeners(startListening) {
+  startListening({
+    matcher: isAnyOf(sessionStarted, sessionEnded),
+    async effect(action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      if (sessionEnded.match(action)) {
+        return;
+      }
+      await listenerApi.take(isOwnerSynced);
+      while (!(await resendReceipt(listenerApi))) {
+        const retryTime = Date.now() + RETRY_DELAY_MS;
+        await listenerApi.take((next, state) => isOwnerSynced(next, state) && Date.now() >= retryTime);
+      }
+    },
+  });
+}

@@ -1,0 +1,3 @@
+import { PaywallScreen } from './screens/PaywallScreen';
+
+export const routes = [{ name: 'Paywall', component: PaywallScreen }];

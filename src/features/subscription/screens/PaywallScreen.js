@@ -1,0 +1,42 @@
+import { useSelector } from 'react-redux';
+import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
+import { selectAccount } from '../../../store';
+import { BenefitTable } from '../components/BenefitTable';
+import { LegalLinks } from '../components/LegalLinks';
+import { ManageFooter } from '../components/ManageFooter';
+import { OfferCard } from '../components/OfferCard';
+import { PaywallHero } from '../components/PaywallHero';
+import { PurchaseFooter } from '../components/PurchaseFooter';
+import { useOffer } from '../hooks/useOffer';
+import { usePurchase } from '../hooks/usePurchase';
+import { PURCHASE_NOTICES } from '../purchaseNotices';
+import { describeSubscription } from '../subscriptionText';
+
+export function PaywallScreen() {
+  const account = useSelector(selectAccount);
+  const offerState = useOffer();
+  const purchase = usePurchase();
+  const isOwner = account.role === 'owner';
+  const isActive = account.family.subscriptionActive;
+  const notice = PURCHASE_NOTICES[purchase.outcome];
+  // A pull can activate the subscription after its confirmation seemed to fail.
+  const hasNotice = notice && (!isActive || notice.tone === 'success');
+
+  const ownerFooter = (
+    <>
+      {hasNotice ? <Banner {...notice} /> : null}
+      {isActive ? <ManageFooter /> : <PurchaseFooter offer={offerState.offer} purchase={purchase} />}
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Subscription" leading="close" />}
+      footer={isOwner ? ownerFooter : <LegalLinks />}
+    >
+      <PaywallHero members={account.members} {...describeSubscription(account)} />
+      {isOwner && !isActive ? <OfferCard {...offerState} /> : null}
+      <BenefitTable />
+    </ScrollScreen>
+  );
+}

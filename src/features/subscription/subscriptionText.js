@@ -1,0 +1,24 @@
+import { formatDate } from '../../utils/dates';
+import { getDateInZone } from '../../utils/timezones';
+import { getOwnerName } from '../family/familyRules';
+
+const formatExpiryDate = ({ subscriptionExpiresAt, timezone }) =>
+  formatDate(getDateInZone(subscriptionExpiresAt, timezone));
+
+export const summarizeSubscription = (family) =>
+  family.subscriptionActive
+    ? `Active until ${formatExpiryDate(family)}`
+    : 'Full access for the whole family';
+
+export function describeSubscription(account) {
+  const { family, role } = account;
+  const memberNote = `${getOwnerName(account)} manages your family’s subscription.`;
+  if (family.subscriptionActive) {
+    const note = role === 'owner' ? 'It renews unless you cancel in the store.' : memberNote;
+    return { title: 'Everyone has full access', message: `${summarizeSubscription(family)}. ${note}` };
+  }
+  const ownerNote = family.subscriptionExpiresAt
+    ? `Your subscription ended on ${formatExpiryDate(family)}. Nothing was deleted.`
+    : 'One subscription covers the parents, coaches and grandparents you invite.';
+  return { title: 'Share the season’s work', message: role === 'owner' ? ownerNote : memberNote };
+}
