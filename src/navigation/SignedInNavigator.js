@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ScreenBannerContext } from '../components';
+import { useInviteNavigation } from '../features/family/hooks/useInviteNavigation';
 import { PlayerFormScreen } from '../features/players/screens/PlayerFormScreen';
 import { useNotificationPress } from '../features/reminders/hooks/useNotificationPress';
 import { SyncBanner } from '../features/sync/components/SyncBanner';
@@ -10,6 +11,7 @@ const Stack = createNativeStackNavigator();
 const SYNC_BANNER = <SyncBanner />;
 
 export function SignedInNavigator({ isOnboarding }) {
+  useInviteNavigation(isOnboarding);
   useNotificationPress();
   return (
     <ScreenBannerContext value={SYNC_BANNER}>

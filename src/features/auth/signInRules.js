@@ -3,16 +3,17 @@ import { isEmailAddress, normalizeEmail } from '../../../server/src/domain/email
 
 export const CODE_LENGTH = 6;
 
-export const emailSchema = object({
-  email: string()
-    .transform(normalizeEmail)
-    .required('Enter your e-mail address')
-    .test(
-      'address',
-      'That doesn’t look like an e-mail address',
-      (email) => !email || isEmailAddress(email),
-    ),
-});
+export const buildEmailSchema = (requiredMessage) =>
+  object({
+    email: string()
+      .transform(normalizeEmail)
+      .required(requiredMessage)
+      .test(
+        'address',
+        'That doesn’t look like an e-mail address',
+        (email) => !email || isEmailAddress(email),
+      ),
+  });
 
 export const SIGN_IN_MESSAGES = {
   validation_failed: 'Check your e-mail address and try again.',

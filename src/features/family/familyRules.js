@@ -42,7 +42,9 @@ export function formatExpiry(invite, now) {
   if (dayCount < 1) {
     return 'Expires within a day';
   }
-  return Math.round(dayCount) === 1 ? 'Expires in 1 day' : `Expires in ${Math.round(dayCount)} days`;
+  return Math.round(dayCount) === 1
+    ? 'Expires in 1 day'
+    : `Expires in ${Math.round(dayCount)} days`;
 }
 
 export const buildShareContent = ({ url, email, code }) => ({

@@ -32,7 +32,9 @@ export function addSubscriptionListeners(startListening) {
       await listenerApi.take(isOwnerSynced);
       while (!(await resendReceipt(listenerApi))) {
         const retryTime = Date.now() + RETRY_DELAY_MS;
-        await listenerApi.take((next, state) => isOwnerSynced(next, state) && Date.now() >= retryTime);
+        await listenerApi.take(
+          (next, state) => isOwnerSynced(next, state) && Date.now() >= retryTime,
+        );
       }
     },
   });

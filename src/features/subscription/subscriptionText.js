@@ -15,7 +15,10 @@ export function describeSubscription(account) {
   const memberNote = `${getOwnerName(account)} manages your family’s subscription.`;
   if (family.subscriptionActive) {
     const note = role === 'owner' ? 'It renews unless you cancel in the store.' : memberNote;
-    return { title: 'Everyone has full access', message: `${summarizeSubscription(family)}. ${note}` };
+    return {
+      title: 'Everyone has full access',
+      message: `${summarizeSubscription(family)}. ${note}`,
+    };
   }
   const ownerNote = family.subscriptionExpiresAt
     ? `Your subscription ended on ${formatExpiryDate(family)}. Nothing was deleted.`

@@ -10,9 +10,10 @@ import { requestSignInCode, selectIsSessionExpired } from '../../../store';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { useServerCall } from '../../sync/hooks/useServerCall';
 import { SignInBanner } from '../components/SignInBanner';
-import { emailSchema, SIGN_IN_MESSAGES } from '../signInRules';
+import { buildEmailSchema, SIGN_IN_MESSAGES } from '../signInRules';
 
 const COURT_SIZE = 680;
+const emailSchema = buildEmailSchema('Enter your e-mail address');
 
 export function SignInScreen({ navigation }) {
   const styles = useStyles();

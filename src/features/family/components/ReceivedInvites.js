@@ -14,7 +14,10 @@ export function ReceivedInvites() {
       tone="accent"
       icon="email-open-outline"
       message={`${invite.ownerName} invited you to their family`}
-      action={{ label: 'View invite', onPress: () => navigation.navigate('InviteOffer', { invite }) }}
+      action={{
+        label: 'View invite',
+        onPress: () => navigation.navigate('InviteOffer', { invite }),
+      }}
     />
   ));
 }

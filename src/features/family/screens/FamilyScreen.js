@@ -1,9 +1,8 @@
-import { RefreshControl } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, ScreenHeader, ScrollScreen } from '../../../components';
 import { selectAccount, selectIsOffline } from '../../../store';
 import { OfflineNote } from '../../sync/components/OfflineNote';
-import { useRefresh } from '../../sync/hooks/useRefresh';
+import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { AccessCard } from '../components/AccessCard';
 import { JoinFamilyButton } from '../components/JoinFamilyButton';
 import { LeaveFamilyButton } from '../components/LeaveFamilyButton';
@@ -15,7 +14,7 @@ import { getOwnerName } from '../familyRules';
 export function FamilyScreen({ navigation }) {
   const account = useSelector(selectAccount);
   const isOffline = useSelector(selectIsOffline);
-  const { isRefreshing, refresh } = useRefresh();
+  const refreshControl = useRefreshControl();
 
   const ownerFooter = (
     <>
@@ -39,7 +38,7 @@ export function FamilyScreen({ navigation }) {
           <LeaveFamilyButton ownerName={getOwnerName(account)} />
         )
       }
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={refreshControl}
     >
       <ReceivedInvites />
       <AccessCard account={account} />

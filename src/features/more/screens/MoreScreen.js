@@ -1,14 +1,15 @@
 import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, ScrollScreen, Section } from '../../../components';
-import { selectAccess, selectActivePlayer, selectPlayers } from '../../../store';
+import { selectAccount, selectActivePlayer, selectPlayers } from '../../../store';
+import { FamilyRow } from '../../family/components/FamilyRow';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
-import { SpreadsheetRows } from '../../spreadsheets/components/SpreadsheetRows';
+import { summarizeSubscription } from '../../subscription/subscriptionText';
 
 export function MoreScreen({ navigation }) {
   const players = useSelector(selectPlayers);
   const activePlayer = useSelector(selectActivePlayer);
-  const hasFullAccess = useSelector(selectAccess) === 'full';
+  const { family } = useSelector(selectAccount);
   return (
     <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
       {activePlayer ? (
@@ -31,13 +32,25 @@ export function MoreScreen({ navigation }) {
             subtitle={players.map(({ name }) => name).join(', ')}
             onPress={() => navigation.navigate('Players')}
           />
+          <FamilyRow />
         </RowGroup>
       </Section>
-      {hasFullAccess ? (
-        <Section title="Spreadsheets">
-          <SpreadsheetRows />
-        </Section>
-      ) : null}
+      <Section title="Account">
+        <RowGroup>
+          <ListRow
+            icon="star-four-points-outline"
+            title="Subscription"
+            subtitle={summarizeSubscription(family)}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+          <ListRow
+            icon="cog-outline"
+            title="Settings"
+            subtitle="Reminders, theme and your account"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </RowGroup>
+      </Section>
     </ScrollScreen>
   );
 }

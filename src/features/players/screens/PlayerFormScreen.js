@@ -14,6 +14,9 @@ import {
 } from '../../../components';
 import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
 import { formatDate, getDateParts } from '../../../utils/dates';
+import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
+import { ReceivedInvites } from '../../family/components/ReceivedInvites';
+import { SettingsButton } from '../../settings/components/SettingsButton';
 import { useRecordForm } from '../../sync/hooks/useRecordForm';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { AllergyField } from '../components/AllergyField';
@@ -90,20 +93,25 @@ export function PlayerFormScreen({ navigation, route }) {
     <FormScreen
       title={isNew ? 'New player' : 'Edit player'}
       leading={isFirstPlayer ? 'none' : 'close'}
+      right={isFirstPlayer ? <SettingsButton /> : null}
       saveLabel="Save player"
       isSaving={isSaving}
       onSave={save}
     >
       {isFirstPlayer ? (
-        <SummaryCard>
-          <Text variant="overline" color="accentText">
-            Welcome
-          </Text>
-          <Text variant="title">Who’s playing?</Text>
-          <Text variant="secondary" color="textMuted">
-            Start with one player. You can add siblings later.
-          </Text>
-        </SummaryCard>
+        <>
+          <ReceivedInvites />
+          <SummaryCard>
+            <Text variant="overline" color="accentText">
+              Welcome
+            </Text>
+            <Text variant="title">Who’s playing?</Text>
+            <Text variant="secondary" color="textMuted">
+              Start with one player. You can add siblings later.
+            </Text>
+          </SummaryCard>
+          <JoinFamilyButton />
+        </>
       ) : null}
       <TextField
         control={control}

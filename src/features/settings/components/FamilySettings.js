@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { CurrencySheet, ListRow, RowGroup, Section, TimezoneSheet } from '../../../components';
 import { useNow } from '../../../utils/clock';
-import { getCurrencyName } from '../../../utils/currencies';
 import { formatZoneLabel } from '../../../utils/timezoneNames';
 import { useSaveSetting } from '../hooks/useSaveSetting';
 
@@ -29,7 +28,7 @@ export function FamilySettings({ family }) {
         <ListRow
           icon="cash-multiple"
           title="Currency"
-          subtitle={`${getCurrencyName(family.currency)} · for new expenses`}
+          subtitle={`${family.currency} · for new expenses`}
           onPress={() => setOpenField('currency')}
         />
       </RowGroup>

@@ -10,7 +10,11 @@ const CHANNELS = [
 const KINDS = [
   { field: 'remindEntry', title: 'Entry deadlines', subtitle: '3 days before' },
   { field: 'remindWithdrawal', title: 'Withdrawal deadlines', subtitle: '3 days before' },
-  { field: 'remindFinal', title: 'Final reminder', subtitle: 'FINALSUB' },
+  {
+    field: 'remindFinal',
+    title: 'Final reminder',
+    subtitle: '24 hours before, if you still need to act',
+  },
   {
     field: 'remindCancellation',
     title: 'Free cancellation',

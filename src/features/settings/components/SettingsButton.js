@@ -4,6 +4,10 @@ import { IconButton } from '../../../components';
 export function SettingsButton() {
   const navigation = useNavigation();
   return (
-    <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+    <IconButton
+      icon="cog-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
   );
 }

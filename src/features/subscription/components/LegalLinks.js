@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components';
+import { Button, useOpenUrl } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { useOpenUrl } from '../hooks/useOpenUrl';
 
 const PAGES = [
   { label: 'Terms', path: '/terms' },

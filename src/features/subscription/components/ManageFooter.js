@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
-import { Button } from '../../../components';
-import { useOpenUrl } from '../hooks/useOpenUrl';
+import { Button, useOpenUrl } from '../../../components';
 import { LegalLinks } from './LegalLinks';
 
 const STORE_SUBSCRIPTIONS_URL =

@@ -25,7 +25,11 @@ export function PaywallScreen() {
   const ownerFooter = (
     <>
       {hasNotice ? <Banner {...notice} /> : null}
-      {isActive ? <ManageFooter /> : <PurchaseFooter offer={offerState.offer} purchase={purchase} />}
+      {isActive ? (
+        <ManageFooter />
+      ) : (
+        <PurchaseFooter offer={offerState.offer} purchase={purchase} />
+      )}
     </>
   );
 
