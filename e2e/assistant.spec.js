@@ -2,7 +2,7 @@ const moment = require('moment-timezone');
 const { FAMILY_TIMEZONE } = require('./support/api');
 const { grantAiConsent, openAssistant, sendMessage } = require('./support/assistant');
 const { expect, test } = require('./support/fixtures');
-const { setServerReachable } = require('./support/phone');
+const { launchApp, setServerReachable } = require('./support/phone');
 
 test.beforeEach(({ account }) => account.createPlayer());
 
@@ -38,6 +38,32 @@ test('a lookup asks for consent and returns a draft with its source', async ({ p
   await expect(page.getByRole('link', { name: 'playtennis.usta.com' })).toBeVisible();
   await expect(page.getByText('Entry deadline not found')).toBeVisible();
   expect(await account.listRecords('tournaments')).toEqual([]);
+});
+
+test('a draft fills the form, and the saved tournament is on the list', async ({
+  page,
+  account,
+}) => {
+  await grantAiConsent(account);
+  await launchApp(page, { account });
+  await page.getByRole('button', { name: 'Ask assistant' }).click();
+  await sendMessage(page, 'Find the Lakeside Junior Championships');
+
+  await page.getByRole('button', { name: 'Add this tournament' }).click();
+  await page.getByRole('button', { name: 'Save tournament' }).click();
+
+  await expect
+    .poll(() => account.listRecords('tournaments'))
+    .toMatchObject([
+      {
+        name: 'Lakeside Junior Championships',
+        city: 'Sacramento, CA',
+        timezone: 'America/New_York',
+        entryDeadline: expect.stringContaining(':59:00'),
+      },
+    ]);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Open tournament' })).toBeVisible();
 });
 
 test('a failed request keeps the text and offers Retry', async ({ page, account }) => {

@@ -1,4 +1,5 @@
 import { formatDateRange, formatInstant } from '../../utils/dates';
+import { joinDetails } from '../tournaments/tournamentLabels';
 
 function describeDeadline(label, instant, timeFormat) {
   return instant
@@ -11,7 +12,7 @@ export function listDraftLines(draft, timeFormat) {
   const { startDate, endDate = startDate, city, venueName, notes } = draft;
   const dates = startDate ? formatDateRange(startDate, endDate) : 'Dates not found';
   return [
-    [dates, city].filter(Boolean).join(' · '),
+    joinDetails([dates, city]),
     venueName,
     describeDeadline('Entry', draft.entryDeadline, timeFormat),
     describeDeadline('Withdrawal', draft.withdrawalDeadline, timeFormat),
