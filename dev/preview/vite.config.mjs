@@ -25,7 +25,12 @@ export default defineConfig(({ mode }) => ({
     host: '127.0.0.1',
     port: 5173,
     strictPort: true,
-    proxy: { '/v1': API_URL, '/health': API_URL, '^/dev/': API_URL },
+    proxy: {
+      '/v1': API_URL,
+      '/health': API_URL,
+      '^/dev/': API_URL,
+      '^/(invites/|terms$|privacy$)': API_URL,
+    },
   },
   build: {
     outDir: resolvePath('../../build/preview'),

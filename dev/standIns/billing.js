@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 import { readSettings } from './settings';
 
-const RECEIPT_KEY = 'dev:receipt';
+export const RECEIPT_KEY = 'dev:receipt';
 const SLOW_PURCHASE_MS = 20_000;
 
 /**

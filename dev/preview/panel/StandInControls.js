@@ -1,4 +1,5 @@
 import { writeDeviceState } from '../deviceState';
+import { LapseButton } from './LapseButton';
 import { restartApp } from './phone';
 import { SettingSelect } from './SettingSelect';
 
@@ -27,6 +28,7 @@ export function StandInControls() {
         label="Purchase outcome"
         options={['success', 'cancelled', 'failed', 'slow', 'unavailable']}
       />
+      <LapseButton />
       <button onClick={restartApp}>Restart the app</button>
     </section>
   );

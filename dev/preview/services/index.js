@@ -1,4 +1,5 @@
 import { connectivity } from '../../../src/services/connectivity';
+import { createEventBuffer } from '../../../src/services/eventBuffer';
 import { lifecycle } from '../../../src/services/lifecycle';
 import { storage } from '../../../src/services/storage';
 import { createBillingStandIn } from '../../standIns/billing';
@@ -33,19 +34,14 @@ const locale = {
 };
 
 function createLinks() {
-  let launchUrl = new URLSearchParams(location.search).get('url');
+  const urls = createEventBuffer();
+  const launchUrl = new URLSearchParams(location.search).get('url');
+  if (launchUrl) {
+    urls.emit(launchUrl);
+  }
+  onDeviceEvent('openurl', urls.emit);
 
-  return {
-    openUrl: async (url) => appendDeviceState('openedUrls', url),
-
-    onUrl(listener) {
-      if (launchUrl) {
-        listener(launchUrl);
-        launchUrl = null;
-      }
-      return onDeviceEvent('openurl', listener);
-    },
-  };
+  return { openUrl: async (url) => appendDeviceState('openedUrls', url), onUrl: urls.subscribe };
 }
 
 /** @returns {import('../../../src/services/types').Services} */

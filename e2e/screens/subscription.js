@@ -1,0 +1,46 @@
+const { createAccount } = require('../support/api');
+const { captureScreen } = require('../support/captureScreen');
+const { openFromMore } = require('../support/family');
+const { expect, test } = require('../support/fixtures');
+const { launchApp, writeDeviceState } = require('../support/phone');
+
+async function openPaywall(page, account, settings) {
+  await launchApp(page, { account, settings });
+  await openFromMore(page, 'Subscription');
+}
+
+test('offer and nothing to restore', async ({ page }) => {
+  await openPaywall(page, await createAccount('dana@example.com'));
+  await captureScreen(page, 'paywall-offer');
+
+  await page.getByRole('button', { name: 'Restore purchase' }).click();
+  await expect(page.getByText(/Nothing to restore/)).toBeVisible();
+  await captureScreen(page, 'paywall-nothing-to-restore');
+});
+
+test('unavailable', async ({ page }) => {
+  await openPaywall(page, await createAccount('dana@example.com'), {
+    purchaseOutcome: 'unavailable',
+  });
+  await captureScreen(page, 'paywall-unavailable');
+});
+
+test('failed, slow and active', async ({ page, account }) => {
+  await account.createPlayer();
+  await page.clock.install();
+  await openPaywall(page, account, { purchaseOutcome: 'failed' });
+  const subscribeButton = page.getByRole('button', { name: /^Subscribe for/ });
+  await subscribeButton.click();
+  await expect(page.getByText(/didn’t go through/)).toBeVisible();
+  await captureScreen(page, 'paywall-failed');
+
+  await writeDeviceState(page, 'settings', { purchaseOutcome: 'slow' });
+  await subscribeButton.click();
+  await page.clock.fastForward(10_000);
+  await expect(page.getByText(/taking a while/)).toBeVisible();
+  await captureScreen(page, 'paywall-slow');
+
+  await page.clock.fastForward(10_000);
+  await expect(page.getByText(/Your family is unlocked/)).toBeVisible();
+  await captureScreen(page, 'paywall-active');
+});
