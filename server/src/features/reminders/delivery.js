@@ -18,6 +18,14 @@ const SEND_TIMEOUT_MS = 20_000;
 export const LEASE_MS = 30_000;
 export const RETRY_DELAY_MS = 10_000;
 const ACKNOWLEDGE_RETRY_OPTIONS = { retries: 120, minTimeout: 500, factor: 1 };
+const DEADLINE_FORMAT = {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+};
 
 /** Null when the reminder was cancelled, moved or overtaken by its deadline since its dispatch. */
 function findCurrentPlan({ reminder, tournament, travelItem }, now) {
@@ -34,8 +42,11 @@ function findCurrentPlan({ reminder, tournament, travelItem }, now) {
   return plans.find(({ key }) => key === reminder.key) ?? null;
 }
 
+// toLocaleString reuses its Intl formatter; toFormat builds a new one for every zone name.
 const formatInZone = (instant, zone) =>
-  DateTime.fromISO(instant, { zone, locale: 'en-US' }).toFormat('ccc, LLL d, h:mm a ZZZZ');
+  DateTime.fromJSDate(new Date(instant), { zone }).toLocaleString(DEADLINE_FORMAT, {
+    locale: 'en-US',
+  });
 
 /** Null when the delivery is no longer due or permitted. */
 function composeMessage(delivery, now) {
