@@ -24,7 +24,7 @@ test('tournament list', async ({ page }) => {
   await captureScreen(page, 'tournaments');
 
   await page.getByRole('button', { name: 'Search' }).click();
-  await page.getByRole('searchbox').fill('harbor');
+  await page.getByRole('searchbox').fill('pasadena');
   await captureScreen(page, 'tournaments-no-match');
 });
 

@@ -10,7 +10,7 @@ import { ChecklistProgress } from './ChecklistProgress';
 function describeNextStep(items) {
   const nextItem = items.find((item) => !item.done);
   if (nextItem) {
-    return { icon: 'format-list-checks', title: nextItem.label, subtitle: 'Up next' };
+    return { icon: 'circle-outline', tone: 'neutral', title: nextItem.label, subtitle: 'Up next' };
   }
   return items.length > 0
     ? { icon: 'check-all', tone: 'success', title: 'All set', subtitle: 'Everything is checked' }

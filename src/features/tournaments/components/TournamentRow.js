@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge, BadgeRow, Card, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
@@ -9,6 +9,9 @@ import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { getDeadlineBadge } from '../deadlines';
 import { joinDetails } from '../tournamentLabels';
 import { StatusBadge } from './StatusBadge';
+
+// On a narrower screen the badges need the card's full width.
+const MIN_INDENTED_WIDTH = 360;
 
 function DateTile({ date }) {
   const styles = useStyles();
@@ -25,44 +28,47 @@ function DateTile({ date }) {
   );
 }
 
-function DeadlineBadge({ tournament }) {
-  const badge = getDeadlineBadge(tournament, useNow());
-  return badge ? <Badge icon="timer-outline" {...badge} /> : null;
+function Badges({ tournament }) {
+  const styles = useStyles();
+  const deadlineBadge = getDeadlineBadge(tournament, useNow());
+  return (
+    <BadgeRow style={styles.badges}>
+      {deadlineBadge ? <Badge icon="timer-outline" {...deadlineBadge} /> : null}
+      <StatusBadge tournament={tournament} />
+      <WaitingToSync id={tournament.id} />
+    </BadgeRow>
+  );
 }
 
 export const TournamentRow = memo(function TournamentRowContent({ tournament }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, name, startDate, endDate, city } = tournament;
+  const { width, fontScale } = useWindowDimensions();
+  const isIndented = width >= MIN_INDENTED_WIDTH * fontScale;
   return (
     <Card
       style={styles.card}
       onPress={() => navigation.navigate('TournamentDetail', { tournamentId: id })}
     >
-      <DateTile date={startDate} />
-      <View style={styles.details}>
-        <Text variant="subheading">{name}</Text>
-        <Text variant="secondary" color="textMuted">
-          {joinDetails([formatDateRange(startDate, endDate), city])}
-        </Text>
-        <BadgeRow style={styles.badges}>
-          <DeadlineBadge tournament={tournament} />
-          <StatusBadge tournament={tournament} />
-          <WaitingToSync id={id} />
-        </BadgeRow>
+      <View style={styles.summary}>
+        <DateTile date={startDate} />
+        <View style={styles.details}>
+          <Text variant="subheading">{name}</Text>
+          <Text variant="secondary" color="textMuted">
+            {joinDetails([formatDateRange(startDate, endDate), city])}
+          </Text>
+          {isIndented ? <Badges tournament={tournament} /> : null}
+        </View>
       </View>
+      {isIndented ? null : <Badges tournament={tournament} />}
     </Card>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    marginTop: spacing.md,
-    padding: spacing.md + 2,
-  },
+  card: { gap: spacing.xs, marginTop: spacing.md, padding: spacing.md + 2 },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   tile: {
     alignItems: 'center',
     minWidth: 52,

@@ -91,6 +91,19 @@ describe('a new tournament', () => {
     });
   });
 
+  it('warns when a sibling is in another city on those days', async () => {
+    const leo = buildPlayer({ name: 'Leo' });
+    const tournaments = [buildTournament({ ...draft, playerId: leo.id, city: 'Irvine' })];
+    const { user } = await renderNewForm(
+      { draft: { ...draft, playerId: player.id } },
+      { players: [player, leo], tournaments },
+    );
+
+    await user.type(screen.getByLabelText('City'), 'Tucson');
+
+    expect(screen.getByText(/Leo is in Irvine and Maya is in Tucson/)).toBeOnTheScreen();
+  });
+
   it('marks an entered tournament as on the alternate list', async () => {
     const context = await renderNewForm({ draft });
 
