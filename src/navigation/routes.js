@@ -10,6 +10,7 @@ import { routes as settingsRoutes } from '../features/settings/routes';
 import { routes as subscriptionRoutes } from '../features/subscription/routes';
 import { routes as syncRoutes } from '../features/sync/routes';
 import { routes as tournamentRoutes } from '../features/tournaments/routes';
+import { routes as travelRoutes } from '../features/travel/routes';
 
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
 export const ROUTES = [
@@ -25,4 +26,5 @@ export const ROUTES = [
   ...subscriptionRoutes,
   ...syncRoutes,
   ...tournamentRoutes,
+  ...travelRoutes,
 ];

@@ -34,6 +34,14 @@ export const TRAVEL_DEFAULTS = {
   ...TRAVEL_DEFAULTS_BY_TYPE.car,
 };
 
+export const TIMEZONE_FIELDS_BY_INSTANT = {
+  departAt: 'departTimezone',
+  arriveAt: 'arriveTimezone',
+  pickupAt: 'pickupTimezone',
+  dropoffAt: 'dropoffTimezone',
+  freeCancelUntil: 'freeCancelTimezone',
+};
+
 const KEY_FIELDS_BY_TYPE = {
   flight: { provider: 'carrier', start: 'departAt', end: 'arriveAt' },
   hotel: { provider: 'name', start: 'checkIn', end: 'checkOut' },

@@ -15,7 +15,8 @@ import { compareByStartDate } from './tournamentList';
 const isCounted = ({ status }) => status !== 'withdrawn';
 
 // `Tucson`, `Tucson AZ` and `Tucson, Arizona` are one city.
-const normalizeCity = (city) => normalizeSearchText(city.split(',')[0]).replace(/ [a-z]{2}$/, '');
+export const normalizeCity = (city) =>
+  normalizeSearchText(city.split(',')[0]).replace(/ [a-z]{2}$/, '');
 
 function getConflictKind(first, second) {
   if (first.playerId === second.playerId) {

@@ -1,4 +1,5 @@
 import {
+  TIMEZONE_FIELDS_BY_INSTANT,
   TRAVEL_DEFAULTS,
   TRAVEL_DEFAULTS_BY_TYPE,
   validateTravelItem,
@@ -7,14 +8,6 @@ import { defineResource } from '../records/resource.js';
 import { reconcileBookingReminders } from '../reminders/reconciliation.js';
 
 const COMMON_FIELDS = ['id', 'tournamentId', 'type', 'confirmation', 'isCancelled'];
-
-const TIMEZONE_FIELDS_BY_INSTANT = {
-  departAt: 'departTimezone',
-  arriveAt: 'arriveTimezone',
-  pickupAt: 'pickupTimezone',
-  dropoffAt: 'dropoffTimezone',
-  freeCancelUntil: 'freeCancelTimezone',
-};
 
 /** Empties the fields of other types, and gives an instant without a zone the tournament's. */
 function normalizeTravelItem(item, { parents }) {

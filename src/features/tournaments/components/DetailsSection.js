@@ -1,21 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { ListRow, RowGroup, Section, Text, useOpenUrl } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { getHost } from '../../../utils/urls';
+import { VenueMapCard } from '../../venue/components/VenueMapCard';
+import { getPin } from '../../venue/directions';
+import { listAddressLines } from '../tournamentLabels';
 
 /** A view-only member's record has no `sourceUrl` and no `notes`. */
-export function DetailsSection({ tournament: { venueName, address, city, sourceUrl, notes } }) {
+export function DetailsSection({ tournament }) {
+  const { venueName, sourceUrl, notes } = tournament;
   const openUrl = useOpenUrl();
-  const [venueTitle, ...venueLines] = [
-    venueName,
-    address,
-    address.includes(city) ? '' : city,
-  ].filter(Boolean);
-  if (!venueTitle && !sourceUrl && !notes) {
+  const [venueTitle, ...venueLines] = [venueName, ...listAddressLines(tournament)].filter(Boolean);
+  const hasMap = Boolean(useServices().VenueMap && getPin(tournament));
+  if (!hasMap && !venueTitle && !sourceUrl && !notes) {
     return null;
   }
   return (
     <Section title="Details">
+      <VenueMapCard tournament={tournament} />
       <RowGroup>
         {venueTitle ? (
           <ListRow icon="map-marker-outline" title={venueTitle} subtitle={venueLines.join('\n')} />

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { Button, OptionSheet } from '../../../components';
 import { buildUpdate } from '../../../store';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
 import { DISPLAY_STATUSES, getDisplayStatus, toStatusFields } from '../displayStatus';
-import { useWithdrawal } from '../hooks/useWithdrawal';
 
 const OPTIONS = Object.entries(DISPLAY_STATUSES).map(([value, option]) => ({ value, ...option }));
 
 export function StatusButton({ tournament, style }) {
   const saveWrites = useSaveWrites();
-  const { confirmWithdrawal } = useWithdrawal();
+  const { confirmWithdrawal, withdrawalSheet } = useWithdrawal();
   const [isOpen, setIsOpen] = useState(false);
   const currentStatus = getDisplayStatus(tournament);
   const { label } = DISPLAY_STATUSES[currentStatus];
@@ -43,6 +43,7 @@ export function StatusButton({ tournament, style }) {
         onSelect={changeStatus}
         onClose={() => setIsOpen(false)}
       />
+      {withdrawalSheet}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { BadgeRow, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dates';
 import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { DirectionsButton } from '../../venue/components/DirectionsButton';
 import { joinDetails } from '../tournamentLabels';
 import { PlayerLabel } from './PlayerLabel';
 import { StatusBadge } from './StatusBadge';
@@ -27,6 +28,7 @@ export function TournamentHeading({ tournament, hasFullAccess }) {
         </BadgeRow>
       )}
       <View style={styles.actions}>
+        <DirectionsButton tournament={tournament} style={styles.action} />
         {hasFullAccess ? <StatusButton tournament={tournament} style={styles.action} /> : null}
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActionSheet, IconButton, showToast, useConfirm } from '../../../components';
 import { buildDelete } from '../../../store';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { ShareTripSheet } from '../../travel/components/ShareTripSheet';
 import { useCopyActions } from '../hooks/useCopyActions';
 
 export function TournamentMenu({ tournament }) {
@@ -11,6 +12,7 @@ export function TournamentMenu({ tournament }) {
   const saveWrites = useSaveWrites();
   const copyActions = useCopyActions(tournament);
   const [isOpen, setIsOpen] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
 
   async function deleteTournament() {
     const isConfirmed = await confirm({
@@ -32,6 +34,7 @@ export function TournamentMenu({ tournament }) {
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('TournamentForm', { tournamentId: tournament.id }),
     },
+    { label: 'Share trip', icon: 'share-variant-outline', onPress: () => setIsSharing(true) },
     ...copyActions,
     { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: deleteTournament },
   ];
@@ -49,6 +52,9 @@ export function TournamentMenu({ tournament }) {
         actions={actions}
         onClose={() => setIsOpen(false)}
       />
+      {isSharing ? (
+        <ShareTripSheet tournament={tournament} onClose={() => setIsSharing(false)} />
+      ) : null}
     </>
   );
 }

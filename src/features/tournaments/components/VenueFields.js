@@ -1,11 +1,14 @@
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { TextField } from '../../../components';
+import { PinField } from '../../venue/components/PinField';
 import { getCurrentPin } from '../tournamentForm';
 
 export function VenueFields({ control }) {
-  const [pin, address] = useWatch({ control, name: ['pin', 'address'] });
-  const isPinCleared = Boolean(pin) && !getCurrentPin({ pin, address });
+  const address = useWatch({ control, name: 'address' });
+  const { field: pinField } = useController({ control, name: 'pin' });
+  const currentPin = getCurrentPin({ pin: pinField.value, address });
+  const isPinCleared = Boolean(pinField.value) && !currentPin;
   return (
     <>
       <TextField
@@ -34,6 +37,10 @@ export function VenueFields({ control }) {
         placeholder="Like Tucson, AZ"
         autoCapitalize="words"
         maxLength={MAX_LENGTHS.Tournament.city}
+      />
+      <PinField
+        pin={currentPin}
+        onChange={(pin) => pinField.onChange(pin && { ...pin, address })}
       />
     </>
   );

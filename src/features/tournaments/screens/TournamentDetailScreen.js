@@ -5,6 +5,7 @@ import { ChecklistSection } from '../../checklist/components/ChecklistSection';
 import { TournamentExpenses } from '../../expenses/components/TournamentExpenses';
 import { TournamentReminders } from '../../reminders/components/TournamentReminders';
 import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
+import { TravelSection } from '../../travel/components/TravelSection';
 import { DeadlineCards } from '../components/DeadlineCards';
 import { DetailsSection } from '../components/DetailsSection';
 import { MissingTournament } from '../components/MissingTournament';
@@ -27,6 +28,7 @@ export function TournamentDetailScreen({ route }) {
       <DeadlineCards tournament={tournament} />
       {hasFullAccess ? (
         <>
+          <TravelSection tournament={tournament} />
           <ChecklistSection tournament={tournament} />
           <TournamentExpenses tournamentId={tournament.id} />
         </>

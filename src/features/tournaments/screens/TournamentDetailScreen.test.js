@@ -39,7 +39,7 @@ it('withdraws only after the confirmation', async () => {
 
   await chooseStatus(user, /Withdrawn/);
   expect(api.list('tournaments')).toMatchObject([{ status: 'entered' }]);
-  await user.press(screen.getByRole('button', { name: 'Mark as withdrawn' }));
+  await user.press(screen.getByRole('button', { name: 'Yes, mark as withdrawn' }));
 
   await waitFor(() => expect(api.list('tournaments')).toMatchObject([{ status: 'withdrawn' }]));
 });

@@ -1,5 +1,6 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Banner, FormScreen, TextField } from '../../../components';
+import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
 import { ConflictWarnings } from '../components/ConflictWarnings';
 import { DateFields } from '../components/DateFields';
 import { DeadlineFields } from '../components/DeadlineFields';
@@ -7,12 +8,11 @@ import { PlayerLabel } from '../components/PlayerLabel';
 import { StatusFields } from '../components/StatusFields';
 import { VenueFields } from '../components/VenueFields';
 import { useTournamentForm } from '../hooks/useTournamentForm';
-import { useWithdrawal } from '../hooks/useWithdrawal';
 import { toTournamentFields } from '../tournamentForm';
 
 export function TournamentFormScreen({ route: { params = {} } }) {
   const { form, id, playerId, record, isNew, save, isSaving } = useTournamentForm(params);
-  const { confirmWithdrawal } = useWithdrawal();
+  const { confirmWithdrawal, withdrawalSheet } = useWithdrawal();
   const { control } = form;
 
   async function handleSave() {
@@ -74,6 +74,7 @@ export function TournamentFormScreen({ route: { params = {} } }) {
         multiline
         maxLength={MAX_LENGTHS.Tournament.notes}
       />
+      {withdrawalSheet}
     </FormScreen>
   );
 }

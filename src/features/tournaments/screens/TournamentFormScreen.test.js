@@ -141,7 +141,7 @@ describe('an existing tournament', () => {
     await user.press(screen.getByRole('radio', { name: 'Withdrawn' }));
     await user.press(getButton('Save tournament'));
     expect(listPatches(api)).toEqual([]);
-    await user.press(getButton('Mark as withdrawn'));
+    await user.press(getButton('Yes, mark as withdrawn'));
 
     await waitFor(() => expect(listPatches(api)).toEqual([{ status: 'withdrawn' }]));
   });

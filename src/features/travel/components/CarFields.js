@@ -1,0 +1,42 @@
+import { useWatch } from 'react-hook-form';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { TextField } from '../../../components';
+import { useRevalidation } from '../../tournaments/hooks/useRevalidation';
+import { LocalTimeCard } from './LocalTimeCard';
+
+export function CarFields({ form, tournament }) {
+  const { control } = form;
+  const dependencies = useWatch({
+    control,
+    name: ['pickupAt', 'pickupTimezone', 'dropoffTimezone'],
+  });
+  useRevalidation(form, { name: 'dropoffAt', dependency: dependencies.join() });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="company"
+        label="Rental company"
+        placeholder="Who you’re renting from"
+        autoCapitalize="words"
+        maxLength={MAX_LENGTHS.TravelItem.company}
+      />
+      <LocalTimeCard
+        control={control}
+        name="pickupAt"
+        label="Pick-up"
+        timezoneLabel="Pick-up time is in"
+        initialDate={tournament.startDate}
+        isClearable={false}
+      />
+      <LocalTimeCard
+        control={control}
+        name="dropoffAt"
+        label="Drop-off"
+        timezoneLabel="Drop-off time is in"
+        initialDate={tournament.endDate}
+        isClearable={false}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Banner, Button, Field } from '../../../components';
+import { selectIsOffline } from '../../../store';
+import { useAiConsent } from '../../assistant/hooks/useAiConsent';
+import { getDraftValues } from '../travelForm';
+import { PasteBookingSheet } from './PasteBookingSheet';
+
+/** Fills `form` from a pasted confirmation. Nothing is saved until the user saves the form. */
+export function PasteBooking({ form }) {
+  const isOffline = useSelector(selectIsOffline);
+  const { requestConsent, consentSheet } = useAiConsent();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [appliedDraft, setAppliedDraft] = useState(null);
+
+  async function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(await requestConsent());
+  }
+
+  function applyDraft(draft) {
+    for (const [name, value] of Object.entries(getDraftValues(draft, appliedDraft))) {
+      form.setValue(name, value, { shouldDirty: true });
+    }
+    form.clearErrors();
+    setAppliedDraft(draft);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <Field hint={isOffline ? 'Reading a confirmation needs a connection.' : undefined}>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="creation-outline"
+          label="Paste a confirmation"
+          isDisabled={isOffline}
+          onPress={openSheet}
+        />
+      </Field>
+      {appliedDraft ? (
+        <Banner
+          title="Filled in from your text"
+          message="Check it before you save, time zones too."
+        />
+      ) : null}
+      {consentSheet}
+      {isSheetOpen ? (
+        <PasteBookingSheet onDraft={applyDraft} onClose={() => setIsSheetOpen(false)} />
+      ) : null}
+    </>
+  );
+}

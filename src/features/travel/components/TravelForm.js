@@ -1,0 +1,89 @@
+import { useController, useWatch } from 'react-hook-form';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import {
+  ChoiceField,
+  FormScreen,
+  IconButton,
+  RowGroup,
+  SwitchRow,
+  TextField,
+} from '../../../components';
+import { BOOKING_TYPES } from '../bookingText';
+import { useTravelForm } from '../hooks/useTravelForm';
+import { CarFields } from './CarFields';
+import { FlightFields } from './FlightFields';
+import { HotelFields } from './HotelFields';
+import { LocalTimeCard } from './LocalTimeCard';
+import { PasteBooking } from './PasteBooking';
+
+const TYPE_OPTIONS = Object.entries(BOOKING_TYPES).map(([value, type]) => ({ value, ...type }));
+const FIELDS_BY_TYPE = { flight: FlightFields, hotel: HotelFields, car: CarFields };
+
+export function TravelForm({ tournament, travelItemId, rejectedWriteKey }) {
+  const { form, isNew, save, isSaving, deleteBooking } = useTravelForm({
+    tournament,
+    travelItemId,
+    rejectedWriteKey,
+  });
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+  const { field: cancelledField } = useController({ control, name: 'isCancelled' });
+  const TypeFields = FIELDS_BY_TYPE[type];
+  const noun = BOOKING_TYPES[type].label.toLowerCase();
+
+  const deleteButton = (
+    <IconButton
+      icon="trash-can-outline"
+      label={`Delete ${noun}`}
+      color="danger"
+      onPress={deleteBooking}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={isNew ? 'New booking' : `Edit ${noun}`}
+      right={isNew ? null : deleteButton}
+      saveLabel={`Save ${noun}`}
+      isSaving={isSaving}
+      onSave={save}
+    >
+      {isNew ? (
+        <>
+          <PasteBooking form={form} />
+          <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+        </>
+      ) : null}
+      <TypeFields form={form} tournament={tournament} />
+      <TextField
+        control={control}
+        name="confirmation"
+        label="Confirmation number"
+        placeholder="As on the booking"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.TravelItem.confirmation}
+      />
+      {type === 'flight' ? null : (
+        <LocalTimeCard
+          control={control}
+          name="freeCancelUntil"
+          label="Free to cancel until"
+          hint="Optional. We’ll remind you a day before."
+          timezoneLabel="Deadline is in"
+          initialDate={tournament.startDate}
+        />
+      )}
+      {isNew ? null : (
+        <RowGroup>
+          <SwitchRow
+            title="Cancelled"
+            subtitle="Turn on once you’ve cancelled this booking"
+            isOn={cancelledField.value}
+            onChange={cancelledField.onChange}
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner, ListRow, RowGroup, Section } from '../../../components';
+import { useItinerary } from '../hooks/useItinerary';
+import { omitCancelled } from '../itinerary';
+import { FlightCard } from './FlightCard';
+import { ReservationCard } from './ReservationCard';
+
+export function TravelSection({ tournament }) {
+  const navigation = useNavigation();
+  const itinerary = useItinerary(tournament);
+  const toCancelCount = tournament.status === 'withdrawn' ? omitCancelled(itinerary).length : 0;
+
+  const openForm = (travelItemId) =>
+    navigation.navigate('TravelForm', { tournamentId: tournament.id, travelItemId });
+
+  return (
+    <Section
+      title="Travel"
+      action={{ label: 'Add', 'aria-label': 'Add travel', onPress: () => openForm() }}
+    >
+      {toCancelCount > 0 ? (
+        <Banner
+          tone="warning"
+          title={`${toCancelCount} still to cancel`}
+          message="Open a booking to mark it cancelled."
+        />
+      ) : null}
+      {itinerary.map((item) => {
+        const BookingCard = item.type === 'flight' ? FlightCard : ReservationCard;
+        return <BookingCard key={item.id} item={item} onPress={() => openForm(item.id)} />;
+      })}
+      {itinerary.length === 0 ? (
+        <RowGroup>
+          <ListRow
+            icon="bag-suitcase-outline"
+            tone="neutral"
+            title="No bookings yet"
+            subtitle="Add a flight, hotel or car"
+            onPress={() => openForm()}
+          />
+        </RowGroup>
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+import { TravelFormScreen } from './screens/TravelFormScreen';
+
+export const routes = [{ name: 'TravelForm', component: TravelFormScreen }];

@@ -1,0 +1,38 @@
+import { formatDateRange } from '../../utils/dates';
+import { joinDetails, listAddressLines } from '../tournaments/tournamentLabels';
+import { buildDirectionsUrl } from '../venue/directions';
+import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
+import { omitCancelled } from './itinerary';
+
+function listVenueLines(tournament) {
+  const { venueName } = tournament;
+  // Google's link, because it opens on the recipient's phone whichever kind that is.
+  const directionsUrl = buildDirectionsUrl(tournament, 'google');
+  return [
+    venueName && `Venue: ${venueName}`,
+    ...listAddressLines(tournament),
+    directionsUrl && `Directions: ${directionsUrl}`,
+  ];
+}
+
+const listBookingLines = (item, is24Hour) => [
+  `${BOOKING_TYPES[item.type].label}: ${getBookingTitle(item)}`,
+  item.address,
+  ...formatBookingTimes(item, is24Hour),
+  item.confirmation && `Confirmation: ${item.confirmation}`,
+];
+
+/** The trip as plain text. It leaves out cancelled bookings and the tournament's notes. */
+export function formatTrip({ tournament, player, itinerary }, { shouldListAllergies, is24Hour }) {
+  const { name, startDate, endDate, division } = tournament;
+  const paragraphs = [
+    [`${player.name}: ${name}`, joinDetails([formatDateRange(startDate, endDate), division])],
+    listVenueLines(tournament),
+    ...omitCancelled(itinerary).map((item) => listBookingLines(item, is24Hour)),
+    [shouldListAllergies && `${player.name}’s allergies: ${player.allergies.join(', ')}`],
+  ];
+  return paragraphs
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}

@@ -1,0 +1,41 @@
+import { normalizeSearchText } from '../../utils/search';
+import { normalizeCity } from '../tournaments/conflicts';
+import { isActive } from '../tournaments/deadlines';
+
+function isSameLocation(a, b) {
+  if (a.city && b.city) {
+    return normalizeCity(a.city) === normalizeCity(b.city);
+  }
+  return ['venueName', 'address', 'name'].some(
+    (field) => a[field] && normalizeSearchText(a[field]) === normalizeSearchText(b[field]),
+  );
+}
+
+/** The tournaments that another player still plays in the same location on overlapping dates. */
+export function findSiblingTournaments(tournaments, tournament) {
+  return tournaments.filter(
+    (other) =>
+      other.playerId !== tournament.playerId &&
+      isActive(other) &&
+      other.startDate <= tournament.endDate &&
+      other.endDate >= tournament.startDate &&
+      isSameLocation(other, tournament),
+  );
+}
+
+/**
+ * Null while a withdrawal is on time. Without a withdrawal deadline the entry deadline counts,
+ * because many organizers end free withdrawal when entries close.
+ *
+ * @returns {{title: string, message: string} | null}
+ */
+export function getPenaltyWarning({ entryDeadline, withdrawalDeadline }, now) {
+  const deadline = withdrawalDeadline ?? entryDeadline;
+  if (!deadline || Date.parse(deadline) > now) {
+    return null;
+  }
+  return {
+    title: withdrawalDeadline ? 'The withdrawal deadline has passed' : 'Entries have closed',
+    message: 'Withdrawing now may cost the entry fee or bring penalty points. Ask the organizer.',
+  };
+}
