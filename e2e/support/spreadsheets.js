@@ -1,5 +1,6 @@
 const moment = require('moment');
 const { confirmPicker } = require('./phone');
+const { openFromMore } = require('./family');
 
 const TOURNAMENT_COUNT = 35;
 const CITIES = ['Tucson', 'San José', 'Montréal', 'Carlsbad', 'La Cañada'];
@@ -71,7 +72,7 @@ function buildExpenseText(season) {
 
 /** @param {'Import a spreadsheet' | 'Export a season'} rowTitle */
 async function openSpreadsheetScreen(page, rowTitle) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openFromMore(page, 'Settings');
   await page.getByRole('button', { name: rowTitle }).click();
 }
 
