@@ -1,7 +1,7 @@
-import * as yup from 'yup';
 import { validateExpense } from '../../../server/src/domain/expense.js';
 import { parseAmount } from '../../../server/src/domain/money.js';
 import { buildCreate, generateId } from '../../store';
+import { buildRecordSchema } from '../sync/buildRecordSchema';
 import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
 import { findAmountError, toAmountText } from './amountRules';
 import { buildShares } from './expenseSplit';
@@ -89,10 +89,8 @@ function listErrors(values, playerId, tournaments) {
 }
 
 export function buildExpenseSchema(playerId, tournaments) {
-  return yup.object().test('expense', (values, context) => {
-    const errors = listErrors(values, playerId, tournaments).map(({ name, message }) =>
-      context.createError({ path: name, message }),
-    );
-    return errors.length === 0 || new yup.ValidationError(errors);
-  });
+  return buildRecordSchema(
+    (values) => listErrors(values, playerId, tournaments),
+    (error) => error,
+  );
 }

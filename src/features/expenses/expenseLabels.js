@@ -1,6 +1,6 @@
 import { formatDateRange } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
-import { STATUS_LABELS } from '../tournaments/tournamentLabels';
+import { joinDetails, STATUS_LABELS } from '../tournaments/tournamentLabels';
 
 export const CATEGORY_LABELS = {
   entry_fee: 'Entry fee',
@@ -34,13 +34,11 @@ export function formatTotals(totals, familyCurrency) {
 
 /** `Jan 23–25 · Tucson, AZ`. */
 export function describeTournament({ startDate, endDate, city, status }) {
-  return [
+  return joinDetails([
     formatDateRange(startDate, endDate),
     city,
     status === 'withdrawn' && STATUS_LABELS.withdrawn,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function describeRefund({ amountCents, refundCents, currency }) {

@@ -6,6 +6,7 @@ import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { joinDetails } from '../../tournaments/tournamentLabels';
 import { CATEGORY_ICONS, CATEGORY_LABELS, describeRefund, summarizeNote } from '../expenseLabels';
 
 /** `detail` is added to the subtitle, such as the tournament's or the player's name. */
@@ -17,7 +18,7 @@ export const ExpenseRow = memo(function ExpenseRow({ expense, detail }) {
     <ListRow
       icon={CATEGORY_ICONS[category]}
       title={summarizeNote(note) || categoryLabel}
-      subtitle={[note && categoryLabel, formatDate(date), detail].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([note && categoryLabel, formatDate(date), detail])}
       value={formatMoney(amountCents - refundCents, currency)}
       onPress={() => navigation.navigate('ExpenseForm', { expenseId: id })}
     >

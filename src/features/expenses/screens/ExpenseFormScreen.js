@@ -46,7 +46,7 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
   function handleSaved({ fields }) {
     const season = getExpenseSeason(fields, tournaments[fields.tournamentId]);
     showToast(`Saved to the ${season} season`);
-    navigation.goBack();
+    close();
   }
 
   const { form, id, isNew, save, isSaving, close } = useRecordForm({

@@ -7,7 +7,7 @@ import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
 import { formatTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
-import { useRefresh } from '../../sync/hooks/useRefresh';
+import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { useBudget } from '../hooks/useBudget';
 import { useSeasonSummary } from '../hooks/useSeasonSummary';
 import { AllPlayersRow } from './AllPlayersRow';
@@ -24,7 +24,7 @@ export function SeasonOverview({ player, season }) {
   const summary = useSeasonSummary(filter);
   const budget = useBudget(player.id, season);
   const familyCurrency = useSelector(selectFamilyCurrency);
-  const { isRefreshing, refresh } = useRefresh();
+  const refreshControl = useRefreshControl();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasExpenses = summary.totals.length > 0;
   const isEmpty = !hasExpenses && !budget;
@@ -76,8 +76,7 @@ export function SeasonOverview({ player, season }) {
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}
         renderSectionHeader={({ section: { title, detail, action } }) => (

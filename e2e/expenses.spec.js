@@ -1,0 +1,99 @@
+const {
+  addExpense,
+  createExpense,
+  createTournamentToday,
+  expectSeasonTotal,
+  fillExpenseForm,
+  launchOnSeason,
+  openExpenseForm,
+  openSeason,
+  saveExpense,
+} = require('./support/expenses');
+const { expect, test } = require('./support/fixtures');
+const { setServerReachable } = require('./support/phone');
+const { switchPlayer } = require('./support/players');
+
+const pollExpenses = (account) => expect.poll(() => account.listRecords('expenses'));
+
+test('logs lunch at the courts with add, amount, category and save', async ({ page, account }) => {
+  const tournament = await createTournamentToday(account, await account.createPlayer());
+  await launchOnSeason(page, account);
+
+  await openExpenseForm(page);
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
+  await page.keyboard.type('86,40');
+  await page.getByRole('radio', { name: 'Food' }).click();
+  await saveExpense(page);
+
+  await pollExpenses(account).toMatchObject([
+    {
+      amountCents: 8640,
+      category: 'food',
+      tournamentId: tournament.id,
+      date: tournament.startDate,
+    },
+  ]);
+});
+
+test('keeps expenses logged offline through a restart, and sends them later', async ({
+  page,
+  account,
+}) => {
+  await account.createPlayer();
+  await launchOnSeason(page, account);
+  await setServerReachable(page, false);
+
+  await addExpense(page, { amount: '50' });
+  await addExpense(page, { amount: '30' });
+  await page.reload();
+  await openSeason(page);
+
+  await expectSeasonTotal(page, '$80');
+  await expect(page.getByText('Waiting to sync', { exact: true })).toHaveCount(2);
+  await setServerReachable(page, true);
+  await page.reload();
+  await pollExpenses(account).toHaveLength(2);
+});
+
+test('takes a partial refund off the totals', async ({ page, account }) => {
+  await createExpense(account, await account.createPlayer(), {
+    amountCents: 46_800,
+    note: 'Hotel',
+  });
+  await launchOnSeason(page, account);
+
+  await page.getByRole('button', { name: /Hotel/ }).click();
+  await page.getByRole('button', { name: 'Add a refund' }).click();
+  await page.getByRole('textbox', { name: 'Refund' }).fill('156');
+  await saveExpense(page);
+
+  await expectSeasonTotal(page, '$312');
+  await pollExpenses(account).toMatchObject([{ amountCents: 46_800, refundCents: 15_600 }]);
+});
+
+test('splits an expense between two players to the cent', async ({ page, account }) => {
+  await account.createPlayer({ name: 'Maya' });
+  await account.createPlayer({ name: 'Leo' });
+  await launchOnSeason(page, account);
+
+  await openExpenseForm(page);
+  await fillExpenseForm(page, { amount: '100.01' });
+  await page.getByRole('button', { name: 'Split between players' }).click();
+  await saveExpense(page);
+
+  await expectSeasonTotal(page, '$50.01');
+  await switchPlayer(page, 'Leo');
+  await expectSeasonTotal(page, '$50');
+  await pollExpenses(account).toHaveLength(2);
+});
+
+test('deletes an expense', async ({ page, account }) => {
+  await createExpense(account, await account.createPlayer(), { note: 'Hotel' });
+  await launchOnSeason(page, account);
+
+  await page.getByRole('button', { name: /Hotel/ }).click();
+  await page.getByRole('button', { name: 'Delete expense' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await pollExpenses(account).toEqual([]);
+});

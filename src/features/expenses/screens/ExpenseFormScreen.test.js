@@ -1,0 +1,201 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildExpense, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import { createProblem } from '../../../../dev/jest/createFakeApi';
+import { renderScreen } from '../../../../dev/jest/render';
+import { pullChanges, selectPendingCount, selectRejectedWrites } from '../../../store';
+
+const PAST_DATES = { startDate: '2020-01-23', endDate: '2020-01-25' };
+const maya = buildPlayer();
+const leo = buildPlayer({ name: 'Leo', createdAt: '2026-02-01T00:00:00.000Z' });
+const desert = buildTournament({ playerId: maya.id, name: 'Desert Open', ...PAST_DATES });
+const harbor = buildTournament({ playerId: leo.id, name: 'Harbor Cup', ...PAST_DATES });
+const hotel = buildExpense({ playerId: maya.id, amountCents: 46_800, note: 'Hotel' });
+
+const renderForm = (params, expenses = []) =>
+  renderScreen('ExpenseForm', {
+    params,
+    records: { players: [maya, leo], tournaments: [desert, harbor], expenses },
+  });
+const renderHotelForm = () => renderForm({ expenseId: hotel.id }, [hotel]);
+const getButton = (name) => screen.getByRole('button', { name });
+const expectError = (name) => expect(screen.getByRole('alert', { name })).toBeOnTheScreen();
+const expectSaved = (api, expenses) =>
+  waitFor(() => expect(api.list('expenses')).toMatchObject(expenses));
+
+async function saveAmount(user, text, label = 'Amount') {
+  await user.paste(screen.getByLabelText(label), text);
+  await user.press(getButton('Save expense'));
+}
+
+describe('a new expense', () => {
+  it('saves 86,40 as 8640 cents for the active player', async () => {
+    const { api, user } = await renderForm();
+
+    await saveAmount(user, '86,40');
+
+    await expectSaved(api, [
+      { playerId: maya.id, tournamentId: null, amountCents: 8640, currency: 'USD' },
+    ]);
+  });
+
+  it('belongs to the player of the tournament that it was opened from', async () => {
+    const { api, user } = await renderForm({ tournamentId: harbor.id });
+
+    await saveAmount(user, '50');
+
+    await expectSaved(api, [{ playerId: leo.id, tournamentId: harbor.id }]);
+  });
+
+  it("does not offer another player's tournament", async () => {
+    const { user } = await renderForm();
+
+    await user.press(getButton(/^Tournament,/));
+
+    expect(screen.getByRole('radio', { name: /Desert Open/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /Harbor Cup/ })).toBeNull();
+  });
+
+  it.each([
+    ['0', 'Enter an amount above 0'],
+    ['1,000,000.01', 'Enter $1,000,000 or less'],
+    ['12.345', 'Use at most two decimal places'],
+  ])('rejects the amount %s on its field', async (text, expectedMessage) => {
+    const { api, user } = await renderForm();
+
+    await saveAmount(user, text);
+
+    expectError(expectedMessage);
+    expect(api.list('expenses')).toEqual([]);
+  });
+
+  it('is saved once when Save is tapped twice', async () => {
+    const { api, store, user } = await renderForm();
+    await user.paste(screen.getByLabelText('Amount'), '50');
+    const saveButton = getButton('Save expense');
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await waitFor(() => expect(selectPendingCount(store.getState())).toBe(0));
+    await expectSaved(api, [{ amountCents: 5000 }]);
+  });
+
+  it('is saved in the chosen currency', async () => {
+    const { api, user } = await renderForm();
+
+    await user.press(getButton('Currency, USD'));
+    await user.press(screen.getByRole('radio', { name: /EUR/ }));
+    await saveAmount(user, '30');
+
+    await expectSaved(api, [{ amountCents: 3000, currency: 'EUR' }]);
+  });
+
+  it('is kept when its tournament is deleted while the form is open', async () => {
+    const { api, store, user } = await renderForm({ tournamentId: desert.id });
+    api.remove('tournaments', desert.id);
+    await act(() => store.dispatch(pullChanges()));
+
+    await saveAmount(user, '50');
+
+    await expectSaved(api, [{ amountCents: 5000, tournamentId: null }]);
+  });
+
+  it('asks before a typed amount is discarded', async () => {
+    const { user } = await renderForm();
+    await user.paste(screen.getByLabelText('Amount'), '50');
+
+    await user.press(getButton('Close'));
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it("reopens after a rejection with its amount and the server's field error", async () => {
+    const { api, navigation, store, user } = await renderForm();
+    const errors = [{ field: 'tournamentId', code: 'other_player' }];
+    api.failNext('post', '/v1/expenses', createProblem(422, 'validation_failed', { errors }));
+    await saveAmount(user, '42.50');
+    await waitFor(() => expect(selectRejectedWrites(store.getState())).toHaveLength(1));
+    const [{ write }] = selectRejectedWrites(store.getState());
+
+    await act(async () => navigation.navigate('ExpenseForm', { rejectedWriteKey: write.key }));
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('42.50');
+    expectError('This tournament belongs to another player');
+  });
+});
+
+describe('a split', () => {
+  it('saves one expense for each player', async () => {
+    const { api, user } = await renderForm({ tournamentId: desert.id });
+
+    await user.press(getButton('Split between players'));
+    await saveAmount(user, '100.01');
+
+    await expectSaved(api, [
+      { playerId: maya.id, tournamentId: desert.id, amountCents: 5001 },
+      { playerId: leo.id, tournamentId: null, amountCents: 5000 },
+    ]);
+  });
+
+  it('leaves out a sibling who is unchecked', async () => {
+    const { api, user } = await renderForm();
+
+    await user.press(getButton('Split between players'));
+    await user.press(screen.getByRole('checkbox', { name: /Leo/ }));
+    await saveAmount(user, '100');
+
+    await expectSaved(api, [{ playerId: maya.id, amountCents: 10_000 }]);
+  });
+
+  it('rejects an amount that leaves a player less than a cent', async () => {
+    const { user } = await renderForm();
+
+    await user.press(getButton('Split between players'));
+    await saveAmount(user, '0.01');
+
+    expectError('This amount is too small to split');
+  });
+});
+
+describe('a saved expense', () => {
+  it('sends only the field that changed', async () => {
+    const { api, user } = await renderHotelForm();
+
+    await saveAmount(user, '500');
+
+    await expectSaved(api, [{ amountCents: 50_000 }]);
+    expect(api.requests.find(({ method }) => method === 'patch').data).toEqual({
+      amountCents: 50_000,
+    });
+  });
+
+  it('records a full refund', async () => {
+    const { api, user } = await renderHotelForm();
+
+    await user.press(getButton('Add a refund'));
+    await user.press(getButton('Full refund'));
+    await user.press(getButton('Save expense'));
+
+    await expectSaved(api, [{ amountCents: 46_800, refundCents: 46_800 }]);
+  });
+
+  it('rejects a refund above the amount on its field', async () => {
+    const { user } = await renderHotelForm();
+
+    await user.press(getButton('Add a refund'));
+    await saveAmount(user, '468.01', 'Refund');
+
+    expectError('The refund can’t be more than the amount');
+  });
+
+  it('is deleted after a confirmation', async () => {
+    const { api, user } = await renderHotelForm();
+
+    await user.press(getButton('Delete expense'));
+    await user.press(getButton('Delete'));
+
+    await expectSaved(api, []);
+  });
+});
