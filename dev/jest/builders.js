@@ -111,6 +111,37 @@ export const buildTravelItem = createBuilder({
   isCancelled: false,
 });
 
+const NO_HOTEL_FIELDS = { name: '', checkIn: null, checkOut: null };
+
+/** Leaves San Diego at 4:10 PM PST and lands in Tucson at 6:25 PM MST, on Friday, January 22. */
+export const buildFlight = (overrides) =>
+  buildTravelItem({
+    ...NO_HOTEL_FIELDS,
+    type: 'flight',
+    carrier: 'Southwest',
+    flightNumber: 'WN 1482',
+    departAirport: 'SAN',
+    departAt: '2027-01-23T00:10:00.000Z',
+    departTimezone: 'America/Los_Angeles',
+    arriveAirport: 'TUS',
+    arriveAt: '2027-01-23T01:25:00.000Z',
+    arriveTimezone: 'America/Phoenix',
+    ...overrides,
+  });
+
+/** From 7:00 PM on January 22 to 5:00 PM on January 25, in Tucson. */
+export const buildCar = (overrides) =>
+  buildTravelItem({
+    ...NO_HOTEL_FIELDS,
+    type: 'car',
+    company: 'Sunway Rentals',
+    pickupAt: '2027-01-23T02:00:00.000Z',
+    pickupTimezone: 'America/Phoenix',
+    dropoffAt: '2027-01-26T00:00:00.000Z',
+    dropoffTimezone: 'America/Phoenix',
+    ...overrides,
+  });
+
 export const buildReminder = createBuilder({
   tournamentId: null,
   travelItemId: null,

@@ -61,5 +61,6 @@ module.exports = {
   launchOnTournament,
   openTournament,
   openTournamentForm,
+  pickValues,
   saveTournament,
 };
