@@ -8,12 +8,12 @@ const MIN_COLUMN_WIDTH = 150;
 
 export const ScrollToFieldContext = createContext(null);
 
-export function FieldError({ message }) {
+export function FieldError({ message, style }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
-    <View style={styles.error}>
+    <View style={[styles.error, style]}>
       <Icon name="alert-circle-outline" size={16} color="danger" />
       <Text role="alert" variant="secondary" weight="medium" color="danger" style={styles.message}>
         {message}
@@ -61,7 +61,7 @@ export function FieldRow({ children: [first, second] }) {
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },
   error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
   column: { flexGrow: 1, flexShrink: 1 },
 });

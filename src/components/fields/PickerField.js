@@ -15,6 +15,7 @@ export function PickerField({
   icon,
   text,
   placeholder,
+  numberOfLines,
   isClearable = false,
   hasChevron = false,
   onOpen,
@@ -33,7 +34,11 @@ export function PickerField({
           }}
         >
           {icon ? <Icon name={icon} color="textMuted" /> : null}
-          <Text color={text ? 'text' : 'textMuted'} style={styles.text}>
+          <Text
+            color={text ? 'text' : 'textMuted'}
+            numberOfLines={numberOfLines}
+            style={styles.text}
+          >
             {text ?? placeholder}
           </Text>
           {hasChevron ? <Icon name="chevron-down" color="textMuted" /> : null}

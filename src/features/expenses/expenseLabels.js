@@ -26,11 +26,15 @@ export const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, lab
 }));
 
 /** `$80 + €30`, from the result of `sumByCurrency`. */
-export function formatTotals(totals, familyCurrency) {
+export function formatTotals(totals, familyCurrency, separator = ' + ') {
   return totals.length === 0
     ? formatMoney(0, familyCurrency)
-    : totals.map(({ cents, currency }) => formatMoney(cents, currency)).join(' + ');
+    : totals.map(({ cents, currency }) => formatMoney(cents, currency)).join(separator);
 }
+
+/** One currency a line, for the narrow amount column of a row. */
+export const formatRowTotals = (totals, familyCurrency) =>
+  formatTotals(totals, familyCurrency, '\n+ ');
 
 /** `Jan 23–25 · Tucson, AZ`. */
 export function describeTournament({ startDate, endDate, city, status }) {

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { findCurrencyLabel } from '../../../../server/src/domain/money.js';
 import { FieldError, Text } from '../../../components';
 import { spacing, typography, useTheme } from '../../../theme';
 import { getCurrencySymbol } from '../../../utils/money';
@@ -22,7 +23,9 @@ function chooseVariant(characterCount) {
 export function AmountField({ control, label, autoFocus = true }) {
   const { colors, isDark } = useTheme();
   const { field, fieldState } = useController({ control, name: 'amount' });
-  const symbol = getCurrencySymbol(useWatch({ control, name: 'currency' }));
+  const currency = useWatch({ control, name: 'currency' });
+  // A pasted amount may bring its own symbol.
+  const symbol = findCurrencyLabel(field.value) ? '' : getCurrencySymbol(currency);
   const variant = chooseVariant(symbol.length + field.value.length);
   const color = fieldState.invalid ? 'danger' : 'text';
   const textProps = { variant, maxFontSizeMultiplier: MAX_FONT_SCALE, 'aria-hidden': true };
@@ -66,7 +69,9 @@ export function AmountField({ control, label, autoFocus = true }) {
           />
         </View>
       </Pressable>
-      {fieldState.error ? <FieldError message={fieldState.error.message} /> : null}
+      {fieldState.error ? (
+        <FieldError message={fieldState.error.message} style={styles.error} />
+      ) : null}
     </View>
   );
 }
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
     paddingRight: INPUT_OVERHANG,
     marginRight: -INPUT_OVERHANG,
   },
+  error: { justifyContent: 'center' },
   invisible: { opacity: 0 },
   input: {
     position: 'absolute',

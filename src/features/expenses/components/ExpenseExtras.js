@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Pill, PillRow } from '../../../components';
 import { selectPlayers } from '../../../store';
@@ -12,16 +13,21 @@ export function ExpenseExtras({ form, playerId, isNew }) {
   const [isSplitShown, setIsSplitShown] = useState(false);
   const [isRefundShown, setIsRefundShown] = useState(form.getValues('refund') !== '');
   const siblingIds = players.map(({ id }) => id).filter((id) => id !== playerId);
-  // A split and a refund never meet: the refund would have to be divided too.
+  // A split divides only the amount, so an expense with a refund cannot be split.
   const isSplitOffered = isNew && siblingIds.length > 0 && !isSplitShown && !isRefundShown;
 
   function handleSplit() {
+    Keyboard.dismiss();
     form.setValue('siblingIds', siblingIds, { shouldDirty: true });
     setIsSplitShown(true);
   }
 
   return (
     <>
+      {isSplitShown ? (
+        <SplitField control={form.control} playerId={playerId} players={players} />
+      ) : null}
+      {isRefundShown ? <RefundField form={form} /> : null}
       <PillRow>
         <CurrencyPill control={form.control} />
         {isSplitOffered ? (
@@ -31,10 +37,6 @@ export function ExpenseExtras({ form, playerId, isNew }) {
           <Pill label="Add a refund" icon="cash-refund" onPress={() => setIsRefundShown(true)} />
         )}
       </PillRow>
-      {isSplitShown ? (
-        <SplitField control={form.control} playerId={playerId} players={players} />
-      ) : null}
-      {isRefundShown ? <RefundField form={form} /> : null}
     </>
   );
 }

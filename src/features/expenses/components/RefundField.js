@@ -16,6 +16,7 @@ export function RefundField({ form }) {
       icon="cash-refund"
       placeholder="0"
       inputMode="decimal"
+      autoFocus={form.getValues('refund') === ''}
       trailing={
         <Button
           label="Full refund"

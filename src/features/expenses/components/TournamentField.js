@@ -29,6 +29,7 @@ export function TournamentField({ control, tournaments }) {
       icon="trophy-outline"
       placeholder="None"
       hasChevron={false}
+      numberOfLines={1}
       options={options}
     />
   );

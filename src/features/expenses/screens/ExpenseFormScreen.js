@@ -12,7 +12,7 @@ import {
   TextField,
   useConfirm,
 } from '../../../components';
-import { buildDelete } from '../../../store';
+import { buildDelete, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { useRecordForm } from '../../sync/hooks/useRecordForm';
@@ -38,6 +38,7 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
   const tournaments = useSelector(selectTournamentsById);
   const [initialExpense] = useState(() => selectInitialExpense(store.getState(), params, today));
   const { playerId } = initialExpense;
+  const playerName = useSelector((state) => selectRecord(state, 'players', playerId)?.name);
   const playerTournaments = useMemo(
     () => Object.values(tournaments).filter((tournament) => tournament.playerId === playerId),
     [tournaments, playerId],
@@ -45,7 +46,12 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
 
   function handleSaved({ fields }) {
     const season = getExpenseSeason(fields, tournaments[fields.tournamentId]);
-    showToast(`Saved to the ${season} season`);
+    const shareCount = form.getValues('siblingIds').length + 1;
+    showToast(
+      shareCount > 1
+        ? `Split between ${shareCount} players`
+        : `Saved to ${playerName}’s ${season} season`,
+    );
     close();
   }
 

@@ -24,8 +24,8 @@ export function ExpensesScreen({ navigation, route }) {
   const { expenses, totals } = useFilteredExpenses(route.params);
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
-  const contentStyle = useListContentStyle({ hasAddButton: true });
   const isAllPlayers = !playerId && !tournamentId;
+  const contentStyle = useListContentStyle({ hasAddButton: !isAllPlayers });
   const scope = tournamentId
     ? tournaments[tournamentId]?.name
     : `${players[playerId]?.name ?? 'All players'} · ${season}`;
@@ -56,7 +56,7 @@ export function ExpensesScreen({ navigation, route }) {
           <EmptyState
             icon={CATEGORY_ICONS[category ?? 'other']}
             title="Nothing spent here yet"
-            message="Add an expense and it shows up here with its total."
+            message="Expenses show up here with their total once you add them."
           />
         }
         renderItem={({ item, index }) => (
@@ -65,10 +65,12 @@ export function ExpensesScreen({ navigation, route }) {
           </GroupedRow>
         )}
       />
-      <AddButton
-        label="Add expense"
-        onPress={() => navigation.navigate('ExpenseForm', { tournamentId, category })}
-      />
+      {isAllPlayers ? null : (
+        <AddButton
+          label="Add expense"
+          onPress={() => navigation.navigate('ExpenseForm', { tournamentId, category })}
+        />
+      )}
     </Screen>
   );
 }

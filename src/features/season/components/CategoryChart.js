@@ -61,5 +61,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   currencies: { flexShrink: 1 },
-  bars: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, paddingHorizontal: '1%' },
+  bars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
 });

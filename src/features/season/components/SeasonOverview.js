@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AddButton, GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
-import { formatTotals } from '../../expenses/expenseLabels';
+import { formatRowTotals, formatTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
 import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { useBudget } from '../hooks/useBudget';
@@ -30,6 +30,15 @@ export function SeasonOverview({ player, season }) {
   const isEmpty = !hasExpenses && !budget;
   const contentStyle = useListContentStyle({ hasAddButton: !isEmpty });
 
+  if (isEmpty) {
+    return (
+      <ScrollView contentContainerStyle={contentStyle} refreshControl={refreshControl}>
+        <EmptySeason player={player} season={season} />
+        <AllPlayersRow season={season} />
+      </ScrollView>
+    );
+  }
+
   const expandAction = {
     label: isExpanded ? 'Show fewer' : 'See all',
     onPress: () => setIsExpanded(!isExpanded),
@@ -46,7 +55,7 @@ export function SeasonOverview({ player, season }) {
       renderRow: ({ tournament, totals }) => (
         <TournamentTotalRow
           tournament={tournament}
-          totalText={formatTotals(totals, familyCurrency)}
+          totalText={formatRowTotals(totals, familyCurrency)}
         />
       ),
     },
@@ -57,15 +66,11 @@ export function SeasonOverview({ player, season }) {
       data: summary.unassigned.expenses,
       renderRow: (expense) => <ExpenseRow expense={expense} />,
     },
-  ].filter(({ data }) => !isEmpty && data.length > 0);
+  ].filter(({ data }) => data.length > 0);
 
   const header = (
     <View style={styles.header}>
-      {isEmpty ? (
-        <EmptySeason player={player} season={season} />
-      ) : (
-        <SeasonTotalCard summary={summary} budget={budget} filter={filter} />
-      )}
+      <SeasonTotalCard summary={summary} budget={budget} filter={filter} />
       {hasExpenses ? <CategoryChart summary={summary} filter={filter} /> : null}
       <AllPlayersRow season={season} />
     </View>
@@ -93,9 +98,7 @@ export function SeasonOverview({ player, season }) {
           </GroupedRow>
         )}
       />
-      {isEmpty ? null : (
-        <AddButton label="Add expense" onPress={() => navigation.navigate('ExpenseForm')} />
-      )}
+      <AddButton label="Add expense" onPress={() => navigation.navigate('ExpenseForm')} />
     </>
   );
 }

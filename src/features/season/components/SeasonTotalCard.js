@@ -24,7 +24,7 @@ export function SeasonTotalCard({ summary, budget, filter }) {
         />
       ) : null}
       <View style={styles.footer}>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" style={styles.footerText}>
           {formatCount(summary.tournamentCount, 'tournaments')}
         </Text>
         <Touchable
@@ -36,7 +36,7 @@ export function SeasonTotalCard({ summary, budget, filter }) {
             variant={status ? 'secondary' : 'label'}
             color={buttonColor}
             isTabular
-            style={styles.budgetText}
+            style={styles.footerText}
           >
             {status?.text ?? 'Set a budget'}
           </Text>
@@ -44,7 +44,7 @@ export function SeasonTotalCard({ summary, budget, filter }) {
         </Touchable>
       </View>
       {status?.hasOtherCurrencies ? (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.note}>
           {`The budget counts spending in ${budget.currency} only.`}
         </Text>
       ) : null}
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
   },
-  budgetText: { flexShrink: 1 },
+  footerText: { flexShrink: 1, paddingVertical: spacing.sm },
+  note: { marginTop: spacing.xs },
   badge: { marginTop: spacing.sm },
 });

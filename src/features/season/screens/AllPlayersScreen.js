@@ -11,7 +11,7 @@ import {
 import { selectPlayers } from '../../../store';
 import { formatCount } from '../../../utils/formatCount';
 import { TotalCard } from '../../expenses/components/TotalCard';
-import { formatTotals } from '../../expenses/expenseLabels';
+import { formatRowTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
 import { getBudgetStatus } from '../budgetRules';
 import { CategoryChart } from '../components/CategoryChart';
@@ -30,7 +30,7 @@ function PlayerTotalRow({ player: { id, name, colorIndex }, season }) {
       subtitle={
         budget ? getBudgetStatus(budget, totals).text : formatCount(tournamentCount, 'tournaments')
       }
-      value={formatTotals(totals, familyCurrency)}
+      value={formatRowTotals(totals, familyCurrency)}
     />
   );
 }
