@@ -7,6 +7,7 @@ const {
   readDeviceState,
   setServerReachable,
 } = require('./support/phone');
+const { launchOnTournament } = require('./support/tournamentForm');
 
 const HOUR_MS = 3_600_000;
 const WITHOUT_TOKEN = { pushMode: 'none' };
@@ -155,6 +156,17 @@ test('a custom reminder is added and cancelled', async ({ page, account }) => {
   await expect
     .poll(() => account.listRecords('reminders'))
     .toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('a custom reminder is added from its tournament', async ({ page, account }) => {
+  const tournament = await launchOnTournament(page, account);
+
+  await addCustomReminder(page, 'Restring');
+
+  await expect(page.getByRole('button', { name: 'Cancel Restring' })).toBeVisible();
+  await expect
+    .poll(() => account.listRecords('reminders'))
+    .toMatchObject([{ tournamentId: tournament.id }]);
 });
 
 test('tapping a notification opens its tournament', async ({ page, account }) => {

@@ -2,6 +2,7 @@ const { createAccount, getInstantInHours } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
 const { launchApp, setServerReachable } = require('../support/phone');
+const { openTournament } = require('../support/tournamentForm');
 
 const LONG_TITLE =
   'Ask the stringer whether the backup racquets can be ready before we leave on Thursday';
@@ -61,4 +62,11 @@ test('long text, permission denied, offline and sent', async ({ page, account })
 test('view-only', async ({ page }) => {
   await openReminders(page, await createAccount('sam@example.com'));
   await captureScreen(page, 'reminders-view-only');
+});
+
+test('section of a tournament', async ({ page }) => {
+  await launchApp(page, { account: await createAccount('dana@example.com') });
+  await openTournament(page, 'Desert Winter Open');
+  await page.getByText('Free cancellation reminder').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reminders-tournament-section');
 });

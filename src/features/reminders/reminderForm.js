@@ -1,5 +1,6 @@
 import { validateCustomReminder } from '../../../server/src/domain/reminders';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
+import { buildRecordSchema } from '../sync/buildRecordSchema';
 
 const MESSAGES = {
   title: { required: 'Say what to remind you of' },
@@ -21,12 +22,8 @@ export const convertToFields = ({ title, fireAt }, timezone) => ({
   fireAt: fireAt && convertToInstant(fireAt, timezone),
 });
 
-/** A react-hook-form resolver over the rules that the server applies. */
-export function createResolver(timezone) {
-  return (values) => {
-    const errors = validateCustomReminder(convertToFields(values, timezone), Date.now())
-      .map(describeFieldError)
-      .map(({ name, message }) => [name, { type: 'validate', message }]);
-    return { values: errors.length > 0 ? {} : values, errors: Object.fromEntries(errors) };
-  };
-}
+export const buildSchema = (timezone) =>
+  buildRecordSchema(
+    (values) => validateCustomReminder(convertToFields(values, timezone), Date.now()),
+    describeFieldError,
+  );

@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import {
@@ -12,12 +13,7 @@ import { selectActivePlayerId, selectPlayers, selectRecord } from '../../../stor
 import { useToday } from '../../../utils/clock';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { useRecordForm } from '../../sync/hooks/useRecordForm';
-import {
-  convertToFields,
-  convertToValues,
-  createResolver,
-  describeFieldError,
-} from '../reminderForm';
+import { buildSchema, convertToFields, convertToValues, describeFieldError } from '../reminderForm';
 
 export function ReminderFormScreen({ navigation, route: { params = {} } }) {
   const { timezone } = useTimeFormat();
@@ -32,7 +28,7 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
     collection: 'reminders',
     recordId: params.reminderId,
     rejectedWriteKey: params.rejectedWriteKey,
-    resolver: createResolver(timezone),
+    resolver: yupResolver(buildSchema(timezone)),
     describeFieldError,
     toValues: (reminder) => ({
       ...convertToValues(reminder, timezone),

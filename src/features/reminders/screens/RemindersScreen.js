@@ -14,7 +14,7 @@ import {
 import { selectAccess, selectActivePlayerId } from '../../../store';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
-import { useRefresh } from '../../sync/hooks/useRefresh';
+import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { PermissionBanner } from '../components/PermissionBanner';
 import { ReminderRow } from '../components/ReminderRow';
 import { listScheduledRows, listSentRows } from '../reminderRows';
@@ -35,7 +35,7 @@ export function RemindersScreen({ navigation }) {
   const hasPlayer = useSelector(selectActivePlayerId) !== null;
   const hasAddButton = hasPlayer && !isViewOnly;
   const now = useNow();
-  const { isRefreshing, refresh } = useRefresh();
+  const refreshControl = useRefreshControl();
   const contentStyle = useListContentStyle({ hasAddButton });
 
   const scheduledRows = useMemo(() => listScheduledRows(records, now), [now, records]);
@@ -79,8 +79,7 @@ export function RemindersScreen({ navigation }) {
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyState {...EMPTY_TEXT[filter]} />}
         contentContainerStyle={contentStyle}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        refreshControl={refreshControl}
       />
       {hasAddButton ? (
         <AddButton label="Add reminder" onPress={() => navigation.navigate('ReminderForm')} />
