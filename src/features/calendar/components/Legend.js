@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Text } from '../../../components';
+import { selectPlayers } from '../../../store';
+import { spacing } from '../../../theme';
+import { DeadlineDot, SpanSegment } from './marks';
+
+function LegendItem({ label, children }) {
+  return (
+    <View style={styles.item}>
+      {children}
+      <Text variant="caption" color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Hidden from screen readers: each day's label already names its players. */
+export function Legend() {
+  const players = useSelector(selectPlayers);
+  return (
+    <View aria-hidden style={styles.legend}>
+      {players.map((player) => (
+        <LegendItem key={player.id} label={player.name}>
+          <View style={styles.swatch}>
+            <SpanSegment player={player} isStart isEnd />
+          </View>
+        </LegendItem>
+      ))}
+      <LegendItem label="Deadline">
+        <DeadlineDot />
+      </LegendItem>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  swatch: { width: spacing.xl, marginHorizontal: -spacing.xs },
+  label: { flexShrink: 1 },
+});

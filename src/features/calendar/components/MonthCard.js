@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Card, Text } from '../../../components';
+import { selectCollection } from '../../../store';
+import { spacing } from '../../../theme';
+import { useConflictDismissals } from '../../tournaments/hooks/useConflictDismissals';
+import { getMonth, listWeekdayNames } from '../months';
+import { DayCell } from './DayCell';
+import { Legend } from './Legend';
+import { MonthSwiper } from './MonthSwiper';
+
+function WeekdayInitials({ firstWeekday }) {
+  return (
+    <View aria-hidden style={styles.row}>
+      {listWeekdayNames(firstWeekday).map((name) => (
+        <Text key={name} variant="caption" color="textMuted" align="center" style={styles.initial}>
+          {name[0]}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, onStep }) {
+  const players = useSelector((state) => selectCollection(state, 'players'));
+  const { isDismissed } = useConflictDismissals();
+  const month = getMonth(selectedDate);
+
+  // Keyed by position, so that a change of month updates the 42 cells and mounts none.
+  return (
+    <Card style={styles.card}>
+      <WeekdayInitials firstWeekday={firstWeekday} />
+      <MonthSwiper month={month} onStep={onStep}>
+        {weeks.map((days, weekIndex) => (
+          <View key={weekIndex} style={styles.row}>
+            {days.map((day, dayIndex) => (
+              <DayCell
+                key={dayIndex}
+                day={day}
+                players={players}
+                isInMonth={getMonth(day.date) === month}
+                isToday={day.date === today}
+                isSelected={day.date === selectedDate}
+                hasConflict={!day.conflicts.every(isDismissed)}
+                onSelect={onSelect}
+              />
+            ))}
+          </View>
+        ))}
+      </MonthSwiper>
+      <Legend />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  row: { flexDirection: 'row' },
+  initial: { flex: 1, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ScrollScreen, Section } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { useToday } from '../../../utils/clock';
+import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
+import { DayEvents } from '../components/DayEvents';
+import { EmptyDay } from '../components/EmptyDay';
+import { MonthCard } from '../components/MonthCard';
+import { MonthHeader } from '../components/MonthHeader';
+import { useMonthGrid } from '../hooks/useMonthGrid';
+import { addMonths, formatDayTitle, formatMonth, getMonth } from '../months';
+
+export function CalendarScreen() {
+  const firstWeekday = useServices().locale.getFirstWeekday();
+  const refreshControl = useRefreshControl();
+  const today = useToday();
+  // While it is null the selection follows today, also past midnight.
+  const [chosenDate, setChosenDate] = useState(null);
+  const selectedDate = chosenDate ?? today;
+  const month = getMonth(selectedDate);
+  const weeks = useMonthGrid(month, firstWeekday);
+  const day = weeks.flat().find(({ date }) => date === selectedDate);
+  const hasEvents = day.tournaments.length > 0 || day.deadlines.length > 0;
+  const todayAction = { label: 'Today', onPress: () => setChosenDate(null) };
+
+  function stepMonth(monthCount) {
+    const nextMonth = addMonths(month, monthCount);
+    setChosenDate(nextMonth === getMonth(today) ? null : `${nextMonth}-01`);
+    AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth));
+  }
+
+  return (
+    <ScrollScreen
+      header={<MonthHeader month={month} onStep={stepMonth} />}
+      refreshControl={refreshControl}
+    >
+      <MonthCard
+        weeks={weeks}
+        firstWeekday={firstWeekday}
+        today={today}
+        selectedDate={selectedDate}
+        onSelect={setChosenDate}
+        onStep={stepMonth}
+      />
+      <Section
+        title={formatDayTitle(selectedDate)}
+        action={selectedDate === today ? null : todayAction}
+      >
+        {hasEvents ? <DayEvents day={day} /> : <EmptyDay date={selectedDate} />}
+      </Section>
+    </ScrollScreen>
+  );
+}
