@@ -1,4 +1,5 @@
 import { AssistantScreen } from '../features/assistant/screens/AssistantScreen';
+import { CalendarScreen } from '../features/calendar/screens/CalendarScreen';
 import { MoreScreen } from '../features/more/screens/MoreScreen';
 import { SeasonScreen } from '../features/season/screens/SeasonScreen';
 import { TournamentsScreen } from '../features/tournaments/screens/TournamentsScreen';
@@ -7,6 +8,7 @@ import { TournamentsScreen } from '../features/tournaments/screens/TournamentsSc
 export const TABS = [
   { name: 'Tournaments', component: TournamentsScreen },
   { name: 'Season', component: SeasonScreen },
+  { name: 'Calendar', component: CalendarScreen },
   { name: 'Assistant', component: AssistantScreen },
   { name: 'More', component: MoreScreen },
 ];

@@ -1,7 +1,8 @@
 import moment from 'moment';
 import { formatDayInFull } from './months';
 
-const countDays = (startDate, endDate) => moment.utc(endDate).diff(moment.utc(startDate), 'days') + 1;
+const countDays = (startDate, endDate) =>
+  moment.utc(endDate).diff(moment.utc(startDate), 'days') + 1;
 
 /** `Day 1 of 3`. */
 export function formatDayNumber({ startDate, endDate }, date) {

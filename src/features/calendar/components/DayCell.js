@@ -14,7 +14,9 @@ function getNumberStyle({ isSelected, isInMonth }) {
   if (isSelected) {
     return { color: 'onAccent', weight: 'bold' };
   }
-  return isInMonth ? { color: 'text', weight: 'semiBold' } : { color: 'textMuted', weight: 'regular' };
+  return isInMonth
+    ? { color: 'text', weight: 'semiBold' }
+    : { color: 'textMuted', weight: 'regular' };
 }
 
 export const DayCell = memo(function DayCellContent({
@@ -35,10 +37,7 @@ export const DayCell = memo(function DayCellContent({
       onPress={() => onSelect(day.date)}
     >
       <View style={[styles.circle, isSelected && styles.selected, isToday && styles.today]}>
-        <Text
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          {...getNumberStyle({ isSelected, isInMonth })}
-        >
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...getNumberStyle({ isSelected, isInMonth })}>
           {getDateParts(day.date).day}
         </Text>
       </View>
