@@ -1,15 +1,8 @@
-const { generateEmail, getDateInDays, listMail } = require('./support/api');
+const { generateEmail, getDateInDays } = require('./support/api');
 const { expect, test } = require('./support/fixtures');
 const { launchApp } = require('./support/phone');
 const { fillPlayerForm } = require('./support/players');
-
-async function signInWithEmailedCode(page, email) {
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await expect.poll(() => listMail(email)).toHaveLength(1);
-  const [{ text }] = await listMail(email);
-  await page.getByRole('textbox', { name: 'Code' }).fill(text.match(/\b\d{6}\b/)[0]);
-}
+const { signInWithEmailedCode } = require('./support/signIn');
 
 test('acceptance check 1: a new account creates a player and sees no tournaments yet', async ({
   page,

@@ -33,12 +33,14 @@ export function buildAccount({ user: userFields, family: familyFields, ...overri
     subscriptionExpiresAt: null,
     ...familyFields,
   };
+  const self = { userId: user.id, displayName: user.displayName, role, email: user.email };
+  const owner = { userId: family.ownerUserId, displayName: 'Pat', role: 'owner' };
   return {
     user,
     family,
     role,
     access: 'full',
-    members: [{ userId: user.id, displayName: user.displayName, role, email: user.email }],
+    members: role === 'owner' ? [self] : [owner, self],
     invites: [],
     receivedInvites: [],
     calendarFeeds: [],

@@ -1,0 +1,143 @@
+const { createAccount, generateEmail } = require('./support/api');
+const {
+  addExpense,
+  createTournamentToday,
+  expectSeasonTotal,
+  openSeason,
+} = require('./support/expenses');
+const { addMember, createInvite, lapseSubscription, openFromMore } = require('./support/family');
+const { expect, test } = require('./support/fixtures');
+const { dispatchDeviceEvent, launchApp, readDeviceState } = require('./support/phone');
+const { signInWithEmailedCode } = require('./support/signIn');
+
+// Another phone's change arrives with the next 15-second poll.
+const AFTER_POLL = { timeout: 45_000 };
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function expectViewOnly(page) {
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByRole('button', { name: /^Desert Winter Open/ }).first()).toBeVisible();
+  await openSeason(page);
+  await expect(page.getByText(/You’ll see season costs once/)).toBeVisible();
+  await expect(getButton(page, 'Add expense')).toBeHidden();
+}
+
+test('acceptance check 6: a member is view-only until the owner subscribes, and a lapse removes no data', async ({
+  page,
+  secondPhone,
+  account,
+}) => {
+  test.slow();
+  const memberEmail = generateEmail();
+  await createTournamentToday(account, await account.createPlayer());
+  await launchApp(page, { account });
+  await openFromMore(page, 'Family');
+  await getButton(page, 'Invite someone').click();
+  await page.getByLabel('Their e-mail').fill(memberEmail);
+  await getButton(page, 'Send invite').click();
+  await getButton(page, 'Done').click();
+
+  await launchApp(secondPhone);
+  await signInWithEmailedCode(secondPhone, memberEmail);
+  await getButton(secondPhone, 'Join family').click();
+  await expectViewOnly(secondPhone);
+
+  await getButton(page, 'Subscribe').click();
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  await expect(secondPhone.getByText(/You have full access/)).toBeVisible(AFTER_POLL);
+  await openSeason(secondPhone);
+  await addExpense(secondPhone, { amount: '42', category: 'Food' });
+  await expectSeasonTotal(secondPhone, '$42');
+  await expect.poll(() => account.listRecords('expenses')).toHaveLength(1);
+
+  await lapseSubscription(account);
+  await expect(secondPhone.getByText(/The subscription ended/)).toBeVisible(AFTER_POLL);
+  await expectViewOnly(secondPhone);
+  await page.reload();
+  await openSeason(page);
+  await expectSeasonTotal(page, '$42');
+});
+
+test('shares a pending invite again', async ({ page, account }) => {
+  await account.createPlayer();
+  const { url } = await createInvite(account);
+  await launchApp(page, { account });
+  await openFromMore(page, 'Family');
+
+  await page.getByRole('button', { name: /^Share invite/ }).click();
+
+  const [{ message }] = await readDeviceState(page, 'sharedTexts');
+  expect(message).toContain(url);
+});
+
+test('joins from a link that launches the app', async ({ page, account }) => {
+  await account.createPlayer();
+  const { code, email } = await createInvite(account);
+  await launchApp(page, {
+    account: await createAccount(email),
+    url: `changeover://invites/${code}`,
+  });
+
+  await getButton(page, 'Join family').click();
+
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});
+
+test('keeps a link that arrives while signed out', async ({ page, account }) => {
+  const { code } = await createInvite(account);
+  await launchApp(page);
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await dispatchDeviceEvent(page, 'openurl', `changeover://invites/${code}`);
+
+  await signInWithEmailedCode(page, generateEmail());
+  await getButton(page, 'Join family').click();
+
+  await expect(page.getByText(/sent to a different address/)).toBeVisible();
+});
+
+test("clears a removed member's phone", async ({ page, secondPhone, account }) => {
+  await account.createPlayer();
+  const member = await addMember(account);
+  await launchApp(secondPhone, { account: member });
+  await expect(secondPhone.getByRole('tab', { name: 'More' })).toBeVisible();
+  await launchApp(page, { account });
+  await openFromMore(page, 'Family');
+
+  await page.getByRole('button', { name: member.email }).click();
+  await getButton(page, 'Remove from family').click();
+  await getButton(page, 'Remove').click();
+
+  await expect(secondPhone.getByText('Who’s playing?')).toBeVisible(AFTER_POLL);
+});
+
+test('picks up a purchase whose confirmation was lost at the next launch', async ({
+  page,
+  account,
+}) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openFromMore(page, 'Subscription');
+  await page.route('**/v1/subscription', (route) => route.abort(), { times: 1 });
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  await expect(page.getByText(/couldn’t confirm your purchase/)).toBeVisible();
+
+  await page.reload();
+  await openFromMore(page, 'Subscription');
+
+  await expect(page.getByRole('heading', { name: 'Everyone has full access' })).toBeVisible();
+});
+
+test('deletes the account of a user who has no player', async ({ page, account }) => {
+  await launchApp(page, { account });
+  await getButton(page, 'Settings').click();
+
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete everything').click();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(account.request('GET', '/v1/sync')).rejects.toThrow('401');
+});

@@ -1,0 +1,96 @@
+import { readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { parse } from 'yaml';
+import { ACCESS_TABLE, CALLERS, OK } from '../../../test/accessTable.js';
+import { populateFamily } from '../../../test/populateFamily.js';
+import { useAiTestServer } from '../../../test/useAiTestServer.js';
+
+const OUTSIDERS = ['signedOut', 'otherFamily', 'removedMember'];
+const SERVER_DIRECTORY = new URL('../../../', import.meta.url);
+
+const readYaml = (path) => parse(readFileSync(new URL(path, SERVER_DIRECTORY), 'utf8'));
+
+function listOperations() {
+  return Object.entries(readYaml('openapi.yaml').paths).flatMap(([path, pathItem]) => {
+    const methods = pathItem.$ref ? readYaml(pathItem.$ref).paths[path] : pathItem;
+    return Object.entries(methods)
+      .filter(([key]) => key !== 'parameters')
+      .map(([method, { operationId }]) => ({ operationId, method, path }));
+  });
+}
+
+const OPERATIONS = listOperations();
+const server = useAiTestServer();
+
+async function addMember(owner) {
+  const member = await server.addMember(owner);
+  await member.patch('/v1/me', { hasAiConsent: true });
+  return member;
+}
+
+const CALLER_FACTORIES = {
+  signedOut: () => server.anonymous,
+  otherFamily: () => server.signInWithConsent(),
+  async removedMember({ owner }) {
+    const member = await addMember(owner);
+    await owner.delete(`/v1/members/${member.userId}`).expect(204);
+    return member;
+  },
+  viewOnlyMember: ({ owner }) => addMember(owner),
+  fullMember: ({ owner }) => addMember(owner),
+  owner: ({ owner }) => owner,
+};
+
+const getRevision = async ({ owner }) =>
+  (await server.db('families').where({ id: owner.familyId }).first('revision'))?.revision;
+
+async function callOperation({ operationId, method, path }, caller, family) {
+  const client = await CALLER_FACTORIES[caller](family);
+  // A subscription must not let outsiders in, so only the view-only member goes without one.
+  const expiresAt = caller === 'viewOnlyMember' ? null : '2027-06-01T00:00:00Z';
+  await server.setSubscription(family.owner, expiresAt);
+  const { params, query, body, fields } = await ACCESS_TABLE[operationId].buildRequest(
+    family,
+    server,
+  );
+  const revision = await getRevision(family);
+
+  const url = path.replace(/{(\w+)}/g, (_match, name) => params[name]);
+  const request = client[method](url, body).query(query ?? {});
+  const { status, ok, text } = await (fields ? request.field(fields) : request);
+
+  const familyIds = [family.owner.familyId, ...Object.values(family.ids)];
+  return {
+    status: ok ? OK : status,
+    hasChangedFamily: (await getRevision(family)) !== revision,
+    hasReadFamily: ok && familyIds.some((id) => text.includes(id)),
+  };
+}
+
+it('has a row for every operation in openapi.yaml, and no other', () => {
+  const operationIds = OPERATIONS.map(({ operationId }) => operationId);
+
+  expect(Object.keys(ACCESS_TABLE).sort()).toEqual(operationIds.sort());
+});
+
+it.each(OPERATIONS)('$method $path answers each caller as its row says', async (operation) => {
+  const { statuses, isSecretUrl } = ACCESS_TABLE[operation.operationId];
+  const actual = {};
+  const expected = {};
+  let family = null;
+
+  for (const [index, caller] of CALLERS.entries()) {
+    family ??= await populateFamily(server);
+    actual[caller] = await callOperation(operation, caller, family);
+    const isKeptOut = !isSecretUrl && (OUTSIDERS.includes(caller) || statuses[index] !== OK);
+    expected[caller] = {
+      status: statuses[index],
+      ...(isKeptOut && { hasChangedFamily: false, hasReadFamily: false }),
+    };
+    if (actual[caller].hasChangedFamily) {
+      family = null;
+    }
+  }
+
+  expect(actual).toMatchObject(expected);
+});

@@ -1,0 +1,104 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAccount, buildPlayer } from '../../../dev/jest/builders';
+import { createProblem } from '../../../dev/jest/createFakeApi';
+import { renderScreen } from '../../../dev/jest/render';
+import { selectThemePreference } from '../../store';
+
+const renderSettings = (account) =>
+  renderScreen('Settings', { account, records: { players: [buildPlayer()] } });
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+const expectPatch = (api, url, data) =>
+  waitFor(() => expect(api.requests).toContainEqual(expect.objectContaining({ url, data })));
+
+it.each([
+  ['Notifications', 'notifyByPush'],
+  ['E-mail', 'notifyByEmail'],
+  ['Entry deadlines', 'remindEntry'],
+  ['Withdrawal deadlines', 'remindWithdrawal'],
+  ['Final reminder', 'remindFinal'],
+  ['Free cancellation', 'remindCancellation'],
+  ['Custom reminders', 'remindCustom'],
+  ['AI features', 'hasAiConsent'],
+])('switches %s off', async (title, field) => {
+  const { api, user } = await renderSettings(buildAccount({ user: { hasAiConsent: true } }));
+
+  await user.press(screen.getByText(title));
+
+  await expectPatch(api, '/v1/me', { [field]: false });
+});
+
+it('saves the trimmed name', async () => {
+  const { api, user } = await renderSettings();
+
+  await user.press(getButton(/^Edit your name/));
+  await user.paste(screen.getByLabelText('Name'), ' Dana R ');
+  await user.press(getButton('Save name'));
+
+  await expectPatch(api, '/v1/me', { displayName: 'Dana R' });
+});
+
+it('saves the theme', async () => {
+  const { store, user } = await renderSettings();
+
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(selectThemePreference(store.getState())).toBe('dark');
+});
+
+it.each([
+  ['Currency', /EUR/, { currency: 'EUR' }],
+  ['Time zone', /Eastern/, { timezone: 'America/New_York' }],
+])("saves the family's %s", async (title, option, fields) => {
+  const { api, user } = await renderSettings();
+
+  await user.press(screen.getByText(title));
+  await user.press(screen.getByRole('radio', { name: option }));
+
+  await expectPatch(api, '/v1/family', fields);
+});
+
+it("hides the family's settings from a view-only member", async () => {
+  await renderSettings(buildAccount({ role: 'member', access: 'calendar' }));
+
+  expect(screen.queryByText('Currency')).toBeNull();
+});
+
+describe('deleting the account', () => {
+  it('warns that the subscription must be cancelled separately', async () => {
+    const { user } = await renderSettings();
+
+    await user.press(getButton('Delete account'));
+
+    expect(screen.getByText(/cancel it separately/)).toBeOnTheScreen();
+  });
+
+  it('returns a member to sign-in', async () => {
+    const { api, user } = await renderSettings(buildAccount({ role: 'member' }));
+    api.on('delete', '/v1/me', () => null);
+
+    await user.press(getButton('Delete account'));
+    await user.press(getButton('Delete my account'));
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('reports a failure', async () => {
+    const { api, user } = await renderSettings();
+    api.failNext('delete', '/v1/me', createProblem(503, 'database_unavailable'));
+
+    await user.press(getButton('Delete account'));
+    await user.press(getButton('Delete everything'));
+
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  });
+
+  it('is disabled while offline', async () => {
+    const { services } = await renderSettings();
+
+    await act(async () => services.connectivity.emit(false));
+
+    expect(getButton('Delete account')).toBeDisabled();
+  });
+});

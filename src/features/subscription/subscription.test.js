@@ -1,0 +1,136 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAccount, buildPlayer } from '../../../dev/jest/builders';
+import { createProblem } from '../../../dev/jest/createFakeApi';
+import { createTestDevice } from '../../../dev/jest/createTestDevice';
+import { renderScreen } from '../../../dev/jest/render';
+import { startTestStore } from '../../../dev/jest/startTestStore';
+import { pullChanges } from '../../store';
+import { addSubscriptionListeners } from './listeners';
+
+const ACTIVE = { subscriptionActive: true, subscriptionExpiresAt: '2099-01-10T20:00:00.000Z' };
+
+const rejectCall = () => Promise.reject(new Error('The store failed'));
+const listSubmissions = (api) => api.requests.filter(({ url }) => url === '/v1/subscription');
+
+function createDevice({ billing, account = buildAccount() } = {}) {
+  const device = createTestDevice({ account, records: { players: [buildPlayer()] } });
+  Object.assign(device.services.billing, billing);
+  device.api.on('put', '/v1/subscription', () =>
+    device.api.setAccount({ ...account, family: { ...account.family, ...ACTIVE } }),
+  );
+  return device;
+}
+
+const renderPaywall = (options) => renderScreen('Paywall', { device: createDevice(options) });
+const pressSubscribe = (user) => user.press(screen.getByRole('button', { name: /^Subscribe for/ }));
+const pressRestore = (user) => user.press(screen.getByRole('button', { name: 'Restore purchase' }));
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+describe('the offer', () => {
+  it('is a skeleton while it loads', async () => {
+    await renderPaywall({ billing: { getOffer: () => new Promise(() => {}) } });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('can be loaded again after a failure', async () => {
+    const getOffer = jest
+      .fn(async () => ({ price: '€5', period: 'month' }))
+      .mockImplementationOnce(rejectCall);
+    const { user } = await renderPaywall({ billing: { getOffer } });
+
+    await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+    await expectText('€5 a month');
+  });
+
+  it('can be unavailable', async () => {
+    await renderPaywall({ billing: { getOffer: async () => null } });
+
+    await expectText(/aren’t available yet/);
+  });
+
+  it('is not shown to a member', async () => {
+    await renderPaywall({ account: buildAccount({ role: 'member', access: 'calendar' }) });
+
+    expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
+  });
+});
+
+describe('a purchase', () => {
+  it.each([
+    ['succeeds', async () => ({ receipt: 'receipt' }), 'Everyone has full access'],
+    ['is cancelled', async () => ({ receipt: null }), /You weren’t charged/],
+    ['fails', rejectCall, /Check your payment method/],
+  ])('says when it %s', async (_title, purchase, text) => {
+    const { user } = await renderPaywall({ billing: { purchase } });
+
+    await pressSubscribe(user);
+
+    await expectText(text);
+  });
+
+  it('says when the receipt serves another family', async () => {
+    const { api, user } = await renderPaywall();
+    api.failNext('put', '/v1/subscription', createProblem(409, 'receipt_in_use'));
+
+    await pressSubscribe(user);
+
+    await expectText(/Sign in with the address that bought/);
+  });
+
+  it('cannot be repeated while it is unconfirmed', async () => {
+    const { api, user } = await renderPaywall();
+    api.failNext('put', '/v1/subscription', createProblem(503, 'store_unavailable'));
+
+    await pressSubscribe(user);
+
+    await expectText(/Don’t buy it again/);
+    expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
+  });
+
+  it('is submitted after the paywall has closed', async () => {
+    let finishPurchase;
+    const purchase = () =>
+      new Promise((resolve) => {
+        finishPurchase = resolve;
+      });
+    const { api, navigation, user } = await renderPaywall({ billing: { purchase } });
+    await pressSubscribe(user);
+    await act(async () => navigation.goBack());
+
+    await act(async () => finishPurchase({ receipt: 'receipt' }));
+
+    await waitFor(() => expect(listSubmissions(api)).toHaveLength(1));
+  });
+});
+
+it.each([
+  ['receipt', /Your subscription is back/],
+  [null, /no active subscription/],
+])('reports a restore whose receipt is %s', async (receipt, text) => {
+  const { user } = await renderPaywall({ billing: { restore: async () => ({ receipt }) } });
+
+  await pressRestore(user);
+
+  await expectText(text);
+});
+
+describe('at launch', () => {
+  async function launch(account) {
+    const billing = { getStatus: async () => ({ receipt: 'receipt' }) };
+    const device = createDevice({ billing, account });
+    const { store } = await startTestStore({ device, listeners: [addSubscriptionListeners] });
+    await store.dispatch(pullChanges());
+    await store.dispatch(pullChanges());
+    return device.api;
+  }
+
+  it("sends the owner's receipt once", async () => {
+    expect(listSubmissions(await launch())).toMatchObject([{ data: { receipt: 'receipt' } }]);
+  });
+
+  it("does not send a member's receipt", async () => {
+    expect(listSubmissions(await launch(buildAccount({ role: 'member' })))).toEqual([]);
+  });
+});
