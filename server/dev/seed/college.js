@@ -1,10 +1,13 @@
+import { v5 as uuidV5 } from 'uuid';
 import { addDays } from '../../src/domain/dates.js';
 import {
   coachContactResource,
+  collegeStepResource,
   ratingResource,
 } from '../../src/features/college/collegeResources.js';
 import { seedRecords } from './support.js';
 
+const DONE_STEP_KEYS = ['track_rating', 'plan_core_courses'];
 const RATING_INTERVAL_DAYS = 60;
 
 // Newest first.
@@ -21,6 +24,13 @@ export async function seedCollege(write, { today, players }) {
       return { playerId, system, value, recordedOn };
     }),
   );
+  const steps = DONE_STEP_KEYS.map((stepKey) => ({
+    id: uuidV5(stepKey, playerId),
+    playerId,
+    stepKey,
+    done: true,
+  }));
+  await seedRecords(write, collegeStepResource, steps);
   await seedRecords(write, ratingResource, ratings);
   await seedRecords(write, coachContactResource, [
     {
@@ -37,6 +47,14 @@ export async function seedCollege(write, { today, players }) {
       coachName: 'Coach Whitman',
       contactedOn: addDays(today, -176),
       method: 'camp',
+    },
+    {
+      playerId,
+      school: 'Lakeside University',
+      coachName: 'Coach Alvarez',
+      contactedOn: addDays(today, -190),
+      method: 'camp',
+      notes: 'Three-day summer camp. Liked the team and the indoor courts.',
     },
   ]);
 }

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { ListRow, Text } from '../../../components';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { CONTACT_METHODS, formatContact } from '../contactRules';
+
+const MAX_NOTE_LINES = 4;
+
+export const ContactRow = memo(function ContactRow({ item: contact }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={CONTACT_METHODS[contact.method].icon}
+      title={formatContact(contact)}
+      subtitle={contact.coachName}
+      onPress={() => navigation.navigate('CoachContactForm', { contactId: contact.id })}
+    >
+      {contact.notes ? (
+        <Text variant="secondary" numberOfLines={MAX_NOTE_LINES}>
+          {contact.notes}
+        </Text>
+      ) : null}
+      <WaitingToSync id={contact.id} />
+    </ListRow>
+  );
+});

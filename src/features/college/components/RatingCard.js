@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { RATING_SYSTEMS } from '../../../../server/src/domain/ratings.js';
+import { Badge, Card, PillGroup, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { formatRatingValue, SYSTEM_LABELS, toSystemOption } from '../ratingLabels';
+import { getRatingChange } from '../ratingTrend';
+import { setRatingSystem } from '../selectors';
+import { RatingChart } from './RatingChart';
+
+function ChangeBadge({ ratings }) {
+  const change = getRatingChange(ratings);
+  // Hidden from screen readers, for which the chart's description states the change in words.
+  return change ? (
+    <View aria-hidden>
+      <Badge
+        label={change.amount}
+        icon={change.isBetter ? 'arrow-up' : 'arrow-down'}
+        tone={change.isBetter ? 'success' : 'neutral'}
+      />
+    </View>
+  ) : null;
+}
+
+/** `history` comes from `selectRatingHistory` and has at least one rating. */
+export function RatingCard({ history: { systems, system, ratings }, children }) {
+  const dispatch = useDispatch();
+  const latest = ratings.at(-1);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <Text variant="overline" color="textMuted">
+            {SYSTEM_LABELS[system]}
+          </Text>
+          <View style={styles.valueRow}>
+            <Text variant="hero" isTabular>
+              {formatRatingValue(latest)}
+            </Text>
+            <ChangeBadge ratings={ratings} />
+          </View>
+        </View>
+        {systems.length > 1 ? (
+          <PillGroup
+            label="Rating system"
+            options={systems.map(toSystemOption)}
+            value={system}
+            onChange={(value) => dispatch(setRatingSystem(value))}
+            style={styles.pills}
+          />
+        ) : null}
+      </View>
+      {ratings.length > 1 ? (
+        <RatingChart ratings={ratings} />
+      ) : (
+        <Text variant="secondary" color="textMuted">
+          {`As of ${formatDate(latest.recordedOn)}. Add another to see the trend.`}
+        </Text>
+      )}
+      {ratings.length > 1 && !RATING_SYSTEMS[system].isHigherBetter ? (
+        <Text variant="secondary" color="textMuted">
+          A lower number is better, so the line goes up as it drops.
+        </Text>
+      ) : null}
+      <WaitingToSync id={latest.id} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  // With `wrap-reverse`, pills that do not fit beside the value move above it and stay in one spot.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  summary: { flexShrink: 1 },
+  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  pills: { flexShrink: 1 },
+});

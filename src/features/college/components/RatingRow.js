@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { ListRow } from '../../../components';
+import { formatDate } from '../../../utils/dates';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { formatRatingValue } from '../ratingLabels';
+
+export const RatingRow = memo(function RatingRow({ item: rating }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={formatDate(rating.recordedOn)}
+      value={formatRatingValue(rating)}
+      hasChevron
+      onPress={() => navigation.navigate('RatingForm', { ratingId: rating.id })}
+    >
+      <WaitingToSync id={rating.id} />
+    </ListRow>
+  );
+});

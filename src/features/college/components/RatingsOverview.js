@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, SummaryCard, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { selectRatingHistory } from '../selectors';
+import { RatingCard } from './RatingCard';
+
+export function RatingsOverview({ player }) {
+  const navigation = useNavigation();
+  const history = useSelector(selectRatingHistory);
+  const openForm = () => navigation.navigate('RatingForm');
+
+  if (history.ratings.length === 0) {
+    return (
+      <SummaryCard>
+        <Text role="heading" variant="headline">
+          No ratings yet
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {`Add ${player.name}’s UTR, WTN or ranking and watch the trend.`}
+        </Text>
+        <Button label="Add rating" icon="plus" isCompact onPress={openForm} style={styles.add} />
+      </SummaryCard>
+    );
+  }
+
+  return (
+    <RatingCard history={history}>
+      <View style={styles.actions}>
+        <Button label="Add rating" variant="text" icon="plus" isCompact onPress={openForm} />
+        <Button
+          label="History"
+          aria-label="Rating history"
+          variant="text"
+          trailingIcon="chevron-right"
+          isCompact
+          onPress={() => navigation.navigate('Ratings')}
+        />
+      </View>
+    </RatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { alignSelf: 'flex-start', marginTop: spacing.md },
+  // The buttons' touch targets already provide the space around them.
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+});

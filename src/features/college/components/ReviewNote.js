@@ -1,0 +1,11 @@
+import { Text } from '../../../components';
+import { REVIEW_DATE } from '../stepCatalog';
+import { formatFullDate } from '../stepRules';
+
+export function ReviewNote() {
+  return (
+    <Text variant="secondary" color="textMuted">
+      {`Reviewed ${formatFullDate(REVIEW_DATE)}. Rules change, so check the official page before you decide.`}
+    </Text>
+  );
+}

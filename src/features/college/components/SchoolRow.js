@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { ListRow } from '../../../components';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { joinDetails } from '../../tournaments/tournamentLabels';
+import { CONTACT_METHODS, formatContact } from '../contactRules';
+
+export const SchoolRow = memo(function SchoolRow({ item: { key, name, contacts } }) {
+  const navigation = useNavigation();
+  const [latest] = contacts;
+  return (
+    <ListRow
+      icon={CONTACT_METHODS[latest.method].icon}
+      title={name}
+      subtitle={joinDetails([
+        formatContact(latest),
+        contacts.length > 1 && `${contacts.length} contacts`,
+      ])}
+      onPress={() => navigation.navigate('School', { schoolKey: key })}
+    >
+      <WaitingToSync id={latest.id} />
+    </ListRow>
+  );
+});

@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import { CheckRow, IconButton } from '../../../components';
+import { buildCreate } from '../../../store';
+import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { joinDetails } from '../../tournaments/tournamentLabels';
+import { findNextStep, getStepId } from '../stepRules';
+import { StepSheet } from './StepSheet';
+
+export function StepRow({ step, player, doneKeys, timing }) {
+  const saveWrites = useSaveWrites();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const id = useMemo(() => getStepId(player.id, step.key), [player.id, step.key]);
+  const isDone = doneKeys.includes(step.key);
+
+  // The server treats the create of an existing step as an update.
+  const saveDone = (done) =>
+    saveWrites([buildCreate('collegeSteps', { id, playerId: player.id, stepKey: step.key, done })]);
+
+  return (
+    <>
+      <CheckRow
+        title={step.title}
+        subtitle={joinDetails([timing, step === findNextStep(doneKeys) && 'Up next'])}
+        isChecked={isDone}
+        onChange={saveDone}
+        action={
+          <IconButton
+            icon="information-outline"
+            label={`About: ${step.title}`}
+            variant="plain"
+            color="textMuted"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      >
+        <WaitingToSync id={id} />
+      </CheckRow>
+      {isSheetOpen ? (
+        <StepSheet
+          step={step}
+          graduationYear={player.graduationYear}
+          isDone={isDone}
+          onChange={saveDone}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { validateCoachContact } from '../../../server/src/domain/coachContact.js';
+import { buildRecordSchema } from '../sync/buildRecordSchema';
+import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
+import { LOCKED_TEXT } from './ageGate';
+
+export function describeContactError({ field, code }) {
+  if (code === 'under_age') {
+    return { name: 'school', message: LOCKED_TEXT };
+  }
+  if (field === 'school' && code === 'required') {
+    return { name: field, message: 'Enter the school’s name' };
+  }
+  return { name: field, message: describeFieldErrorCode(code) };
+}
+
+export function toContactValues(contact) {
+  const { school = '', coachName = '', method = 'email', contactedOn, notes = '' } = contact;
+  return { school, coachName, method, contactedOn, notes };
+}
+
+export function toContactFields(values) {
+  return {
+    ...values,
+    school: values.school.trim(),
+    coachName: values.coachName.trim(),
+    notes: values.notes.trim(),
+  };
+}
+
+export const CONTACT_SCHEMA = buildRecordSchema(validateCoachContact, describeContactError);

@@ -1,0 +1,79 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { ChoiceField, DateField, FormScreen, TextField } from '../../../components';
+import { useToday } from '../../../utils/clock';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { DeleteButton } from '../components/DeleteButton';
+import { SchoolSuggestions } from '../components/SchoolSuggestions';
+import {
+  CONTACT_SCHEMA,
+  describeContactError,
+  toContactFields,
+  toContactValues,
+} from '../contactForm';
+import { CONTACT_METHODS } from '../contactRules';
+import { useFormPlayerId } from '../hooks/useFormPlayerId';
+
+const METHOD_OPTIONS = Object.entries(CONTACT_METHODS).map(([value, { label, icon }]) => ({
+  value,
+  label,
+  icon,
+}));
+
+export function CoachContactFormScreen({ route }) {
+  const { contactId, rejectedWriteKey, draft } = route.params ?? {};
+  const today = useToday();
+  const playerId = useFormPlayerId(rejectedWriteKey);
+  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+    collection: 'coachContacts',
+    recordId: contactId,
+    rejectedWriteKey,
+    resolver: yupResolver(CONTACT_SCHEMA),
+    toValues: (contact) => toContactValues(contact ?? { ...draft, contactedOn: today }),
+    toFields: toContactFields,
+    buildCreateFields: () => ({ playerId }),
+    describeFieldError: describeContactError,
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={isNew ? 'New coach contact' : 'Edit coach contact'}
+      saveLabel="Save contact"
+      isSaving={isSaving}
+      onSave={save}
+    >
+      <TextField
+        control={control}
+        name="school"
+        label="School"
+        placeholder="College or university"
+        autoCapitalize="words"
+        maxLength={MAX_LENGTHS.CoachContact.school}
+      />
+      <SchoolSuggestions form={form} />
+      <TextField
+        control={control}
+        name="coachName"
+        label="Coach"
+        placeholder="Optional"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.CoachContact.coachName}
+      />
+      <ChoiceField control={control} name="method" label="How" options={METHOD_OPTIONS} />
+      <DateField control={control} name="contactedOn" label="Date" maximumDate={today} />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="What was said, and what comes next"
+        multiline
+        maxLength={MAX_LENGTHS.CoachContact.notes}
+      />
+      {isNew ? null : (
+        <DeleteButton collection="coachContacts" id={id} noun="contact" onDeleted={close} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ListRow, RowGroup, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import { selectActivePlayer } from '../../../store';
+import { spacing } from '../../../theme';
+import { CollegeGate } from '../components/CollegeGate';
+import { GroupedList } from '../components/GroupedList';
+import { RatingsOverview } from '../components/RatingsOverview';
+import { SchoolRow } from '../components/SchoolRow';
+import { StepsOverview } from '../components/StepsOverview';
+import { selectSchools } from '../selectors';
+
+function CollegeOverview() {
+  const navigation = useNavigation();
+  const player = useSelector(selectActivePlayer);
+  const schools = useSelector(selectSchools);
+  const openContactForm = () => navigation.navigate('CoachContactForm');
+  return (
+    <Screen header={<ScreenHeader title="College path" />}>
+      <GroupedList
+        data={schools}
+        RowComponent={SchoolRow}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <RatingsOverview player={player} />
+            <StepsOverview player={player} />
+            <SectionHeader
+              title="Coach contacts"
+              action={{ label: 'Add', 'aria-label': 'Add contact', onPress: openContactForm }}
+              style={styles.contactsHeader}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <RowGroup>
+            <ListRow
+              icon="email-outline"
+              tone="neutral"
+              title="No contacts yet"
+              subtitle="Log each e-mail, call, camp and visit by school."
+              onPress={openContactForm}
+            />
+          </RowGroup>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function CollegeScreen() {
+  return (
+    <CollegeGate>
+      <CollegeOverview />
+    </CollegeGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md },
+  contactsHeader: { marginTop: -spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useDispatch, useSelector } from 'react-redux';
+import { DateField, FormScreen } from '../../../components';
+import { selectCollection } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { DeleteButton } from '../components/DeleteButton';
+import { RatingFields } from '../components/RatingFields';
+import { useFormPlayerId } from '../hooks/useFormPlayerId';
+import {
+  buildRatingSchema,
+  describeRatingError,
+  toRatingFields,
+  toRatingValues,
+} from '../ratingForm';
+import { selectRatingHistory, setRatingSystem } from '../selectors';
+
+export function RatingFormScreen({ navigation, route }) {
+  const { ratingId, rejectedWriteKey } = route.params ?? {};
+  const dispatch = useDispatch();
+  const today = useToday();
+  const playerId = useFormPlayerId(rejectedWriteKey);
+  const { system } = useSelector(selectRatingHistory);
+  const ratingsById = useSelector((state) => selectCollection(state, 'ratings'));
+  const otherRatings = Object.values(ratingsById).filter(
+    (rating) => rating.playerId === playerId && rating.id !== ratingId,
+  );
+
+  function handleSaved({ fields }) {
+    dispatch(setRatingSystem(fields.system));
+    navigation.goBack();
+  }
+
+  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+    collection: 'ratings',
+    recordId: ratingId,
+    rejectedWriteKey,
+    resolver: yupResolver(buildRatingSchema(otherRatings)),
+    toValues: (rating) => toRatingValues(rating ?? { system, recordedOn: today }),
+    toFields: toRatingFields,
+    buildCreateFields: () => ({ playerId }),
+    describeFieldError: describeRatingError,
+    onSaved: handleSaved,
+  });
+
+  return (
+    <FormScreen
+      title={isNew ? 'New rating' : 'Edit rating'}
+      saveLabel="Save rating"
+      isSaving={isSaving}
+      onSave={save}
+    >
+      <RatingFields form={form} />
+      <DateField control={form.control} name="recordedOn" label="Date" maximumDate={today} />
+      {isNew ? null : <DeleteButton collection="ratings" id={id} noun="rating" onDeleted={close} />}
+    </FormScreen>
+  );
+}

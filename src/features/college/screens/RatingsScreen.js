@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AddButton, EmptyState, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatCount';
+import { CollegeGate } from '../components/CollegeGate';
+import { GroupedList } from '../components/GroupedList';
+import { RatingCard } from '../components/RatingCard';
+import { RatingRow } from '../components/RatingRow';
+import { selectRatingHistory } from '../selectors';
+
+export function RatingsScreen({ navigation }) {
+  const history = useSelector(selectRatingHistory);
+  const ratings = useMemo(() => [...history.ratings].reverse(), [history]);
+  return (
+    <CollegeGate>
+      <Screen header={<ScreenHeader title="Ratings" />}>
+        <GroupedList
+          data={ratings}
+          RowComponent={RatingRow}
+          hasAddButton
+          ListHeaderComponent={
+            ratings.length > 0 ? (
+              <>
+                <RatingCard history={history} />
+                <SectionHeader
+                  title="History"
+                  detail={formatCount(ratings.length, 'ratings')}
+                  style={styles.historyHeader}
+                />
+              </>
+            ) : null
+          }
+          ListEmptyComponent={
+            <EmptyState title="No ratings yet" message="Add one to start the trend." />
+          }
+        />
+        <AddButton label="Add rating" onPress={() => navigation.navigate('RatingForm')} />
+      </Screen>
+    </CollegeGate>
+  );
+}
+
+const styles = StyleSheet.create({ historyHeader: { marginTop: spacing.xs } });

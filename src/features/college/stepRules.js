@@ -1,0 +1,77 @@
+import moment from 'moment';
+import { v5 as deriveId } from 'uuid';
+import { getDateParts } from '../../utils/dates';
+import { STEPS } from './stepCatalog';
+
+const FINAL_GRADE = 12;
+const LOWEST_OFFERED_GRADE = 6;
+const SCHOOL_YEAR_START = '08-01';
+const PREVIEW_STEP_COUNT = 4;
+const PREVIEW_DONE_COUNT = 2;
+
+export const GRADES = [...new Set(STEPS.map(({ grade }) => grade))];
+
+/** Derived, so that two phones that check the same step offline write one record. */
+export const getStepId = (playerId, stepKey) => deriveId(stepKey, playerId);
+
+export const findNextStep = (doneKeys) => STEPS.find(({ key }) => !doneKeys.includes(key));
+
+export const formatStepProgress = (doneKeys) => `${doneKeys.length} of ${STEPS.length}`;
+
+/** The consecutive steps around the first one that is not done. */
+export function listPreviewSteps(doneKeys) {
+  const nextStep = findNextStep(doneKeys);
+  const nextIndex = nextStep ? STEPS.indexOf(nextStep) : STEPS.length;
+  const startIndex = Math.min(
+    Math.max(nextIndex - PREVIEW_DONE_COUNT, 0),
+    STEPS.length - PREVIEW_STEP_COUNT,
+  );
+  return STEPS.slice(startIndex, startIndex + PREVIEW_STEP_COUNT);
+}
+
+const getGradeEndYear = (grade, graduationYear) => graduationYear - (FINAL_GRADE - grade);
+
+/** `2026–27`, or null without a `graduationYear`. */
+export function formatSchoolYear(grade, graduationYear) {
+  if (!graduationYear) {
+    return null;
+  }
+  const endYear = getGradeEndYear(grade, graduationYear);
+  return `${endYear - 1}–${String(endYear).slice(2)}`;
+}
+
+/** `From Jun 15, 2028`; `From Jun 15` without a `graduationYear`; null without `opensOn`. */
+export function formatOpeningDate({ grade, opensOn }, graduationYear) {
+  if (!opensOn) {
+    return null;
+  }
+  if (!graduationYear) {
+    return `From ${moment(opensOn, 'MM-DD').format('MMM D')}`;
+  }
+  const endYear = getGradeEndYear(grade, graduationYear);
+  const year = opensOn >= SCHOOL_YEAR_START ? endYear - 1 : endYear;
+  return `From ${formatFullDate(`${year}-${opensOn}`)}`;
+}
+
+/** `Jan 10, 2027`, in the current year too. */
+export function formatFullDate(date) {
+  const { year, monthName, day } = getDateParts(date);
+  return `${monthName} ${day}, ${year}`;
+}
+
+/** `Grade 9`, `Grade 9 · 2026–27` or `Grade 10 · From Jun 15, 2028`. */
+export function formatStepTiming(step, graduationYear) {
+  const dateText =
+    formatOpeningDate(step, graduationYear) ?? formatSchoolYear(step.grade, graduationYear);
+  return dateText ? `Grade ${step.grade} · ${dateText}` : `Grade ${step.grade}`;
+}
+
+/** One option for each grade that the player can be in on `today`, seniors first. */
+export function listGraduationYearOptions(today) {
+  const seniorYear = getDateParts(today).year + (today.slice(5) >= SCHOOL_YEAR_START ? 1 : 0);
+  return Array.from({ length: FINAL_GRADE - LOWEST_OFFERED_GRADE + 1 }, (_, index) => ({
+    value: seniorYear + index,
+    label: `Class of ${seniorYear + index}`,
+    description: `Grade ${FINAL_GRADE - index} in ${formatSchoolYear(FINAL_GRADE, seniorYear)}`,
+  }));
+}
