@@ -1,4 +1,5 @@
 import { routes as checklistRoutes } from '../features/checklist/routes';
+import { routes as collegeRoutes } from '../features/college/routes';
 import { routes as expenseRoutes } from '../features/expenses/routes';
 import { routes as familyRoutes } from '../features/family/routes';
 import { routes as mealRoutes } from '../features/meals/routes';
@@ -15,6 +16,7 @@ import { routes as travelRoutes } from '../features/travel/routes';
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
 export const ROUTES = [
   ...checklistRoutes,
+  ...collegeRoutes,
   ...expenseRoutes,
   ...familyRoutes,
   ...mealRoutes,

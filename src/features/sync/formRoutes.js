@@ -5,6 +5,8 @@ const FORM_ROUTES = {
   travelItems: { name: 'TravelForm', idParam: 'travelItemId' },
   expenses: { name: 'ExpenseForm', idParam: 'expenseId' },
   reminders: { name: 'ReminderForm', idParam: 'reminderId' },
+  ratings: { name: 'RatingForm', idParam: 'ratingId' },
+  coachContacts: { name: 'CoachContactForm', idParam: 'contactId' },
 };
 
 export const hasForm = (collection) => collection in FORM_ROUTES;

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, ScrollScreen, Section } from '../../../components';
 import { selectAccount, selectActivePlayer, selectPlayers } from '../../../store';
+import { CollegeRow } from '../../college/components/CollegeRow';
 import { FamilyRow } from '../../family/components/FamilyRow';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
@@ -21,6 +22,7 @@ export function MoreScreen({ navigation }) {
               subtitle="Before, between and after matches"
               onPress={() => navigation.navigate('Meals')}
             />
+            <CollegeRow player={activePlayer} />
           </RowGroup>
         </Section>
       ) : null}
