@@ -34,6 +34,14 @@ paths:
     $ref: './openapi/family.yaml#/paths/~1v1~1invites~1{id}'
   /v1/subscription:
     $ref: './openapi/family.yaml#/paths/~1v1~1subscription'
+  /v1/calendar-feeds:
+    $ref: './openapi/calendarFeeds.yaml#/paths/~1v1~1calendar-feeds'
+  /v1/calendar-feeds/{id}:
+    $ref: './openapi/calendarFeeds.yaml#/paths/~1v1~1calendar-feeds~1{id}'
+  /v1/players/{id}/calendar-feed:
+    $ref: './openapi/calendarFeeds.yaml#/paths/~1v1~1players~1{id}~1calendar-feed'
+  /calendars/{secret}/changeover.ics:
+    $ref: './openapi/calendarFeeds.yaml#/paths/~1calendars~1{secret}~1changeover.ics'
   /invites/{code}:
     $ref: './openapi/pages.yaml#/paths/~1invites~1{code}'
   /terms:
@@ -118,6 +126,8 @@ components:
       $ref: './openapi/family.yaml#/components/schemas/Invite'
     ReceivedInvite:
       $ref: './openapi/family.yaml#/components/schemas/ReceivedInvite'
+    CalendarFeed:
+      $ref: './openapi/calendarFeeds.yaml#/components/schemas/CalendarFeed'
     Pull:
       $ref: './openapi/sync.yaml#/components/schemas/Pull'
     Player:

@@ -29,7 +29,7 @@ export default defineConfig(({ mode }) => ({
       '/v1': API_URL,
       '/health': API_URL,
       '^/dev/': API_URL,
-      '^/(invites/|terms$|privacy$)': API_URL,
+      '^/(calendars/|invites/|terms$|privacy$)': API_URL,
     },
   },
   build: {

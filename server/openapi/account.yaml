@@ -116,7 +116,7 @@ components:
     Account:
       type: object
       additionalProperties: false
-      required: [user, family, role, access, members, invites, receivedInvites]
+      required: [user, family, role, access, members, invites, receivedInvites, calendarFeeds]
       properties:
         user: { $ref: '#/components/schemas/User' }
         family: { $ref: '#/components/schemas/Family' }
@@ -132,3 +132,7 @@ components:
         receivedInvites:
           type: array
           items: { $ref: './family.yaml#/components/schemas/ReceivedInvite' }
+        calendarFeeds:
+          description: Only those that the user created.
+          type: array
+          items: { $ref: './calendarFeeds.yaml#/components/schemas/CalendarFeed' }

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { createAccountRouter } from './features/account/accountRoutes.js';
 import { createAssistantRouter } from './features/assistant/assistantRoutes.js';
 import { createAuthRouter } from './features/auth/authRoutes.js';
+import { createCalendarFeedRouter } from './features/calendarFeeds/feedRoutes.js';
 import { createExportRouter } from './features/exports/exportRoutes.js';
 import { createHealthRouter } from './features/health/healthRoutes.js';
 import { createImportRouter } from './features/imports/importRoutes.js';
@@ -42,6 +43,7 @@ export function createApp(dependencies) {
   app.use(createInviteRouter(dependencies));
   app.use(createMemberRouter(dependencies));
   app.use(createSubscriptionRouter(dependencies));
+  app.use(createCalendarFeedRouter(dependencies));
   app.use(createPageRouter());
   app.use(createMealRouter(dependencies));
   app.use(createImportRouter(dependencies));

@@ -23,6 +23,7 @@ const FULL = [401, OK, OK, 403, OK, OK];
 const FULL_RECORD = [401, 404, 404, 403, OK, OK];
 const OWNER = [401, OK, OK, 403, 403, OK];
 const OWNER_RECORD = [401, 404, 404, 403, 403, OK];
+const OWNERS_OWN_RECORD = [401, 404, 404, 404, 404, OK];
 const MEMBER = [401, 409, 409, OK, OK, 409];
 const INVITEE = [401, 403, 403, 403, 403, 403];
 
@@ -82,6 +83,14 @@ export const ACCESS_TABLE = {
   removeMember: defineRow(OWNER_RECORD, ({ member }) => ({ params: { id: member.userId } })),
   leaveFamily: defineRow(MEMBER),
   submitReceipt: defineRow(OWNER, () => ({ body: { receipt: `dev-receipt-${randomUUID()}` } })),
+
+  createFamilyFeed: defineRow(SIGNED_IN),
+  createPlayerFeed: defineRow(OWNER_RECORD, ({ playerId }) => ({ params: { id: playerId } })),
+  revokeCalendarFeed: defineRow(OWNERS_OWN_RECORD, ({ feed }) => ({ params: { id: feed.id } })),
+  getCalendarFeed: {
+    ...defineRow(PUBLIC, ({ feed }) => ({ params: { secret: feed.url.split('/').at(-2) } })),
+    isSecretUrl: true,
+  },
 
   ...defineRecordRows(
     'Player',

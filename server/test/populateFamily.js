@@ -53,8 +53,9 @@ export async function populateFamily(server) {
     buildTournament({ playerId, entryDeadline: '2027-01-20T17:00:00.000Z', notes: 'Bring cash' }),
   );
   const records = Object.entries(buildRecords({ playerId, tournamentId }));
-  const [invite] = await Promise.all([
+  const [invite, feed] = await Promise.all([
     owner.create('/v1/invites', { email: `${randomUUID()}@example.com` }),
+    owner.create('/v1/calendar-feeds'),
     owner.post(`/v1/players/${playerId}/meal-suggestions`),
     ...records.map(([route, record]) => owner.create(route, record)),
   ]);
@@ -65,5 +66,5 @@ export async function populateFamily(server) {
     '/v1/tournaments': tournamentId,
     '/v1/meal-suggestions': meal.id,
   };
-  return { owner, member, invite, playerId, tournamentId, ids };
+  return { owner, member, invite, feed, playerId, tournamentId, ids };
 }

@@ -36,6 +36,7 @@ export { Touchable } from './Touchable';
 export { ViewOnlyState } from './ViewOnlyState';
 export { useBottomInset, useListContentStyle } from './screenInsets';
 export { useOpenUrl } from './useOpenUrl';
+export { useShareText } from './useShareText';
 export { useTimedValue } from './useTimedValue';
 export { ChoiceField } from './fields/ChoiceField';
 export { CurrencySheet } from './fields/CurrencySheet';

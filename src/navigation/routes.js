@@ -1,3 +1,4 @@
+import { routes as calendarRoutes } from '../features/calendar/routes';
 import { routes as checklistRoutes } from '../features/checklist/routes';
 import { routes as collegeRoutes } from '../features/college/routes';
 import { routes as expenseRoutes } from '../features/expenses/routes';
@@ -15,6 +16,7 @@ import { routes as travelRoutes } from '../features/travel/routes';
 
 /** The stack screens of a signed-in user, as `{ name, component, options }`. */
 export const ROUTES = [
+  ...calendarRoutes,
   ...checklistRoutes,
   ...collegeRoutes,
   ...expenseRoutes,

@@ -1,11 +1,12 @@
 /**
- * A restore rewinds revisions and brings revoked sessions back. A new epoch makes every phone
- * download its data again, and every user has to sign in again.
+ * A restore rewinds revisions and brings revoked sessions and calendar feeds back. A new epoch
+ * makes every phone download its data again, and every user has to sign in again.
  */
 export function resetAfterRestore(db) {
   return db.transaction(async (trx) => {
     await trx('databaseEpoch').update({ epoch: trx.fn.uuid() });
     await trx('sessions').delete();
     await trx('signInCodes').delete();
+    await trx('calendarFeeds').delete();
   });
 }

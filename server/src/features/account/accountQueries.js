@@ -1,4 +1,5 @@
 import { isSubscriptionActive } from '../access/policy.js';
+import { listUserFeeds, serializeFeed } from '../calendarFeeds/feedQueries.js';
 import {
   listPendingInvites,
   listReceivedInvites,
@@ -50,6 +51,7 @@ export function listMembers(trx, familyId, access) {
 export async function getAccount(trx, { userId, role, access, family }, { publicUrl, now }) {
   const user = await getUser(trx, userId);
   const invites = role === 'owner' ? await listPendingInvites(trx, family.id) : [];
+  const feeds = await listUserFeeds(trx, userId);
   return {
     user,
     family: serializeFamily(family, now),
@@ -58,5 +60,6 @@ export async function getAccount(trx, { userId, role, access, family }, { public
     members: await listMembers(trx, family.id, access),
     invites: invites.map((invite) => serializeInvite(invite, { publicUrl, now })),
     receivedInvites: await listReceivedInvites(trx, user.email, now),
+    calendarFeeds: feeds.map((feed) => serializeFeed(feed, publicUrl)),
   };
 }

@@ -1,11 +1,7 @@
-import { showToast } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { useShareText } from '../../../components';
 import { buildShareContent } from '../familyRules';
 
 export function useShareInvite() {
-  const { share } = useServices();
-  return (invite) =>
-    share
-      .shareText(buildShareContent(invite))
-      .catch(() => showToast('Couldn’t open sharing. Try again.', { isError: true }));
+  const shareText = useShareText();
+  return (invite) => shareText(buildShareContent(invite));
 }

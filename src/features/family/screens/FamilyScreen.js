@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Button, ScreenHeader, ScrollScreen } from '../../../components';
 import { selectAccount, selectIsOffline } from '../../../store';
+import { CalendarFeedRow } from '../../calendar/components/CalendarFeedRow';
 import { OfflineNote } from '../../sync/components/OfflineNote';
 import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { AccessCard } from '../components/AccessCard';
@@ -44,6 +45,7 @@ export function FamilyScreen({ navigation }) {
       <AccessCard account={account} />
       <MemberList account={account} />
       {account.invites.length > 0 ? <SentInvites invites={account.invites} /> : null}
+      <CalendarFeedRow />
       {account.members.length === 1 ? <JoinFamilyButton /> : null}
     </ScrollScreen>
   );

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow, RowGroup } from '../../../components';
+
+export function CalendarFeedRow() {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="calendar-sync-outline"
+        title="Add to your phone’s calendar"
+        subtitle="Stays up to date on its own"
+        onPress={() => navigation.navigate('CalendarFeed')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,3 @@
+import { CalendarFeedScreen } from './screens/CalendarFeedScreen';
+
+export const routes = [{ name: 'CalendarFeed', component: CalendarFeedScreen }];

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ScreenHeader, ScrollScreen, SummaryCard, Text } from '../../../components';
+import { selectAccount } from '../../../store';
+import { spacing } from '../../../theme';
+import { OfflineNote } from '../../sync/components/OfflineNote';
+import { FamilyFeed } from '../components/FamilyFeed';
+import { PlayerFeeds } from '../components/PlayerFeeds';
+
+export function CalendarFeedScreen() {
+  const { role } = useSelector(selectAccount);
+  return (
+    <ScrollScreen header={<ScreenHeader title="Calendar links" />}>
+      <SummaryCard style={styles.summary}>
+        <Text role="heading" variant="headline">
+          Tennis, next to the rest of your week
+        </Text>
+        <Text color="textMuted">
+          See every tournament and deadline in the calendar you already use. Notes, bookings and
+          costs stay in Changeover.
+        </Text>
+      </SummaryCard>
+      <OfflineNote action="create or turn off a link" />
+      <FamilyFeed />
+      {role === 'owner' ? <PlayerFeeds /> : null}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.sm } });
