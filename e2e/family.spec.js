@@ -1,4 +1,5 @@
 const { createAccount, generateEmail } = require('./support/api');
+const { openCalendar } = require('./support/calendar');
 const {
   addExpense,
   createTournamentToday,
@@ -16,8 +17,8 @@ const AFTER_POLL = { timeout: 45_000 };
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function expectViewOnly(page) {
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await expect(page.getByRole('button', { name: /^Desert Winter Open/ }).first()).toBeVisible();
+  await openCalendar(page);
+  await expect(page.getByRole('button', { name: /^Maya: Desert Winter Open/ })).toBeVisible();
   await openSeason(page);
   await expect(page.getByText(/You’ll see season costs once/)).toBeVisible();
   await expect(getButton(page, 'Add expense')).toBeHidden();

@@ -22,6 +22,7 @@ export function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !value && !trailing && !action,
   children,
+  textsStyle,
   style,
   ...containerProps
 }) {
@@ -35,7 +36,7 @@ export function ListRow({
       >
         {leading}
         <View style={styles.columns}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, textsStyle]}>
             <Text variant="bodyStrong" color={titleColor}>
               {title}
             </Text>

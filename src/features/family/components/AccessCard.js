@@ -37,6 +37,6 @@ export function AccessCard({ account }) {
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: '82%' },
+  title: { maxWidth: 280 },
   button: { alignSelf: 'flex-start', minWidth: 140, marginTop: spacing.sm + 2 },
 });

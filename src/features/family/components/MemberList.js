@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionSheet, Avatar, Badge, ListRow, RowGroup, Section } from '../../../components';
 import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
 import { getRoleBadge } from '../familyRules';
@@ -29,6 +30,7 @@ export function MemberList({ account }) {
         leading={<Avatar name={name} colorIndex={index} />}
         title={isSelf ? `${name} (you)` : name}
         subtitle={member.email}
+        textsStyle={styles.texts}
         trailing={<Badge {...getRoleBadge(member, family)} />}
         onPress={isRemovalAllowed && !isSelf ? () => setSelectedMember(member) : undefined}
       />
@@ -54,3 +56,8 @@ export function MemberList({ account }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // The badge moves below an address that would otherwise break in mid-word.
+  texts: { flexBasis: 'auto' },
+});

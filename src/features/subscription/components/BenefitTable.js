@@ -35,7 +35,7 @@ export function BenefitTable() {
       <View style={styles.highlight} />
       <View style={styles.row}>
         <Text role="heading" variant="bodyStrong" weight="bold" style={styles.label}>
-          People you invite get
+          What members get
         </Text>
         <ColumnTitle color="textMuted">Free</ColumnTitle>
         <ColumnTitle color="accentText">Family</ColumnTitle>

@@ -1,29 +1,9 @@
 import { View } from 'react-native';
-import { Banner, Card, Icon, Skeleton, Text } from '../../../components';
+import { Card, Icon, Text } from '../../../components';
 import { createThemedStyles, spacing } from '../../../theme';
 
-export function OfferCard({ status, offer, reload }) {
+export function OfferCard({ offer }) {
   const styles = useStyles();
-  if (status === 'loading') {
-    return <Skeleton rowCount={1} />;
-  }
-  if (status === 'failed') {
-    return (
-      <Banner
-        tone="danger"
-        message="We couldn’t get the price from the store."
-        action={{ label: 'Try again', onPress: reload }}
-      />
-    );
-  }
-  if (status === 'unavailable') {
-    return (
-      <Banner
-        title="Subscriptions aren’t available yet"
-        message="You keep full access, and members still see the calendar."
-      />
-    );
-  }
   return (
     <Card style={styles.card}>
       <Icon name="check-circle" size={24} color="accentText" />

@@ -10,12 +10,9 @@ export function PaywallHero({ members, title, message }) {
     <SummaryCard style={styles.card}>
       <View style={styles.avatars}>
         <BallLogo size={AVATAR_SIZE} />
-        {members
-          .map((member, index) => ({ ...member, colorIndex: index }))
-          .slice(1, MAX_AVATAR_COUNT)
-          .map(({ userId, displayName, colorIndex }) => (
-            <Avatar key={userId} name={displayName} colorIndex={colorIndex} size={AVATAR_SIZE} />
-          ))}
+        {members.slice(1, MAX_AVATAR_COUNT).map(({ userId, displayName }, index) => (
+          <Avatar key={userId} name={displayName} colorIndex={index + 1} size={AVATAR_SIZE} />
+        ))}
       </View>
       <Text variant="overline" color="accentText">
         Changeover Family

@@ -1,12 +1,25 @@
-import { Button } from '../../../components';
+import { Banner, Button } from '../../../components';
 import { OfflineNote } from '../../sync/components/OfflineNote';
 import { LegalLinks } from './LegalLinks';
 
-export function PurchaseFooter({ offer, purchase }) {
+export function PurchaseFooter({ offerState: { status, offer, reload }, purchase }) {
   const { start, operation, outcome, isOffline } = purchase;
   return (
     <>
       <OfflineNote action="subscribe or restore" />
+      {status === 'failed' ? (
+        <Banner
+          tone="danger"
+          message="We couldn’t get the price from the store."
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      ) : null}
+      {status === 'unavailable' ? (
+        <Banner
+          title="Subscriptions aren’t available yet"
+          message="You keep full access, and members still see the calendar."
+        />
+      ) : null}
       <Button
         label={offer ? `Subscribe for ${offer.price} a ${offer.period}` : 'Subscribe'}
         isLoading={operation === 'purchase'}

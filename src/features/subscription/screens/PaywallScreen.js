@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
+import { Banner, ScreenHeader, ScrollScreen, Skeleton } from '../../../components';
 import { selectAccount } from '../../../store';
 import { BenefitTable } from '../components/BenefitTable';
 import { LegalLinks } from '../components/LegalLinks';
@@ -18,6 +18,7 @@ export function PaywallScreen() {
   const purchase = usePurchase();
   const isOwner = account.role === 'owner';
   const isActive = account.family.subscriptionActive;
+  const isSelling = isOwner && !isActive;
   const notice = PURCHASE_NOTICES[purchase.outcome];
   // A pull can activate the subscription after its confirmation seemed to fail.
   const hasNotice = notice && (!isActive || notice.tone === 'success');
@@ -25,11 +26,7 @@ export function PaywallScreen() {
   const ownerFooter = (
     <>
       {hasNotice ? <Banner {...notice} /> : null}
-      {isActive ? (
-        <ManageFooter />
-      ) : (
-        <PurchaseFooter offer={offerState.offer} purchase={purchase} />
-      )}
+      {isActive ? <ManageFooter /> : <PurchaseFooter offerState={offerState} purchase={purchase} />}
     </>
   );
 
@@ -39,8 +36,9 @@ export function PaywallScreen() {
       footer={isOwner ? ownerFooter : <LegalLinks />}
     >
       <PaywallHero members={account.members} {...describeSubscription(account)} />
-      {isOwner && !isActive ? <OfferCard {...offerState} /> : null}
       <BenefitTable />
+      {isSelling && offerState.status === 'loading' ? <Skeleton rowCount={1} /> : null}
+      {isSelling && offerState.offer ? <OfferCard offer={offerState.offer} /> : null}
     </ScrollScreen>
   );
 }
