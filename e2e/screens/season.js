@@ -1,6 +1,7 @@
 const { createAccount } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { createExpense, createTournamentToday, launchOnSeason } = require('../support/expenses');
+const { addMember } = require('../support/family');
 const { expect, test } = require('../support/fixtures');
 
 test('filled', async ({ page }) => {
@@ -22,6 +23,12 @@ test('empty', async ({ page, account }) => {
 
   await page.getByRole('button', { name: /^Season, / }).click();
   await captureScreen(page, 'season-picker');
+});
+
+test('view-only member', async ({ page, account }) => {
+  await account.createPlayer();
+  await launchOnSeason(page, await addMember(account));
+  await captureScreen(page, 'season-view-only');
 });
 
 test('large amounts in three currencies, over budget and offline', async ({

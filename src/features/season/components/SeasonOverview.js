@@ -8,8 +8,8 @@ import { ExpenseRow } from '../../expenses/components/ExpenseRow';
 import { formatRowTotals, formatTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
 import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
-import { useBudget } from '../hooks/useBudget';
 import { useSeasonSummary } from '../hooks/useSeasonSummary';
+import { selectBudget } from '../selectors';
 import { AllPlayersRow } from './AllPlayersRow';
 import { CategoryChart } from './CategoryChart';
 import { EmptySeason } from './EmptySeason';
@@ -22,7 +22,7 @@ export function SeasonOverview({ player, season }) {
   const navigation = useNavigation();
   const filter = { playerId: player.id, season };
   const summary = useSeasonSummary(filter);
-  const budget = useBudget(player.id, season);
+  const budget = useSelector((state) => selectBudget(state, player.id, season));
   const familyCurrency = useSelector(selectFamilyCurrency);
   const refreshControl = useRefreshControl();
   const [isExpanded, setIsExpanded] = useState(false);

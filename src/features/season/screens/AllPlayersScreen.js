@@ -15,12 +15,12 @@ import { formatRowTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
 import { getBudgetStatus } from '../budgetRules';
 import { CategoryChart } from '../components/CategoryChart';
-import { useBudget } from '../hooks/useBudget';
 import { useSeasonSummary } from '../hooks/useSeasonSummary';
+import { selectBudget } from '../selectors';
 
 function PlayerTotalRow({ player: { id, name, colorIndex }, season }) {
   const { totals, tournamentCount } = useSeasonSummary({ season, playerId: id });
-  const budget = useBudget(id, season);
+  const budget = useSelector((state) => selectBudget(state, id, season));
   const familyCurrency = useSelector(selectFamilyCurrency);
   return (
     <ListRow

@@ -9,15 +9,17 @@ import { selectFamilyCurrency } from '../../expenses/selectors';
 import { useRecordForm } from '../../sync/hooks/useRecordForm';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { BUDGET_SCHEMA, getBudgetId, toBudgetFields, toBudgetValues } from '../budgetRules';
+import { selectBudget } from '../selectors';
 
 export function BudgetFormScreen({ navigation, route }) {
   const { playerId, season } = route.params;
   const saveWrites = useSaveWrites();
   const familyCurrency = useSelector(selectFamilyCurrency);
   const playerName = useSelector((state) => selectRecord(state, 'players', playerId)?.name);
+  const savedId = useSelector((state) => selectBudget(state, playerId, season)?.id);
   const { form, id, isNew, save, isSaving, close } = useRecordForm({
     collection: 'budgets',
-    recordId: getBudgetId(playerId, season),
+    recordId: savedId ?? getBudgetId(playerId, season),
     resolver: yupResolver(BUDGET_SCHEMA),
     toValues: (budget) => toBudgetValues(budget, familyCurrency),
     toFields: toBudgetFields,

@@ -154,6 +154,19 @@ describe('budget', () => {
     expect(screen.getByRole('alert', { name: 'Enter an amount above 0' })).toBeOnTheScreen();
   });
 
+  it('is edited in place when another client chose its ID', async () => {
+    const otherBudget = buildBudget({ playerId: maya.id, season: YEAR });
+    const { api, user } = await renderSeason({ budgets: [otherBudget] });
+
+    await user.press(getButton(/^Edit budget/));
+    await user.paste(screen.getByLabelText('Budget'), '6000');
+    await user.press(getButton('Save budget'));
+
+    await waitFor(() =>
+      expect(api.list('budgets')).toEqual([{ ...otherBudget, amountCents: 600_000 }]),
+    );
+  });
+
   it('can be removed', async () => {
     const { api, user } = await renderSeason({ budgets: [budget] });
 
