@@ -1,13 +1,13 @@
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails, listAddressLines } from '../tournaments/tournamentLabels';
-import { buildDirectionsUrl } from '../venue/directions';
+import { buildDirectionsUrl, getPin } from '../venue/directions';
 import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
 import { omitCancelled } from './itinerary';
 
 function listVenueLines(tournament) {
   const { venueName } = tournament;
-  // Google's link, because it opens on the recipient's phone whichever kind that is.
-  const directionsUrl = buildDirectionsUrl(tournament, 'google');
+  // A pin has no text form. Google's link opens on either platform.
+  const directionsUrl = getPin(tournament) && buildDirectionsUrl(tournament, 'google');
   return [
     venueName && `Venue: ${venueName}`,
     ...listAddressLines(tournament),

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Badge, Touchable } from '../../../components';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 
 /** A badge inside a full-size touch target. */
 export function BadgeButton({ label, icon, tone, ...touchableProps }) {
@@ -17,5 +17,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
 });

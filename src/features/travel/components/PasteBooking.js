@@ -5,7 +5,7 @@ import { Banner, Button, Field } from '../../../components';
 import { selectIsOffline } from '../../../store';
 import { useAiConsent } from '../../assistant/hooks/useAiConsent';
 import { getDraftValues } from '../travelForm';
-import { PasteBookingSheet } from './PasteBookingSheet';
+import { OFFLINE_MESSAGE, PasteBookingSheet } from './PasteBookingSheet';
 
 /** Fills `form` from a pasted confirmation. Nothing is saved until the user saves the form. */
 export function PasteBooking({ form }) {
@@ -30,7 +30,7 @@ export function PasteBooking({ form }) {
 
   return (
     <>
-      <Field hint={isOffline ? 'Reading a confirmation needs a connection.' : undefined}>
+      <Field hint={isOffline ? OFFLINE_MESSAGE : undefined}>
         <Button
           isCompact
           variant="secondary"

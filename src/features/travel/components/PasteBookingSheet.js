@@ -7,6 +7,7 @@ import { callApi } from '../../../store';
 import { AI_ERROR_MESSAGES } from '../../assistant/aiErrorMessages';
 import { useServerCall } from '../../sync/hooks/useServerCall';
 
+export const OFFLINE_MESSAGE = 'Reading a confirmation needs a connection.';
 const LABEL = 'Confirmation e-mail or message';
 
 export function PasteBookingSheet({ onDraft, onClose }) {
@@ -30,7 +31,7 @@ export function PasteBookingSheet({ onDraft, onClose }) {
     onClose();
   }
 
-  const message = isOffline ? 'Reading a confirmation needs a connection.' : errorMessage;
+  const message = isOffline ? OFFLINE_MESSAGE : errorMessage;
   const footer = (
     <>
       {message ? <Banner tone={isOffline ? 'warning' : 'danger'} message={message} /> : null}

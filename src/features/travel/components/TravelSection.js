@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner, ListRow, RowGroup, Section } from '../../../components';
 import { useItinerary } from '../hooks/useItinerary';
 import { omitCancelled } from '../itinerary';
-import { FlightCard } from './FlightCard';
-import { ReservationCard } from './ReservationCard';
+import { HotelCard } from './HotelCard';
+import { TransportCard } from './TransportCard';
 
 export function TravelSection({ tournament }) {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function TravelSection({ tournament }) {
         />
       ) : null}
       {itinerary.map((item) => {
-        const BookingCard = item.type === 'flight' ? FlightCard : ReservationCard;
+        const BookingCard = item.type === 'hotel' ? HotelCard : TransportCard;
         return <BookingCard key={item.id} item={item} onPress={() => openForm(item.id)} />;
       })}
       {itinerary.length === 0 ? (

@@ -30,8 +30,9 @@ export function PinField({ pin, onChange }) {
     >
       {pin ? (
         <>
-          <MapPreview pin={pin} label="Move the pin" onPress={openSheet} />
+          <MapPreview pin={pin} label="Open the map" onPress={openSheet} />
           <PillRow>
+            {VenueMap ? <Pill label="Move pin" icon="map-marker-outline" onPress={openSheet} /> : null}
             <Pill label="Remove pin" icon="map-marker-off-outline" onPress={() => onChange(null)} />
           </PillRow>
         </>

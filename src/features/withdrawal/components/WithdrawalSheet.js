@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { Banner, Button, RowGroup, Section, Sheet } from '../../../components';
+import { useSelector } from 'react-redux';
+import { Banner, Button, RowGroup, Section, Sheet, Text } from '../../../components';
 import { buildUpdate } from '../../../store';
 import { useNow } from '../../../utils/clock';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+import { selectTournaments } from '../../tournaments/selectors';
 import { useItinerary } from '../../travel/hooks/useItinerary';
 import { omitCancelled } from '../../travel/itinerary';
-import { getPenaltyWarning } from '../withdrawalRules';
+import { findSiblingTournaments, getPenaltyWarning } from '../withdrawalRules';
 import { BookingCheckRow } from './BookingCheckRow';
 import { MoveBookingsOffer } from './MoveBookingsOffer';
 import { OrganizerQuestion } from './OrganizerQuestion';
@@ -18,6 +20,8 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
   const [listedIds] = useState(() => activeBookings.map(({ id }) => id));
   const [targetTournamentId, setTargetTournamentId] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
+  const siblingTournaments = findSiblingTournaments(useSelector(selectTournaments), tournament);
+  const isMoving = siblingTournaments.some(({ id }) => id === targetTournamentId);
   const penaltyWarning = getPenaltyWarning(tournament, useNow());
   const listedBookings = listedIds
     .map((id) => itinerary.find((item) => item.id === id))
@@ -35,7 +39,7 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
   }
 
   async function handleConfirm() {
-    if (!targetTournamentId || (await moveBookings())) {
+    if (!isMoving || (await moveBookings())) {
       onConfirm();
     }
   }
@@ -48,16 +52,19 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
   );
 
   return (
-    <Sheet isOpen title={`Withdraw from ${tournament.name}`} footer={footer} onClose={onClose}>
+    <Sheet isOpen title="Before you withdraw" footer={footer} onClose={onClose}>
       {penaltyWarning ? <Banner tone="warning" {...penaltyWarning} /> : null}
       <OrganizerQuestion sourceUrl={tournament.sourceUrl} />
       {listedBookings.length > 0 ? (
-        <Section title={targetTournamentId ? 'Bookings' : 'Still to cancel'}>
+        <Section title={isMoving ? 'Bookings' : 'Still to cancel'}>
           <MoveBookingsOffer
-            tournament={tournament}
+            siblingTournaments={siblingTournaments}
             targetTournamentId={targetTournamentId}
             onChange={setTargetTournamentId}
           />
+          <Text variant="secondary" color="textMuted">
+            Check off each booking that you’ve cancelled with the company.
+          </Text>
           <RowGroup>
             {listedBookings.map((item) => (
               <BookingCheckRow key={item.id} item={item} />

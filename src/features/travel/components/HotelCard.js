@@ -1,36 +1,25 @@
 import { View } from 'react-native';
 import { Card, ListRow } from '../../../components';
 import { createThemedStyles, spacing } from '../../../theme';
-import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { useDirections } from '../../venue/hooks/useDirections';
-import {
-  BOOKING_TYPES,
-  formatBookingDates,
-  formatBookingTimes,
-  getBookingTitle,
-} from '../bookingText';
+import { BOOKING_TYPES, formatBookingDates } from '../bookingText';
 import { BadgeButton } from './BadgeButton';
 import { BookingStatus } from './BookingStatus';
 import { ConfirmationButton } from './ConfirmationButton';
 
-/** A hotel or a rental car. */
-export function ReservationCard({ item, onPress }) {
+export function HotelCard({ item, onPress }) {
   const styles = useStyles();
-  const { is24Hour } = useTimeFormat();
   const { hasDirections, openDirections } = useDirections(item);
-  const { type, confirmation, isCancelled } = item;
-  const title = getBookingTitle(item);
+  const { name, confirmation, isCancelled } = item;
   const shouldOfferDirections = hasDirections && !isCancelled;
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={BOOKING_TYPES[type].icon}
+        icon={BOOKING_TYPES.hotel.icon}
         tone={isCancelled ? 'neutral' : 'accent'}
-        title={title}
+        title={name}
         titleColor={isCancelled ? 'textMuted' : 'text'}
-        subtitle={
-          type === 'car' ? formatBookingTimes(item, is24Hour).join('\n') : formatBookingDates(item)
-        }
+        subtitle={formatBookingDates(item)}
         onPress={onPress}
       >
         <BookingStatus item={item} />
@@ -41,7 +30,7 @@ export function ReservationCard({ item, onPress }) {
           {shouldOfferDirections ? (
             <BadgeButton
               label="Directions"
-              aria-label={`Directions to ${title}`}
+              aria-label={`Directions to ${name}`}
               icon="near-me"
               tone="accent"
               onPress={openDirections}

@@ -1,0 +1,34 @@
+const { getInstantInHours } = require('../support/api');
+const { captureScreen } = require('../support/captureScreen');
+const { test } = require('../support/fixtures');
+const { changeStatus } = require('../support/tournamentForm');
+const {
+  buildFlight,
+  buildHotel,
+  createSiblingTournament,
+  launchOnTrip,
+} = require('../support/travel');
+
+test('without bookings', async ({ page, account }) => {
+  await launchOnTrip(page, account);
+  await changeStatus(page, 'Withdrawn');
+  await captureScreen(page, 'withdrawal-plain');
+});
+
+test('late, with bookings and a sibling', async ({ page, account }) => {
+  await createSiblingTournament(account);
+  await launchOnTrip(page, account, {
+    tournament: {
+      status: 'entered',
+      withdrawalDeadline: getInstantInHours(-3),
+      sourceUrl: 'https://playtennis.usta.com/desert',
+    },
+    bookings: [buildFlight(), buildHotel({ freeCancelUntil: getInstantInHours(30) })],
+  });
+  await changeStatus(page, 'Withdrawn');
+  await captureScreen(page, 'withdrawal-late');
+
+  await page.getByRole('checkbox', { name: /^Southwest/ }).click();
+  await page.getByRole('checkbox', { name: /^Foothills Inn/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'withdrawal-bookings');
+});
