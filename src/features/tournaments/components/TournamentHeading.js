@@ -38,5 +38,5 @@ export function TournamentHeading({ tournament, hasFullAccess }) {
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 136 },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

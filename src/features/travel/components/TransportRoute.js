@@ -72,7 +72,12 @@ export function TransportRoute({ item }) {
         />
         <DottedLine />
       </View>
-      <Endpoint {...end} hasDate={isFlight ? endDate !== startDate : null} color={color} align="right" />
+      <Endpoint
+        {...end}
+        hasDate={isFlight ? endDate !== startDate : null}
+        color={color}
+        align="right"
+      />
     </View>
   );
 }

@@ -32,7 +32,9 @@ export function PinField({ pin, onChange }) {
         <>
           <MapPreview pin={pin} label="Open the map" onPress={openSheet} />
           <PillRow>
-            {VenueMap ? <Pill label="Move pin" icon="map-marker-outline" onPress={openSheet} /> : null}
+            {VenueMap ? (
+              <Pill label="Move pin" icon="map-marker-outline" onPress={openSheet} />
+            ) : null}
             <Pill label="Remove pin" icon="map-marker-off-outline" onPress={() => onChange(null)} />
           </PillRow>
         </>
