@@ -1,3 +1,4 @@
+import * as yup from 'yup';
 import { createFieldError } from '../../../server/src/domain/fieldErrors.js';
 import {
   BLUE_CHIP,
@@ -65,14 +66,15 @@ function validateUniqueDate({ system, recordedOn }, otherRatings) {
 
 /** `otherRatings` are the player's ratings without the one that the form edits. */
 export function buildRatingSchema(otherRatings) {
-  const validate = (values) =>
-    [...validateRating(values), ...validateUniqueDate(values, otherRatings)].map((error) => ({
-      ...error,
-      system: values.system,
-    }));
-  return buildRecordSchema(validate, (error) =>
-    error.field === 'value'
-      ? { name: 'value', message: describeValueError(error.system) }
-      : describeRatingError(error),
+  const validate = (values) => [
+    ...validateRating(values),
+    ...validateUniqueDate(values, otherRatings),
+  ];
+  return yup.lazy(({ system }) =>
+    buildRecordSchema(validate, (error) =>
+      error.field === 'value'
+        ? { name: 'value', message: describeValueError(system) }
+        : describeRatingError(error),
+    ),
   );
 }

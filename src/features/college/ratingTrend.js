@@ -36,7 +36,9 @@ export function getRatingChange(ratings) {
     return null;
   }
   const { decimalCount } = RATING_SYSTEMS[ratings[0].system];
-  return { isBetter: difference > 0, amount: Math.abs(difference).toFixed(decimalCount) };
+  const distance = Math.abs(difference);
+  const amount = decimalCount > 0 ? distance.toFixed(decimalCount) : distance.toLocaleString();
+  return { isBetter: difference > 0, amount };
 }
 
 function formatMonth(date) {

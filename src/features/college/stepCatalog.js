@@ -1,4 +1,4 @@
-/** The day on which the explanations and links below were last checked against their sources. */
+/** Shown with every step. Set it whenever the explanations and links below are reviewed. */
 export const REVIEW_DATE = '2027-01-10';
 
 const buildUstaLink = (label, page) => ({

@@ -61,7 +61,7 @@ export function RatingCard({ history: { systems, system, ratings }, children }) 
       )}
       {ratings.length > 1 && !RATING_SYSTEMS[system].isHigherBetter ? (
         <Text variant="secondary" color="textMuted">
-          A lower number is better, so the line goes up as it drops.
+          Up is better: a lower number draws higher.
         </Text>
       ) : null}
       <WaitingToSync id={latest.id} />

@@ -38,7 +38,7 @@ function CollegeOverview() {
               icon="email-outline"
               tone="neutral"
               title="No contacts yet"
-              subtitle="Log each e-mail, call, camp and visit by school."
+              subtitle="Log e-mails, calls, camps and visits."
               onPress={openContactForm}
             />
           </RowGroup>
