@@ -59,7 +59,7 @@ export const COLLECTIONS = {
     labelFields: ['note'],
   },
   budgets: { path: '/v1/budgets', parents: PLAYER_CHILD, labelFields: ['season'] },
-  collegeSteps: { path: '/v1/college-steps', parents: PLAYER_CHILD },
+  collegeSteps: { path: '/v1/college-steps', parents: PLAYER_CHILD, labelFields: ['stepKey'] },
   ratings: { path: '/v1/ratings', parents: PLAYER_CHILD, labelFields: ['value'] },
   coachContacts: { path: '/v1/coach-contacts', parents: PLAYER_CHILD, labelFields: ['school'] },
   mealSuggestions: { path: '/v1/meal-suggestions', parents: PLAYER_CHILD, labelFields: ['title'] },

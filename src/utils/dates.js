@@ -21,6 +21,12 @@ export function formatDate(date) {
   return `${monthName} ${day}${formatYearSuffix(year)}`;
 }
 
+/** `Jan 10, 2027`, in the current year too. */
+export function formatFullDate(date) {
+  const { year, monthName, day } = getDateParts(date);
+  return `${monthName} ${day}, ${year}`;
+}
+
 /** `Sat, Jan 23`. */
 export function formatWeekdayDate(date) {
   return `${WEEKDAY_NAMES[new Date(date).getUTCDay()]}, ${formatDate(date)}`;

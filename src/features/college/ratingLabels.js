@@ -1,6 +1,8 @@
 import { BLUE_CHIP, RATING_SYSTEMS } from '../../../server/src/domain/ratings.js';
 import { formatCount } from '../../utils/formatCount';
 
+const BLUE_CHIP_LABEL = 'Blue Chip';
+
 export const SYSTEM_LABELS = {
   utr: 'UTR',
   wtn: 'WTN',
@@ -11,10 +13,13 @@ export const SYSTEM_LABELS = {
 
 export const toSystemOption = (system) => ({ value: system, label: SYSTEM_LABELS[system] });
 
+/** A value without its system's unit. */
+export const formatStoredValue = (value) => (value === BLUE_CHIP ? BLUE_CHIP_LABEL : value);
+
 /** `6.42`, `#1,204`, `3 stars` or `Blue Chip`. */
 export function formatRatingValue({ system, value }) {
   if (system === 'tennis_recruiting') {
-    return value === BLUE_CHIP ? 'Blue Chip' : formatCount(Number(value), 'stars');
+    return value === BLUE_CHIP ? BLUE_CHIP_LABEL : formatCount(Number(value), 'stars');
   }
   return RATING_SYSTEMS[system].decimalCount === 0 ? `#${Number(value).toLocaleString()}` : value;
 }

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { v5 as deriveId } from 'uuid';
-import { getDateParts } from '../../utils/dates';
+import { formatFullDate, getDateParts } from '../../utils/dates';
 import { STEPS } from './stepCatalog';
 
 const FINAL_GRADE = 12;
@@ -13,6 +13,8 @@ export const GRADES = [...new Set(STEPS.map(({ grade }) => grade))];
 
 /** Derived, so that two phones that check the same step offline write one record. */
 export const getStepId = (playerId, stepKey) => deriveId(stepKey, playerId);
+
+export const getStepTitle = (stepKey) => STEPS.find(({ key }) => key === stepKey)?.title;
 
 export const findNextStep = (doneKeys) => STEPS.find(({ key }) => !doneKeys.includes(key));
 
@@ -51,12 +53,6 @@ export function formatOpeningDate({ grade, opensOn }, graduationYear) {
   const endYear = getGradeEndYear(grade, graduationYear);
   const year = opensOn >= SCHOOL_YEAR_START ? endYear - 1 : endYear;
   return `From ${formatFullDate(`${year}-${opensOn}`)}`;
-}
-
-/** `Jan 10, 2027`, in the current year too. */
-export function formatFullDate(date) {
-  const { year, monthName, day } = getDateParts(date);
-  return `${monthName} ${day}, ${year}`;
 }
 
 /** `Grade 9`, `Grade 9 · 2026–27` or `Grade 10 · From Jun 15, 2028`. */

@@ -1,6 +1,8 @@
 import { formatPlainAmount } from '../../../server/src/domain/money.js';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+import { formatStoredValue } from '../college/ratingLabels';
+import { getStepTitle } from '../college/stepRules';
 
 const COLLECTION_DESCRIPTIONS = {
   players: { noun: 'player', icon: 'account-outline' },
@@ -11,8 +13,8 @@ const COLLECTION_DESCRIPTIONS = {
   reminders: { noun: 'reminder', icon: 'bell-outline' },
   expenses: { noun: 'expense', icon: 'receipt-text-outline' },
   budgets: { noun: 'budget', icon: 'wallet-outline' },
-  collegeSteps: { noun: 'college step', icon: 'school-outline' },
-  ratings: { noun: 'rating', icon: 'chart-line' },
+  collegeSteps: { noun: 'college step', icon: 'school-outline', formatLabel: getStepTitle },
+  ratings: { noun: 'rating', icon: 'chart-line', formatLabel: formatStoredValue },
   coachContacts: { noun: 'coach contact', icon: 'card-account-mail-outline' },
   mealSuggestions: { noun: 'meal', icon: 'food-apple-outline' },
   user: { noun: 'your settings', icon: 'cog-outline' },
@@ -57,9 +59,9 @@ const formatAmount = ({ amountCents, currency }) =>
 /** Returns the user's words for a rejected write. `notes` is long text worth copying. */
 export function describeRejectedWrite({ write, problem }) {
   const { type, collection, label, fields } = write;
-  const { noun, icon } = COLLECTION_DESCRIPTIONS[collection];
+  const { noun, icon, formatLabel } = COLLECTION_DESCRIPTIONS[collection];
   const action = `${ACTION_WORDS[type]} ${noun}`;
-  const date = fields.date ?? fields.startDate;
+  const date = fields.date ?? fields.startDate ?? fields.recordedOn ?? fields.contactedOn;
   const details = [
     label && action,
     fields.amountCents && formatAmount(fields),
@@ -67,7 +69,7 @@ export function describeRejectedWrite({ write, problem }) {
   ];
   return {
     icon,
-    title: label || action,
+    title: formatLabel?.(label) || label || action,
     subtitle: details.filter(Boolean).join(' · '),
     notes: fields.notes,
     reason: describeReason(problem),

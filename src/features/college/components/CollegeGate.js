@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, ScreenHeader, ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
+import { formatFullDate } from '../../../utils/dates';
 import { getUnlockDate, LOCKED_TEXT } from '../ageGate';
 import { useIsCollegeLocked } from '../hooks/useIsCollegeLocked';
-import { formatFullDate } from '../stepRules';
 
 function LockedState({ player }) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { Text } from '../../../components';
+import { formatFullDate } from '../../../utils/dates';
 import { REVIEW_DATE } from '../stepCatalog';
-import { formatFullDate } from '../stepRules';
 
 export function ReviewNote() {
   return (
