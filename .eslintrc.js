@@ -56,6 +56,12 @@ module.exports = {
         'no-restricted-globals': ['error', '__DEV__', 'structuredClone'],
       },
     },
+    {
+      // Production installs no devDependencies.
+      files: ['server/src/**', 'server/migrations/**', 'server/scripts/**', 'server/knexfile.js'],
+      excludedFiles: TEST_FILES,
+      rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+    },
     { files: TEST_FILES, rules: { 'import/no-restricted-paths': 'off' } },
     { files: ['server/**', 'e2e/**', 'scripts/**', 'bench/**', '*.mjs'], env: { node: true } },
     { files: ['*.mjs'], parserOptions: { ecmaVersion: 'latest', sourceType: 'module' } },

@@ -1,6 +1,7 @@
-import { cleanEnv, url } from 'envalid';
+import { cleanEnv } from 'envalid';
+import { DATABASE_SETTINGS } from './src/config.js';
 import { createKnexConfig } from './src/database/connection.js';
 
-const env = cleanEnv(process.env, { DATABASE_URL: url({ desc: 'PostgreSQL connection URL' }) });
+const env = cleanEnv(process.env, DATABASE_SETTINGS);
 
 export default createKnexConfig(env.DATABASE_URL);

@@ -21,7 +21,7 @@ function buildDatabaseUrl(databaseName) {
 async function dropDatabase(databaseName) {
   const client = new Client(buildDatabaseUrl('postgres'));
   await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+  await client.query(`DROP DATABASE IF EXISTS ${databaseName}`);
   await client.end();
 }
 

@@ -17,8 +17,8 @@ export function replaceDatabaseName(databaseUrl, name) {
   return url.href;
 }
 
-function quoteDatabaseName(databaseUrl) {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
 async function runStatement(connectionString, sql) {
@@ -42,7 +42,8 @@ async function createDatabaseIfMissing(databaseUrl) {
     if (error.code !== UNKNOWN_DATABASE_CODE) {
       throw error;
     }
-    await runMaintenanceStatement(databaseUrl, `CREATE DATABASE ${quoteDatabaseName(databaseUrl)}`);
+    const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+    await runMaintenanceStatement(databaseUrl, `CREATE DATABASE ${name}`);
   }
 }
 
@@ -60,7 +61,19 @@ export async function ensureDatabase(databaseUrl) {
   }
 }
 
-export function dropDatabase(databaseUrl) {
-  const sql = `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`;
-  return runMaintenanceStatement(databaseUrl, sql);
+/**
+ * WITH (FORCE) is denied to a role without pg_signal_backend whenever an autovacuum worker is
+ * connected. A plain DROP ends those workers by itself.
+ */
+export async function dropDatabase(databaseUrl) {
+  const name = getDatabaseName(databaseUrl);
+  await runMaintenanceStatement(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${pg.escapeLiteral(name)} AND usename = current_user`,
+  );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`,
+  );
 }

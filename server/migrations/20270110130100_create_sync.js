@@ -15,12 +15,13 @@ export async function up(knex) {
     table.text('collection');
     table.uuid('id');
     table.bigint('revision').notNullable();
+    table.boolean('isRestricted').notNullable().comment('Withheld from calendar access.');
     table.primary(['familyId', 'collection', 'id']);
     table.index(['familyId', 'revision']);
   });
 
-  // Both trigger functions take the collection name as their argument. While a family is being
-  // deleted its row is not found: rows keep their revision and leave no tombstone.
+  // Both trigger functions take the collection name as their first argument. While a family is
+  // being deleted its row is not found: rows keep their revision and leave no tombstone.
   await knex.raw(`
     CREATE FUNCTION stamp_revision() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
@@ -35,8 +36,8 @@ export async function up(knex) {
   await knex.raw(`
     CREATE FUNCTION insert_tombstone() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
-      INSERT INTO tombstones (family_id, collection, id, revision)
-      SELECT families.id, TG_ARGV[0], OLD.id, families.revision
+      INSERT INTO tombstones (family_id, collection, id, revision, is_restricted)
+      SELECT families.id, TG_ARGV[0], OLD.id, families.revision, TG_ARGV[1]::boolean
       FROM families WHERE families.id = OLD.family_id;
       RETURN NULL;
     END $$

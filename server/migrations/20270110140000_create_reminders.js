@@ -1,4 +1,8 @@
-import { addParentKey, createSyncedTable } from '../src/database/syncedTable.js';
+import {
+  addParentKey,
+  createSyncedTable,
+  restrictTombstones,
+} from '../src/database/syncedTable.js';
 
 export async function up(knex) {
   await createSyncedTable(knex, 'reminders', (table) => {
@@ -22,6 +26,11 @@ export async function up(knex) {
       predicate: knex.whereRaw("status = 'scheduled'"),
     });
   });
+  await restrictTombstones(
+    knex,
+    'reminders',
+    "OLD.kind NOT IN ('entry_deadline', 'withdrawal_deadline')",
+  );
 
   await knex.schema.createTable('reminderDeliveries', (table) => {
     table.bigIncrements('id');

@@ -38,8 +38,7 @@ const server = await startHttpServer(createApp(dependencies), config);
 logger.info({ url: server.url }, 'listening');
 
 registerShutdown(logger, async () => {
-  await server.close();
-  await Promise.all([reminderJob.stop(), subscriptionJob.stop()]);
+  await Promise.all([server.close(), reminderJob.stop(), subscriptionJob.stop()]);
   reminderMailer.close();
   mailer.close();
   await db.destroy();

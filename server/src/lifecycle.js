@@ -1,12 +1,15 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+// Longer than a reminder's send timeout, so that a send in flight is recorded.
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+// Longer than the usual 60 seconds of a proxy, which would otherwise reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_POLL_INTERVAL_MS = 100;
 
 /** `close()` stops accepting connections and resolves when the requests in flight have finished. */
 export async function startHttpServer(app, { host, port }) {
-  const server = createServer(app).listen(port, host);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
   await once(server, 'listening');
 
   async function close() {

@@ -1,8 +1,10 @@
+import { Socket } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 20_000;
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
@@ -65,7 +67,33 @@ export function createKnexConfig(databaseUrl) {
   };
 }
 
-export function createDatabase(databaseUrl, logger) {
+/**
+ * pg's own `query_timeout` would return the connection to the pool with its query and transaction
+ * still open. Destroying the socket fails the query and makes the pool discard the connection.
+ */
+function createSocket(timeoutMs) {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => {
+    const error = new Error(`The database connection was inactive for ${timeoutMs} ms`);
+    socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+  });
+}
+
+/** The pool of a running server. Migrations use `createKnexConfig`, which has no query timeout. */
+export function createDatabase(databaseUrl, logger, { timeoutMs = QUERY_TIMEOUT_MS } = {}) {
+  const config = createKnexConfig(databaseUrl);
   const logWarning = (message) => logger.warn(String(message));
-  return knex({ ...createKnexConfig(databaseUrl), log: { warn: logWarning, error: logWarning } });
+  return knex({
+    ...config,
+    connection: {
+      ...config.connection,
+      stream: () => createSocket(timeoutMs),
+      // These make PostgreSQL release the locks of a process that it can no longer reach.
+      statement_timeout: timeoutMs,
+      idle_in_transaction_session_timeout: timeoutMs,
+    },
+    // An idle connection leaves the pool before its socket times out.
+    pool: { ...config.pool, idleTimeoutMillis: timeoutMs / 2 },
+    log: { warn: logWarning, error: logWarning },
+  });
 }

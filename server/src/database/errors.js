@@ -1,14 +1,26 @@
-// Socket errors, then the SQLSTATE values of connection loss, shutdown and resource exhaustion.
-const UNAVAILABLE_CODE_PATTERN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08...|53...|57P..)$/;
+const SOCKET_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+
+const TRANSIENT_SQLSTATE_PREFIXES = [
+  '08', // connection_exception
+  '25006', // read_only_sql_transaction, from a former primary after a failover
+  '25P03', // idle_in_transaction_session_timeout
+  '3D000', // invalid_catalog_name, while a restore replaces the database
+  '40', // transaction_rollback, which includes deadlocks
+  '53', // insufficient_resources
+  '57', // operator_intervention: statement timeout, shutdown and start-up
+];
 
 // pg and knex report these without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /Connection terminated|Connection ended|not queryable|timeout expired|Timeout acquiring a connection/;
 
-export function isDatabaseUnavailable(error) {
+/** True when the same request can succeed later. */
+export function isDatabaseUnavailable({ code, message }) {
   return (
-    UNAVAILABLE_CODE_PATTERN.test(error.code) || UNAVAILABLE_MESSAGE_PATTERN.test(error.message)
+    SOCKET_CODE_PATTERN.test(code) ||
+    TRANSIENT_SQLSTATE_PREFIXES.some((prefix) => String(code).startsWith(prefix)) ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(message)
   );
 }
 

@@ -20,7 +20,22 @@ export async function createSyncedTable(knex, collection, defineColumns) {
   );
   await knex.raw(
     `CREATE TRIGGER insert_tombstone AFTER DELETE ON ??
-     FOR EACH ROW EXECUTE FUNCTION insert_tombstone('${collection}')`,
+     FOR EACH ROW EXECUTE FUNCTION insert_tombstone('${collection}', false)`,
+    [collection],
+  );
+}
+
+/** Withholds from calendar access the tombstones of the rows that match `condition`, SQL on OLD. */
+export async function restrictTombstones(knex, collection, condition) {
+  await knex.raw('DROP TRIGGER insert_tombstone ON ??', [collection]);
+  await knex.raw(
+    `CREATE TRIGGER insert_tombstone AFTER DELETE ON ?? FOR EACH ROW WHEN (NOT (${condition}))
+     EXECUTE FUNCTION insert_tombstone('${collection}', false)`,
+    [collection],
+  );
+  await knex.raw(
+    `CREATE TRIGGER insert_restricted_tombstone AFTER DELETE ON ?? FOR EACH ROW WHEN (${condition})
+     EXECUTE FUNCTION insert_tombstone('${collection}', true)`,
     [collection],
   );
 }

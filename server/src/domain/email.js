@@ -9,3 +9,8 @@ export function normalizeEmail(email) {
 export function isEmailAddress(email) {
   return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
 }
+
+/** `nana+1@example.com` and `nana+2@example.com` reach one mailbox. */
+export function removeSubaddress(email) {
+  return email.replace(/\+[^@]*/, '');
+}

@@ -1,10 +1,13 @@
+import ipaddr from 'ipaddr.js';
+import { removeSubaddress } from '../../domain/email.js';
 import { createRateLimiter } from '../../rateLimiter.js';
 
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
+const IPV6_PREFIX_LENGTH = 64;
 
 // One IP address cannot exhaust an `email` limit: its `emailAndIp` limit stops it first.
-const DEFAULT_SIGN_IN_LIMITS = {
+export const DEFAULT_SIGN_IN_LIMITS = {
   codeRequests: {
     emailAndIp: { points: 5, duration: 15 * MINUTE_SECONDS },
     ip: { points: 300, duration: HOUR_SECONDS },
@@ -17,6 +20,17 @@ const DEFAULT_SIGN_IN_LIMITS = {
   },
 };
 
+/** One IPv6 subscriber can send from every address of a /64 network. */
+function getNetwork(ip) {
+  if (!ipaddr.isValid(ip)) {
+    return String(ip);
+  }
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6'
+    ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/${IPV6_PREFIX_LENGTH}`).toString()
+    : address.toString();
+}
+
 /** @param {'codeRequests' | 'failedAttempts'} action */
 export function createSignInLimiter(dependencies, action) {
   const limits = (dependencies.config.signInLimits ?? DEFAULT_SIGN_IN_LIMITS)[action];
@@ -25,9 +39,9 @@ export function createSignInLimiter(dependencies, action) {
     getKey,
   });
   const scopes = [
-    createScope('emailAndIp', ({ email, ip }) => `${email} ${ip}`),
-    createScope('ip', ({ ip }) => String(ip)),
-    createScope('email', ({ email }) => email),
+    createScope('emailAndIp', ({ email, ip }) => `${removeSubaddress(email)} ${getNetwork(ip)}`),
+    createScope('ip', ({ ip }) => getNetwork(ip)),
+    createScope('email', ({ email }) => removeSubaddress(email)),
   ];
 
   return {

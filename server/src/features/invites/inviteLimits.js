@@ -1,11 +1,9 @@
+import { removeSubaddress } from '../../domain/email.js';
 import { createRateLimiter } from '../../rateLimiter.js';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
 export const DAILY_INVITE_LIMITS = { sender: 30, senderAndRecipient: 3, recipient: 10 };
-
-/** `nana+1@example.com` and `nana+2@example.com` reach one mailbox. */
-const removeSubaddress = (email) => email.replace(/\+[^@]*/, '');
 
 /** The keys are addresses, so deleting and recreating an account resets no limit. */
 export function createInviteLimiter(dependencies) {

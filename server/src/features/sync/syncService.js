@@ -23,6 +23,7 @@ async function readDeletions(trx, { family, access }, sinceRevision) {
     .where({ familyId: family.id })
     .where('revision', '>', sinceRevision)
     .whereIn('collection', collections)
+    .where(access === 'full' ? {} : { isRestricted: false })
     .groupBy('collection')
     .select('collection', trx.raw('array_agg(id) AS ids'));
   return Object.fromEntries(rows.map(({ collection, ids }) => [collection, ids]));
