@@ -4,13 +4,14 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import getPort from 'get-port';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+export const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 /** Runs an entry point in its own process, on a free port. `close()` kills it without warning. */
-export async function startServerProcess({ databaseUrl, smtpUrl, entryPoint = 'src/index.js' }) {
+export async function startServerProcess(options) {
+  const { databaseUrl, smtpUrl, entryPoint = 'src/index.js', env } = options;
   const child = spawn(process.execPath, [entryPoint], {
     cwd: SERVER_DIRECTORY,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
@@ -22,9 +23,16 @@ export async function startServerProcess({ databaseUrl, smtpUrl, entryPoint = 's
       AUTH_SECRET: 'test-secret-of-at-least-32-characters',
       LOG_LEVEL: 'info',
       SEED_DEMO: 'false',
+      AI_BASE_URL: undefined,
+      SEARCH_URL: undefined,
+      ...env,
     },
   });
-  const exit = once(child, 'exit');
+  const exit = once(child, 'close');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (chunk) => (output += chunk));
+  }
 
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
@@ -33,13 +41,15 @@ export async function startServerProcess({ databaseUrl, smtpUrl, entryPoint = 's
         resolve(listeningUrl);
       }
     });
-    exit.then(([code]) => reject(new Error(`${entryPoint} exited with code ${code}`)));
+    exit.then(([code]) => reject(new Error(`${entryPoint} exited with code ${code}: ${output}`)));
   });
 
-  async function close() {
-    child.kill('SIGKILL');
-    await exit;
+  /** Resolves with the exit code. */
+  async function stop(signal) {
+    child.kill(signal);
+    const [code] = await exit;
+    return code;
   }
 
-  return { url, close };
+  return { url, getOutput: () => output, stop, close: () => stop('SIGKILL') };
 }

@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream';
 export async function startTcpProxy(targetUrl, defaultPort) {
   const url = new URL(targetUrl);
   const target = { host: url.hostname, port: url.port || defaultPort, noDelay: true };
-  const sockets = new Set();
+  const links = new Set();
   let isConnected = true;
   let refusedCount = 0;
 
@@ -16,21 +16,30 @@ export async function startTcpProxy(targetUrl, defaultPort) {
       socket.resetAndDestroy();
       return;
     }
-    sockets.add(socket);
-    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    const upstream = connect(target);
+    const link = { socket, upstream };
+    links.add(link);
+    pipeline(socket, upstream, socket, () => links.delete(link));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${server.address().port}`;
 
   function disconnect() {
     isConnected = false;
-    sockets.forEach((socket) => socket.destroy());
+    links.forEach(({ socket }) => socket.destroy());
   }
 
   return {
     url: url.href,
     getRefusedCount: () => refusedCount,
     disconnect,
+    /** The open connections stop forwarding, and neither end is told. New ones work. */
+    stallConnections() {
+      for (const { socket, upstream } of links) {
+        socket.unpipe(upstream);
+        upstream.unpipe(socket);
+      }
+    },
     reconnect() {
       isConnected = true;
     },

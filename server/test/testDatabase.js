@@ -6,12 +6,21 @@ import {
   replaceDatabaseName,
 } from '../dev/database.js';
 import { createDatabase } from '../src/database/connection.js';
+import { createLogger } from '../src/logger.js';
 
-/** A migrated database with a unique name, on the server that DATABASE_URL names. */
-export async function createTestDatabase(logger) {
+export const SILENT_LOGGER = createLogger({ level: 'silent' });
+
+/** Creates a database with a unique name, on the server that DATABASE_URL names. Returns its URL. */
+export async function createEmptyDatabase() {
   const name = `changeover_test_${randomUUID().replaceAll('-', '')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
   await ensureDatabase(url);
+  return url;
+}
+
+/** Migrates the database at `existingUrl`, or else a new one. `drop()` removes it either way. */
+export async function createTestDatabase(logger = SILENT_LOGGER, existingUrl = undefined) {
+  const url = existingUrl ?? (await createEmptyDatabase());
   const db = createDatabase(url, logger);
 
   async function drop() {

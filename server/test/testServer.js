@@ -22,9 +22,9 @@ const TEST_CONFIG = {
 };
 
 /** The real app on a free port, with its own database and SMTP inbox. */
-export async function startTestServer({ config, ...overrides } = {}) {
+export async function startTestServer({ config, databaseUrl, ...overrides } = {}) {
   const logger = createLogger({ level: process.env.LOG_LEVEL ?? 'error' });
-  const database = await createTestDatabase(logger);
+  const database = await createTestDatabase(logger, databaseUrl);
   const inbox = await startMailInbox();
   const mailer = createMailer({ smtpUrl: inbox.smtpUrl, from: TEST_CONFIG.mailFrom });
   const testClock = createTestClock();

@@ -3,6 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { startMailInbox } from '../../dev/mailInbox.js';
 import { buildPlayer, buildTournament } from '../../test/builders.js';
 import { startServerProcess } from '../../test/serverProcess.js';
+import { IS_SOAK } from '../../test/soak.js';
 import { startTcpProxy } from '../../test/tcpProxy.js';
 import { startTestServer } from '../../test/testServer.js';
 import { addDays, toLocalDate } from '../domain/dates.js';
@@ -12,7 +13,6 @@ import { writeFamily } from '../features/sync/familyWrite.js';
 import { tournamentResource } from '../features/tournaments/tournamentResource.js';
 import { MAX_CONCURRENT_SENDS } from './reminderJob.js';
 
-const IS_SOAK = process.env.SOAK === '1';
 const FAMILY_COUNT = IS_SOAK ? 100 : 5;
 const REMINDERS_PER_FAMILY = 10;
 const MESSAGE_COUNT = FAMILY_COUNT * REMINDERS_PER_FAMILY * 2;
