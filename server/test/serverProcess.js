@@ -51,5 +51,5 @@ export async function startServerProcess(options) {
     return code;
   }
 
-  return { url, getOutput: () => output, stop, close: () => stop('SIGKILL') };
+  return { url, pid: child.pid, getOutput: () => output, stop, close: () => stop('SIGKILL') };
 }
