@@ -98,9 +98,9 @@ test('venue map and pin', async ({ page, account }) => {
   await captureScreen(page, 'venue-map');
 
   await chooseMenuAction(page, 'Edit');
-  await getButton(page, 'Move pin').scrollIntoViewIfNeeded();
+  await getButton(page, /^Move pin/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'venue-pin-field');
 
-  await getButton(page, 'Move pin').click();
+  await getButton(page, /^Move pin/).click();
   await captureScreen(page, 'venue-pin-sheet');
 });
