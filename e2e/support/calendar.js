@@ -1,4 +1,6 @@
 const moment = require('moment-timezone');
+const { openFromMore } = require('./family');
+const { launchApp } = require('./phone');
 
 const openCalendar = (page) => page.getByRole('tab', { name: 'Calendar' }).click();
 
@@ -6,7 +8,17 @@ const openCalendar = (page) => page.getByRole('tab', { name: 'Calendar' }).click
 const getDayCell = (page, date) =>
   page.getByRole('button', { name: new RegExp(`^${moment(date).format('dddd, MMMM D')}\\b`) });
 
-/** Starts the phone's clock at noon UTC of `date`. Call it before `launchApp`. */
-const setPhoneDate = (page, date) => page.clock.install({ time: `${date}T12:00:00Z` });
+/** Opens the calendar on a phone whose clock is fixed at 10:00 UTC of `today`. */
+async function launchOnCalendar(page, account, today) {
+  await page.clock.setFixedTime(`${today}T10:00:00Z`);
+  await launchApp(page, { account });
+  await openCalendar(page);
+}
 
-module.exports = { getDayCell, openCalendar, setPhoneDate };
+async function launchOnCalendarLinks(page, account) {
+  await launchApp(page, { account });
+  await openFromMore(page, 'Family');
+  await page.getByRole('button', { name: /^Add to your phone’s calendar/ }).click();
+}
+
+module.exports = { getDayCell, launchOnCalendar, launchOnCalendarLinks, openCalendar };

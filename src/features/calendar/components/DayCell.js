@@ -52,7 +52,7 @@ export const DayCell = memo(function DayCellContent({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flex: 1, minHeight: 56, paddingTop: 2 },
+  cell: { flex: 1, paddingTop: 2 },
   circle: {
     alignSelf: 'center',
     alignItems: 'center',
@@ -65,5 +65,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   today: { borderColor: colors.text },
-  conflict: { position: 'absolute', top: 0, right: 0 },
+  conflict: { position: 'absolute', top: 0, left: '50%', marginLeft: 10 },
 }));

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import { DeadlineDot, MARK_SIZE, SpanSegment } from './marks';
 
-const MAX_LANE_COUNT = 3;
+const MAX_LANE_COUNT = 4;
 const MAX_DOT_COUNT = 4;
 const MARK_GAP = 2;
 

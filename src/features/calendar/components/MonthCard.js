@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, Text } from '../../../components';
 import { selectCollection } from '../../../store';
@@ -8,6 +8,9 @@ import { getMonth, listWeekdayNames } from '../months';
 import { DayCell } from './DayCell';
 import { Legend } from './Legend';
 import { MonthSwiper } from './MonthSwiper';
+
+// Below this height, tighter rows keep the top of the day's list on the screen.
+const MIN_TALL_SCREEN_HEIGHT = 760;
 
 function WeekdayInitials({ firstWeekday }) {
   return (
@@ -25,6 +28,7 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
   const players = useSelector((state) => selectCollection(state, 'players'));
   const { isDismissed } = useConflictDismissals();
   const month = getMonth(selectedDate);
+  const minHeight = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT ? 46 : 56;
 
   // Keyed by position, so that a change of month updates the 42 cells and mounts none.
   return (
@@ -32,7 +36,7 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
       <WeekdayInitials firstWeekday={firstWeekday} />
       <MonthSwiper month={month} onStep={onStep}>
         {weeks.map((days, weekIndex) => (
-          <View key={weekIndex} style={styles.row}>
+          <View key={weekIndex} style={[styles.row, { minHeight }]}>
             {days.map((day, dayIndex) => (
               <DayCell
                 key={dayIndex}

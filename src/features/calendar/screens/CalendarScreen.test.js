@@ -1,9 +1,107 @@
 import { screen } from '@testing-library/react-native';
-import { buildAccount } from '../../../../dev/jest/builders';
-import { renderApp } from '../../../../dev/jest/render';
+import { AccessibilityInfo } from 'react-native';
+import { buildAccount, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import { renderApp, renderScreen } from '../../../../dev/jest/render';
 
-it('opens on the calendar for a view-only member', async () => {
-  await renderApp({ account: buildAccount({ role: 'member', access: 'calendar' }) });
+const maya = buildPlayer({ name: 'Maya' });
+const leo = buildPlayer({ name: 'Leo', colorIndex: 1 });
+const desertOpen = buildTournament({ playerId: maya.id, name: 'Desert Open', city: 'Tucson, AZ' });
+const harborCup = buildTournament({ playerId: leo.id, name: 'Harbor Cup', city: 'Carlsbad, CA' });
+const viewOnlyAccount = buildAccount({ role: 'member', access: 'calendar' });
+
+const renderCalendar = (tournaments, options) =>
+  renderScreen('Calendar', { records: { players: [maya, leo], tournaments }, ...options });
+const getButton = (name) => screen.getByRole('button', { name });
+
+// In Los Angeles it is still January 10.
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-11T02:00:00Z') }));
+afterEach(() => jest.useRealTimers());
+
+it('is the first tab of a view-only member', async () => {
+  await renderApp({ account: viewOnlyAccount });
 
   expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
+
+it("selects the phone's today at first", async () => {
+  await renderCalendar([]);
+
+  expect(getButton('Sunday, January 10. Today')).toBeSelected();
+});
+
+it("names every player's tournament in a day's label", async () => {
+  await renderCalendar([desertOpen, { ...harborCup, startDate: '2027-01-24', city: '' }]);
+
+  expect(getButton('Sunday, January 24. Maya: Desert Open. Leo: Harbor Cup')).toBeVisible();
+});
+
+it('lists the tournament of the pressed day', async () => {
+  const { user } = await renderCalendar([desertOpen]);
+
+  await user.press(getButton(/^Sunday, January 24/));
+
+  expect(screen.getByText('Day 2 of 3 · Tucson, AZ')).toBeVisible();
+});
+
+it("lists a deadline in the phone's zone and the tournament's", async () => {
+  const deadline = { entryDeadline: '2027-01-14T16:59:00.000Z', timezone: 'America/New_York' };
+  const { user } = await renderCalendar([{ ...desertOpen, ...deadline }]);
+
+  await user.press(getButton('Thursday, January 14. Entry closes for Maya: Desert Open'));
+
+  expect(screen.getByText('Entry closes at 8:59 AM (11:59 AM EST)')).toBeVisible();
+});
+
+it('lists a withdrawn tournament with its status', async () => {
+  const { user } = await renderCalendar([{ ...desertOpen, status: 'withdrawn' }]);
+
+  await user.press(getButton('Saturday, January 23'));
+
+  expect(getButton(/^Maya: Desert Open.*Withdrawn$/)).toBeVisible();
+});
+
+it('lists the next tournaments on an empty day', async () => {
+  await renderCalendar([desertOpen]);
+
+  expect(getButton('Maya: Desert Open, Jan 23–25 · Tucson, AZ')).toBeVisible();
+});
+
+it('does not offer a view-only member to add a tournament', async () => {
+  await renderCalendar([], { account: viewOnlyAccount });
+
+  expect(screen.queryByRole('button', { name: 'Add tournament' })).toBeNull();
+});
+
+it('announces the next month to a screen reader', async () => {
+  const { user } = await renderCalendar([]);
+
+  await user.press(getButton('Next month'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('February 2027');
+});
+
+it('returns to today from another month', async () => {
+  const { user } = await renderCalendar([]);
+  await user.press(getButton('Previous month'));
+
+  await user.press(getButton('Today'));
+
+  expect(screen.getByRole('heading', { name: 'January 2027' })).toBeVisible();
+});
+
+it('warns when siblings are in different cities on the pressed day', async () => {
+  const { user } = await renderCalendar([desertOpen, harborCup]);
+
+  await user.press(getButton(/^Saturday, January 23\. Schedule conflict/));
+
+  expect(screen.getByText(/Two cities at once/)).toBeVisible();
+});
+
+it('unmarks every day of a dismissed conflict', async () => {
+  const { user } = await renderCalendar([desertOpen, harborCup]);
+  await user.press(getButton(/^Saturday, January 23/));
+
+  await user.press(getButton('Dismiss'));
+
+  expect(screen.queryAllByRole('button', { name: /Schedule conflict/ })).toEqual([]);
 });
