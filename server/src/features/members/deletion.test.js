@@ -95,6 +95,7 @@ describe('deleting a player', () => {
 
   it("leaves rows only in the family's own tables", async () => {
     expect(await listTablesContaining()).toEqual([
+      'calendar_feeds',
       'checklist_templates',
       'families',
       'idempotency_keys',
