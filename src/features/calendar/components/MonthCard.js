@@ -1,13 +1,16 @@
+import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Card, Text } from '../../../components';
 import { selectCollection } from '../../../store';
 import { spacing } from '../../../theme';
 import { useConflictDismissals } from '../../tournaments/hooks/useConflictDismissals';
+import { useMonthSwipe } from '../hooks/useMonthSwipe';
 import { getMonth, listWeekdayNames } from '../months';
 import { DayCell } from './DayCell';
 import { Legend } from './Legend';
-import { MonthSwiper } from './MonthSwiper';
 
 // Below this height, tighter rows keep the top of the day's list on the screen.
 const MIN_TALL_SCREEN_HEIGHT = 760;
@@ -29,29 +32,41 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
   const { isDismissed } = useConflictDismissals();
   const month = getMonth(selectedDate);
   const minHeight = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT ? 46 : 56;
+  const { gesture, offsetStyle, isSliding } = useMonthSwipe(month, onStep);
+  // The grid moves with the pointer, so the release that ends a swipe lands on the pressed day.
+  const selectDate = useCallback(
+    (date) => {
+      if (!isSliding()) {
+        onSelect(date);
+      }
+    },
+    [isSliding, onSelect],
+  );
 
   // Keyed by position, so that a change of month updates the 42 cells and mounts none.
   return (
     <Card style={styles.card}>
       <WeekdayInitials firstWeekday={firstWeekday} />
-      <MonthSwiper month={month} onStep={onStep}>
-        {weeks.map((days, weekIndex) => (
-          <View key={weekIndex} style={[styles.row, { minHeight }]}>
-            {days.map((day, dayIndex) => (
-              <DayCell
-                key={dayIndex}
-                day={day}
-                players={players}
-                isInMonth={getMonth(day.date) === month}
-                isToday={day.date === today}
-                isSelected={day.date === selectedDate}
-                hasConflict={!day.conflicts.every(isDismissed)}
-                onSelect={onSelect}
-              />
-            ))}
-          </View>
-        ))}
-      </MonthSwiper>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={offsetStyle}>
+          {weeks.map((days, weekIndex) => (
+            <View key={weekIndex} style={[styles.row, { minHeight }]}>
+              {days.map((day, dayIndex) => (
+                <DayCell
+                  key={dayIndex}
+                  day={day}
+                  players={players}
+                  isInMonth={getMonth(day.date) === month}
+                  isToday={day.date === today}
+                  isSelected={day.date === selectedDate}
+                  hasConflict={!day.conflicts.every(isDismissed)}
+                  onSelect={selectDate}
+                />
+              ))}
+            </View>
+          ))}
+        </Animated.View>
+      </GestureDetector>
       <Legend />
     </Card>
   );

@@ -1,7 +1,6 @@
-import { useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durations } from '../../../theme';
 
@@ -12,8 +11,8 @@ const PROJECTION_SECONDS = 0.1;
 const SLIDE_IN_DISTANCE = 64;
 const TIMING = { duration: durations.short };
 
-/** Its children follow a sideways drag, which calls `onStep` with 1 or -1, and slide in with `month`. */
-export function MonthSwiper({ month, onStep, children }) {
+/** `offsetStyle` follows a sideways drag, which calls `onStep(1 | -1)`, and slides each month in. */
+export function useMonthSwipe(month, onStep) {
   const offset = useSharedValue(0);
   const previousMonth = useRef(month);
 
@@ -43,12 +42,7 @@ export function MonthSwiper({ month, onStep, children }) {
     },
   });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const isSliding = useCallback(() => offset.get() !== 0, [offset]);
 
-  return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View>
-        <Animated.View style={offsetStyle}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
-  );
+  return { gesture, offsetStyle, isSliding };
 }
