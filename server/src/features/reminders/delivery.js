@@ -42,6 +42,12 @@ function findCurrentPlan({ reminder, tournament, travelItem }, now) {
   return plans.find(({ key }) => key === reminder.key) ?? null;
 }
 
+/** A withdrawal, or a booking's cancellation, can be undone while the deadline is open. */
+function isSuspended(delivery, now) {
+  const { key, deadlineAt } = delivery.reminder;
+  return key !== null && Date.parse(deadlineAt) > now && !findCurrentPlan(delivery, now);
+}
+
 // toLocaleString reuses its Intl formatter; toFormat builds a new one for every zone name.
 const formatInZone = (instant, zone) =>
   DateTime.fromJSDate(new Date(instant), { zone }).toLocaleString(DEADLINE_FORMAT, {
@@ -92,7 +98,10 @@ async function attemptDelivery({ clock, logger }, channel, delivery) {
 
 async function processDelivery(dependencies, channel, delivery, signal) {
   const { db, clock } = dependencies;
-  if (!(await attemptDelivery(dependencies, channel, delivery))) {
+  const isFinished =
+    !isSuspended(delivery, clock.now().getTime()) &&
+    (await attemptDelivery(dependencies, channel, delivery));
+  if (!isFinished) {
     await postponeDelivery(db, delivery.id, new Date(clock.now().getTime() + RETRY_DELAY_MS));
     return;
   }

@@ -139,6 +139,28 @@ describe('a change after the dispatch', () => {
     expect(listSubjects(owner)).toEqual([]);
   });
 
+  it('sends the waiting e-mail once a withdrawal is undone', async () => {
+    const { owner, tournamentPath } = await arrangeDueReminder();
+    await dispatch();
+    await owner.patch(tournamentPath, { status: 'withdrawn' });
+    await deliver();
+
+    await owner.patch(tournamentPath, { status: 'planned' });
+    await deliverAfter(1);
+
+    expect(listSubjects(owner)).toEqual(['Entry closes in 47h · Maya · Desert Open']);
+  });
+
+  it("drops a withdrawn tournament's waiting e-mail at the deadline", async () => {
+    const { owner, tournamentPath } = await arrangeDueReminder();
+    await dispatch();
+    await owner.patch(tournamentPath, { status: 'withdrawn' });
+
+    await deliverAfter(48);
+
+    expect(await server.db('reminderDeliveries').where({ userId: owner.userId })).toEqual([]);
+  });
+
   it('sends nothing for a custom reminder that was cancelled', async () => {
     const { owner, buildCustom } = await createOwner();
     const { id } = await owner.create('/v1/reminders', buildCustom({ fireAt: getInstant(0) }));

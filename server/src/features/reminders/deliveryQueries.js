@@ -23,7 +23,7 @@ const CLAIM_DELIVERIES = `
     ) as role,
     json_build_object(
       'id', reminders.id, 'key', key, 'kind', kind, 'title', title, 'fireAt', fire_at,
-      'status', status, 'sentAt', sent_at
+      'deadlineAt', deadline_at, 'status', status, 'sentAt', sent_at
     ) as reminder,
     (
       select json_build_object(
