@@ -1,5 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { selectAccount, selectUserValue, setUserValue } from '../../store';
+import { selectAccount, selectIsOffline, selectUserValue, setUserValue } from '../../store';
 import { formatInstant } from '../../utils/dates';
 import { getShownEntries, listLocalNotifications } from './localSchedule';
 import { readPermission, requestPermission, selectPermission } from './permission';
@@ -35,7 +35,8 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
 
   async function registerPushToken() {
     const pushToken = await push.getToken();
-    if (pushToken !== getRegisteredToken() && !signal.aborted) {
+    // Offline, the request would hold up the phone's own schedule until its timeout.
+    if (pushToken !== getRegisteredToken() && !selectIsOffline(getState()) && !signal.aborted) {
       await api.put('/v1/auth/sessions/current/push-token', { pushToken });
       saveValue(PUSH_TOKEN_NAME, pushToken);
     }
@@ -88,7 +89,13 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
     const shown = getShownEntries(previousLedger, { records, scheduledIds, now });
     const isLocal = isEnabled && getRegisteredToken() === null;
     const planned = isLocal ? listPlannedReminders(records, now) : [];
-    const items = listLocalNotifications(planned, { account, shown, now, formatDeadline });
+    const items = listLocalNotifications(planned, {
+      account,
+      shown,
+      scheduledIds,
+      now,
+      formatDeadline,
+    });
 
     const ledger = { ...shown };
     for (const id of scheduledIds) {

@@ -155,6 +155,16 @@ describe('without a push token', () => {
     expect(listDisplayedBodies(device)).toEqual([expect.stringContaining('closes in 71h')]);
   });
 
+  it('shows a final reminder whose alarm is late when the app opens', async () => {
+    const device = createDevice({ tournaments: [buildWithDeadline(48)] });
+    await (await launchApp(device)).stop();
+    jest.setSystemTime(NOW + 24.5 * HOUR_MS);
+
+    await launchApp(device);
+
+    expect(listDisplayedBodies(device).at(-1)).toMatch(/^Final reminder: Entry closes in 23h/);
+  });
+
   it('skips the final reminder when the first has only just been shown', async () => {
     const device = createDevice({ tournaments: [buildWithDeadline(30)] });
 
@@ -214,6 +224,20 @@ describe('with a push token', () => {
     await launchApp(device);
 
     expect(listTokenRequests(device)).toEqual([{ pushToken: 'token-1' }]);
+  });
+
+  it('schedules on the phone while the token cannot be registered', async () => {
+    const device = createDevice();
+    const { dispatch } = await launchApp(device);
+    device.api.on('get', '/v1/sync', () => Promise.reject('timeout'));
+    device.api.on('post', '/v1/tournaments', () => Promise.reject('timeout'));
+    await dispatch(pullChanges());
+    device.api.on('put', '/v1/auth/sessions/current/push-token', () => new Promise(() => {}));
+    device.services.push.getToken.mockResolvedValue('push-token');
+
+    await dispatch(saveWrites([buildCreate('tournaments', buildWithDeadline(240))]));
+
+    expect(listScheduledHours(device)).toEqual([168, 216]);
   });
 
   it('leaves the scheduling to the server', async () => {

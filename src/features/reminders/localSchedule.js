@@ -4,6 +4,7 @@ import {
   DEADLINE_LEAD_MS,
   getKeySubjectId,
   getSendTime,
+  isFinalRedundant,
   isFinalSkipped,
   isKeySuperseded,
 } from '../../../server/src/domain/reminders';
@@ -42,11 +43,17 @@ export function getShownEntries(ledger, { records, scheduledIds, now }) {
  *
  * @param {ReturnType<import('./plannedReminders').listPlannedReminders>} plannedReminders
  */
-export function listLocalNotifications(plannedReminders, { account, shown, now, formatDeadline }) {
+export function listLocalNotifications(plannedReminders, options) {
+  const { account, shown, scheduledIds, now, formatDeadline } = options;
   const plansByKey = new Map(plannedReminders.map(({ plan }) => [plan.key, plan]));
   const getFirstSendTime = ({ firstKey }) =>
     shown[firstKey]?.timestamp ?? getSendTime(plansByKey.get(firstKey), now);
-  const isSkipped = (plan) => plan.isFinal && isFinalSkipped(plan, getFirstSendTime(plan), now);
+  // Android's alarms are inexact, so a final reminder that was scheduled in time can be overdue.
+  const isSkipped = (plan) =>
+    plan.isFinal &&
+    (scheduledIds.includes(plan.key)
+      ? isFinalRedundant(plan, getFirstSendTime(plan))
+      : isFinalSkipped(plan, getFirstSendTime(plan), now));
 
   const entries = plannedReminders
     .filter(({ plan }) => !shown[plan.key] && !isSkipped(plan))
