@@ -17,6 +17,7 @@ export function createMemoryStorage() {
 /** @returns {import('../../src/services/types').KeychainService} */
 export function createMemoryKeychain(initialToken = null) {
   let token = initialToken;
+  let signedOutTokens = [];
   return {
     getToken: async () => token,
     async setToken(nextToken) {
@@ -24,6 +25,10 @@ export function createMemoryKeychain(initialToken = null) {
     },
     async clearToken() {
       token = null;
+    },
+    getSignedOutTokens: async () => signedOutTokens,
+    async setSignedOutTokens(tokens) {
+      signedOutTokens = tokens;
     },
   };
 }

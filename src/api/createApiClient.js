@@ -45,7 +45,7 @@ export function createApiClient({ baseUrl, getToken, onReachabilityChange, onUna
     assertCurrentSession(response.config);
     // A captive portal answers 200 with its login page, which must not acknowledge a write.
     const isReachable = !hasContentType(response, 'text/html');
-    onReachabilityChange(isReachable);
+    onReachabilityChange?.(isReachable);
     if (!isReachable) {
       throw new ApiError({
         code: 'unreachable',
@@ -59,10 +59,10 @@ export function createApiClient({ baseUrl, getToken, onReachabilityChange, onUna
     assertCurrentSession(axiosError.config);
     const error = toApiError(axiosError);
     if (error.code !== 'cancelled') {
-      onReachabilityChange(!isConnectionError(error));
+      onReachabilityChange?.(!isConnectionError(error));
     }
     if (error.status === 401 && getToken()) {
-      onUnauthorized();
+      onUnauthorized?.();
     }
     throw error;
   }

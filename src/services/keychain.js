@@ -1,27 +1,34 @@
 import * as Keychain from 'react-native-keychain';
 
-const SERVICE = 'com.changeover.app.session';
+const SESSION_SERVICE = 'com.changeover.app.session';
+const SIGNED_OUT_SERVICE = 'com.changeover.app.signedOut';
+
+async function readSecret(service) {
+  const credentials = await Keychain.getGenericPassword({ service });
+  return credentials ? credentials.password : null;
+}
+
+async function writeSecret(service, secret) {
+  const result = await Keychain.setGenericPassword('session', secret, {
+    service,
+    // A session belongs to one phone, so a backup must not carry its token to another.
+    accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+  if (!result) {
+    throw new Error(`The keychain did not store the token for service ${service}`);
+  }
+}
 
 /** @type {import('./types').KeychainService} */
 export const keychain = {
-  async getToken() {
-    const credentials = await Keychain.getGenericPassword({ service: SERVICE });
-    return credentials ? credentials.password : null;
-  },
-
-  async setToken(token) {
-    const result = await Keychain.setGenericPassword('session', token, {
-      service: SERVICE,
-      // A session belongs to one phone, so a backup must not carry its token to another.
-      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-    if (!result) {
-      throw new Error(`The keychain did not store the token for service ${SERVICE}`);
-    }
-  },
+  getToken: () => readSecret(SESSION_SERVICE),
+  setToken: (token) => writeSecret(SESSION_SERVICE, token),
 
   async clearToken() {
-    await Keychain.resetGenericPassword({ service: SERVICE });
+    await Keychain.resetGenericPassword({ service: SESSION_SERVICE });
   },
+
+  getSignedOutTokens: async () => JSON.parse(await readSecret(SIGNED_OUT_SERVICE)) ?? [],
+  setSignedOutTokens: (tokens) => writeSecret(SIGNED_OUT_SERVICE, JSON.stringify(tokens)),
 };

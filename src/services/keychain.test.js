@@ -46,3 +46,17 @@ test('clears the entry that holds the token', async () => {
 
   expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service });
 });
+
+test('has no signed-out tokens at first', async () => {
+  Keychain.getGenericPassword.mockResolvedValueOnce(false);
+
+  expect(await keychain.getSignedOutTokens()).toEqual([]);
+});
+
+test('stores signed-out tokens apart from the current one', async () => {
+  await keychain.setToken('token-2');
+  await keychain.setSignedOutTokens(['token-1']);
+
+  const [current, signedOut] = Keychain.setGenericPassword.mock.calls.slice(-2);
+  expect(signedOut[2].service).not.toBe(current[2].service);
+});

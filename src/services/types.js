@@ -34,6 +34,8 @@
  * @property {() => Promise<string | null>} getToken
  * @property {(token: string) => Promise<void>} setToken
  * @property {() => Promise<void>} clearToken
+ * @property {() => Promise<string[]>} getSignedOutTokens Those that the server has yet to revoke.
+ * @property {(tokens: string[]) => Promise<void>} setSignedOutTokens
  */
 
 /**

@@ -1,5 +1,6 @@
 import { createApiClient } from '../api/createApiClient';
 import { createSerialRunner } from './createSerialRunner';
+import { createSessionRevoker } from './createSessionRevoker';
 import { createSynchronizer } from './createSynchronizer';
 import { createWriteQueue } from './createWriteQueue';
 import { sessionEnded, sessionRestoreFailed, sessionStarted } from './sessionSlice';
@@ -9,9 +10,10 @@ import { reachabilityChanged } from './syncSlice';
 export function createSessionManager({ store, services, persistence }) {
   const { keychain, storage } = services;
   const runSerially = createSerialRunner();
+  const revoker = createSessionRevoker(services);
   const flushCache = () => persistence.flushCache(store);
   let session = null;
-  // Outlives its session: a sign-out whose own request gets a 401 must still remove it.
+  // Outlives its session: a sign-out that a 401 overtakes must still remove it.
   let queue = null;
   let isForeground = true;
   let isStopped = false;
@@ -66,6 +68,15 @@ export function createSessionManager({ store, services, persistence }) {
     return runSerially(() => cleanup);
   }
 
+  /** Clears the phone at once, whether or not the server can be reached. */
+  async function signOut() {
+    if (session) {
+      await revoker.addToken(session.token);
+    }
+    await endSession({ isExpired: false });
+    await revoker.revokeSessions();
+  }
+
   async function restoreSession() {
     let token;
     try {
@@ -84,6 +95,7 @@ export function createSessionManager({ store, services, persistence }) {
       await flushCache();
       await keychain.setToken(token);
       await openSession(token);
+      revoker.revokeSessions();
     });
 
   function handleConnectivityChange(isConnected) {
@@ -92,12 +104,14 @@ export function createSessionManager({ store, services, persistence }) {
       store.dispatch(reachabilityChanged(isConnected));
     }
     synchronize();
+    revoker.revokeSessions();
   }
 
   function handleLifecycleChange(isNowForeground) {
     isForeground = isNowForeground;
     if (isForeground) {
       synchronize();
+      revoker.revokeSessions();
     }
   }
 
@@ -107,6 +121,7 @@ export function createSessionManager({ store, services, persistence }) {
     restoreSession,
     beginSession,
     endSession,
+    signOut,
 
     async updateQueue(transform) {
       if (!session) {
@@ -123,6 +138,7 @@ export function createSessionManager({ store, services, persistence }) {
       ];
       await persistence.rehydrate(store);
       await restoreSession();
+      revoker.revokeSessions();
     },
 
     async stop() {

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { buildAccount, buildExpense, buildPlayer } from '../../dev/jest/builders';
 import { createProblem } from '../../dev/jest/createFakeApi';
 import { createTestDevice } from '../../dev/jest/createTestDevice';
@@ -104,6 +105,48 @@ describe('sign-out', () => {
     const call = store.dispatch(callApi({ url: '/v1/chat' }));
 
     await expect(call).rejects.toMatchObject({ code: 'session_ended' });
+  });
+});
+
+describe('an offline sign-out', () => {
+  const listRevocations = (api) =>
+    api.requests
+      .filter(({ method }) => method === 'delete')
+      .map(({ headers }) => headers.Authorization);
+
+  async function signOutOffline() {
+    const context = await startStore();
+    context.api.isReachable = false;
+    await context.store.dispatch(signOut());
+    context.api.isReachable = true;
+    return context;
+  }
+
+  it('revokes the session on reconnect', async () => {
+    const { api, services } = await signOutOffline();
+
+    services.connectivity.emit(true);
+
+    await waitFor(() => expect(listRevocations(api)).toEqual(['Bearer token']));
+  });
+
+  it('revokes the session at the next launch', async () => {
+    const { api, device, stop } = await signOutOffline();
+    await stop();
+
+    await startTestStore({ device });
+
+    await waitFor(() => expect(listRevocations(api)).toEqual(['Bearer token']));
+  });
+
+  it('keeps the next session when the old one has already expired', async () => {
+    const { api, services, store } = await signOutOffline();
+    api.failNext('delete', '/v1/auth/sessions', createProblem(401, 'unauthorized'));
+
+    await signInAndSync(store);
+
+    await waitFor(async () => expect(await services.keychain.getSignedOutTokens()).toEqual([]));
+    expect(selectSessionStatus(store.getState())).toBe('signedIn');
   });
 });
 

@@ -2,9 +2,6 @@ import { COLLECTIONS } from './collections';
 import { appendWrites, removeRejectedWrite, requeueRejectedWrite } from './queueRules';
 import { selectRecord } from './selectors';
 
-// Sign-out does not wait long for a server that may be unreachable.
-const SIGN_OUT_TIMEOUT_MS = 3_000;
-
 function getLabel(state, { collection, id, fields }) {
   if (!COLLECTIONS[collection]?.labelFields) {
     return '';
@@ -78,8 +75,5 @@ export const clearSession =
 
 export const signOut =
   () =>
-  async (dispatch, _getState, { api }) => {
-    // The phone's data is cleared even when the session cannot be revoked.
-    await api.delete('/v1/auth/sessions/current', { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => {});
-    await dispatch(clearSession());
-  };
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.signOut();

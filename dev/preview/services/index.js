@@ -19,6 +19,8 @@ const keychain = {
   getToken: async () => readDeviceState('sessionToken'),
   setToken: async (token) => writeDeviceState('sessionToken', token),
   clearToken: async () => writeDeviceState('sessionToken', null),
+  getSignedOutTokens: async () => readDeviceState('signedOutTokens') ?? [],
+  setSignedOutTokens: async (tokens) => writeDeviceState('signedOutTokens', tokens),
 };
 
 const clipboard = {
