@@ -1,8 +1,8 @@
-import { formatPlainAmount } from '../../../server/src/domain/money.js';
-import { formatDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
 import { formatStoredValue } from '../college/ratingLabels';
 import { getStepTitle } from '../college/stepRules';
+import { summarizeNote } from '../expenses/expenseLabels';
+import { joinDetails } from '../tournaments/tournamentLabels';
+import { getFieldLabel, listFieldValues } from './writeFields';
 
 const COLLECTION_DESCRIPTIONS = {
   players: { noun: 'player', icon: 'account-outline' },
@@ -11,8 +11,8 @@ const COLLECTION_DESCRIPTIONS = {
   checklistTemplates: { noun: 'saved checklist item', icon: 'playlist-check' },
   travelItems: { noun: 'booking', icon: 'bag-suitcase-outline' },
   reminders: { noun: 'reminder', icon: 'bell-outline' },
-  expenses: { noun: 'expense', icon: 'receipt-text-outline' },
-  budgets: { noun: 'budget', icon: 'wallet-outline' },
+  expenses: { noun: 'expense', icon: 'receipt-text-outline', formatLabel: summarizeNote },
+  budgets: { noun: 'budget', icon: 'wallet-outline', formatLabel: (season) => `${season} budget` },
   collegeSteps: { noun: 'college step', icon: 'school-outline', formatLabel: getStepTitle },
   ratings: { noun: 'rating', icon: 'chart-line', formatLabel: formatStoredValue },
   coachContacts: { noun: 'coach contact', icon: 'card-account-mail-outline' },
@@ -38,40 +38,52 @@ const FIELD_ERROR_MESSAGES = {
   too_small: 'This is too small',
   too_large: 'This is too large',
   in_future: 'This can’t be in the future',
+  in_past: 'This has already passed',
   before_start: 'This can’t be before the start',
   after_end: 'This can’t be after the end date',
+  exceeds_amount: 'This can’t be more than the amount',
 };
 
 export const describeFieldErrorCode = (code) =>
   FIELD_ERROR_MESSAGES[code] ?? 'This wasn’t accepted';
 
-function describeReason({ code, limit }) {
+function describeFieldError({ field, code }) {
+  if (code === 'under_age') {
+    return 'College features are available from age 13.';
+  }
+  const label = getFieldLabel(field);
+  return label ? `${label}: ${describeFieldErrorCode(code).toLowerCase()}.` : null;
+}
+
+function describeReason({ code, limit, errors = [] }) {
   if (code === 'limit_exceeded') {
     return `Your family has reached its limit of ${limit.toLocaleString()}.`;
   }
-  return REASONS[code] ?? 'Something went wrong on our side.';
+  const fieldReasons = errors.map(describeFieldError).filter(Boolean).join(' ');
+  return fieldReasons || (REASONS[code] ?? 'Something went wrong on our side.');
 }
 
-// An update carries its currency only when that changed too.
-const formatAmount = ({ amountCents, currency }) =>
-  currency ? formatMoney(amountCents, currency) : formatPlainAmount(amountCents);
-
-/** Returns the user's words for a rejected write. `notes` is long text worth copying. */
-export function describeRejectedWrite({ write, problem }) {
-  const { type, collection, label, fields } = write;
+/**
+ * Returns the user's words for a rejected write.
+ *
+ * @param {import('../../store/queueRules').RejectedWrite} rejected
+ * @param {{parentName?: string, timeFormat: object}} context
+ */
+export function describeRejectedWrite({ write, problem }, { parentName, timeFormat }) {
+  const { collection, label, fields } = write;
   const { noun, icon, formatLabel } = COLLECTION_DESCRIPTIONS[collection];
+  // A step is checked and unchecked with a create.
+  const type = collection === 'collegeSteps' ? 'update' : write.type;
   const action = `${ACTION_WORDS[type]} ${noun}`;
-  const date = fields.date ?? fields.startDate ?? fields.recordedOn ?? fields.contactedOn;
-  const details = [
-    label && action,
-    fields.amountCents && formatAmount(fields),
-    date && formatDate(date),
-  ];
+  const title = (label && formatLabel?.(label)) || label || action;
+  const isNew = type === 'create';
   return {
     icon,
-    title: formatLabel?.(label) || label || action,
-    subtitle: details.filter(Boolean).join(' · '),
-    notes: fields.notes,
+    title,
+    subtitle: joinDetails([label && action, parentName]),
+    values: listFieldValues(fields, { isNew, timeFormat }).filter(
+      ({ text }) => !(isNew && text === title),
+    ),
     reason: describeReason(problem),
   };
 }

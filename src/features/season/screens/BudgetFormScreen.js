@@ -12,7 +12,7 @@ import { BUDGET_SCHEMA, getBudgetId, toBudgetFields, toBudgetValues } from '../b
 import { selectBudget } from '../selectors';
 
 export function BudgetFormScreen({ navigation, route }) {
-  const { playerId, season } = route.params;
+  const { playerId, season, rejectedWriteKey } = route.params;
   const saveWrites = useSaveWrites();
   const familyCurrency = useSelector(selectFamilyCurrency);
   const playerName = useSelector((state) => selectRecord(state, 'players', playerId)?.name);
@@ -20,6 +20,7 @@ export function BudgetFormScreen({ navigation, route }) {
   const { form, id, isNew, save, isSaving, close } = useRecordForm({
     collection: 'budgets',
     recordId: savedId ?? getBudgetId(playerId, season),
+    rejectedWriteKey,
     resolver: yupResolver(BUDGET_SCHEMA),
     toValues: (budget) => toBudgetValues(budget, familyCurrency),
     toFields: toBudgetFields,

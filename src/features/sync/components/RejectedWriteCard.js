@@ -7,9 +7,11 @@ import {
   discardRejectedWrite,
   retryRejectedWrite,
   selectAccess,
+  selectRecord,
   selectRejectedRecord,
 } from '../../../store';
 import { spacing } from '../../../theme';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { describeRejectedWrite } from '../describeRejectedWrite';
 import { formatChangeCount } from '../formatChangeCount';
 import { getFormRoute, hasForm } from '../formRoutes';
@@ -24,6 +26,10 @@ const FINAL_CODES = [
   'duplicate_id',
 ];
 
+const selectParentName = (state, record) =>
+  selectRecord(state, 'tournaments', record?.tournamentId)?.name ??
+  selectRecord(state, 'players', record?.playerId)?.name;
+
 export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const { write, problem, dependents } = rejected;
   const navigation = useNavigation();
@@ -31,7 +37,11 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const confirm = useConfirm();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const record = useSelector((state) => selectRejectedRecord(state, write.key), shallowEqual);
-  const { icon, title, subtitle, notes, reason } = describeRejectedWrite(rejected);
+  const parentName = useSelector((state) => selectParentName(state, record));
+  const { icon, title, subtitle, values, reason } = describeRejectedWrite(rejected, {
+    parentName,
+    timeFormat: useTimeFormat(),
+  });
   const isEditable = hasFullAccess && Boolean(record) && hasForm(write.collection);
   const relatedText = `${formatChangeCount(dependents.length)} made after it`;
 
@@ -62,10 +72,15 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   return (
     <Card style={styles.card}>
       <ListRow icon={icon} tone="neutral" title={title} subtitle={subtitle} style={styles.row} />
-      {notes ? (
-        <Text selectable variant="secondary">
-          {notes}
-        </Text>
+      {values.length > 0 ? (
+        <View style={styles.values}>
+          {values.map(({ label, text }) => (
+            <Text key={label} selectable variant="secondary">
+              <Text variant="secondary" color="textMuted">{`${label}: `}</Text>
+              {text}
+            </Text>
+          ))}
+        </View>
       ) : null}
       <Banner tone="danger" message={reason} />
       {dependents.length > 0 ? (
@@ -93,6 +108,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md },
   row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  values: { gap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });
