@@ -25,14 +25,8 @@ async function dropDatabase(databaseName) {
   await client.end();
 }
 
-/** Starts the dev server, with its demo family, on a free port and a throwaway database. */
-async function startApi() {
-  const { default: getPort } = await import('get-port');
-  const port = await getPort({ host: '127.0.0.1' });
-  const databaseName = `changeover_e2e_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = buildDatabaseUrl(databaseName);
-  const url = `http://127.0.0.1:${port}`;
-
+/** Resolves, once the server is healthy, with a function that stops it. */
+async function spawnServer({ url, port, databaseUrl }) {
   const server = spawn(process.execPath, ['dev/index.js'], {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
     env: {
@@ -58,13 +52,33 @@ async function startApi() {
     throw new Error(`server/dev/index.js exited with code ${server.exitCode}`);
   }
 
-  async function stop() {
+  return () => {
     server.kill();
-    await serverExit;
+    return serverExit;
+  };
+}
+
+/** Starts the dev server, with its demo family, on a free port and a throwaway database. */
+async function startApi() {
+  const { default: getPort } = await import('get-port');
+  const port = await getPort({ host: '127.0.0.1' });
+  const databaseName = `changeover_e2e_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = buildDatabaseUrl(databaseName);
+  const url = `http://127.0.0.1:${port}`;
+
+  let stopServer;
+
+  async function startServer() {
+    stopServer = await spawnServer({ url, port, databaseUrl });
+  }
+
+  async function stop() {
+    await stopServer();
     await dropDatabase(databaseName);
   }
 
-  return { url, databaseUrl, stop };
+  await startServer();
+  return { url, databaseUrl, startServer, stopServer: () => stopServer(), stop };
 }
 
 async function buildPreview() {

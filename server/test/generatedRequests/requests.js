@@ -29,28 +29,28 @@ function getBodyContent({ requestBody }) {
   return { contentType, schema };
 }
 
-function createParameters({ parameters = [] }, location, knownIds) {
+function createParameters({ parameters = [] }, location, example) {
   const selected = parameters.filter((parameter) => parameter.in === location);
   const schema = {
     type: 'object',
     properties: Object.fromEntries(selected.map(({ name, schema: type }) => [name, type])),
     required: selected.filter(({ required }) => required).map(({ name }) => name),
   };
-  return createValues(schema, location, knownIds);
+  return createValues(schema, example);
 }
 
-/** @param {{ pathIds: object, fieldIds: object }} ids Existing ids, by parameter and by field. */
-export function createValidRequests(operation, { pathIds, fieldIds }) {
+/** @param {{ params?, query?, body?, fields? }} example A request that the server accepts. */
+export function createValidRequests(operation, example) {
   const { contentType, schema } = getBodyContent(operation);
   return fc.record({
     method: fc.constant(operation.method),
     pathTemplate: fc.constant(operation.path),
     contentType: fc.constant(contentType),
     input: fc.record({
-      path: createParameters(operation, 'path', pathIds),
-      query: createParameters(operation, 'query', fieldIds),
-      headers: createParameters(operation, 'header', fieldIds),
-      body: schema ? createValues(schema, 'body', fieldIds) : fc.constant(undefined),
+      path: createParameters(operation, 'path', example.params),
+      query: createParameters(operation, 'query', example.query),
+      headers: createParameters(operation, 'header'),
+      body: schema ? createValues(schema, example.body ?? example.fields) : fc.constant(undefined),
     }),
   });
 }
@@ -75,8 +75,8 @@ function replaceValue(request, index, value) {
 }
 
 /** Valid requests with one fault each, so that the fault reaches the code behind the other checks. */
-export function createInvalidRequests(operation, ids) {
-  const requests = createValidRequests(operation, ids);
+export function createInvalidRequests(operation, example) {
+  const requests = createValidRequests(operation, example);
   const withInvalidValue = fc
     .tuple(requests, fc.noBias(fc.nat()), fc.noBias(fc.constantFrom(...INVALID_VALUES)))
     .map(([request, index, value]) => replaceValue(request, index, value));
@@ -84,7 +84,7 @@ export function createInvalidRequests(operation, ids) {
   const { path } = operation;
   const routeFaults = fc.oneof(
     fc.record({ pathTemplate: fc.constantFrom(`${path}/`, `/${path}`, path.replace('v1', 'V1')) }),
-    fc.record({ method: fc.constantFrom('get', 'head', 'options', 'post', 'patch', 'delete') }),
+    fc.record({ method: fc.constantFrom('get', 'head', 'options', 'post', 'put', 'patch') }),
   );
   const bodyFaults = fc.record({
     contentType: fc.constantFrom(...CONTENT_TYPES),
