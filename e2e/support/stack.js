@@ -81,16 +81,20 @@ async function startApi() {
   return { url, databaseUrl, startServer, stopServer: () => stopServer(), stop };
 }
 
-async function buildPreview() {
+async function buildPreview(buildOptions) {
   const { build } = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'changeover-preview-'));
-  await build({ configFile: VITE_CONFIG_FILE, logLevel: 'error', build: { outDir } });
+  await build({
+    configFile: VITE_CONFIG_FILE,
+    logLevel: 'error',
+    build: { ...buildOptions, outDir },
+  });
   return outDir;
 }
 
 /** Serves a production build of the preview in front of the real server. */
-async function startStack() {
-  const outDir = await buildPreview();
+async function startStack(buildOptions) {
+  const outDir = await buildPreview(buildOptions);
   const api = await startApi();
 
   const { preview } = await import('vite');
