@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildPlayer } from '../../../dev/jest/builders';
 import { createProblem } from '../../../dev/jest/createFakeApi';
 import { createTestDevice } from '../../../dev/jest/createTestDevice';
@@ -68,6 +68,17 @@ describe('a purchase', () => {
     await pressSubscribe(user);
 
     await expectText(text);
+  });
+
+  it('says when the store is slow', async () => {
+    await renderPaywall({ billing: { purchase: () => new Promise(() => {}) } });
+    jest.useFakeTimers();
+
+    fireEvent.press(screen.getByRole('button', { name: /^Subscribe for/ }));
+    await act(async () => jest.advanceTimersByTime(10_000));
+    jest.useRealTimers();
+
+    await expectText(/You can leave this screen/);
   });
 
   it('says when the receipt serves another family', async () => {

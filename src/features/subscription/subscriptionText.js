@@ -8,7 +8,7 @@ const formatExpiryDate = ({ subscriptionExpiresAt, timezone }) =>
 export const summarizeSubscription = (family) =>
   family.subscriptionActive
     ? `Active until ${formatExpiryDate(family)}`
-    : 'Full access for the whole family';
+    : 'Members are view-only without it';
 
 export function describeSubscription(account) {
   const { family, role } = account;

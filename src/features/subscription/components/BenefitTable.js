@@ -11,22 +11,6 @@ const BENEFITS = [
 ];
 
 const COLUMN_WIDTH = 60;
-const MAX_COLUMN_FONT_SCALE = 1.3;
-
-function ColumnTitle({ color, children }) {
-  const styles = useStyles();
-  return (
-    <Text
-      variant="badge"
-      color={color}
-      align="center"
-      maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-      style={styles.cell}
-    >
-      {children}
-    </Text>
-  );
-}
 
 export function BenefitTable() {
   const styles = useStyles();
@@ -37,8 +21,12 @@ export function BenefitTable() {
         <Text role="heading" variant="bodyStrong" weight="bold" style={styles.label}>
           What members get
         </Text>
-        <ColumnTitle color="textMuted">Free</ColumnTitle>
-        <ColumnTitle color="accentText">Family</ColumnTitle>
+        <Text variant="badge" align="center" style={styles.cell} color="textMuted">
+          Free
+        </Text>
+        <Text variant="badge" align="center" style={styles.cell} color="accentText">
+          Paid
+        </Text>
       </View>
       {BENEFITS.map(({ label, isFree }) => (
         <View
