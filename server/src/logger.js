@@ -28,7 +28,8 @@ export function createRequestLogger(logger) {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http binds `req` to a child logger even when quiet, which would serialize its socket too.
+    serializers: { err: serializeError, req: () => undefined },
     customLogLevel: (req, res) => (res.statusCode >= 500 ? 'error' : 'info'),
     customSuccessObject: (req, res, entry) => describeRequest(req, res, entry),
     customErrorObject: (req, res, err, entry) => ({ ...describeRequest(req, res, entry), err }),

@@ -37,7 +37,9 @@ export async function authenticateSession({ db, clock }, token) {
       'hasAiConsent',
       'role',
       ...FAMILY_FIELDS,
-    );
+    )
+    // A name makes it a prepared statement: planning the joins costs far more than running them.
+    .options({ name: 'authenticate_session' });
   if (!row) {
     return undefined;
   }
