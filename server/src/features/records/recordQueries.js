@@ -56,9 +56,15 @@ export async function loadParents({ trx, family }, resource, records) {
   return parentsByIndex;
 }
 
-export function insertRows({ trx, family }, resource, records) {
+/** knex's `batchInsert` would add a timer and a savepoint to every write. */
+export async function insertRows({ trx, family }, resource, records) {
   const rows = records.map((record) => ({ ...record, familyId: family.id }));
-  return trx.batchInsert(resource.collection, rows, INSERT_BATCH_SIZE).returning(resource.fields);
+  const storedRecords = [];
+  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
+    const batch = rows.slice(index, index + INSERT_BATCH_SIZE);
+    storedRecords.push(...(await trx(resource.collection).insert(batch, resource.fields)));
+  }
+  return storedRecords;
 }
 
 export async function updateRow({ trx, family }, resource, { id, ...fields }) {
