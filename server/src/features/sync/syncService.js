@@ -5,9 +5,22 @@ import { RESOURCES } from '../resources.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
 import { readSnapshot } from './snapshot.js';
 
+/** Most pulls bring one or two collections, so one query finds them and the rest are skipped. */
+async function findChangedResources(trx, familyId, sinceRevision) {
+  const columns = RESOURCES.map(({ collection }) =>
+    trx(collection).where({ familyId }).max('revision').as(collection),
+  );
+  const latestRevisions = await trx.first(columns).options({ name: 'find_latest_revisions' });
+  return RESOURCES.filter(({ collection }) => latestRevisions[collection] > sinceRevision);
+}
+
 async function readChanges(trx, { family, access }, sinceRevision) {
+  const resources =
+    sinceRevision === undefined
+      ? RESOURCES
+      : await findChangedResources(trx, family.id, sinceRevision);
   const changes = {};
-  for (const resource of getReadableResources(RESOURCES, access)) {
+  for (const resource of getReadableResources(resources, access)) {
     const scope = { familyId: family.id, access, sinceRevision };
     const records = await listRecords(trx, resource, scope);
     if (records.length > 0) {
