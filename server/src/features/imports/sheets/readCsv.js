@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
@@ -11,8 +12,12 @@ const DELIMITERS = [',', ';', '\t'];
 const MIN_UNICODE_CONFIDENCE = 80;
 const LINE_BREAK = /\r\n|\r|\n/;
 
-// chardet cannot tell single-byte encodings apart in short text; Windows-1252 is the supported one.
 function decodeText(bytes) {
+  // Detection is slow, and valid UTF-8 needs none. NUL bytes indicate UTF-16 or UTF-32.
+  if (isUtf8(bytes) && !bytes.includes(0)) {
+    return iconv.decode(bytes, 'utf8');
+  }
+  // chardet cannot tell single-byte encodings apart in short text; Windows-1252 is the supported one.
   const unicodeMatch = chardet
     .analyse(bytes)
     .find(({ name, confidence }) => name.startsWith('UTF') && confidence >= MIN_UNICODE_CONFIDENCE);
