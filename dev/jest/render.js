@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, userEvent } from '@testing-library/react-native';
@@ -8,6 +9,10 @@ import { TABS } from '../../src/navigation/tabs';
 import { startTestStore } from './startTestStore';
 
 const Stack = createNativeStackNavigator();
+
+// Lists and navigators set state from timers. A real timer can fire between two steps of a test,
+// outside `act`; a fake one fires only while Testing Library waits.
+beforeEach(() => jest.useFakeTimers());
 
 async function renderWithProviders(renderContent, options) {
   const context = await startTestStore({ listeners: LISTENERS, ...options });

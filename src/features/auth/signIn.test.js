@@ -21,9 +21,6 @@ async function renderCodeScreen() {
   return context;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('requests a code for the trimmed, lowercase address', async () => {
   const { api } = await renderSignIn();
 

@@ -22,9 +22,6 @@ async function renderBanner() {
   return { ...context, saveExpense };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('counts and marks the pending changes while offline', async () => {
   const { services, saveExpense } = await renderBanner();
   await act(async () => services.connectivity.emit(false));

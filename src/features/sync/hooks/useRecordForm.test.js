@@ -35,9 +35,6 @@ const enterName = (name) =>
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const listWrites = (api) => api.requests.filter(({ url }) => url.startsWith('/v1/tournaments'));
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('saves once on a double tap', async () => {
   const { api } = await renderComponent(<Form />, { records });
   await enterName('Spring Cup');
