@@ -1,7 +1,7 @@
 const moment = require('moment-timezone');
 const { getDateInDays } = require('./api');
 const { launchApp } = require('./phone');
-const { openTournament } = require('./tournamentForm');
+const { openTournament, pickValues } = require('./tournamentForm');
 
 const VENUE = {
   venueName: 'Saguaro Tennis Center',
@@ -75,6 +75,21 @@ async function openTravelForm(page, type) {
   await page.getByRole('radio', { name: type }).click();
 }
 
+/** Adds Foothills Inn through the form. `freeCancelUntil` is `YYYY-MM-DDTHH:mm` in the form's zone. */
+async function saveHotel(page, { confirmation = '', freeCancelUntil }) {
+  await openTravelForm(page, 'Hotel');
+  await page.getByRole('textbox', { name: 'Hotel name' }).fill('Foothills Inn');
+  await pickValues(page, 'Check-in', [getDateInDays(19)]);
+  await pickValues(page, 'Check-out', [getDateInDays(22)]);
+  await page.getByRole('textbox', { name: 'Confirmation number' }).fill(confirmation);
+  if (freeCancelUntil) {
+    await pickValues(page, 'Free to cancel until', freeCancelUntil.split('T'));
+  }
+  const saveButton = page.getByRole('button', { name: 'Save hotel' });
+  await saveButton.click();
+  await saveButton.waitFor({ state: 'hidden' });
+}
+
 async function submitConfirmation(page, text) {
   await page.getByRole('textbox', { name: 'Confirmation e-mail or message' }).fill(text);
   await page.getByRole('button', { name: 'Fill in the form' }).click();
@@ -88,5 +103,6 @@ module.exports = {
   getInstant,
   launchOnTrip,
   openTravelForm,
+  saveHotel,
   submitConfirmation,
 };
