@@ -11,6 +11,9 @@ const renderLinks = (account = buildAccount()) =>
   renderScreen('CalendarFeed', { account, records: { players: [maya] } });
 const getButton = (name) => screen.getByRole('button', { name });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('shows the ways to subscribe once the link is created', async () => {
   const account = buildAccount();
   const { api, user } = await renderLinks(account);
