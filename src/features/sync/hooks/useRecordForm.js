@@ -44,7 +44,8 @@ function readSource(state, { collection, recordId, rejectedWriteKey, describeFie
  * @param {(values: object) => object} options.toFields Returns the API's fields.
  * @param {(id: string) => object} [options.buildCreateFields] Fields that only a create carries.
  * @param {(changedFields: object, initialFields: object) => object} [options.toPatch]
- * @param {(writes: object[], values: object) => object[]} [options.toWrites] Replaces the writes.
+ * @param {(writes: object[], values: object) => object[] | Promise<?object[]>} [options.toWrites]
+ *   Replaces the writes. It may ask the user first; null cancels the save.
  * @param {(error: {field: string, code: string}) => {name?: string, message?: string}} [options.describeFieldError]
  * @param {(saved: {id: string, isNew: boolean, fields: object}) => void} [options.onSaved]
  *   Must close the form, which saves only once. By default it goes back.
@@ -81,8 +82,8 @@ export function useRecordForm(options) {
     isLockedRef.current = true;
     const fields = options.toFields(values);
     const writes = buildFormWrites(fields, source, options);
-    const savedWrites = options.toWrites?.(writes, values) ?? writes;
-    if (await saveWrites(savedWrites, { replacedKey: options.rejectedWriteKey })) {
+    const savedWrites = options.toWrites ? await options.toWrites(writes, values) : writes;
+    if (savedWrites && (await saveWrites(savedWrites, { replacedKey: options.rejectedWriteKey }))) {
       allowLeaving();
       (options.onSaved ?? close)({ id, isNew, fields });
     } else {

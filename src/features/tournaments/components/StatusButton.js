@@ -18,8 +18,11 @@ export function StatusButton({ tournament, style }) {
     if (status === currentStatus) {
       return;
     }
-    if (status !== 'withdrawn' || (await confirmWithdrawal(tournament))) {
-      await saveWrites([buildUpdate('tournaments', tournament.id, toStatusFields(status))]);
+    const statusWrites = [buildUpdate('tournaments', tournament.id, toStatusFields(status))];
+    const writes =
+      status === 'withdrawn' ? await confirmWithdrawal(tournament, statusWrites) : statusWrites;
+    if (writes) {
+      await saveWrites(writes);
     }
   }
 

@@ -5,6 +5,7 @@ import { buildChecklistItems } from '../../../../server/src/domain/checklist.js'
 import { generateId, selectAccount, selectActivePlayerId } from '../../../store';
 import { selectChecklistTemplates } from '../../checklist/selectors';
 import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
 import {
   describeTournamentError,
   toTournamentFields,
@@ -12,12 +13,13 @@ import {
   tournamentSchema,
 } from '../tournamentForm';
 
-/** `useRecordForm` for a tournament, plus the `playerId` that it belongs to. */
+/** `useRecordForm` for a tournament, plus its `playerId` and the `withdrawalSheet` to render. */
 export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {} }) {
   const navigation = useNavigation();
   const familyTimezone = useSelector((state) => selectAccount(state).family.timezone);
   const activePlayerId = useSelector(selectActivePlayerId);
   const templates = useSelector(selectChecklistTemplates);
+  const { confirmWithdrawal, withdrawalSheet } = useWithdrawal();
   const newPlayerId = draft.playerId ?? activePlayerId;
 
   function handleSaved({ id, isNew }) {
@@ -39,9 +41,19 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {} }
       playerId: newPlayerId,
       checklistItems: buildChecklistItems({ tournamentId: id, templates, generateId }),
     }),
+    toWrites: confirmStatusChange,
     describeFieldError: describeTournamentError,
     onSaved: handleSaved,
   });
+  const playerId = recordForm.record?.playerId ?? newPlayerId;
 
-  return { ...recordForm, playerId: recordForm.record?.playerId ?? newPlayerId };
+  function confirmStatusChange(writes, values) {
+    const { id, record } = recordForm;
+    const isWithdrawing = values.status === 'withdrawn' && record?.status !== 'withdrawn';
+    return isWithdrawing
+      ? confirmWithdrawal({ ...toTournamentFields(values), id, playerId }, writes)
+      : writes;
+  }
+
+  return { ...recordForm, playerId, withdrawalSheet };
 }

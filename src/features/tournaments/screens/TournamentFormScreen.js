@@ -1,6 +1,5 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Banner, FormScreen, TextField } from '../../../components';
-import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
 import { ConflictWarnings } from '../components/ConflictWarnings';
 import { DateFields } from '../components/DateFields';
 import { DeadlineFields } from '../components/DeadlineFields';
@@ -8,29 +7,17 @@ import { PlayerLabel } from '../components/PlayerLabel';
 import { StatusFields } from '../components/StatusFields';
 import { VenueFields } from '../components/VenueFields';
 import { useTournamentForm } from '../hooks/useTournamentForm';
-import { toTournamentFields } from '../tournamentForm';
 
 export function TournamentFormScreen({ route: { params = {} } }) {
-  const { form, id, playerId, record, isNew, save, isSaving } = useTournamentForm(params);
-  const { confirmWithdrawal, withdrawalSheet } = useWithdrawal();
+  const { form, id, playerId, isNew, save, isSaving, withdrawalSheet } = useTournamentForm(params);
   const { control } = form;
-
-  async function handleSave() {
-    const tournament = { ...toTournamentFields(form.getValues()), id, playerId };
-    const isWithdrawing = tournament.status === 'withdrawn' && record?.status !== 'withdrawn';
-    // An invalid form skips the question: `save` then only shows its errors.
-    if (isWithdrawing && (await form.trigger()) && !(await confirmWithdrawal(tournament))) {
-      return;
-    }
-    await save();
-  }
 
   return (
     <FormScreen
       title={isNew ? 'New tournament' : 'Edit tournament'}
       saveLabel="Save tournament"
       isSaving={isSaving}
-      onSave={handleSave}
+      onSave={save}
     >
       <PlayerLabel playerId={playerId} />
       {params.notice ? <Banner message={params.notice} /> : null}

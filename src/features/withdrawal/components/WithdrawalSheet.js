@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import { Banner, Button, RowGroup, Section, Sheet, Text } from '../../../components';
 import { buildUpdate } from '../../../store';
 import { useNow } from '../../../utils/clock';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { selectTournaments } from '../../tournaments/selectors';
 import { useItinerary } from '../../travel/hooks/useItinerary';
 import { omitCancelled } from '../../travel/itinerary';
@@ -12,14 +11,13 @@ import { BookingCheckRow } from './BookingCheckRow';
 import { MoveBookingsOffer } from './MoveBookingsOffer';
 import { OrganizerQuestion } from './OrganizerQuestion';
 
+/** `onConfirm` receives the writes that move bookings to a sibling, which can be none. */
 export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
-  const saveWrites = useSaveWrites();
   const itinerary = useItinerary(tournament);
   const activeBookings = omitCancelled(itinerary);
   // Fixed when the sheet opens, so that a row stays in its position once it is checked.
   const [listedIds] = useState(() => activeBookings.map(({ id }) => id));
   const [targetTournamentId, setTargetTournamentId] = useState(null);
-  const [isSaving, setIsSaving] = useState(false);
   const siblingTournaments = findSiblingTournaments(useSelector(selectTournaments), tournament);
   const isMoving = siblingTournaments.some(({ id }) => id === targetTournamentId);
   const penaltyWarning = getPenaltyWarning(tournament, useNow());
@@ -27,26 +25,18 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
     .map((id) => itinerary.find((item) => item.id === id))
     .filter(Boolean);
 
-  async function moveBookings() {
-    setIsSaving(true);
-    const isSaved = await saveWrites(
-      activeBookings.map(({ id }) =>
+  function handleConfirm() {
+    const movedBookings = isMoving ? activeBookings : [];
+    onConfirm(
+      movedBookings.map(({ id }) =>
         buildUpdate('travelItems', id, { tournamentId: targetTournamentId }),
       ),
     );
-    setIsSaving(false);
-    return isSaved;
-  }
-
-  async function handleConfirm() {
-    if (!isMoving || (await moveBookings())) {
-      onConfirm();
-    }
   }
 
   const footer = (
     <>
-      <Button label="Yes, mark as withdrawn" isLoading={isSaving} onPress={handleConfirm} />
+      <Button label="Yes, mark as withdrawn" onPress={handleConfirm} />
       <Button label="Not yet" variant="text" onPress={onClose} />
     </>
   );

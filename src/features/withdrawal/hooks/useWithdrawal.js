@@ -3,24 +3,25 @@ import { Keyboard } from 'react-native';
 import { WithdrawalSheet } from '../components/WithdrawalSheet';
 
 /**
- * Every change of status to `withdrawn` first awaits `confirmWithdrawal(tournament)`, and is saved
- * by the caller when that resolves to true. The caller renders `withdrawalSheet`.
+ * Every change of status to `withdrawn` goes through `confirmWithdrawal(tournament, writes)`. It
+ * resolves with `writes` plus those that move bookings to a sibling, for the caller to save
+ * together, or with null when the user declines. The caller renders `withdrawalSheet`.
  */
 export function useWithdrawal() {
   const [prompt, setPrompt] = useState(null);
 
-  async function confirmWithdrawal(tournament) {
+  async function confirmWithdrawal(tournament, writes) {
     Keyboard.dismiss();
-    const isConfirmed = await new Promise((resolve) => setPrompt({ tournament, resolve }));
+    const moveWrites = await new Promise((resolve) => setPrompt({ tournament, resolve }));
     setPrompt(null);
-    return isConfirmed;
+    return moveWrites && [...writes, ...moveWrites];
   }
 
   const withdrawalSheet = prompt ? (
     <WithdrawalSheet
       tournament={prompt.tournament}
-      onConfirm={() => prompt.resolve(true)}
-      onClose={() => prompt.resolve(false)}
+      onConfirm={prompt.resolve}
+      onClose={() => prompt.resolve(null)}
     />
   ) : null;
 
