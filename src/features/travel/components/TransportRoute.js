@@ -32,22 +32,20 @@ function DottedLine() {
   );
 }
 
-function Endpoint({ label, instant, timezone, hasDate = false, color, align }) {
+function EndpointTime({ instant, timezone, color }) {
   const { is24Hour } = useTimeFormat();
   return (
-    <View style={styles.endpoint}>
-      <Text variant="heading" color={color} align={align} isTabular>
-        {formatTime(instant, { timezone, is24Hour })}
-      </Text>
-      <Text variant="caption" color="textMuted" align={align}>
-        {joinDetails([label, getZoneAbbreviation(timezone, instant)])}
-      </Text>
-      {hasDate ? (
-        <Text variant="caption" color="warning" align={align}>
-          {formatWeekdayDate(getDateInZone(instant, timezone))}
-        </Text>
-      ) : null}
-    </View>
+    <Text variant="heading" color={color} isTabular style={styles.time}>
+      {formatTime(instant, { timezone, is24Hour })}
+    </Text>
+  );
+}
+
+function EndpointLabel({ label, instant, timezone, ...textProps }) {
+  return (
+    <Text variant="caption" color="textMuted" {...textProps}>
+      {joinDetails([label, getZoneAbbreviation(timezone, instant)])}
+    </Text>
   );
 }
 
@@ -61,8 +59,8 @@ export function TransportRoute({ item }) {
   const color = item.isCancelled ? 'textMuted' : 'text';
   return (
     <View style={styles.route}>
-      <Endpoint {...start} color={color} />
-      <View style={styles.path}>
+      <View style={styles.times}>
+        <EndpointTime {...start} color={color} />
         <DottedLine />
         <Icon
           name={BOOKING_TYPES[item.type].icon}
@@ -71,29 +69,30 @@ export function TransportRoute({ item }) {
           style={isFlight ? styles.airplane : null}
         />
         <DottedLine />
+        <EndpointTime {...end} color={color} />
       </View>
-      <Endpoint
-        {...end}
-        hasDate={isFlight ? endDate !== startDate : null}
-        color={color}
-        align="right"
-      />
+      <View style={styles.labels}>
+        <EndpointLabel {...start} style={styles.startLabel} />
+        <EndpointLabel {...end} align="right" style={styles.endLabel} />
+      </View>
+      {isFlight && endDate !== startDate ? (
+        <Text variant="caption" color="warning" align="right">
+          {formatWeekdayDate(endDate)}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  route: { flexDirection: 'row', gap: spacing.sm, minHeight: sizes.touchTarget },
-  endpoint: { flexShrink: 1, maxWidth: '44%' },
-  path: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minWidth: spacing.xxxl,
-    height: sizes.touchTarget,
-  },
+  route: { minHeight: sizes.touchTarget },
+  times: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  time: { flexShrink: 1 },
   line: { flex: 1 },
   // The glyph points up and to the right.
   airplane: { transform: [{ rotate: '45deg' }] },
+  // Airport names that do not fit side by side each get the card's full width.
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  startLabel: { flexShrink: 1 },
+  endLabel: { flexGrow: 1, flexShrink: 1 },
 });
