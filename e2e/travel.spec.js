@@ -86,7 +86,7 @@ test('deleting a booking removes it from the itinerary', async ({ page, account 
 test('Directions keeps the address whole', async ({ page, account }) => {
   await launchOnTrip(page, account);
 
-  expect(await openDirections(page)).toBe('Courts #3 & 4, 12 Main St');
+  expect(await openDirections(page)).toBe('Courts #3 & 4, 12 Main St, Tucson, AZ');
 });
 
 test('Directions leads to a dropped pin', async ({ page, account }) => {

@@ -1,5 +1,5 @@
-import { normalizeSearchText } from '../../utils/search';
 import { formatDateRange } from '../../utils/dates';
+import { normalizeCity } from './location';
 import { compareByStartDate } from './tournamentList';
 
 /**
@@ -13,10 +13,6 @@ import { compareByStartDate } from './tournamentList';
  */
 
 const isCounted = ({ status }) => status !== 'withdrawn';
-
-// `Tucson`, `Tucson AZ` and `Tucson, Arizona` are one city.
-export const normalizeCity = (city) =>
-  normalizeSearchText(city.split(',')[0]).replace(/ [a-z]{2}$/, '');
 
 function getConflictKind(first, second) {
   if (first.playerId === second.playerId) {

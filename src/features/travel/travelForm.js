@@ -7,6 +7,7 @@ import {
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
 import { buildRecordSchema } from '../sync/buildRecordSchema';
 import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
+import { getVenueTimezone } from '../tournaments/location';
 import { omitCancelled } from './itinerary';
 
 const ERROR_MESSAGES = {
@@ -36,7 +37,7 @@ export function describeTravelError({ field, code }) {
 
 /** A trip's first flight is taken to leave from home, and a further one to return there. */
 export function getDefaultTimezones({ tournament, itinerary, familyTimezone }) {
-  const { timezone } = tournament;
+  const timezone = getVenueTimezone(tournament, familyTimezone);
   const isReturn = omitCancelled(itinerary).some(({ type }) => type === 'flight');
   return {
     departTimezone: isReturn ? timezone : familyTimezone,

@@ -88,6 +88,15 @@ describe('default zones', () => {
     expect(defaultTimezones).toMatchObject({ departTimezone: HOME, arriveTimezone: AWAY });
   });
 
+  it('uses the family’s zone when the deadlines are in GMT', () => {
+    const tournament = buildTournament({ timezone: 'UTC' });
+
+    expect(getDefaultTimezones({ ...trip, tournament, itinerary: [] })).toMatchObject({
+      arriveTimezone: HOME,
+      freeCancelTimezone: HOME,
+    });
+  });
+
   it('has a further flight return home', () => {
     expect(getDefaultTimezones({ ...trip, itinerary: [buildFlight()] })).toMatchObject({
       departTimezone: AWAY,

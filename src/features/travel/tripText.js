@@ -1,5 +1,6 @@
 import { formatDateRange } from '../../utils/dates';
-import { joinDetails, listAddressLines } from '../tournaments/tournamentLabels';
+import { listAddressLines } from '../tournaments/location';
+import { joinDetails } from '../tournaments/tournamentLabels';
 import { buildDirectionsUrl, getPin } from '../venue/directions';
 import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
 import { omitCancelled } from './itinerary';

@@ -1,3 +1,5 @@
+import { listAddressLines } from '../tournaments/location';
+
 const URL_PREFIXES = {
   apple: 'https://maps.apple.com/?daddr=',
   google: 'https://www.google.com/maps/dir/?api=1&destination=',
@@ -9,14 +11,18 @@ export const getPin = ({ lat, lng }) =>
 
 function getDestination(location) {
   const pin = getPin(location);
-  // `toFixed`, because a coordinate near zero would print with an exponent.
-  return pin ? `${pin.lat.toFixed(6)},${pin.lng.toFixed(6)}` : location.address.trim();
+  if (pin) {
+    // `toFixed`, because a coordinate near zero would print with an exponent.
+    return `${pin.lat.toFixed(6)},${pin.lng.toFixed(6)}`;
+  }
+  // Without its city, a street address resolves to the street of that name nearest the phone.
+  return location.address.trim() && listAddressLines(location).join(', ');
 }
 
 /**
  * Leads to the pin, or else to the address. Null when `location` has neither.
  *
- * @param {{address: string, lat?: number | null, lng?: number | null}} location
+ * @param {{address: string, city?: string, lat?: number | null, lng?: number | null}} location
  * @param {'apple' | 'google'} provider
  */
 export function buildDirectionsUrl(location, provider) {

@@ -24,3 +24,13 @@ it('treats zero as a coordinate', () => {
 it('has no URL for a blank address without a pin', () => {
   expect(buildDirectionsUrl({ address: '  ' }, 'google')).toBeNull();
 });
+
+it('adds the city to an address that lacks it', () => {
+  const url = new URL(buildDirectionsUrl({ address, city: 'Tucson, AZ' }, 'apple'));
+
+  expect(url.searchParams.get('daddr')).toBe(`${address}, Tucson, AZ`);
+});
+
+it('has no URL for a city alone', () => {
+  expect(buildDirectionsUrl({ address: '', city: 'Tucson, AZ' }, 'google')).toBeNull();
+});

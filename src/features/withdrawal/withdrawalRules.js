@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../../utils/search';
-import { normalizeCity } from '../tournaments/conflicts';
 import { isActive } from '../tournaments/deadlines';
+import { normalizeCity } from '../tournaments/location';
 
 function isSameLocation(a, b) {
   if (a.city && b.city) {

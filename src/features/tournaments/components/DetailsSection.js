@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { ListRow, RowGroup, Section, Text, useOpenUrl } from '../../../components';
+import { ListRow, RowGroup, Section, Text } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { getHost } from '../../../utils/urls';
 import { VenueMapCard } from '../../venue/components/VenueMapCard';
 import { getPin } from '../../venue/directions';
-import { listAddressLines } from '../tournamentLabels';
+import { listAddressLines } from '../location';
+import { TournamentPageRow } from './TournamentPageRow';
 
 /** A view-only member's record has no `sourceUrl` and no `notes`. */
 export function DetailsSection({ tournament }) {
   const { venueName, sourceUrl, notes } = tournament;
-  const openUrl = useOpenUrl();
   const [venueTitle, ...venueLines] = [venueName, ...listAddressLines(tournament)].filter(Boolean);
   const hasMap = Boolean(useServices().VenueMap && getPin(tournament));
   if (!hasMap && !venueTitle && !sourceUrl && !notes) {
@@ -23,15 +22,7 @@ export function DetailsSection({ tournament }) {
         {venueTitle ? (
           <ListRow icon="map-marker-outline" title={venueTitle} subtitle={venueLines.join('\n')} />
         ) : null}
-        {sourceUrl ? (
-          <ListRow
-            role="link"
-            icon="open-in-new"
-            title="Tournament page"
-            subtitle={getHost(sourceUrl)}
-            onPress={() => openUrl(sourceUrl)}
-          />
-        ) : null}
+        {sourceUrl ? <TournamentPageRow sourceUrl={sourceUrl} /> : null}
         {notes ? (
           <View style={styles.notes}>
             <Text variant="overline" color="textMuted">

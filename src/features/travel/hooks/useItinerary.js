@@ -1,9 +1,14 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectCollection } from '../../../store';
+import { selectAccount, selectCollection } from '../../../store';
+import { getVenueTimezone } from '../../tournaments/location';
 import { buildItinerary } from '../itinerary';
 
-export function useItinerary({ id, timezone }) {
+export function useItinerary(tournament) {
+  const { id } = tournament;
+  const timezone = useSelector((state) =>
+    getVenueTimezone(tournament, selectAccount(state)?.family.timezone),
+  );
   const travelItems = useSelector((state) => selectCollection(state, 'travelItems'));
   return useMemo(
     () => buildItinerary(Object.values(travelItems), { id, timezone }),

@@ -1,8 +1,7 @@
-import { ListRow, RowGroup, useOpenUrl } from '../../../components';
-import { getHost } from '../../../utils/urls';
+import { ListRow, RowGroup } from '../../../components';
+import { TournamentPageRow } from '../../tournaments/components/TournamentPageRow';
 
 export function OrganizerQuestion({ sourceUrl }) {
-  const openUrl = useOpenUrl();
   return (
     <RowGroup>
       <ListRow
@@ -10,15 +9,7 @@ export function OrganizerQuestion({ sourceUrl }) {
         title="Has the organizer been told?"
         subtitle="Changeover only stops the deadline reminders. It can’t withdraw an entry for you."
       />
-      {sourceUrl ? (
-        <ListRow
-          role="link"
-          icon="open-in-new"
-          title="Tournament page"
-          subtitle={getHost(sourceUrl)}
-          onPress={() => openUrl(sourceUrl)}
-        />
-      ) : null}
+      {sourceUrl ? <TournamentPageRow sourceUrl={sourceUrl} /> : null}
     </RowGroup>
   );
 }
