@@ -1,4 +1,5 @@
-import { findRequestedTime, removeRanges } from './time/phrases.js';
+import { findRequestedTime } from './time/phrases.js';
+import { removeRanges } from './time/textRanges.js';
 
 const REQUEST_PATTERN =
   /\b(?:(?:remind|remid|remnd|ping|nudge|alert|notify|text|buzz|wake) (?:me|us)(?: up)?|(?:(?:set|add|create|make|schedule|put|need|want|like|get|have|send|give)(?: me| us)?(?: up| in)? (?:an? |another )?)(?:reminder|alarm|alert)|(?:don'?t|do not) let (?:me|us) forget|^remind(?:er)?)\b/i;

@@ -30,6 +30,7 @@ describe('resolveReminderTime', () => {
     ['remind me today at 4 to leave', '2027-01-13T16:00'],
     ['remind me at 9am to leave', '2027-01-14T09:00'],
     ['remind me in two and a half hours to leave', '2027-01-13T12:30'],
+    ['remind me Jan 20 10am to pay', '2027-01-20T10:00'],
     ['On Friday remind me at 6pm to restring', '2027-01-15T18:00'],
   ])('resolves "%s"', (text, expected) => {
     expect(resolveLocalTime(text)).toBe(expected);
@@ -41,6 +42,7 @@ describe('resolveReminderTime', () => {
     ['remind me at 6pm to pack for tomorrow', '2027-01-13T18:00'],
     ['remind me to register for the SAT at 5pm', '2027-01-13T17:00'],
     ['remind me to buy 4 3/8 grips tomorrow at 5pm', '2027-01-14T17:00'],
+    ['remind me to go to court 3 10am tomorrow', '2027-01-14T10:00'],
     ['remind me to work on the 2nd serve at 5pm', '2027-01-13T17:00'],
   ])('ignores the times and numbers of the task in "%s"', (text, expected) => {
     expect(resolveLocalTime(text)).toBe(expected);
@@ -63,6 +65,17 @@ describe('resolveReminderTime', () => {
     ['a time relative to an event', 'remind me 2 hours before the match at 3pm'],
     ['only the time of an event', 'remind me to check in for the 6pm flight'],
     ['an unknown day', 'remind me on match day at 7am to pack'],
+    ['a day named by an event', 'remind me to restring at 5pm the day we get to Orlando'],
+    ['a time after an event', 'remind me to restring at 5pm after the semifinal'],
+    ['a weekday of another week', 'remind me Friday at 6pm during spring break to pack'],
+    ['a month without a day', 'remind me to pay mid-February at 5pm'],
+    ['a year after the time', 'remind me March 3 at 5pm 2028 to pay'],
+    ['a duration with an unread remainder', 'remind me in an hour and ten to leave'],
+    ['a duration from an event', 'when she finishes, remind me in 30 minutes to eat'],
+    ['two requests', 'remind me Friday at 6pm to pack and Saturday at 7am to leave'],
+    ['a day that may describe a noun', 'remind me to print Saturday schedule at 7pm'],
+    ['only the time of a deadline', 'remind me to enter, deadline Thursday 5pm'],
+    ['a city that may be a zone', 'remind me tomorrow at 6pm Tokyo to call'],
     ['a day in an earlier sentence', 'her match is Saturday, remind me at 7am'],
     ['an unknown zone', 'remind me Tuesday at 2pm Florida time to enter'],
     ['a time that daylight saving skips', 'remind me March 14 at 2:30am to leave'],

@@ -1,10 +1,21 @@
-import { COUNT, HOUR, MINUTE_WORD, parseNumber, TOMORROW, TONIGHT, WEEKDAY } from './vocabulary.js';
+import {
+  COUNT,
+  HOUR,
+  MINUTE_WORD,
+  MONTH,
+  parseNumber,
+  TOMORROW,
+  TONIGHT,
+  WEEKDAY,
+} from './vocabulary.js';
 
 const MERIDIEM = '([ap])\\.? ?m\\b\\.?';
 const OPTIONAL_MERIDIEM = `(?: ?${MERIDIEM})?`;
 const AFTER_AT = '(?<=(?:\\bat|@|\\baround) ?)';
 const DAY_WORD = `(?:${WEEKDAY}|${TOMORROW}|${TONIGHT}|today|morning|afternoon|evening|night)`;
 const NOT_QUANTITY = '(?![-/%]|[.,]\\d| ?(?:lbs?|pounds|kg|kilos?|mph|percent|stars?|dollars)\\b)';
+// The space in "6 30pm" separates the minutes; that in "court 3 10am" or "Jan 20 10am" does not.
+const MINUTE_SEPARATOR = `(?:[:.;]?|(?<!(?:\\b${MONTH}|court|level|gate|room|[#/-]) ?\\d+) )`;
 const HOURS = '(?:hours?|hrs?|h)';
 const MINUTES = '(?:minutes?|mins?|m)';
 const DURATION = [
@@ -63,7 +74,7 @@ export const CLOCK_RULES = [
   [`half (${HOUR})${OPTIONAL_MERIDIEM}`, (hour, meridiem) => buildClock(hour, '30', meridiem)],
   ['(?:12(?::00)? ?)?(?:noon|midday)', () => buildClock('12', '0', 'p')],
   ['(?:12(?::00)? ?)?midnight', () => ({ ...buildClock('12', '0', 'a'), isMidnight: true })],
-  [`(?<![$£€])(\\d{1,2})(?:[:.; ]?([0-5]\\d))?(?:ish)? ?${MERIDIEM}`, buildClock],
+  [`(?<![$£€])(\\d{1,2})(?:${MINUTE_SEPARATOR}([0-5]\\d))?(?:ish)? ?${MERIDIEM}`, buildClock],
   ['(\\d{1,2})(?::?([0-5]\\d))?([ap])', buildClock],
   [`(${HOUR})[ -](${MINUTE_WORD})${OPTIONAL_MERIDIEM}`, buildClock],
   [`(${HOUR})(?: o'? ?clock)? ${MERIDIEM}`, (hour, meridiem) => buildClock(hour, '0', meridiem)],

@@ -66,7 +66,7 @@ export const DAY_RULES = [
     (count) => ({ extraDays: parseNumber(count) }),
   ],
   [`(?<=(?:${WEEKDAY}|${TOMORROW}|today) )week`, () => ({ extraDays: 7 })],
-  ['next (?:week|wk)', () => ({ isNextWeek: true })],
+  ['ne?xt (?:week|wk)', () => ({ isNextWeek: true })],
   ['next month', () => ({ isNextMonth: true })],
   ['this week', () => ({ qualifier: 'this' })],
   [TOMORROW, () => ({ dayOffset: 1 })],

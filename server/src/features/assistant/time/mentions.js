@@ -8,6 +8,8 @@ const AFTER_TIME = `(?<=(?:\\d|[\\d ][ap]\\.?m\\.?|noon|midnight|clock|day|${TOM
 
 const markAmbiguous = () => ({ isAmbiguous: true });
 
+const markZoneAmbiguous = (name) => (findZone(name) ? markAmbiguous() : null);
+
 function buildZone(name) {
   const zone = findZone(name);
   return zone ? { zone } : markAmbiguous();
@@ -16,27 +18,27 @@ function buildZone(name) {
 // Past, repeating, approximate and event-relative times. They are matched first, so that no other
 // rule reads a part of one, such as "Friday" in "last Friday".
 const AMBIGUOUS_RULES = [
-  `yesterday|(?:last|past|previous|following) (?:${WEEKDAY}|${UNIT})|${UNIT}s? ago`,
+  `yesterday|(?:last|final|past|previous|following|but|except) (?:${WEEKDAY}|${UNIT})|${UNIT}s? ago`,
   `(?:every|each) ?(?:other )?(?:${COUNT} )?(?:${WEEKDAY}|${UNIT}|weekday)s?`,
+  'next (?:day|morning|evening|night)',
   'daily|nightly|weekly|monthly|weekdays|(?:mon|tues|wednes|thurs|fri|satur|sun)days',
   `(?:${COUNT} ?|the )?(?:${UNIT}s?|${WEEKDAY}) (?:before(?:hand)?|prior|earlier|early|ahead|later|after(?! ${TOMORROW}))`,
   `(?:first|second|third|fourth|1st|2nd|3rd|4th) ${WEEKDAY}`,
   `(?:between ${HOUR}(?::\\d\\d)? and|(?<![\\d/-])${HOUR}(?::\\d\\d)? ?(?:or|-)|(?<![\\d:.])(?:\\d|1[0-2]) to) ?${HOUR}(?::\\d\\d)? ?[ap]m`,
-  `${HOUR} or ${HOUR}`,
+  `${HOUR} or ${HOUR}|${UNIT}s? or (?:so|${HOUR})`,
+  `(?:hour|hr)s? and (?:a quarter|a bit|(?!a )${COUNT}(?= to |$))`,
   `in (?:a )?(?:few|couple|several|bit|while)|in ${COUNT} (?:months?|years?)|next year`,
   `${UNIT}s? and a half(?<=(?:day|week)s? and a half)|(?:gmt|utc) ?[+-] ?\\d+`,
 ].map((source) => [source, markAmbiguous]);
 
 const ZONE_RULES = [
   // "5pm in New York" may name a zone or a place.
-  [
-    `${AFTER_TIME}in ([a-z]+(?: (?:york|angeles))?)`,
-    (name) => (findZone(name) ? markAmbiguous() : null),
-  ],
+  [`${AFTER_TIME}in ([a-z]+(?: (?:york|angeles))?)`, markZoneAmbiguous],
   ['(?:my|our|local) time', () => ({})],
   [`(${ZONE_NAME})(?: standard| daylight)? time`, buildZone],
   [`${AFTER_TIME}(${ZONE_NAME})`, buildZone],
-  [`${AFTER_TIME}(?:ist|jst|sgt|hst|akst|awst|acst|nzst|nzdt)`, markAmbiguous],
+  [`${AFTER_TIME}(?:[ijkh]st|sgt|hkt|msk|ees?t|sast|a[sd]t|a[kwc][sd]t|nz[sd]?t)`, markAmbiguous],
+  [`${AFTER_TIME}([a-z]+)(?=\\)? to )`, markZoneAmbiguous],
   [
     `${AFTER_TIME}(?!(?:to|about|that|the|it|its|is|in|on|for) )([a-z]+(?: [a-z]+)?) time`,
     buildZone,
@@ -45,7 +47,7 @@ const ZONE_RULES = [
 
 // Words about dates that no earlier rule accounted for.
 const UNRESOLVED_RULES = [
-  [`(?:in|of) ${MONTH}|(?:next|this) ${MONTH}|next weekend`, markAmbiguous],
+  [`(?:in|of) ${MONTH}|(?:next|this|mid|early|late)[ -]${MONTH}|next weekend`, markAmbiguous],
   ['(?:this |the )?weekend', () => ({ isWeekend: true })],
 ];
 

@@ -1,24 +1,22 @@
 import { findMentions } from './mentions.js';
+import { FILLER, ONLY_FILLER } from './textRanges.js';
 import { hasClock, hasDay, isComplete, mergeParts } from './timeParts.js';
+import { hasUnresolvedContext } from './unresolvedContext.js';
 
-const FILLER =
-  '[\\s,.:;@()~-]|\\b(?:at|on|the|of|in|around|about|approx|by|for|please|pls|plz|again|sharp|early|late|later|this|exactly|can|could|would|will|you|u)\\b|ish\\b';
 const CORRECTION = '\\b(?:or|and|no|not|wait|actually|sorry|i mean|make (?:it|that)|instead)\\b';
-const ONLY_FILLER = new RegExp(`^(?:${FILLER})*$`, 'i');
 const ONLY_CONNECTORS = new RegExp(`^(?:(?!for|(?<!at )about)(?:${FILLER})|${CORRECTION})*$`, 'i');
 const AFTER_CORRECTION =
-  /\b(?:or|and again|and also|actually|sorry|i mean|make (?:it|that)|no wait|scratch that|no|oops|rather)(?:,| at| on)* $/i;
+  /\b(?:or|and again|and also|actually|sorry|i mean|make (?:it|that)|change (?:it|that) to|no wait|scratch that|no|oops|rather)(?:,| at| on)* $|\*$/i;
+const AFTER_AND = /\b(?:and|then)(?: at| on)? $/i;
 
 // A time in these positions describes the task: "the 7am court", "pack for Saturday".
 const AFTER_MODIFIER =
-  /\b(?:for|about|before|after|by|until|till|from|since|than|to|the|an?|her|his|my|our|their|\w+'s)(?: the| this)? $/i;
+  /\b(?:for|about|before|after|by|until|till|from|since|than|to|deadline:?|make|move|the|an?|her|his|my|our|their|\w+'s)(?: the| this)? $/i;
 const SUBORDINATE_CLAUSE =
   /\b(?:that|because|since|so|when|before|after|has|was|left|lost|said|due|(?:close|start|open|end|begin|leave|land|play)s)\b|\b(?:is|are|it's)(?: at| on)? $/i;
 const SCHEDULING_VERB =
   /\b(?:book|reserve|(?:re)?schedule|cancel|move|confirm|arrange|ask|tell)\b/i;
-const UNRESOLVED_DAY =
-  /\b(?:\w*day|eve|christmas|xmas|easter|thanksgiving|halloween|year'?s?|week|month|\d+(?:st|nd|rd|th))\W*$|\b(?:when|once|day of)\b/i;
-const TASK_MARKER = /\b(?:to|about|that|re|of|for|i|we)\b|[:,.!?-]|$/i;
+const BEFORE_PREPOSITION = /^,? (?:to|about|for|with|from|re|and|or|if)\b/i;
 
 /** Joins adjacent mentions, such as "Friday", "evening" and "7", into phrases. */
 function findPhrases(text) {
@@ -66,11 +64,17 @@ function isDescriptive(phrase, request, text) {
   );
 }
 
+/** A correction, or a second request: "…to pack and at 8pm to charge the phone". */
+function isSecondTime({ start, parts }, text) {
+  const before = text.slice(0, start);
+  return AFTER_CORRECTION.test(before) || (hasClock(parts) && AFTER_AND.test(before));
+}
+
 /** Returns the phrases that say when to remind, or null when that is unclear. */
 function selectPhrases(phrases, request, text) {
   const leading = phrases.filter((phrase) => isBesideRequest(phrase, request, text));
   const others = phrases.filter((phrase) => !leading.includes(phrase));
-  if (others.some(({ start }) => AFTER_CORRECTION.test(text.slice(0, start)))) {
+  if (others.some((phrase) => isSecondTime(phrase, text))) {
     return null;
   }
   const leadingParts = mergeParts(leading.map(({ parts }) => parts));
@@ -91,36 +95,12 @@ function selectPhrases(phrases, request, text) {
     leading.length > 0 &&
     trailing.length > 0 &&
     (SCHEDULING_VERB.test(text) || !ONLY_FILLER.test(text.slice(trailing.at(-1).end)));
-  return (hasContextDay && !isComplete(parts)) || isTrailingTimeUnclear ? null : selected;
-}
-
-/** Removes each range of `text` together with the preposition before it. */
-export function removeRanges(text, ranges) {
-  const sorted = [...ranges].sort((first, second) => second.start - first.start);
-  return sorted.reduce((result, { start, end }) => {
-    const before = result
-      .slice(0, start)
-      .replace(/(?:\b(?:at|on|for|by|around|in the) |@ ?)+$/i, '');
-    return `${before} ${result.slice(end)}`;
-  }, text);
-}
-
-/** Detects a day that no rule understood: "at 7am on match day", "Boxng Day at 5pm". */
-function hasUnresolvedDay({ text, request, phrases, selected }) {
-  const remainder = removeRanges(
-    text,
-    phrases.filter(({ start }) => start >= request.end),
-  ).slice(request.end);
-  const lead = remainder.slice(0, remainder.search(TASK_MARKER));
-  const hasTaskMarker = /\b(?:to|about|that)\b/i.test(remainder);
-  const isAfterUnknownDay = selected.some(({ start }) =>
-    /(?<!put|work|try|turn|check) on (?:\S+ ){1,2}(?:at |@ ?)?$/i.test(text.slice(0, start)),
-  );
-  return (
-    UNRESOLVED_DAY.test(remainder) ||
-    isAfterUnknownDay ||
-    (hasTaskMarker && !ONLY_FILLER.test(lead))
-  );
+  // In "print Saturday schedule at 7pm", the first phrase may describe the noun after it.
+  const hasAdjective = trailing
+    .slice(0, -1)
+    .some(({ end }) => !BEFORE_PREPOSITION.test(text.slice(end)));
+  const isUnclear = (hasContextDay && !isComplete(parts)) || isTrailingTimeUnclear || hasAdjective;
+  return isUnclear ? null : selected;
 }
 
 /**
@@ -135,7 +115,6 @@ export function findRequestedTime(text, request) {
     return { parts: { isAmbiguous: true }, ranges: [] };
   }
   const parts = mergeParts(selected.map((phrase) => phrase.parts));
-  const isDayMissed =
-    hasClock(parts) && !hasDay(parts) && hasUnresolvedDay({ text, request, phrases, selected });
-  return { parts: isDayMissed ? { isAmbiguous: true } : parts, ranges: selected };
+  const isUnclear = hasUnresolvedContext({ text, request, phrases, selected, parts });
+  return { parts: isUnclear ? { isAmbiguous: true } : parts, ranges: selected };
 }

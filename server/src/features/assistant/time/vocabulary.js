@@ -31,7 +31,7 @@ export const ORDINAL = joinAlternatives([
 ]);
 
 const MONTHS = (
-  'jan(?:uary)? feb(?:r?uary)? mar(?:ch)? apr(?:il)? may june? july? aug(?:ust)? ' +
+  'jan(?:uary)? feb(?:r?uary|urary)? mar(?:ch)? apr(?:il)? may june? july? aug(?:ust)? ' +
   'sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?'
 ).split(' ');
 export const MONTH = joinAlternatives(MONTHS);

@@ -10,6 +10,8 @@ const ZONES_BY_NAME = [
   ['aedt', 'Australia/Sydney'],
 ];
 
+const IANA_ZONES = Intl.supportedValuesOf('timeZone');
+
 /** A regular expression source for the names and abbreviations of common zones. */
 export const ZONE_NAME = `(?:${ZONES_BY_NAME.map(([source]) => source).join('|')})`;
 
@@ -17,8 +19,5 @@ export const ZONE_NAME = `(?:${ZONES_BY_NAME.map(([source]) => source).join('|')
 export function findZone(name) {
   const entry = ZONES_BY_NAME.find(([source]) => new RegExp(`^(?:${source})$`, 'i').test(name));
   const suffix = `/${name.toLowerCase().replace(' ', '_')}`;
-  return (
-    entry?.[1] ??
-    Intl.supportedValuesOf('timeZone').find((zone) => zone.toLowerCase().endsWith(suffix))
-  );
+  return entry?.[1] ?? IANA_ZONES.find((zone) => zone.toLowerCase().endsWith(suffix));
 }
