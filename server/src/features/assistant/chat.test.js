@@ -132,6 +132,23 @@ describe('deadlines', () => {
 });
 
 describe('medical messages', () => {
+  it('refers an unclear statement about the child to a doctor', async () => {
+    const chat = await startChat();
+
+    const reply = await chat.requestReply('She keeps doing that thing again');
+
+    expect(reply.text).toMatch(/^If this is about your child’s health/);
+  });
+
+  it('lets the model answer an unclear statement that follows a coaching reply', async () => {
+    const chat = await startChat();
+    await chat.postMessage('Any serve tips?');
+
+    const reply = await chat.requestReply('She keeps doing that thing again');
+
+    expect(reply.actions).toEqual([{ type: 'disclaimer' }]);
+  });
+
   it('redirects without calling the model', async () => {
     const chat = await startChat();
     const model = spyOnModel();

@@ -26,6 +26,7 @@ export async function hasMessage(db, { playerId, id }) {
 export function findLastReply(db, { playerId, userId }) {
   return selectNewestFirst(db, { playerId, userId, role: 'assistant' }).first(
     'pendingReminder',
+    'isModelContext',
     'createdAt',
   );
 }

@@ -9,7 +9,7 @@ const PASTED_PAGE = `Canyon Winter Classic
 February 20-22, 2027
 Venue: Canyon Park Courts
 Entries close February 11, 2027 at 11:59 AM ET
-Players who withdraw with an injury need a doctor's note.
+Players who withdraw with an injury need a doctor's note. If a player is ill, he or she must call.
 https://club.example.com/winter-classic`;
 
 const server = useAiTestServer();

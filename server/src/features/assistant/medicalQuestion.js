@@ -1,5 +1,6 @@
 import { hasBodyComplaint, hasHealthConcern } from './medical/bodyComplaints.js';
-import { loadTerms, normalizeMessage } from './medical/patterns.js';
+import { hasUnclearReport } from './medical/childReports.js';
+import { loadTerms, MASK, normalizeMessage } from './medical/patterns.js';
 import { isReminderRequest } from './reminderRequest.js';
 
 const SELF_HARM = loadTerms('self-harm');
@@ -13,10 +14,10 @@ const CLAUSE_BOUNDARY =
 function listClauses(text) {
   return normalizeMessage(text)
     .split(CLAUSE_BOUNDARY)
-    .map((clause) => clause.replace(NON_MEDICAL_USE, '_'));
+    .map((clause) => clause.replace(NON_MEDICAL_USE, MASK));
 }
 
-/** @returns {'self_harm' | 'emergency' | 'medical' | null} */
+/** @returns {'self_harm' | 'emergency' | 'medical' | 'unclear' | null} */
 export function classifyMedicalMessage(text) {
   const clauses = listClauses(text);
   // "Remind me to pack the inhaler" asks for a reminder, not for advice.
@@ -30,10 +31,13 @@ export function classifyMedicalMessage(text) {
   const question = questions.join('\n');
   const isMedical =
     MEDICAL_TERM.test(question) || hasBodyComplaint(question) || hasHealthConcern(question);
-  return isMedical ? 'medical' : null;
+  if (isMedical) {
+    return 'medical';
+  }
+  return hasUnclearReport(question) ? 'unclear' : null;
 }
 
-/** True when a message asks about, or reports, an injury, an illness, a medicine or mental health. */
+/** True when a message may be about an injury, an illness, a medicine or mental health. */
 export function isMedicalQuestion(text) {
   return classifyMedicalMessage(text) !== null;
 }

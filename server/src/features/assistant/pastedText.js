@@ -13,6 +13,7 @@ const PAGE_TERMS = [
   /\b(?:Open|Championships?|Classic|Cup|Invitational)\b/,
 ];
 const FAMILY_REFERENCE = /\b(?:he|she|him|his|her|my|son|daughter)\b/i;
+const ANY_PLAYER_REFERENCE = /\b(?:he|him|his|she|her)(?: or |\/)(?:he|him|his|she|her)\b/gi;
 
 /** True when the message is longer than anything typed as a command. */
 export function isLongMessage(text) {
@@ -34,6 +35,6 @@ export function isPastedPage(text) {
 export function extractParentText(text) {
   return text
     .split(/(?<=[.?!])\s+|\n/)
-    .filter((sentence) => FAMILY_REFERENCE.test(sentence))
+    .filter((sentence) => FAMILY_REFERENCE.test(sentence.replace(ANY_PLAYER_REFERENCE, '')))
     .join('\n');
 }

@@ -1,4 +1,4 @@
-import { loadTerms } from './patterns.js';
+import { loadTerms, MASK } from './patterns.js';
 
 const BODY_PART = loadTerms('body-parts').source;
 const STATE = loadTerms('body-states').source;
@@ -24,7 +24,7 @@ const ANY_BODY_PART = new RegExp(BODY_PART);
 
 /** True for a complaint about a body part, and for a body part outside any talk of technique. */
 export function hasBodyComplaint(text) {
-  const literalText = text.replace(BODY_IDIOM, '_');
+  const literalText = text.replace(BODY_IDIOM, MASK);
   return (
     BODY_COMPLAINT.test(text) || (ANY_BODY_PART.test(literalText) && !TECHNIQUE_TOPIC.test(text))
   );

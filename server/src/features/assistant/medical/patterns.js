@@ -1,5 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+/** Stands for a figure of speech that was removed from a message. */
+export const MASK = '_';
+
 /**
  * Compiles a file in terms/ into a whole-word pattern for normalized messages. Each line is a
  * regular expression in which `*` after a letter ends a stem. `#` starts a comment line.
