@@ -12,6 +12,9 @@ describe('redactProfiles', () => {
     ['Al', 'Al plays all court', 'the player plays all court'],
     ['Will', 'What will help Will?', 'What will help the player?'],
     ['A.J. (Jr)', 'Tips for A.J.', 'Tips for the player'],
+    ['Maya', 'Should Maya open her stance?', 'Should the player open her stance?'],
+    ['Maya', 'She beat Maya 6-3', 'She beat the player 6-3'],
+    ['Maya', 'Born 1  June 2012', 'Born [date]'],
     ['Maya', 'Born 06/01/2012', 'Born [date]'],
   ])('redacts %s from "%s"', (name, text, expected) => {
     expect(redactName(name, text)).toBe(expected);
@@ -20,6 +23,8 @@ describe('redactProfiles', () => {
   it.each([
     ['Austin', 'Find tournaments near Austin'],
     ['Madison', 'Find the Madison Open'],
+    ['Austin', 'Venue: Austin, TX'],
+    ['June', 'Check-in 14 June 2027'],
     ['May', 'It starts on May 3, 2027'],
   ])('keeps %s as a place or month in "%s"', (name, text) => {
     expect(redactName(name, text)).toBe(text);

@@ -52,7 +52,7 @@ export function buildBookingDraft({ report, text, today }) {
   if (!fields) {
     return null;
   }
-  const verifier = createSourceVerifier(text, today);
+  const verifier = createSourceVerifier(text, today, { isUpcoming: true });
   const values = omitUndefined({
     ...mapFields(fields.texts, (field) => verifier.verifyText(report[field], MAX_LENGTHS[field])),
     ...mapFields(fields.dates, (field) => verifier.verifyDate(report[field])),

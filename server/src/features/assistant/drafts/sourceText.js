@@ -15,11 +15,13 @@ const normalizeWords = (text) =>
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim()} `;
 
-const normalizeDashes = (text) => text.replace(/ ?[–—] ?/g, '-').replace(/[^\S\n]+/g, ' ');
+/** The form of `text` in which dates and times are searched for. */
+export const normalizeSpacing = (text) =>
+  text.replace(/ ?[–—] ?/g, '-').replace(/[^\S\n]+|(?<=-\d\d)T(?=\d\d:)/g, ' ');
 
 /** Returns `{ text, year?, month, day }` for each written date and each end of a date range. */
 export function findDates(text) {
-  return DATE_PARSERS.flatMap((parser) => parser.parse(normalizeDashes(text))).flatMap((result) =>
+  return DATE_PARSERS.flatMap((parser) => parser.parse(normalizeSpacing(text))).flatMap((result) =>
     [result.start, result.end]
       .filter((date) => date?.isCertain('month') && date.isCertain('day'))
       .map((date) => ({
@@ -32,7 +34,7 @@ export function findDates(text) {
 }
 
 function listClockTimes(text) {
-  return findMentions(normalizeDashes(text))
+  return findMentions(normalizeSpacing(text))
     .filter(({ parts }) => 'hour' in parts)
     .map(({ parts: { hour, minute, meridiem } }) => ({
       hour: meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour,
@@ -43,8 +45,11 @@ function listClockTimes(text) {
 /**
  * Checks a model's values against the text that it read. Each method returns the value when the
  * text contains it, and undefined otherwise.
+ *
+ * With `isUpcoming`, a date written without a year is the coming one, whatever other years and
+ * four-digit numbers the text contains ("© 2026", "DL 2043").
  */
-export function createSourceVerifier(text, today) {
+export function createSourceVerifier(text, today, { isUpcoming = false } = {}) {
   const words = normalizeWords(text);
   const dates = findDates(text);
   const clockTimes = listClockTimes(text);
@@ -63,8 +68,9 @@ export function createSourceVerifier(text, today) {
     }
     const { year, month, day } = DateTime.fromISO(value);
     const isYearImplied =
-      words.includes(` ${year} `) ||
-      (!/ 20\d\d /.test(words) && value >= today && value <= addDays(today, DAYS_PER_LEAP_YEAR));
+      isUpcoming || !/ 20\d\d /.test(words)
+        ? value >= today && value <= addDays(today, DAYS_PER_LEAP_YEAR)
+        : words.includes(` ${year} `);
     const isFound = dates.some(
       (date) =>
         date.month === month &&
