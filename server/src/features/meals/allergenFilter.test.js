@@ -114,12 +114,13 @@ describe('"free from" claims', () => {
     expect(isKept(allergy, ingredient)).toBe(false);
   });
 
-  it.each(['dairy-free bread with butter', 'cheese, crackers (dairy-free)'])(
-    'does not extend a claim to another food: %s',
-    (ingredient) => {
-      expect(isKept('milk', ingredient)).toBe(false);
-    },
-  );
+  it.each([
+    'dairy-free bread with butter',
+    'dairy-free granola stirred into yogurt',
+    'cheese, crackers (dairy-free)',
+  ])('does not extend a claim to another food: %s', (ingredient) => {
+    expect(isKept('milk', ingredient)).toBe(false);
+  });
 
   it.each(['regular or dairy-free yogurt', 'yogurt (dairy-free, optional)'])(
     'ignores a claim that is only an option: %s',

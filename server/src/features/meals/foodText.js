@@ -49,8 +49,9 @@ function parseText(text) {
 }
 
 /**
- * A claim describes the foods that follow it, up to the next separator. A claim that no food
- * follows describes the last food, as in "bread (gluten-free)".
+ * A claim describes the first run of adjacent foods after it: "dairy-free chocolate pudding", but
+ * not the couscous of "gluten-free oats mixed into couscous". A claim that no food follows
+ * describes the last food, as in "bread (gluten-free)".
  */
 function findClaimedFoods(claim, { foods, separators }) {
   const followingFoods = foods.filter(({ end }) => end > claim.end);
@@ -59,8 +60,12 @@ function findClaimedFoods(claim, { foods, separators }) {
   }
   // No food precedes the comma in "gluten-free, dairy-free bread", so it ends nothing.
   const scopeStart = Math.max(claim.end, foods[0].start);
-  const scopeEnd = separators.find(({ start }) => start >= scopeStart)?.start ?? Infinity;
-  return followingFoods.filter(({ start }) => start < scopeEnd);
+  const separatorStart = separators.find(({ start }) => start >= scopeStart)?.start ?? Infinity;
+  const runEnd = followingFoods.reduce(
+    (end, food) => (food.start <= end ? Math.max(end, food.end) : end),
+    followingFoods[0].end,
+  );
+  return followingFoods.filter(({ start }) => start < Math.min(separatorStart, runEnd));
 }
 
 function findSubstitutes(removedFoods) {
