@@ -5,6 +5,8 @@ import { selectAccess } from '../store';
 import { TABS } from './tabs';
 
 const Tab = createBottomTabNavigator();
+// A hidden tab renders a change, such as another player, only once it is shown again.
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export function TabNavigator() {
@@ -14,7 +16,7 @@ export function TabNavigator() {
       initialRouteName={initialRouteName}
       backBehavior="initialRoute"
       tabBar={renderTabBar}
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
     >
       {TABS.map((tab) => (
         <Tab.Screen key={tab.name} {...tab} />

@@ -50,10 +50,13 @@ export function useNow() {
   return useSyncExternalStore(subscribe, getSnapshot);
 }
 
+/** `getValue(now)`, which must be a primitive. Re-renders the caller only when it changes. */
+export function useClockValue(getValue) {
+  return useSyncExternalStore(subscribe, () => getValue(getSnapshot()));
+}
+
 /** `YYYY-MM-DD` in `timezone`, by default the phone's. Re-renders the caller once a day. */
 export function useToday(timezone) {
   const { locale } = useServices();
-  return useSyncExternalStore(subscribe, () =>
-    getDateInZone(getSnapshot(), timezone ?? locale.getTimezone()),
-  );
+  return useClockValue((now) => getDateInZone(now, timezone ?? locale.getTimezone()));
 }

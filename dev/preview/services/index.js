@@ -28,11 +28,14 @@ const clipboard = {
   setText: async (text) => writeDeviceState('clipboard', text),
 };
 
+// Read once: screens ask on every render, and constructing a DateTimeFormat is slow.
+const { timeZone, hour12 } = Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions();
+
 const locale = {
-  getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getTimezone: () => timeZone,
   getCurrency: () => 'USD',
   getFirstWeekday: () => new Intl.Locale(navigator.language).getWeekInfo().firstDay % 7,
-  is24HourClock: () => !Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
+  is24HourClock: () => !hour12,
 };
 
 function createLinks() {

@@ -13,3 +13,24 @@ export const selectReminderRecords = createSelector(
     reminders,
   }),
 );
+
+const pickRecords = (records, isIncluded) =>
+  Object.fromEntries(
+    Object.values(records)
+      .filter(isIncluded)
+      .map((record) => [record.id, record]),
+  );
+
+/** The same for one tournament, so that its screen does not plan the whole family's reminders. */
+export const selectTournamentReminderRecords = createSelector(
+  [selectReminderRecords, (_state, tournamentId) => tournamentId],
+  ({ players, tournaments, travelItems, reminders }, tournamentId) => {
+    const isChild = (record) => record.tournamentId === tournamentId;
+    return {
+      players,
+      tournaments: pickRecords(tournaments, ({ id }) => id === tournamentId),
+      travelItems: pickRecords(travelItems, isChild),
+      reminders: pickRecords(reminders, isChild),
+    };
+  },
+);

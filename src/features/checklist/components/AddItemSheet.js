@@ -8,10 +8,11 @@ import { useConfirmDiscard } from '../../sync/hooks/useDiscardGuard';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { buildAddWrites, CATEGORY_LABELS } from '../checklistRules';
 import { buildItemSchema } from '../itemForm';
-import { selectChecklistTemplates } from '../selectors';
+import { selectChecklistItems, selectChecklistTemplates } from '../selectors';
 
 /** Mount it only while it is open. */
-export function AddItemSheet({ tournamentId, category, items, onClose }) {
+export function AddItemSheet({ tournamentId, category, onClose }) {
+  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
   const saveWrites = useSaveWrites();
   const templates = useSelector(selectChecklistTemplates);
   const { control, handleSubmit, formState } = useForm({

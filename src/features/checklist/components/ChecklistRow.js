@@ -1,7 +1,8 @@
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.js';
 import { CheckRow, IconButton, showToast, SwipeToDelete } from '../../../components';
-import { buildCreate, buildDelete, buildUpdate, generateId } from '../../../store';
+import { buildCreate, buildDelete, buildUpdate, generateId, selectRecord } from '../../../store';
 import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { useKeptItems } from '../hooks/useKeptItems';
@@ -27,9 +28,10 @@ function KeepButton({ item }) {
   );
 }
 
-export const ChecklistRow = memo(function ChecklistRowContent({ item }) {
+export const ChecklistRow = memo(function ChecklistRowContent({ id }) {
   const saveWrites = useSaveWrites();
-  const { id, label, done } = item;
+  const item = useSelector((state) => selectRecord(state, 'checklistItems', id));
+  const { label, done } = item;
 
   async function deleteItem() {
     const restoreItem = () =>

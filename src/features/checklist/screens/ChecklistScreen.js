@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   RowGroup,
   ScreenHeader,
@@ -19,17 +19,37 @@ import { ChecklistRow } from '../components/ChecklistRow';
 import { KeptItemsSection } from '../components/KeptItemsSection';
 import { selectChecklistItems } from '../selectors';
 
-function CategorySection({ category, items, onAdd }) {
+function DoneCount({ tournamentId }) {
+  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
+  return (
+    <>
+      <Text variant="hero" color="accentText" isTabular>
+        {countDone(items)} of {items.length} done
+      </Text>
+      <ChecklistProgress items={items} style={styles.progress} />
+    </>
+  );
+}
+
+function CategorySection({ tournamentId, category, onAdd }) {
+  // IDs, so that checking an item renders only its own row.
+  const itemIds = useSelector(
+    (state) =>
+      selectChecklistItems(state, tournamentId)
+        .filter((item) => item.category === category)
+        .map(({ id }) => id),
+    shallowEqual,
+  );
   const title = CATEGORY_LABELS[category];
   return (
     <Section
       title={title}
       action={{ label: 'Add', 'aria-label': `Add to ${title}`, onPress: onAdd }}
     >
-      {items.length > 0 ? (
+      {itemIds.length > 0 ? (
         <RowGroup>
-          {items.map((item) => (
-            <ChecklistRow key={item.id} item={item} />
+          {itemIds.map((id) => (
+            <ChecklistRow key={id} id={id} />
           ))}
         </RowGroup>
       ) : (
@@ -44,7 +64,6 @@ function CategorySection({ category, items, onAdd }) {
 export function ChecklistScreen({ route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
-  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
   const [newItemCategory, setNewItemCategory] = useState(null);
   if (!tournament) {
     return <MissingTournament />;
@@ -54,16 +73,13 @@ export function ChecklistScreen({ route }) {
     <ScrollScreen header={<ScreenHeader title="Checklist" />}>
       <SummaryCard>
         <Text variant="bodyStrong">{tournament.name}</Text>
-        <Text variant="hero" color="accentText" isTabular>
-          {countDone(items)} of {items.length} done
-        </Text>
-        <ChecklistProgress items={items} style={styles.progress} />
+        <DoneCount tournamentId={tournamentId} />
       </SummaryCard>
       {CATEGORIES.map((category) => (
         <CategorySection
           key={category}
           category={category}
-          items={items.filter((item) => item.category === category)}
+          tournamentId={tournamentId}
           onAdd={() => setNewItemCategory(category)}
         />
       ))}
@@ -75,7 +91,6 @@ export function ChecklistScreen({ route }) {
         <AddItemSheet
           tournamentId={tournamentId}
           category={newItemCategory}
-          items={items}
           onClose={() => setNewItemCategory(null)}
         />
       ) : null}

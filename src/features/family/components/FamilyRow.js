@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Badge, ListRow } from '../../../components';
 import { selectAccount } from '../../../store';
-import { useNow } from '../../../utils/clock';
+import { useClockValue } from '../../../utils/clock';
 import { listOpenInvites } from '../familyRules';
 
 export function FamilyRow() {
   const navigation = useNavigation();
   const account = useSelector(selectAccount);
-  const hasInvite = listOpenInvites(account, useNow()).length > 0;
+  const hasInvite = useClockValue((now) => listOpenInvites(account, now).length > 0);
   const names = account.members.map(({ displayName }) => displayName);
   return (
     <ListRow

@@ -5,14 +5,14 @@ import { Avatar, HeaderBar, Icon, Text, TitleHeader, Touchable } from '../../../
 import { selectActivePlayer } from '../../../store';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { useFamilyToday } from '../hooks/useFamilyToday';
-import { usePlayerDeadlines } from '../hooks/usePlayerDeadlines';
+import { useHasSiblingDeadline } from '../hooks/usePlayerDeadlines';
 import { formatAge } from '../playerLabels';
 import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
 
 export function PlayerHeader({ right }) {
   const styles = useStyles();
   const activePlayer = useSelector(selectActivePlayer);
-  const playerDeadlines = usePlayerDeadlines();
+  const hasDot = useHasSiblingDeadline(activePlayer?.id);
   const today = useFamilyToday();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -22,9 +22,6 @@ export function PlayerHeader({ right }) {
   }
 
   const ageLabel = formatAge(activePlayer, today);
-  const hasDot = playerDeadlines.some(
-    ({ player, countdown }) => player.id !== activePlayer.id && countdown?.isSoon,
-  );
   const accessibleName = [
     'Switch player',
     activePlayer.name,
@@ -63,11 +60,7 @@ export function PlayerHeader({ right }) {
         </Touchable>
       </View>
       {right}
-      <PlayerSwitcherSheet
-        playerDeadlines={playerDeadlines}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen ? <PlayerSwitcherSheet onClose={() => setIsOpen(false)} /> : null}
     </HeaderBar>
   );
 }

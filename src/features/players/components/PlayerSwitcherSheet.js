@@ -6,6 +6,7 @@ import { selectAccess, selectActivePlayerId, setActivePlayerId } from '../../../
 import { spacing } from '../../../theme';
 import { getDeadlineLabel } from '../../tournaments/deadlines';
 import { useFamilyToday } from '../hooks/useFamilyToday';
+import { usePlayerDeadlines } from '../hooks/usePlayerDeadlines';
 import { formatAge } from '../playerLabels';
 import { AddPlayerButton } from './AddPlayerButton';
 
@@ -23,7 +24,9 @@ function NextDeadlineBadge({ deadline, countdown }) {
   );
 }
 
-export function PlayerSwitcherSheet({ playerDeadlines, isOpen, onClose }) {
+/** Mount it only while it is open. */
+export function PlayerSwitcherSheet({ onClose }) {
+  const playerDeadlines = usePlayerDeadlines();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const activePlayerId = useSelector(selectActivePlayerId);
@@ -42,7 +45,7 @@ export function PlayerSwitcherSheet({ playerDeadlines, isOpen, onClose }) {
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title="Switch player"
       onClose={onClose}
       footer={hasFullAccess ? <AddPlayerButton variant="secondary" onPress={handleAdd} /> : null}

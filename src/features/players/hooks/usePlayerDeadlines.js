@@ -1,23 +1,30 @@
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectCollection, selectPlayers } from '../../../store';
-import { useNow } from '../../../utils/clock';
+import { selectPlayers } from '../../../store';
+import { useClockValue, useNow } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
 import { findEarliestDeadline } from '../../tournaments/deadlines';
+import { selectTournaments } from '../../tournaments/selectors';
+
+function listPlayerDeadlines(players, tournaments, now) {
+  return players.map((player) => {
+    const deadline = findEarliestDeadline(
+      tournaments.filter(({ playerId }) => playerId === player.id),
+      now,
+    );
+    return { player, deadline, countdown: deadline && getCountdown(deadline.at, now) };
+  });
+}
 
 /** @returns {{player: object, deadline: object | null, countdown: object | null}[]} */
 export function usePlayerDeadlines() {
-  const players = useSelector(selectPlayers);
-  const tournamentsById = useSelector((state) => selectCollection(state, 'tournaments'));
-  const now = useNow();
-  return useMemo(() => {
-    const tournaments = Object.values(tournamentsById);
-    return players.map((player) => {
-      const deadline = findEarliestDeadline(
-        tournaments.filter(({ playerId }) => playerId === player.id),
-        now,
-      );
-      return { player, deadline, countdown: deadline && getCountdown(deadline.at, now) };
-    });
-  }, [players, tournamentsById, now]);
+  return listPlayerDeadlines(useSelector(selectPlayers), useSelector(selectTournaments), useNow());
+}
+
+/** Whether the next deadline of a player other than `playerId` is under 72 hours away. */
+export function useHasSiblingDeadline(playerId) {
+  const siblings = useSelector(selectPlayers).filter(({ id }) => id !== playerId);
+  const tournaments = useSelector(selectTournaments);
+  return useClockValue((now) =>
+    listPlayerDeadlines(siblings, tournaments, now).some(({ countdown }) => countdown?.isSoon),
+  );
 }

@@ -1,23 +1,31 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { OptionSheet, Pill } from '../../../components';
 import { selectExpenseRecords } from '../../expenses/selectors';
 import { listSeasons } from '../seasonSummary';
 
-export function SeasonPicker({ season, currentSeason, onChange }) {
+function SeasonSheet({ season, currentSeason, onChange, onClose }) {
   const records = useSelector(selectExpenseRecords);
-  const [isOpen, setIsOpen] = useState(false);
   // Next season is always offered, so that its budget can be set ahead.
-  const options = useMemo(
-    () =>
-      listSeasons(records, [season, currentSeason, currentSeason + 1]).map((year) => ({
-        value: year,
-        label: String(year),
-        description: year === currentSeason ? 'This season' : null,
-      })),
-    [records, season, currentSeason],
+  const options = listSeasons(records, [season, currentSeason, currentSeason + 1]).map((year) => ({
+    value: year,
+    label: String(year),
+    description: year === currentSeason ? 'This season' : null,
+  }));
+  return (
+    <OptionSheet
+      isOpen
+      title="Season"
+      options={options}
+      value={season}
+      onSelect={onChange}
+      onClose={onClose}
+    />
   );
+}
 
+export function SeasonPicker({ season, currentSeason, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Pill
@@ -28,14 +36,14 @@ export function SeasonPicker({ season, currentSeason, onChange }) {
         isSelected
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        isOpen={isOpen}
-        title="Season"
-        options={options}
-        value={season}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen ? (
+        <SeasonSheet
+          season={season}
+          currentSeason={currentSeason}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      ) : null}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useListContentStyle } from '../../../components';
 import { spacing } from '../../../theme';
@@ -9,6 +9,10 @@ import { ListFilters } from './ListFilters';
 import { NextDeadlineCard } from './NextDeadlineCard';
 import { TournamentRow } from './TournamentRow';
 
+const ROWS_PER_SCREEN = 6;
+// FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
+const MOUNTED_SCREEN_COUNT = 7;
+
 const renderRow = ({ item }) => <TournamentRow tournament={item} />;
 
 export function TournamentList({ tournaments, refreshControl }) {
@@ -16,9 +20,11 @@ export function TournamentList({ tournaments, refreshControl }) {
   const contentStyle = useListContentStyle({ hasAddButton: true });
   const [period, setPeriod] = useState('upcoming');
   const [query, setQuery] = useState(null);
+  // A typed letter shows at once, and the results follow.
+  const searchText = useDeferredValue(query ?? '');
   const groups = useMemo(
-    () => groupByPeriod(searchTournaments(tournaments, query ?? ''), today),
-    [query, today, tournaments],
+    () => groupByPeriod(searchTournaments(tournaments, searchText), today),
+    [searchText, today, tournaments],
   );
   const filterProps = { groups, period, query, onPeriodChange: setPeriod };
 
@@ -26,6 +32,8 @@ export function TournamentList({ tournaments, refreshControl }) {
     <FlatList
       data={groups[period]}
       renderItem={renderRow}
+      initialNumToRender={ROWS_PER_SCREEN}
+      windowSize={MOUNTED_SCREEN_COUNT}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"

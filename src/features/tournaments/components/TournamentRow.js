@@ -28,12 +28,16 @@ function DateTile({ date }) {
   );
 }
 
+function DeadlineBadge({ tournament }) {
+  const badge = getDeadlineBadge(tournament, useNow());
+  return badge ? <Badge icon="timer-outline" {...badge} /> : null;
+}
+
 function Badges({ tournament }) {
   const styles = useStyles();
-  const deadlineBadge = getDeadlineBadge(tournament, useNow());
   return (
     <BadgeRow style={styles.badges}>
-      {deadlineBadge ? <Badge icon="timer-outline" {...deadlineBadge} /> : null}
+      <DeadlineBadge tournament={tournament} />
       <StatusBadge tournament={tournament} />
       <WaitingToSync id={tournament.id} />
     </BadgeRow>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
 import { selectAccess, selectRecord } from '../../../store';
@@ -12,11 +13,23 @@ import { MissingTournament } from '../components/MissingTournament';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
 
+function LowerSections({ tournament, hasFullAccess }) {
+  return (
+    <>
+      {hasFullAccess ? <TournamentExpenses tournamentId={tournament.id} /> : null}
+      <TournamentReminders tournament={tournament} />
+      <DetailsSection tournament={tournament} />
+    </>
+  );
+}
+
 export function TournamentDetailScreen({ route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const refreshControl = useRefreshControl();
+  // The sections below the first screenful are left out of the first frame.
+  const hasPainted = useDeferredValue(true, false);
   if (!tournament) {
     return <MissingTournament />;
   }
@@ -30,7 +43,6 @@ export function TournamentDetailScreen({ route }) {
         <>
           <TravelSection tournament={tournament} />
           <ChecklistSection tournament={tournament} />
-          <TournamentExpenses tournamentId={tournament.id} />
         </>
       ) : (
         <Banner
@@ -39,8 +51,7 @@ export function TournamentDetailScreen({ route }) {
           message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
         />
       )}
-      <TournamentReminders tournament={tournament} />
-      <DetailsSection tournament={tournament} />
+      {hasPainted ? <LowerSections tournament={tournament} hasFullAccess={hasFullAccess} /> : null}
     </ScrollScreen>
   );
 }
