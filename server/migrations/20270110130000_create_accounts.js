@@ -28,6 +28,7 @@ export async function up(knex) {
     table.text('subscriptionReceipt');
     table.text('subscriptionTransactionId').unique();
     table.timestamp('subscriptionVerifyAt').index();
+    table.text('mealFilterVersion').notNullable().defaultTo('');
     table.bigint('revision').notNullable().defaultTo(0);
     table.bigint('accountRevision').notNullable().defaultTo(0);
     table.check("currency ~ '^[A-Z]{3}$'");

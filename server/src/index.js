@@ -5,6 +5,7 @@ import { systemClock } from './clock.js';
 import { loadConfig } from './config.js';
 import { createDatabase } from './database/connection.js';
 import { loadAiClients } from './features/ai/aiConfig.js';
+import { startMealJob } from './jobs/mealJob.js';
 import { MAX_CONCURRENT_SENDS, startReminderJob } from './jobs/reminderJob.js';
 import { startSubscriptionJob } from './jobs/subscriptionJob.js';
 import { registerShutdown, startHttpServer } from './lifecycle.js';
@@ -32,13 +33,14 @@ const dependencies = {
 
 const reminderJob = startReminderJob(dependencies);
 const subscriptionJob = startSubscriptionJob(dependencies);
+const mealJob = startMealJob(dependencies);
 dependencies.healthChecks.push(reminderJob.isRunning, subscriptionJob.isRunning);
 
 const server = await startHttpServer(createApp(dependencies), config);
 logger.info({ url: server.url }, 'listening');
 
 registerShutdown(logger, async () => {
-  await Promise.all([server.close(), reminderJob.stop(), subscriptionJob.stop()]);
+  await Promise.all([server.close(), reminderJob.stop(), subscriptionJob.stop(), mealJob.stop()]);
   reminderMailer.close();
   mailer.close();
   await db.destroy();

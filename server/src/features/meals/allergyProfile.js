@@ -1,5 +1,6 @@
 import { filterSafeMeals, resolveAllergies } from './allergenFilter.js';
 import { findMentionedFoods } from './allergyText.js';
+import { isSuitableForChildren } from './childGuidelines.js';
 
 /** Sorts a player's allergies by how the filter treats them. */
 export function buildAllergyProfile({ id, allergies, nonFoodAllergies }) {
@@ -19,7 +20,7 @@ export function buildAllergyProfile({ id, allergies, nonFoodAllergies }) {
 }
 
 /**
- * Returns those of the player's `meals` that pass the filter, each with the record of its check.
+ * Returns those of the player's `meals` that suit a child and pass the filter, each with the record of its check.
  * An unresolved allergy is left out of `checkedAllergies`, which makes the app hide the meal.
  */
 export function checkMeals(meals, playerId, familyProfiles) {
@@ -30,7 +31,8 @@ export function checkMeals(meals, playerId, familyProfiles) {
       siblingId,
       safeMeals: new Set(filterSafeMeals(meals, [...filterAllergies, ...unresolvedAllergies])),
     }));
-  return filterSafeMeals(meals, profile.filterAllergies).map((meal) => ({
+  const suitableMeals = meals.filter(isSuitableForChildren);
+  return filterSafeMeals(suitableMeals, profile.filterAllergies).map((meal) => ({
     ...meal,
     avoidedAllergens: profile.avoidedAllergens,
     checkedAllergies: profile.checkedAllergies,

@@ -19,3 +19,10 @@ export async function deleteMeals({ trx, family }, meals) {
   const ids = meals.map(({ id }) => id);
   await trx('mealSuggestions').where({ familyId: family.id }).whereIn('id', ids).delete();
 }
+
+export function listOutdatedFamilyIds(db, filterVersion) {
+  return db('families')
+    .whereNot({ mealFilterVersion: filterVersion })
+    .whereIn('id', db('mealSuggestions').select('familyId'))
+    .pluck('id');
+}

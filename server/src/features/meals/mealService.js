@@ -8,7 +8,6 @@ import { getRecord } from '../records/recordQueries.js';
 import { createRecords } from '../records/recordService.js';
 import { writeAsUser } from '../sync/familyWrite.js';
 import { buildAllergyProfile, checkMeals } from './allergyProfile.js';
-import { isSuitableForChildren } from './childGuidelines.js';
 import { requestMeals } from './mealPrompt.js';
 import { deleteMeals, listAllergyProfiles, listMeals } from './mealQueries.js';
 import { mealResource } from './mealResource.js';
@@ -34,8 +33,7 @@ function getMealKey({ timing, title }) {
 export async function saveSafeMeals(write, playerId, proposals) {
   const player = await getRecord(write.trx, playerResource, write.family.id, playerId);
   assertResolved(buildAllergyProfile(player));
-  const suitableMeals = proposals.filter(isSuitableForChildren);
-  const safeMeals = checkMeals(suitableMeals, playerId, await listAllergyProfiles(write));
+  const safeMeals = checkMeals(proposals, playerId, await listAllergyProfiles(write));
   const mealsByKey = new Map(safeMeals.map((meal) => [getMealKey(meal), meal]));
 
   const savedMeals = await listMeals(write, playerId);

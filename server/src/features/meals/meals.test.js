@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildPlayer } from '../../../test/builders.js';
 import { useAiTestServer } from '../../../test/useAiTestServer.js';
+import { recheckOutdatedMeals } from './recheckMeals.js';
 
 const RICE = { title: 'Rice bowl', timing: 'pre_match', ingredients: ['rice', 'chicken'] };
 const SATAY = { title: 'Noodles', timing: 'post_match', ingredients: ['rice noodles', 'satay'] };
@@ -207,5 +208,41 @@ describe('access', () => {
     const response = await owner.post('/v1/meal-suggestions', SATAY);
 
     expect(response.status).toBe(405);
+  });
+});
+
+describe('a release that changes the filter', () => {
+  /** Stores `ingredients` in a meal as if an earlier filter had passed them. */
+  async function saveWithEarlierFilter(ingredients) {
+    const player = await createPlayerWithMeals({ allergies: ['peanut'] });
+    await server.db('mealSuggestions').where({ playerId: player.id }).update({ ingredients });
+    await server.db('families').update({ mealFilterVersion: 'earlier' });
+  }
+
+  it.each(['satay', 'espresso'])('deletes a saved meal with %s', async (ingredient) => {
+    await saveWithEarlierFilter([ingredient]);
+
+    await recheckOutdatedMeals(server.dependencies);
+
+    expect(await listMeals()).toEqual([]);
+  });
+
+  it('keeps a saved meal that still passes', async () => {
+    await saveWithEarlierFilter(['rice']);
+
+    await recheckOutdatedMeals(server.dependencies);
+
+    expect(await listMeals()).toHaveLength(1);
+  });
+
+  it('rechecks a family once', async () => {
+    await saveWithEarlierFilter(['rice']);
+    await recheckOutdatedMeals(server.dependencies);
+    const listRevisions = () => server.db('families').orderBy('id').pluck('revision');
+    const expected = await listRevisions();
+
+    await recheckOutdatedMeals(server.dependencies);
+
+    expect(await listRevisions()).toEqual(expected);
   });
 });
