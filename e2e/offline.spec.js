@@ -1,13 +1,16 @@
-const { createAccount, listMail } = require('./support/api');
+const { createAccount } = require('./support/api');
 const { grantAiConsent } = require('./support/assistant');
+const { openFromMore } = require('./support/family');
 const { expect, test } = require('./support/fixtures');
 const { launchApp, setServerReachable } = require('./support/phone');
+const { signInWithEmailedCode } = require('./support/signIn');
 const {
   getVisibleText,
   launchOnPlayers,
   rejectNextRequest,
   renamePlayer,
 } = require('./support/sync');
+const { launchOnTrip, saveHotel } = require('./support/travel');
 
 const PLAYER_URL = '**/v1/players/*';
 
@@ -133,11 +136,41 @@ test('a 401 returns to sign-in, after which the queue is sent', async ({
   await account.request('DELETE', '/v1/auth/sessions/current');
   await context.setOffline(false);
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
-  const [message] = await listMail(account.email);
-  await page.getByRole('textbox', { name: 'Code' }).fill(message.text.match(/\d{6}/)[0]);
+  await signInWithEmailedCode(page, account.email);
 
   await expectServerName(await createAccount(account.email), 'Mia');
+});
+
+test('a booking for a tournament that was deleted meanwhile stays readable', async ({
+  page,
+  context,
+  account,
+}) => {
+  const tournament = await launchOnTrip(page, account);
+  await context.setOffline(true);
+  await saveHotel(page, { confirmation: '88412907' });
+  await account.request('DELETE', `/v1/tournaments/${tournament.id}`);
+
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'Review' }).click();
+
+  await expect(page.getByText('Confirmation: 88412907')).toBeVisible();
+});
+
+test('a session that was signed out offline is revoked on reconnect', async ({
+  page,
+  context,
+  account,
+}) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openFromMore(page, 'Settings');
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(() => expect(account.request('GET', '/v1/sync')).rejects.toThrow('401')).toPass();
 });

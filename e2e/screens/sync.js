@@ -1,12 +1,16 @@
+const { getDateInDays } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
+const { openFromMore } = require('../support/family');
 const { expect, test } = require('../support/fixtures');
 const { launchApp, setServerReachable } = require('../support/phone');
 const {
+  buildProblemResponse,
   getVisibleText,
   launchOnPlayers,
   rejectNextRequest,
   renamePlayer,
 } = require('../support/sync');
+const { launchOnTrip, saveHotel } = require('../support/travel');
 
 test('first load', async ({ page, account }) => {
   await page.route('**/v1/sync*', () => {});
@@ -46,4 +50,34 @@ test('sync banners and rejected writes', async ({ page, context, account }) => {
   }
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await captureScreen(page, 'rejected-writes-empty');
+});
+
+test('rejected booking of a deleted tournament', async ({ page, context, account }) => {
+  const tournament = await launchOnTrip(page, account);
+  await context.setOffline(true);
+  await saveHotel(page, {
+    confirmation: '88412907',
+    freeCancelUntil: `${getDateInDays(17)}T18:00`,
+  });
+  await account.request('DELETE', `/v1/tournaments/${tournament.id}`);
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('Changes not saved')).toBeVisible();
+  await captureScreen(page, 'rejected-writes-values');
+});
+
+test('failing server and sign-out with an unsent change', async ({ page, account }) => {
+  await launchOnPlayers(page, account);
+  await page.route('**/v1/players/*', (route) =>
+    route.fulfill(buildProblemResponse({ status: 503, code: 'database_unavailable' })),
+  );
+  await renamePlayer(page, 'Maya', 'Mia');
+  await expect(getVisibleText(page, 'Can’t sync right now').last()).toBeVisible();
+  await captureScreen(page, 'sync-failing');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openFromMore(page, 'Settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Sign out and lose 1 change?')).toBeVisible();
+  await captureScreen(page, 'sign-out-unsent');
 });

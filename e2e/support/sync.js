@@ -18,17 +18,25 @@ async function renamePlayer(page, name, newName) {
   await expect(page.getByRole('button', { name: 'Save player' })).toBeHidden();
 }
 
+const buildProblemResponse = (problem) => ({
+  status: problem.status,
+  contentType: 'application/problem+json',
+  json: problem,
+});
+
 /** Answers the next request that matches `urlPattern` with a problem document. */
 function rejectNextRequest(page, urlPattern, problem) {
-  const response = {
-    status: problem.status,
-    contentType: 'application/problem+json',
-    json: problem,
-  };
+  const response = buildProblemResponse(problem);
   return page.route(urlPattern, (route) => route.fulfill(response), { times: 1 });
 }
 
 /** Screens below the top one keep their banners and marks mounted. */
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
-module.exports = { getVisibleText, launchOnPlayers, rejectNextRequest, renamePlayer };
+module.exports = {
+  buildProblemResponse,
+  getVisibleText,
+  launchOnPlayers,
+  rejectNextRequest,
+  renamePlayer,
+};
