@@ -63,27 +63,34 @@ function describeReason({ code, limit, errors = [] }) {
   return fieldReasons || (REASONS[code] ?? 'Something went wrong on our side.');
 }
 
+// A college step is checked and unchecked with a create.
+const getType = ({ collection, type }) => (collection === 'collegeSteps' ? 'update' : type);
+
+const describeAction = (write) =>
+  `${ACTION_WORDS[getType(write)]} ${COLLECTION_DESCRIPTIONS[write.collection].noun}`;
+
+function getTitle(write) {
+  const { formatLabel } = COLLECTION_DESCRIPTIONS[write.collection];
+  return write.label ? formatLabel?.(write.label) || write.label : describeAction(write);
+}
+
 /**
  * Returns the user's words for a rejected write.
  *
  * @param {import('../../store/queueRules').RejectedWrite} rejected
  * @param {{parentName?: string, timeFormat: object}} context
  */
-export function describeRejectedWrite({ write, problem }, { parentName, timeFormat }) {
-  const { collection, label, fields } = write;
-  const { noun, icon, formatLabel } = COLLECTION_DESCRIPTIONS[collection];
-  // A step is checked and unchecked with a create.
-  const type = collection === 'collegeSteps' ? 'update' : write.type;
-  const action = `${ACTION_WORDS[type]} ${noun}`;
-  const title = (label && formatLabel?.(label)) || label || action;
-  const isNew = type === 'create';
+export function describeRejectedWrite({ write, problem, dependents }, { parentName, timeFormat }) {
+  const title = getTitle(write);
+  const isNew = getType(write) === 'create';
   return {
-    icon,
+    icon: COLLECTION_DESCRIPTIONS[write.collection].icon,
     title,
-    subtitle: joinDetails([label && action, parentName]),
-    values: listFieldValues(fields, { isNew, timeFormat }).filter(
+    subtitle: joinDetails([write.label && describeAction(write), parentName]),
+    values: listFieldValues(write.fields, { isNew, timeFormat }).filter(
       ({ text }) => !(isNew && text === title),
     ),
     reason: describeReason(problem),
+    dependentTitles: [...new Set(dependents.map(getTitle))],
   };
 }

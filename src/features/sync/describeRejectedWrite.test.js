@@ -5,7 +5,10 @@ import { describeRejectedWrite } from './describeRejectedWrite';
 const timeFormat = { timezone: 'America/New_York', is24Hour: false };
 
 const describeWrite = (write, problem = { code: 'forbidden' }) =>
-  describeRejectedWrite({ write: { label: '', ...write }, problem }, { timeFormat });
+  describeRejectedWrite(
+    { write: { label: '', ...write }, problem, dependents: [] },
+    { timeFormat },
+  );
 
 const listLines = (write) =>
   describeWrite(write).values.map(({ label, text }) => `${label}: ${text}`);

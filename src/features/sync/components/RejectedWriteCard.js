@@ -38,10 +38,13 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const record = useSelector((state) => selectRejectedRecord(state, write.key), shallowEqual);
   const parentName = useSelector((state) => selectParentName(state, record));
-  const { icon, title, subtitle, values, reason } = describeRejectedWrite(rejected, {
-    parentName,
-    timeFormat: useTimeFormat(),
-  });
+  const { icon, title, subtitle, values, reason, dependentTitles } = describeRejectedWrite(
+    rejected,
+    {
+      parentName,
+      timeFormat: useTimeFormat(),
+    },
+  );
   const isEditable = hasFullAccess && Boolean(record) && hasForm(write.collection);
   const relatedText = `${formatChangeCount(dependents.length)} made after it`;
 
@@ -85,7 +88,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
       <Banner tone="danger" message={reason} />
       {dependents.length > 0 ? (
         <Text variant="secondary" color="textMuted">
-          Also on hold: {relatedText}.
+          Also on hold: {dependentTitles.join(', ')}
         </Text>
       ) : null}
       <View style={styles.buttons}>

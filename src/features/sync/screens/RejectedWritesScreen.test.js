@@ -52,7 +52,15 @@ it('discards a change after a confirmation', async () => {
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
 
-it('names the dependent changes that a discard takes with it', async () => {
+it('names the changes that are on hold with it', async () => {
+  const expenseWrite = buildCreate('expenses', { ...expense, note: 'Court fee' });
+
+  await renderRejected(FORBIDDEN, [buildCreate('tournaments', tournament), expenseWrite]);
+
+  expect(screen.getByText('Also on hold: Court fee')).toBeOnTheScreen();
+});
+
+it('counts the dependent changes that a discard takes with it', async () => {
   const writes = [buildCreate('tournaments', tournament), buildCreate('expenses', expense)];
   const { user } = await renderRejected(FORBIDDEN, writes);
 
