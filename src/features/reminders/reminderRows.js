@@ -4,6 +4,7 @@ import {
   getStoredKey,
   isFinalSkipped,
 } from '../../../server/src/domain/reminders';
+import { createNewestFirstComparator } from '../expenses/expenseFilter';
 import { getReminderContext, listPlannedReminders } from './plannedReminders';
 
 /**
@@ -50,8 +51,12 @@ const listSent = ({ reminders }) =>
  * @returns {ReminderRow[]} Nearest first.
  */
 export function listScheduledRows(records, now) {
+  // Only an open deadline is planned, and most sent reminders are of past seasons.
+  const isOpen = ({ deadlineAt }) => !deadlineAt || Date.parse(deadlineAt) > now;
   const sentTimes = new Map(
-    listSent(records).map((reminder) => [getStoredKey(reminder), Date.parse(reminder.sentAt)]),
+    listSent(records)
+      .filter(isOpen)
+      .map((reminder) => [getStoredKey(reminder), Date.parse(reminder.sentAt)]),
   );
   const isListed = ({ plan }) =>
     plan.isFinal
@@ -74,7 +79,7 @@ export function listScheduledRows(records, now) {
 /** @returns {ReminderRow[]} Latest first. */
 export function listSentRows(records) {
   return listSent(records)
-    .sort((left, right) => Date.parse(right.sentAt) - Date.parse(left.sentAt))
+    .sort(createNewestFirstComparator('sentAt'))
     .map((reminder) => ({
       key: reminder.id,
       kind: reminder.kind,
