@@ -44,3 +44,13 @@ test('swiping an item deletes it', async ({ page, account }) => {
   await expect(page.getByText('0 of 10 done')).toBeVisible();
   await expect.poll(() => listLabels(account)).not.toContain('Car booked');
 });
+
+test('swiping a second item closes the first', async ({ page, account }) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await swipeItem(page, 'Car booked');
+
+  await swipeItem(page, 'Hotel booked');
+
+  await expect(page.getByRole('button', { name: /^Delete / })).toHaveCount(1);
+});

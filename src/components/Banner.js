@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   neutral: 'information-outline',
@@ -27,6 +28,8 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       {isLoading ? (
@@ -36,7 +39,7 @@ export function Banner({
       )}
       <View style={styles.content}>
         <Text
-          role={tone === 'danger' ? 'alert' : undefined}
+          role={isAlert ? 'alert' : undefined}
           variant="secondary"
           weight="medium"
           color={foreground}

@@ -21,7 +21,7 @@ export function Input({ icon, trailing, hasError, frameStyle, style, onFocus, on
     <InputFrame hasError={hasError} isFocused={isFocused} style={frameStyle}>
       {icon ? <Icon name={icon} color="textMuted" style={styles.icon} /> : null}
       <TextInput
-        aria-invalid={hasError}
+        autoComplete="off"
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accentText}
         keyboardAppearance={isDark ? 'dark' : 'light'}

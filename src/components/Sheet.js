@@ -89,10 +89,16 @@ export const SHEET_SCREEN_OPTIONS = {
 /** A sheet as a screen of its own. Unlike in a Modal, `autoFocus` opens Android's keyboard. */
 export function SheetScreen(panelProps) {
   const styles = useStyles();
+  // The keyboard covers the home indicator, so the panel's padding for it slides underneath.
+  const keyboardOffset = Math.min(spacing.md - useSafeAreaInsets().bottom, 0);
   return (
     <>
       <Scrim onPress={() => panelProps.onClose()} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={styles.container}
+      >
         <SheetPanel {...panelProps} />
       </KeyboardAvoidingView>
     </>

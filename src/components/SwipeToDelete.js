@@ -1,4 +1,4 @@
-import { cloneElement, useState } from 'react';
+import { cloneElement, useRef, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../theme';
@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+// At most one row is open: swiping another closes this one.
+let lastSwipedRef = null;
+
 /**
  * Swiping left reveals a Delete button named `label`. `children` is one pressable row, which also
  * gets a screen-reader action, because screen readers reserve the swipe.
@@ -15,6 +18,15 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 export function SwipeToDelete({ label, onDelete, children }) {
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
+  const swipeableRef = useRef(null);
+
+  function handleDragStart() {
+    if (lastSwipedRef !== swipeableRef) {
+      lastSwipedRef?.current?.close();
+      lastSwipedRef = swipeableRef;
+    }
+    setIsRevealed(true);
+  }
 
   const renderDeleteButton = (_progress, _translation, swipeable) => (
     <View style={styles.slot}>
@@ -38,10 +50,11 @@ export function SwipeToDelete({ label, onDelete, children }) {
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={styles.row}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableClose={() => setIsRevealed(false)}
     >
       {cloneElement(children, {

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, spacing } from '../theme';
 import { Icon } from './Icon';
@@ -9,6 +9,12 @@ import { Touchable } from './Touchable';
 import { useTimedValue } from './useTimedValue';
 
 const ICON_SIZE = 24;
+
+// iOS has no trait for the roles `tablist` and `tab`. VoiceOver recognizes tabs by `tabbar`.
+const ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 const TAB_ICONS = {
   Tournaments: { active: 'trophy', inactive: 'trophy-outline' },
@@ -68,7 +74,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >

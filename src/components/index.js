@@ -45,6 +45,7 @@ export { DateTimeField } from './fields/DateTimeField';
 export { Field, FieldError, FieldRow } from './fields/Field';
 export { PickerField } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';
+export { SwitchField } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
 export { TimezoneField } from './fields/TimezoneField';
 export { TimezoneSheet } from './fields/TimezoneSheet';

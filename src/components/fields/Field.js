@@ -1,17 +1,16 @@
-import { createContext, useContext, useEffect, useImperativeHandle, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createContext, useContext, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 const MIN_COLUMN_WIDTH = 150;
 
 export const ScrollToFieldContext = createContext(null);
 
 export function FieldError({ message, style }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.error, style]}>
       <Icon name="alert-circle-outline" size={16} color="danger" />

@@ -27,6 +27,7 @@ export function PickerField({
       <InputFrame hasError={fieldState.invalid}>
         <Touchable
           aria-label={`${label}, ${text ?? placeholder}`}
+          accessibilityHint={fieldState.error?.message}
           style={[styles.button, hasClearButton && styles.beforeClearButton]}
           onPress={() => {
             Keyboard.dismiss();

@@ -9,6 +9,7 @@ export function TextField({ control, name, label, hint, ...inputProps }) {
       <Input
         ref={field.ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}

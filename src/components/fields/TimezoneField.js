@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { formatZoneLabel } from '../../utils/timezoneNames';
 import { Button } from '../Button';
@@ -28,7 +28,10 @@ export function TimezoneField({ control, name, label = 'Times are in', date }) {
           label={zoneLabel}
           aria-label={`${label} ${zoneLabel}`}
           trailingIcon="chevron-down"
-          onPress={() => setIsOpen(true)}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsOpen(true);
+          }}
           style={styles.button}
         />
       </View>

@@ -4,6 +4,7 @@ import { FakeDatePicker, pickDate } from '../../../dev/jest/FakeDatePicker';
 import { renderComponent } from '../../../dev/jest/render';
 import { DateTimeField } from './DateTimeField';
 import { SelectField } from './SelectField';
+import { TextField } from './TextField';
 import { TimezoneField } from './TimezoneField';
 
 async function renderField(FieldComponent, { defaultValue, ...fieldProps }) {
@@ -13,7 +14,7 @@ async function renderField(FieldComponent, { defaultValue, ...fieldProps }) {
     return <FieldComponent control={form.control} name="value" {...fieldProps} />;
   }
   const { user } = await renderComponent(<Form />);
-  return { user, getValue: () => form.getValues('value') };
+  return { user, form, getValue: () => form.getValues('value') };
 }
 
 const getPickerProps = () => screen.UNSAFE_getByType(FakeDatePicker).props;
@@ -97,4 +98,12 @@ test('SelectField closes its sheet and shows the chosen option', async () => {
 
   expect(screen.getByRole('button', { name: 'Category, Food' })).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+});
+
+test('TextField reads its error to a screen reader that focuses it', async () => {
+  const { form } = await renderField(TextField, { label: 'Name', defaultValue: '' });
+
+  act(() => form.setError('value', { message: 'Enter a name' }));
+
+  expect(screen.getByLabelText('Name')).toHaveProp('accessibilityHint', 'Enter a name');
 });

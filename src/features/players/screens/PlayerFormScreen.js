@@ -13,7 +13,7 @@ import {
   useConfirm,
 } from '../../../components';
 import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
-import { formatDate, getDateParts } from '../../../utils/dates';
+import { formatFullDate, getDateParts } from '../../../utils/dates';
 import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
 import { ReceivedInvites } from '../../family/components/ReceivedInvites';
 import { SettingsButton } from '../../settings/components/SettingsButton';
@@ -128,7 +128,7 @@ export function PlayerFormScreen({ navigation, route }) {
         label="Date of birth"
         initialDate={`${getDateParts(today).year - TYPICAL_AGE}-01-01`}
         maximumDate={today}
-        formatValue={formatDate}
+        formatValue={formatFullDate}
       />
       <ChoiceField
         control={control}

@@ -1,13 +1,6 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import {
-  ChoiceField,
-  FormScreen,
-  IconButton,
-  RowGroup,
-  SwitchRow,
-  TextField,
-} from '../../../components';
+import { ChoiceField, FormScreen, IconButton, SwitchField, TextField } from '../../../components';
 import { BOOKING_TYPES } from '../bookingText';
 import { useTravelForm } from '../hooks/useTravelForm';
 import { CarFields } from './CarFields';
@@ -27,7 +20,6 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey }) {
   });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
-  const { field: cancelledField } = useController({ control, name: 'isCancelled' });
   const TypeFields = FIELDS_BY_TYPE[type];
   const noun = BOOKING_TYPES[type].label.toLowerCase();
 
@@ -75,14 +67,12 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey }) {
         />
       )}
       {isNew ? null : (
-        <RowGroup>
-          <SwitchRow
-            title="Cancelled"
-            subtitle="Turn on once you’ve cancelled this booking"
-            isOn={cancelledField.value}
-            onChange={cancelledField.onChange}
-          />
-        </RowGroup>
+        <SwitchField
+          control={control}
+          name="isCancelled"
+          label="Cancelled"
+          hint="Turn on once you’ve cancelled this booking"
+        />
       )}
     </FormScreen>
   );

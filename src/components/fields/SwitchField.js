@@ -1,0 +1,12 @@
+import { useController } from 'react-hook-form';
+import { RowGroup } from '../RowGroup';
+import { SwitchRow } from '../SwitchRow';
+
+export function SwitchField({ control, name, label, hint }) {
+  const { field } = useController({ control, name });
+  return (
+    <RowGroup>
+      <SwitchRow title={label} subtitle={hint} isOn={field.value} onChange={field.onChange} />
+    </RowGroup>
+  );
+}
