@@ -28,22 +28,5 @@ export const countDone = (items) => items.filter((item) => item.done).length;
 export const buildTemplateCreate = ({ category, label }) =>
   buildCreate('checklistTemplates', { id: generateId(), category, label });
 
-/** The writes that append an item to `items` and, with `shouldKeep`, to the family's templates. */
-export function buildAddWrites(
-  { category, label, shouldKeep },
-  { tournamentId, items, templates },
-) {
-  const item = {
-    id: generateId(),
-    tournamentId,
-    category,
-    label: label.trim(),
-    done: false,
-    sortOrder: Math.max(-1, ...items.map(({ sortOrder }) => sortOrder)) + 1,
-  };
-  const isKept = templates.some((template) => isSameEntry(template, item));
-  return [
-    buildCreate('checklistItems', item),
-    ...(shouldKeep && !isKept ? [buildTemplateCreate(item)] : []),
-  ];
-}
+export const getNextSortOrder = (items) =>
+  Math.max(-1, ...items.map(({ sortOrder }) => sortOrder)) + 1;

@@ -7,6 +7,8 @@ const LABEL_ERRORS = {
   duplicate: 'That’s already on the list',
 };
 
+export const toItemFields = ({ category, label }) => ({ category, label: label.trim() });
+
 export function buildItemSchema(items) {
   return buildRecordSchema(
     (values) =>

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, ListRow, Section } from '../../../components';
 import { spacing } from '../../../theme';
 import { countDone } from '../checklistRules';
 import { selectChecklistItems } from '../selectors';
 import { ChecklistProgress } from './ChecklistProgress';
+import { NextItemCheckbox } from './NextItemCheckbox';
 
-function describeNextStep(items) {
-  const nextItem = items.find((item) => !item.done);
+function describeNextStep(items, nextItem) {
   if (nextItem) {
-    return { icon: 'circle-outline', tone: 'neutral', title: nextItem.label, subtitle: 'Up next' };
+    return { title: nextItem.label, subtitle: 'Up next' };
   }
   return items.length > 0
     ? { icon: 'check-all', tone: 'success', title: 'All set', subtitle: 'Everything is checked' }
@@ -21,16 +21,23 @@ function describeNextStep(items) {
 export function ChecklistSection({ tournament: { id: tournamentId } }) {
   const navigation = useNavigation();
   const items = useSelector((state) => selectChecklistItems(state, tournamentId));
-  const nextStep = describeNextStep(items);
+  const nextItem = items.find((item) => !item.done);
+  const nextStep = describeNextStep(items, nextItem);
   return (
     <Section title="Checklist" detail={`${countDone(items)} of ${items.length}`}>
       <Card style={styles.card}>
         <ChecklistProgress items={items} style={styles.progress} />
-        <ListRow
-          {...nextStep}
-          aria-label={`Open checklist, ${nextStep.title}, ${nextStep.subtitle}`}
-          onPress={() => navigation.navigate('Checklist', { tournamentId })}
-        />
+        <View style={styles.row}>
+          {nextItem ? <NextItemCheckbox item={nextItem} /> : null}
+          <View style={styles.link}>
+            <ListRow
+              {...nextStep}
+              aria-label={`Open checklist, ${nextStep.title}, ${nextStep.subtitle}`}
+              onPress={() => navigation.navigate('Checklist', { tournamentId })}
+              style={nextItem ? styles.afterCheckbox : null}
+            />
+          </View>
+        </View>
       </Card>
     </Section>
   );
@@ -38,5 +45,8 @@ export function ChecklistSection({ tournament: { id: tournamentId } }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, paddingBottom: spacing.xs },
+  row: { flexDirection: 'row' },
+  link: { flex: 1 },
+  afterCheckbox: { paddingLeft: 0 },
   progress: { marginTop: spacing.lg, marginHorizontal: spacing.lg },
 });

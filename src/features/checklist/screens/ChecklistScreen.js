@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
@@ -13,7 +12,6 @@ import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
 import { CATEGORIES, CATEGORY_LABELS, countDone } from '../checklistRules';
-import { AddItemSheet } from '../components/AddItemSheet';
 import { ChecklistProgress } from '../components/ChecklistProgress';
 import { ChecklistRow } from '../components/ChecklistRow';
 import { KeptItemsSection } from '../components/KeptItemsSection';
@@ -61,10 +59,9 @@ function CategorySection({ tournamentId, category, onAdd }) {
   );
 }
 
-export function ChecklistScreen({ route }) {
+export function ChecklistScreen({ navigation, route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
-  const [newItemCategory, setNewItemCategory] = useState(null);
   if (!tournament) {
     return <MissingTournament />;
   }
@@ -80,20 +77,13 @@ export function ChecklistScreen({ route }) {
           key={category}
           category={category}
           tournamentId={tournamentId}
-          onAdd={() => setNewItemCategory(category)}
+          onAdd={() => navigation.navigate('ChecklistItemForm', { tournamentId, category })}
         />
       ))}
       <Text variant="secondary" color="textMuted" align="center">
         Swipe an item to the left to delete it.
       </Text>
       <KeptItemsSection />
-      {newItemCategory ? (
-        <AddItemSheet
-          tournamentId={tournamentId}
-          category={newItemCategory}
-          onClose={() => setNewItemCategory(null)}
-        />
-      ) : null}
     </ScrollScreen>
   );
 }

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { Icon, showToast, Touchable } from '../../../components';
+import { buildUpdate } from '../../../store';
+import { sizes, spacing } from '../../../theme';
+import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
+
+/** Checks `item`. The following item takes its position at once, so a toast offers Undo. */
+export function NextItemCheckbox({ item: { id, label } }) {
+  const saveWrites = useSaveWrites();
+  const saveDone = (done) => saveWrites([buildUpdate('checklistItems', id, { done })]);
+
+  async function checkItem() {
+    if (await saveDone(true)) {
+      showToast(`${label} checked`, { action: { label: 'Undo', onPress: () => saveDone(false) } });
+    }
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Up next, ${label}`}
+      aria-checked={false}
+      onPress={checkItem}
+      style={styles.target}
+    >
+      <Icon name="circle-outline" size={28} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+});

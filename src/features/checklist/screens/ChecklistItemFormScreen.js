@@ -1,0 +1,51 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useSelector } from 'react-redux';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { Button, SheetScreen, SwitchField, TextField } from '../../../components';
+import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { buildTemplateCreate, CATEGORY_LABELS, getNextSortOrder } from '../checklistRules';
+import { useKeptItems } from '../hooks/useKeptItems';
+import { buildItemSchema, toItemFields } from '../itemForm';
+import { selectChecklistItems } from '../selectors';
+
+export function ChecklistItemFormScreen({ navigation, route }) {
+  const { tournamentId, category } = route.params;
+  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
+  const { isKept } = useKeptItems();
+  const { form, save, isSaving } = useRecordForm({
+    collection: 'checklistItems',
+    resolver: yupResolver(buildItemSchema(items)),
+    toValues: () => ({ category, label: '', shouldKeep: false }),
+    toFields: toItemFields,
+    buildCreateFields: () => ({ tournamentId, done: false, sortOrder: getNextSortOrder(items) }),
+    toWrites: (writes, values) =>
+      values.shouldKeep && !isKept(values)
+        ? [...writes, buildTemplateCreate(toItemFields(values))]
+        : writes,
+  });
+
+  return (
+    <SheetScreen
+      title={`Add to ${CATEGORY_LABELS[category]}`}
+      footer={<Button label="Add item" isLoading={isSaving} onPress={save} />}
+      onClose={() => navigation.goBack()}
+    >
+      <TextField
+        control={form.control}
+        name="label"
+        label="Item"
+        placeholder="Something to pack or do"
+        autoFocus
+        enterKeyHint="done"
+        maxLength={MAX_LENGTHS.ChecklistItem.label}
+        onSubmitEditing={save}
+      />
+      <SwitchField
+        control={form.control}
+        name="shouldKeep"
+        label="Keep for future tournaments"
+        hint="Every tournament you add will have it"
+      />
+    </SheetScreen>
+  );
+}
