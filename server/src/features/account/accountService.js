@@ -5,10 +5,19 @@ import { FAMILY_FIELDS, getUser, serializeFamily } from './accountQueries.js';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
-export async function createFamily(trx, ownerUserId, { timezone = 'UTC', currency = 'USD' }) {
-  const [family] = await trx('families').insert({ ownerUserId, timezone, currency }, ['id']);
-  await trx('memberships').insert({ familyId: family.id, userId: ownerUserId, role: 'owner' });
-  return family.id;
+/** Creates an empty family for each of `ownerUserIds`, and returns the families' ids. */
+export async function createFamilies(trx, ownerUserIds, { timezone = 'UTC', currency = 'USD' }) {
+  const rows = ownerUserIds.map((ownerUserId) => ({ ownerUserId, timezone, currency }));
+  const families = await trx('families').insert(rows, ['id', 'ownerUserId']);
+  await trx('memberships').insert(
+    families.map(({ id, ownerUserId }) => ({ familyId: id, userId: ownerUserId, role: 'owner' })),
+  );
+  return families.map(({ id }) => id);
+}
+
+export async function createFamily(trx, ownerUserId, settings) {
+  const [familyId] = await createFamilies(trx, [ownerUserId], settings);
+  return familyId;
 }
 
 export async function findOrCreateUser(trx, { email, timezone, currency }) {

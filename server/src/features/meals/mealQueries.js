@@ -9,10 +9,16 @@ export async function listAllergyProfiles({ trx, family }) {
   return players.map(buildAllergyProfile);
 }
 
-export function listMeals({ trx, family }, playerId) {
-  return trx('mealSuggestions')
-    .where({ familyId: family.id, playerId })
-    .select(mealResource.fields);
+export function listMeals({ trx, family }) {
+  return trx('mealSuggestions').where({ familyId: family.id }).select(mealResource.fields);
+}
+
+/** An upsert of existing rows, which updates any number of them in one statement. */
+export async function updateMeals({ trx, family }, meals) {
+  if (meals.length > 0) {
+    const rows = meals.map((meal) => ({ ...meal, familyId: family.id }));
+    await trx('mealSuggestions').insert(rows).onConflict('id').merge();
+  }
 }
 
 export async function deleteMeals({ trx, family }, meals) {

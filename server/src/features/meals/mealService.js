@@ -36,7 +36,7 @@ export async function saveSafeMeals(write, playerId, proposals) {
   const safeMeals = checkMeals(proposals, playerId, await listAllergyProfiles(write));
   const mealsByKey = new Map(safeMeals.map((meal) => [getMealKey(meal), meal]));
 
-  const savedMeals = await listMeals(write, playerId);
+  const savedMeals = await listMeals(write).where({ playerId });
   const replacedMeals = savedMeals.filter((meal) => mealsByKey.has(getMealKey(meal)));
   await deleteMeals(write, replacedMeals);
   const inputs = [...mealsByKey.values()].map((meal) => ({ ...meal, id: randomUUID(), playerId }));

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { updateRow } from '../records/recordQueries.js';
 import { writeFamily } from '../sync/familyWrite.js';
 import { checkMeals } from './allergyProfile.js';
 import { FILTER_VERSION } from './filterVersion.js';
@@ -8,8 +7,8 @@ import {
   listAllergyProfiles,
   listMeals,
   listOutdatedFamilyIds,
+  updateMeals,
 } from './mealQueries.js';
-import { mealResource } from './mealResource.js';
 
 function hasAllergyChange({ record, previous }) {
   return ['allergies', 'nonFoodAllergies'].some(
@@ -17,27 +16,25 @@ function hasAllergyChange({ record, previous }) {
   );
 }
 
-async function recheckPlayerMeals(write, playerId, familyProfiles) {
-  const meals = await listMeals(write, playerId);
-  const safeMealsById = new Map(
-    checkMeals(meals, playerId, familyProfiles).map((meal) => [meal.id, meal]),
-  );
-  const unsafeMeals = meals.filter(({ id }) => !safeMealsById.has(id));
-  await deleteMeals(write, unsafeMeals);
-  for (const meal of meals) {
-    const checkedMeal = safeMealsById.get(meal.id);
-    if (checkedMeal && !isDeepStrictEqual(checkedMeal, meal)) {
-      await updateRow(write, mealResource, checkedMeal);
-    }
-  }
-}
-
 /** Covers the whole family, because meals note siblings. */
 async function recheckFamilyMeals(write) {
   const familyProfiles = await listAllergyProfiles(write);
-  for (const { playerId } of familyProfiles) {
-    await recheckPlayerMeals(write, playerId, familyProfiles);
-  }
+  const meals = await listMeals(write);
+  const safeMeals = familyProfiles.flatMap(({ playerId }) => {
+    const playerMeals = meals.filter((meal) => meal.playerId === playerId);
+    return checkMeals(playerMeals, playerId, familyProfiles);
+  });
+
+  const safeMealIds = new Set(safeMeals.map(({ id }) => id));
+  const unsafeMeals = meals.filter(({ id }) => !safeMealIds.has(id));
+  await deleteMeals(write, unsafeMeals);
+
+  const savedMealsById = new Map(meals.map((meal) => [meal.id, meal]));
+  const changedMeals = safeMeals.filter(
+    (meal) => !isDeepStrictEqual(meal, savedMealsById.get(meal.id)),
+  );
+  await updateMeals(write, changedMeals);
+
   await write
     .trx('families')
     .where({ id: write.family.id })

@@ -1,13 +1,16 @@
-import { getUser, listMembers } from '../account/accountQueries.js';
+import { getUser } from '../account/accountQueries.js';
+import { createFamilies } from '../account/accountService.js';
 import { listPendingInvites } from '../invites/inviteQueries.js';
 import { refreshInvitees } from '../invites/refreshInvitees.js';
 import { markAccountChanged, writeAsUser } from '../sync/familyWrite.js';
-import { removeMember } from './memberService.js';
 
-async function removeAllMembers(write) {
-  const members = await listMembers(write.trx, write.family.id, 'full');
-  for (const { userId } of members.filter(({ role }) => role === 'member')) {
-    await removeMember(write, userId);
+async function removeAllMembers({ trx, family }) {
+  const members = await trx('memberships')
+    .where({ familyId: family.id, role: 'member' })
+    .delete(['userId']);
+  const userIds = members.map(({ userId }) => userId);
+  if (userIds.length > 0) {
+    await createFamilies(trx, userIds, family);
   }
 }
 
