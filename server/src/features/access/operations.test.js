@@ -1,25 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { parse } from 'yaml';
 import { ACCESS_TABLE, CALLERS, OK } from '../../../test/accessTable.js';
+import { OPERATIONS, sendOperation } from '../../../test/operations.js';
 import { populateFamily } from '../../../test/populateFamily.js';
 import { useAiTestServer } from '../../../test/useAiTestServer.js';
 
 const OUTSIDERS = ['signedOut', 'otherFamily', 'removedMember'];
-const SERVER_DIRECTORY = new URL('../../../', import.meta.url);
-
-const readYaml = (path) => parse(readFileSync(new URL(path, SERVER_DIRECTORY), 'utf8'));
-
-function listOperations() {
-  return Object.entries(readYaml('openapi.yaml').paths).flatMap(([path, pathItem]) => {
-    const methods = pathItem.$ref ? readYaml(pathItem.$ref).paths[path] : pathItem;
-    return Object.entries(methods)
-      .filter(([key]) => key !== 'parameters')
-      .map(([method, { operationId }]) => ({ operationId, method, path }));
-  });
-}
-
-const OPERATIONS = listOperations();
 const server = useAiTestServer();
 
 async function addMember(owner) {
@@ -44,20 +29,15 @@ const CALLER_FACTORIES = {
 const getRevision = async ({ owner }) =>
   (await server.db('families').where({ id: owner.familyId }).first('revision'))?.revision;
 
-async function callOperation({ operationId, method, path }, caller, family) {
+async function callOperation(operation, caller, family) {
   const client = await CALLER_FACTORIES[caller](family);
   // A subscription must not let outsiders in, so only the view-only member goes without one.
   const expiresAt = caller === 'viewOnlyMember' ? null : '2027-06-01T00:00:00Z';
   await server.setSubscription(family.owner, expiresAt);
-  const { params, query, body, fields } = await ACCESS_TABLE[operationId].buildRequest(
-    family,
-    server,
-  );
+  const request = await ACCESS_TABLE[operation.operationId].buildRequest(family, server);
   const revision = await getRevision(family);
 
-  const url = path.replace(/{(\w+)}/g, (_match, name) => params[name]);
-  const request = client[method](url, body).query(query ?? {});
-  const { status, ok, text } = await (fields ? request.field(fields) : request);
+  const { status, ok, text } = await sendOperation(client, operation, request);
 
   const familyIds = [family.owner.familyId, ...Object.values(family.ids)];
   return {

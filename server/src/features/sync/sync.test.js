@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildPlayer, buildTournament } from '../../../test/builders.js';
+import { countQueries } from '../../../test/countQueries.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 
 const server = useTestServer();
@@ -33,14 +34,7 @@ describe('a pull', () => {
   });
 
   it('takes one query when nothing changed', async () => {
-    const queries = [];
-    const recordQuery = (query) => queries.push(query);
-    server.db.on('query', recordQuery);
-
-    await owner.pull(cursor);
-
-    server.db.off('query', recordQuery);
-    expect(queries).toHaveLength(1);
+    expect(await countQueries(server, () => owner.pull(cursor))).toBe(1);
   });
 
   it('holds only the records that changed', async () => {
