@@ -129,3 +129,10 @@ test('checklist', async ({ page, context, account }) => {
   await addChecklistItem(page, 'grips');
   await captureScreen(page, 'checklist-add-error');
 });
+
+test('time zone search', async ({ page, account }) => {
+  await launchOnTournament(page, account);
+  await chooseMenuAction(page, 'Edit');
+  await page.getByRole('button', { name: /^Times are in/ }).click();
+  await captureScreen(page, 'timezone-sheet');
+});

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { createThemedStyles, radius, sizes } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -9,7 +8,6 @@ export function IconButton({
   label,
   variant = 'square',
   color = variant === 'accent' ? 'onAccent' : 'text',
-  hasDot = false,
   isDisabled = false,
   style,
   ...touchableProps
@@ -23,7 +21,6 @@ export function IconButton({
       {...touchableProps}
     >
       <Icon name={icon} size={22} color={color} />
-      {hasDot ? <View style={styles.dot} /> : null}
     </Touchable>
   );
 }
@@ -42,14 +39,5 @@ const useStyles = createThemedStyles(({ colors }) => {
     accent: { backgroundColor: colors.accent, borderRadius: radius.full },
     plain: {},
     disabled: { opacity: 0.4 },
-    dot: {
-      position: 'absolute',
-      top: 8,
-      right: 8,
-      width: 8,
-      height: 8,
-      borderRadius: radius.full,
-      backgroundColor: colors.danger,
-    },
   };
 });

@@ -14,10 +14,10 @@ export function GroupedRow({ isFirst, isLast, children }) {
 }
 
 /** A card with a divider between its children. */
-export function RowGroup({ style, children }) {
+export function RowGroup({ children }) {
   const rows = Children.toArray(children);
   return (
-    <View style={style}>
+    <View>
       {rows.map((row, index) => (
         <GroupedRow key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}

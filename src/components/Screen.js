@@ -25,9 +25,9 @@ export function Screen({ header, footer, children }) {
 }
 
 /** A `Screen` whose children scroll. Long lists use `Screen` with a virtualized list instead. */
-export function ScrollScreen({ header, footer, addButton, children, ...scrollProps }) {
+export function ScrollScreen({ header, footer, children, ...scrollProps }) {
   const styles = useStyles();
-  const contentStyle = useListContentStyle({ hasAddButton: Boolean(addButton) });
+  const contentStyle = useListContentStyle();
   return (
     <Screen header={header} footer={footer}>
       <ScrollView
@@ -37,7 +37,6 @@ export function ScrollScreen({ header, footer, addButton, children, ...scrollPro
       >
         {children}
       </ScrollView>
-      {addButton}
     </Screen>
   );
 }

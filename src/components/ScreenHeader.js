@@ -15,16 +15,13 @@ export function HeaderBar({ children }) {
 }
 
 /** @param {{leading?: 'back' | 'close' | 'none'}} props */
-export function ScreenHeader({ title, leading = 'back', onLeadingPress, right }) {
+export function ScreenHeader({ title, leading = 'back', right }) {
   const navigation = useNavigation();
   return (
     <HeaderBar>
       <View style={styles.side}>
         {leading === 'none' ? null : (
-          <IconButton
-            {...LEADING_BUTTONS[leading]}
-            onPress={onLeadingPress ?? (() => navigation.goBack())}
-          />
+          <IconButton {...LEADING_BUTTONS[leading]} onPress={() => navigation.goBack()} />
         )}
       </View>
       <View style={styles.title}>

@@ -3,7 +3,7 @@ import { radius } from '../theme';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
+export function SearchField({ label, value, onChangeText, ...inputProps }) {
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -25,7 +25,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
       value={value}
       onChangeText={onChangeText}
       trailing={value ? clearButton : null}
-      frameStyle={[styles.frame, style]}
+      frameStyle={styles.frame}
       {...inputProps}
     />
   );

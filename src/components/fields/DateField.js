@@ -10,10 +10,8 @@ export function DateField({
   control,
   name,
   initialDate,
-  minimumDate,
   maximumDate,
   formatValue = formatWeekdayDate,
-  onPicked,
   ...fieldProps
 }) {
   const { DatePicker } = useServices();
@@ -25,7 +23,6 @@ export function DateField({
   function handleConfirm(date) {
     setIsOpen(false);
     onChange(date);
-    onPicked?.(date);
   }
 
   return (
@@ -42,7 +39,6 @@ export function DateField({
           mode="date"
           title={fieldProps.label}
           value={value || initialDate || today}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={handleConfirm}
           onDismiss={() => setIsOpen(false)}

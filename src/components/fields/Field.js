@@ -25,12 +25,12 @@ export function FieldError({ message, style }) {
  * The label, hint and error around a control. `ref` takes react-hook-form's `field.ref`: when the
  * form focuses its first invalid field, a control without a keyboard is scrolled into view.
  */
-export function Field({ ref, label, hint, error, style, children }) {
+export function Field({ ref, label, hint, error, children }) {
   const viewRef = useRef(null);
   const scrollToField = useContext(ScrollToFieldContext);
   useImperativeHandle(ref, () => ({ focus: () => scrollToField?.(viewRef.current) }));
   return (
-    <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? <FieldError message={error} /> : null}
