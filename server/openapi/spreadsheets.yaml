@@ -101,6 +101,8 @@ components:
             dateOrder: { type: string, enum: [month_first, day_first] }
             year: { type: string, pattern: '^20\d\d$' }
             startMonth: { type: string, pattern: '^([1-9]|1[0-2])$' }
+            emptyTournament: { type: string, enum: [above, none] }
+            negativeAmounts: { type: string, enum: [spending, refunds] }
             deadlineTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
             timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
           additionalProperties: { type: string, maxLength: 40 }

@@ -26,11 +26,12 @@ export function findCurrencyLabel(text) {
  * decimals and is rejected.
  *
  * @param {string} text
- * @param {{isZeroAllowed?: boolean}} [options]
+ * @param {{isZeroAllowed?: boolean, isNegated?: boolean}} [options] With `isNegated`, "-5" is 500
+ *   and "5" is rejected.
  * @returns {{cents: number} | {errorCode: 'amount_not_a_number' | 'amount_too_many_decimals' |
  *   'amount_not_positive' | 'amount_too_large'}}
  */
-export function parseAmount(text, { isZeroAllowed = false } = {}) {
+export function parseAmount(text, { isZeroAllowed = false, isNegated = false } = {}) {
   const signedText = text.trim().replace(CURRENCY_LABEL, '').trim();
   const negativeText = NEGATIVE_AMOUNT.exec(signedText)?.slice(1).find(Boolean);
   const number = splitNumber((negativeText ?? signedText.replace(/^\+/, '')).trim());
@@ -41,7 +42,7 @@ export function parseAmount(text, { isZeroAllowed = false } = {}) {
     return { errorCode: 'amount_too_many_decimals' };
   }
   const cents = Number(number.units + number.decimals.padEnd(2, '0'));
-  if (negativeText || (cents === 0 && !isZeroAllowed)) {
+  if (Boolean(negativeText) !== isNegated || (cents === 0 && !isZeroAllowed)) {
     return { errorCode: 'amount_not_positive' };
   }
   return cents > MAX_AMOUNT_CENTS ? { errorCode: 'amount_too_large' } : { cents };

@@ -30,4 +30,6 @@ export const FIELD_LABELS = {
   tournamentStart: 'Tournament start',
   tournamentDivision: 'Tournament division',
   player: 'Player',
+  month: 'Month',
+  year: 'Year',
 };

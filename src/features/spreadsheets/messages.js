@@ -10,6 +10,8 @@ const ISSUE_MESSAGES = {
   amount_too_many_decimals: ({ cell }) => `${cell} has more than two decimals`,
   amount_not_positive: ({ cell }) =>
     `${cell} must be more than 0. Money you got back goes in a Refund column`,
+  amount_is_credit: ({ cell }) =>
+    `${cell} is money you got back. Add it to its expense as a refund after the import`,
   amount_too_large: ({ cell }) => `${cell} is more than 1,000,000`,
   exceeds_amount: ({ cell }) => `${cell} is more than the amount`,
   unknown_currency: ({ cell }) => `${cell} isn’t in a currency we know`,
@@ -18,8 +20,10 @@ const ISSUE_MESSAGES = {
   unknown_status: ({ value }) => `“${value}” isn’t a status, so it goes in the notes`,
   unknown_category: ({ value }) => `“${value}” isn’t a category, so it goes in the note`,
   unknown_tournament: ({ value }) => `No tournament is called “${value}”, so it goes in the note`,
+  distant_tournament: ({ value }) => `“${value}” isn’t near this date, so it goes in the note`,
+  heading: () => 'A heading for the rows below',
   totals_row: () => 'A total. We add things up for you',
-  repeated_header: () => 'The header again',
+  repeated_header: () => 'A header',
   other_player: () => 'For a player you left out',
 };
 

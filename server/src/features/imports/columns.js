@@ -23,13 +23,15 @@ const HEADERS = {
     venueName: 'venue, venue name, club, site, facility',
     address: 'address, venue address, street address',
     division: 'division, age division, age group, draw, div, age',
-    status: 'status, entry status, entered, registered',
+    status: 'status, entry status, entered, registered, signed up',
     isAlternate: 'alternate',
     notes: 'notes, note, comments, comment, remarks',
     sourceUrl: 'link, url, website, web page, source',
     lat: 'latitude, lat',
     lng: 'longitude, lng, lon',
     player: PLAYER_HEADERS,
+    month: 'month',
+    year: 'year',
   },
   expenses: {
     date: 'date, expense date, date paid, paid on, transaction date, purchase date, day, when',
@@ -42,6 +44,8 @@ const HEADERS = {
     tournamentStart: 'tournament start',
     tournamentDivision: 'tournament division',
     player: PLAYER_HEADERS,
+    month: 'month',
+    year: 'year',
   },
 };
 

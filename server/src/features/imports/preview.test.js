@@ -28,16 +28,20 @@ describe('columns', () => {
 });
 
 describe('rows that are not records', () => {
-  it.each(['Total,,55', ',Grand total:,55', '2027-12-31,TOTAL,55', 'Date,Note,Amount'])(
-    'skips %j',
-    async (line) => {
-      const preview = await previewExpenses(['Date,Note,Amount', '2027-01-23,Grips,55', line]);
-      expect(listStatuses(preview)).toEqual(['new', 'skipped']);
-    },
-  );
+  it.each([
+    'Total,,55',
+    ',Grand total:,55',
+    '2027-12-31,TOTAL,55',
+    '2027-01-31,January total,55',
+    ',,$55',
+    'Date,Note,Amount',
+  ])('skips %j', async (line) => {
+    const preview = await previewExpenses(['Date,Note,Amount', '2027-01-23,Grips,55', line]);
+    expect(listStatuses(preview)).toEqual(['new', 'skipped']);
+  });
 
-  it('keeps a dated row that only mentions a total', async () => {
-    const preview = await previewExpenses(['Date,Note,Amount', '2027-01-23,Total Tennis camp,55']);
+  it.each(['Total Tennis camp', 'Hotel total'])('keeps a dated row for %j', async (note) => {
+    const preview = await previewExpenses(['Date,Note,Amount', `2027-01-23,${note},55`]);
     expect(listStatuses(preview)).toEqual(['new']);
   });
 

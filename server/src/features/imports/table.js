@@ -1,5 +1,5 @@
 import { Problem } from '../../problem.js';
-import { parseDateText } from './cells/dateText.js';
+import { listDateReadings } from './cells/dateText.js';
 import { getCellText } from './cells/text.js';
 import { countKnownHeaders, hasRequiredColumns, matchColumns } from './columns.js';
 import {
@@ -22,7 +22,7 @@ function hasDate({ cells }) {
   return cells
     .slice(0, MAX_COLUMN_COUNT)
     .map(getCellText)
-    .some((text) => parseDateText(text, 'month_first') || parseDateText(text, 'day_first'));
+    .some((text) => listDateReadings(text).length > 0);
 }
 
 function countFilledCells({ cells }) {

@@ -7,6 +7,14 @@ const DATE_ORDER_OPTIONS = [
   { value: 'month_first', label: 'Month first' },
   { value: 'day_first', label: 'Day first' },
 ];
+const EMPTY_TOURNAMENT_OPTIONS = [
+  { value: 'above', label: 'Same tournament' },
+  { value: 'none', label: 'No tournament' },
+];
+const NEGATIVE_AMOUNT_OPTIONS = [
+  { value: 'spending', label: 'Money spent' },
+  { value: 'refunds', label: 'Money back' },
+];
 
 const QUESTION_TYPES = {
   dateOrder: ({ example }) => ({
@@ -41,6 +49,18 @@ const QUESTION_TYPES = {
     description: 'More than one currency uses this sign.',
     Control: PillGroup,
     options: choices.map((code) => ({ value: code, label: code })),
+  }),
+  emptyTournament: ({ example }) => ({
+    title: 'What does an empty Tournament cell mean?',
+    description: `Rows below “${example}” fall on its dates, but name no tournament.`,
+    Control: PillGroup,
+    options: EMPTY_TOURNAMENT_OPTIONS,
+  }),
+  negativeAmounts: ({ example }) => ({
+    title: 'What are the negative amounts?',
+    description: `Most amounts are like “${example}”, as on a bank statement.`,
+    Control: PillGroup,
+    options: NEGATIVE_AMOUNT_OPTIONS,
   }),
   player: ({ example }) => ({
     title: `Who is “${example}”?`,

@@ -26,6 +26,7 @@ const CURRENCIES_BY_SYMBOL = {
 };
 const DECIMAL_COMMA = /\d,\d\d?(?!\d)/;
 const DECIMAL_POINT = /\d\.\d\d?(?!\d)/;
+const EXCEL_DIGIT_COUNT = 15;
 const EXPONENT_NOTATION = /^\d+(\.\d+)?e[+-]?\d+$/i;
 
 /** Returns the currencies that a code or symbol can stand for; none when it is unknown. */
@@ -40,28 +41,63 @@ export function findHeaderCurrencyLabel(header) {
   return words.find((word) => word === word.toUpperCase() && listCurrencies(word).length) ?? null;
 }
 
+/** Rounds to hundredths as Excel displays it. `toFixed` alone turns 1.005 into 1.00. */
+export function formatRoundedNumber(number) {
+  const hundredths = Math.round(Number(Math.abs(number * 100).toPrecision(EXCEL_DIGIT_COUNT)));
+  return ((Math.sign(number) * hundredths) / 100).toFixed(2);
+}
+
+function hasOnlyDecimalCommas(cells) {
+  const texts = cells.filter((cell) => typeof cell === 'string');
+  return (
+    texts.some((text) => DECIMAL_COMMA.test(text)) &&
+    !texts.some((text) => DECIMAL_POINT.test(text))
+  );
+}
+
+/** A bank statement writes spending as negative amounts, and refunds as positive ones. */
+function resolveIsNegated(texts, questions) {
+  const negativeTexts = texts.filter((text) => parseAmount(text, { isNegated: true }).cents);
+  const isMostlyNegative = negativeTexts.length * 2 > texts.length;
+  return (
+    isMostlyNegative &&
+    questions.ask('negativeAmounts', { example: negativeTexts[0] }) === 'spending'
+  );
+}
+
 /**
  * Reads the amounts of one sheet. Where every decimal separator is a comma, "1.234" is 1234.
  *
- * @param {import('../sheets/readSheets.js').Cell[]} cells All amount cells of the sheet.
+ * @param {Record<'amountCells' | 'refundCells', import('../sheets/readSheets.js').Cell[]>} sheet
+ * @param {import('../questions.js').QuestionLog} questions
  */
-export function createAmountReader(cells) {
-  const texts = cells.filter((cell) => typeof cell === 'string');
-  const hasDecimalCommas =
-    texts.some((text) => DECIMAL_COMMA.test(text)) &&
-    !texts.some((text) => DECIMAL_POINT.test(text));
+export function createAmountReaders({ amountCells, refundCells }, questions) {
+  const hasDecimalCommas = hasOnlyDecimalCommas([...amountCells, ...refundCells]);
 
   function getAmountText(cell) {
     const text = getCellText(cell).normalize('NFKC');
-    // A formula's result, such as 33.333, is rounded as Excel displays it.
     if (typeof cell === 'number' || EXPONENT_NOTATION.test(text)) {
-      return Number(text).toFixed(2);
+      return formatRoundedNumber(Number(text));
     }
     return hasDecimalCommas ? text.replace(/\.(?=\d{3}(?!\d))/g, ' ') : text;
   }
 
-  return function readAmount(cell, options) {
+  const isNegated = resolveIsNegated(amountCells.map(getAmountText).filter(Boolean), questions);
+
+  function readAmount(cell) {
     const text = getAmountText(cell);
-    return { ...parseAmount(text, options), currencyLabel: findCurrencyLabel(text) };
-  };
+    if (isNegated && parseAmount(text).cents) {
+      return { errorCode: 'amount_is_credit' };
+    }
+    return { ...parseAmount(text, { isNegated }), currencyLabel: findCurrencyLabel(text) };
+  }
+
+  /** A refund means the same with either sign. */
+  function readRefund(cell) {
+    const text = getAmountText(cell);
+    const negated = parseAmount(text, { isNegated: true });
+    return negated.cents ? negated : parseAmount(text, { isZeroAllowed: true });
+  }
+
+  return { readAmount, readRefund };
 }

@@ -63,9 +63,10 @@ export function createDateReader({ rowDateTexts, otherDateTexts }, questions) {
   /**
    * @param {string} text
    * @param {string} [nearbyDate] A date of the same row, which supplies a missing year.
+   * @param {number} [sectionYear] The year that the sheet states for the row.
    * @returns {{startDate: string, endDate?: string, time?: object, zone?: string} | null}
    */
-  return function readDates(text, nearbyDate) {
+  return function readDates(text, nearbyDate, sectionYear) {
     const range = parseDateText(text, dateOrder);
     if (!range) {
       return null;
@@ -74,7 +75,7 @@ export function createDateReader({ rowDateTexts, otherDateTexts }, questions) {
       [range.start, range.end].find((parts) => parts?.year) ??
       (nearbyDate
         ? DateTime.fromISO(nearbyDate, { zone: 'utc' })
-        : { ...range.start, year: askYear(range.start, text) });
+        : { ...range.start, year: sectionYear ?? askYear(range.start, text) });
     const startDate = toDate(completeYear(range.start, reference));
     const endDate = range.end && toDate(completeYear(range.end, reference));
     const isValid = startDate !== null && endDate !== null;

@@ -8,7 +8,7 @@ import { splitTimeText } from './timeText.js';
  */
 
 const MAX_TEXT_LENGTH = 80;
-const MONTH_NAMES = Info.months('long', { locale: 'en' }).map((name) => name.toLowerCase());
+export const MONTH_NAMES = Info.months('long', { locale: 'en' });
 const MAX_DAYS_BY_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const WEEKDAY = /\(?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b\.?\)?/g;
 const RANGE_SEPARATOR = /-|\b(?:to|thru|through|until)\b|&/g;
@@ -36,11 +36,15 @@ function normalizeText(text) {
     .trim();
 }
 
+/** Returns 1 to 12 for a lower-case month name or its abbreviation, and 0 for other text. */
+export function parseMonthName(text) {
+  return text.length < 3
+    ? 0
+    : MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(text)) + 1;
+}
+
 function parseMonth(text) {
-  if (/^\d/.test(text)) {
-    return Number(text);
-  }
-  return text.length < 3 ? 0 : MONTH_NAMES.findIndex((name) => name.startsWith(text)) + 1;
+  return /^\d/.test(text) ? Number(text) : parseMonthName(text);
 }
 
 function createParts({ year, month, day }) {
@@ -98,4 +102,9 @@ export function parseDateText(text, dateOrder) {
   const start = parseDate(dateText, dateOrder);
   const range = start ? { start } : parseRange(dateText, dateOrder);
   return range && { ...range, ...timeAndZone };
+}
+
+/** The results of `parseDateText` in each date order in which `text` is valid. */
+export function listDateReadings(text) {
+  return ['month_first', 'day_first'].flatMap((dateOrder) => parseDateText(text, dateOrder) ?? []);
 }

@@ -1,7 +1,7 @@
 import { unescapeFormula } from '../../exports/formulaEscaping.js';
 
 const CONTROL_CHARACTERS = /(?![\t\r\n])\p{Cc}/gu;
-const PLACEHOLDER = /^([-–—?]*|n\/?a|tb[acd]|none|unknown)$/i;
+const PLACEHOLDER = /^([$€£]? *[-–—]+|[-–—?]*|n\/?a|tb[acd]|none|unknown)$/i;
 
 /** @param {import('../sheets/readSheets.js').Cell} [cell] */
 export function getCellText(cell = '') {

@@ -1,10 +1,12 @@
 import { createSynonymLookup } from './text.js';
 
 export const findStatus = createSynonymLookup({
-  planned: 'planned, plan, planning, maybe, considering, interested, not entered, upcoming, no',
+  planned:
+    'planned, plan, planning, maybe, considering, interested, not entered, upcoming, ' +
+    'not yet, no, n, false',
   entered:
     'entered, registered, signed up, confirmed, accepted, selected, paid, in, yes, main draw, ' +
-    'qualifying, alternate, waitlist, waitlisted',
+    'y, x, true, qualifying, alternate, waitlist, waitlisted',
   withdrawn: 'withdrawn, withdrew, withdraw, wd, cancelled, canceled, dropped',
   completed: 'completed, complete, done, played, finished',
 });

@@ -1,11 +1,16 @@
 import { findHeaderCurrencyLabel, listCurrencies } from '../cells/amounts.js';
-import { toMatchKey } from '../cells/text.js';
-import { findCategory } from '../cells/vocabulary.js';
-import { joinNotes, readOptionalDates, readRequiredDates } from './rowReader.js';
+import { findBooleanWord, findCategory } from '../cells/vocabulary.js';
+import { matchTournament } from './expenseTournament.js';
+import { joinNotes, readRequiredDates } from './rowReader.js';
 
-function readCurrency(row, amountLabel, { amountHeader, family, questions }) {
+function getAmountHeader({ section }) {
+  return section.headers[section.columnIndexes.amount] ?? '';
+}
+
+function readCurrency(row, amountLabel, { family, questions }) {
   const columnLabel = row.getValue('currency');
-  const labels = [columnLabel, amountLabel, findHeaderCurrencyLabel(amountHeader)].filter(Boolean);
+  const headerLabel = findHeaderCurrencyLabel(getAmountHeader(row));
+  const labels = [columnLabel, amountLabel, headerLabel].filter(Boolean);
   if (labels.length === 0) {
     return family.currency;
   }
@@ -28,19 +33,27 @@ function readCurrency(row, amountLabel, { amountHeader, family, questions }) {
   return choices.includes(answer) ? answer : choices[0];
 }
 
+/** The column may hold an amount, or answer "Refunded?". */
+function readRefund(row, amount, context) {
+  const text = row.getValue('refund');
+  const word = /\d/.test(text) ? undefined : findBooleanWord(text);
+  if (!text || word) {
+    return { cents: word === 'yes' ? amount.cents : 0 };
+  }
+  return context.readRefund(row.getCell('refund'));
+}
+
 function readAmounts(row, context) {
   if (!row.getValue('amount')) {
     row.addError('amount', 'required');
     return {};
   }
   const amount = context.readAmount(row.getCell('amount'));
-  const refund = row.getValue('refund')
-    ? context.readAmount(row.getCell('refund'), { isZeroAllowed: true })
-    : { cents: 0 };
   if (amount.errorCode) {
     row.addError('amount', amount.errorCode);
     return {};
   }
+  const refund = readRefund(row, amount, context);
   if (refund.errorCode || refund.cents > amount.cents) {
     row.addError('refund', refund.errorCode ?? 'exceeds_amount');
   }
@@ -51,48 +64,24 @@ function readAmounts(row, context) {
   };
 }
 
-/** Without a Category cell, an amount column headed "Hotel" or "Entry fee" names the category. */
-function readCategory(row, amountHeader) {
+/** Without a Category cell, a note or an amount header such as "Hotel" names the category. */
+function readCategory(row) {
   const text = row.getValue('category');
-  const category = text ? findCategory(text) : (findCategory(amountHeader) ?? 'other');
+  const category = text
+    ? findCategory(text)
+    : (findCategory(row.getLine('note')) ?? findCategory(getAmountHeader(row)) ?? 'other');
   if (!category) {
     row.addWarning('category', 'unknown_category');
   }
   return { category: category ?? 'other', unknownText: category ? '' : text };
 }
 
-function preferMatches(tournaments, isMatch) {
-  const matches = tournaments.filter(isMatch);
-  return matches.length > 0 ? matches : tournaments;
-}
-
-/** A name recurs every year, so of several tournaments the one nearest to the expense is taken. */
-function findTournament(row, date, { playerId, tournamentsByKey, readDates }) {
-  const name = row.getLine('tournament');
-  const division = row.getLine('tournamentDivision');
-  const startDate = readOptionalDates(row, 'tournamentStart', readDates, date)?.startDate;
-  const namesakes = (tournamentsByKey.get(toMatchKey(name)) ?? []).filter(
-    (tournament) =>
-      tournament.playerId === playerId && (!startDate || tournament.startDate === startDate),
-  );
-  const candidates = preferMatches(
-    preferMatches(namesakes, (tournament) => tournament.division === division),
-    (tournament) => tournament.name === name,
-  );
-  const getDistance = (tournament) => Math.abs(Date.parse(tournament.startDate) - Date.parse(date));
-  return candidates.sort((first, second) => getDistance(first) - getDistance(second))[0];
-}
-
 /** @param {import('./rowReader.js').RowReader} row */
 export function readExpenseRow(row, context) {
   const date = readRequiredDates(row, 'date', context.readDates)?.startDate;
   const amounts = readAmounts(row, context);
-  const { category, unknownText } = readCategory(row, context.amountHeader);
-  const tournament = date && findTournament(row, date, context);
-  const unmatchedName = date && !tournament ? row.getValue('tournament') : '';
-  if (unmatchedName) {
-    row.addWarning('tournament', 'unknown_tournament');
-  }
+  const { category, unknownText } = readCategory(row);
+  const { tournament, unmatchedName } = date ? matchTournament(row, date, context) : {};
   return {
     date,
     ...amounts,

@@ -1,11 +1,11 @@
 import { toMatchKey } from '../cells/text.js';
 
 /**
- * Returns the ID of the row's player: the one that its Player cell names, or else the default.
- * Null means that the user left that name out, or has not yet said whose it is.
+ * Returns the ID of the row's player: the one that its Player cell or a heading names, or else the
+ * default. Null means that the user left that name out, or has not yet said whose it is.
  */
 export function readPlayerId(row, { players, defaultPlayerId, questions }) {
-  const name = row.getLine('player');
+  const name = row.getLine('player') || row.section.playerName;
   if (!name) {
     return defaultPlayerId;
   }

@@ -11,13 +11,12 @@ const MAX_QUOTED_LENGTH = 60;
  * Gives access to a row's cells by field, and collects what is wrong with it. An error keeps the
  * row from being saved; a warning does not.
  *
- * @param {import('../sheets/readSheets.js').SheetRow} row
- * @param {Record<string, number>} columnIndexes
+ * @param {import('../sheets/readSheets.js').SheetRow & {section: import('./sections.js').Section}} row
  */
-export function createRowReader({ rowNumber, cells }, columnIndexes) {
+export function createRowReader({ rowNumber, cells, section }) {
   const errors = [];
   const warnings = [];
-  const getCell = (field) => cells[columnIndexes[field]] ?? '';
+  const getCell = (field) => cells[section.columnIndexes[field]] ?? '';
   const getText = (field) => getCellText(getCell(field));
   const createIssue = (field, code, details) => ({
     field,
@@ -28,6 +27,7 @@ export function createRowReader({ rowNumber, cells }, columnIndexes) {
   return {
     rowNumber,
     cells,
+    section,
     errors,
     warnings,
     getCell,
@@ -38,8 +38,8 @@ export function createRowReader({ rowNumber, cells }, columnIndexes) {
     addError(field, code, details) {
       errors.push(createIssue(field, code, details));
     },
-    addWarning(field, code) {
-      warnings.push(createIssue(field, code));
+    addWarning(field, code, details) {
+      warnings.push(createIssue(field, code, details));
     },
   };
 }
@@ -47,7 +47,7 @@ export function createRowReader({ rowNumber, cells }, columnIndexes) {
 /** Reads an optional date cell, and reports text that is not a date. */
 export function readOptionalDates(row, field, readDates, nearbyDate) {
   const text = row.getValue(field);
-  const dates = text ? readDates(text, nearbyDate) : null;
+  const dates = text ? readDates(text, nearbyDate, row.section.year) : null;
   if (text && !dates) {
     row.addError(field, 'invalid_date');
   }

@@ -1,39 +1,36 @@
-import { parseDateText } from '../cells/dateText.js';
+import { listDateReadings, parseMonthName } from '../cells/dateText.js';
 import { getCellText, toMatchKey } from '../cells/text.js';
 
 const TOTAL_LABEL = /^(\S+ ){0,2}(sub-?)?totals?:?( \S+){0,3}$|^(sum|average):?$/i;
+const SUMMARY_WORD =
+  /^((sub)?totals?|sub|grand|running|season|year(ly)?|month(ly)?|ytd|q[1-4]|20\d\d|spent|expenses|for|so|far|to|date)$/;
 
-function hasValidDate(row, dateField) {
-  const text = row.getValue(dateField);
-  return Boolean(parseDateText(text, 'month_first') ?? parseDateText(text, 'day_first'));
+export function hasValidDate(row, dateField) {
+  return listDateReadings(row.getValue(dateField)).length > 0;
+}
+
+/** True for "Total", "January total" and "Total spent", but not for "Hotel total". */
+function isSummaryLabel(text) {
+  const words = text.toLowerCase().match(/\w+/g);
+  return words.every((word) => SUMMARY_WORD.test(word) || parseMonthName(word));
 }
 
 // A dated row can be a total too ("12/31/26, Total, 5000"), but not "Total Tennis Open" or a
 // categorized expense whose note is "Total".
-function isTotalsRow(row, dateField) {
-  const texts = row.cells.map(getCellText);
-  if (!texts.some((text) => TOTAL_LABEL.test(text))) {
+export function isTotalsRow(row, dateField) {
+  const labels = row.cells.map(getCellText).filter((text) => TOTAL_LABEL.test(text));
+  if (labels.length === 0) {
     return false;
   }
   const category = row.getValue('category');
   const hasCategory = category && !TOTAL_LABEL.test(category);
-  const hasBareLabel = texts.some((text) => /^(grand |sub-?)?totals?:?$/i.test(text));
-  return !hasValidDate(row, dateField) || (dateField === 'date' && hasBareLabel && !hasCategory);
+  const hasSummaryLabel = labels.some(isSummaryLabel);
+  return !hasValidDate(row, dateField) || (dateField === 'date' && hasSummaryLabel && !hasCategory);
 }
 
-function isRepeatedHeader(row, headers) {
+export function isRepeatedHeader({ cells, section: { headers } }) {
   return (
     headers.length > 0 &&
-    headers.every(
-      (header, index) => toMatchKey(header) === toMatchKey(getCellText(row.cells[index])),
-    )
+    headers.every((header, index) => toMatchKey(header) === toMatchKey(getCellText(cells[index])))
   );
-}
-
-/** Returns why a row holds no record, or null when it should hold one. */
-export function getSkipReason(row, { headers, dateField }) {
-  if (isRepeatedHeader(row, headers)) {
-    return 'repeated_header';
-  }
-  return isTotalsRow(row, dateField) ? 'totals_row' : null;
 }

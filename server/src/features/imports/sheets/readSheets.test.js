@@ -108,6 +108,27 @@ describe('XLSX', () => {
     expect(preview.columns[0].header).toBe('Tournament');
   });
 
+  it.each([
+    ['[$€-407]#,##0.00;[Red]\\-[$€-407]#,##0.00', 'EUR'],
+    ['_("£"* #,##0.00_)', 'GBP'],
+    ['#,##0.00\\ [$CHF]', 'CHF'],
+    ['#,##0.00\\ _€', 'USD'],
+    ['[$-409][Red]0.00', 'USD'],
+  ])('reads an amount in the number format %s as %s', async (format, currency) => {
+    const data = [HEADER.split(','), ['2027-01-23', { value: 86.4, format }]];
+    const workbook = await createWorkbook([tournamentSheet, { sheet: 'Costs', data }]);
+    expect((await previewExpenses(workbook)).records).toMatchObject([
+      { amountCents: 8640, currency },
+    ]);
+  });
+
+  it('rounds half a cent up, as Excel displays it', async () => {
+    const workbook = await createWorkbook([
+      { sheet: 'Costs', data: [HEADER.split(','), ['2027-01-23', 1.005]] },
+    ]);
+    expect((await previewExpenses(workbook)).records[0].amountCents).toBe(101);
+  });
+
   it('keeps the time of day of a date cell', async () => {
     const { records } = await previewSheet('tournaments', await createWorkbook([tournamentSheet]));
     expect(records[0].entryDeadline).toBe('2027-01-14T16:59:00.000Z');

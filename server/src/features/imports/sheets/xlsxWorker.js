@@ -1,22 +1,33 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import readWorkbook from 'read-excel-file/universal';
+import { formatRoundedNumber } from '../cells/amounts.js';
 import { formatWallClock } from '../cells/excelDates.js';
+import { createCellCurrencyLookup } from './currencyFormats.js';
 
-function convertValue(value) {
+function convertValue(value, currencyLabel) {
   if (value instanceof Date) {
     return formatWallClock(value.getTime());
   }
-  return typeof value === 'number' ? value : String(value ?? '');
+  if (typeof value === 'number') {
+    return currencyLabel ? `${currencyLabel} ${formatRoundedNumber(value)}` : value;
+  }
+  return String(value ?? '');
 }
 
 const sheets = await readWorkbook(workerData);
+const getCellCurrency = createCellCurrencyLookup(workerData);
 
 parentPort.postMessage(
   sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.flatMap((values, index) =>
       values.some((value) => value !== null)
-        ? { rowNumber: index + 1, cells: values.map(convertValue) }
+        ? {
+            rowNumber: index + 1,
+            cells: values.map((value, columnIndex) =>
+              convertValue(value, getCellCurrency(sheet, index, columnIndex)),
+            ),
+          }
         : [],
     ),
   })),

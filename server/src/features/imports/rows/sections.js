@@ -1,0 +1,101 @@
+import { parseMonthName } from '../cells/dateText.js';
+import { getCellText, toMatchKey } from '../cells/text.js';
+import { hasRequiredColumns, matchColumns } from '../columns.js';
+import { createRowReader } from './rowReader.js';
+import { hasValidDate, isRepeatedHeader, isTotalsRow } from './skippedRows.js';
+
+/**
+ * @typedef {object} Section What the rows above a row, and its own cells, say about it.
+ * @property {string[]} headers
+ * @property {Record<string, number>} columnIndexes
+ * @property {number} [month]
+ * @property {number} [year]
+ * @property {string} [playerName] From a heading.
+ * @property {string} [tournamentHeading]
+ * @property {string} [previousTournamentName] The last Tournament cell that is filled.
+ */
+
+const PERIOD = /^(?<monthName>[a-z]+)?[.,\s]*(?<year>20\d\d)?:?$/i;
+const NO_TOURNAMENT = { tournamentHeading: undefined, previousTournamentName: undefined };
+
+/** Reads "March", "2027" or "March 2027"; null for other text. */
+function parsePeriod(text) {
+  const { monthName, year } = PERIOD.exec(text)?.groups ?? {};
+  const month = monthName && parseMonthName(monthName.toLowerCase());
+  if (monthName ? !month : !year) {
+    return null;
+  }
+  return { ...(month && { month }), ...(year && { year: Number(year) }) };
+}
+
+function parseHeading(text, { collection, players, tournamentsByKey }) {
+  const key = toMatchKey(text);
+  if (players.some((player) => toMatchKey(player.name) === key)) {
+    return { playerName: text };
+  }
+  if (collection === 'expenses' && tournamentsByKey.has(key)) {
+    return { tournamentHeading: text };
+  }
+  return parsePeriod(text);
+}
+
+/** A second table may have other columns than the first. */
+function parseHeader(row, { collection, dateField }) {
+  if (hasValidDate(row, dateField)) {
+    return null;
+  }
+  const columnIndexes = matchColumns(collection, row.cells);
+  return hasRequiredColumns(collection, columnIndexes)
+    ? { headers: row.cells.map(getCellText), columnIndexes }
+    : null;
+}
+
+// These are often merged cells, which hold their value in the first row only.
+function readGroupingCells(row) {
+  const tournamentName = row.getLine('tournament');
+  return {
+    ...parsePeriod(row.getValue('month')),
+    ...parsePeriod(row.getValue('year')),
+    ...(tournamentName && { previousTournamentName: tournamentName }),
+  };
+}
+
+/** @returns {{changes?: Partial<Section>, skipReason?: string}} */
+function classifyRow(row, isLastRow, context) {
+  if (isRepeatedHeader(row)) {
+    return { skipReason: 'repeated_header' };
+  }
+  const header = parseHeader(row, context);
+  if (header) {
+    return { changes: header, skipReason: 'repeated_header' };
+  }
+  if (isTotalsRow(row, context.dateField)) {
+    return { changes: NO_TOURNAMENT, skipReason: 'totals_row' };
+  }
+  const texts = row.cells.map(getCellText).filter(Boolean);
+  if (texts.length > 1) {
+    return { changes: readGroupingCells(row) };
+  }
+  // A lone amount at the foot is a sum. Higher up it may be an expense, and is reported as a problem.
+  if (/^\W*\d/.test(row.getValue('amount'))) {
+    return isLastRow ? { skipReason: 'totals_row' } : {};
+  }
+  const heading = parseHeading(texts[0] ?? '', context);
+  return { changes: { ...NO_TOURNAMENT, ...heading }, skipReason: heading && 'heading' };
+}
+
+/**
+ * Gives each row its `section` and, when it holds no record, a `skipReason`.
+ *
+ * @param {import('../sheets/readSheets.js').SheetRow[]} sheetRows
+ * @param {Section} firstSection
+ */
+export function assignSections(sheetRows, firstSection, context) {
+  let section = firstSection;
+  return sheetRows.map((sheetRow, index) => {
+    const row = createRowReader({ ...sheetRow, section });
+    const { changes, skipReason } = classifyRow(row, index === sheetRows.length - 1, context);
+    section = { ...section, ...changes };
+    return { ...sheetRow, section, skipReason };
+  });
+}
