@@ -122,11 +122,13 @@ test('picks up a purchase whose confirmation was lost at the next launch', async
   await account.createPlayer();
   await launchApp(page, { account });
   await openFromMore(page, 'Subscription');
-  await page.route('**/v1/subscription', (route) => route.abort(), { times: 1 });
+  await page.route('**/v1/subscription', (route) => route.abort());
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
   await expect(page.getByText(/couldn’t confirm your purchase/)).toBeVisible();
 
-  await page.reload();
+  await page.goto('about:blank');
+  await page.unroute('**/v1/subscription');
+  await page.goBack();
   await openFromMore(page, 'Subscription');
 
   await expect(page.getByRole('heading', { name: 'Everyone has full access' })).toBeVisible();

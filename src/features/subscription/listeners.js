@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { selectAccount, sessionEnded, sessionStarted, syncFinished } from '../../store';
-import { isReceiptRejected, submitReceipt } from './requests';
+import { isReceiptRejected, receiptUnconfirmed, submitReceipt } from './requests';
 
 const RETRY_DELAY_MS = 60_000;
 
@@ -20,10 +20,10 @@ async function resendReceipt({ dispatch, extra, pause }) {
   }
 }
 
-/** Sends the store's receipt once per launch, for a purchase whose confirmation was lost. */
+/** Sends the store's receipt at launch and after a failed submission, until the server answers. */
 export function addSubscriptionListeners(startListening) {
   startListening({
-    matcher: isAnyOf(sessionStarted, sessionEnded),
+    matcher: isAnyOf(sessionStarted, receiptUnconfirmed, sessionEnded),
     async effect(action, listenerApi) {
       listenerApi.cancelActiveListeners();
       if (sessionEnded.match(action)) {

@@ -26,7 +26,7 @@ export const PURCHASE_NOTICES = {
   unconfirmed: {
     tone: 'warning',
     title: 'We couldn’t confirm your purchase yet',
-    message: 'Don’t buy it again. Tap Restore purchase, or we’ll retry when you next open the app.',
+    message: 'Don’t buy it again. We’ll keep trying and unlock your family as soon as we can.',
   },
   receiptInUse: {
     tone: 'danger',

@@ -1,4 +1,8 @@
+import { createAction } from '@reduxjs/toolkit';
 import { callAndPull } from '../family/requests';
+
+/** The store issued a receipt that the server has neither accepted nor rejected. */
+export const receiptUnconfirmed = createAction('subscription/receiptUnconfirmed');
 
 export const submitReceipt = (receipt) =>
   callAndPull({ method: 'put', url: '/v1/subscription', data: { receipt } });

@@ -72,11 +72,9 @@ describe('a purchase', () => {
 
   it('says when the store is slow', async () => {
     await renderPaywall({ billing: { purchase: () => new Promise(() => {}) } });
-    jest.useFakeTimers();
 
     fireEvent.press(screen.getByRole('button', { name: /^Subscribe for/ }));
     await act(async () => jest.advanceTimersByTime(10_000));
-    jest.useRealTimers();
 
     await expectText(/You can leave this screen/);
   });
@@ -98,6 +96,17 @@ describe('a purchase', () => {
 
     await expectText(/Don’t buy it again/);
     expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
+  });
+
+  it('is submitted again without a restart when its confirmation failed', async () => {
+    const { api, services, store, user } = await renderPaywall();
+    api.failNext('put', '/v1/subscription', createProblem(503, 'store_unavailable'));
+    services.billing.getStatus = async () => ({ receipt: 'receipt' });
+
+    await pressSubscribe(user);
+    await act(() => store.dispatch(pullChanges()));
+
+    await expectText('Everyone has full access');
   });
 
   it('is submitted after the paywall has closed', async () => {

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useServices } from '../../../services/ServicesContext';
 import { useServerCall } from '../../sync/hooks/useServerCall';
 import { getSubmissionOutcome } from '../purchaseNotices';
-import { submitReceipt } from '../requests';
+import { isReceiptRejected, receiptUnconfirmed, submitReceipt } from '../requests';
 
 const SLOW_STORE_MS = 10_000;
 
@@ -27,10 +27,15 @@ export function usePurchase() {
     if (!result?.receipt) {
       return result ? OUTCOMES[name].noReceipt : OUTCOMES[name].failure;
     }
-    return dispatch(submitReceipt(result.receipt)).then(
-      () => OUTCOMES[name].success,
-      getSubmissionOutcome,
-    );
+    try {
+      await dispatch(submitReceipt(result.receipt));
+      return OUTCOMES[name].success;
+    } catch (error) {
+      if (!isReceiptRejected(error)) {
+        dispatch(receiptUnconfirmed());
+      }
+      return getSubmissionOutcome(error);
+    }
   }
 
   const { run, isOffline } = useServerCall(async (name) => {
