@@ -7,6 +7,7 @@ it.each([
   ['letters that look like digits', 'ABOl–CD23–EF45'],
   ['an app link', 'changeover://invites/AB01CD23EF45'],
   ['a shared message', 'Join us: https://example.com/invites/AB01CD23EF45\n\nSign in with…'],
+  ['a sentence', 'Sign in with nana@example.com. Your invite code is AB01-CD23-EF45.'],
 ])('reads a code from %s', (_title, text) => {
   expect(parseInviteCode(text)).toBe('AB01CD23EF45');
 });
