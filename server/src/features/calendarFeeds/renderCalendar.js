@@ -8,8 +8,12 @@ const REFRESH_INTERVAL_SECONDS = 60 * 60;
 // RFC 5545 allows no control character in text, and a line break would end an unescaped property.
 const toSingleLine = (text) => text.replace(/\p{Cc}+/gu, ' ');
 
+/** Calendar apps look the location up on a map, where a street without its city is ambiguous. */
 function formatLocation({ venueName, address, city }) {
-  return toSingleLine([venueName, address || city].filter(Boolean).join(', ')) || null;
+  const [cityName] = city.toLowerCase().split(',');
+  const hasCity = address.toLowerCase().includes(`, ${cityName}`);
+  const parts = [venueName, address, hasCity ? '' : city];
+  return toSingleLine(parts.filter(Boolean).join(', ')) || null;
 }
 
 function buildEvents(tournament, player) {

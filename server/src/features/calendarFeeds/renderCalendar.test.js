@@ -13,6 +13,8 @@ function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) {
     startDate: '2027-06-11',
     endDate: '2027-06-13',
     status: 'planned',
+    address: '',
+    city: '',
     ...fields,
   });
   const content = { feed: { playerId: player.id }, players: [player], tournaments: [tournament] };
@@ -45,6 +47,12 @@ it('names the player and the venue', () => {
   const [span] = renderTournament({ venueName: 'Reffkin Center', city: 'Tucson, AZ' }).events;
 
   expect([span.summary, span.location]).toEqual(['Maya · Mesa Open', 'Reffkin Center, Tucson, AZ']);
+});
+
+it.each(['12 Main St', '12 Main St, Tucson, AZ'])('names the city once after "%s"', (address) => {
+  const [span] = renderTournament({ venueName: '', address, city: 'Tucson, AZ' }).events;
+
+  expect(span.location).toBe('12 Main St, Tucson, AZ');
 });
 
 it('sets an alarm three days before a deadline', () => {
