@@ -5,24 +5,34 @@ import { populateFamily } from '../../../test/populateFamily.js';
 import { useAiTestServer } from '../../../test/useAiTestServer.js';
 
 const OUTSIDERS = ['signedOut', 'otherFamily', 'removedMember'];
+const NATURAL_KEY_CREATES = ['createBudget', 'createCollegeStep'];
 const server = useAiTestServer();
 
-async function addMember(owner) {
-  const member = await server.addMember(owner);
-  await member.patch('/v1/me', { hasAiConsent: true });
-  return member;
+// Populating a family is slow, so one is reused until a call succeeds that cannot be repeated.
+let sharedFamily = null;
+
+const isRepeatable = ({ method, operationId }) =>
+  method !== 'delete' && !NATURAL_KEY_CREATES.includes(operationId);
+
+const giveConsent = (user) => user.patch('/v1/me', { hasAiConsent: true });
+
+async function createFamily() {
+  const family = await populateFamily(server);
+  await giveConsent(family.member);
+  return family;
 }
 
 const CALLER_FACTORIES = {
   signedOut: () => server.anonymous,
   otherFamily: () => server.signInWithConsent(),
   async removedMember({ owner }) {
-    const member = await addMember(owner);
+    const member = await server.addMember(owner);
+    await giveConsent(member);
     await owner.delete(`/v1/members/${member.userId}`).expect(204);
     return member;
   },
-  viewOnlyMember: ({ owner }) => addMember(owner),
-  fullMember: ({ owner }) => addMember(owner),
+  viewOnlyMember: ({ member }) => member,
+  fullMember: ({ member }) => member,
   owner: ({ owner }) => owner,
 };
 
@@ -57,18 +67,18 @@ it.each(OPERATIONS)('$method $path answers each caller as its row says', async (
   const { statuses, isSecretUrl } = ACCESS_TABLE[operation.operationId];
   const actual = {};
   const expected = {};
-  let family = null;
 
   for (const [index, caller] of CALLERS.entries()) {
-    family ??= await populateFamily(server);
-    actual[caller] = await callOperation(operation, caller, family);
-    const isKeptOut = !isSecretUrl && (OUTSIDERS.includes(caller) || statuses[index] !== OK);
+    sharedFamily ??= await createFamily();
+    actual[caller] = await callOperation(operation, caller, sharedFamily);
+    const isOutsider = OUTSIDERS.includes(caller);
+    const isKeptOut = !isSecretUrl && (isOutsider || statuses[index] !== OK);
     expected[caller] = {
       status: statuses[index],
       ...(isKeptOut && { hasChangedFamily: false, hasReadFamily: false }),
     };
-    if (actual[caller].hasChangedFamily) {
-      family = null;
+    if (!isRepeatable(operation) && !isOutsider && actual[caller].status === OK) {
+      sharedFamily = null;
     }
   }
 
