@@ -19,6 +19,9 @@ test('view-only member', async ({ page }) => {
   await launchApp(page, { account: await createAccount('sam@example.com') });
   await openFromMore(page, 'Family');
   await captureScreen(page, 'family-view-only');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'more-view-only');
 });
 
 test('subscribed, long text and offline', async ({ page, account }) => {

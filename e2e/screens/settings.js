@@ -1,7 +1,7 @@
 const { createAccount } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { openFromMore } = require('../support/family');
-const { test } = require('../support/fixtures');
+const { expect, test } = require('../support/fixtures');
 const { launchApp } = require('../support/phone');
 
 test('owner with notifications denied', async ({ page }) => {
@@ -21,4 +21,17 @@ test('view-only member', async ({ page }) => {
   await launchApp(page, { account: await createAccount('sam@example.com') });
   await openFromMore(page, 'Settings');
   await captureScreen(page, 'settings-view-only');
+});
+
+test('name form and privacy page', async ({ page, account }) => {
+  await launchApp(page, { account });
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Edit your name/ }).click();
+  await page.getByRole('textbox', { name: 'Name' }).clear();
+  await page.getByRole('button', { name: 'Save name' }).click();
+  await expect(page.getByText('Enter your name')).toBeVisible();
+  await captureScreen(page, 'settings-name-errors');
+
+  await page.goto('/privacy');
+  await captureScreen(page, 'privacy-page');
 });

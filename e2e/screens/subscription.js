@@ -44,3 +44,19 @@ test('failed, slow and active', async ({ page, account }) => {
   await expect(page.getByText(/Your family is unlocked/)).toBeVisible();
   await captureScreen(page, 'paywall-active');
 });
+
+test('view-only member', async ({ page }) => {
+  await openPaywall(page, await createAccount('sam@example.com'));
+  await captureScreen(page, 'paywall-view-only');
+});
+
+test('unconfirmed and offline', async ({ page, account, context }) => {
+  await account.createPlayer();
+  await openPaywall(page, account);
+  await page.route('**/v1/subscription', (route) => route.abort());
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  await expect(page.getByText(/couldn’t confirm your purchase/)).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText(/^You need a connection/)).toBeVisible();
+  await captureScreen(page, 'paywall-unconfirmed-offline');
+});

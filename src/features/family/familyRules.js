@@ -57,7 +57,7 @@ export function describeAccountChange(previous, current) {
   if (previous.family.id !== current.family.id) {
     return current.role === 'member'
       ? `You joined ${getOwnerName(current)}’s family`
-      : 'You’re no longer in that family';
+      : `You’re no longer in ${getOwnerName(previous)}’s family`;
   }
   if (previous.access === current.access) {
     return null;
