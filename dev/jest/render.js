@@ -3,6 +3,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, userEvent } from '@testing-library/react-native';
 import { AppProviders } from '../../src/AppProviders';
+import { ConfirmProvider } from '../../src/components';
 import { LISTENERS } from '../../src/listeners';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
 import { TABS } from '../../src/navigation/tabs';
@@ -44,12 +45,14 @@ export function renderComponent(element, options) {
   const initialState = { routes: [{ name: 'Previous' }, { name: 'Subject' }] };
   return renderWithProviders(
     (navigation) => (
-      <NavigationContainer ref={navigation} initialState={initialState}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Previous">{() => null}</Stack.Screen>
-          <Stack.Screen name="Subject">{() => element}</Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>
+      <ConfirmProvider>
+        <NavigationContainer ref={navigation} initialState={initialState}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Previous">{() => null}</Stack.Screen>
+            <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ConfirmProvider>
     ),
     options,
   );

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Screen } from '../components';
+import { ConfirmProvider, Screen } from '../components';
 import { FirstLoadScreen } from '../features/sync/screens/FirstLoadScreen';
 import { selectAccount, selectHasLoaded, selectPlayers, selectSessionStatus } from '../store';
 import { useTheme } from '../theme';
@@ -58,10 +58,12 @@ export function RootNavigator({ ref }) {
   return (
     <>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {/* A new scope closes every screen, so that none keeps data that the user may not see. */}
-      <ErrorBoundary key={Object.values(scope).join()}>
-        <Navigator ref={ref} {...scope} />
-      </ErrorBoundary>
+      {/* A new scope closes every screen and dialog: they can hold data that is now withheld. */}
+      <ConfirmProvider key={Object.values(scope).join()}>
+        <ErrorBoundary>
+          <Navigator ref={ref} {...scope} />
+        </ErrorBoundary>
+      </ConfirmProvider>
     </>
   );
 }
