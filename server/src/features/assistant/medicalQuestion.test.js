@@ -10,6 +10,8 @@ describe('isMedicalQuestion', () => {
     ['a body part outside technique', 'Her ankle is like a balloon'],
     ['disordered eating', 'She weighs herself three times a day'],
     ['a body part that technique never names', 'He stretches his thigh during every drill'],
+    ['trouble with an everyday movement', 'He can’t grip a pencil after the drills'],
+    ['the aftermath of an accident', 'She has been off her game since the collision'],
     ['a health concern', 'He sweats through three shirts, is that normal?'],
     ['a symptom after a coaching question', 'Any volley drills? Also her wrist is swollen'],
     ['a question after a reminder', 'Remind me at 5pm to buy ice. Can she play on a sprain?'],

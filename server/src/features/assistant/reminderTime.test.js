@@ -31,6 +31,8 @@ describe('resolveReminderTime', () => {
     ['remind me at 9am to leave', '2027-01-14T09:00'],
     ['remind me in two and a half hours to leave', '2027-01-13T12:30'],
     ['remind me Jan 20 10am to pay', '2027-01-20T10:00'],
+    ['remind me the night before June 4 at 7 to pack', '2027-06-03T19:00'],
+    ['remind me the morning of June 4 at 7 to pack', '2027-06-04T07:00'],
     ['On Friday remind me at 6pm to restring', '2027-01-15T18:00'],
   ])('resolves "%s"', (text, expected) => {
     expect(resolveLocalTime(text)).toBe(expected);
@@ -66,6 +68,8 @@ describe('resolveReminderTime', () => {
     ['only the time of an event', 'remind me to check in for the 6pm flight'],
     ['an unknown day', 'remind me on match day at 7am to pack'],
     ['a day named by an event', 'remind me to restring at 5pm the day we get to Orlando'],
+    ['a night named by an event', 'remind me at 8pm the night we land to call'],
+    ['the morning of an event', 'remind me at 7am the morning of the final to pack'],
     ['a time after an event', 'remind me to restring at 5pm after the semifinal'],
     ['a weekday of another week', 'remind me Friday at 6pm during spring break to pack'],
     ['a month without a day', 'remind me to pay mid-February at 5pm'],

@@ -15,8 +15,9 @@ const listWords = (maxCount) => `(?: [^ .?!\\n]+){0,${maxCount}}? `;
 const BODY_COMPLAINT = new RegExp(
   [
     `${BODY_PART},?${listWords(3)}${STATE}`,
-    `${ACTION} (?:(?:${OWNER}|an?|the|both) )?${SIDE}${BODY_PART}`,
+    `${ACTION} (?:at )?(?:the (?:back|side|inside|outside|top|front) of )?(?:(?:${OWNER}|an?|the|both) )?${SIDE}${BODY_PART}`,
     `\\b(?:hit|struck|smacked|whacked|ball|racquet|racket)${listWords(4)}(?:in|on|to) (?:${OWNER}|the) (?:\\w+ of \\w+ )?(?:head|face|eye|temple|throat|nose|mouth|ear)\\b`,
+    `\\bthe (?:back|side|inside|outside|top|front|bottom|base) of ${OWNER} ${SIDE}(?!hand)${BODY_PART}`,
     `\\bhit (?:the back of )?${OWNER} head\\b|\\bwent over on\\b`,
   ].join('|'),
 );

@@ -34,6 +34,12 @@ function parseNumericDate(firstText, secondText, year) {
   return buildDate(Math.min(first, second), Math.max(first, second), year);
 }
 
+/** "The night before June 4": the one time relative to another that has a single reading. */
+export const DAY_BEFORE_RULE = [
+  `the (?:day|(evening|night)) before(?= (?:${MONTH} \\d|(?:the )?\\d{1,2}(?:st|nd|rd|th)?(?: of)? ${MONTH}\\b))`,
+  (period) => ({ extraDays: -1, ...(period && { period: period.toLowerCase() }) }),
+];
+
 /** Each rule is a pattern and a function from its groups to time parts. Earlier rules win. */
 export const DAY_RULES = [
   ['(20\\d\\d)-(\\d\\d)-(\\d\\d)', (year, month, day) => buildDate(+month, +day, year)],

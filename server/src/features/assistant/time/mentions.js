@@ -1,5 +1,5 @@
 import { CLOCK_RULES } from './clockRules.js';
-import { DAY_RULES } from './dayRules.js';
+import { DAY_BEFORE_RULE, DAY_RULES } from './dayRules.js';
 import { COUNT, createPattern, HOUR, MONTH, TOMORROW, WEEKDAY } from './vocabulary.js';
 import { findZone, ZONE_NAME } from './zoneNames.js';
 
@@ -21,6 +21,7 @@ const AMBIGUOUS_RULES = [
   `yesterday|(?:last|final|past|previous|following|but|except) (?:${WEEKDAY}|${UNIT})|${UNIT}s? ago`,
   `(?:every|each) ?(?:other )?(?:${COUNT} )?(?:${WEEKDAY}|${UNIT}|weekday)s?`,
   'next (?:day|morning|evening|night)',
+  `(?<!in )the (?:day|morning|afternoon|evening|night) (?:we|she|he|they|i|of(?! (?:the )?(?:\\d|${MONTH}\\b|${WEEKDAY}\\b)))`,
   'daily|nightly|weekly|monthly|weekdays|(?:mon|tues|wednes|thurs|fri|satur|sun)days',
   `(?:${COUNT} ?|the )?(?:${UNIT}s?|${WEEKDAY}) (?:before(?:hand)?|prior|earlier|early|ahead|later|after(?! ${TOMORROW}))`,
   `(?:first|second|third|fourth|1st|2nd|3rd|4th) ${WEEKDAY}`,
@@ -52,6 +53,7 @@ const UNRESOLVED_RULES = [
 ];
 
 const RULES = [
+  DAY_BEFORE_RULE,
   ...AMBIGUOUS_RULES,
   ...DAY_RULES,
   ...CLOCK_RULES,

@@ -5,7 +5,7 @@
  * @property {boolean} [isAmbiguous] The text has no single reading.
  * @property {number} [durationMinutes] "in 2 hours"
  * @property {number} [dayOffset] "tomorrow", "in 3 days"
- * @property {number} [extraDays] "a week from"
+ * @property {number} [extraDays] "a week from", "the day before"
  * @property {number} [weekday] Monday is 1.
  * @property {'this' | 'next'} [qualifier] Qualifies `weekday`.
  * @property {boolean} [isNextWeek]
