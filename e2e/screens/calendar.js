@@ -9,6 +9,7 @@ const { captureScreen } = require('../support/captureScreen');
 const { addMember } = require('../support/family');
 const { expect, test } = require('../support/fixtures');
 const { launchApp } = require('../support/phone');
+const { changeStatus } = require('../support/tournamentForm');
 
 const LONG_PLAYER_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
@@ -65,6 +66,18 @@ test('calendar of a view-only member, offline', async ({ page, account, context 
   await context.setOffline(true);
   await expect(page.getByText('Offline')).toBeVisible();
   await captureScreen(page, 'calendar-view-only-offline');
+});
+
+test('calendar with a change waiting to sync', async ({ page, account, context }) => {
+  const dates = { startDate: '2027-09-08', endDate: '2027-09-09' };
+  await account.createTournament(await account.createPlayer(), { name: 'Mesa Open', ...dates });
+  await launchOnCalendar(page, account, '2027-09-08');
+  await page.getByRole('button', { name: /^Maya: Mesa Open/ }).click();
+  await context.setOffline(true);
+  await changeStatus(page, 'Entered');
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /Waiting to sync$/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-waiting-to-sync');
 });
 
 test('calendar links', async ({ page, account, context }) => {

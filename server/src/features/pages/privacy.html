@@ -29,13 +29,14 @@
     in Settings.
   </li>
   <li>Google Maps loads the map when you view or place a venue’s pin.</li>
+  <li>A calendar service that you give a calendar link to receives that calendar.</li>
 </ul>
 <h2>Exporting and deleting</h2>
 <p>
   Settings exports your tournaments and expenses. Deleting a player deletes all of that player’s
   records. When the owner deletes their account, the whole family’s data is deleted. When a member
   does, their account is deleted and what they added stays with the family. Signing out removes the
-  family’s data from that phone.
+  family’s data from that phone. Deleted data stays in our backups until they expire.
 </p>
 <h2>Contact</h2>
 <p>Use the support contact on Changeover’s page in the App Store or Google Play.</p>
