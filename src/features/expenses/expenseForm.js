@@ -4,7 +4,7 @@ import { buildCreate, generateId } from '../../store';
 import { buildRecordSchema } from '../sync/buildRecordSchema';
 import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
 import { findAmountError, toAmountText } from './amountRules';
-import { buildShares } from './expenseSplit';
+import { buildShares, splitCents } from './expenseSplit';
 
 const FORM_FIELD_NAMES = { amountCents: 'amount', refundCents: 'refund' };
 const REFUND_PARSE_OPTIONS = { isZeroAllowed: true };
@@ -82,7 +82,8 @@ function listErrors(values, playerId, tournaments) {
     return textErrors;
   }
   const expense = { ...toExpenseFields(values), playerId };
-  if (expense.amountCents <= values.siblingIds.length) {
+  const shareCount = values.siblingIds.length + 1;
+  if (splitCents(expense.amountCents, shareCount, expense.currency).includes(0)) {
     return [{ name: 'amount', message: 'This amount is too small to split' }];
   }
   return validateExpense(expense, tournaments[expense.tournamentId]).map(describeExpenseError);

@@ -1,10 +1,20 @@
 import { findListedTournament } from '../../../server/src/domain/tournamentMatch.js';
+import { getSmallestUnitCents } from '../../utils/currencies';
 
-/** Returns `shareCount` integers that add up to `cents`; the first ones take the odd cents. */
-export function splitCents(cents, shareCount) {
-  const baseCents = Math.floor(cents / shareCount);
-  const remainder = cents % shareCount;
-  return Array.from({ length: shareCount }, (_, index) => baseCents + (index < remainder ? 1 : 0));
+/**
+ * Returns `shareCount` amounts that add up to `cents`, in whole cents or yen. The first ones take
+ * the odd units.
+ */
+export function splitCents(cents, shareCount, currency) {
+  const smallestUnitCents = getSmallestUnitCents(currency);
+  const unitCents = cents % smallestUnitCents === 0 ? smallestUnitCents : 1;
+  const unitCount = cents / unitCents;
+  const baseUnitCount = Math.floor(unitCount / shareCount);
+  const remainder = unitCount % shareCount;
+  return Array.from(
+    { length: shareCount },
+    (_, index) => (baseUnitCount + (index < remainder ? 1 : 0)) * unitCents,
+  );
 }
 
 function findSiblingTournamentId(tournament, siblingId, tournaments) {
@@ -16,9 +26,10 @@ function findSiblingTournamentId(tournament, siblingId, tournaments) {
  * Returns `{ playerId, tournamentId, amountCents }` for the expense's own player and then each of
  * `siblingIds`. A sibling's share goes on their own entry in the same tournament, if they have one.
  */
-export function buildShares({ playerId, tournamentId, amountCents }, siblingIds, tournaments) {
+export function buildShares(expense, siblingIds, tournaments) {
+  const { playerId, tournamentId, amountCents, currency } = expense;
   const tournament = tournaments[tournamentId];
-  const [ownCents, ...siblingCents] = splitCents(amountCents, siblingIds.length + 1);
+  const [ownCents, ...siblingCents] = splitCents(amountCents, siblingIds.length + 1, currency);
   return [
     { playerId, tournamentId, amountCents: ownCents },
     ...siblingIds.map((siblingId, index) => ({

@@ -9,14 +9,20 @@ function assertForEverySplit(check) {
   const amounts = fc.integer({ min: 1, max: MAX_AMOUNT_CENTS });
   const shareCounts = fc.integer({ min: 1, max: 12 });
   fc.assert(
-    fc.property(amounts, shareCounts, (cents, count) => check(splitCents(cents, count), cents)),
+    fc.property(amounts, shareCounts, (cents, count) =>
+      check(splitCents(cents, count, 'USD'), cents),
+    ),
     { seed: SEED },
   );
 }
 
 describe('splitCents', () => {
   it('gives the odd cents to the first shares', () => {
-    expect(splitCents(10_001, 3)).toEqual([3334, 3334, 3333]);
+    expect(splitCents(10_001, 3, 'USD')).toEqual([3334, 3334, 3333]);
+  });
+
+  it('splits yen into whole yen', () => {
+    expect(splitCents(500_000, 3, 'JPY')).toEqual([166_700, 166_700, 166_600]);
   });
 
   it('returns shares that add up to the amount', () => {

@@ -15,7 +15,11 @@ export function SplitField({ control, playerId, players }) {
     name: ['amount', 'currency', 'tournamentId'],
   });
   const amountCents = parseAmount(amount).cents ?? 0;
-  const shares = buildShares({ playerId, tournamentId, amountCents }, field.value, tournaments);
+  const shares = buildShares(
+    { playerId, tournamentId, amountCents, currency },
+    field.value,
+    tournaments,
+  );
 
   function renderPlayer({ id, name, colorIndex }) {
     const share = shares.find((candidate) => candidate.playerId === id);

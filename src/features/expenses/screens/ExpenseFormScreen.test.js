@@ -139,6 +139,18 @@ describe('a split', () => {
     ]);
   });
 
+  it('is queued offline, and sent when the connection returns', async () => {
+    const { api, services, store, user } = await renderForm();
+    await act(async () => services.connectivity.emit(false));
+    await user.press(getButton('Split between players'));
+    await saveAmount(user, '100.01');
+    await waitFor(() => expect(selectPendingCount(store.getState())).toBe(2));
+
+    await act(async () => services.connectivity.emit(true));
+
+    await expectSaved(api, [{ amountCents: 5001 }, { amountCents: 5000 }]);
+  });
+
   it('leaves out a sibling who is unchecked', async () => {
     const { api, user } = await renderForm();
 
@@ -179,6 +191,18 @@ describe('a saved expense', () => {
     await user.press(getButton('Save expense'));
 
     await expectSaved(api, [{ amountCents: 46_800, refundCents: 46_800 }]);
+  });
+
+  it('queues a refund offline, and sends it when the connection returns', async () => {
+    const { api, services, store, user } = await renderHotelForm();
+    await act(async () => services.connectivity.emit(false));
+    await user.press(getButton('Add a refund'));
+    await saveAmount(user, '156', 'Refund');
+    await waitFor(() => expect(selectPendingCount(store.getState())).toBe(1));
+
+    await act(async () => services.connectivity.emit(true));
+
+    await expectSaved(api, [{ amountCents: 46_800, refundCents: 15_600 }]);
   });
 
   it('rejects a refund above the amount on its field', async () => {
