@@ -1,8 +1,10 @@
 const fs = require('node:fs/promises');
 const moment = require('moment-timezone');
 const { createAccount, getDateInDays } = require('./support/api');
+const { expectSeasonTotal } = require('./support/expenses');
 const { expect, test } = require('./support/fixtures');
 const { launchApp } = require('./support/phone');
+const { fillPlayerForm } = require('./support/players');
 const {
   answerTournamentQuestions,
   buildExpenseText,
@@ -83,6 +85,29 @@ test('saves an import once when its response is lost and the parent retries', as
 
   await expect(page.getByRole('heading', { name: '2 expenses imported' })).toBeVisible();
   expect(await account.listRecords('expenses')).toHaveLength(2);
+});
+
+test('adds a player that the sheet names, and opens the imported season', async ({
+  page,
+  account,
+}) => {
+  await account.createPlayer({ name: 'Maya' });
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await page.getByRole('radio', { name: 'Expenses' }).click();
+  await pasteRows(page, `Player,Date,Amount\nLeo,${THIS_YEAR - 1}-01-23,50`);
+  await clickButton(page, 'Continue');
+
+  await clickButton(page, 'Add a player');
+  await fillPlayerForm(page, { name: 'Leo', birthDate: '2016-05-02' });
+  await clickButton(page, 'Save player');
+  await page.getByRole('radio', { name: 'Leo' }).click();
+  await clickButton(page, 'Preview');
+  await clickButton(page, 'Import 1 expense');
+  await clickButton(page, 'See the season');
+
+  await expect(page.getByRole('button', { name: /^Switch player, Leo/ })).toBeVisible();
+  await expectSeasonTotal(page, '$50');
 });
 
 test('another family imports the shared export', async ({ page, account, secondPhone }) => {

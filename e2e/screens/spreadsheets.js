@@ -63,6 +63,16 @@ test('expense import with problems', async ({ page, account }) => {
   await captureScreen(page, 'import-saving');
 });
 
+test('questions about expenses', async ({ page, account }) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await page.getByRole('radio', { name: 'Expenses' }).click();
+  await pasteRows(page, 'Player,Date,Amount\nLeo,Nov 20,-¥500\nMaya,Nov 21,-¥800\nMaya,Jan 3,-20');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureWhenVisible(page, 'Who is “Leo”?', 'import-questions-expenses');
+});
+
 test('export', async ({ page }) => {
   await launchApp(page, { account: await createAccount('dana@example.com') });
   await openSpreadsheetScreen(page, 'Export a season');

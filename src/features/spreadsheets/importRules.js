@@ -1,3 +1,5 @@
+import { getExpenseSeason, getTournamentSeason } from '../../../server/src/domain/season';
+
 /** Moves `field` to the column, which gives up its earlier field. A null `field` only clears it. */
 export function assignColumn(columnIndexes, columnIndex, field) {
   const others = Object.entries(columnIndexes).filter(([, index]) => index !== columnIndex);
@@ -16,6 +18,25 @@ export function listRecordsToSave(rows, shouldSaveDuplicates) {
   return rows
     .filter(({ status }) => status === 'new' || (shouldSaveDuplicates && status === 'duplicate'))
     .map((row) => row.record);
+}
+
+export function getRecordSeason(collection, record, tournaments) {
+  return collection === 'tournaments'
+    ? getTournamentSeason(record)
+    : getExpenseSeason(record, tournaments[record.tournamentId]);
+}
+
+/** A player and a season that `savedRecords` went to: the chosen player's latest, if any. */
+export function findImportedSeason(
+  { collection, playerId: chosenPlayerId, savedRecords },
+  tournaments,
+) {
+  const { playerId } =
+    savedRecords.find((record) => record.playerId === chosenPlayerId) ?? savedRecords[0];
+  const seasons = savedRecords
+    .filter((record) => record.playerId === playerId)
+    .map((record) => getRecordSeason(collection, record, tournaments));
+  return { playerId, season: Math.max(...seasons) };
 }
 
 const ROW_FILTERS = [

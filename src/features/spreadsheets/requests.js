@@ -10,9 +10,7 @@ function uploadSpreadsheet(url, source, options, headers) {
   } else {
     data.append('text', source.text);
   }
-  // Without this content type, axios labels React Native's FormData as URL-encoded.
-  const multipartHeaders = { ...headers, 'Content-Type': 'multipart/form-data' };
-  return callApi({ method: 'post', url, data, headers: multipartHeaders });
+  return callApi({ method: 'post', url, data, headers });
 }
 
 /** Sends pending writes first, so that the preview can match them. */

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getExpenseSeason, getTournamentSeason } from '../../../server/src/domain/season';
 import { selectCollection } from '../../store';
+import { getRecordSeason } from './importRules';
 
 /** The exportable records of `collection` by season. A null `playerId` means all players. */
 export const selectRecordsBySeason = createSelector(
@@ -14,10 +14,7 @@ export const selectRecordsBySeason = createSelector(
     const recordsBySeason = {};
     for (const record of Object.values(records)) {
       if (playerId === null || record.playerId === playerId) {
-        const season =
-          collection === 'tournaments'
-            ? getTournamentSeason(record)
-            : getExpenseSeason(record, tournaments[record.tournamentId]);
+        const season = getRecordSeason(collection, record, tournaments);
         recordsBySeason[season] ??= [];
         recordsBySeason[season].push(record);
       }

@@ -37,7 +37,12 @@ import {
 const TYPICAL_AGE = 12;
 
 export function PlayerFormScreen({ navigation, route }) {
-  const { playerId, rejectedWriteKey, isFirstPlayer = false } = route.params ?? {};
+  const {
+    playerId,
+    rejectedWriteKey,
+    isFirstPlayer = false,
+    shouldGoBack = false,
+  } = route.params ?? {};
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
@@ -49,7 +54,7 @@ export function PlayerFormScreen({ navigation, route }) {
     if (isFirstPlayer) {
       return;
     }
-    if (isNew) {
+    if (isNew && !shouldGoBack) {
       dispatch(setActivePlayerId(id));
       navigation.popTo('Tabs', { screen: 'Tournaments' });
     } else {

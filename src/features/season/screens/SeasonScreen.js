@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Screen, ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
@@ -9,12 +8,11 @@ import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { SeasonOverview } from '../components/SeasonOverview';
 import { SeasonPicker } from '../components/SeasonPicker';
 
-export function SeasonScreen({ navigation }) {
+export function SeasonScreen({ navigation, route }) {
   const isViewOnly = useSelector(selectAccess) === 'calendar';
   const player = useSelector(selectActivePlayer);
   const currentSeason = getDateParts(useToday()).year;
-  const [chosenSeason, setChosenSeason] = useState(null);
-  const season = chosenSeason ?? currentSeason;
+  const season = route.params?.season ?? currentSeason;
 
   if (isViewOnly) {
     return (
@@ -29,7 +27,11 @@ export function SeasonScreen({ navigation }) {
 
   const headerControls = (
     <>
-      <SeasonPicker season={season} currentSeason={currentSeason} onChange={setChosenSeason} />
+      <SeasonPicker
+        season={season}
+        currentSeason={currentSeason}
+        onChange={(year) => navigation.setParams({ season: year })}
+      />
       <ReminderBell />
     </>
   );

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, ScreenHeader, ScrollScreen } from '../../../components';
-import { setActivePlayerId } from '../../../store';
+import { selectCollection, setActivePlayerId } from '../../../store';
 import { formatCount } from '../../../utils/formatCount';
+import { findImportedSeason } from '../importRules';
 
 const OUTCOMES = {
   tournaments: {
@@ -22,13 +23,15 @@ const OUTCOMES = {
 export function DoneStep({ flow }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
   const { message, tab, tabLabel, nextLabel } = OUTCOMES[flow.collection];
   const leftOutCount = flow.preview.rows.filter((row) => row.status === 'invalid').length;
   const leftOutText = `We left out ${formatCount(leftOutCount, 'rows')} with a problem.`;
 
   function openTab() {
-    dispatch(setActivePlayerId(flow.playerId));
-    navigation.popTo('Tabs', { screen: tab });
+    const { playerId, season } = findImportedSeason(flow, tournaments);
+    dispatch(setActivePlayerId(playerId));
+    navigation.popTo('Tabs', { screen: tab, params: tab === 'Season' ? { season } : undefined });
   }
 
   return (
@@ -36,7 +39,7 @@ export function DoneStep({ flow }) {
       <EmptyState
         icon="check-bold"
         tone="success"
-        title={`${formatCount(flow.savedCount, flow.collection)} imported`}
+        title={`${formatCount(flow.savedRecords.length, flow.collection)} imported`}
         message={leftOutCount > 0 ? `${message} ${leftOutText}` : message}
       >
         <Button label={tabLabel} onPress={openTab} />

@@ -86,7 +86,7 @@ export function PreviewStep({ flow }) {
       errorAction={
         flow.isOutdated ? { label: 'Refresh', onPress: () => flow.applyChoices({}) } : undefined
       }
-      onPress={() => flow.confirm({ shouldSaveDuplicates, savedCount: records.length })}
+      onPress={() => flow.confirm({ shouldSaveDuplicates, savedRecords: records })}
     />
   );
 

@@ -39,7 +39,7 @@ export function PlayerAnswer(props) {
         icon="plus"
         variant="secondary"
         isCompact
-        onPress={() => navigation.navigate('PlayerForm')}
+        onPress={() => navigation.navigate('PlayerForm', { shouldGoBack: true })}
       />
     </>
   );

@@ -82,13 +82,13 @@ export function useImportFlow(initialCollection) {
     }
   }
 
-  async function confirm({ shouldSaveDuplicates, savedCount }) {
+  async function confirm({ shouldSaveDuplicates, savedRecords }) {
     const { source, choices, preview, previewId } = state;
     const { previewHash } = preview;
     const options = { ...target, ...choices, previewHash, shouldSaveDuplicates };
     // A retry has the same key, so a confirmation whose response was lost is not saved twice.
     await dispatch(confirmImport(source, options, `${previewId}:${shouldSaveDuplicates}`));
-    setState({ ...state, step: 'done', savedCount });
+    setState({ ...state, step: 'done', savedRecords });
   }
 
   return {

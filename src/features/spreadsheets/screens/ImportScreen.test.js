@@ -132,6 +132,21 @@ describe('questions', () => {
     expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
   });
 
+  it.each([
+    [{ id: 'startMonth', example: 'Nov 6' }, 'Nov', '11'],
+    [{ id: 'currency:$', example: '$', choices: ['USD', 'CAD'] }, 'CAD', 'CAD'],
+    [{ id: 'player:sam', example: 'Sam' }, 'Maya', player.id],
+    [{ id: 'emptyTournament', example: 'Desert Open' }, 'Same tournament', 'above'],
+    [{ id: 'negativeAmounts', example: '-85.00' }, 'Money spent', 'spending'],
+  ])('sends the answer to %j', async (question, label, expectedAnswer) => {
+    const { press, getLastOptions } = await continuePastColumns({
+      questions: [{ ...question, answer: null }],
+    });
+    await press(label, 'radio');
+    await press('Preview');
+    expect(getLastOptions(PREVIEW_URL).answers).toEqual({ [question.id]: expectedAnswer });
+  });
+
   it('sends the answers', async () => {
     const { press, getLastOptions } = await continuePastColumns({ questions });
     await press('Day first', 'radio');
@@ -142,6 +157,29 @@ describe('questions', () => {
       dateOrder: 'day_first',
       deadlineTime: '11:59',
     });
+  });
+});
+
+describe('after the import', () => {
+  async function importOneExpense() {
+    const app = await continuePastColumns();
+    await app.press('Import 1 expense');
+    return app;
+  }
+
+  it('opens the season that the expenses went to', async () => {
+    const { navigation, press } = await importOneExpense();
+    await press('See the season');
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Season',
+      params: { season: 2026 },
+    });
+  });
+
+  it('starts another import', async () => {
+    const { press } = await importOneExpense();
+    await press('Import more');
+    expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeEnabled();
   });
 });
 
