@@ -126,7 +126,8 @@ test('picks up a purchase whose confirmation was lost at the next launch', async
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
   await expect(page.getByText(/couldn’t confirm your purchase/)).toBeVisible();
 
-  await page.goto('about:blank');
+  // The app is closed first, because a running one would retry by itself.
+  await page.goto('/terms');
   await page.unroute('**/v1/subscription');
   await page.goBack();
   await openFromMore(page, 'Subscription');

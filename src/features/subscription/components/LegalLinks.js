@@ -8,13 +8,11 @@ const PAGES = [
   { label: 'Privacy', path: '/privacy' },
 ];
 
-/** `children` are further links for the same row. */
-export function LegalLinks({ children }) {
+export function LegalLinks() {
   const { apiBaseUrl } = useServices();
   const openUrl = useOpenUrl();
   return (
     <View style={styles.row}>
-      {children}
       {PAGES.map(({ label, path }) => (
         <Button
           key={path}

@@ -1,6 +1,5 @@
 import { Banner, Button } from '../../../components';
 import { OfflineNote } from '../../sync/components/OfflineNote';
-import { LegalLinks } from './LegalLinks';
 
 export function PurchaseFooter({ offerState: { status, offer, reload }, purchase }) {
   const { start, operation, outcome, isOffline } = purchase;
@@ -26,16 +25,14 @@ export function PurchaseFooter({ offerState: { status, offer, reload }, purchase
         isDisabled={!offer || isOffline || operation === 'restore' || outcome === 'unconfirmed'}
         onPress={() => start('purchase')}
       />
-      <LegalLinks>
-        <Button
-          label="Restore purchase"
-          variant="text"
-          isCompact
-          isLoading={operation === 'restore'}
-          isDisabled={isOffline || operation === 'purchase'}
-          onPress={() => start('restore')}
-        />
-      </LegalLinks>
+      <Button
+        label="Restore purchase"
+        variant="text"
+        isCompact
+        isLoading={operation === 'restore'}
+        isDisabled={isOffline || operation === 'purchase'}
+        onPress={() => start('restore')}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { Banner, ScreenHeader, ScrollScreen, Skeleton } from '../../../component
 import { selectAccount } from '../../../store';
 import { BenefitTable } from '../components/BenefitTable';
 import { LegalLinks } from '../components/LegalLinks';
-import { ManageFooter } from '../components/ManageFooter';
+import { ManageButton } from '../components/ManageButton';
 import { OfferCard } from '../components/OfferCard';
 import { PaywallHero } from '../components/PaywallHero';
 import { PurchaseFooter } from '../components/PurchaseFooter';
@@ -26,19 +26,20 @@ export function PaywallScreen() {
   const ownerFooter = (
     <>
       {hasNotice ? <Banner {...notice} /> : null}
-      {isActive ? <ManageFooter /> : <PurchaseFooter offerState={offerState} purchase={purchase} />}
+      {isActive ? <ManageButton /> : <PurchaseFooter offerState={offerState} purchase={purchase} />}
     </>
   );
 
   return (
     <ScrollScreen
       header={<ScreenHeader title="Subscription" leading="close" />}
-      footer={isOwner ? ownerFooter : <LegalLinks />}
+      footer={isOwner ? ownerFooter : null}
     >
       <PaywallHero members={account.members} {...describeSubscription(account)} />
       <BenefitTable />
       {isSelling && offerState.status === 'loading' ? <Skeleton rowCount={1} /> : null}
       {isSelling && offerState.offer ? <OfferCard offer={offerState.offer} /> : null}
+      <LegalLinks />
     </ScrollScreen>
   );
 }

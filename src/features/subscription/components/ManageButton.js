@@ -1,23 +1,19 @@
 import { Platform } from 'react-native';
 import { Button, useOpenUrl } from '../../../components';
-import { LegalLinks } from './LegalLinks';
 
 const STORE_SUBSCRIPTIONS_URL =
   Platform.OS === 'ios'
     ? 'https://apps.apple.com/account/subscriptions'
     : 'https://play.google.com/store/account/subscriptions';
 
-export function ManageFooter() {
+export function ManageButton() {
   const openUrl = useOpenUrl();
   return (
-    <>
-      <Button
-        label="Manage subscription"
-        variant="secondary"
-        trailingIcon="open-in-new"
-        onPress={() => openUrl(STORE_SUBSCRIPTIONS_URL)}
-      />
-      <LegalLinks />
-    </>
+    <Button
+      label="Manage subscription"
+      variant="secondary"
+      trailingIcon="open-in-new"
+      onPress={() => openUrl(STORE_SUBSCRIPTIONS_URL)}
+    />
   );
 }
