@@ -9,7 +9,9 @@ const LONG_TITLE =
 
 async function openReminders(page, account, settings) {
   await launchApp(page, { account, settings });
-  await page.getByRole('button', { name: 'Reminders', exact: true }).click();
+  // A view-only member opens on the calendar, which has no bell.
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Reminders', exact: true }).last().click();
   await expect(page.getByRole('radio', { name: /^Scheduled/ })).toBeVisible();
 }
 

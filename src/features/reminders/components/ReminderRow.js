@@ -46,9 +46,7 @@ function TimeBadge({ instant, state }) {
   if (state === 'sent') {
     return <Badge label={`Sent ${time}`} icon="check" tone="neutral" />;
   }
-  return (
-    <Badge label={state === 'due' ? 'Due now' : time} icon="bell-ring-outline" tone="accent" />
-  );
+  return <Badge label={state === 'due' ? 'Due now' : time} tone="accent" />;
 }
 
 /** Takes the fields of a `ReminderRow`. Without `tournamentId`, a deadline's row opens nothing. */
