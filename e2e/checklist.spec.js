@@ -54,3 +54,13 @@ test('swiping a second item closes the first', async ({ page, account }) => {
 
   await expect(page.getByRole('button', { name: /^Delete / })).toHaveCount(1);
 });
+
+test('adding an item closes a swiped one', async ({ page, account }) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await swipeItem(page, 'Car booked');
+
+  await addChecklistItem(page, 'Sun hat');
+
+  await expect(getItem(page, 'Car booked')).toBeEnabled();
+});

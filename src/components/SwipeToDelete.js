@@ -11,6 +11,10 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 // At most one row is open: swiping another closes this one.
 let lastSwipedRef = null;
 
+export function closeSwipedRow() {
+  lastSwipedRef?.current?.close();
+}
+
 /**
  * Swiping left reveals a Delete button named `label`. `children` is one pressable row, which also
  * gets a screen-reader action, because screen readers reserve the swipe.
@@ -22,7 +26,7 @@ export function SwipeToDelete({ label, onDelete, children }) {
 
   function handleDragStart() {
     if (lastSwipedRef !== swipeableRef) {
-      lastSwipedRef?.current?.close();
+      closeSwipedRow();
       lastSwipedRef = swipeableRef;
     }
     setIsRevealed(true);

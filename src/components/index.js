@@ -27,7 +27,7 @@ export { SectionHeader } from './SectionHeader';
 export { Sheet, SHEET_SCREEN_OPTIONS, SheetScreen } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { SummaryCard } from './SummaryCard';
-export { SwipeToDelete } from './SwipeToDelete';
+export { closeSwipedRow, SwipeToDelete } from './SwipeToDelete';
 export { SwitchRow } from './SwitchRow';
 export { TabBar } from './TabBar';
 export { Text } from './Text';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
+  closeSwipedRow,
   RowGroup,
   ScreenHeader,
   ScrollScreen,
@@ -66,8 +67,13 @@ export function ChecklistScreen({ navigation, route }) {
     return <MissingTournament />;
   }
 
+  function openItemForm(category) {
+    closeSwipedRow();
+    navigation.navigate('ChecklistItemForm', { tournamentId, category });
+  }
+
   return (
-    <ScrollScreen header={<ScreenHeader title="Checklist" />}>
+    <ScrollScreen header={<ScreenHeader title="Checklist" />} onScrollBeginDrag={closeSwipedRow}>
       <SummaryCard>
         <Text variant="bodyStrong">{tournament.name}</Text>
         <DoneCount tournamentId={tournamentId} />
@@ -77,7 +83,7 @@ export function ChecklistScreen({ navigation, route }) {
           key={category}
           category={category}
           tournamentId={tournamentId}
-          onAdd={() => navigation.navigate('ChecklistItemForm', { tournamentId, category })}
+          onAdd={() => openItemForm(category)}
         />
       ))}
       <Text variant="secondary" color="textMuted" align="center">

@@ -32,10 +32,10 @@ function DottedLine() {
   );
 }
 
-function EndpointTime({ instant, timezone, color }) {
+function EndpointTime({ instant, timezone, color, align }) {
   const { is24Hour } = useTimeFormat();
   return (
-    <Text variant="heading" color={color} isTabular style={styles.time}>
+    <Text variant="heading" color={color} align={align} isTabular style={styles.time}>
       {formatTime(instant, { timezone, is24Hour })}
     </Text>
   );
@@ -69,7 +69,7 @@ export function TransportRoute({ item }) {
           style={isFlight ? styles.airplane : null}
         />
         <DottedLine />
-        <EndpointTime {...end} color={color} />
+        <EndpointTime {...end} color={color} align="right" />
       </View>
       <View style={styles.labels}>
         <EndpointLabel {...start} style={styles.startLabel} />
