@@ -60,3 +60,12 @@ test('unconfirmed and offline', async ({ page, account, context }) => {
   await expect(page.getByText(/^You need a connection/)).toBeVisible();
   await captureScreen(page, 'paywall-unconfirmed-offline');
 });
+
+test('cancelled', async ({ page }) => {
+  await openPaywall(page, await createAccount('dana@example.com'), {
+    purchaseOutcome: 'cancelled',
+  });
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  await expect(page.getByText(/Purchase cancelled/)).toBeVisible();
+  await captureScreen(page, 'paywall-cancelled');
+});

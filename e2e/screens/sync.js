@@ -81,3 +81,39 @@ test('failing server and sign-out with an unsent change', async ({ page, account
   await expect(page.getByText('Sign out and lose 1 change?')).toBeVisible();
   await captureScreen(page, 'sign-out-unsent');
 });
+
+test('slow server', async ({ page, account }) => {
+  await launchOnPlayers(page, account);
+  await page.route('**/v1/players/*', () => {});
+  await renamePlayer(page, 'Maya', 'Mia');
+  await expect(getVisibleText(page, '1 change waiting to sync').last()).toBeVisible();
+  await captureScreen(page, 'sync-slow');
+});
+
+test('unreadable queue', async ({ page, account }) => {
+  await account.createPlayer();
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function getUnlessQueue(key) {
+      if (key.startsWith('queue:')) {
+        throw new Error(`key (${key}) is unreadable`);
+      }
+      return get.call(this, key);
+    };
+  });
+  await launchApp(page, { account });
+  await expect(getVisibleText(page, /saving is paused/)).toBeVisible();
+  await captureScreen(page, 'sync-unreadable-queue');
+});
+
+test('error boundary', async ({ page, account }) => {
+  await account.createPlayer();
+  await page.route('**/v1/sync*', async (route) => {
+    const json = await (await route.fetch()).json();
+    json.changes.players?.forEach((player) => Object.assign(player, { name: null }));
+    await route.fulfill({ json });
+  });
+  await launchApp(page, { account });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'error-boundary');
+});
