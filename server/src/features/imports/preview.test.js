@@ -74,6 +74,16 @@ describe('players', () => {
   });
 });
 
+it('asks all of a sheet’s questions at once', async () => {
+  const { questions } = await previewExpenses(['Player,Date,Amount', 'Sam,Jan 23,-¥500']);
+  expect(questions.map((question) => question.id)).toEqual([
+    'negativeAmounts',
+    'player:sam',
+    'year',
+    'currency:¥',
+  ]);
+});
+
 describe('duplicates', () => {
   const savedExpense = {
     playerId: MAYA.id,

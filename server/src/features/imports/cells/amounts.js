@@ -61,7 +61,7 @@ function resolveIsNegated(texts, questions) {
   const isMostlyNegative = negativeTexts.length * 2 > texts.length;
   return (
     isMostlyNegative &&
-    questions.ask('negativeAmounts', { example: negativeTexts[0] }) === 'spending'
+    questions.ask('negativeAmounts', { example: negativeTexts[0] }) !== 'refunds'
   );
 }
 

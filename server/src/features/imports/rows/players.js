@@ -2,7 +2,7 @@ import { toMatchKey } from '../cells/text.js';
 
 /**
  * Returns the ID of the row's player: the one that its Player cell or a heading names, or else the
- * default. Null means that the user left that name out, or has not yet said whose it is.
+ * default. Null means that the user left that name out.
  */
 export function readPlayerId(row, { players, defaultPlayerId, questions }) {
   const name = row.getLine('player') || row.section.playerName;
@@ -17,5 +17,9 @@ export function readPlayerId(row, { players, defaultPlayerId, questions }) {
     return matches[0].id;
   }
   const answer = questions.ask(`player:${toMatchKey(name)}`, { example: name });
+  // While the question is open no row is shown, and reading this one finds its other questions.
+  if (answer === null) {
+    return defaultPlayerId;
+  }
   return players.find((player) => player.id === answer)?.id ?? null;
 }
