@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -127,6 +127,22 @@ describe('XLSX', () => {
       { sheet: 'Costs', data: [HEADER.split(','), ['2027-01-23', 1.005]] },
     ]);
     expect((await previewExpenses(workbook)).records[0].amountCents).toBe(101);
+  });
+
+  it('reports a deadline whose formula failed', async () => {
+    const data = [
+      ['Tournament', 'Start date', 'Entry deadline'],
+      ['Desert Open', '2027-01-23', 1],
+    ];
+    const files = unzipSync(await createWorkbook([{ sheet: 'Events', data }]));
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    files[sheetPath] = strToU8(
+      strFromU8(files[sheetPath]).replace(/<c r="C2".*?<\/c>/, '<c r="C2" t="e"><v>#REF!</v></c>'),
+    );
+
+    const { rows } = await previewSheet('tournaments', Buffer.from(zipSync(files)));
+
+    expect(rows[0].issues).toMatchObject([{ field: 'entryDeadline', value: '#ERROR!' }]);
   });
 
   it('keeps the time of day of a date cell', async () => {

@@ -2,9 +2,12 @@ import { parentPort, workerData } from 'node:worker_threads';
 import readWorkbook from 'read-excel-file/universal';
 import { formatRoundedNumber } from '../cells/amounts.js';
 import { formatWallClock } from '../cells/excelDates.js';
-import { createCellCurrencyLookup } from './currencyFormats.js';
+import { createCellDetailsLookup } from './cellDetails.js';
 
-function convertValue(value, currencyLabel) {
+function convertValue(value, { currencyLabel, isError }) {
+  if (isError) {
+    return '#ERROR!';
+  }
   if (value instanceof Date) {
     return formatWallClock(value.getTime());
   }
@@ -15,7 +18,7 @@ function convertValue(value, currencyLabel) {
 }
 
 const sheets = await readWorkbook(workerData);
-const getCellCurrency = createCellCurrencyLookup(workerData);
+const getCellDetails = createCellDetailsLookup(workerData);
 
 parentPort.postMessage(
   sheets.map(({ sheet, data }) => ({
@@ -25,7 +28,7 @@ parentPort.postMessage(
         ? {
             rowNumber: index + 1,
             cells: values.map((value, columnIndex) =>
-              convertValue(value, getCellCurrency(sheet, index, columnIndex)),
+              convertValue(value, getCellDetails(sheet, index, columnIndex)),
             ),
           }
         : [],

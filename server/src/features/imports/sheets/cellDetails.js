@@ -49,26 +49,26 @@ function formatCellAddress(rowIndex, columnIndex) {
 }
 
 /**
- * A workbook keeps the "€" of an amount in the cell's number format, which read-excel-file omits.
+ * read-excel-file omits the "€" in an amount's number format, and reads a failed formula as empty.
  *
- * @returns {(sheetName: string, rowIndex: number, columnIndex: number) => string | undefined}
- *   Looks up the currency symbol or code that a cell displays.
+ * @returns {(sheetName: string, rowIndex: number, columnIndex: number) =>
+ *   {currencyLabel?: string | null, isError?: boolean}}
  */
-export function createCellCurrencyLookup(workbookBytes) {
+export function createCellDetailsLookup(workbookBytes) {
   const files = unzipSync(workbookBytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
   const styleCurrencies = listStyleCurrencies(files['xl/styles.xml']);
-  if (!styleCurrencies.some(Boolean)) {
-    return () => undefined;
-  }
   const relationships = listElements(files['xl/_rels/workbook.xml.rels'], ['Relationship']);
-  const currenciesByAddress = new Map();
+  const detailsByAddress = new Map();
   for (const sheet of listElements(files['xl/workbook.xml'], ['sheet'])) {
     const target = relationships.find(({ Id }) => Id === sheet.id)?.Target ?? '';
     const sheetXml = files[target.startsWith('/') ? target.slice(1) : `xl/${target}`];
-    for (const { r: address, s: styleIndex = 0 } of listElements(sheetXml, ['c'])) {
-      currenciesByAddress.set(`${sheet.name}!${address}`, styleCurrencies[styleIndex]);
+    for (const { r: address, s: styleIndex = 0, t: type } of listElements(sheetXml, ['c'])) {
+      detailsByAddress.set(`${sheet.name}!${address}`, {
+        currencyLabel: styleCurrencies[styleIndex],
+        isError: type === 'e',
+      });
     }
   }
   return (sheetName, rowIndex, columnIndex) =>
-    currenciesByAddress.get(`${sheetName}!${formatCellAddress(rowIndex, columnIndex)}`);
+    detailsByAddress.get(`${sheetName}!${formatCellAddress(rowIndex, columnIndex)}`) ?? {};
 }
