@@ -33,6 +33,11 @@ describe('resolveReminderTime', () => {
     ['remind me Jan 20 10am to pay', '2027-01-20T10:00'],
     ['remind me the night before June 4 at 7 to pack', '2027-06-03T19:00'],
     ['remind me the morning of June 4 at 7 to pack', '2027-06-04T07:00'],
+    ['remind me in an hour and a quarter to leave', '2027-01-13T11:15'],
+    ['remind me at 10 minutes to 6 tonight to leave', '2027-01-13T17:50'],
+    ['remind me tomorrow before school at 7 to pack', '2027-01-14T07:00'],
+    ['remind me tomorrow after school at 4 to pack', '2027-01-14T16:00'],
+    ['remind me Fri 22nd at 6pm to pay', '2027-01-22T18:00'],
     ['On Friday remind me at 6pm to restring', '2027-01-15T18:00'],
   ])('resolves "%s"', (text, expected) => {
     expect(resolveLocalTime(text)).toBe(expected);
@@ -45,6 +50,10 @@ describe('resolveReminderTime', () => {
     ['remind me to register for the SAT at 5pm', '2027-01-13T17:00'],
     ['remind me to buy 4 3/8 grips tomorrow at 5pm', '2027-01-14T17:00'],
     ['remind me to go to court 3 10am tomorrow', '2027-01-14T10:00'],
+    ['remind me about the 10am hit tonight at 8', '2027-01-13T20:00'],
+    ['remind me at 6pm to pack for match day', '2027-01-13T18:00'],
+    ['remind me at 4pm to ask when the draw comes out', '2027-01-13T16:00'],
+    ['remind me to look for her lost jacket tomorrow at 4pm', '2027-01-14T16:00'],
     ['remind me to work on the 2nd serve at 5pm', '2027-01-13T17:00'],
   ])('ignores the times and numbers of the task in "%s"', (text, expected) => {
     expect(resolveLocalTime(text)).toBe(expected);
@@ -72,6 +81,12 @@ describe('resolveReminderTime', () => {
     ['the morning of an event', 'remind me at 7am the morning of the final to pack'],
     ['a time after an event', 'remind me to restring at 5pm after the semifinal'],
     ['a weekday of another week', 'remind me Friday at 6pm during spring break to pack'],
+    ['a calendar word that no rule reads', 'remind me at 5pm to pay next season'],
+    ['a part of an unknown day', 'remind me to pack finals night at 8pm'],
+    ['a misspelled weekday', 'remind me to pay Thursdya at 5pm'],
+    ['an unknown day before the request', 'On match day remind me at 7am to pack'],
+    ['a holiday named after a weekday', 'remind me Good Friday at 6pm to pay'],
+    ['a duration before its event', 'remind me to eat in 30 minutes once she finishes'],
     ['a month without a day', 'remind me to pay mid-February at 5pm'],
     ['a year after the time', 'remind me March 3 at 5pm 2028 to pay'],
     ['a duration with an unread remainder', 'remind me in an hour and ten to leave'],

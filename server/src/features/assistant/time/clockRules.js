@@ -12,6 +12,7 @@ import {
 const MERIDIEM = '([ap])\\.? ?m\\b\\.?';
 const OPTIONAL_MERIDIEM = `(?: ?${MERIDIEM})?`;
 const AFTER_AT = '(?<=(?:\\bat|@|\\baround) ?)';
+const BEFORE_AT = '(?=,? (?:at|around) )';
 const DAY_WORD = `(?:${WEEKDAY}|${TOMORROW}|${TONIGHT}|today|morning|afternoon|evening|night)`;
 const NOT_QUANTITY = '(?![-/%]|[.,]\\d| ?(?:lbs?|pounds|kg|kilos?|mph|percent|stars?|dollars)\\b)';
 // The space in "6 30pm" separates the minutes; that in "court 3 10am" or "Jan 20 10am" does not.
@@ -22,18 +23,20 @@ const DURATION = [
   '(?:a )?half(?: an?)?[ -]hour|1/2 (?:an )?(?:hour|hr)',
   '(?:a |three )?quarters? (?:of an )?hour',
   `${COUNT} and a half ${HOURS}`,
-  `${COUNT} ?${HOURS}(?: and a half|(?:,| and| &)? ?${COUNT} ?${MINUTES}| ?[0-5]\\d\\b(?= to |$))?`,
+  `${COUNT} ?${HOURS}(?: and a (?:half|quarter)|(?:,| and| &)? ?${COUNT} ?${MINUTES}| ?[0-5]\\d\\b(?= to |$))?`,
   `${COUNT} ?${MINUTES}`,
 ].join('|');
 
 function parseDuration(text) {
-  if (/quarter/i.test(text)) {
+  if (/^(?:a |three )?quarter/i.test(text)) {
     return { durationMinutes: /three/i.test(text) ? 45 : 15 };
   }
   if (/^(?:a )?half|^1\/2/i.test(text)) {
     return { durationMinutes: 30 };
   }
-  const counts = text.replace(/ and a half/i, ' 30').match(new RegExp(COUNT, 'gi'));
+  const counts = text
+    .replace(/ and a (half|quarter)/i, (_match, fraction) => ` ${parseNumber(fraction)}`)
+    .match(new RegExp(COUNT, 'gi'));
   const [first, second = 0] = counts.map((count) => parseNumber(count));
   const hasHours = new RegExp(`[\\d ]${HOURS}(?![a-z])`, 'i').test(text);
   return { durationMinutes: hasHours ? first * 60 + second : first };
@@ -68,7 +71,7 @@ export const CLOCK_RULES = [
   [`(${DURATION}) from now`, parseDuration],
   ['(?:the )?(?:same|this) time', () => ({ isCurrentTime: true })],
   [
-    `(?:a )?(quarter|half|five|ten|twenty(?:[ -]five)?|5|10|2[05]) (past|after|to|till?) (${HOUR}|noon|midday)${OPTIONAL_MERIDIEM}`,
+    `(?:a )?(quarter|half|five|ten|twenty(?:[ -]five)?|5|10|2[05])(?: min(?:ute)?s)? (past|after|to|till?) (${HOUR}|noon|midday)${OPTIONAL_MERIDIEM}`,
     buildRelativeClock,
   ],
   [`half (${HOUR})${OPTIONAL_MERIDIEM}`, (hour, meridiem) => buildClock(hour, '30', meridiem)],
@@ -96,10 +99,12 @@ export const CLOCK_RULES = [
     buildClock,
   ],
   ['(morning|afternoon|evening|night)', (period) => ({ period: period.toLowerCase() })],
+  [`(?:before (?:school|work)|(?:before|after) breakfast)${BEFORE_AT}`, () => ({ meridiem: 'a' })],
   [
-    '(?:after|before) (?:school|work|practice|training|lunch|dinner)(?=,? (?:at|around) )',
-    () => ({}),
+    `(?:after (?:school|work|lunch)|(?:before|after) dinner)${BEFORE_AT}`,
+    () => ({ meridiem: 'p' }),
   ],
+  [`(?:after|before) (?:practice|training|lunch)${BEFORE_AT}`, () => ({})],
   ['lunch ?time(?=,? (?:at|around) (?:12|1|2)\\b)', () => ({ period: 'afternoon' })],
   ['arvo', () => ({ period: 'afternoon' })],
   [`(?<=(?:${DAY_WORD}|this) )eve`, () => ({ period: 'evening' })],

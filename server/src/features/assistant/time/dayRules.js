@@ -55,7 +55,10 @@ export const DAY_RULES = [
     `(?<![:.]|level )(?:the )?${DAY} ?(?:of )?(${MONTH})\\b${YEAR}`,
     (day, month, year) => buildDate(parseMonth(month), parseNumber(day), year),
   ],
-  [`(?:the |(?<=day |on ))(${ORDINAL})${BEFORE_TIME}`, (day) => ({ day: parseNumber(day) })],
+  [
+    `(?:the |(?<=(?:${WEEKDAY}|day|on) ))(${ORDINAL})${BEFORE_TIME}`,
+    (day) => ({ day: parseNumber(day) }),
+  ],
   [`(?:the )?day after ${TOMORROW}`, () => ({ dayOffset: 2 })],
   [
     `(?:in ${DAY_SPAN}(?:'? time)?(?: from (?:now|today))?|${DAY_SPAN} from now)`,

@@ -27,7 +27,7 @@ const AMBIGUOUS_RULES = [
   `(?:first|second|third|fourth|1st|2nd|3rd|4th) ${WEEKDAY}`,
   `(?:between ${HOUR}(?::\\d\\d)? and|(?<![\\d/-])${HOUR}(?::\\d\\d)? ?(?:or|-)|(?<![\\d:.])(?:\\d|1[0-2]) to) ?${HOUR}(?::\\d\\d)? ?[ap]m`,
   `${HOUR} or ${HOUR}|${UNIT}s? or (?:so|${HOUR})`,
-  `(?:hour|hr)s? and (?:a quarter|a bit|(?!a )${COUNT}(?= to |$))`,
+  `(?:hour|hr)s? and (?:a bit|(?!a )${COUNT}(?= to |$))`,
   `in (?:a )?(?:few|couple|several|bit|while)|in ${COUNT} (?:months?|years?)|next year`,
   `${UNIT}s? and a half(?<=(?:day|week)s? and a half)|(?:gmt|utc) ?[+-] ?\\d+`,
 ].map((source) => [source, markAmbiguous]);

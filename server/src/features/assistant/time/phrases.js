@@ -13,7 +13,7 @@ const AFTER_AND = /\b(?:and|then)(?: at| on)? $/i;
 const AFTER_MODIFIER =
   /\b(?:for|about|before|after|by|until|till|from|since|than|to|deadline:?|make|move|the|an?|her|his|my|our|their|\w+'s)(?: the| this)? $/i;
 const SUBORDINATE_CLAUSE =
-  /\b(?:that|because|since|so|when|before|after|has|was|left|lost|said|due|(?:close|start|open|end|begin|leave|land|play)s)\b|\b(?:is|are|it's)(?: at| on)? $/i;
+  /\b(?:that|because|since|so|when|before|after|has|was|(?<!(?:the|her|his) )(?:left|lost)|said|due|(?:close|start|open|end|begin|leave|land|play)s)\b|\b(?:is|are|it's)(?: at| on)? $/i;
 const SCHEDULING_VERB =
   /\b(?:book|reserve|(?:re)?schedule|cancel|move|confirm|arrange|ask|tell)\b/i;
 const BEFORE_PREPOSITION = /^,? (?:to|about|for|with|from|re|and|or|if)\b/i;
@@ -35,7 +35,9 @@ function findPhrases(text) {
 
 function isBesideRequest(phrase, request, text) {
   if (phrase.start >= request.end) {
-    return ONLY_FILLER.test(text.slice(request.end, phrase.start));
+    const gap = text.slice(request.end, phrase.start);
+    // In "remind me about the 10am lesson", the time is the lesson's.
+    return ONLY_FILLER.test(gap) && !/\babout the $/i.test(gap);
   }
   const sentenceStart = text
     .slice(0, phrase.start)

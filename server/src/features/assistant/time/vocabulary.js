@@ -46,7 +46,7 @@ const WEEKDAYS = [
   'sun(?:day)?',
 ];
 export const WEEKDAY = joinAlternatives(WEEKDAYS);
-export const TOMORROW = '(?:tom+[oa]r+ow?|to?m+o?r+o?w|tomoz|tomo|tmrw?|tmw|tmro|2morrow|2moro)';
+export const TOMORROW = '(?:tom+[oa]r+ow?|[t2]o?m+o?r+o?w|tomoz|tomo|tmrw?|tmw|tmro|2morrow|2moro)';
 export const TONIGHT = '(?:tonight|tonite|2nite|2night)';
 
 export const createPattern = (source) => new RegExp(source, 'gi');
