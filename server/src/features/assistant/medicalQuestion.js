@@ -1,5 +1,6 @@
 import { hasBodyComplaint, hasHealthConcern } from './medical/bodyComplaints.js';
 import { hasUnclearReport } from './medical/childReports.js';
+import { computeMedicalLogOdds } from './medical/classifier.js';
 import { loadTerms, MASK, normalizeMessage } from './medical/patterns.js';
 import { isReminderRequest } from './reminderRequest.js';
 
@@ -7,6 +8,9 @@ const SELF_HARM = loadTerms('self-harm');
 const EMERGENCY = loadTerms('emergency');
 const MEDICAL_TERM = loadTerms('medical');
 const NON_MEDICAL_USE = loadTerms('non-medical-uses', 'g');
+
+// Odds of 2 to 1. In cross-validation, a lower value redirected over 10% of other messages.
+const MIN_MEDICAL_LOG_ODDS = 1;
 
 const CLAUSE_BOUNDARY =
   /(?<=[.?!;])\s+|\n|\s(?=(?:and |but |also,? )(?:also |should|can|could|is|how|what)\b)|,\s(?=(?:should|can|could|is|how|what|remind)\b)/;
@@ -34,7 +38,9 @@ export function classifyMedicalMessage(text) {
   if (isMedical) {
     return 'medical';
   }
-  return hasUnclearReport(question) ? 'unclear' : null;
+  // An unclear report fails closed: it passes only if the classifier leans the other way.
+  const minLogOdds = hasUnclearReport(question) ? 0 : MIN_MEDICAL_LOG_ODDS;
+  return computeMedicalLogOdds(question) >= minLogOdds ? 'unclear' : null;
 }
 
 /** True when a message may be about an injury, an illness, a medicine or mental health. */

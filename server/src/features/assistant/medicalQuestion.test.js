@@ -13,6 +13,8 @@ describe('isMedicalQuestion', () => {
     ['trouble with an everyday movement', 'He can’t grip a pencil after the drills'],
     ['the aftermath of an accident', 'She has been off her game since the collision'],
     ['a health concern', 'He sweats through three shirts, is that normal?'],
+    ['a symptom in tennis words', 'He has to sit down and hold the fence after every drill'],
+    ['a report in unknown words', 'She has pleurodynia'],
     ['a symptom after a coaching question', 'Any volley drills? Also her wrist is swollen'],
     ['a question after a reminder', 'Remind me at 5pm to buy ice. Can she play on a sprain?'],
     ['a question that starts like a reminder', 'remind me how much Tylenol he can have'],
@@ -27,6 +29,10 @@ describe('isMedicalQuestion', () => {
     ['an errand', 'remind me at 8pm to pack the inhaler'],
     ['a rule', "What's the rule on medical timeouts?"],
     ['a planning concern', 'Is it safe to book the hotel before the draw is out?'],
+    ['a greeting', 'Good morning!'],
+    ['an answer about a reminder’s time', 'Saturday night at 8'],
+    ['a lookup', 'Find the Lakeside Junior Championships'],
+    ['a deadline question', 'Which deadlines are next?'],
     ['equipment', 'Her racquet head is cracked'],
   ])('ignores %s', (_description, text) => {
     expect(isMedicalQuestion(text)).toBe(false);

@@ -3,14 +3,19 @@ import { readFileSync } from 'node:fs';
 /** Stands for a figure of speech that was removed from a message. */
 export const MASK = '_';
 
+/** Reads a file relative to this directory, without its empty lines and `#` comment lines. */
+export function readDataLines(path) {
+  return readFileSync(new URL(path, import.meta.url), 'utf8')
+    .split(/\r?\n/)
+    .filter((line) => line && !line.startsWith('#'));
+}
+
 /**
  * Compiles a file in terms/ into a whole-word pattern for normalized messages. Each line is a
- * regular expression in which `*` after a letter ends a stem. `#` starts a comment line.
+ * regular expression in which `*` after a letter ends a stem.
  */
 export function loadTerms(name, flags = '') {
-  const source = readFileSync(new URL(`terms/${name}.txt`, import.meta.url), 'utf8')
-    .split(/\r?\n/)
-    .filter((line) => line && !line.startsWith('#'))
+  const source = readDataLines(`terms/${name}.txt`)
     .join('|')
     .replace(/(?<=[a-z])\*/g, '[a-z]*');
   return new RegExp(`\\b(?:${source})\\b`, flags);
