@@ -2,12 +2,15 @@ import { describe, expect, it } from 'vitest';
 import { isSuitableForChildren } from './childGuidelines.js';
 
 describe('isSuitableForChildren', () => {
-  it.each(['iced coffee', 'Red Bull', 'a splash of white wine', '1 scoop protein powder'])(
-    'rejects caffeine, alcohol and supplements: %s',
-    (ingredient) => {
-      expect(isSuitableForChildren({ title: 'Snack', ingredients: [ingredient] })).toBe(false);
-    },
-  );
+  it.each([
+    'iced coffee',
+    'Red Bull',
+    'a splash of white wine',
+    '1 scoop protein powder',
+    'vanilla whey protein powder',
+  ])('rejects caffeine, alcohol and supplements: %s', (ingredient) => {
+    expect(isSuitableForChildren({ title: 'Snack', ingredients: [ingredient] })).toBe(false);
+  });
 
   it.each(['Low-calorie lunch', 'Rice (300kcal)', 'Weight-loss bowl'])(
     'rejects talk of calories or weight: %s',
