@@ -35,30 +35,41 @@ function Countdown({ deadline, tournament }) {
   );
 }
 
-function DeadlineCard({ label, deadline, tournament }) {
+function DeadlineCard({ label, deadline, tournament, onEdit }) {
   const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card accessible style={[styles.card, { flexBasis }]}>
+    <Card accessible onPress={deadline ? undefined : onEdit} style={[styles.card, { flexBasis }]}>
       <Text variant="overline" color="textMuted" style={styles.label}>
         {label}
       </Text>
       {deadline ? (
         <Countdown deadline={deadline} tournament={tournament} />
       ) : (
-        <Text variant="headline" color="textMuted">
-          Not set
+        <Text variant="headline" color={onEdit ? 'accentText' : 'textMuted'}>
+          {onEdit ? 'Add deadline' : 'Not set'}
         </Text>
       )}
     </Card>
   );
 }
 
-export function DeadlineCards({ tournament }) {
+/** `onEdit` is undefined for a view-only member. */
+export function DeadlineCards({ tournament, onEdit }) {
   const { entryDeadline, withdrawalDeadline } = tournament;
   return (
     <View style={styles.row}>
-      <DeadlineCard label="Entry closes" deadline={entryDeadline} tournament={tournament} />
-      <DeadlineCard label="Withdraw by" deadline={withdrawalDeadline} tournament={tournament} />
+      <DeadlineCard
+        label="Entry closes"
+        deadline={entryDeadline}
+        tournament={tournament}
+        onEdit={onEdit}
+      />
+      <DeadlineCard
+        label="Withdraw by"
+        deadline={withdrawalDeadline}
+        tournament={tournament}
+        onEdit={onEdit}
+      />
     </View>
   );
 }

@@ -3,16 +3,19 @@ import { ListRow, RowGroup, Section, Text } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { VenueMapCard } from '../../venue/components/VenueMapCard';
+import { useDirections } from '../../venue/hooks/useDirections';
 import { getPin } from '../../venue/directions';
 import { listAddressLines } from '../location';
 import { TournamentPageRow } from './TournamentPageRow';
 
-/** A view-only member's record has no `sourceUrl` and no `notes`. */
-export function DetailsSection({ tournament }) {
+/** A view-only member's record has no `sourceUrl` and no `notes`, and `onEdit` is undefined. */
+export function DetailsSection({ tournament, onEdit }) {
   const { venueName, sourceUrl, notes } = tournament;
   const [venueTitle, ...venueLines] = [venueName, ...listAddressLines(tournament)].filter(Boolean);
   const hasMap = Boolean(useServices().VenueMap && getPin(tournament));
-  if (!hasMap && !venueTitle && !sourceUrl && !notes) {
+  const { hasDirections } = useDirections(tournament);
+  const shouldOfferAddress = Boolean(onEdit) && !hasDirections;
+  if (!hasMap && !shouldOfferAddress && !venueTitle && !sourceUrl && !notes) {
     return null;
   }
   return (
@@ -21,6 +24,16 @@ export function DetailsSection({ tournament }) {
       <RowGroup>
         {venueTitle ? (
           <ListRow icon="map-marker-outline" title={venueTitle} subtitle={venueLines.join('\n')} />
+        ) : null}
+        {shouldOfferAddress ? (
+          <ListRow
+            icon="plus"
+            title="Add the address"
+            titleColor="accentText"
+            hasChevron={false}
+            subtitle="For directions on the day"
+            onPress={onEdit}
+          />
         ) : null}
         {sourceUrl ? <TournamentPageRow sourceUrl={sourceUrl} /> : null}
         {notes ? (

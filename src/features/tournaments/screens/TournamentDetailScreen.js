@@ -13,17 +13,17 @@ import { MissingTournament } from '../components/MissingTournament';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
 
-function LowerSections({ tournament, hasFullAccess }) {
+function LowerSections({ tournament, hasFullAccess, onEdit }) {
   return (
     <>
       {hasFullAccess ? <TournamentExpenses tournamentId={tournament.id} /> : null}
       <TournamentReminders tournament={tournament} />
-      <DetailsSection tournament={tournament} />
+      <DetailsSection tournament={tournament} onEdit={onEdit} />
     </>
   );
 }
 
-export function TournamentDetailScreen({ route }) {
+export function TournamentDetailScreen({ navigation, route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
   const hasFullAccess = useSelector(selectAccess) === 'full';
@@ -34,11 +34,13 @@ export function TournamentDetailScreen({ route }) {
     return <MissingTournament />;
   }
 
+  const openForm = () => navigation.navigate('TournamentForm', { tournamentId });
+  const onEdit = hasFullAccess ? openForm : undefined;
   const menu = hasFullAccess ? <TournamentMenu tournament={tournament} /> : null;
   return (
     <ScrollScreen header={<ScreenHeader right={menu} />} refreshControl={refreshControl}>
       <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
-      <DeadlineCards tournament={tournament} />
+      <DeadlineCards tournament={tournament} onEdit={onEdit} />
       {hasFullAccess ? (
         <>
           <TravelSection tournament={tournament} />
@@ -51,7 +53,9 @@ export function TournamentDetailScreen({ route }) {
           message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
         />
       )}
-      {hasPainted ? <LowerSections tournament={tournament} hasFullAccess={hasFullAccess} /> : null}
+      {hasPainted ? (
+        <LowerSections onEdit={onEdit} tournament={tournament} hasFullAccess={hasFullAccess} />
+      ) : null}
     </ScrollScreen>
   );
 }

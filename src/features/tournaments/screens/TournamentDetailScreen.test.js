@@ -52,6 +52,22 @@ it('opens the tournament’s page', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith(tournament.sourceUrl);
 });
 
+it('opens the form from a deadline that is not set', async () => {
+  const { user } = await renderDetail();
+
+  await user.press(screen.getByRole('button', { name: /Add deadline/ }));
+
+  expect(await screen.findByDisplayValue(tournament.name)).toBeOnTheScreen();
+});
+
+it('opens the form to add the address that Directions needs', async () => {
+  const { user } = await renderDetail();
+
+  await user.press(screen.getByRole('button', { name: /^Add the address/ }));
+
+  expect(await screen.findByDisplayValue(tournament.name)).toBeOnTheScreen();
+});
+
 it('says so when another phone deletes the tournament', async () => {
   const { api, store } = await renderDetail();
 
@@ -66,5 +82,5 @@ it('shows a view-only member the deadlines and nothing to edit', async () => {
 
   expect(screen.getByText('Jan 14, 2020, 6:00 AM PST')).toBeOnTheScreen();
   expect(screen.queryByText('Checklist')).toBeNull();
-  expect(screen.queryByRole('button', { name: /^(Status,|Tournament options)/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Status,|Tournament options|Add )/ })).toBeNull();
 });
