@@ -4,24 +4,19 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Avatar, Badge, BadgeRow, OptionRow, Sheet } from '../../../components';
 import { selectAccess, selectActivePlayerId, setActivePlayerId } from '../../../store';
 import { spacing } from '../../../theme';
-import { getDeadlineLabel } from '../../tournaments/deadlines';
+import { useNow } from '../../../utils/clock';
+import { getDeadlineBadge } from '../../tournaments/deadlines';
 import { useFamilyToday } from '../hooks/useFamilyToday';
 import { usePlayerDeadlines } from '../hooks/usePlayerDeadlines';
 import { formatAge } from '../playerLabels';
 import { AddPlayerButton } from './AddPlayerButton';
 
-function NextDeadlineBadge({ deadline, countdown }) {
+function NextDeadlineBadge({ deadline }) {
+  const now = useNow();
   if (!deadline) {
     return <Badge label="No open deadlines" />;
   }
-  const soonTone = countdown.isSoon ? 'warning' : 'accent';
-  return (
-    <Badge
-      icon="timer-outline"
-      tone={countdown.isUrgent ? 'danger' : soonTone}
-      label={`${getDeadlineLabel(deadline.kind)} in ${countdown.text}`}
-    />
-  );
+  return <Badge icon="timer-outline" {...getDeadlineBadge(deadline.tournament, now)} />;
 }
 
 /** Mount it only while it is open. */
@@ -51,7 +46,7 @@ export function PlayerSwitcherSheet({ onClose }) {
       footer={hasFullAccess ? <AddPlayerButton variant="secondary" onPress={handleAdd} /> : null}
     >
       <View role="radiogroup" aria-label="Players" style={styles.rows}>
-        {playerDeadlines.map(({ player, deadline, countdown }) => (
+        {playerDeadlines.map(({ player, deadline }) => (
           <OptionRow
             key={player.id}
             leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
@@ -63,7 +58,7 @@ export function PlayerSwitcherSheet({ onClose }) {
             onPress={() => handleSelect(player.id)}
           >
             <BadgeRow style={styles.badges}>
-              <NextDeadlineBadge deadline={deadline} countdown={countdown} />
+              <NextDeadlineBadge deadline={deadline} />
             </BadgeRow>
           </OptionRow>
         ))}
