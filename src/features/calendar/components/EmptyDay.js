@@ -39,7 +39,7 @@ export function EmptyDay({ date }) {
 
   return (
     <>
-      <Text color="textMuted">Nothing on this day. Next on the calendar:</Text>
+      <Text color="textMuted">Nothing on this day. Next tournaments:</Text>
       <RowGroup>
         {nextTournaments.map((tournament) => (
           <EventRow
