@@ -1,6 +1,15 @@
 import { concurrently } from 'concurrently';
+import { ensureDatabase, getDatabaseUrl } from '../server/dev/database.js';
 
 const API_URL = `http://127.0.0.1:${process.env.PORT ?? 4000}`;
+
+// Checked first, so that Metro's and Vite's output does not bury the message.
+try {
+  await ensureDatabase(getDatabaseUrl());
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}
 
 console.log(`Preview and dev panel  http://127.0.0.1:5173
 API                    ${API_URL}
