@@ -97,6 +97,10 @@ select {
   font: 13px Outfit-SemiBold;
 }
 
+section > button {
+  margin: 8px 8px 0 0;
+}
+
 button {
   background: #dff23a;
   color: #111;
