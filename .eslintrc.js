@@ -48,7 +48,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**', 'server/src/domain/**'],
+      files: ['./index.js', 'src/**', 'server/src/domain/**'],
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
