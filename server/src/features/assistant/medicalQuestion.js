@@ -38,9 +38,9 @@ export function classifyMedicalMessage(text) {
   if (isMedical) {
     return 'medical';
   }
-  // An unclear report fails closed: it passes only if the classifier leans the other way.
-  const minLogOdds = hasUnclearReport(question) ? 0 : MIN_MEDICAL_LOG_ODDS;
-  return computeMedicalLogOdds(question) >= minLogOdds ? 'unclear' : null;
+  const isUnclear =
+    hasUnclearReport(question) || computeMedicalLogOdds(question) >= MIN_MEDICAL_LOG_ODDS;
+  return isUnclear ? 'unclear' : null;
 }
 
 /** True when a message may be about an injury, an illness, a medicine or mental health. */

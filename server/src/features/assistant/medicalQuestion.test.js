@@ -50,6 +50,7 @@ describe('classifyMedicalMessage', () => {
     ['He didn’t know where he was after the match', 'emergency'],
     ['He rolled it in the warm-up', 'medical'],
     ['She keeps blinking and rubbing at something', 'unclear'],
+    ['He went blank for about 20 seconds', 'unclear'],
     ['She keeps rushing and missing easy shots', null],
     ['Her ranking isn’t moving', null],
     ['He has a blister', 'medical'],
