@@ -4,6 +4,7 @@ import { createMailer } from '../src/adapters/mailer.js';
 import { createApp } from '../src/app.js';
 import { systemClock } from '../src/clock.js';
 import { createDatabase } from '../src/database/connection.js';
+import { startMealJob } from '../src/jobs/mealJob.js';
 import { MAX_CONCURRENT_SENDS, startReminderJob } from '../src/jobs/reminderJob.js';
 import { startSubscriptionJob } from '../src/jobs/subscriptionJob.js';
 import { registerShutdown, startHttpServer } from '../src/lifecycle.js';
@@ -77,6 +78,7 @@ app.use(createApp(dependencies));
 
 const reminderJob = startReminderJob(dependencies);
 const subscriptionJob = startSubscriptionJob(dependencies);
+const mealJob = startMealJob(dependencies);
 dependencies.healthChecks.push(reminderJob.isRunning, subscriptionJob.isRunning);
 
 const server = await startHttpServer(app, config);
@@ -84,7 +86,7 @@ console.log(`API listening on ${server.url}`);
 
 registerShutdown(logger, async () => {
   await server.close();
-  await Promise.all([reminderJob.stop(), subscriptionJob.stop()]);
+  await Promise.all([reminderJob.stop(), subscriptionJob.stop(), mealJob.stop()]);
   reminderMailer.close();
   mailer.close();
   await inbox.close();
