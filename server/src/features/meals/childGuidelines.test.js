@@ -4,10 +4,12 @@ import { isSuitableForChildren } from './childGuidelines.js';
 describe('isSuitableForChildren', () => {
   it.each([
     'iced coffee',
+    'a slice of coffee cake',
     'Red Bull',
     'a splash of white wine',
     '1 scoop protein powder',
     'vanilla whey protein powder',
+    'casein powder',
   ])('rejects caffeine, alcohol and supplements: %s', (ingredient) => {
     expect(isSuitableForChildren({ title: 'Snack', ingredients: [ingredient] })).toBe(false);
   });
