@@ -6,6 +6,7 @@ export {
   setUserValue,
 } from './cacheReducer';
 export { createStore } from './createStore';
+export { listRecords } from './listRecords';
 export { selectThemePreference, setThemePreference } from './preferencesSlice';
 export {
   selectIsQueueUnreadable,

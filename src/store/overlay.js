@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { COLLECTIONS } from './collections';
+import { listRecords } from './listRecords';
 import { applyUpdate } from './writes';
 
 // These three are memoized by identity, so that a record that a new write does not touch keeps its
@@ -47,7 +48,7 @@ export function applyWrites(records, writes) {
 
 /** Hides or detaches the records whose `foreignKey` is not in `parents`. */
 export function resolveOrphans(records, parents, { foreignKey, isOptional }) {
-  const orphans = Object.values(records).filter(
+  const orphans = listRecords(records).filter(
     (record) => record[foreignKey] && !parents[record[foreignKey]],
   );
   if (orphans.length === 0) {

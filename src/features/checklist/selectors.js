@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectCollection } from '../../store';
+import { listRecords, selectCollection } from '../../store';
 import { compareItems } from './checklistRules';
 
 export const selectChecklistItems = createSelector(
   [(state) => selectCollection(state, 'checklistItems'), (_state, tournamentId) => tournamentId],
   (items, tournamentId) =>
-    Object.values(items)
+    listRecords(items)
       .filter((item) => item.tournamentId === tournamentId)
       .sort(compareItems),
 );

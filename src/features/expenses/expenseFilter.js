@@ -1,4 +1,5 @@
 import { getExpenseSeason } from '../../../server/src/domain/season.js';
+import { listRecords } from '../../store';
 
 /**
  * Returns the expenses that match every given criterion, newest first.
@@ -10,7 +11,7 @@ export function filterExpenses(
   { expenses, tournaments },
   { playerId, tournamentId, season, category },
 ) {
-  return Object.values(expenses)
+  return listRecords(expenses)
     .filter(
       (expense) =>
         (!playerId || expense.playerId === playerId) &&

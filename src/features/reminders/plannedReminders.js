@@ -4,6 +4,7 @@ import {
   planCustomReminder,
   planTournamentReminders,
 } from '../../../server/src/domain/reminders';
+import { listRecords } from '../../store';
 
 /**
  * @typedef {object} ReminderRecords Collections keyed by ID, with pending writes applied.
@@ -39,16 +40,16 @@ export function listPlannedReminders(records, now) {
     plans.map((plan) => ({ plan, ...getReminderContext(records, ids) }));
 
   return [
-    ...Object.values(records.tournaments).flatMap((tournament) =>
+    ...listRecords(records.tournaments).flatMap((tournament) =>
       attachContext(planTournamentReminders(tournament, now), { tournamentId: tournament.id }),
     ),
-    ...Object.values(records.travelItems).flatMap((travelItem) =>
+    ...listRecords(records.travelItems).flatMap((travelItem) =>
       attachContext(planBookingReminders(travelItem, now), {
         tournamentId: travelItem.tournamentId,
         travelItemId: travelItem.id,
       }),
     ),
-    ...Object.values(records.reminders)
+    ...listRecords(records.reminders)
       .filter((reminder) => isActiveCustom(reminder, now))
       .flatMap((reminder) => attachContext([planCustomReminder(reminder)], reminder)),
   ].sort((left, right) => Date.parse(left.plan.fireAt) - Date.parse(right.plan.fireAt));

@@ -4,6 +4,7 @@ import {
   getStoredKey,
   isFinalSkipped,
 } from '../../../server/src/domain/reminders';
+import { listRecords } from '../../store';
 import { createNewestFirstComparator } from '../expenses/expenseFilter';
 import { getReminderContext, listPlannedReminders } from './plannedReminders';
 
@@ -43,7 +44,7 @@ function getPlanTitle({ kinds, title, isFinal }) {
 }
 
 const listSent = ({ reminders }) =>
-  Object.values(reminders).filter(({ status }) => status === 'sent');
+  listRecords(reminders).filter(({ status }) => status === 'sent');
 
 /**
  * A deadline has one row: its final reminder is listed only once the first has gone out.

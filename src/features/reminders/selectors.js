@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectCollection } from '../../store';
+import { listRecords, selectCollection } from '../../store';
 
 /** @type {(state: object) => import('./plannedReminders').ReminderRecords} */
 export const selectReminderRecords = createSelector(
@@ -16,7 +16,7 @@ export const selectReminderRecords = createSelector(
 
 const pickRecords = (records, isIncluded) =>
   Object.fromEntries(
-    Object.values(records)
+    listRecords(records)
       .filter(isIncluded)
       .map((record) => [record.id, record]),
   );

@@ -4,6 +4,7 @@ import {
   sumByCurrency,
 } from '../../../server/src/domain/season.js';
 import { ENUMS } from '../../api/generated/constants';
+import { listRecords } from '../../store';
 import { createNewestFirstComparator, filterExpenses } from '../expenses/expenseFilter';
 
 function groupExpenses(expenses, field) {
@@ -61,7 +62,7 @@ export function listSeasons({ expenses, tournaments }, extraSeasons) {
   const seasons = new Set([
     ...extraSeasons,
     ...Object.values(tournaments).map(getTournamentSeason),
-    ...Object.values(expenses).map((expense) =>
+    ...listRecords(expenses).map((expense) =>
       getExpenseSeason(expense, tournaments[expense.tournamentId]),
     ),
   ]);

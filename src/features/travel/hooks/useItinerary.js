@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectAccount, selectCollection } from '../../../store';
+import { listRecords, selectAccount, selectCollection } from '../../../store';
 import { getVenueTimezone } from '../../tournaments/location';
 import { buildItinerary } from '../itinerary';
 
@@ -11,7 +11,7 @@ export function useItinerary(tournament) {
   );
   const travelItems = useSelector((state) => selectCollection(state, 'travelItems'));
   return useMemo(
-    () => buildItinerary(Object.values(travelItems), { id, timezone }),
+    () => buildItinerary(listRecords(travelItems), { id, timezone }),
     [id, timezone, travelItems],
   );
 }
