@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, spacing } from '../theme';
@@ -24,11 +24,19 @@ const TAB_ICONS = {
   More: { active: 'dots-horizontal-circle', inactive: 'dots-horizontal-circle-outline' },
 };
 
-function Tab({ name, isActive, onPress }) {
+const Tab = memo(function TabContent({ name, routeKey, isActive, navigation }) {
   const styles = useStyles();
   const color = isActive ? 'tabActive' : 'textMuted';
   const scale = useTimedValue(isActive ? 1 : 0, durations.medium);
   const indicatorStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scale.get() }] }));
+
+  function handlePress() {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isActive && !event.defaultPrevented) {
+      navigation.navigate(name);
+    }
+  }
+
   return (
     <Touchable
       role="tab"
@@ -36,7 +44,7 @@ function Tab({ name, isActive, onPress }) {
       aria-selected={isActive}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
-      onPress={onPress}
+      onPress={handlePress}
       style={styles.tab}
     >
       <Icon
@@ -59,18 +67,11 @@ function Tab({ name, isActive, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-
-  function handlePress(route, isActive) {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isActive && !event.defaultPrevented) {
-      navigation.navigate(route.name);
-    }
-  }
 
   return (
     <View
@@ -83,7 +84,8 @@ export function TabBar({ state, navigation, insets }) {
           key={route.key}
           name={route.name}
           isActive={index === state.index}
-          onPress={() => handlePress(route, index === state.index)}
+          routeKey={route.key}
+          navigation={navigation}
         />
       ))}
     </View>

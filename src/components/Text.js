@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { fonts, typography, useTheme } from '../theme';
+import { createThemedStyles, fonts, typography } from '../theme';
 
 // Text that is already large grows less with the system's text size, as in the system's own styles.
 const MAX_FONT_SCALES = { display: 1.3, hero: 1.3, title: 1.5 };
@@ -13,14 +13,15 @@ export function Text({
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         styles[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        colorStyles[color],
+        alignStyles[align],
+        weightStyles[weight],
         isTabular && styles.tabular,
         style,
       ]}
@@ -29,4 +30,13 @@ export function Text({
   );
 }
 
+const buildStyles = (property, tokens) =>
+  Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, { [property]: value }]));
+
+const useColorStyles = createThemedStyles(({ colors }) => buildStyles('color', colors));
+const weightStyles = StyleSheet.create(buildStyles('fontFamily', fonts));
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 const styles = StyleSheet.create({ ...typography, tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { PillGroup } from '../../../components';
 import { CATEGORY_OPTIONS } from '../expenseLabels';
 
-export function CategoryField({ control }) {
+export const CategoryField = memo(function CategoryFieldContent({ control }) {
   const { field } = useController({ control, name: 'category' });
   return (
     <PillGroup
@@ -14,7 +15,7 @@ export function CategoryField({ control }) {
       style={styles.pills}
     />
   );
-}
+});
 
 // The width breaks the six pills into two rows of three.
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { SelectField } from '../../../components';
 import { createNewestFirstComparator } from '../expenseFilter';
 import { describeTournament } from '../expenseLabels';
@@ -9,7 +9,7 @@ const NO_TOURNAMENT_OPTION = {
   description: 'Lessons, gear and other season costs',
 };
 
-export function TournamentField({ control, tournaments }) {
+export const TournamentField = memo(function TournamentFieldContent({ control, tournaments }) {
   const options = useMemo(
     () => [
       NO_TOURNAMENT_OPTION,
@@ -33,4 +33,4 @@ export function TournamentField({ control, tournaments }) {
       options={options}
     />
   );
-}
+});

@@ -20,6 +20,8 @@ import { ReminderRow } from '../components/ReminderRow';
 import { listScheduledRows, listSentRows } from '../reminderRows';
 import { selectReminderRecords } from '../selectors';
 
+const ROWS_PER_SCREEN = 7;
+
 const EMPTY_TEXT = {
   scheduled: {
     title: 'No reminders coming up',
@@ -76,6 +78,7 @@ export function RemindersScreen({ navigation }) {
       <FlatList
         data={rows}
         renderItem={renderRow}
+        initialNumToRender={ROWS_PER_SCREEN}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyState {...EMPTY_TEXT[filter]} />}
         contentContainerStyle={contentStyle}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AddButton, GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
@@ -18,14 +18,15 @@ import { TournamentTotalRow } from './TournamentTotalRow';
 
 const COLLAPSED_TOURNAMENT_COUNT = 4;
 
-export function SeasonOverview({ player, season }) {
+const SeasonList = memo(function SeasonListContent({ player, season, summary }) {
   const navigation = useNavigation();
   const filter = { playerId: player.id, season };
-  const summary = useSeasonSummary(filter);
   const budget = useSelector((state) => selectBudget(state, player.id, season));
   const familyCurrency = useSelector(selectFamilyCurrency);
   const refreshControl = useRefreshControl();
   const [isExpanded, setIsExpanded] = useState(false);
+  // The rows below the chart are left out of the first frame.
+  const hasPainted = useDeferredValue(true, false);
   const hasExpenses = summary.totals.length > 0;
   const isEmpty = !hasExpenses && !budget;
   const contentStyle = useListContentStyle({ hasAddButton: !isEmpty });
@@ -79,7 +80,7 @@ export function SeasonOverview({ player, season }) {
   return (
     <>
       <SectionList
-        sections={sections}
+        sections={hasPainted ? sections : []}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
@@ -101,6 +102,11 @@ export function SeasonOverview({ player, season }) {
       <AddButton label="Add expense" onPress={() => navigation.navigate('ExpenseForm')} />
     </>
   );
+});
+
+export function SeasonOverview({ player, season }) {
+  const summary = useSeasonSummary({ playerId: player.id, season });
+  return <SeasonList player={player} season={season} summary={summary} />;
 }
 
 const styles = StyleSheet.create({

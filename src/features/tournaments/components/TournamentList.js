@@ -11,7 +11,7 @@ import { TournamentRow } from './TournamentRow';
 
 const ROWS_PER_SCREEN = 6;
 // FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
-const MOUNTED_SCREEN_COUNT = 7;
+const MOUNTED_SCREEN_COUNT = 5;
 
 const renderRow = ({ item }) => <TournamentRow tournament={item} />;
 
