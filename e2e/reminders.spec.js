@@ -1,3 +1,4 @@
+const moment = require('moment-timezone');
 const { getDateInDays, getInstantInHours, listMail } = require('./support/api');
 const { expect, test } = require('./support/fixtures');
 const {
@@ -110,10 +111,11 @@ test("a withdrawn tournament's hotel still reminds before free cancellation ends
   account,
 }) => {
   const registration = page.waitForResponse(/push-token/);
-  await launchOnTrip(page, account, { tournament: { status: 'withdrawn', timezone: 'UTC' } });
+  const { timezone } = await launchOnTrip(page, account, { tournament: { status: 'withdrawn' } });
   await registration;
 
-  await saveHotel(page, { freeCancelUntil: getInstantInHours(20).slice(0, 16) });
+  const freeCancelUntil = moment.tz(getInstantInHours(20), timezone).format('YYYY-MM-DDTHH:mm');
+  await saveHotel(page, { freeCancelUntil });
 
   await expect
     .poll(() => listDisplayed(page))
