@@ -1,4 +1,4 @@
-export const SETTINGS_KEY = 'dev:settings';
+const SETTINGS_KEY = 'dev:settings';
 
 export const DEFAULT_SETTINGS = {
   /** @type {'token' | 'none'} */
