@@ -9,6 +9,10 @@ export const COMMON_ALLERGIES = [
   'fish',
   'shellfish',
   'sesame',
+  'mustard',
+  'celery',
+  'lupin',
+  'sulphites',
 ];
 
 /** Ignores blank or repeated `text`, and stores a common allergy in its chip's spelling. */
