@@ -45,7 +45,7 @@ function DeadlineCard({ label, deadline, tournament, onEdit }) {
       {deadline ? (
         <Countdown deadline={deadline} tournament={tournament} />
       ) : (
-        <Text variant="headline" color={onEdit ? 'accentText' : 'textMuted'}>
+        <Text variant="bodyStrong" color={onEdit ? 'accentText' : 'textMuted'}>
           {onEdit ? 'Add deadline' : 'Not set'}
         </Text>
       )}
