@@ -80,8 +80,6 @@ export function createStoredObject(storage, key) {
     }
     await storage.setItem(key, JSON.stringify(manifest));
     stored = { object, manifest };
-    // The object is stored. The next write removes any chunk that this one leaves.
-    await removeUnusedChunks().catch(() => {});
   }
 
   async function removeObject() {
@@ -95,7 +93,11 @@ export function createStoredObject(storage, key) {
     write(object) {
       // redux-persist keeps mutating the object that it passes.
       const snapshot = { ...object };
-      return runSerially(() => writeObject(snapshot));
+      const result = runSerially(() => writeObject(snapshot));
+      // The caller does not wait for the removal, and the next write removes what it leaves.
+      // A failed write skips it, because the manifest in storage is then unknown.
+      runSerially(() => result.then(removeUnusedChunks)).catch(() => {});
+      return result;
     },
     remove: () => runSerially(removeObject),
   };
