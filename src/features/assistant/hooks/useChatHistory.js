@@ -13,6 +13,10 @@ export function useChatHistory(playerId) {
   const cachedPage = useSelector((state) => selectCachedPage(state, playerId));
   const [history, setHistory] = useState(cachedPage);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  // The tab can mount before its first page is cached.
+  if (history === null && cachedPage !== null) {
+    setHistory(cachedPage);
+  }
 
   const showLatestPage = useCallback((page) => {
     setHistory((current) => mergeLatestPage(current, page));
