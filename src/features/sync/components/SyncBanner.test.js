@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildExpense, buildPlayer } from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
-import { renderComponent } from '../../../../dev/jest/render';
+import { renderApp, renderComponent } from '../../../../dev/jest/render';
+import { startTestStore } from '../../../../dev/jest/startTestStore';
 import { buildCreate, pullChanges, saveWrites } from '../../../store';
 import { SyncBanner } from './SyncBanner';
 import { WaitingToSync } from './WaitingToSync';
@@ -70,4 +72,19 @@ it('reports a rejected change', async () => {
   await saveExpense();
 
   expect(screen.getByRole('alert', { name: '1 change couldn’t be saved' })).toBeOnTheScreen();
+});
+
+it('announces a rejected change once after a launch, although every tab has the banner', async () => {
+  const { api, store, device, stop } = await startTestStore({ records: { players: [player] } });
+  api.failNext('post', '/v1/expenses', createProblem(403, 'forbidden'));
+  await store.dispatch(saveWrites([buildCreate('expenses', expense)]));
+  await store.dispatch(pullChanges());
+  await stop();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await renderApp({ device });
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['1 change couldn’t be saved'],
+  ]);
 });
