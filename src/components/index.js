@@ -35,6 +35,7 @@ export { ToastHost, showToast } from './Toast';
 export { Touchable } from './Touchable';
 export { ViewOnlyState } from './ViewOnlyState';
 export { useListContentStyle } from './screenInsets';
+export { useHasPainted } from './useHasPainted';
 export { useOpenUrl } from './useOpenUrl';
 export { useShareText } from './useShareText';
 export { useTimedValue } from './useTimedValue';

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
-import { TabBar } from '../components';
+import { TabBar, useHasPainted } from '../components';
 import { selectAccess } from '../store';
 import { TABS } from './tabs';
 
@@ -11,12 +11,14 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 export function TabNavigator() {
   const initialRouteName = useSelector(selectAccess) === 'full' ? 'Tournaments' : 'Calendar';
+  // The other tabs mount once the first one is on the screen, so that opening them mounts nothing.
+  const hasPainted = useHasPainted();
   return (
     <Tab.Navigator
       initialRouteName={initialRouteName}
       backBehavior="initialRoute"
       tabBar={renderTabBar}
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={{ ...SCREEN_OPTIONS, lazy: !hasPainted }}
     >
       {TABS.map((tab) => (
         <Tab.Screen key={tab.name} {...tab} />

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
@@ -11,7 +12,12 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { StarterPrompts } from './StarterPrompts';
 
-export function Chat({ header, player, draftText, setDraftText }) {
+// In a hidden tab it would pulse until the tab is opened.
+function ChatSkeleton() {
+  return useIsFocused() ? <Skeleton style={styles.skeleton} /> : null;
+}
+
+export const Chat = memo(function ChatContent({ header, player, draftText, setDraftText }) {
   const inputRef = useRef(null);
   const isOffline = useSelector(selectIsOffline);
   const { history, hasLoadFailed, loadLatest, showLatestPage, olderCall } = useChatHistory(
@@ -41,7 +47,7 @@ export function Chat({ header, player, draftText, setDraftText }) {
       );
     }
     if (!history && !isOffline && !hasLoadFailed) {
-      return <Skeleton style={styles.skeleton} />;
+      return <ChatSkeleton />;
     }
     return (
       <StarterPrompts
@@ -91,7 +97,7 @@ export function Chat({ header, player, draftText, setDraftText }) {
       {consentSheet}
     </KeyboardAvoidingView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

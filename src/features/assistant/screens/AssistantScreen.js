@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
@@ -6,16 +6,18 @@ import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { Chat } from '../components/Chat';
 
+const HEADER = <PlayerHeader right={<ReminderBell />} />;
+
 export function AssistantScreen({ navigation }) {
   const access = useSelector(selectAccess);
-  const player = useSelector(selectActivePlayer);
+  // The switcher closes and the header changes first, and the other player's chat follows.
+  const player = useDeferredValue(useSelector(selectActivePlayer));
   // Held here, so that switching players keeps what was typed.
   const [draftText, setDraftText] = useState('');
-  const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (access !== 'full') {
     return (
-      <ScrollScreen header={header}>
+      <ScrollScreen header={HEADER}>
         <ViewOnlyState
           subject="the assistant"
           onOpenCalendar={() => navigation.navigate('Calendar')}
@@ -26,7 +28,7 @@ export function AssistantScreen({ navigation }) {
   return player ? (
     <Chat
       key={player.id}
-      header={header}
+      header={HEADER}
       player={player}
       draftText={draftText}
       setDraftText={setDraftText}

@@ -7,25 +7,29 @@ import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { summarizeSubscription } from '../../subscription/subscriptionText';
 
+function PlayerSection({ onOpenMeals }) {
+  const player = useSelector(selectActivePlayer);
+  return player ? (
+    <Section title={`For ${player.name}`}>
+      <RowGroup>
+        <ListRow
+          icon="food-apple-outline"
+          title="Meals"
+          subtitle="Before, between and after matches"
+          onPress={onOpenMeals}
+        />
+        <CollegeRow player={player} />
+      </RowGroup>
+    </Section>
+  ) : null;
+}
+
 export function MoreScreen({ navigation }) {
   const players = useSelector(selectPlayers);
-  const activePlayer = useSelector(selectActivePlayer);
   const { family } = useSelector(selectAccount);
   return (
     <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
-      {activePlayer ? (
-        <Section title={`For ${activePlayer.name}`}>
-          <RowGroup>
-            <ListRow
-              icon="food-apple-outline"
-              title="Meals"
-              subtitle="Before, between and after matches"
-              onPress={() => navigation.navigate('Meals')}
-            />
-            <CollegeRow player={activePlayer} />
-          </RowGroup>
-        </Section>
-      ) : null}
+      <PlayerSection onOpenMeals={() => navigation.navigate('Meals')} />
       <Section title="Your family">
         <RowGroup>
           <ListRow

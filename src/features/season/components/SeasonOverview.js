@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AddButton, GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
+import {
+  AddButton,
+  GroupedRow,
+  SectionHeader,
+  useHasPainted,
+  useListContentStyle,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
 import { formatRowTotals, formatTotals } from '../../expenses/expenseLabels';
@@ -26,7 +32,7 @@ const SeasonList = memo(function SeasonListContent({ player, season, summary }) 
   const refreshControl = useRefreshControl();
   const [isExpanded, setIsExpanded] = useState(false);
   // The rows below the chart are left out of the first frame.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useHasPainted();
   const hasExpenses = summary.totals.length > 0;
   const isEmpty = !hasExpenses && !budget;
   const contentStyle = useListContentStyle({ hasAddButton: !isEmpty });

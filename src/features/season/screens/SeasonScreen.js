@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Screen, ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
@@ -10,7 +11,8 @@ import { SeasonPicker } from '../components/SeasonPicker';
 
 export function SeasonScreen({ navigation, route }) {
   const isViewOnly = useSelector(selectAccess) === 'calendar';
-  const player = useSelector(selectActivePlayer);
+  // The switcher closes and the header changes first, and the other player's totals follow.
+  const player = useDeferredValue(useSelector(selectActivePlayer));
   const currentSeason = getDateParts(useToday()).year;
   const season = route.params?.season ?? currentSeason;
 
