@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, useTheme } from '../theme';
+import { useHasPainted } from './useHasPainted';
 import { useTimedValue } from './useTimedValue';
 
 /** `progress` is clamped to the range 0 to 1. */
@@ -8,7 +9,9 @@ export function ProgressBar({ progress, label, color = 'accentText', style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
-  const animatedPercent = useTimedValue(percent, durations.long, 0);
+  // The bar starts to grow once the rest of its screen is mounted.
+  const hasPainted = useHasPainted();
+  const animatedPercent = useTimedValue(hasPainted ? percent : 0, durations.long);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
   return (
     <View

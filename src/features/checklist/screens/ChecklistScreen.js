@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
@@ -8,6 +9,7 @@ import {
   Section,
   SummaryCard,
   Text,
+  useHasPainted,
 } from '../../../components';
 import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
@@ -60,11 +62,12 @@ function CategorySection({ tournamentId, category, onAdd }) {
   );
 }
 
-export function ChecklistScreen({ navigation, route }) {
-  const { tournamentId } = route.params;
-  const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
-  if (!tournament) {
-    return <MissingTournament />;
+/** Mounted after the first frame, so that the screen starts to slide in at once. */
+function Sections({ tournamentId }) {
+  const navigation = useNavigation();
+  const hasPainted = useHasPainted();
+  if (!hasPainted) {
+    return null;
   }
 
   function openItemForm(category) {
@@ -73,11 +76,7 @@ export function ChecklistScreen({ navigation, route }) {
   }
 
   return (
-    <ScrollScreen header={<ScreenHeader title="Checklist" />} onScrollBeginDrag={closeSwipedRow}>
-      <SummaryCard>
-        <Text variant="bodyStrong">{tournament.name}</Text>
-        <DoneCount tournamentId={tournamentId} />
-      </SummaryCard>
+    <>
       {CATEGORIES.map((category) => (
         <CategorySection
           key={category}
@@ -90,6 +89,24 @@ export function ChecklistScreen({ navigation, route }) {
         Swipe an item to the left to delete it.
       </Text>
       <KeptItemsSection />
+    </>
+  );
+}
+
+export function ChecklistScreen({ route }) {
+  const { tournamentId } = route.params;
+  const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
+  if (!tournament) {
+    return <MissingTournament />;
+  }
+
+  return (
+    <ScrollScreen header={<ScreenHeader title="Checklist" />} onScrollBeginDrag={closeSwipedRow}>
+      <SummaryCard>
+        <Text variant="bodyStrong">{tournament.name}</Text>
+        <DoneCount tournamentId={tournamentId} />
+      </SummaryCard>
+      <Sections tournamentId={tournamentId} />
     </ScrollScreen>
   );
 }

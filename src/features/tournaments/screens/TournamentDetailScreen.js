@@ -1,6 +1,5 @@
-import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
-import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
+import { Banner, ScreenHeader, ScrollScreen, useHasPainted } from '../../../components';
 import { selectAccess, selectRecord } from '../../../store';
 import { ChecklistSection } from '../../checklist/components/ChecklistSection';
 import { TournamentExpenses } from '../../expenses/components/TournamentExpenses';
@@ -13,10 +12,27 @@ import { MissingTournament } from '../components/MissingTournament';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
 
-function LowerSections({ tournament, hasFullAccess, onEdit }) {
+/** Mounted after the first frame, so that the screen starts to slide in at once. */
+function Sections({ tournament, hasFullAccess, onEdit }) {
+  const hasPainted = useHasPainted();
+  if (!hasPainted) {
+    return null;
+  }
   return (
     <>
-      {hasFullAccess ? <TournamentExpenses tournamentId={tournament.id} /> : null}
+      {hasFullAccess ? (
+        <>
+          <TravelSection tournament={tournament} />
+          <ChecklistSection tournament={tournament} />
+          <TournamentExpenses tournamentId={tournament.id} />
+        </>
+      ) : (
+        <Banner
+          icon="lock-outline"
+          title="View only"
+          message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
+        />
+      )}
       <TournamentReminders tournament={tournament} />
       <DetailsSection tournament={tournament} onEdit={onEdit} />
     </>
@@ -28,8 +44,6 @@ export function TournamentDetailScreen({ navigation, route }) {
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const refreshControl = useRefreshControl();
-  // The sections below the first screenful are left out of the first frame.
-  const hasPainted = useDeferredValue(true, false);
   if (!tournament) {
     return <MissingTournament />;
   }
@@ -41,21 +55,7 @@ export function TournamentDetailScreen({ navigation, route }) {
     <ScrollScreen header={<ScreenHeader right={menu} />} refreshControl={refreshControl}>
       <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
       <DeadlineCards tournament={tournament} onEdit={onEdit} />
-      {hasFullAccess ? (
-        <>
-          <TravelSection tournament={tournament} />
-          <ChecklistSection tournament={tournament} />
-        </>
-      ) : (
-        <Banner
-          icon="lock-outline"
-          title="View only"
-          message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
-        />
-      )}
-      {hasPainted ? (
-        <LowerSections onEdit={onEdit} tournament={tournament} hasFullAccess={hasFullAccess} />
-      ) : null}
+      <Sections tournament={tournament} hasFullAccess={hasFullAccess} onEdit={onEdit} />
     </ScrollScreen>
   );
 }
