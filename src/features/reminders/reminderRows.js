@@ -46,6 +46,8 @@ function getPlanTitle({ kinds, title, isFinal }) {
 const listSent = ({ reminders }) =>
   listRecords(reminders).filter(({ status }) => status === 'sent');
 
+export const countSentRows = (records) => listSent(records).length;
+
 /**
  * A deadline has one row: its final reminder is listed only once the first has gone out.
  *

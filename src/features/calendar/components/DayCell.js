@@ -29,6 +29,7 @@ export const DayCell = memo(function DayCellContent({
   onSelect,
 }) {
   const styles = useStyles();
+  const hasMarks = day.lanes.some(Boolean) || day.deadlines.length > 0;
   return (
     <Touchable
       aria-label={describeDay(day, { players, isToday, hasConflict })}
@@ -41,7 +42,7 @@ export const DayCell = memo(function DayCellContent({
           {getDateParts(day.date).day}
         </Text>
       </View>
-      <DayMarks day={day} players={players} />
+      {hasMarks ? <DayMarks day={day} players={players} /> : null}
       {hasConflict ? (
         <View style={styles.conflict}>
           <Icon name="alert" size={12} color="warning" />

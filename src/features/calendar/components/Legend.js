@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Text } from '../../../components';
@@ -17,7 +18,7 @@ function LegendItem({ label, children }) {
 }
 
 /** Hidden from screen readers: each day's label already names its players. */
-export function Legend() {
+export const Legend = memo(function LegendContent() {
   const players = useSelector(selectPlayers);
   return (
     <View aria-hidden style={styles.legend}>
@@ -33,7 +34,7 @@ export function Legend() {
       </LegendItem>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -15,7 +15,7 @@ import { Legend } from './Legend';
 // Below this height, tighter rows keep the top of the day's list on the screen.
 const MIN_TALL_SCREEN_HEIGHT = 760;
 
-function WeekdayInitials({ firstWeekday }) {
+const WeekdayInitials = memo(function WeekdayInitialsContent({ firstWeekday }) {
   return (
     <View aria-hidden style={styles.row}>
       {listWeekdayNames(firstWeekday).map((name) => (
@@ -25,7 +25,7 @@ function WeekdayInitials({ firstWeekday }) {
       ))}
     </View>
   );
-}
+});
 
 export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, onStep }) {
   const players = useSelector((state) => selectCollection(state, 'players'));

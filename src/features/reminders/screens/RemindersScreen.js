@@ -17,7 +17,7 @@ import { useNow } from '../../../utils/clock';
 import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { PermissionBanner } from '../components/PermissionBanner';
 import { ReminderRow } from '../components/ReminderRow';
-import { listScheduledRows, listSentRows } from '../reminderRows';
+import { countSentRows, listScheduledRows, listSentRows } from '../reminderRows';
 import { selectReminderRecords } from '../selectors';
 
 const ROWS_PER_SCREEN = 7;
@@ -41,8 +41,10 @@ export function RemindersScreen({ navigation }) {
   const contentStyle = useListContentStyle({ hasAddButton });
 
   const scheduledRows = useMemo(() => listScheduledRows(records, now), [now, records]);
-  const sentRows = useMemo(() => listSentRows(records), [records]);
-  const rows = filter === 'scheduled' ? scheduledRows : sentRows;
+  const rows = useMemo(
+    () => (filter === 'scheduled' ? scheduledRows : listSentRows(records)),
+    [filter, records, scheduledRows],
+  );
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -61,7 +63,7 @@ export function RemindersScreen({ navigation }) {
         onChange={setFilter}
         options={[
           { value: 'scheduled', label: `Scheduled ${scheduledRows.length}` },
-          { value: 'sent', label: `Sent ${sentRows.length}` },
+          { value: 'sent', label: `Sent ${countSentRows(records)}` },
         ]}
       />
     </View>

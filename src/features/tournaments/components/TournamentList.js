@@ -9,7 +9,7 @@ import { ListFilters } from './ListFilters';
 import { NextDeadlineCard } from './NextDeadlineCard';
 import { TournamentRow } from './TournamentRow';
 
-const ROWS_PER_SCREEN = 6;
+const ROWS_PER_SCREEN = 5;
 // FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
 const MOUNTED_SCREEN_COUNT = 5;
 
