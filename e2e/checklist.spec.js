@@ -1,3 +1,4 @@
+const { randomUUID } = require('node:crypto');
 const { expect, test } = require('./support/fixtures');
 const { launchApp } = require('./support/phone');
 const { addChecklistItem, openChecklist, swipeItem } = require('./support/checklist');
@@ -63,4 +64,19 @@ test('adding an item closes a swiped one', async ({ page, account }) => {
   await addChecklistItem(page, 'Sun hat');
 
   await expect(getItem(page, 'Car booked')).toBeEnabled();
+});
+
+test('the last item of a long checklist can be checked', async ({ page, account }) => {
+  const checklistItems = Array.from({ length: 100 }, (_, sortOrder) => ({
+    id: randomUUID(),
+    category: 'equipment',
+    label: `Item ${sortOrder + 1}`,
+    sortOrder,
+  }));
+  await launchOnTournament(page, account, { checklistItems });
+  await openChecklist(page);
+
+  await getItem(page, /Item 100/).click();
+
+  await expect(getItem(page, /Item 100/)).toBeChecked();
 });

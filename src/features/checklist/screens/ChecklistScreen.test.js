@@ -110,3 +110,13 @@ it('stops keeping an item that this checklist does not have', async () => {
 
   await waitFor(() => expect(api.list('checklistTemplates')).toEqual([]));
 });
+
+it('mounts only the first rows of a long checklist', async () => {
+  const checklistItems = Array.from({ length: 100 }, (_, sortOrder) =>
+    buildChecklistItem({ tournamentId: tournament.id, label: `Item ${sortOrder}`, sortOrder }),
+  );
+
+  await renderChecklist({ checklistItems });
+
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(20);
+});

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import {
+  closeSwipedRow,
+  GroupedRow,
+  SectionHeader,
+  Text,
+  useHasPainted,
+  useListContentStyle,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { CATEGORIES, CATEGORY_LABELS } from '../checklistRules';
+import { selectChecklistItems } from '../selectors';
+import { ChecklistRow } from './ChecklistRow';
+import { KeptItemsSection } from './KeptItemsSection';
+
+// The default checklist: 11 rows, and a header and a footer for each of 4 categories.
+const INITIAL_CELL_COUNT = 19;
+
+// IDs, so that checking an item renders only its own row.
+const selectSections = (state, tournamentId) =>
+  CATEGORIES.map((category) => ({
+    key: category,
+    data: selectChecklistItems(state, tournamentId)
+      .filter((item) => item.category === category)
+      .map(({ id }) => id),
+  }));
+
+const hasSameIds = (firstSections, secondSections) =>
+  firstSections.every(({ data }, index) => shallowEqual(data, secondSections[index].data));
+
+const renderRow = ({ item: id, index, section }) => (
+  <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
+    <ChecklistRow id={id} />
+  </GroupedRow>
+);
+
+const renderEmptyNote = ({ section }) =>
+  section.data.length === 0 ? (
+    <Text variant="secondary" color="textMuted">
+      Nothing here. Add what you need.
+    </Text>
+  ) : null;
+
+function CategoryHeader({ tournamentId, category }) {
+  const navigation = useNavigation();
+  const title = CATEGORY_LABELS[category];
+
+  function openItemForm() {
+    closeSwipedRow();
+    navigation.navigate('ChecklistItemForm', { tournamentId, category });
+  }
+
+  return (
+    <SectionHeader
+      title={title}
+      action={{ label: 'Add', 'aria-label': `Add to ${title}`, onPress: openItemForm }}
+      style={styles.categoryHeader}
+    />
+  );
+}
+
+function Footer() {
+  return (
+    <View style={styles.footer}>
+      <Text variant="secondary" color="textMuted" align="center">
+        Swipe an item to the left to delete it.
+      </Text>
+      <KeptItemsSection />
+    </View>
+  );
+}
+
+export function ChecklistList({ tournamentId, header }) {
+  const sections = useSelector((state) => selectSections(state, tournamentId), hasSameIds);
+  const contentStyle = useListContentStyle();
+  // The rows mount after the first frame, so that the screen starts to slide in at once.
+  const hasPainted = useHasPainted();
+  return (
+    <SectionList
+      sections={hasPainted ? sections : []}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      keyExtractor={(id) => id}
+      renderItem={renderRow}
+      renderSectionHeader={({ section }) => (
+        <CategoryHeader tournamentId={tournamentId} category={section.key} />
+      )}
+      renderSectionFooter={renderEmptyNote}
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasPainted ? Footer : null}
+      contentContainerStyle={contentStyle}
+      onScrollBeginDrag={closeSwipedRow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  categoryHeader: { marginTop: spacing.xs },
+  footer: { gap: spacing.md, marginTop: spacing.md },
+});
