@@ -1,8 +1,15 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { Input } from '../Input';
 import { Field } from './Field';
 
-export function TextField({ control, name, label, hint, ...inputProps }) {
+export const TextField = memo(function TextFieldContent({
+  control,
+  name,
+  label,
+  hint,
+  ...inputProps
+}) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -18,4 +25,4 @@ export function TextField({ control, name, label, hint, ...inputProps }) {
       />
     </Field>
   );
-}
+});

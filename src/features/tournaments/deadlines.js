@@ -15,7 +15,7 @@ export const isActive = ({ status }) => !INACTIVE_STATUSES.includes(status);
  * @param {number} now Epoch milliseconds.
  * @returns {{kind: 'entry' | 'withdrawal', at: string} | null}
  */
-export function getNextDeadline({ status, entryDeadline, withdrawalDeadline }, now) {
+function getNextDeadline({ status, entryDeadline, withdrawalDeadline }, now) {
   if (!isActive({ status })) {
     return null;
   }

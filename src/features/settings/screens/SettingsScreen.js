@@ -6,6 +6,7 @@ import {
   ScreenHeader,
   ScrollScreen,
   Section,
+  useHasPainted,
 } from '../../../components';
 import { selectAccount, selectPlayers } from '../../../store';
 import { FamilyRow } from '../../family/components/FamilyRow';
@@ -17,10 +18,34 @@ import { PrivacySettings } from '../components/PrivacySettings';
 import { ReminderSettings } from '../components/ReminderSettings';
 import { ThemeSettings } from '../components/ThemeSettings';
 
+/** Below the first screenful, so they mount after the first frame. */
+function LowerSections({ account }) {
+  const { user, family, access } = account;
+  const hasPainted = useHasPainted();
+  if (!hasPainted) {
+    return null;
+  }
+  return (
+    <>
+      {access === 'full' ? (
+        <>
+          <FamilySettings family={family} />
+          <Section title="Spreadsheets">
+            <SpreadsheetRows />
+          </Section>
+        </>
+      ) : null}
+      {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
+      <AccountActions account={account} />
+      <LegalLinks />
+    </>
+  );
+}
+
 export function SettingsScreen({ navigation }) {
   const account = useSelector(selectAccount);
   const hasPlayers = useSelector(selectPlayers).length > 0;
-  const { user, family, members, access } = account;
+  const { user, members } = account;
   const memberIndex = members.findIndex(({ userId }) => userId === user.id);
 
   return (
@@ -38,17 +63,7 @@ export function SettingsScreen({ navigation }) {
       </RowGroup>
       <ReminderSettings account={account} />
       <ThemeSettings />
-      {access === 'full' ? (
-        <>
-          <FamilySettings family={family} />
-          <Section title="Spreadsheets">
-            <SpreadsheetRows />
-          </Section>
-        </>
-      ) : null}
-      {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
-      <AccountActions account={account} />
-      <LegalLinks />
+      <LowerSections account={account} />
     </ScrollScreen>
   );
 }
