@@ -2,6 +2,7 @@ import { Socket } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
 import pg from 'pg';
+import { convertRows, toSnakeCase } from './identifiers.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 20_000;
@@ -14,27 +15,8 @@ types.setTypeParser(DATE, (text) => text);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 
-function toSnakeCase(identifier) {
-  return identifier.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
-
-function toCamelCase(identifier) {
-  return identifier.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
-}
-
 function isRow(value) {
   return value?.constructor === Object;
-}
-
-function convertRows(rows) {
-  const keys = Object.keys(rows[0]).map((column) => [column, toCamelCase(column)]);
-  return rows.map((row) => {
-    const converted = {};
-    for (const [column, field] of keys) {
-      converted[field] = row[column];
-    }
-    return converted;
-  });
 }
 
 function convertResult(result) {

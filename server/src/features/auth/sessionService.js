@@ -1,10 +1,24 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { quoteColumns } from '../../database/identifiers.js';
+import { runStatement } from '../../database/preparedStatement.js';
 import { getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from '../account/accountQueries.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
+
+const FIND_SESSION = {
+  name: 'find_session',
+  sql: `
+    SELECT sessions.id AS session_id, sessions.expires_at, sessions.user_id, has_ai_consent, role,
+      (SELECT epoch FROM database_epoch LIMIT 1), ${quoteColumns(FAMILY_FIELDS)}
+    FROM sessions
+    JOIN users ON users.id = sessions.user_id
+    JOIN memberships ON memberships.user_id = sessions.user_id
+    JOIN families ON families.id = memberships.family_id
+    WHERE token_hash = :tokenHash AND sessions.expires_at > :now`,
+};
 
 function hashToken(token) {
   return createHash('sha256').update(token).digest('base64url');
@@ -24,22 +38,7 @@ export async function createSession(trx, userId, now) {
 /** The query also reads everything that a sync cursor holds, so an unchanged pull needs no other. */
 export async function authenticateSession({ db, clock }, token) {
   const now = clock.now();
-  const row = await db('sessions')
-    .join('users', 'users.id', 'sessions.userId')
-    .join('memberships', 'memberships.userId', 'sessions.userId')
-    .join('families', 'families.id', 'memberships.familyId')
-    .where({ tokenHash: hashToken(token) })
-    .where('sessions.expiresAt', '>', now)
-    .first(
-      { sessionId: 'sessions.id', epoch: db('databaseEpoch').first('epoch') },
-      'sessions.expiresAt',
-      'sessions.userId',
-      'hasAiConsent',
-      'role',
-      ...FAMILY_FIELDS,
-    )
-    // A name makes it a prepared statement: planning the joins costs far more than running them.
-    .options({ name: 'authenticate_session' });
+  const [row] = await runStatement(db, FIND_SESSION, { tokenHash: hashToken(token), now });
   if (!row) {
     return undefined;
   }

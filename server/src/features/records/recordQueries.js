@@ -1,8 +1,7 @@
+import { quoteColumns, quoteIdentifier, toSnakeCase } from '../../database/identifiers.js';
+import { runStatement } from '../../database/preparedStatement.js';
 import { Problem } from '../../problem.js';
 import { selectReadable } from '../access/policy.js';
-
-// PostgreSQL accepts 65,535 bound values per statement.
-const INSERT_BATCH_SIZE = 1000;
 
 export function createNotFoundProblem(collection, id) {
   return new Problem(404, 'not_found', `${collection} has no record with id ${id}`);
@@ -28,43 +27,27 @@ export async function getRecord(trx, resource, familyId, id) {
   return record;
 }
 
-export async function countRecords({ trx, family }, resource) {
-  const { count } = await trx(resource.collection).where({ familyId: family.id }).count().first();
-  return count;
-}
-
 export async function hasTombstone({ trx, family }, { collection }, id) {
   return Boolean(await trx('tombstones').where({ familyId: family.id, collection, id }).first());
 }
 
-/** Returns each record's parent rows by referencing field. A parent outside the family is a 404. */
-export async function loadParents({ trx, family }, resource, records) {
-  const parentsByIndex = records.map(() => ({}));
-  for (const [field, collection] of Object.entries(resource.parents)) {
-    const ids = [...new Set(records.map((record) => record[field]).filter(Boolean))];
-    const rows =
-      ids.length > 0 ? await trx(collection).where({ familyId: family.id }).whereIn('id', ids) : [];
-    const rowsById = new Map(rows.map((row) => [row.id, row]));
-    const missingId = ids.find((id) => !rowsById.has(id));
-    if (missingId) {
-      throw createNotFoundProblem(collection, missingId);
-    }
-    records.forEach((record, index) => {
-      parentsByIndex[index][field] = rowsById.get(record[field]);
-    });
-  }
-  return parentsByIndex;
-}
+// PostgreSQL rejects an unpaired surrogate in JSON. Imported and generated text can hold one.
+const replaceUnpairedSurrogates = (_key, value) =>
+  typeof value === 'string' ? value.toWellFormed() : value;
 
-/** knex's `batchInsert` would add a timer and a savepoint to every write. */
-export async function insertRows({ trx, family }, resource, records) {
-  const rows = records.map((record) => ({ ...record, familyId: family.id }));
-  const storedRecords = [];
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(index, index + INSERT_BATCH_SIZE);
-    storedRecords.push(...(await trx(resource.collection).insert(batch, resource.fields)));
-  }
-  return storedRecords;
+/** The rows are bound as one JSON array, so that one prepared statement inserts any number. */
+export function insertRows({ trx, family }, { collection, fields }, records) {
+  const table = quoteIdentifier(collection);
+  const columns = quoteColumns(fields);
+  const sql = `
+    INSERT INTO ${table} (family_id, ${columns})
+    SELECT :familyId, ${columns} FROM json_populate_recordset(NULL::${table}, :rows)
+    RETURNING ${columns}`;
+  const rows = records.map((record) =>
+    Object.fromEntries(fields.map((field) => [toSnakeCase(field), record[field]])),
+  );
+  const bindings = { familyId: family.id, rows: JSON.stringify(rows, replaceUnpairedSurrogates) };
+  return runStatement(trx, { name: `insert_${collection}`, sql }, bindings);
 }
 
 export async function updateRow({ trx, family }, resource, { id, ...fields }) {

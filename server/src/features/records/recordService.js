@@ -1,16 +1,15 @@
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { assertValid, Problem } from '../../problem.js';
 import {
-  countRecords,
   createNotFoundProblem,
   deleteRow,
   findRecord,
   getRecord,
   hasTombstone,
   insertRows,
-  loadParents,
   updateRow,
 } from './recordQueries.js';
+import { loadParents, loadParentsAndCount } from './parentQueries.js';
 
 /** Keeps the resource's fields and trims their text. */
 function pickFields(resource, values) {
@@ -34,9 +33,8 @@ function prepareRecord(resource, values, context) {
   return record;
 }
 
-async function assertWithinLimit(write, resource, addedCount) {
-  const { collection, limit } = resource;
-  if (limit !== undefined && (await countRecords(write, resource)) + addedCount > limit) {
+function assertWithinLimit({ collection, limit }, recordCount) {
+  if (limit !== undefined && recordCount > limit) {
     const detail = `A family must not have more than ${limit} ${collection}`;
     throw new Problem(422, 'limit_exceeded', detail, { limit });
   }
@@ -55,11 +53,11 @@ export async function createRecords(write, resource, inputs) {
   }
   const defaults = resource.getDefaults(write);
   const candidates = inputs.map((input) => pickFields(resource, { ...defaults, ...input }));
-  const parentsByIndex = await loadParents(write, resource, candidates);
+  const { parentsByIndex, recordCount } = await loadParentsAndCount(write, resource, candidates);
   const records = candidates.map((values, index) =>
     prepareRecord(resource, values, { write, parents: parentsByIndex[index] }),
   );
-  await assertWithinLimit(write, resource, records.length);
+  assertWithinLimit(resource, recordCount + records.length);
   const stored = await insertRows(write, resource, records);
   const changes = stored.map((record, index) => ({ record, input: inputs[index] }));
   await runHooks(resource.afterSave, write, changes);
@@ -77,7 +75,7 @@ export async function createRecord(write, resource, input) {
 export async function updateRecord(write, resource, id, patch) {
   const previous = await getRecord(write.trx, resource, write.family.id, id);
   const merged = pickFields(resource, resource.applyPatch(previous, patch));
-  const [parents] = await loadParents(write, resource, [merged]);
+  const parents = await loadParents(write, resource, merged);
   assertValid(validateImmutableFields(resource, merged, previous));
   const prepared = prepareRecord(resource, merged, { write, parents, previous });
   const record = await updateRow(write, resource, prepared);

@@ -60,7 +60,7 @@ it('enforces the record limit under parallel creates, and names it', async () =>
   expect(problems).toMatchObject([{ status: 422, code: 'limit_exceeded', limit: 12 }]);
 });
 
-it('creates more records in bulk than one statement can bind', async () => {
+it('returns the records of a bulk create in the order of their inputs', async () => {
   const inputs = Array.from({ length: 1100 }, () => buildTournament({ playerId: player.id }));
 
   const records = await writeFamily(server.dependencies, owner.familyId, (write) =>
@@ -68,6 +68,16 @@ it('creates more records in bulk than one statement can bind', async () => {
   );
 
   expect(records.map(({ id }) => id)).toEqual(inputs.map(({ id }) => id));
+});
+
+it('stores an unpaired surrogate as the replacement character', async () => {
+  const input = buildTournament({ playerId: player.id, name: 'Open \ud83c' });
+
+  const [record] = await writeFamily(server.dependencies, owner.familyId, (write) =>
+    createRecords(write, tournamentResource, [input]),
+  );
+
+  expect(record.name).toBe('Open \ufffd');
 });
 
 describe('a record with a natural key', () => {

@@ -17,7 +17,8 @@
  * @property {(record: object, context: { write, parents, previous }) => object} [normalize]
  *   Returns the record in its stored form. Runs before `validate`.
  * @property {(record: object, context: { write, parents, previous }) => object[]} [validate]
- *   Returns field errors. `parents` holds the parent rows by referencing field.
+ *   Returns field errors. `parents` holds the parent rows by referencing field, with instants in
+ *   PostgreSQL's JSON format, which has an offset instead of `Z`.
  * @property {Array<(write: object, changes: { record, previous, input }[]) => Promise<void>>} [afterSave]
  *   Run in the write's transaction. `previous` is undefined for a created record.
  * @property {Array<(write: object, record: object) => Promise<void>>} [beforeDelete]

@@ -1,3 +1,5 @@
+import { quoteColumns } from '../../database/identifiers.js';
+import { runStatement } from '../../database/preparedStatement.js';
 import { Problem } from '../../problem.js';
 import { assertPermission, getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from '../account/accountQueries.js';
@@ -10,26 +12,35 @@ import { FAMILY_FIELDS } from '../account/accountQueries.js';
  * @property {{ userId: string, role: string, access: string }} [actor] Absent in jobs.
  */
 
+const INCREMENT_REVISION = {
+  name: 'increment_revision',
+  sql: `
+    UPDATE families SET revision = revision + 1 WHERE id = :familyId
+    RETURNING ${quoteColumns(FAMILY_FIELDS)}`,
+};
+
+// Not part of INCREMENT_REVISION: a statement that waits for the lock keeps its earlier snapshot,
+// and would miss a change of membership that was committed in the meantime.
+const READ_MEMBERSHIP_AND_RECORD_KEY = {
+  name: 'read_membership_and_record_key',
+  sql: `
+    WITH membership AS (
+      SELECT user_id, family_id, role FROM memberships WHERE user_id = :userId
+    ), new_key AS (
+      INSERT INTO idempotency_keys (user_id, key)
+      SELECT user_id, :key::text FROM membership WHERE :key::text IS NOT NULL
+      ON CONFLICT DO NOTHING RETURNING key
+    )
+    SELECT family_id, role, EXISTS (SELECT FROM new_key) AS is_key_new FROM membership`,
+};
+
 /** Thrown to roll back the revision increment of a repeated write. */
 class RepeatedWriteError extends Error {}
 
 /** The row lock serializes a family's writes, so revisions are committed in ascending order. */
 async function incrementRevision(trx, familyId) {
-  const [family] = await trx('families')
-    .where({ id: familyId })
-    .increment('revision')
-    .returning(FAMILY_FIELDS);
+  const [family] = await runStatement(trx, INCREMENT_REVISION, { familyId });
   return family;
-}
-
-async function recordIdempotencyKey(trx, userId, key) {
-  const inserted = await trx('idempotencyKeys')
-    .insert({ userId, key }, ['key'])
-    .onConflict()
-    .ignore();
-  if (inserted.length === 0) {
-    throw new RepeatedWriteError();
-  }
 }
 
 /**
@@ -51,12 +62,15 @@ export async function writeAsUser({ db, clock }, auth, options, work) {
 
   async function runTransaction(trx) {
     const family = await incrementRevision(trx, auth.family.id);
-    const membership = await trx('memberships').where({ userId }).first('familyId', 'role');
+    const [membership] = await runStatement(trx, READ_MEMBERSHIP_AND_RECORD_KEY, {
+      userId,
+      key: idempotencyKey || null,
+    });
     if (!membership) {
       throw new Problem(401, 'unauthorized', 'The user no longer exists');
     }
-    if (idempotencyKey) {
-      await recordIdempotencyKey(trx, userId, idempotencyKey);
+    if (idempotencyKey && !membership.isKeyNew) {
+      throw new RepeatedWriteError();
     }
     if (membership.familyId !== familyId || family?.id !== familyId) {
       throw new Problem(409, 'family_changed', `The user is not a member of family ${familyId}`);

@@ -1,0 +1,15 @@
+import { convertRows } from './identifiers.js';
+
+/**
+ * Runs raw SQL that each connection parses and plans once, and resolves with camelCase rows.
+ * `name` must identify `sql`. The result's columns must be listed: PostgreSQL rejects a prepared
+ * `SELECT *` after a migration has added a column.
+ *
+ * @param {import('knex').Knex} db The pool or a transaction.
+ * @param {{ name: string, sql: string }} statement
+ * @param {object} bindings The value of each `:parameter` in `sql`.
+ */
+export async function runStatement(db, { name, sql }, bindings) {
+  const { rows } = await db.raw(sql, bindings).options({ name });
+  return convertRows(rows);
+}
