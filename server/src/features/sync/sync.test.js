@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildPlayer, buildTournament } from '../../../test/builders.js';
 import { countQueries } from '../../../test/countQueries.js';
+import { interruptWrite } from '../../../test/interruptWrite.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 
 const server = useTestServer();
@@ -138,6 +139,19 @@ describe('a write with an Idempotency-Key', () => {
 
     expect((await rename(member, 'May', 'key')).status).toBe(204);
   });
+});
+
+it('rejects a write whose membership was deleted while it waited for the lock', async () => {
+  const member = await server.addMember(owner);
+  await server.setSubscription(owner, '2027-02-01T00:00:00Z');
+
+  const response = await interruptWrite(
+    server.db,
+    () => member.post('/v1/players', buildPlayer()),
+    () => server.db('memberships').where({ userId: member.userId }).delete(),
+  );
+
+  expect(response.status).toBe(401);
 });
 
 it('rejects a write that was queued for another family', async () => {
