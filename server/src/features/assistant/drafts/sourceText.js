@@ -1,4 +1,4 @@
-import { en } from 'chrono-node';
+import * as en from 'chrono-node/en';
 import { DateTime } from 'luxon';
 import { addDays, isCalendarDate } from '../../../domain/dates.js';
 import { findMentions } from '../time/mentions.js';
