@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 import {
   Avatar,
+  Deferred,
   ListRow,
   RowGroup,
   ScreenHeader,
   ScrollScreen,
   Section,
-  useHasPainted,
 } from '../../../components';
 import { selectAccount, selectPlayers } from '../../../store';
 import { FamilyRow } from '../../family/components/FamilyRow';
@@ -18,34 +18,10 @@ import { PrivacySettings } from '../components/PrivacySettings';
 import { ReminderSettings } from '../components/ReminderSettings';
 import { ThemeSettings } from '../components/ThemeSettings';
 
-/** Below the first screenful, so they mount after the first frame. */
-function LowerSections({ account }) {
-  const { user, family, access } = account;
-  const hasPainted = useHasPainted();
-  if (!hasPainted) {
-    return null;
-  }
-  return (
-    <>
-      {access === 'full' ? (
-        <>
-          <FamilySettings family={family} />
-          <Section title="Spreadsheets">
-            <SpreadsheetRows />
-          </Section>
-        </>
-      ) : null}
-      {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
-      <AccountActions account={account} />
-      <LegalLinks />
-    </>
-  );
-}
-
 export function SettingsScreen({ navigation }) {
   const account = useSelector(selectAccount);
   const hasPlayers = useSelector(selectPlayers).length > 0;
-  const { user, members } = account;
+  const { user, family, members, access } = account;
   const memberIndex = members.findIndex(({ userId }) => userId === user.id);
 
   return (
@@ -63,7 +39,19 @@ export function SettingsScreen({ navigation }) {
       </RowGroup>
       <ReminderSettings account={account} />
       <ThemeSettings />
-      <LowerSections account={account} />
+      <Deferred>
+        {access === 'full' ? (
+          <>
+            <FamilySettings family={family} />
+            <Section title="Spreadsheets">
+              <SpreadsheetRows />
+            </Section>
+          </>
+        ) : null}
+        {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
+        <AccountActions account={account} />
+        <LegalLinks />
+      </Deferred>
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Banner, ScreenHeader, ScrollScreen, useHasPainted } from '../../../components';
+import { Banner, Deferred, ScreenHeader, ScrollScreen } from '../../../components';
 import { selectAccess, selectRecord } from '../../../store';
 import { ChecklistSection } from '../../checklist/components/ChecklistSection';
 import { TournamentExpenses } from '../../expenses/components/TournamentExpenses';
@@ -12,19 +12,13 @@ import { MissingTournament } from '../components/MissingTournament';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
 
-/** Mounted after the first frame, so that the screen starts to slide in at once. */
 function Sections({ tournament, hasFullAccess, onEdit }) {
-  const hasPainted = useHasPainted();
-  if (!hasPainted) {
-    return null;
-  }
   return (
     <>
       {hasFullAccess ? (
         <>
           <TravelSection tournament={tournament} />
           <ChecklistSection tournament={tournament} />
-          <TournamentExpenses tournamentId={tournament.id} />
         </>
       ) : (
         <Banner
@@ -33,8 +27,12 @@ function Sections({ tournament, hasFullAccess, onEdit }) {
           message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
         />
       )}
-      <TournamentReminders tournament={tournament} />
-      <DetailsSection tournament={tournament} onEdit={onEdit} />
+      {/* Usually below the first screenful. */}
+      <Deferred>
+        {hasFullAccess ? <TournamentExpenses tournamentId={tournament.id} /> : null}
+        <TournamentReminders tournament={tournament} />
+        <DetailsSection tournament={tournament} onEdit={onEdit} />
+      </Deferred>
     </>
   );
 }
@@ -55,7 +53,10 @@ export function TournamentDetailScreen({ navigation, route }) {
     <ScrollScreen header={<ScreenHeader right={menu} />} refreshControl={refreshControl}>
       <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
       <DeadlineCards tournament={tournament} onEdit={onEdit} />
-      <Sections tournament={tournament} hasFullAccess={hasFullAccess} onEdit={onEdit} />
+      {/* The screen starts to slide in with its deadlines, and the rest follows. */}
+      <Deferred>
+        <Sections tournament={tournament} hasFullAccess={hasFullAccess} onEdit={onEdit} />
+      </Deferred>
     </ScrollScreen>
   );
 }
