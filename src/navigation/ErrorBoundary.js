@@ -10,8 +10,9 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
+    const { retryLabel = 'Back to the start', children } = this.props;
     if (!this.state.hasError) {
-      return this.props.children;
+      return children;
     }
     return (
       <ScrollScreen>
@@ -21,7 +22,7 @@ export class ErrorBoundary extends Component {
           title="Something went wrong"
           message="That screen couldn’t be shown. Everything you saved is safe."
         >
-          <Button label="Back to the start" onPress={() => this.setState({ hasError: false })} />
+          <Button label={retryLabel} onPress={() => this.setState({ hasError: false })} />
           <SignOutButton />
         </EmptyState>
       </ScrollScreen>
