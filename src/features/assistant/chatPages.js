@@ -46,14 +46,23 @@ const cachePage = (playerId, page) => (dispatch, getState) => {
   dispatch(setFamilyValue(CACHE_NAME, Object.fromEntries(entries)));
 };
 
+/** Without `beforeId`, the latest page. */
+export const fetchPage = (playerId, beforeId) =>
+  callApi({ url: MESSAGES_URL, params: { playerId, beforeId } });
+
 export const fetchLatestPage = (playerId) => async (dispatch) => {
-  const page = await dispatch(callApi({ url: MESSAGES_URL, params: { playerId } }));
+  const page = await dispatch(fetchPage(playerId));
   dispatch(cachePage(playerId, page));
   return page;
 };
 
-export const fetchOlderPage = (playerId, beforeId) =>
-  callApi({ url: MESSAGES_URL, params: { playerId, beforeId } });
+/** A page that was cached during the request may be newer, and stays. */
+export const prefetchLatestPage = (playerId) => async (dispatch, getState) => {
+  const page = await dispatch(fetchPage(playerId));
+  if (selectCachedPage(getState(), playerId) === null) {
+    dispatch(cachePage(playerId, page));
+  }
+};
 
 /** Resolves to the latest page, which starts with the reply. */
 export const postMessage =

@@ -1,5 +1,5 @@
 import { selectAccess, selectIsPending, selectPlayers, syncFinished } from '../../store';
-import { fetchLatestPage, selectCachedPage } from './chatPages';
+import { prefetchLatestPage, selectCachedPage } from './chatPages';
 
 const listUncachedPlayers = (state) =>
   selectPlayers(state).filter(
@@ -10,14 +10,16 @@ const listUncachedPlayers = (state) =>
 export function addAssistantListeners(startListening) {
   startListening({
     actionCreator: syncFinished,
-    async effect({ payload: { hasFailed } }, { dispatch, getState }) {
+    async effect({ payload: { hasFailed } }, { dispatch, getState, subscribe, unsubscribe }) {
       if (hasFailed || selectAccess(getState()) !== 'full') {
         return;
       }
-      // The next sync requests a page again that this one could not load.
+      // A sync that ends in the meantime starts no second request. A later one retries a failure.
+      unsubscribe();
       await Promise.allSettled(
-        listUncachedPlayers(getState()).map(({ id }) => dispatch(fetchLatestPage(id))),
+        listUncachedPlayers(getState()).map(({ id }) => dispatch(prefetchLatestPage(id))),
       );
+      subscribe();
     },
   });
 }

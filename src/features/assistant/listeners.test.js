@@ -3,7 +3,8 @@ import { buildAccount, buildChatMessage, buildPlayer } from '../../../dev/jest/b
 import { createProblem } from '../../../dev/jest/createFakeApi';
 import { createTestDevice } from '../../../dev/jest/createTestDevice';
 import { renderApp } from '../../../dev/jest/render';
-import { pullChanges, setActivePlayerId } from '../../store';
+import { buildDelete, pullChanges, saveWrites, setActivePlayerId } from '../../store';
+import { fetchLatestPage, selectCachedPage } from './chatPages';
 
 const URL = '/v1/assistant/messages';
 const maya = buildPlayer({ name: 'Maya', createdAt: '2026-01-01T00:00:00.000Z' });
@@ -65,4 +66,38 @@ it('requests no chat for a view-only member', async () => {
   const { api } = await renderApp({ device: createDeviceWithChats({ account }) });
 
   expect(listPageRequests(api)).toEqual([]);
+});
+
+it('starts no second request while one is in flight', async () => {
+  const device = createDeviceWithChats({ players: [maya] });
+  device.api.on('get', URL, () => new Promise(() => {}));
+  const { api, store } = await renderApp({ device });
+
+  await act(() => store.dispatch(pullChanges()));
+
+  expect(listPageRequests(api)).toHaveLength(1);
+});
+
+it('keeps a page that was cached while its request was in flight', async () => {
+  const device = createDeviceWithChats({ players: [maya] });
+  const newerPage = { messages: [buildChatMessage({ playerId: maya.id })], hasMore: false };
+  let resolveRequest;
+  device.api.on('get', URL, () => new Promise((resolve) => (resolveRequest = resolve)));
+  const { api, store } = await renderApp({ device });
+  api.on('get', URL, () => newerPage);
+  await act(() => store.dispatch(fetchLatestPage(maya.id)));
+
+  await act(async () => resolveRequest({ messages: [], hasMore: false }));
+
+  expect(selectCachedPage(store.getState(), maya.id)).toEqual(newerPage);
+});
+
+it('shows the remaining player’s chat after the active one was deleted', async () => {
+  const { store, user } = await renderApp({ device: createDeviceWithChats() });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await act(() => store.dispatch(saveWrites([buildDelete('players', maya.id)])));
+
+  await user.press(screen.getByRole('tab', { name: 'Assistant' }));
+
+  expect(await screen.findByText('Tip for Leo')).toBeOnTheScreen();
 });

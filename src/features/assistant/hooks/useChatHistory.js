@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOffline, selectIsPending } from '../../../store';
 import { useServerCall } from '../../sync/hooks/useServerCall';
-import { fetchLatestPage, fetchOlderPage, mergeLatestPage, selectCachedPage } from '../chatPages';
+import { fetchLatestPage, fetchPage, mergeLatestPage, selectCachedPage } from '../chatPages';
 
 /** `history` is `{ messages, hasMore }`, newest first, or null until a page is known. */
 export function useChatHistory(playerId) {
@@ -33,7 +33,7 @@ export function useChatHistory(playerId) {
 
   const olderCall = useServerCall(async () => {
     const beforeId = history.messages.at(-1).id;
-    const { messages, hasMore } = await dispatch(fetchOlderPage(playerId, beforeId));
+    const { messages, hasMore } = await dispatch(fetchPage(playerId, beforeId));
     setHistory((current) =>
       current.messages.at(-1).id === beforeId
         ? { messages: [...current.messages, ...messages], hasMore }
