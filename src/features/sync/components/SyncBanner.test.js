@@ -88,3 +88,17 @@ it('announces a rejected change once after a launch, although every tab has the 
     ['1 change couldn’t be saved'],
   ]);
 });
+
+it('announces a change that was rejected behind another screen once it is shown again', async () => {
+  const { api, navigation, saveExpense } = await renderBanner();
+  api.failNext('post', '/v1/expenses', createProblem(403, 'forbidden'));
+  await act(async () => navigation.navigate('Previous'));
+  await saveExpense();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await act(async () => navigation.goBack());
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['1 change couldn’t be saved'],
+  ]);
+});
