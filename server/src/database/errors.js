@@ -15,9 +15,15 @@ const TRANSIENT_SQLSTATE_PREFIXES = [
 const UNAVAILABLE_MESSAGE_PATTERN =
   /Connection terminated|Connection ended|not queryable|timeout expired|Timeout acquiring a connection/;
 
+// A migration changed a prepared statement's result type. A new connection prepares it again.
+const isStaleStatement = ({ code, routine }) =>
+  code === '0A000' && routine === 'RevalidateCachedQuery';
+
 /** True when the same request can succeed later. */
-export function isDatabaseUnavailable({ code, message }) {
+export function isDatabaseUnavailable(error) {
+  const { code, message } = error;
   return (
+    isStaleStatement(error) ||
     SOCKET_CODE_PATTERN.test(code) ||
     TRANSIENT_SQLSTATE_PREFIXES.some((prefix) => String(code).startsWith(prefix)) ||
     UNAVAILABLE_MESSAGE_PATTERN.test(message)
