@@ -30,8 +30,9 @@ function rejectNextRequest(page, urlPattern, problem) {
   return page.route(urlPattern, (route) => route.fulfill(response), { times: 1 });
 }
 
-/** Screens below the top one keep their banners and marks mounted. */
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
+/** Covered screens and hidden tabs keep their texts mounted, the tabs behind the open one. */
+const getVisibleText = (page, text) =>
+  page.getByText(text).filter({ visible: true }).and(page.locator(':not([aria-hidden="true"] *)'));
 
 module.exports = {
   buildProblemResponse,
