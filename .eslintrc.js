@@ -1,3 +1,5 @@
+const SERVER_LAYER_ZONES = require('./server/layers.cjs');
+
 const TEST_FILES = ['**/*.test.js'];
 
 // Hermes lacks these, although the preview and Jest have them.
@@ -26,6 +28,7 @@ const NUMBER_FORMAT_RESTRICTIONS = [
 const IMPORT_ZONES = [
   { target: ['./src', './index.js'], from: './dev' },
   { target: './server/src', from: './server/dev' },
+  ...SERVER_LAYER_ZONES,
   { target: ['./src', './index.js'], from: './server', except: ['./src/domain'] },
   { target: './server/src/domain', from: './server', except: ['./src/domain'] },
   { target: ['./src/components', './src/theme', './src/utils'], from: './src/features' },

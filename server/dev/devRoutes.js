@@ -1,7 +1,7 @@
 import express from 'express';
 import { isEmailAddress, normalizeEmail } from '../src/domain/email.js';
 import { signInUser } from '../src/features/auth/signInService.js';
-import { createAuthenticator } from '../src/middleware/authenticate.js';
+import { createAuthenticator } from '../src/features/auth/authenticate.js';
 import { handleError } from '../src/middleware/handleError.js';
 import { Problem } from '../src/problem.js';
 import { lapseSubscription } from './lapseSubscription.js';

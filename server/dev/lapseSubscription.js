@@ -1,4 +1,4 @@
-import { markAccountChanged, writeFamily } from '../src/features/sync/familyWrite.js';
+import { markAccountChanged, writeFamily } from '../src/sync/familyWrite.js';
 
 /** Ends the family's subscription now, in the database and in the fake store. */
 export function lapseSubscription(dependencies, familyId) {

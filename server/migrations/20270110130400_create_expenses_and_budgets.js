@@ -1,4 +1,4 @@
-import { addParentKey, createSyncedTable } from '../src/database/syncedTable.js';
+import { addParentKey, createSyncedTable } from './helpers/syncedTableV1.js';
 
 function addMoneyColumns(table) {
   table.integer('amountCents').notNullable();

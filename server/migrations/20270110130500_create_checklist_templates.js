@@ -1,4 +1,4 @@
-import { createSyncedTable } from '../src/database/syncedTable.js';
+import { createSyncedTable } from './helpers/syncedTableV1.js';
 
 export async function up(knex) {
   await createSyncedTable(knex, 'checklistTemplates', (table) => {

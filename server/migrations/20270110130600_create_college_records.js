@@ -1,4 +1,4 @@
-import { addParentKey, createSyncedTable } from '../src/database/syncedTable.js';
+import { addParentKey, createSyncedTable } from './helpers/syncedTableV1.js';
 
 export async function up(knex) {
   await createSyncedTable(knex, 'collegeSteps', (table) => {

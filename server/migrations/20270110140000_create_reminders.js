@@ -1,8 +1,4 @@
-import {
-  addParentKey,
-  createSyncedTable,
-  restrictTombstones,
-} from '../src/database/syncedTable.js';
+import { addParentKey, createSyncedTable, restrictTombstones } from './helpers/syncedTableV1.js';
 
 export async function up(knex) {
   await createSyncedTable(knex, 'reminders', (table) => {

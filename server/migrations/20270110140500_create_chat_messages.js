@@ -1,4 +1,4 @@
-import { addParentKey } from '../src/database/syncedTable.js';
+import { addParentKey } from './helpers/syncedTableV1.js';
 
 export async function up(knex) {
   await knex.schema.createTable('chatMessages', (table) => {

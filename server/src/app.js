@@ -2,6 +2,7 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/accountRoutes.js';
+import { getAccount } from './features/accountSummary/getAccount.js';
 import { createAssistantRouter } from './features/assistant/assistantRoutes.js';
 import { createAuthRouter } from './features/auth/authRoutes.js';
 import { createCalendarFeedRouter } from './features/calendarFeeds/feedRoutes.js';
@@ -13,12 +14,12 @@ import { createInviteRouter } from './features/invites/inviteRoutes.js';
 import { createMealRouter } from './features/meals/mealRoutes.js';
 import { createMemberRouter } from './features/members/memberRoutes.js';
 import { createPageRouter } from './features/pages/pageRoutes.js';
-import { createRecordRouter } from './features/records/recordRoutes.js';
+import { createRecordRouter } from './records/recordRoutes.js';
 import { RESOURCES } from './features/resources.js';
 import { createSubscriptionRouter } from './features/subscription/subscriptionRoutes.js';
-import { createSyncRouter } from './features/sync/syncRoutes.js';
+import { createSyncRouter } from './sync/syncRoutes.js';
 import { createRequestLogger } from './logger.js';
-import { createAuthenticator } from './middleware/authenticate.js';
+import { createAuthenticator } from './features/auth/authenticate.js';
 import { handleError, handleNotFound } from './middleware/handleError.js';
 import { createRequestValidator } from './middleware/validateRequest.js';
 
@@ -36,7 +37,7 @@ export function createApp(dependencies) {
   app.use(express.json({ limit: '100kb' }));
   app.use(createRequestValidator(config));
 
-  app.use(createSyncRouter(dependencies));
+  app.use(createSyncRouter(dependencies, { resources: RESOURCES, getAccount }));
   app.use(createRecordRouter(dependencies, RESOURCES));
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));

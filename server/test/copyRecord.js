@@ -1,4 +1,4 @@
-import { writeFamily } from '../src/features/sync/familyWrite.js';
+import { writeFamily } from '../src/sync/familyWrite.js';
 
 const BATCH_SIZE = 2000;
 

@@ -5,7 +5,7 @@ import { createMailer } from '../src/adapters/mailer.js';
 import { createApp } from '../src/app.js';
 import { authenticateSession } from '../src/features/auth/sessionService.js';
 import { signInUser } from '../src/features/auth/signInService.js';
-import { markAccountChanged, writeFamily } from '../src/features/sync/familyWrite.js';
+import { markAccountChanged, writeFamily } from '../src/sync/familyWrite.js';
 import { startHttpServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
 import { createApiClient } from './apiClient.js';

@@ -1,6 +1,6 @@
 import { v5 as uuidV5 } from 'uuid';
 import { budgetResource } from '../../src/features/budgets/budgetResource.js';
-import { createRecord } from '../../src/features/records/recordService.js';
+import { createRecord } from '../../src/records/recordService.js';
 
 export async function seedBudgets(write, { today, players }) {
   const playerId = players.maya.id;

@@ -1,5 +1,5 @@
 import { toLocalDate } from '../../src/domain/dates.js';
-import { writeFamily } from '../../src/features/sync/familyWrite.js';
+import { writeFamily } from '../../src/sync/familyWrite.js';
 import { hasDemoAccounts, seedAccounts } from './accounts.js';
 import { seedBudgets } from './budgets.js';
 import { seedChecklists } from './checklists.js';

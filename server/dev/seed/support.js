@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
-import { createRecords } from '../../src/features/records/recordService.js';
+import { createRecords } from '../../src/records/recordService.js';
 
 export function seedRecords(write, resource, inputs) {
   const inputsWithIds = inputs.map((input) => ({ id: randomUUID(), ...input }));

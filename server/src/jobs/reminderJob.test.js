@@ -8,8 +8,8 @@ import { startTcpProxy } from '../../test/tcpProxy.js';
 import { startTestServer } from '../../test/testServer.js';
 import { addDays, toLocalDate } from '../domain/dates.js';
 import { HOUR_MS } from '../domain/reminders.js';
-import { createRecords } from '../features/records/recordService.js';
-import { writeFamily } from '../features/sync/familyWrite.js';
+import { createRecords } from '../records/recordService.js';
+import { writeFamily } from '../sync/familyWrite.js';
 import { tournamentResource } from '../features/tournaments/tournamentResource.js';
 import { MAX_CONCURRENT_SENDS } from './reminderJob.js';
 

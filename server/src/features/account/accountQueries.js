@@ -1,20 +1,4 @@
-import { isSubscriptionActive } from '../access/policy.js';
-import { listUserFeeds, serializeFeed } from '../calendarFeeds/feedQueries.js';
-import {
-  listPendingInvites,
-  listReceivedInvites,
-  serializeInvite,
-} from '../invites/inviteQueries.js';
-
-export const FAMILY_FIELDS = [
-  'id',
-  'ownerUserId',
-  'timezone',
-  'currency',
-  'subscriptionExpiresAt',
-  'revision',
-  'accountRevision',
-].map((field) => `families.${field}`);
+import { isSubscriptionActive } from '../../access/policy.js';
 
 const USER_FIELDS = [
   'id',
@@ -46,20 +30,4 @@ export function listMembers(trx, familyId, access) {
     .where({ familyId })
     .orderBy(['memberships.createdAt', 'userId'])
     .select('userId', 'displayName', 'role', ...(access === 'full' ? ['email'] : []));
-}
-
-export async function getAccount(trx, { userId, role, access, family }, { publicUrl, now }) {
-  const user = await getUser(trx, userId);
-  const invites = role === 'owner' ? await listPendingInvites(trx, family.id) : [];
-  const feeds = await listUserFeeds(trx, userId);
-  return {
-    user,
-    family: serializeFamily(family, now),
-    role,
-    access,
-    members: await listMembers(trx, family.id, access),
-    invites: invites.map((invite) => serializeInvite(invite, { publicUrl, now })),
-    receivedInvites: await listReceivedInvites(trx, user.email, now),
-    calendarFeeds: feeds.map((feed) => serializeFeed(feed, publicUrl)),
-  };
 }

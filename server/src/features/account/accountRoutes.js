@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { createWriteHandler } from '../sync/familyWrite.js';
+import { createWriteHandler } from '../../sync/familyWrite.js';
 import { updateFamily, updateUser } from './accountService.js';
 
 export function createAccountRouter(dependencies) {

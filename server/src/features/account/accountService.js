@@ -1,7 +1,8 @@
 import { validateRequired } from '../../domain/fieldErrors.js';
 import { assertValid } from '../../problem.js';
-import { markAccountChanged } from '../sync/familyWrite.js';
-import { FAMILY_FIELDS, getUser, serializeFamily } from './accountQueries.js';
+import { FAMILY_FIELDS } from '../../sync/familyFields.js';
+import { markAccountChanged } from '../../sync/familyWrite.js';
+import { getUser, serializeFamily } from './accountQueries.js';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 

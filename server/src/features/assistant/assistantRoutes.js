@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { assertPermission } from '../access/policy.js';
+import { assertPermission } from '../../access/policy.js';
 import { createBookingService } from './bookingService.js';
 import { createChatService } from './chatService.js';
 

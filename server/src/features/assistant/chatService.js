@@ -3,9 +3,9 @@ import { toLocalDate } from '../../domain/dates.js';
 import { createRateLimiter } from '../../rateLimiter.js';
 import { createAiGate } from '../ai/aiGate.js';
 import { playerResource } from '../players/playerResource.js';
-import { getRecord } from '../records/recordQueries.js';
+import { getRecord } from '../../records/recordQueries.js';
 import { createCustomReminder } from '../reminders/reminderService.js';
-import { writeAsUser } from '../sync/familyWrite.js';
+import { writeAsUser } from '../../sync/familyWrite.js';
 import {
   findLastReply,
   hasMessage,

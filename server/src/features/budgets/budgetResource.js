@@ -1,4 +1,4 @@
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 
 export const budgetResource = defineResource({
   collection: 'budgets',

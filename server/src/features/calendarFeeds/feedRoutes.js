@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { createWriteHandler } from '../sync/familyWrite.js';
+import { createWriteHandler } from '../../sync/familyWrite.js';
 import { serializeFeed } from './feedQueries.js';
 import { findOrCreateFeed, renderFeed, revokeFeed } from './feedService.js';
 

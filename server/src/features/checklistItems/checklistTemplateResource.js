@@ -1,5 +1,5 @@
 import { validateChecklistItem } from '../../domain/checklist.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 
 export const checklistTemplateResource = defineResource({
   collection: 'checklistTemplates',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildChecklistItems } from '../../domain/checklist.js';
-import { listRecords } from '../records/recordQueries.js';
-import { createRecords } from '../records/recordService.js';
+import { listRecords } from '../../sync/listRecords.js';
+import { createRecords } from '../../records/recordService.js';
 import { checklistItemResource } from './checklistItemResource.js';
 import { checklistTemplateResource } from './checklistTemplateResource.js';
 

@@ -3,7 +3,7 @@ import { validateCoachContact } from '../../domain/coachContact.js';
 import { toLocalDate } from '../../domain/dates.js';
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { normalizeRatingValue, validateRating } from '../../domain/ratings.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 
 function validateAge({ write, parents: { playerId: player } }) {
   if (isCollegeEligible(player.birthDate, toLocalDate(write.now, write.family.timezone))) {

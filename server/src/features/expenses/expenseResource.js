@@ -1,5 +1,5 @@
 import { validateExpense } from '../../domain/expense.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 
 export const expenseResource = defineResource({
   collection: 'expenses',

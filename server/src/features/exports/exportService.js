@@ -1,7 +1,7 @@
 import { getExpenseSeason, getTournamentSeason } from '../../domain/season.js';
 import { Problem } from '../../problem.js';
-import { assertPermission } from '../access/policy.js';
-import { readSnapshot } from '../sync/snapshot.js';
+import { assertPermission } from '../../access/policy.js';
+import { readSnapshot } from '../../sync/snapshot.js';
 import { buildCsv } from './exportCsv.js';
 import { loadSeasonData } from './seasonData.js';
 

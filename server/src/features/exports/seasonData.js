@@ -1,6 +1,6 @@
 import { expenseResource } from '../expenses/expenseResource.js';
 import { playerResource } from '../players/playerResource.js';
-import { listRecords } from '../records/recordQueries.js';
+import { listRecords } from '../../sync/listRecords.js';
 import { tournamentResource } from '../tournaments/tournamentResource.js';
 
 /** The records that an import compares with and an export writes, each in a stable order. */

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Problem } from '../../problem.js';
-import { assertPermission } from '../access/policy.js';
+import { assertPermission } from '../../access/policy.js';
 import { expenseResource } from '../expenses/expenseResource.js';
 import { loadSeasonData } from '../exports/seasonData.js';
-import { createNotFoundProblem } from '../records/recordQueries.js';
-import { createRecords } from '../records/recordService.js';
-import { writeAsUser } from '../sync/familyWrite.js';
-import { readSnapshot } from '../sync/snapshot.js';
+import { createNotFoundProblem } from '../../records/recordQueries.js';
+import { createRecords } from '../../records/recordService.js';
+import { writeAsUser } from '../../sync/familyWrite.js';
+import { readSnapshot } from '../../sync/snapshot.js';
 import { tournamentResource } from '../tournaments/tournamentResource.js';
 import { buildPreview } from './preview.js';
 import { readSheets } from './sheets/readSheets.js';

@@ -1,7 +1,7 @@
 import multer from 'multer';
 import { MAX_SPREADSHEET_BYTE_COUNT } from '../../domain/spreadsheets.js';
 import { Problem } from '../../problem.js';
-import { assertPermission } from '../access/policy.js';
+import { assertPermission } from '../../access/policy.js';
 import { createSizeProblem } from './sheets/limits.js';
 
 // Room for the `options` part and the multipart framing.

@@ -1,8 +1,8 @@
 import { parseInviteCode } from '../../domain/invites.js';
 import { Problem } from '../../problem.js';
-import { isSubscriptionActive } from '../access/policy.js';
+import { isSubscriptionActive } from '../../access/policy.js';
 import { getUser } from '../account/accountQueries.js';
-import { markAccountChanged, writeAsUser, writeFamily } from '../sync/familyWrite.js';
+import { markAccountChanged, writeAsUser, writeFamily } from '../../sync/familyWrite.js';
 import {
   findInviteByCode,
   getInviteStatus,

@@ -6,10 +6,10 @@ import {
   isInviteExpired,
 } from '../../domain/invites.js';
 import { Problem } from '../../problem.js';
-import { assertPermission } from '../access/policy.js';
+import { assertPermission } from '../../access/policy.js';
 import { getUser, listMembers } from '../account/accountQueries.js';
 import { parseEmail } from '../auth/signInService.js';
-import { markAccountChanged, writeAsUser } from '../sync/familyWrite.js';
+import { markAccountChanged, writeAsUser } from '../../sync/familyWrite.js';
 import { createInviteLimiter } from './inviteLimits.js';
 import { buildInviteMail } from './inviteMail.js';
 import {

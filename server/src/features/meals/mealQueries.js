@@ -1,5 +1,15 @@
+import { getRecord } from '../../records/recordQueries.js';
 import { buildAllergyProfile } from './allergyProfile.js';
 import { mealResource } from './mealResource.js';
+
+const PLAYER_COLUMNS = {
+  collection: 'players',
+  fields: ['id', 'birthDate', 'allergies', 'nonFoodAllergies'],
+};
+
+export function getPlayer(trx, familyId, playerId) {
+  return getRecord(trx, PLAYER_COLUMNS, familyId, playerId);
+}
 
 export async function listAllergyProfiles({ trx, family }) {
   const players = await trx('players')

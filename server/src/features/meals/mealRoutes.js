@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { assertPermission } from '../access/policy.js';
+import { assertPermission } from '../../access/policy.js';
 import { createAiGate } from '../ai/aiGate.js';
 import { suggestMeals } from './mealService.js';
 

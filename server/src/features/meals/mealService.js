@@ -3,13 +3,11 @@ import { getAge } from '../../domain/age.js';
 import { toLocalDate } from '../../domain/dates.js';
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { Problem } from '../../problem.js';
-import { playerResource } from '../players/playerResource.js';
-import { getRecord } from '../records/recordQueries.js';
-import { createRecords } from '../records/recordService.js';
-import { writeAsUser } from '../sync/familyWrite.js';
+import { createRecords } from '../../records/recordService.js';
+import { writeAsUser } from '../../sync/familyWrite.js';
 import { buildAllergyProfile, checkMeals } from './allergyProfile.js';
 import { requestMeals } from './mealPrompt.js';
-import { deleteMeals, listAllergyProfiles, listMeals } from './mealQueries.js';
+import { deleteMeals, getPlayer, listAllergyProfiles, listMeals } from './mealQueries.js';
 import { mealResource } from './mealResource.js';
 
 function assertResolved({ unresolvedAllergies }) {
@@ -31,7 +29,7 @@ function getMealKey({ timing, title }) {
  * A meal replaces a saved one of the same timing and title.
  */
 export async function saveSafeMeals(write, playerId, proposals) {
-  const player = await getRecord(write.trx, playerResource, write.family.id, playerId);
+  const player = await getPlayer(write.trx, write.family.id, playerId);
   assertResolved(buildAllergyProfile(player));
   const safeMeals = checkMeals(proposals, playerId, await listAllergyProfiles(write));
   const mealsByKey = new Map(safeMeals.map((meal) => [getMealKey(meal), meal]));
@@ -45,7 +43,7 @@ export async function saveSafeMeals(write, playerId, proposals) {
 
 export async function suggestMeals(dependencies, auth, playerId) {
   const { db, clock, aiGate } = dependencies;
-  const player = await getRecord(db, playerResource, auth.family.id, playerId);
+  const player = await getPlayer(db, auth.family.id, playerId);
   const profile = buildAllergyProfile(player);
   assertResolved(profile);
 

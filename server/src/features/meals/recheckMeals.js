@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { writeFamily } from '../sync/familyWrite.js';
+import { writeFamily } from '../../sync/familyWrite.js';
 import { checkMeals } from './allergyProfile.js';
 import { FILTER_VERSION } from './filterVersion.js';
 import {

@@ -2,7 +2,7 @@ import { getUser } from '../account/accountQueries.js';
 import { createFamilies } from '../account/accountService.js';
 import { listPendingInvites } from '../invites/inviteQueries.js';
 import { refreshInvitees } from '../invites/refreshInvitees.js';
-import { markAccountChanged, writeAsUser } from '../sync/familyWrite.js';
+import { markAccountChanged, writeAsUser } from '../../sync/familyWrite.js';
 
 async function removeAllMembers({ trx, family }) {
   const members = await trx('memberships')

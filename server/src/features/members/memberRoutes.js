@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { createWriteHandler } from '../sync/familyWrite.js';
+import { createWriteHandler } from '../../sync/familyWrite.js';
 import { deleteAccount } from './deleteAccount.js';
 import { removeMember } from './memberService.js';
 

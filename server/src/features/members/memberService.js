@@ -1,6 +1,6 @@
 import { Problem } from '../../problem.js';
 import { createFamily } from '../account/accountService.js';
-import { markAccountChanged } from '../sync/familyWrite.js';
+import { markAccountChanged } from '../../sync/familyWrite.js';
 
 /** Every user belongs to a family, so the member gets a new empty one. */
 export async function removeMember(write, userId) {

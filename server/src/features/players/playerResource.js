@@ -1,7 +1,7 @@
 import { toLocalDate } from '../../domain/dates.js';
 import { applyPlayerPatch, MAX_PLAYER_COUNT, validatePlayer } from '../../domain/player.js';
 import { recheckMeals } from '../meals/recheckMeals.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 
 const CALENDAR_FIELDS = ['id', 'name', 'colorIndex'];
 

@@ -9,7 +9,7 @@ import {
   planCustomReminder,
   planTournamentReminders,
 } from '../../domain/reminders.js';
-import { getAccess } from '../access/policy.js';
+import { getAccess } from '../../access/policy.js';
 import { claimDeliveries, deleteDelivery, postponeDelivery } from './deliveryQueries.js';
 
 /** A whole batch is sent at once, so no claimed delivery waits while its check goes stale. */

@@ -1,7 +1,7 @@
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { CUSTOM_GRACE_MS, DEADLINE_KINDS, validateCustomReminder } from '../../domain/reminders.js';
 import { Problem } from '../../problem.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 
 const FIELDS = [
   'id',

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { buildPlayer } from '../../../test/builders.js';
 import { createReminderHelpers } from '../../../test/reminderHelpers.js';
 import { useTestServer } from '../../../test/useTestServer.js';
-import { writeFamily } from '../sync/familyWrite.js';
+import { writeFamily } from '../../sync/familyWrite.js';
 import { createCustomReminder } from './reminderService.js';
 
 const server = useTestServer();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createRecord } from '../records/recordService.js';
+import { createRecord } from '../../records/recordService.js';
 import { reminderResource } from './reminderResource.js';
 
 /**

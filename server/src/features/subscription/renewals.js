@@ -1,4 +1,4 @@
-import { writeFamily } from '../sync/familyWrite.js';
+import { writeFamily } from '../../sync/familyWrite.js';
 import { applyPurchase } from './subscriptionService.js';
 import { getNextVerificationTime } from './verificationSchedule.js';
 

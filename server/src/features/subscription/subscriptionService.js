@@ -1,9 +1,10 @@
 import { isUniqueViolation } from '../../database/errors.js';
 import { Problem } from '../../problem.js';
 import { createRateLimiter } from '../../rateLimiter.js';
-import { assertPermission } from '../access/policy.js';
-import { FAMILY_FIELDS, serializeFamily } from '../account/accountQueries.js';
-import { markAccountChanged, writeAsUser } from '../sync/familyWrite.js';
+import { assertPermission } from '../../access/policy.js';
+import { FAMILY_FIELDS } from '../../sync/familyFields.js';
+import { serializeFamily } from '../account/accountQueries.js';
+import { markAccountChanged, writeAsUser } from '../../sync/familyWrite.js';
 import { getNextVerificationTime } from './verificationSchedule.js';
 
 const RECEIPT_LIMIT = { name: 'receipts', points: 60, duration: 60 * 60 };

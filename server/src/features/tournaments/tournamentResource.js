@@ -1,6 +1,6 @@
 import { applyTournamentPatch, validateTournament } from '../../domain/tournament.js';
 import { createChecklists } from '../checklistItems/createChecklists.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 import { reconcileTournamentReminders } from '../reminders/reconciliation.js';
 
 const CALENDAR_FIELDS = [

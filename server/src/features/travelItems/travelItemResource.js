@@ -4,7 +4,7 @@ import {
   TRAVEL_DEFAULTS_BY_TYPE,
   validateTravelItem,
 } from '../../domain/travelItem.js';
-import { defineResource } from '../records/resource.js';
+import { defineResource } from '../../records/resource.js';
 import { reconcileBookingReminders } from '../reminders/reconciliation.js';
 
 const COMMON_FIELDS = ['id', 'tournamentId', 'type', 'confirmation', 'isCancelled'];

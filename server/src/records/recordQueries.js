@@ -1,18 +1,9 @@
-import { quoteColumns, quoteIdentifier, toSnakeCase } from '../../database/identifiers.js';
-import { runStatement } from '../../database/preparedStatement.js';
-import { Problem } from '../../problem.js';
-import { selectReadable } from '../access/policy.js';
+import { quoteColumns, quoteIdentifier, toSnakeCase } from '../database/identifiers.js';
+import { runStatement } from '../database/preparedStatement.js';
+import { Problem } from '../problem.js';
 
 export function createNotFoundProblem(collection, id) {
   return new Problem(404, 'not_found', `${collection} has no record with id ${id}`);
-}
-
-export function listRecords(trx, resource, { familyId, access, sinceRevision }) {
-  const query = trx(resource.collection).where({ familyId }).modify(resource.filter);
-  if (sinceRevision !== undefined) {
-    query.where('revision', '>', sinceRevision);
-  }
-  return selectReadable(query, resource, access);
 }
 
 export function findRecord(trx, resource, familyId, id) {

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { ACCESS_TABLE, CALLERS, OK } from '../../../test/accessTable.js';
-import { OPERATIONS, sendOperation } from '../../../test/operations.js';
-import { populateFamily } from '../../../test/populateFamily.js';
-import { useAiTestServer } from '../../../test/useAiTestServer.js';
+import { ACCESS_TABLE, CALLERS, OK } from '../../test/accessTable.js';
+import { OPERATIONS, sendOperation } from '../../test/operations.js';
+import { populateFamily } from '../../test/populateFamily.js';
+import { useAiTestServer } from '../../test/useAiTestServer.js';
 
 const OUTSIDERS = ['signedOut', 'otherFamily', 'removedMember'];
 const NATURAL_KEY_CREATES = ['createBudget', 'createCollegeStep'];

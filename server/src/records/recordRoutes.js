@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { assertPermission, getReadPermission } from '../access/policy.js';
 import { createWriteHandler } from '../sync/familyWrite.js';
 import { readSnapshot } from '../sync/snapshot.js';
-import { listRecords } from './recordQueries.js';
+import { listRecords } from '../sync/listRecords.js';
 import { createRecord, deleteRecord, updateRecord } from './recordService.js';
 
 function addRoutes(router, dependencies, resource) {

@@ -1,6 +1,6 @@
-import { Problem } from '../../problem.js';
+import { Problem } from '../problem.js';
 import { getAccess } from '../access/policy.js';
-import { FAMILY_FIELDS } from '../account/accountQueries.js';
+import { FAMILY_FIELDS } from './familyFields.js';
 
 /** Runs `read(trx, reader, now)` on one snapshot, in which the user's access is resolved again. */
 export function readSnapshot({ db, clock }, { userId, epoch }, read) {

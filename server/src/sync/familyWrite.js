@@ -1,8 +1,8 @@
-import { quoteColumns } from '../../database/identifiers.js';
-import { runStatement } from '../../database/preparedStatement.js';
-import { Problem } from '../../problem.js';
+import { quoteColumns } from '../database/identifiers.js';
+import { runStatement } from '../database/preparedStatement.js';
+import { Problem } from '../problem.js';
 import { assertPermission, getAccess } from '../access/policy.js';
-import { FAMILY_FIELDS } from '../account/accountQueries.js';
+import { FAMILY_FIELDS } from './familyFields.js';
 
 /**
  * @typedef {object} Write

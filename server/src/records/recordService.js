@@ -1,5 +1,5 @@
-import { createFieldError } from '../../domain/fieldErrors.js';
-import { assertValid, Problem } from '../../problem.js';
+import { createFieldError } from '../domain/fieldErrors.js';
+import { assertValid, Problem } from '../problem.js';
 import {
   createNotFoundProblem,
   deleteRow,

@@ -1,26 +1,24 @@
 import { getReadableResources, isSubscriptionActive } from '../access/policy.js';
-import { getAccount } from '../account/accountQueries.js';
-import { listRecords } from '../records/recordQueries.js';
-import { RESOURCES } from '../resources.js';
+import { listRecords } from './listRecords.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
 import { readSnapshot } from './snapshot.js';
 
 /** Most pulls bring one or two collections, so one query finds them and the rest are skipped. */
-async function findChangedResources(trx, familyId, sinceRevision) {
-  const columns = RESOURCES.map(({ collection }) =>
+async function findChangedResources(trx, resources, familyId, sinceRevision) {
+  const columns = resources.map(({ collection }) =>
     trx(collection).where({ familyId }).max('revision').as(collection),
   );
   const latestRevisions = await trx.first(columns).options({ name: 'find_latest_revisions' });
-  return RESOURCES.filter(({ collection }) => latestRevisions[collection] > sinceRevision);
+  return resources.filter(({ collection }) => latestRevisions[collection] > sinceRevision);
 }
 
-async function readChanges(trx, { family, access }, sinceRevision) {
-  const resources =
+async function readChanges(trx, resources, { family, access }, sinceRevision) {
+  const candidates =
     sinceRevision === undefined
-      ? RESOURCES
-      : await findChangedResources(trx, family.id, sinceRevision);
+      ? resources
+      : await findChangedResources(trx, resources, family.id, sinceRevision);
   const changes = {};
-  for (const resource of getReadableResources(resources, access)) {
+  for (const resource of getReadableResources(candidates, access)) {
     const scope = { familyId: family.id, access, sinceRevision };
     const records = await listRecords(trx, resource, scope);
     if (records.length > 0) {
@@ -30,8 +28,8 @@ async function readChanges(trx, { family, access }, sinceRevision) {
   return changes;
 }
 
-async function readDeletions(trx, { family, access }, sinceRevision) {
-  const collections = getReadableResources(RESOURCES, access).map(({ collection }) => collection);
+async function readDeletions(trx, resources, { family, access }, sinceRevision) {
+  const collections = getReadableResources(resources, access).map(({ collection }) => collection);
   const rows = await trx('tombstones')
     .where({ familyId: family.id })
     .where('revision', '>', sinceRevision)
@@ -49,7 +47,7 @@ function hasAccountChanged(since, family, now) {
   );
 }
 
-export async function pullChanges(dependencies, auth, cursor = '') {
+export async function pullChanges(dependencies, { resources, getAccount }, auth, cursor = '') {
   if (cursor === encodeCursor(auth, dependencies.clock.now())) {
     return { cursor, isReset: false, changes: {}, deletions: {} };
   }
@@ -62,8 +60,8 @@ export async function pullChanges(dependencies, auth, cursor = '') {
       cursor: encodeCursor(reader, now),
       isReset,
       ...(shouldSendAccount && { account: await getAccount(trx, reader, { publicUrl, now }) }),
-      changes: await readChanges(trx, reader, since?.revision),
-      deletions: isReset ? {} : await readDeletions(trx, reader, since.revision),
+      changes: await readChanges(trx, resources, reader, since?.revision),
+      deletions: isReset ? {} : await readDeletions(trx, resources, reader, since.revision),
     };
   });
 }

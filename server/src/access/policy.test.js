@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildExpense, buildPlayer, buildTournament } from '../../../test/builders.js';
-import { useTestServer } from '../../../test/useTestServer.js';
+import { buildExpense, buildPlayer, buildTournament } from '../../test/builders.js';
+import { useTestServer } from '../../test/useTestServer.js';
 
 const EXPIRY = '2027-02-01T00:00:00Z';
 

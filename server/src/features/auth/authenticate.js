@@ -1,5 +1,5 @@
-import { authenticateSession } from '../features/auth/sessionService.js';
-import { Problem } from '../problem.js';
+import { authenticateSession } from './sessionService.js';
+import { Problem } from '../../problem.js';
 
 const PUBLIC_PATHS = new Set(['/auth/codes', '/auth/sessions']);
 

@@ -1,4 +1,5 @@
-// Applied migrations depend on the output of these functions: extend them, never change it.
+// Frozen: released migrations run these functions. A new migration may import them as they are.
+// One that needs other behavior gets a new file, syncedTableV2.js.
 
 /**
  * Creates the table of a synced collection. Its triggers stamp each inserted or updated row with

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { createReminderHelpers } from '../../../test/reminderHelpers.js';
-import { useTestServer } from '../../../test/useTestServer.js';
+import { createReminderHelpers } from '../../test/reminderHelpers.js';
+import { useTestServer } from '../../test/useTestServer.js';
 
 const server = useTestServer();
 let owner;

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { buildCollegeStep, buildExpense, buildPlayer } from '../../../test/builders.js';
-import { useTestServer } from '../../../test/useTestServer.js';
+import { buildCollegeStep, buildExpense, buildPlayer } from '../../test/builders.js';
+import { useTestServer } from '../../test/useTestServer.js';
 
 const server = useTestServer();
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildPlayer, buildTournament } from '../../../test/builders.js';
-import { countQueries } from '../../../test/countQueries.js';
-import { interruptWrite } from '../../../test/interruptWrite.js';
-import { useTestServer } from '../../../test/useTestServer.js';
+import { buildPlayer, buildTournament } from '../../test/builders.js';
+import { countQueries } from '../../test/countQueries.js';
+import { interruptWrite } from '../../test/interruptWrite.js';
+import { useTestServer } from '../../test/useTestServer.js';
 
 const server = useTestServer();
 let owner;

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { populateFamily } from '../../../test/populateFamily.js';
-import { useAiTestServer } from '../../../test/useAiTestServer.js';
+import { populateFamily } from '../../test/populateFamily.js';
+import { useAiTestServer } from '../../test/useAiTestServer.js';
 
 const server = useAiTestServer();
 let owner;

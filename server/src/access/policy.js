@@ -1,4 +1,4 @@
-import { Problem } from '../../problem.js';
+import { Problem } from '../problem.js';
 
 export function isSubscriptionActive({ subscriptionExpiresAt }, now) {
   return subscriptionExpiresAt !== null && new Date(subscriptionExpiresAt) > now;

@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildBudget, buildPlayer, buildTournament } from '../../../test/builders.js';
-import { useTestServer } from '../../../test/useTestServer.js';
+import { buildBudget, buildPlayer, buildTournament } from '../../test/builders.js';
+import { useTestServer } from '../../test/useTestServer.js';
 import { writeFamily } from '../sync/familyWrite.js';
-import { tournamentResource } from '../tournaments/tournamentResource.js';
+import { tournamentResource } from '../features/tournaments/tournamentResource.js';
 import { createRecords } from './recordService.js';
 
 const server = useTestServer();

@@ -1,5 +1,5 @@
-import { convertRows, quoteIdentifier } from '../../database/identifiers.js';
-import { runStatement } from '../../database/preparedStatement.js';
+import { convertRows, quoteIdentifier } from '../database/identifiers.js';
+import { runStatement } from '../database/preparedStatement.js';
 import { createNotFoundProblem } from './recordQueries.js';
 
 /** One column per referencing field, which holds the referenced rows as a JSON array. */
