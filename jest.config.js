@@ -11,6 +11,14 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
+// Every test runs as iOS. These also run as Android, because their subject reads `Platform`.
+const PLATFORM_TESTS = [
+  'src/App.test.js',
+  'src/components/**/*.test.js',
+  'src/services/*.test.js',
+  'src/features/**/{CalendarFeedScreen,subscription,venue}.test.js',
+].map((pattern) => `<rootDir>/${pattern}`);
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -23,6 +31,6 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios'), { ...createProject('android'), testMatch: PLATFORM_TESTS }],
   testTimeout: 60_000,
 };

@@ -13,3 +13,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React's development build captures a stack for each element. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
