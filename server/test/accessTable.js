@@ -16,7 +16,7 @@ export const CALLERS = [
 export const OK = 'ok';
 
 // The status of each caller, in the order of CALLERS. A rule ending in RECORD is for a request
-// that names one of the family's records; without one, an outsider acts on their own family.
+// that names one of the family's records; without one, a non-member acts on their own family.
 const PUBLIC = [OK, OK, OK, OK, OK, OK];
 const SIGNED_IN = [401, OK, OK, OK, OK, OK];
 const FULL = [401, OK, OK, 403, OK, OK];

@@ -37,19 +37,19 @@ export async function startCluster() {
   if (user) {
     await chown(directory, user.uid, user.gid);
   }
-  const run = (name, args) =>
+  const runInCluster = (name, args) =>
     runPostgresProgram(name, ['--pgdata', directory, ...args], { cwd: directory, ...user });
   const settings = `-p ${port} -h 127.0.0.1 -c unix_socket_directories=`;
   let isRunning = false;
 
   async function start() {
-    await run('pg_ctl', ['start', '--log', 'server.log', '--options', settings]);
+    await runInCluster('pg_ctl', ['start', '--log', 'server.log', '--options', settings]);
     isRunning = true;
   }
 
   /** @param {'fast' | 'immediate'} mode `immediate` is a crash: the next start runs recovery. */
   async function stop(mode) {
-    await run('pg_ctl', ['stop', '--mode', mode]);
+    await runInCluster('pg_ctl', ['stop', '--mode', mode]);
     isRunning = false;
   }
 
@@ -60,7 +60,12 @@ export async function startCluster() {
     await rm(directory, { recursive: true });
   }
 
-  await run('initdb', ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync']);
+  await runInCluster('initdb', [
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--no-sync',
+  ]);
   await start();
   return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, close };
 }

@@ -6,7 +6,7 @@ import getPort from 'get-port';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
-/** Runs an entry point in its own process, on a free port. `close()` kills it without warning. */
+/** Runs an entry point in its own process, on a free port. `close()` sends SIGKILL. */
 export async function startServerProcess(options) {
   const { databaseUrl, smtpUrl, entryPoint = 'src/index.js', env } = options;
   const child = spawn(process.execPath, [entryPoint], {

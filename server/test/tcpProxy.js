@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 
-/** Forwards a loopback port to `targetUrl`, so that a test can take a shared service down. */
+/** Forwards a loopback port to `targetUrl`, so that a test can simulate the outage of a shared service. */
 export async function startTcpProxy(targetUrl, defaultPort) {
   const url = new URL(targetUrl);
   const target = { host: url.hostname, port: url.port || defaultPort, noDelay: true };
@@ -33,7 +33,7 @@ export async function startTcpProxy(targetUrl, defaultPort) {
     url: url.href,
     getRefusedCount: () => refusedCount,
     disconnect,
-    /** The open connections stop forwarding, and neither end is told. New ones work. */
+    /** The open connections stop forwarding, and neither end is closed. New ones work. */
     stallConnections() {
       for (const { socket, upstream } of links) {
         socket.unpipe(upstream);

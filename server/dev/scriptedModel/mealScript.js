@@ -1,7 +1,7 @@
 import { MEAL_TOOL } from '../../src/features/meals/mealPrompt.js';
 import { buildToolCompletion } from './completions.js';
 
-// The script ignores the allergies, so that the filter has work. Each menu mixes meals with common
+// The script ignores the allergies, so that the filter rejects some meals. Each menu mixes meals with common
 // allergens, caffeine or supplements with meals that have none.
 const MENUS = [
   [

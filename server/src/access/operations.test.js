@@ -4,7 +4,7 @@ import { OPERATIONS, sendOperation } from '../../test/operations.js';
 import { populateFamily } from '../../test/populateFamily.js';
 import { useAiTestServer } from '../../test/useAiTestServer.js';
 
-const OUTSIDERS = ['signedOut', 'otherFamily', 'removedMember'];
+const NON_MEMBERS = ['signedOut', 'otherFamily', 'removedMember'];
 const NATURAL_KEY_CREATES = ['createBudget', 'createCollegeStep'];
 const server = useAiTestServer();
 
@@ -41,7 +41,7 @@ const getRevision = async ({ owner }) =>
 
 async function callOperation(operation, caller, family) {
   const client = await CALLER_FACTORIES[caller](family);
-  // A subscription must not let outsiders in, so only the view-only member goes without one.
+  // A subscription must not authorize non-members, so every caller but viewOnlyMember has one.
   const expiresAt = caller === 'viewOnlyMember' ? null : '2027-06-01T00:00:00Z';
   await server.setSubscription(family.owner, expiresAt);
   const request = await ACCESS_TABLE[operation.operationId].buildRequest(family, server);
@@ -71,13 +71,13 @@ it.each(OPERATIONS)('$method $path answers each caller as its row says', async (
   for (const [index, caller] of CALLERS.entries()) {
     sharedFamily ??= await createFamily();
     actual[caller] = await callOperation(operation, caller, sharedFamily);
-    const isOutsider = OUTSIDERS.includes(caller);
-    const isKeptOut = !isSecretUrl && (isOutsider || statuses[index] !== OK);
+    const isNonMember = NON_MEMBERS.includes(caller);
+    const isDenied = !isSecretUrl && (isNonMember || statuses[index] !== OK);
     expected[caller] = {
       status: statuses[index],
-      ...(isKeptOut && { hasChangedFamily: false, hasReadFamily: false }),
+      ...(isDenied && { hasChangedFamily: false, hasReadFamily: false }),
     };
-    if (!isRepeatable(operation) && !isOutsider && actual[caller].status === OK) {
+    if (!isRepeatable(operation) && !isNonMember && actual[caller].status === OK) {
       sharedFamily = null;
     }
   }

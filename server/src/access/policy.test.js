@@ -81,8 +81,8 @@ describe("another family's record", () => {
     ['deleted', (client) => client.delete(`/v1/players/${player.id}`)],
     ['a parent', (client) => client.post('/v1/expenses', buildExpense({ playerId: player.id }))],
   ])('is a 404 when it is %s', async (_description, send) => {
-    const stranger = await server.signIn();
+    const otherOwner = await server.signIn();
 
-    expect((await send(stranger)).status).toBe(404);
+    expect((await send(otherOwner)).status).toBe(404);
   });
 });

@@ -1,7 +1,7 @@
 import Ajv from 'ajv';
 import OpenAI from 'openai';
 
-/** Leaves room for the database work within the app's 15-second timeout. */
+/** Leaves time for the database queries within the app's 15-second timeout. */
 export const AI_TIMEOUT_MS = 12_000;
 
 const ajv = new Ajv({ removeAdditional: 'all', allowUnionTypes: true });

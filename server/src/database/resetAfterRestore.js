@@ -1,5 +1,5 @@
 /**
- * A restore rewinds revisions and brings revoked sessions and calendar feeds back. A new epoch
+ * A restore rewinds revisions and reactivates revoked sessions and calendar feeds. A new epoch
  * makes every phone download its data again, and every user has to sign in again.
  */
 export function resetAfterRestore(db) {

@@ -1,8 +1,12 @@
+/** @import { Tournament } from './types.js' */
+
+/** @param {Tournament} tournament */
 export const isWithdrawn = ({ status }) => status === 'withdrawn';
 
 /**
  * The deadlines that a calendar shows for a tournament. Two at the same instant are one.
  *
+ * @param {Tournament} tournament
  * @returns {{kind: 'entry' | 'withdrawal', label: string, at: string}[]}
  */
 export function listCalendarDeadlines({ status, entryDeadline, withdrawalDeadline }) {

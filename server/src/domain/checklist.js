@@ -1,5 +1,8 @@
 import { validateRequired } from './fieldErrors.js';
 
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { ChecklistItem, ChecklistTemplate } from './types.js' */
+
 const DEFAULT_LABELS = {
   registration: ['Entry submitted', 'Entry confirmed'],
   travel: ['Flight booked', 'Hotel booked', 'Car booked'],
@@ -7,10 +10,16 @@ const DEFAULT_LABELS = {
   documents: ['ID', 'Membership card'],
 };
 
+/** @param {ChecklistItem} item */
 export const isDefaultChecklistItem = ({ category, label }) =>
   DEFAULT_LABELS[category].includes(label);
 
-/** The default items, each category followed by the family's `templates`, without duplicates. */
+/**
+ * The default items, each category followed by the family's `templates`, without duplicates.
+ *
+ * @param {{tournamentId: string, templates?: ChecklistTemplate[], generateId: () => string}} options
+ * @returns {ChecklistItem[]}
+ */
 export function buildChecklistItems({ tournamentId, templates = [], generateId }) {
   const items = Object.entries(DEFAULT_LABELS).flatMap(([category, defaultLabels]) => {
     const templateLabels = templates
@@ -29,6 +38,10 @@ export function buildChecklistItems({ tournamentId, templates = [], generateId }
   }));
 }
 
+/**
+ * @param {ChecklistItem | ChecklistTemplate} item
+ * @returns {FieldError[]}
+ */
 export function validateChecklistItem(item) {
   return validateRequired(item, ['label']);
 }

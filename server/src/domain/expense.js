@@ -1,6 +1,13 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** `tournament` is the record that `expense.tournamentId` references, if any. */
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { Expense, Tournament } from './types.js' */
+
+/**
+ * @param {Expense} expense
+ * @param {Tournament} [tournament] The record that `expense.tournamentId` references.
+ * @returns {FieldError[]}
+ */
 export function validateExpense(expense, tournament) {
   const { amountCents, refundCents, playerId } = expense;
   const errors = validateRequired(expense, ['amountCents', 'category', 'date']);

@@ -1,3 +1,5 @@
+/** @import { Invite } from './types.js' */
+
 export const INVITE_LIFETIME_DAYS = 7;
 export const INVITE_CODE_LENGTH = 12;
 /** Crockford's base 32, which omits the letters that look like digits. */
@@ -22,7 +24,10 @@ export function formatInviteCode(code) {
   return code.match(/.{4}/g).join('-');
 }
 
-/** @param {Date | number} now */
+/**
+ * @param {Invite} invite
+ * @param {Date | number} now
+ */
 export function isInviteExpired({ expiresAt }, now) {
   return new Date(expiresAt) <= now;
 }

@@ -1,7 +1,7 @@
 export const MAX_AMOUNT_CENTS = 100_000_000;
 
-const CURRENCY_LABEL = /[A-Z]{0,2}\$|[€£¥₹₩₪₺]|\b(?:[A-Z]{3}|kr\.?)(?![A-Z])|[A-Z]{3}$/i;
-const NEGATIVE_AMOUNT = /^[-−–](.+)$|^\((.+)\)$|^(.+)-$/;
+const CURRENCY_LABEL_PATTERN = /[A-Z]{0,2}\$|[€£¥₹₩₪₺]|\b(?:[A-Z]{3}|kr\.?)(?![A-Z])|[A-Z]{3}$/i;
+const NEGATIVE_AMOUNT_PATTERN = /^[-−–](.+)$|^\((.+)\)$|^(.+)-$/;
 
 // A group has three digits (two in the Indian system), so "86,40" can only be a decimal.
 const NUMBER_FORMATS = [
@@ -18,7 +18,7 @@ function splitNumber(text) {
 
 /** Returns the currency symbol or code that `text` carries, in upper case, or null. */
 export function findCurrencyLabel(text) {
-  return CURRENCY_LABEL.exec(text.trim())?.[0].toUpperCase() ?? null;
+  return CURRENCY_LABEL_PATTERN.exec(text.trim())?.[0].toUpperCase() ?? null;
 }
 
 /**
@@ -32,8 +32,8 @@ export function findCurrencyLabel(text) {
  *   'amount_not_positive' | 'amount_too_large'}}
  */
 export function parseAmount(text, { isZeroAllowed = false, isNegated = false } = {}) {
-  const signedText = text.trim().replace(CURRENCY_LABEL, '').trim();
-  const negativeText = NEGATIVE_AMOUNT.exec(signedText)?.slice(1).find(Boolean);
+  const signedText = text.trim().replace(CURRENCY_LABEL_PATTERN, '').trim();
+  const negativeText = NEGATIVE_AMOUNT_PATTERN.exec(signedText)?.slice(1).find(Boolean);
   const number = splitNumber((negativeText ?? signedText.replace(/^\+/, '')).trim());
   if (!number) {
     return { errorCode: 'amount_not_a_number' };

@@ -1,8 +1,16 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { Player, PlayerPatch } from './types.js' */
+
 export const MAX_PLAYER_COUNT = 12;
 export const MAX_ALLERGY_COUNT = 50;
 
+/**
+ * @param {Player} player
+ * @param {string} today A `YYYY-MM-DD` date.
+ * @returns {FieldError[]}
+ */
 export function validatePlayer(player, today) {
   const errors = validateRequired(player, ['name', 'birthDate']);
   if (player.birthDate > today) {
@@ -16,7 +24,13 @@ export function validatePlayer(player, today) {
   return errors;
 }
 
-/** Allergies change by additions and removals, so that concurrent edits are both preserved. */
+/**
+ * Allergies change by additions and removals, so that concurrent edits are both preserved.
+ *
+ * @param {Player} player
+ * @param {PlayerPatch} patch
+ * @returns {Player}
+ */
 export function applyPlayerPatch(player, { addAllergies, removeAllergies, ...fields }) {
   if (!addAllergies && !removeAllergies) {
     return { ...player, ...fields };

@@ -1,5 +1,8 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { Rating } from './types.js' */
+
 export const BLUE_CHIP = 'blue_chip';
 
 const RANKING = { min: 1, max: 999_999, decimalCount: 0, isHigherBetter: false };
@@ -22,7 +25,12 @@ function parseNumber(text, decimalCount) {
   return INTEGER_PATTERN.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
 }
 
-/** The stored form of a typed value ("6,4" is "6.40", "#1,204" is "1204"), or null if invalid. */
+/**
+ * The stored form of a typed value ("6,4" is "6.40", "#1,204" is "1204"), or null if invalid.
+ *
+ * @param {Rating['system']} system
+ * @param {string} value
+ */
 export function normalizeRatingValue(system, value) {
   if (system === 'tennis_recruiting' && value === BLUE_CHIP) {
     return value;
@@ -32,6 +40,10 @@ export function normalizeRatingValue(system, value) {
   return number >= min && number <= max ? number.toFixed(decimalCount) : null;
 }
 
+/**
+ * @param {Rating} rating
+ * @returns {FieldError[]}
+ */
 export function validateRating(rating) {
   const { system, value } = rating;
   const errors = validateRequired(rating, ['system', 'value', 'recordedOn']);

@@ -43,9 +43,9 @@ function composeBody(reminder, { travelItem, sendTime, formatDeadline }) {
 /**
  * @param {import('./reminders.js').PlannedReminder} reminder
  * @param {object} context
- * @param {{name: string}} context.player
- * @param {{id: string, name: string} | null} context.tournament
- * @param {object | null} context.travelItem
+ * @param {import('./types.js').Player} context.player
+ * @param {import('./types.js').Tournament | null} context.tournament
+ * @param {import('./types.js').TravelItem | null} context.travelItem
  * @param {number} context.sendTime When the text reaches the user, in epoch milliseconds.
  * @param {(instant: string) => string} context.formatDeadline
  */

@@ -1,5 +1,7 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
+/** @import { Reminder, Tournament, TravelItem, User } from './types.js' */
+
 export const HOUR_MS = 3_600_000;
 export const DEADLINE_LEAD_MS = 72 * HOUR_MS;
 const FINAL_LEAD_MS = 24 * HOUR_MS;
@@ -26,7 +28,7 @@ const PREFERENCE_BY_KIND = {
 };
 
 /**
- * One notification that a record calls for. Every `now` in this module is in epoch milliseconds.
+ * One notification that a record requires. Every `now` in this module is in epoch milliseconds.
  *
  * @typedef {object} PlannedReminder
  * @property {string} key Identifies the notification on the server and on every phone.
@@ -54,7 +56,10 @@ function planDeadline({ subjectId, stage, kinds, deadlineAt, leadMs }) {
   };
 }
 
-/** @returns {PlannedReminder[]} */
+/**
+ * @param {Tournament} tournament
+ * @returns {PlannedReminder[]}
+ */
 export function planTournamentReminders(tournament, now) {
   const actionableKind = ACTIONABLE_KIND_BY_STATUS[tournament.status];
   if (!actionableKind) {
@@ -83,6 +88,7 @@ export function planTournamentReminders(tournament, now) {
 /**
  * The tournament's status plays no part: a booking still needs cancelling after a withdrawal.
  *
+ * @param {TravelItem} travelItem
  * @returns {PlannedReminder[]}
  */
 export function planBookingReminders(travelItem, now) {
@@ -100,7 +106,10 @@ export function planBookingReminders(travelItem, now) {
   ];
 }
 
-/** @returns {PlannedReminder} */
+/**
+ * @param {Reminder} reminder
+ * @returns {PlannedReminder}
+ */
 export function planCustomReminder({ id, title, fireAt }) {
   return {
     key: buildKey(id, 'custom', fireAt),
@@ -113,16 +122,16 @@ export function planCustomReminder({ id, title, fireAt }) {
   };
 }
 
-/** When a reminder that has not gone out yet will, in epoch milliseconds. */
+/** When a reminder that has not been sent yet will be, in epoch milliseconds. */
 export const getSendTime = (reminder, now) => Math.max(Date.parse(reminder.fireAt), now);
 
-/** When the family will first hear of the tournament's deadlines; null when none is open. */
+/** The send time of the tournament's first reminder; null when no deadline is open. */
 export function getFirstReminderTime(tournament, now) {
   const times = planTournamentReminders(tournament, now).map((plan) => getSendTime(plan, now));
   return times.length > 0 ? Math.min(...times) : null;
 }
 
-/** A final reminder is skipped when the first one went out shortly before it, or after it. */
+/** A final reminder is skipped when the first one was sent shortly before it, or after it. */
 export const isFinalRedundant = (finalReminder, firstSendTime) =>
   Date.parse(finalReminder.fireAt) - firstSendTime < MIN_FINAL_GAP_MS;
 
@@ -130,7 +139,11 @@ export const isFinalRedundant = (finalReminder, firstSendTime) =>
 export const isFinalSkipped = (finalReminder, firstSendTime, now) =>
   Date.parse(finalReminder.fireAt) <= now || isFinalRedundant(finalReminder, firstSendTime);
 
-/** The key of the plan that a Reminder record was made from. */
+/**
+ * The key of the plan that a Reminder record was made from.
+ *
+ * @param {Reminder} reminder
+ */
 export function getStoredKey(reminder) {
   if (reminder.kind === 'custom') {
     return planCustomReminder(reminder).key;
@@ -144,7 +157,7 @@ export const getKeySubjectId = (key) => key.split(':')[0];
 
 /**
  * Whether the deadline in `key` was moved or removed on `subject`, a tournament or a travel item.
- * Such a key is forgotten, so that moving the deadline back reminds again.
+ * Such a key is discarded, so that moving the deadline back reminds again.
  */
 export function isKeySuperseded(key, subject) {
   const deadlineTime = Number(key.split(':')[2]);
@@ -157,7 +170,7 @@ export function isKeySuperseded(key, subject) {
  * Narrows a reminder to the kinds that the user receives; null when none remains.
  *
  * @param {PlannedReminder} reminder
- * @param {{user: object, access: 'full' | 'calendar'}} recipient
+ * @param {{user: User, access: 'full' | 'calendar'}} recipient
  */
 export function applyPreferences(reminder, { user, access }) {
   if (reminder.isFinal && !user.remindFinal) {
@@ -170,7 +183,10 @@ export function applyPreferences(reminder, { user, access }) {
   return kinds.length > 0 ? { ...reminder, kinds } : null;
 }
 
-/** @param {number} earliestTime `fireAt` must be later than this, in epoch milliseconds. */
+/**
+ * @param {Reminder} reminder
+ * @param {number} earliestTime `fireAt` must be later than this, in epoch milliseconds.
+ */
 export function validateCustomReminder(reminder, earliestTime) {
   const errors = validateRequired(reminder, ['title', 'fireAt']);
   return Date.parse(reminder.fireAt) <= earliestTime

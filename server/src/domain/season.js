@@ -1,8 +1,16 @@
+/** @import { Expense, Tournament } from './types.js' */
+
+/** @param {Tournament} tournament */
 export function getTournamentSeason(tournament) {
   return Number(tournament.startDate.slice(0, 4));
 }
 
-/** An expense on a `tournament` is in that tournament's season, whenever it was paid. */
+/**
+ * An expense on a `tournament` is in that tournament's season, whenever it was paid.
+ *
+ * @param {Expense} expense
+ * @param {Tournament} [tournament]
+ */
 export function getExpenseSeason(expense, tournament) {
   return tournament ? getTournamentSeason(tournament) : Number(expense.date.slice(0, 4));
 }
@@ -10,6 +18,8 @@ export function getExpenseSeason(expense, tournament) {
 /**
  * Totals net of refunds, one per currency: `familyCurrency` first, the others alphabetically.
  *
+ * @param {Expense[]} expenses
+ * @param {string} familyCurrency
  * @returns {{currency: string, cents: number}[]}
  */
 export function sumByCurrency(expenses, familyCurrency) {

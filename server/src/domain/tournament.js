@@ -1,6 +1,9 @@
 import { toLocalDate } from './dates.js';
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { Tournament, TournamentPatch } from './types.js' */
+
 const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
 
 function validateDates({ startDate, endDate, withdrawalDeadline, timezone }) {
@@ -26,6 +29,10 @@ function validateCoordinates(tournament) {
   return hasCoordinate ? validateRequired(tournament, ['lat', 'lng']) : [];
 }
 
+/**
+ * @param {Tournament} tournament
+ * @returns {FieldError[]}
+ */
 export function validateTournament(tournament) {
   return [
     ...validateRequired(tournament, ['name', 'startDate', 'endDate']),
@@ -35,7 +42,13 @@ export function validateTournament(tournament) {
   ];
 }
 
-/** A changed address clears the coordinates unless `patch` supplies new ones. */
+/**
+ * A changed address clears the coordinates unless `patch` supplies new ones.
+ *
+ * @param {Tournament} tournament
+ * @param {TournamentPatch} patch
+ * @returns {Tournament}
+ */
 export function applyTournamentPatch(tournament, patch) {
   const hasNewAddress = patch.address !== undefined && patch.address !== tournament.address;
   const hasNewCoordinate = patch.lat !== undefined || patch.lng !== undefined;

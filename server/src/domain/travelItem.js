@@ -1,5 +1,8 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { TravelItem } from './types.js' */
+
 const CANCELLATION_DEFAULTS = { freeCancelUntil: null, freeCancelTimezone: null };
 
 /** The fields that each type uses, with their empty values. */
@@ -48,6 +51,10 @@ const KEY_FIELDS_BY_TYPE = {
   car: { provider: 'company', start: 'pickupAt', end: 'dropoffAt' },
 };
 
+/**
+ * @param {TravelItem} item
+ * @returns {FieldError[]}
+ */
 export function validateTravelItem(item) {
   const { provider, start, end } = KEY_FIELDS_BY_TYPE[item.type];
   const errors = validateRequired(item, [provider, start, end]);

@@ -3,10 +3,10 @@ import { setTimeout as delay } from 'node:timers/promises';
 const STALL_TIMEOUT_MS = 120_000;
 
 /**
- * Runs `step` until stopped, pausing for `intervalMs` after it fails or finds no work.
+ * Runs `step` until stopped, pausing for `intervalMs` after it fails or processes no item.
  *
  * @param {object} options
- * @param {(signal: AbortSignal) => Promise<number>} options.step Resolves to its count of work.
+ * @param {(signal: AbortSignal) => Promise<number>} options.step Resolves to its item count.
  */
 export function startPollingLoop({ name, step, intervalMs, logger }) {
   const abortController = new AbortController();
@@ -15,9 +15,9 @@ export function startPollingLoop({ name, step, intervalMs, logger }) {
 
   async function runStep() {
     try {
-      const workCount = await step(signal);
+      const itemCount = await step(signal);
       lastSuccessTime = performance.now();
-      return workCount;
+      return itemCount;
     } catch (error) {
       logger.error({ err: error, loop: name }, 'Polling step failed');
       return 0;

@@ -11,6 +11,9 @@ import {
 } from './recordQueries.js';
 import { loadParents, loadParentsAndCount } from './parentQueries.js';
 
+/** @import { SyncedRecord, Write } from '../sync/types.js' */
+/** @import { Resource } from './resource.js' */
+
 /** Keeps the resource's fields and trims their text. */
 function pickFields(resource, values) {
   return Object.fromEntries(
@@ -46,7 +49,14 @@ async function runHooks(hooks, write, argument) {
   }
 }
 
-/** Validates and inserts `inputs` in bulk, and returns the stored records in the same order. */
+/**
+ * Validates and inserts `inputs` in bulk, and returns the stored records in the same order.
+ *
+ * @param {Write} write
+ * @param {Resource} resource
+ * @param {Partial<SyncedRecord>[]} inputs
+ * @returns {Promise<SyncedRecord[]>}
+ */
 export async function createRecords(write, resource, inputs) {
   if (inputs.length === 0) {
     return [];
@@ -64,6 +74,12 @@ export async function createRecords(write, resource, inputs) {
   return stored;
 }
 
+/**
+ * @param {Write} write
+ * @param {Resource} resource
+ * @param {Partial<SyncedRecord>} input
+ * @returns {Promise<SyncedRecord>}
+ */
 export async function createRecord(write, resource, input) {
   if (resource.isUpsert && (await findRecord(write.trx, resource, write.family.id, input.id))) {
     return updateRecord(write, resource, input.id, input);
@@ -72,6 +88,13 @@ export async function createRecord(write, resource, input) {
   return record;
 }
 
+/**
+ * @param {Write} write
+ * @param {Resource} resource
+ * @param {string} id
+ * @param {Partial<SyncedRecord>} patch
+ * @returns {Promise<SyncedRecord>}
+ */
 export async function updateRecord(write, resource, id, patch) {
   const previous = await getRecord(write.trx, resource, write.family.id, id);
   const merged = pickFields(resource, resource.applyPatch(previous, patch));
@@ -83,7 +106,13 @@ export async function updateRecord(write, resource, id, patch) {
   return record;
 }
 
-/** Deleting a record again succeeds, because two phones can each queue the same deletion. */
+/**
+ * Deleting a record again succeeds, because two phones can each queue the same deletion.
+ *
+ * @param {Write} write
+ * @param {Resource} resource
+ * @param {string} id
+ */
 export async function deleteRecord(write, resource, id) {
   const record = await findRecord(write.trx, resource, write.family.id, id);
   if (record) {

@@ -1,3 +1,7 @@
+/** @import { Knex } from 'knex' */
+/** @import { FieldError } from '../domain/fieldErrors.js' */
+/** @import { SyncedRecord, Write } from '../sync/types.js' */
+
 /**
  * A synced collection. The record service and the sync are driven by these declarations.
  *
@@ -9,19 +13,19 @@
  * @property {Record<string, string>} [parents] Parent collection by referencing field.
  * @property {string[]} [immutableFields] Fields that an update must not change.
  * @property {string[]} [calendarFields] What calendar access may read; nothing when absent.
- * @property {(query: object) => void} [filter] Restricts the rows that are listed and synced.
- * @property {(query: object) => void} [calendarFilter] Restricts the rows for calendar access.
+ * @property {(query: Knex.QueryBuilder) => void} [filter] Restricts the rows that are listed and synced.
+ * @property {(query: Knex.QueryBuilder) => void} [calendarFilter] Restricts the rows for calendar access.
  * @property {boolean} [isUpsert] Ids derive from a natural key: creating one again updates it.
- * @property {(write: object) => object} [getDefaults] Values of the fields that a create omits.
- * @property {(previous: object, patch: object) => object} [applyPatch]
- * @property {(record: object, context: { write, parents, previous }) => object} [normalize]
+ * @property {(write: Write) => Partial<SyncedRecord>} [getDefaults] Values of the fields that a create omits.
+ * @property {(previous: SyncedRecord, patch: object) => SyncedRecord} [applyPatch]
+ * @property {(record: SyncedRecord, context: { write, parents, previous }) => SyncedRecord} [normalize]
  *   Returns the record in its stored form. Runs before `validate`.
- * @property {(record: object, context: { write, parents, previous }) => object[]} [validate]
+ * @property {(record: SyncedRecord, context: { write, parents, previous }) => FieldError[]} [validate]
  *   Returns field errors. `parents` holds the parent rows by referencing field, with instants in
  *   PostgreSQL's JSON format, which has an offset instead of `Z`.
- * @property {Array<(write: object, changes: { record, previous, input }[]) => Promise<void>>} [afterSave]
+ * @property {Array<(write: Write, changes: { record, previous, input }[]) => Promise<void>>} [afterSave]
  *   Run in the write's transaction. `previous` is undefined for a created record.
- * @property {Array<(write: object, record: object) => Promise<void>>} [beforeDelete]
+ * @property {Array<(write: Write, record: SyncedRecord) => Promise<void>>} [beforeDelete]
  *   Run in the write's transaction, but not for a cascaded deletion.
  */
 

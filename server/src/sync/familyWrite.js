@@ -4,13 +4,7 @@ import { Problem } from '../problem.js';
 import { assertPermission, getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from './familyFields.js';
 
-/**
- * @typedef {object} Write
- * @property {import('knex').Knex.Transaction} trx Holds the family's row lock.
- * @property {object} family Its `revision` is the one that this write stamps.
- * @property {Date} now
- * @property {{ userId: string, role: string, access: string }} [actor] Absent in jobs.
- */
+/** @import { Permission, Reader, Write } from './types.js' */
 
 const INCREMENT_REVISION = {
   name: 'increment_revision',
@@ -44,19 +38,26 @@ async function incrementRevision(trx, familyId) {
 }
 
 /**
- * Runs `work` as a write of the server's own. It is skipped when the family no longer exists.
+ * Runs `applyWrite` without a user, as jobs do. It is skipped when the family no longer exists.
  *
- * @param {(write: Write) => Promise<unknown>} work
+ * @param {(write: Write) => Promise<unknown>} applyWrite
  */
-export function writeFamily({ db, clock }, familyId, work) {
+export function writeFamily({ db, clock }, familyId, applyWrite) {
   return db.transaction(async (trx) => {
     const family = await incrementRevision(trx, familyId);
-    return family && work({ trx, family, now: clock.now() });
+    return family && applyWrite({ trx, family, now: clock.now() });
   });
 }
 
-/** Runs `work` as a user's write: at most once per key, and authorized under the family's lock. */
-export async function writeAsUser({ db, clock }, auth, options, work) {
+/**
+ * Runs `applyWrite` for a user: at most once per key, and authorized under the family's lock.
+ *
+ * @param {Reader} auth
+ * @param {{permission: Permission, idempotencyKey?: string, familyId?: string}} options
+ * @param {(write: Write) => Promise<unknown>} applyWrite
+ * @returns {Promise<{isRepeat: boolean, result?: unknown}>}
+ */
+export async function writeAsUser({ db, clock }, auth, options, applyWrite) {
   const { userId } = auth;
   const { permission, idempotencyKey, familyId = auth.family.id } = options;
 
@@ -79,7 +80,7 @@ export async function writeAsUser({ db, clock }, auth, options, work) {
     const { role } = membership;
     const actor = { userId, role, access: getAccess({ role, family, now }) };
     assertPermission(actor, permission);
-    return work({ trx, family, now, actor });
+    return applyWrite({ trx, family, now, actor });
   }
 
   try {
@@ -92,8 +93,13 @@ export async function writeAsUser({ db, clock }, auth, options, work) {
   }
 }
 
-/** An Express handler that responds with the result of `work`, or 204 when there is none. */
-export function createWriteHandler(dependencies, { permission, status = 200 }, work) {
+/**
+ * An Express handler that responds with the result of `applyWrite`, or 204 when there is none.
+ *
+ * @param {{permission: Permission, status?: number}} options
+ * @param {(write: Write, req: import('express').Request) => Promise<unknown>} applyWrite
+ */
+export function createWriteHandler(dependencies, { permission, status = 200 }, applyWrite) {
   return async function handleWrite(req, res) {
     const options = {
       permission,
@@ -101,7 +107,7 @@ export function createWriteHandler(dependencies, { permission, status = 200 }, w
       familyId: req.get('Family-Id'),
     };
     const { result } = await writeAsUser(dependencies, req.auth, options, (write) =>
-      work(write, req),
+      applyWrite(write, req),
     );
     if (result === undefined) {
       res.status(204).end();
@@ -111,7 +117,11 @@ export function createWriteHandler(dependencies, { permission, status = 200 }, w
   };
 }
 
-/** Makes every member's next pull include `account`. */
+/**
+ * Makes every member's next pull include `account`.
+ *
+ * @param {Write} write
+ */
 export async function markAccountChanged({ trx, family }) {
   await trx('families').where({ id: family.id }).update({ accountRevision: family.revision });
 }

@@ -74,9 +74,9 @@ describe('a pull', () => {
   });
 
   it("is a reset for another family's cursor", async () => {
-    const stranger = await server.signIn();
+    const otherOwner = await server.signIn();
 
-    expect(await stranger.pull(cursor)).toMatchObject({ isReset: true, changes: {} });
+    expect(await otherOwner.pull(cursor)).toMatchObject({ isReset: true, changes: {} });
   });
 
   it('is a reset for a malformed cursor', async () => {
@@ -103,7 +103,7 @@ describe('a pull', () => {
 });
 
 describe('a write with an Idempotency-Key', () => {
-  function rename(client, name, key) {
+  function renamePlayer(client, name, key) {
     return client.patch(`/v1/players/${player.id}`, { name }).set('Idempotency-Key', key);
   }
 
@@ -117,27 +117,27 @@ describe('a write with an Idempotency-Key', () => {
   });
 
   it('does not overwrite a later write when it is repeated', async () => {
-    await rename(owner, 'First', 'key-1').expect(200);
-    await rename(owner, 'Second', 'key-2').expect(200);
+    await renamePlayer(owner, 'First', 'key-1').expect(200);
+    await renamePlayer(owner, 'Second', 'key-2').expect(200);
 
-    await rename(owner, 'First', 'key-1').expect(204);
+    await renamePlayer(owner, 'First', 'key-1').expect(204);
 
     expect((await owner.get('/v1/players')).body).toMatchObject([{ name: 'Second' }]);
   });
 
   it('can reuse the key of a rejected write', async () => {
-    await rename(owner, ' ', 'key').expect(422);
+    await renamePlayer(owner, ' ', 'key').expect(422);
 
-    expect((await rename(owner, 'Maya', 'key')).status).toBe(200);
+    expect((await renamePlayer(owner, 'Maya', 'key')).status).toBe(200);
   });
 
   it('succeeds as a repeat after access has lapsed', async () => {
     const member = await server.addMember(owner);
     await server.setSubscription(owner, '2027-02-01T00:00:00Z');
-    await rename(member, 'May', 'key').expect(200);
+    await renamePlayer(member, 'May', 'key').expect(200);
     await server.setSubscription(owner, null);
 
-    expect((await rename(member, 'May', 'key')).status).toBe(204);
+    expect((await renamePlayer(member, 'May', 'key')).status).toBe(204);
   });
 });
 

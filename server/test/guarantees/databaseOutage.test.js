@@ -55,7 +55,7 @@ describe('a database that refuses connections', () => {
     expect(response.body).toMatchObject(UNAVAILABLE);
   });
 
-  it('is used again when it is back', async () => {
+  it('is used again when it accepts them', async () => {
     proxy.disconnect();
     await client.get('/v1/sync').expect(503);
 
@@ -65,7 +65,7 @@ describe('a database that refuses connections', () => {
   });
 });
 
-describe('a connection that goes silent inside a write', () => {
+describe('a connection that stalls inside a write', () => {
   let response;
 
   beforeEach(async () => {

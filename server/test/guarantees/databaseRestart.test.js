@@ -49,7 +49,7 @@ function startWriters(owner, playerId) {
 
   return {
     waitForSaves: () => waitForIncrease(() => savedIds.length),
-    waitForRefusals: () => waitForIncrease(() => unavailableCount),
+    waitForUnavailableResponses: () => waitForIncrease(() => unavailableCount),
     async stop() {
       isStopped = true;
       await Promise.all(writers);
@@ -84,7 +84,7 @@ describe.runIf(await hasPostgresProgram('initdb'))('a production process', () =>
       for (let index = 0; index < RESTART_COUNT; index += 1) {
         await writers.waitForSaves();
         await cluster.stop(mode);
-        await writers.waitForRefusals();
+        await writers.waitForUnavailableResponses();
         await cluster.start();
       }
 

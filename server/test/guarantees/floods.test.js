@@ -114,7 +114,7 @@ describe('guessing', () => {
     expect(countCode(bodies, 'rate_limited')).toBe(EXCESS_COUNT);
   });
 
-  it('from one IP address does not lock the parent out', async () => {
+  it('from one IP address does not block a sign-in from another', async () => {
     await sendGuesses(failedAttempts.email.points, getSameIp);
 
     const parent = await deployment.signIn(email);

@@ -9,7 +9,7 @@ import { populateFamily } from '../populateFamily.js';
 import { IS_SOAK, SEED } from '../soak.js';
 import { useAiTestServer } from '../useAiTestServer.js';
 
-// Each round has a new family, because requests delete records and use quotas up.
+// Each round has a new family, because requests delete records and exhaust quotas.
 const ROUND_COUNT = IS_SOAK ? 3 : 1;
 const REQUESTS_PER_ROUND = IS_SOAK ? 80 : 24;
 

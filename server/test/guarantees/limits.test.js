@@ -29,7 +29,7 @@ async function repeatRequest(count, send) {
   }
 }
 
-const namingLimit = (limit) => ({ limit, detail: expect.stringContaining(String(limit)) });
+const buildLimitMatcher = (limit) => ({ limit, detail: expect.stringContaining(String(limit)) });
 
 const postTournament = (fields) =>
   owner.post('/v1/tournaments', buildTournament({ playerId, ...fields }));
@@ -39,7 +39,11 @@ const postInvite = (email = generateEmail()) => owner.post('/v1/invites', { emai
 it('names the limit of a request body', async (context) => {
   const body = await getRejection(context, postTournament({ notes: 'x'.repeat(110_000) }));
 
-  expect(body).toMatchObject({ status: 413, code: 'body_too_large', ...namingLimit(102_400) });
+  expect(body).toMatchObject({
+    status: 413,
+    code: 'body_too_large',
+    ...buildLimitMatcher(102_400),
+  });
 });
 
 it('names the limit of notes', async (context) => {
@@ -65,7 +69,7 @@ it.for([
 
   const body = await getRejection(context, postRecord());
 
-  expect(body).toMatchObject({ status: 422, code: 'limit_exceeded', ...namingLimit(limit) });
+  expect(body).toMatchObject({ status: 422, code: 'limit_exceeded', ...buildLimitMatcher(limit) });
 });
 
 it('holds a record limit against parallel requests', async () => {
@@ -79,7 +83,7 @@ it('names the limit of members', async (context) => {
 
   const body = await getRejection(context, postInvite());
 
-  expect(body).toMatchObject({ status: 422, code: 'limit_exceeded', ...namingLimit(20) });
+  expect(body).toMatchObject({ status: 422, code: 'limit_exceeded', ...buildLimitMatcher(20) });
 });
 
 it('names the daily limit of invites', async (context) => {
@@ -88,7 +92,7 @@ it('names the daily limit of invites', async (context) => {
 
   const body = await getRejection(context, postInvite());
 
-  expect(body).toMatchObject({ status: 429, code: 'rate_limited', ...namingLimit(30) });
+  expect(body).toMatchObject({ status: 429, code: 'rate_limited', ...buildLimitMatcher(30) });
 });
 
 it('names the daily limit of AI requests', async (context) => {
@@ -97,5 +101,5 @@ it('names the daily limit of AI requests', async (context) => {
 
   const body = await getRejection(context, postBooking());
 
-  expect(body).toMatchObject({ status: 429, code: 'rate_limited', ...namingLimit(100) });
+  expect(body).toMatchObject({ status: 429, code: 'rate_limited', ...buildLimitMatcher(100) });
 });

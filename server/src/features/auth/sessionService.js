@@ -43,7 +43,7 @@ export async function authenticateSession({ db, clock }, token) {
     return undefined;
   }
   const { sessionId, expiresAt, userId, hasAiConsent, role, epoch, ...family } = row;
-  // Extending at most once a day keeps a write out of nearly every request.
+  // Extending at most once a day avoids an UPDATE in nearly every request.
   if (getExpiry(now) - new Date(expiresAt) >= DAY_MS) {
     await db('sessions')
       .where({ id: sessionId })
@@ -56,7 +56,7 @@ export async function authenticateSession({ db, clock }, token) {
 export async function setPushToken({ db }, sessionId, pushToken) {
   await db.transaction(async (trx) => {
     if (pushToken !== null) {
-      // A token identifies a phone, so it moves away from any session that the phone left behind.
+      // A token identifies a phone, so it is removed from that phone's earlier sessions.
       await trx('sessions').where({ pushToken }).update({ pushToken: null });
     }
     await trx('sessions').where({ id: sessionId }).update({ pushToken });

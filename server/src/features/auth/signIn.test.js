@@ -4,7 +4,7 @@ import { createApiClient } from '../../../test/apiClient.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 
 const MINUTE_MS = 60 * 1000;
-const STRANGER_IP = '198.51.100.7';
+const OTHER_IP = '198.51.100.7';
 
 const server = useTestServer();
 let email;
@@ -13,12 +13,12 @@ beforeEach(() => {
   email = `${randomUUID()}@example.com`;
 });
 
-function post(path, body, ip = '192.0.2.1') {
+function postFromIp(path, body, ip = '192.0.2.1') {
   return server.anonymous.post(path, body).set('X-Forwarded-For', ip);
 }
 
-const requestCode = (ip) => post('/v1/auth/codes', { email }, ip);
-const submitCode = (code, ip) => post('/v1/auth/sessions', { email, code }, ip);
+const requestCode = (ip) => postFromIp('/v1/auth/codes', { email }, ip);
+const submitCode = (code, ip) => postFromIp('/v1/auth/sessions', { email, code }, ip);
 
 async function receiveCode() {
   await requestCode().expect(204);
@@ -37,7 +37,7 @@ describe('the first sign-in', () => {
   it("creates a family with the phone's time zone and currency", async () => {
     const profile = { timezone: 'Europe/Berlin', currency: 'EUR' };
 
-    const { body } = await post('/v1/auth/sessions', {
+    const { body } = await postFromIp('/v1/auth/sessions', {
       email,
       code: await receiveCode(),
       ...profile,
@@ -53,7 +53,7 @@ describe('an address', () => {
     const { userId } = await server.signIn({ email });
     const input = { email: ` ${email.toUpperCase()} `, code: await receiveCode() };
 
-    const { body } = await post('/v1/auth/sessions', input);
+    const { body } = await postFromIp('/v1/auth/sessions', input);
 
     expect((await createApiClient(server.url, body.token).pull()).account.user.id).toBe(userId);
   });
@@ -61,7 +61,7 @@ describe('an address', () => {
   it.each(['dana', 'dana@example', 'a@example.com, b@example.com', 'Dana <a@example.com>'])(
     'is rejected on its field when it is %j',
     async (text) => {
-      const { body } = await post('/v1/auth/codes', { email: text });
+      const { body } = await postFromIp('/v1/auth/codes', { email: text });
 
       expect(body.errors).toMatchObject([{ field: 'email', code: 'invalid' }]);
     },
@@ -139,9 +139,9 @@ describe('rate limits', () => {
     expect(countStatus(responses, 422)).toBe(10);
   });
 
-  it('lets the parent in after a stranger has exhausted their own limits', async () => {
-    await sendInParallel(35, () => requestCode(STRANGER_IP));
-    await sendInParallel(65, () => submitCode('wrong', STRANGER_IP));
+  it('accepts the code after another IP address has exhausted its limits', async () => {
+    await sendInParallel(35, () => requestCode(OTHER_IP));
+    await sendInParallel(65, () => submitCode('wrong', OTHER_IP));
 
     expect((await submitCode(await receiveCode())).status).toBe(201);
   });

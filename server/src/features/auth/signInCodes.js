@@ -5,7 +5,7 @@ export const CODE_LIFETIME_MINUTES = 10;
 const CODE_LENGTH = 6;
 const MAX_ATTEMPT_COUNT = 5;
 const MINUTE_MS = 60 * 1000;
-// An expired code is retained so that a late attempt is told that it expired.
+// An expired code is retained so that a late attempt gets the outcome 'expired'.
 const EXPIRED_RETENTION_MS = 24 * 60 * MINUTE_MS;
 
 function hashCode(config, email, code) {

@@ -78,11 +78,14 @@ export async function acceptInvite(dependencies, auth, text) {
   const deletedInvites = await dependencies.db.transaction(async (trx) => {
     // Locking in id order keeps two owners who accept each other's invites from deadlocking.
     await trx('families').whereIn('id', [auth.family.id, familyId]).orderBy('id').forUpdate();
-    const inTransaction = { ...dependencies, db: trx };
-    const { result } = await writeAsUser(inTransaction, auth, { permission: 'calendar' }, (write) =>
-      moveUser(write, code),
+    const transactionDependencies = { ...dependencies, db: trx };
+    const { result } = await writeAsUser(
+      transactionDependencies,
+      auth,
+      { permission: 'calendar' },
+      (write) => moveUser(write, code),
     );
-    await writeFamily(inTransaction, familyId, markAccountChanged);
+    await writeFamily(transactionDependencies, familyId, markAccountChanged);
     return result;
   });
   await refreshInvitees(dependencies, deletedInvites);

@@ -108,7 +108,7 @@ describe('the page', () => {
     expect(text).toContain(formatInviteCode(invite.code));
   });
 
-  it('does not use the invite up', async () => {
+  it('does not consume the invite', async () => {
     const invite = await createInvite();
 
     await getPage(invite);

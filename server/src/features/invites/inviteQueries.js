@@ -2,7 +2,7 @@ import { isInviteExpired } from '../../domain/invites.js';
 
 export const INVITE_FIELDS = ['id', 'email', 'code', 'status', 'expiresAt'];
 
-/** An invite expires without a write, so the stored status alone does not tell. */
+/** An invite expires without a write, so its stored status can be outdated. */
 export function getInviteStatus(invite, now) {
   return invite.status === 'pending' && isInviteExpired(invite, now) ? 'expired' : invite.status;
 }

@@ -21,7 +21,7 @@ async function deleteUser(write) {
   const deletedInvites = isOwner ? await listPendingInvites(trx, family.id) : [];
   await (isOwner ? removeAllMembers(write) : markAccountChanged(write));
   const { email } = await getUser(trx, actor.userId);
-  // A pending invite stays: its sender still sees it, and a new account can accept it.
+  // A pending invite is retained: its sender still lists it, and a new account can accept it.
   await trx('invites').where({ email }).whereNot({ status: 'pending' }).delete();
   await trx('users').where({ id: actor.userId }).delete();
   return deletedInvites;

@@ -89,44 +89,44 @@ it('cannot be set by a flag', async () => {
 describe('the stored receipt', () => {
   beforeEach(() => submitReceipt(owner));
 
-  function verifyAt(instant) {
+  function verifySubscriptionsAt(instant) {
     server.clock.set(instant);
     return verifyDueSubscriptions(server.dependencies);
   }
 
   it('is not verified long before the expiry', async () => {
-    expect(await verifyAt('2027-01-31T00:00:00Z')).toBe(0);
+    expect(await verifySubscriptionsAt('2027-01-31T00:00:00Z')).toBe(0);
   });
 
   it('renews without a gap when the store renewed early', async () => {
     store.setExpiry(receipt, RENEWED_EXPIRY);
 
-    await verifyAt('2027-01-31T23:55:00Z');
+    await verifySubscriptionsAt('2027-01-31T23:55:00Z');
 
     server.clock.set(EXPIRY);
     expect(await getAccess()).toBe('full');
   });
 
   it('is verified again at the expiry', async () => {
-    await verifyAt('2027-01-31T23:55:00Z');
+    await verifySubscriptionsAt('2027-01-31T23:55:00Z');
     store.setExpiry(receipt, RENEWED_EXPIRY);
 
-    await verifyAt(EXPIRY);
+    await verifySubscriptionsAt(EXPIRY);
 
     expect(await getAccess()).toBe('full');
   });
 
   it('lapses when it has not renewed', async () => {
-    await verifyAt(EXPIRY);
+    await verifySubscriptionsAt(EXPIRY);
 
     expect(await getAccess()).toBe('calendar');
   });
 
   it('renews after a late payment', async () => {
-    await verifyAt(EXPIRY);
+    await verifySubscriptionsAt(EXPIRY);
     store.setExpiry(receipt, RENEWED_EXPIRY);
 
-    await verifyAt('2027-02-02T00:00:00Z');
+    await verifySubscriptionsAt('2027-02-02T00:00:00Z');
 
     expect(await getAccess()).toBe('full');
   });
@@ -134,22 +134,25 @@ describe('the stored receipt', () => {
   it('is verified again a minute after the store failed', async () => {
     store.setExpiry(receipt, RENEWED_EXPIRY);
     failNextVerification();
-    await verifyAt(EXPIRY);
+    await verifySubscriptionsAt(EXPIRY);
 
-    await verifyAt('2027-02-01T00:01:00Z');
+    await verifySubscriptionsAt('2027-02-01T00:01:00Z');
 
     expect(await getAccess()).toBe('full');
   });
 
   it('is verified by one of two processes', async () => {
-    const counts = await Promise.all([verifyAt(EXPIRY), verifyAt(EXPIRY)]);
+    const counts = await Promise.all([
+      verifySubscriptionsAt(EXPIRY),
+      verifySubscriptionsAt(EXPIRY),
+    ]);
 
     expect(counts.sort()).toEqual([0, 1]);
   });
 
   it('is no longer verified 60 days after the expiry', async () => {
-    await verifyAt('2027-04-02T00:00:00Z');
+    await verifySubscriptionsAt('2027-04-02T00:00:00Z');
 
-    expect(await verifyAt('2028-01-01T00:00:00Z')).toBe(0);
+    expect(await verifySubscriptionsAt('2028-01-01T00:00:00Z')).toBe(0);
   });
 });

@@ -1,6 +1,6 @@
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-// Stores renew ahead of the expiry. Seeing that early spares members a brief lapse.
+// Stores renew ahead of the expiry. Verifying early prevents a gap in the members' access.
 const LEAD_MS = 10 * MINUTE_MS;
 // Stores retry a failed payment for weeks.
 const RETRY_PERIOD_MS = 60 * DAY_MS;
