@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const SERVER_LAYER_ZONES = require('./server/layers.cjs');
 
 const TEST_FILES = ['**/*.test.js'];
@@ -19,11 +20,65 @@ const HERMES_RESTRICTIONS = [
   ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const FREEZE_RESTRICTION = {
+  selector: 'Identifier[name=/^(freezeOnBlur|enableFreeze)$/]',
+  message: 'A frozen tab can stay on the wrong screen (react-native-screens#4518).',
+};
+
 const NUMBER_FORMAT_RESTRICTIONS = [
   'Property[key.name="signDisplay"]',
   'Property[key.name="notation"][value.value="compact"]',
   'CallExpression[callee.property.name="formatToParts"][callee.object.callee.property.name="NumberFormat"]',
 ].map((selector) => ({ selector, message: 'Intl.NumberFormat lacks it in Hermes on iOS.' }));
+
+// The app's layers, lowest first. A directory may import only those listed before it.
+const APP_LAYERS = [
+  'api',
+  'store',
+  'utils',
+  'theme',
+  'components',
+  'hooks',
+  'forms',
+  'features/auth',
+  'features/family',
+  'features/subscription',
+  'features/ai',
+  'features/venue',
+  'features/tournaments',
+  'features/players',
+  'features/checklist',
+  'features/expenses',
+  'features/travel',
+  'features/withdrawal',
+  'features/reminders',
+  'features/college',
+  'features/meals',
+  'features/calendar',
+  'features/assistant',
+  'features/season',
+  'features/spreadsheets',
+  'features/settings',
+  'features/tournamentForm',
+  'features/tournamentDetail',
+  'features/tournamentList',
+  'features/more',
+  'features/sync',
+  'navigation',
+];
+
+const unlistedFeature = readdirSync(`${__dirname}/src/features`, { withFileTypes: true }).find(
+  (entry) => entry.isDirectory() && !APP_LAYERS.includes(`features/${entry.name}`),
+);
+if (unlistedFeature) {
+  throw new Error(`APP_LAYERS must list features/${unlistedFeature.name}`);
+}
+
+const APP_LAYER_ZONES = APP_LAYERS.slice(0, -1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: APP_LAYERS.slice(index + 1).map((higherLayer) => `./src/${higherLayer}`),
+  message: `${layer} may import only what precedes it in APP_LAYERS.`,
+}));
 
 const IMPORT_ZONES = [
   { target: ['./src', './index.js'], from: './dev' },
@@ -31,8 +86,8 @@ const IMPORT_ZONES = [
   ...SERVER_LAYER_ZONES,
   { target: ['./src', './index.js'], from: './server', except: ['./src/domain'] },
   { target: './server/src/domain', from: './server', except: ['./src/domain'] },
-  { target: ['./src/components', './src/theme', './src/utils'], from: './src/features' },
-  { target: ['./src/theme', './src/utils'], from: './src/components' },
+  ...APP_LAYER_ZONES,
+  { target: './src/services', from: './src/features' },
 ];
 
 module.exports = {
@@ -55,7 +110,7 @@ module.exports = {
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
-        'no-restricted-syntax': ['error', ...NUMBER_FORMAT_RESTRICTIONS],
+        'no-restricted-syntax': ['error', FREEZE_RESTRICTION, ...NUMBER_FORMAT_RESTRICTIONS],
         'no-restricted-globals': ['error', '__DEV__', 'structuredClone'],
       },
     },

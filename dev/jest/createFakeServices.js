@@ -68,6 +68,7 @@ export function createFakeServices({ token }) {
       restore: jest.fn(async () => ({ receipt: null })),
       getStatus: jest.fn(async () => ({ receipt: null })),
     },
+    reportError: jest.fn(),
     DatePicker: FakeDatePicker,
     VenueMap: FakeVenueMap,
     share: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

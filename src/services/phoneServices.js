@@ -8,6 +8,7 @@ import { lifecycle } from './lifecycle';
 import { createLinkService } from './links';
 import { locale } from './locale';
 import { push } from './push';
+import { reportError } from './reportError';
 import { share } from './share';
 import { storage } from './storage';
 import { VenueMap } from './VenueMap';
@@ -35,6 +36,7 @@ export function createPhoneServices({ apiUrl, hasMapsKey, notifications }) {
     clipboard,
     filePicker,
     locale,
+    reportError,
     links: createLinkService(),
   };
 }

@@ -17,6 +17,7 @@
  * @property {FilePickerService} filePicker
  * @property {LocaleService} locale
  * @property {LinkService} links
+ * @property {(error: unknown) => void} reportError Receives every unexpected error.
  */
 
 /** @typedef {() => void} Unsubscribe */

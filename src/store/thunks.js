@@ -47,6 +47,18 @@ export const callApi =
   async (_dispatch, _getState, { api }) =>
     (await api.request(request)).data;
 
+/** Pulls after a failure too: a rejection usually means that the cached account is out of date. */
+export const callAndPull = (request) => async (dispatch) => {
+  try {
+    const body = await dispatch(callApi(request));
+    await dispatch(pullChanges());
+    return body;
+  } catch (error) {
+    dispatch(pullChanges());
+    throw error;
+  }
+};
+
 export const restoreSession =
   () =>
   (_dispatch, _getState, { sessionManager }) =>

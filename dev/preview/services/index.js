@@ -1,6 +1,7 @@
 import { connectivity } from '../../../src/services/connectivity';
 import { createEventBuffer } from '../../../src/services/eventBuffer';
 import { lifecycle } from '../../../src/services/lifecycle';
+import { reportError } from '../../../src/services/reportError';
 import { storage } from '../../../src/services/storage';
 import { createBillingStandIn } from '../../standIns/billing';
 import { createPushStandIn } from '../../standIns/push';
@@ -61,6 +62,7 @@ export function createPreviewServices() {
     keychain,
     clipboard,
     locale,
+    reportError,
     DatePicker,
     VenueMap,
     links: createLinks(),

@@ -1,5 +1,5 @@
 import { formatDateRange, formatInstant } from '../../utils/dates';
-import { joinDetails } from '../tournaments/tournamentLabels';
+import { joinDetails } from '../../utils/joinDetails';
 
 function describeDeadline(label, instant, timeFormat) {
   return instant

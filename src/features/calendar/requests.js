@@ -1,4 +1,4 @@
-import { callAndPull } from '../family/requests';
+import { callAndPull } from '../../store';
 
 /** A null `playerId` asks for the whole family's feed. */
 export const createFeed = (playerId) =>

@@ -1,5 +1,5 @@
 import { validateChecklistItem } from '../../../server/src/domain/checklist.js';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { isSameEntry } from './checklistRules';
 
 const LABEL_ERRORS = {

@@ -1,6 +1,6 @@
 import { validateCoachContact } from '../../../server/src/domain/coachContact.js';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
-import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
+import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { LOCKED_TEXT } from './ageGate';
 
 export function describeContactError({ field, code }) {

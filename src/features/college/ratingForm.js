@@ -6,8 +6,8 @@ import {
   RATING_SYSTEMS,
   validateRating,
 } from '../../../server/src/domain/ratings.js';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
-import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
+import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { LOCKED_TEXT } from './ageGate';
 import { formatRatingValue } from './ratingLabels';
 

@@ -1,8 +1,8 @@
 import { validateExpense } from '../../../server/src/domain/expense.js';
 import { parseAmount } from '../../../server/src/domain/money.js';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
+import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { buildCreate, generateId } from '../../store';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
-import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
 import { findAmountError, toAmountText } from './amountRules';
 import { buildShares, splitCents } from './expenseSplit';
 

@@ -1,6 +1,7 @@
 import { formatDateRange } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
-import { joinDetails, STATUS_LABELS } from '../tournaments/tournamentLabels';
+import { STATUS_LABELS } from '../tournaments/tournamentLabels';
 
 export const CATEGORY_LABELS = {
   entry_fee: 'Entry fee',

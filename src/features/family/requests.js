@@ -1,16 +1,4 @@
-import { callApi, pullChanges } from '../../store';
-
-/** Pulls after a failure too: a rejection usually means that the cached account is out of date. */
-export const callAndPull = (request) => async (dispatch) => {
-  try {
-    const body = await dispatch(callApi(request));
-    await dispatch(pullChanges());
-    return body;
-  } catch (error) {
-    dispatch(pullChanges());
-    throw error;
-  }
-};
+import { callAndPull, pullChanges } from '../../store';
 
 /** Queued writes belong to the current family, so they are sent before the user leaves it. */
 const changeFamily = (request) => async (dispatch) => {

@@ -1,7 +1,7 @@
 import { MAX_ALLERGY_COUNT, validatePlayer } from '../../../server/src/domain/player.js';
 import { MAX_LENGTHS } from '../../api/generated/constants';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { PLAYER_PALETTE } from '../../theme';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
 import { addAllergy, diffAllergies } from './allergies';
 
 export const PLAY_STYLE_OPTIONS = [

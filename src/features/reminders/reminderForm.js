@@ -1,6 +1,6 @@
 import { validateCustomReminder } from '../../../server/src/domain/reminders';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
 
 const MESSAGES = {
   title: { required: 'Say what to remind you of' },

@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { callAndPull } from '../family/requests';
+import { callAndPull } from '../../store';
 
 /** The store issued a receipt that the server has neither accepted nor rejected. */
 export const receiptUnconfirmed = createAction('subscription/receiptUnconfirmed');

@@ -1,5 +1,5 @@
 import { formatDateRange } from '../../utils/dates';
-import { normalizeCity } from './location';
+import { normalizeCity } from '../venue/location';
 import { compareByStartDate } from './tournamentList';
 
 /**

@@ -4,6 +4,3 @@ export const STATUS_LABELS = {
   withdrawn: 'Withdrawn',
   completed: 'Completed',
 };
-
-/** Joins the parts that have a value: `Jan 23–25 · Tucson, AZ`. */
-export const joinDetails = (parts) => parts.filter(Boolean).join(' · ');

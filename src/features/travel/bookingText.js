@@ -1,7 +1,7 @@
 import { getCountdown } from '../../utils/countdown';
 import { formatDateRange, formatInstant, formatWeekdayDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
 import { getDateInZone } from '../../utils/timezones';
-import { joinDetails } from '../tournaments/tournamentLabels';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -4,10 +4,10 @@ import {
   TRAVEL_DEFAULTS_BY_TYPE,
   validateTravelItem,
 } from '../../../server/src/domain/travelItem.js';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
+import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
-import { buildRecordSchema } from '../sync/buildRecordSchema';
-import { describeFieldErrorCode } from '../sync/describeRejectedWrite';
-import { getVenueTimezone } from '../tournaments/location';
+import { getVenueTimezone } from '../venue/location';
 import { omitCancelled } from './itinerary';
 
 const ERROR_MESSAGES = {

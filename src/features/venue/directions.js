@@ -1,4 +1,4 @@
-import { listAddressLines } from '../tournaments/location';
+import { listAddressLines } from './location';
 
 const URL_PREFIXES = {
   apple: 'https://maps.apple.com/?daddr=',

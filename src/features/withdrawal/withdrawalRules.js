@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../../utils/search';
 import { isActive } from '../tournaments/deadlines';
-import { normalizeCity } from '../tournaments/location';
+import { normalizeCity } from '../venue/location';
 
 function isSameLocation(a, b) {
   if (a.city && b.city) {

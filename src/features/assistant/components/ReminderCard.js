@@ -1,10 +1,9 @@
 import { useSelector } from 'react-redux';
-import { Button, ListRow, RowGroup } from '../../../components';
+import { Button, ListRow, RowGroup, WaitingToSync } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate, selectRecord } from '../../../store';
 import { formatInstant } from '../../../utils/dates';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 
 const APPEARANCE_BY_STATUS = {
   scheduled: { title: 'Reminder set', icon: 'bell-check-outline' },

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { selectIsOffline, selectIsPending } from '../../../store';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { fetchLatestPage, fetchPage, mergeLatestPage, selectCachedPage } from '../chatPages';
 
 /** `history` is `{ messages, hasMore }`, newest first, or null until a page is known. */

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { generateId } from '../../../store';
-import { useServerCall } from '../../sync/hooks/useServerCall';
-import { AI_ERROR_MESSAGES } from '../aiErrorMessages';
+import { AI_ERROR_MESSAGES } from '../../ai/aiErrorMessages';
+import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { postMessage } from '../chatPages';
-import { useAiConsent } from './useAiConsent';
 
 /** `outgoing` is the message that is being sent, or that failed. */
 export function useChatSender({ playerId, setDraftText, onReply }) {

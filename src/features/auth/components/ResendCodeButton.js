@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
+import { describeApiError } from '../../../api/describeApiError';
 import { Button, showToast } from '../../../components';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { requestSignInCode } from '../../../store';
-import { describeApiError } from '../../sync/describeApiError';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { useCooldown } from '../hooks/useCooldown';
 import { SIGN_IN_MESSAGES } from '../signInRules';
 

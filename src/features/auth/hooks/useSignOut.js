@@ -7,7 +7,7 @@ import {
   selectRejectedWrites,
   signOut,
 } from '../../../store';
-import { formatChangeCount } from '../../sync/formatChangeCount';
+import { formatChangeCount } from '../../../utils/formatChangeCount';
 
 function buildDialog(state) {
   const unsentCount = selectPendingCount(state) + selectRejectedWrites(state).length;

@@ -6,9 +6,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { BallLogo, Banner, Button, CourtLines, Text, TextField } from '../../../components';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { requestSignInCode, selectIsSessionExpired } from '../../../store';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { SignInBanner } from '../components/SignInBanner';
 import { buildEmailSchema, SIGN_IN_MESSAGES } from '../signInRules';
 

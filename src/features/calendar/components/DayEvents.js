@@ -1,10 +1,10 @@
 import { RowGroup } from '../../../components';
 import { formatTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { ConflictBanner } from '../../tournaments/components/ConflictBanner';
 import { formatOrganizerTime } from '../../tournaments/deadlines';
 import { useConflictDismissals } from '../../tournaments/hooks/useConflictDismissals';
-import { joinDetails } from '../../tournaments/tournamentLabels';
 import { formatDayNumber } from '../dayLabels';
 import { EventRow } from './EventRow';
 

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { Button, ListRow, RowGroup, Text } from '../../../components';
 import { selectAccess } from '../../../store';
 import { formatDateRange } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
 import { selectTournaments } from '../../tournaments/selectors';
-import { joinDetails } from '../../tournaments/tournamentLabels';
 import { listNextTournaments } from '../monthGrid';
 import { EventRow } from './EventRow';
 

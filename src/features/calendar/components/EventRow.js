@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Avatar, BadgeRow, ListRow } from '../../../components';
+import { Avatar, BadgeRow, ListRow, WaitingToSync } from '../../../components';
 import { selectIsWaitingToSync, selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { StatusBadge } from '../../tournaments/components/StatusBadge';
 import { DISPLAY_STATUSES, getDisplayStatus } from '../../tournaments/displayStatus';
 

@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { describeApiError } from '../../../api/describeApiError';
 import { showToast } from '../../../components';
+import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { selectAccount } from '../../../store';
-import { describeApiError } from '../../sync/describeApiError';
-import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { createFeed, revokeFeed } from '../requests';
 
 const REVOKE_MESSAGES = { not_found: 'This link is already off.' };

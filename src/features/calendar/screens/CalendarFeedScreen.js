@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ScreenHeader, ScrollScreen, SummaryCard, Text } from '../../../components';
+import { OfflineNote, ScreenHeader, ScrollScreen, SummaryCard, Text } from '../../../components';
 import { selectAccount } from '../../../store';
 import { spacing } from '../../../theme';
-import { OfflineNote } from '../../sync/components/OfflineNote';
 import { FamilyFeed } from '../components/FamilyFeed';
 import { PlayerFeeds } from '../components/PlayerFeeds';
 

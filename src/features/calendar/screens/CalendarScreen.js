@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ScrollScreen, Section } from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useServices } from '../../../services/ServicesContext';
 import { useToday } from '../../../utils/clock';
-import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { DayEvents } from '../components/DayEvents';
 import { EmptyDay } from '../components/EmptyDay';
 import { MonthCard } from '../components/MonthCard';

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.js';
-import { CheckRow, IconButton, showToast, SwipeToDelete } from '../../../components';
+import { CheckRow, IconButton, showToast, SwipeToDelete, WaitingToSync } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate, buildDelete, buildUpdate, generateId, selectRecord } from '../../../store';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { useKeptItems } from '../hooks/useKeptItems';
 
 function KeepButton({ item }) {

@@ -1,5 +1,4 @@
-import { IconButton, ListRow, RowGroup, Section } from '../../../components';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { IconButton, ListRow, RowGroup, Section, WaitingToSync } from '../../../components';
 import { CATEGORY_LABELS } from '../checklistRules';
 import { useKeptItems } from '../hooks/useKeptItems';
 

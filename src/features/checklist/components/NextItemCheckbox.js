@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Icon, showToast, Touchable } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { sizes, spacing } from '../../../theme';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 
 /** Checks `item`. The following item takes its position at once, so a toast offers Undo. */
 export function NextItemCheckbox({ item: { id, label } }) {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { showToast } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { buildTemplateCreate, isSameEntry } from '../checklistRules';
 import { selectChecklistTemplates } from '../selectors';
 

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Button, SheetScreen, SwitchField, TextField } from '../../../components';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
+import { useRecordForm } from '../../../forms/useRecordForm';
 import { buildTemplateCreate, CATEGORY_LABELS, getNextSortOrder } from '../checklistRules';
 import { useKeptItems } from '../hooks/useKeptItems';
 import { buildItemSchema, toItemFields } from '../itemForm';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { ListRow, Text } from '../../../components';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
+import { ListRow, Text, WaitingToSync } from '../../../components';
 import { CONTACT_METHODS, formatContact } from '../contactRules';
 
 const MAX_NOTE_LINES = 4;

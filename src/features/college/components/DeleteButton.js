@@ -1,6 +1,6 @@
 import { Button, showToast, useConfirm } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 
 export function DeleteButton({ collection, id, noun, onDeleted }) {
   const confirm = useConfirm();

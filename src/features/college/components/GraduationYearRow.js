@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { ListRow, OptionSheet } from '../../../components';
+import { ListRow, OptionSheet, WaitingToSync } from '../../../components';
+import { useFamilyToday } from '../../../hooks/useFamilyToday';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
-import { useFamilyToday } from '../../players/hooks/useFamilyToday';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { listGraduationYearOptions } from '../stepRules';
 
 const UNSET_OPTION = { value: null, label: 'Not sure yet' };

@@ -1,6 +1,6 @@
 import { FlatList } from 'react-native';
 import { GroupedRow, useListContentStyle } from '../../../components';
-import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 
 /** A virtualized card of rows, with pull-to-refresh. `RowComponent` receives `item`. */
 export function GroupedList({ data, RowComponent, hasAddButton, ...listProps }) {

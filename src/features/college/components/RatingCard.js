@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RATING_SYSTEMS } from '../../../../server/src/domain/ratings.js';
-import { Badge, Card, PillGroup, Text } from '../../../components';
+import { Badge, Card, PillGroup, Text, WaitingToSync } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { formatRatingValue, SYSTEM_LABELS, toSystemOption } from '../ratingLabels';
 import { getRatingChange } from '../ratingTrend';
 import { setRatingSystem } from '../selectors';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { ListRow } from '../../../components';
+import { ListRow, WaitingToSync } from '../../../components';
 import { formatDate } from '../../../utils/dates';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { formatRatingValue } from '../ratingLabels';
 
 export const RatingRow = memo(function RatingRow({ item: rating }) {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { ListRow } from '../../../components';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { joinDetails } from '../../tournaments/tournamentLabels';
+import { ListRow, WaitingToSync } from '../../../components';
+import { joinDetails } from '../../../utils/joinDetails';
 import { CONTACT_METHODS, formatContact } from '../contactRules';
 
 export const SchoolRow = memo(function SchoolRow({ item: { key, name, contacts } }) {

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
-import { CheckRow, IconButton } from '../../../components';
+import { CheckRow, IconButton, WaitingToSync } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate } from '../../../store';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
-import { joinDetails } from '../../tournaments/tournamentLabels';
+import { joinDetails } from '../../../utils/joinDetails';
 import { findNextStep, getStepId } from '../stepRules';
 import { StepSheet } from './StepSheet';
 

@@ -1,5 +1,5 @@
 import { isCollegeEligible } from '../../../../server/src/domain/age.js';
-import { useFamilyToday } from '../../players/hooks/useFamilyToday';
+import { useFamilyToday } from '../../../hooks/useFamilyToday';
 
 /** False for a view-only member, who receives no `birthDate`. */
 export function useIsCollegeLocked(player) {

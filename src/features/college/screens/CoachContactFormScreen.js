@@ -1,8 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { ChoiceField, DateField, FormScreen, TextField } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
 import { useToday } from '../../../utils/clock';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
 import { DeleteButton } from '../components/DeleteButton';
 import { SchoolSuggestions } from '../components/SchoolSuggestions';
 import {

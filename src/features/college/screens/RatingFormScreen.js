@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useDispatch, useSelector } from 'react-redux';
 import { DateField, FormScreen } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
 import { selectCollection } from '../../../store';
 import { useToday } from '../../../utils/clock';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
 import { DeleteButton } from '../components/DeleteButton';
 import { RatingFields } from '../components/RatingFields';
 import { useFormPlayerId } from '../hooks/useFormPlayerId';

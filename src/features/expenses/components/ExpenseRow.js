@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, ListRow } from '../../../components';
+import { Badge, ListRow, WaitingToSync } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
 import { formatMoney } from '../../../utils/money';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { joinDetails } from '../../tournaments/tournamentLabels';
 import { CATEGORY_ICONS, CATEGORY_LABELS, describeRefund, summarizeNote } from '../expenseLabels';
 
 /** `detail` is added to the subtitle, such as the tournament's or the player's name. */

@@ -12,11 +12,11 @@ import {
   TextField,
   useConfirm,
 } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { formatWeekdayDate } from '../../../utils/dates';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { AmountField } from '../components/AmountField';
 import { CategoryField } from '../components/CategoryField';
 import { ExpenseExtras } from '../components/ExpenseExtras';

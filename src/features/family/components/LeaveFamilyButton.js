@@ -1,6 +1,5 @@
-import { Button } from '../../../components';
-import { OfflineNote } from '../../sync/components/OfflineNote';
-import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
+import { Button, OfflineNote } from '../../../components';
+import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { leaveFamily } from '../requests';
 
 export function LeaveFamilyButton({ ownerName }) {

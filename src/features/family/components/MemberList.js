@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionSheet, Avatar, Badge, ListRow, RowGroup, Section } from '../../../components';
-import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
+import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { getRoleBadge } from '../familyRules';
 import { removeMember } from '../requests';
 

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { selectAccount } from '../../../store';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { buildJoinMessages } from '../messages';
 import { acceptInvite } from '../requests';
 

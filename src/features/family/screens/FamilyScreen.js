@@ -1,10 +1,9 @@
 import { useSelector } from 'react-redux';
-import { Button, ScreenHeader, ScrollScreen } from '../../../components';
+import { Button, OfflineNote, ScreenHeader, ScrollScreen } from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccount, selectIsOffline } from '../../../store';
-import { CalendarFeedRow } from '../../calendar/components/CalendarFeedRow';
-import { OfflineNote } from '../../sync/components/OfflineNote';
-import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { AccessCard } from '../components/AccessCard';
+import { CalendarFeedRow } from '../components/CalendarFeedRow';
 import { JoinFamilyButton } from '../components/JoinFamilyButton';
 import { LeaveFamilyButton } from '../components/LeaveFamilyButton';
 import { MemberList } from '../components/MemberList';

@@ -1,5 +1,4 @@
-import { Button, EmptyState, ScreenHeader, ScrollScreen } from '../../../components';
-import { OfflineNote } from '../../sync/components/OfflineNote';
+import { Button, EmptyState, OfflineNote, ScreenHeader, ScrollScreen } from '../../../components';
 import { JoinError } from '../components/JoinError';
 import { useJoinFamily } from '../hooks/useJoinFamily';
 

@@ -1,8 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { formatInviteCode, parseInviteCode } from '../../../../server/src/domain/invites.js';
-import { FormScreen, Text, TextField } from '../../../components';
-import { OfflineNote } from '../../sync/components/OfflineNote';
+import { FormScreen, OfflineNote, Text, TextField } from '../../../components';
 import { JoinError } from '../components/JoinError';
 import { inviteCodeSchema } from '../familyRules';
 import { useJoinFamily } from '../hooks/useJoinFamily';

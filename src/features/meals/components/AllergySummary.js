@@ -1,12 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getAge } from '../../../../server/src/domain/age';
-import { Avatar, Banner, Button, Card, ListRow, RowGroup, Text } from '../../../components';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  RowGroup,
+  Text,
+  WaitingToSync,
+} from '../../../components';
+import { useFamilyToday } from '../../../hooks/useFamilyToday';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { spacing } from '../../../theme';
-import { useFamilyToday } from '../../players/hooks/useFamilyToday';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { formatAllergy, isMarkedNonFood } from '../mealRules';
 
 function UnresolvedAllergyCard({ allergy, onReword, onMarkNonFood }) {

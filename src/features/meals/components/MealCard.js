@@ -10,9 +10,9 @@ import {
   Text,
   useConfirm,
 } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { formatAvoidance, formatIngredients } from '../mealRules';
 
 const TIMING_DISPLAYS = {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { callApi, pullChanges, selectIsPending } from '../../../store';
-import { AI_ERROR_MESSAGES } from '../../assistant/aiErrorMessages';
-import { useAiConsent } from '../../assistant/hooks/useAiConsent';
-import { useServerCall } from '../../sync/hooks/useServerCall';
+import { AI_ERROR_MESSAGES } from '../../ai/aiErrorMessages';
+import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { findUnresolvedAllergies } from '../mealRules';
 import { selectPlayerMeals } from '../selectors';
 

@@ -11,9 +11,9 @@ import {
   useListContentStyle,
   ViewOnlyState,
 } from '../../../components';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { selectAccess, selectActivePlayer } from '../../../store';
 import { spacing } from '../../../theme';
-import { useRefresh } from '../../sync/hooks/useRefresh';
 import { AllergySummary } from '../components/AllergySummary';
 import { MealCard } from '../components/MealCard';
 import { SuggestFooter } from '../components/SuggestFooter';

@@ -12,16 +12,16 @@ import {
   TextField,
   useConfirm,
 } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { useFamilyToday } from '../../../hooks/useFamilyToday';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
 import { formatFullDate, getDateParts } from '../../../utils/dates';
 import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
 import { ReceivedInvites } from '../../family/components/ReceivedInvites';
-import { SettingsButton } from '../../settings/components/SettingsButton';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { AllergyField } from '../components/AllergyField';
 import { ColorField } from '../components/ColorField';
-import { useFamilyToday } from '../hooks/useFamilyToday';
+import { SettingsButton } from '../components/SettingsButton';
 import {
   buildPlayerSchema,
   chooseColorIndex,

@@ -8,12 +8,12 @@ import {
   ScrollScreen,
   Text,
   ViewOnlyState,
+  WaitingToSync,
 } from '../../../components';
+import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { selectAccess, selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { AddPlayerButton } from '../components/AddPlayerButton';
-import { useFamilyToday } from '../hooks/useFamilyToday';
 import { PLAY_STYLE_OPTIONS } from '../playerForm';
 import { formatAge } from '../playerLabels';
 

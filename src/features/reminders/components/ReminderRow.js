@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, BadgeRow, IconButton, ListRow, useConfirm } from '../../../components';
+import {
+  Badge,
+  BadgeRow,
+  IconButton,
+  ListRow,
+  useConfirm,
+  WaitingToSync,
+} from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatTime, formatWeekdayDate } from '../../../utils/dates';
 import { getDateInZone } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 
 const ICON_BY_KIND = {
   entry_deadline: 'timer-outline',

@@ -9,10 +9,10 @@ import {
   showToast,
   TextField,
 } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
 import { selectActivePlayerId, selectPlayers, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
 import { buildSchema, convertToFields, convertToValues, describeFieldError } from '../reminderForm';
 
 export function ReminderFormScreen({ navigation, route: { params = {} } }) {

@@ -11,10 +11,10 @@ import {
   ScreenHeader,
   useListContentStyle,
 } from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectActivePlayerId } from '../../../store';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
-import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { PermissionBanner } from '../components/PermissionBanner';
 import { ReminderRow } from '../components/ReminderRow';
 import { countSentRows, listScheduledRows, listSentRows } from '../reminderRows';

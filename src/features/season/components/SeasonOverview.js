@@ -9,11 +9,11 @@ import {
   useHasPainted,
   useListContentStyle,
 } from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
 import { formatRowTotals, formatTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
-import { useRefreshControl } from '../../sync/hooks/useRefreshControl';
 import { useSeasonSummary } from '../hooks/useSeasonSummary';
 import { selectBudget } from '../selectors';
 import { AllPlayersRow } from './AllPlayersRow';

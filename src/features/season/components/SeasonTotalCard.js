@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ProgressBar, Text, Touchable } from '../../../components';
+import { Icon, ProgressBar, Text, Touchable, WaitingToSync } from '../../../components';
 import { sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { TotalCard } from '../../expenses/components/TotalCard';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { getBudgetStatus } from '../budgetRules';
 
 export function SeasonTotalCard({ summary, budget, filter }) {

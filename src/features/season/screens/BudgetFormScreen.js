@@ -2,12 +2,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Pill, PillRow, SheetScreen, showToast, Text } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectRecord } from '../../../store';
 import { AmountField } from '../../expenses/components/AmountField';
 import { CurrencyPill } from '../../expenses/components/CurrencyPill';
 import { selectFamilyCurrency } from '../../expenses/selectors';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { BUDGET_SCHEMA, getBudgetId, toBudgetFields, toBudgetValues } from '../budgetRules';
 import { selectBudget } from '../selectors';
 

@@ -1,7 +1,6 @@
-import { Button, Section } from '../../../components';
+import { Button, OfflineNote, Section } from '../../../components';
+import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { useSignOut } from '../../auth/hooks/useSignOut';
-import { OfflineNote } from '../../sync/components/OfflineNote';
-import { useConfirmedCall } from '../../sync/hooks/useConfirmedCall';
 import { buildDeletionDialog, deleteAccount } from '../accountDeletion';
 
 export function AccountActions({ account }) {

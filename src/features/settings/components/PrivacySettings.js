@@ -1,5 +1,5 @@
 import { RowGroup, Section, SwitchRow } from '../../../components';
-import { useAiConsent } from '../../assistant/hooks/useAiConsent';
+import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { useSaveSetting } from '../hooks/useSaveSetting';
 
 export function PrivacySettings({ user }) {

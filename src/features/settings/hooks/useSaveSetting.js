@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate, selectAccount } from '../../../store';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 
 /** @param {'user' | 'family'} scope */
 export function useSaveSetting(scope) {

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { object, string } from 'yup';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { FormScreen, TextField } from '../../../components';
+import { useDiscardGuard } from '../../../forms/useDiscardGuard';
 import { selectAccount } from '../../../store';
-import { useDiscardGuard } from '../../sync/hooks/useDiscardGuard';
 import { useSaveSetting } from '../hooks/useSaveSetting';
 
 const resolver = yupResolver(object({ displayName: string().trim().required('Enter your name') }));

@@ -1,7 +1,6 @@
 import { useSelector } from 'react-redux';
 import {
   Avatar,
-  Deferred,
   ListRow,
   RowGroup,
   ScreenHeader,
@@ -39,19 +38,17 @@ export function SettingsScreen({ navigation }) {
       </RowGroup>
       <ReminderSettings account={account} />
       <ThemeSettings />
-      <Deferred>
-        {access === 'full' ? (
-          <>
-            <FamilySettings family={family} />
-            <Section title="Spreadsheets">
-              <SpreadsheetRows />
-            </Section>
-          </>
-        ) : null}
-        {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
-        <AccountActions account={account} />
-        <LegalLinks />
-      </Deferred>
+      {access === 'full' ? (
+        <>
+          <FamilySettings family={family} />
+          <Section title="Spreadsheets">
+            <SpreadsheetRows />
+          </Section>
+        </>
+      ) : null}
+      {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
+      <AccountActions account={account} />
+      <LegalLinks />
     </ScrollScreen>
   );
 }

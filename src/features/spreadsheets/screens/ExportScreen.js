@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ScreenHeader, ScrollScreen, Text } from '../../../components';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { selectActivePlayerId, selectPlayers } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { getDateParts } from '../../../utils/dates';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { FullAccessGate } from '../components/FullAccessGate';
 import { LabeledPills } from '../components/LabeledPills';
 import { RecordSummary } from '../components/RecordSummary';

@@ -1,5 +1,4 @@
-import { Banner, Button } from '../../../components';
-import { OfflineNote } from '../../sync/components/OfflineNote';
+import { Banner, Button, OfflineNote } from '../../../components';
 
 export function PurchaseFooter({ offerState: { status, offer, reload }, purchase }) {
   const { start, operation, outcome, isOffline } = purchase;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../services/ServicesContext';
-import { useServerCall } from '../../sync/hooks/useServerCall';
 import { getSubmissionOutcome } from '../purchaseNotices';
 import { isReceiptRejected, receiptUnconfirmed, submitReceipt } from '../requests';
 

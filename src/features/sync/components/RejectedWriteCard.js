@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { Banner, Button, Card, ListRow, Text, useConfirm } from '../../../components';
+import { reportStorageFailure } from '../../../hooks/useSaveWrites';
 import {
   discardRejectedWrite,
   retryRejectedWrite,
@@ -11,11 +12,10 @@ import {
   selectRejectedRecord,
 } from '../../../store';
 import { spacing } from '../../../theme';
+import { formatChangeCount } from '../../../utils/formatChangeCount';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { describeRejectedWrite } from '../describeRejectedWrite';
-import { formatChangeCount } from '../formatChangeCount';
-import { getFormRoute, hasForm } from '../formRoutes';
-import { reportStorageFailure } from '../hooks/useSaveWrites';
+import { getFormRoute, hasForm } from '../formRoute';
 
 // The same write would get the same answer.
 const FINAL_CODES = [

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../components';
+import { useRefresh } from '../../../hooks/useRefresh';
 import {
   selectHasSyncFailed,
   selectIsOffline,
@@ -11,8 +12,7 @@ import {
   selectRejectedWrites,
 } from '../../../store';
 import { spacing } from '../../../theme';
-import { formatChangeCount } from '../formatChangeCount';
-import { useRefresh } from '../hooks/useRefresh';
+import { formatChangeCount } from '../../../utils/formatChangeCount';
 
 // Zero while writes go through, so that an ordinary save does not render the banner.
 const selectWaitingCount = (state) => (selectIsSyncBlocked(state) ? selectPendingCount(state) : 0);

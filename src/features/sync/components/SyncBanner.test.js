@@ -4,9 +4,9 @@ import { buildExpense, buildPlayer } from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
 import { renderApp, renderComponent } from '../../../../dev/jest/render';
 import { startTestStore } from '../../../../dev/jest/startTestStore';
+import { WaitingToSync } from '../../../components';
 import { buildCreate, pullChanges, saveWrites } from '../../../store';
 import { SyncBanner } from './SyncBanner';
-import { WaitingToSync } from './WaitingToSync';
 
 const player = buildPlayer();
 const expense = buildExpense({ playerId: player.id });

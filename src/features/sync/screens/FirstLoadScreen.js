@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, HeaderBar, ScrollScreen, Skeleton } from '../../../components';
+import { useRefresh } from '../../../hooks/useRefresh';
 import {
   restoreSession,
   selectHasSyncFailed,
@@ -7,7 +8,6 @@ import {
   selectSessionStatus,
 } from '../../../store';
 import { SignOutButton } from '../../auth/components/SignOutButton';
-import { useRefresh } from '../hooks/useRefresh';
 
 /** Shown until the phone has a copy of the family's data. */
 export function FirstLoadScreen() {

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, Text } from '../../../components';
+import { Badge, Text, WaitingToSync } from '../../../components';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { WaitingToSync } from '../../sync/components/WaitingToSync';
 import { describeFreeCancellation } from '../bookingText';
 
 /** Whichever applies of: the cancellation deadline, Cancelled, and Waiting to sync. */

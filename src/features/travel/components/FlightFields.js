@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { FieldRow, TextField } from '../../../components';
-import { useRevalidation } from '../../tournaments/hooks/useRevalidation';
+import { useRevalidation } from '../../../forms/useRevalidation';
 import { LocalTimeCard } from './LocalTimeCard';
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };

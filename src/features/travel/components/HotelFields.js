@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { DateField, FieldRow, TextField } from '../../../components';
-import { useRevalidation } from '../../tournaments/hooks/useRevalidation';
+import { useRevalidation } from '../../../forms/useRevalidation';
 
 export function HotelFields({ form, tournament: { startDate, endDate } }) {
   const { control } = form;

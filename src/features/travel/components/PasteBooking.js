@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Field } from '../../../components';
 import { selectIsOffline } from '../../../store';
-import { useAiConsent } from '../../assistant/hooks/useAiConsent';
+import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { getDraftValues } from '../travelForm';
 import { OFFLINE_MESSAGE, PasteBookingSheet } from './PasteBookingSheet';
 

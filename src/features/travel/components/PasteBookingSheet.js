@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Banner, Button, Field, Input, Pill, PillRow, Sheet } from '../../../components';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../services/ServicesContext';
 import { callApi } from '../../../store';
-import { AI_ERROR_MESSAGES } from '../../assistant/aiErrorMessages';
-import { useServerCall } from '../../sync/hooks/useServerCall';
+import { AI_ERROR_MESSAGES } from '../../ai/aiErrorMessages';
 
 export const OFFLINE_MESSAGE = 'Reading a confirmation needs a connection.';
 const LABEL = 'Confirmation e-mail or message';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Text, Touchable } from '../../../components';
 import { sizes, spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { joinDetails } from '../../tournaments/tournamentLabels';
 import { formatBookingDates, formatBookingTimes, getBookingTitle } from '../bookingText';
 import { BookingStatus } from './BookingStatus';
 import { ConfirmationButton } from './ConfirmationButton';

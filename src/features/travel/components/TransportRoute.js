@@ -3,9 +3,9 @@ import Svg, { Line } from 'react-native-svg';
 import { Icon, Text } from '../../../components';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { formatTime, formatWeekdayDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
 import { getDateInZone, getZoneAbbreviation } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { joinDetails } from '../../tournaments/tournamentLabels';
 import { BOOKING_TYPES } from '../bookingText';
 
 function listEndpoints(item) {

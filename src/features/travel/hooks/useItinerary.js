@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { listRecords, selectAccount, selectCollection } from '../../../store';
-import { getVenueTimezone } from '../../tournaments/location';
+import { getVenueTimezone } from '../../venue/location';
 import { buildItinerary } from '../itinerary';
 
 export function useItinerary(tournament) {

@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { showToast, useConfirm } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectAccount } from '../../../store';
-import { useRecordForm } from '../../sync/hooks/useRecordForm';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
 import { getBookingTitle } from '../bookingText';
 import {
   describeTravelError,

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { spacing } from '../../../theme';
-import { useSaveWrites } from '../../sync/hooks/useSaveWrites';
-import { joinDetails } from '../../tournaments/tournamentLabels';
+import { joinDetails } from '../../../utils/joinDetails';
 import { BOOKING_TYPES, formatBookingDates, getBookingTitle } from '../../travel/bookingText';
 import { BookingStatus } from '../../travel/components/BookingStatus';
 import { ConfirmationButton } from '../../travel/components/ConfirmationButton';

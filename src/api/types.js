@@ -1,0 +1,32 @@
+// Short names for the schemas of the OpenAPI file.
+
+/** @typedef {import('./generated/schema').components['schemas']} Schemas */
+
+/** @typedef {Schemas['Account']} Account */
+/** @typedef {Schemas['Budget']} Budget */
+/** @typedef {Schemas['CalendarFeed']} CalendarFeed */
+/** @typedef {Schemas['ChatMessage']} ChatMessage */
+/** @typedef {Schemas['ChecklistItem']} ChecklistItem */
+/** @typedef {Schemas['ChecklistTemplate']} ChecklistTemplate */
+/** @typedef {Schemas['CoachContact']} CoachContact */
+/** @typedef {Schemas['CollegeStep']} CollegeStep */
+/** @typedef {Schemas['Expense']} Expense */
+/** @typedef {Schemas['Family']} Family */
+/** @typedef {Schemas['FieldError']} FieldError */
+/** @typedef {Schemas['ImportOptions']} ImportOptions */
+/** @typedef {Schemas['ImportPreview']} ImportPreview */
+/** @typedef {Schemas['ImportRow']} ImportRow */
+/** @typedef {Schemas['Invite']} Invite */
+/** @typedef {Schemas['MealSuggestion']} MealSuggestion */
+/** @typedef {Schemas['Member']} Member */
+/** @typedef {Schemas['Player']} Player */
+/** @typedef {Schemas['Problem']} Problem */
+/** @typedef {Schemas['Pull']} Pull */
+/** @typedef {Schemas['Rating']} Rating */
+/** @typedef {Schemas['ReceivedInvite']} ReceivedInvite */
+/** @typedef {Schemas['Reminder']} Reminder */
+/** @typedef {Schemas['Tournament']} Tournament */
+/** @typedef {Schemas['TravelItem']} TravelItem */
+/** @typedef {Schemas['User']} User */
+
+export {};

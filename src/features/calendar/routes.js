@@ -1,3 +1,0 @@
-import { CalendarFeedScreen } from './screens/CalendarFeedScreen';
-
-export const routes = [{ name: 'CalendarFeed', component: CalendarFeedScreen }];

@@ -1,3 +1,0 @@
-import { MealsScreen } from './screens/MealsScreen';
-
-export const routes = [{ name: 'Meals', component: MealsScreen }];

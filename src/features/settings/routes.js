@@ -1,7 +1,0 @@
-import { DisplayNameScreen } from './screens/DisplayNameScreen';
-import { SettingsScreen } from './screens/SettingsScreen';
-
-export const routes = [
-  { name: 'Settings', component: SettingsScreen },
-  { name: 'DisplayName', component: DisplayNameScreen },
-];

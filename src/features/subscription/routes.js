@@ -1,3 +1,0 @@
-import { PaywallScreen } from './screens/PaywallScreen';
-
-export const routes = [{ name: 'Paywall', component: PaywallScreen }];

@@ -1,3 +1,0 @@
-import { RejectedWritesScreen } from './screens/RejectedWritesScreen';
-
-export const routes = [{ name: 'RejectedWrites', component: RejectedWritesScreen }];

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { SummaryCard, Text } from '../../../components';
+import { useNow } from '../../../utils/clock';
+import { getCountdown } from '../../../utils/countdown';
+import { formatInstant } from '../../../utils/dates';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+import {
+  findEarliestDeadline,
+  formatOrganizerTime,
+  getDeadlineLabel,
+} from '../../tournaments/deadlines';
+
+export function NextDeadlineCard({ tournaments }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  const deadline = findEarliestDeadline(tournaments, now);
+  if (!deadline) {
+    return null;
+  }
+  const { kind, at, tournament } = deadline;
+  const countdown = getCountdown(at, now);
+  const organizerTime = formatOrganizerTime(at, tournament.timezone, timeFormat);
+  return (
+    <SummaryCard
+      onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}
+    >
+      <Text variant="overline" color="textMuted">
+        Next deadline
+      </Text>
+      <Text variant="display" color={countdown.isUrgent ? 'danger' : 'accentText'} isTabular>
+        {countdown.text}
+      </Text>
+      <Text variant="bodyStrong">
+        {getDeadlineLabel(kind)} · {tournament.name}
+      </Text>
+      <Text variant="secondary" color="textMuted">
+        {formatInstant(at, timeFormat)}
+        {organizerTime ? ` (${organizerTime})` : null}
+      </Text>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,61 @@
+import { useSelector } from 'react-redux';
+import {
+  AddButton,
+  Button,
+  EmptyState,
+  Screen,
+  ScrollScreen,
+  ViewOnlyState,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { selectAccess, selectActivePlayer } from '../../../store';
+import { PlayerHeader } from '../../players/components/PlayerHeader';
+import { ReminderBell } from '../../reminders/components/ReminderBell';
+import { selectActivePlayerTournaments } from '../../tournaments/selectors';
+import { TournamentList } from '../components/TournamentList';
+
+export function TournamentsScreen({ navigation }) {
+  const hasFullAccess = useSelector(selectAccess) === 'full';
+  const player = useSelector(selectActivePlayer);
+  const tournaments = useSelector(selectActivePlayerTournaments);
+  const refreshControl = useRefreshControl();
+  const header = <PlayerHeader right={<ReminderBell />} />;
+  const openForm = () => navigation.navigate('TournamentForm');
+
+  if (!hasFullAccess) {
+    return (
+      <ScrollScreen header={header} refreshControl={refreshControl}>
+        <ViewOnlyState
+          subject="checklists, travel and notes"
+          onOpenCalendar={() => navigation.navigate('Calendar')}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  if (tournaments.length === 0) {
+    return (
+      <ScrollScreen header={header} refreshControl={refreshControl}>
+        <EmptyState
+          title="No tournaments yet"
+          message={`Add ${player.name}’s first one and we’ll keep an eye on every deadline.`}
+        >
+          <Button label="Add tournament" icon="plus" onPress={openForm} />
+          <Button
+            label="Ask assistant"
+            variant="secondary"
+            icon="message-text-outline"
+            onPress={() => navigation.navigate('Assistant')}
+          />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      <TournamentList key={player.id} tournaments={tournaments} refreshControl={refreshControl} />
+      <AddButton label="Add tournament" onPress={openForm} />
+    </Screen>
+  );
+}

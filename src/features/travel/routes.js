@@ -1,3 +1,0 @@
-import { TravelFormScreen } from './screens/TravelFormScreen';
-
-export const routes = [{ name: 'TravelForm', component: TravelFormScreen }];

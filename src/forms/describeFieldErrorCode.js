@@ -1,0 +1,14 @@
+const FIELD_ERROR_MESSAGES = {
+  required: 'This is needed',
+  too_long: 'This is too long',
+  too_small: 'This is too small',
+  too_large: 'This is too large',
+  in_future: 'This can’t be in the future',
+  in_past: 'This has already passed',
+  before_start: 'This can’t be before the start',
+  after_end: 'This can’t be after the end date',
+  exceeds_amount: 'This can’t be more than the amount',
+};
+
+export const describeFieldErrorCode = (code) =>
+  FIELD_ERROR_MESSAGES[code] ?? 'This wasn’t accepted';

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useStore } from 'react-redux';
+import { useSaveWrites } from '../hooks/useSaveWrites';
+import { generateId, selectRecord, selectRejectedRecord, selectRejectedWrite } from '../store';
+import { describeFieldErrorCode } from './describeFieldErrorCode';
+import { buildFormWrites } from './recordFormRules';
+import { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';
+
+// Read once: a pull must change neither what is being typed nor what counts as changed.
+function readSource(state, { collection, recordId, rejectedWriteKey, describeFieldError }) {
+  const rejected = selectRejectedWrite(state, rejectedWriteKey);
+  const id = rejected?.write.id ?? recordId ?? generateId();
+  const savedRecord = selectRecord(state, collection, id);
+  return {
+    id,
+    isNew: !savedRecord,
+    savedRecord,
+    record: selectRejectedRecord(state, rejectedWriteKey) ?? savedRecord,
+    rejectedFields: rejected?.write.fields ?? {},
+    fieldErrors: (rejected?.problem.errors ?? []).map((error) => ({
+      name: error.field,
+      message: describeFieldErrorCode(error.code),
+      ...describeFieldError?.(error),
+    })),
+  };
+}
+
+/**
+ * The state of a form that creates or edits one record, or corrects a rejected write.
+ *
+ * @param {object} options
+ * @param {string} options.collection
+ * @param {string} [options.recordId]
+ * @param {string} [options.rejectedWriteKey]
+ * @param {import('react-hook-form').Resolver} options.resolver
+ * @param {(record?: object) => object} options.toValues Without a record, returns the defaults.
+ * @param {(values: object) => object} options.toFields Returns the API's fields.
+ * @param {(id: string) => object} [options.buildCreateFields] Fields that only a create carries.
+ * @param {(changedFields: object, initialFields: object) => object} [options.toPatch]
+ * @param {(writes: object[], values: object) => object[] | Promise<?object[]>} [options.toWrites]
+ *   Replaces the writes. It may ask the user first; null cancels the save.
+ * @param {(error: {field: string, code: string}) => {name?: string, message?: string}} [options.describeFieldError]
+ * @param {(saved: {id: string, isNew: boolean, fields: object}) => void} [options.onSaved]
+ *   Must close the form, which saves only once. By default it goes back.
+ */
+export function useRecordForm(options) {
+  const store = useStore();
+  const navigation = useNavigation();
+  const saveWrites = useSaveWrites();
+  const [source] = useState(() => readSource(store.getState(), options));
+  const [defaultValues] = useState(() => options.toValues(source.record));
+  const form = useForm({ defaultValues, resolver: options.resolver });
+  const { setError, formState } = form;
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const confirmDiscard = useConfirmDiscard(formState.isDirty);
+  // Set by the first tap. It stays set after a save, while the form slides away.
+  const isLockedRef = useRef(false);
+  const { id, isNew, record } = source;
+
+  useEffect(() => {
+    source.fieldErrors.forEach(({ name, message }) => setError(name, { message }));
+  }, [source, setError]);
+
+  function close() {
+    allowLeaving();
+    if (navigation.isFocused() && navigation.canGoBack()) {
+      navigation.goBack();
+    }
+  }
+
+  async function saveValues(values) {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    const fields = options.toFields(values);
+    const writes = buildFormWrites(fields, source, options);
+    const savedWrites = options.toWrites ? await options.toWrites(writes, values) : writes;
+    if (savedWrites && (await saveWrites(savedWrites, { replacedKey: options.rejectedWriteKey }))) {
+      allowLeaving();
+      (options.onSaved ?? close)({ id, isNew, fields });
+    } else {
+      isLockedRef.current = false;
+    }
+  }
+
+  return {
+    form,
+    id,
+    isNew,
+    record,
+    isSaving: formState.isSubmitting,
+    save: () => form.handleSubmit(saveValues)(),
+    close,
+    confirmDiscard,
+  };
+}

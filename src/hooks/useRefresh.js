@@ -1,0 +1,17 @@
+import { useCallback, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { pullChanges } from '../store';
+
+/** Drives pull-to-refresh. The sync banner reports a failure. */
+export function useRefresh() {
+  const dispatch = useDispatch();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const refresh = useCallback(async () => {
+    setIsRefreshing(true);
+    await dispatch(pullChanges());
+    setIsRefreshing(false);
+  }, [dispatch]);
+
+  return { isRefreshing, refresh };
+}

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { isConnectionError } from '../api/ApiError';
+import { describeApiError } from '../api/describeApiError';
+import { pullChanges, selectIsOffline } from '../store';
+
+/**
+ * Runs a call that cannot be queued. `run` never rejects, and does nothing while a call is running.
+ *
+ * @param {(...args: any[]) => Promise<any>} call
+ * @param {{messages?: Record<string, string>}} [options] The user's words by error code.
+ */
+export function useServerCall(call, { messages } = {}) {
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
+  const [isRunning, setIsRunning] = useState(false);
+  const [error, setError] = useState(null);
+  // State would be stale for a second tap in the same frame.
+  const isRunningRef = useRef(false);
+
+  async function run(...args) {
+    if (isRunningRef.current) {
+      return { isSuccess: false };
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setError(null);
+    try {
+      return { isSuccess: true, data: await call(...args) };
+    } catch (callError) {
+      setError(callError);
+      if (isConnectionError(callError)) {
+        // One slow call must not leave the app offline until the next poll.
+        dispatch(pullChanges());
+      }
+      return { isSuccess: false, error: callError };
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return {
+    run,
+    isRunning,
+    isOffline,
+    error,
+    errorMessage: error && describeApiError(error, messages),
+    clearError: () => setError(null),
+  };
+}
