@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, useTheme } from '../theme';
-import { useHasPainted } from './useHasPainted';
 import { useTimedValue } from './useTimedValue';
 
 /** `progress` is clamped to the range 0 to 1. */
@@ -9,9 +8,7 @@ export function ProgressBar({ progress, label, color = 'accentText', style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
-  // The bar starts to grow once the rest of its screen is mounted.
-  const hasPainted = useHasPainted();
-  const animatedPercent = useTimedValue(hasPainted ? percent : 0, durations.long);
+  const animatedPercent = useTimedValue(percent, durations.long, 0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
   return (
     <View

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { memo, useContext } from 'react';
+import { useContext } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, spacing } from '../theme';
@@ -24,7 +24,7 @@ const TAB_ICONS = {
   More: { active: 'dots-horizontal-circle', inactive: 'dots-horizontal-circle-outline' },
 };
 
-const Tab = memo(function TabContent({ name, routeKey, isActive, navigation }) {
+function Tab({ name, routeKey, isActive, navigation }) {
   const styles = useStyles();
   const color = isActive ? 'tabActive' : 'textMuted';
   const scale = useTimedValue(isActive ? 1 : 0, durations.medium);
@@ -67,7 +67,7 @@ const Tab = memo(function TabContent({ name, routeKey, isActive, navigation }) {
       </Text>
     </Touchable>
   );
-});
+}
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();

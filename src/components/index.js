@@ -37,7 +37,6 @@ export { Touchable } from './Touchable';
 export { ViewOnlyState } from './ViewOnlyState';
 export { WaitingToSync } from './WaitingToSync';
 export { useListContentStyle } from './screenInsets';
-export { useHasPainted } from './useHasPainted';
 export { useOpenUrl } from './useOpenUrl';
 export { useShareText } from './useShareText';
 export { useTimedValue } from './useTimedValue';

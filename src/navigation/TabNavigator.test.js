@@ -16,8 +16,11 @@ function renderWithFailingCalendar() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('keeps the tournaments on the screen when a hidden tab throws', async () => {
-  await renderWithFailingCalendar();
+it('shows the tournaments after another tab throws', async () => {
+  const { user } = await renderWithFailingCalendar();
+  await user.press(screen.getByRole('tab', { name: 'Calendar' }));
+
+  await user.press(screen.getByRole('tab', { name: 'Tournaments' }));
 
   expect(screen.getByRole('radio', { name: /^Upcoming/ })).toBeOnTheScreen();
 });

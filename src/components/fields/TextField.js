@@ -1,15 +1,8 @@
-import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { Input } from '../Input';
 import { Field } from './Field';
 
-export const TextField = memo(function TextFieldContent({
-  control,
-  name,
-  label,
-  hint,
-  ...inputProps
-}) {
+export function TextField({ control, name, label, hint, ...inputProps }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -25,4 +18,4 @@ export const TextField = memo(function TextFieldContent({
       />
     </Field>
   );
-});
+}

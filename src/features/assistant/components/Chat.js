@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
@@ -17,7 +17,7 @@ function ChatSkeleton() {
   return useIsFocused() ? <Skeleton style={styles.skeleton} /> : null;
 }
 
-export const Chat = memo(function ChatContent({ header, player, draftText, setDraftText }) {
+export function Chat({ header, player, draftText, setDraftText }) {
   const inputRef = useRef(null);
   const isOffline = useSelector(selectIsOffline);
   const { history, hasLoadFailed, loadLatest, showLatestPage, olderCall } = useChatHistory(
@@ -97,7 +97,7 @@ export const Chat = memo(function ChatContent({ header, player, draftText, setDr
       {consentSheet}
     </KeyboardAvoidingView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
@@ -6,18 +6,16 @@ import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { Chat } from '../components/Chat';
 
-const HEADER = <PlayerHeader right={<ReminderBell />} />;
-
 export function AssistantScreen({ navigation }) {
   const access = useSelector(selectAccess);
-  // The switcher closes and the header changes first, and the other player's chat follows.
-  const player = useDeferredValue(useSelector(selectActivePlayer));
+  const player = useSelector(selectActivePlayer);
   // Held here, so that switching players keeps what was typed.
   const [draftText, setDraftText] = useState('');
+  const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (access !== 'full') {
     return (
-      <ScrollScreen header={HEADER}>
+      <ScrollScreen header={header}>
         <ViewOnlyState
           subject="the assistant"
           onOpenCalendar={() => navigation.navigate('Calendar')}
@@ -28,7 +26,7 @@ export function AssistantScreen({ navigation }) {
   return player ? (
     <Chat
       key={player.id}
-      header={HEADER}
+      header={header}
       player={player}
       draftText={draftText}
       setDraftText={setDraftText}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { createThemedStyles, radius } from '../../../theme';
@@ -19,15 +18,7 @@ function getNumberStyle({ isSelected, isInMonth }) {
     : { color: 'textMuted', weight: 'regular' };
 }
 
-export const DayCell = memo(function DayCellContent({
-  day,
-  players,
-  isInMonth,
-  isToday,
-  isSelected,
-  hasConflict,
-  onSelect,
-}) {
+export function DayCell({ day, players, isInMonth, isToday, isSelected, hasConflict, onSelect }) {
   const styles = useStyles();
   const hasMarks = day.lanes.some(Boolean) || day.deadlines.length > 0;
   return (
@@ -50,7 +41,7 @@ export const DayCell = memo(function DayCellContent({
       ) : null}
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { flex: 1, paddingTop: 2 },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Text } from '../../../components';
@@ -18,7 +17,7 @@ function LegendItem({ label, children }) {
 }
 
 /** Hidden from screen readers: each day's label already names its players. */
-export const Legend = memo(function LegendContent() {
+export function Legend() {
   const players = useSelector(selectPlayers);
   return (
     <View aria-hidden style={styles.legend}>
@@ -34,7 +33,7 @@ export const Legend = memo(function LegendContent() {
       </LegendItem>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   legend: {

@@ -1,4 +1,3 @@
-import { memo, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -15,7 +14,7 @@ import { Legend } from './Legend';
 // Below this height, tighter rows keep the top of the day's list on the screen.
 const MIN_TALL_SCREEN_HEIGHT = 760;
 
-const WeekdayInitials = memo(function WeekdayInitialsContent({ firstWeekday }) {
+function WeekdayInitials({ firstWeekday }) {
   return (
     <View aria-hidden style={styles.row}>
       {listWeekdayNames(firstWeekday).map((name) => (
@@ -25,7 +24,7 @@ const WeekdayInitials = memo(function WeekdayInitialsContent({ firstWeekday }) {
       ))}
     </View>
   );
-});
+}
 
 export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, onStep }) {
   const players = useSelector((state) => selectCollection(state, 'players'));
@@ -34,14 +33,11 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
   const minHeight = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT ? 46 : 56;
   const { gesture, offsetStyle, isSliding } = useMonthSwipe(month, onStep);
   // The grid moves with the pointer, so the release that ends a swipe lands on the pressed day.
-  const selectDate = useCallback(
-    (date) => {
-      if (!isSliding()) {
-        onSelect(date);
-      }
-    },
-    [isSliding, onSelect],
-  );
+  function selectDate(date) {
+    if (!isSliding()) {
+      onSelect(date);
+    }
+  }
 
   // Keyed by position, so that a change of month updates the 42 cells and mounts none.
   return (

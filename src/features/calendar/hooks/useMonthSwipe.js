@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -42,7 +42,7 @@ export function useMonthSwipe(month, onStep) {
     },
   });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const isSliding = useCallback(() => offset.get() !== 0, [offset]);
+  const isSliding = () => offset.get() !== 0;
 
   return { gesture, offsetStyle, isSliding };
 }

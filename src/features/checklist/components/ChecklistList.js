@@ -6,7 +6,6 @@ import {
   GroupedRow,
   SectionHeader,
   Text,
-  useHasPainted,
   useListContentStyle,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -75,11 +74,9 @@ function Footer() {
 export function ChecklistList({ tournamentId, header }) {
   const sections = useSelector((state) => selectSections(state, tournamentId), hasSameIds);
   const contentStyle = useListContentStyle();
-  // The rows mount after the first frame, so that the screen starts to slide in at once.
-  const hasPainted = useHasPainted();
   return (
     <SectionList
-      sections={hasPainted ? sections : []}
+      sections={sections}
       initialNumToRender={INITIAL_CELL_COUNT}
       keyExtractor={(id) => id}
       renderItem={renderRow}
@@ -89,7 +86,7 @@ export function ChecklistList({ tournamentId, header }) {
       renderSectionFooter={renderEmptyNote}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
-      ListFooterComponent={hasPainted ? Footer : null}
+      ListFooterComponent={Footer}
       contentContainerStyle={contentStyle}
       onScrollBeginDrag={closeSwipedRow}
     />

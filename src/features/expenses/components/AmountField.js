@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { findCurrencyLabel } from '../../../../server/src/domain/money.js';
@@ -20,7 +20,7 @@ function chooseVariant(characterCount) {
 }
 
 /** The large, focused input of a form that has the values `amount` and `currency`. */
-export const AmountField = memo(function AmountFieldContent({ control, label, autoFocus = true }) {
+export function AmountField({ control, label, autoFocus = true }) {
   const { colors, isDark } = useTheme();
   const { field, fieldState } = useController({ control, name: 'amount' });
   const currency = useWatch({ control, name: 'currency' });
@@ -74,7 +74,7 @@ export const AmountField = memo(function AmountFieldContent({ control, label, au
       ) : null}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { PillGroup } from '../../../components';
 import { CATEGORY_OPTIONS } from '../expenseLabels';
 
-export const CategoryField = memo(function CategoryFieldContent({ control }) {
+export function CategoryField({ control }) {
   const { field } = useController({ control, name: 'category' });
   return (
     <PillGroup
@@ -15,7 +14,7 @@ export const CategoryField = memo(function CategoryFieldContent({ control }) {
       style={styles.pills}
     />
   );
-});
+}
 
 // The width breaks the six pills into two rows of three.
 const styles = StyleSheet.create({

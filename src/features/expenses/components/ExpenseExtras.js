@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Pill, PillRow } from '../../../components';
@@ -8,7 +8,7 @@ import { RefundField } from './RefundField';
 import { SplitField } from './SplitField';
 
 /** The rarely needed parts of the expense form: the currency, a split and a refund. */
-export const ExpenseExtras = memo(function ExpenseExtrasContent({ form, playerId, isNew }) {
+export function ExpenseExtras({ form, playerId, isNew }) {
   const players = useSelector(selectPlayers);
   const [isSplitShown, setIsSplitShown] = useState(false);
   const [isRefundShown, setIsRefundShown] = useState(form.getValues('refund') !== '');
@@ -39,4 +39,4 @@ export const ExpenseExtras = memo(function ExpenseExtrasContent({ form, playerId
       </PillRow>
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { SelectField } from '../../../components';
 import { createNewestFirstComparator } from '../expenseFilter';
 import { describeTournament } from '../expenseLabels';
@@ -9,7 +9,7 @@ const NO_TOURNAMENT_OPTION = {
   description: 'Lessons, gear and other season costs',
 };
 
-export const TournamentField = memo(function TournamentFieldContent({ control, tournaments }) {
+export function TournamentField({ control, tournaments }) {
   const options = useMemo(
     () => [
       NO_TOURNAMENT_OPTION,
@@ -33,4 +33,4 @@ export const TournamentField = memo(function TournamentFieldContent({ control, t
       options={options}
     />
   );
-});
+}

@@ -1,14 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  AddButton,
-  GroupedRow,
-  SectionHeader,
-  useHasPainted,
-  useListContentStyle,
-} from '../../../components';
+import { AddButton, GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
@@ -24,15 +18,14 @@ import { TournamentTotalRow } from './TournamentTotalRow';
 
 const COLLAPSED_TOURNAMENT_COUNT = 4;
 
-const SeasonList = memo(function SeasonListContent({ player, season, summary }) {
+export function SeasonOverview({ player, season }) {
+  const summary = useSeasonSummary({ playerId: player.id, season });
   const navigation = useNavigation();
   const filter = { playerId: player.id, season };
   const budget = useSelector((state) => selectBudget(state, player.id, season));
   const familyCurrency = useSelector(selectFamilyCurrency);
   const refreshControl = useRefreshControl();
   const [isExpanded, setIsExpanded] = useState(false);
-  // The rows below the chart are left out of the first frame.
-  const hasPainted = useHasPainted();
   const hasExpenses = summary.totals.length > 0;
   const isEmpty = !hasExpenses && !budget;
   const contentStyle = useListContentStyle({ hasAddButton: !isEmpty });
@@ -86,7 +79,7 @@ const SeasonList = memo(function SeasonListContent({ player, season, summary }) 
   return (
     <>
       <SectionList
-        sections={hasPainted ? sections : []}
+        sections={sections}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
@@ -108,11 +101,6 @@ const SeasonList = memo(function SeasonListContent({ player, season, summary }) 
       <AddButton label="Add expense" onPress={() => navigation.navigate('ExpenseForm')} />
     </>
   );
-});
-
-export function SeasonOverview({ player, season }) {
-  const summary = useSeasonSummary({ playerId: player.id, season });
-  return <SeasonList player={player} season={season} summary={summary} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Screen, ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
@@ -11,8 +10,7 @@ import { SeasonPicker } from '../components/SeasonPicker';
 
 export function SeasonScreen({ navigation, route }) {
   const isViewOnly = useSelector(selectAccess) === 'calendar';
-  // The switcher closes and the header changes first, and the other player's totals follow.
-  const player = useDeferredValue(useSelector(selectActivePlayer));
+  const player = useSelector(selectActivePlayer);
   const currentSeason = getDateParts(useToday()).year;
   const season = route.params?.season ?? currentSeason;
 
