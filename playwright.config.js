@@ -6,6 +6,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'screens/*.js', timeout: 600_000 },
+    { name: 'release', testMatch: 'releases/record.js' },
   ],
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,

@@ -1,6 +1,6 @@
 /** @returns {import('../../src/services/types').StorageService & {values: Map<string, string>}} */
-export function createMemoryStorage() {
-  const values = new Map();
+export function createMemoryStorage(initialValues = {}) {
+  const values = new Map(Object.entries(initialValues));
   return {
     values,
     getItem: async (key) => values.get(key) ?? null,

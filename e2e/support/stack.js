@@ -18,10 +18,10 @@ function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function dropDatabase(databaseName) {
-  const client = new Client(buildDatabaseUrl('postgres'));
+async function runSql(databaseName, sql) {
+  const client = new Client(buildDatabaseUrl(databaseName));
   await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${databaseName}`);
+  await client.query(sql);
   await client.end();
 }
 
@@ -58,8 +58,11 @@ async function spawnServer({ url, port, databaseUrl }) {
   };
 }
 
-/** Starts the dev server, with its demo family, on a free port and a throwaway database. */
-async function startApi() {
+/**
+ * Starts the dev server on a free port and a throwaway database, which holds the demo family or
+ * the SQL of `databaseDump`.
+ */
+async function startApi({ databaseDump } = {}) {
   const { default: getPort } = await import('get-port');
   const port = await getPort({ host: '127.0.0.1' });
   const databaseName = `changeover_e2e_${randomUUID().replaceAll('-', '')}`;
@@ -74,9 +77,13 @@ async function startApi() {
 
   async function stop() {
     await stopServer();
-    await dropDatabase(databaseName);
+    await runSql('postgres', `DROP DATABASE IF EXISTS ${databaseName}`);
   }
 
+  if (databaseDump) {
+    await runSql('postgres', `CREATE DATABASE ${databaseName}`);
+    await runSql(databaseName, databaseDump);
+  }
   await startServer();
   return { url, databaseUrl, startServer, stopServer: () => stopServer(), stop };
 }
