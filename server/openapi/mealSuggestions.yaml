@@ -19,9 +19,10 @@ paths:
     post:
       operationId: suggestMeals
       description: >-
-        Asks the model for meals, and saves and returns those that pass the filter, which may be
-        none. Answers 422 unresolved_allergies while an allergy is not understood; each of its
-        errors has one such allergy as its detail.
+        Saves and returns the proposed meals that pass the filter, which may be none. The model
+        proposes them, or the catalog does when the model is not configured, not permitted, over
+        its quota or failing. Answers 422 unresolved_allergies while an allergy is not understood;
+        each of its errors has one such allergy as its detail.
       parameters:
         - $ref: './common.yaml#/components/parameters/Id'
       responses:

@@ -1,5 +1,6 @@
 import { getAvoidedFoods } from './allergyText.js';
 import { getPossibleContents, getTitleContents } from './foodText.js';
+import { BASE_FOODS } from './vocabulary.js';
 
 /**
  * @param {string[]} allergies Allergen keys or free text.
@@ -14,13 +15,20 @@ export function resolveAllergies(allergies) {
   };
 }
 
-function isSafeMeal({ title, ingredients }, avoidedFoods) {
-  return (
-    ingredients.length > 0 &&
-    [getTitleContents(title), ...ingredients.map(getPossibleContents)].every((contents) =>
-      avoidedFoods.every((food) => !contents.has(food)),
-    )
-  );
+/**
+ * @param {{ title: string, ingredients: string[] }} meal
+ * @returns {Set<string>} The base foods that the meal may contain; all, if it has no ingredients.
+ */
+export function getMealContents({ title, ingredients }) {
+  if (ingredients.length === 0) {
+    return new Set(BASE_FOODS);
+  }
+  const contentsList = [getTitleContents(title), ...ingredients.map(getPossibleContents)];
+  return new Set(contentsList.flatMap((contents) => [...contents]));
+}
+
+export function isFreeOf(contents, avoidedFoods) {
+  return avoidedFoods.every((food) => !contents.has(food));
 }
 
 /**
@@ -33,12 +41,9 @@ function isSafeMeal({ title, ingredients }, avoidedFoods) {
  * @returns {Meal[]}
  */
 export function filterSafeMeals(meals, allergies) {
-  if (allergies.length === 0) {
-    return meals;
-  }
   const { avoidedFoods, unresolvedAllergies } = resolveAllergies(allergies);
   if (unresolvedAllergies.length > 0) {
     return [];
   }
-  return meals.filter((meal) => isSafeMeal(meal, avoidedFoods));
+  return meals.filter((meal) => isFreeOf(getMealContents(meal), avoidedFoods));
 }

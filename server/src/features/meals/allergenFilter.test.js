@@ -1,10 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { filterSafeMeals, resolveAllergies } from './allergenFilter.js';
-import { FOODS } from './vocabulary.js';
+import { getPossibleContents } from './foodText.js';
+import { FOODS, MODIFIERS } from './vocabulary.js';
 
 function isKept(allergy, ingredients, title = 'Lunch') {
   return filterSafeMeals([{ title, ingredients: [ingredients].flat() }], [allergy]).length === 1;
+}
+
+/** Returns the base foods of `name` that the filter does not find in `line`. */
+function findHiddenFoods(name, line) {
+  const lineContents = getPossibleContents(line);
+  return [...getPossibleContents(name)].filter((food) => !lineContents.has(food));
 }
 
 describe('filterSafeMeals', () => {
@@ -94,6 +101,58 @@ describe('filterSafeMeals', () => {
   });
 });
 
+describe('quantities, units and preparation words', () => {
+  it.each([
+    ['gluten', '120 grams flour'],
+    ['gluten', '120 gram flour'],
+    ['wheat', '100 buckwheat noodles'],
+    ['egg', 'just eggs'],
+    ['peanut', 'chopped salad'],
+    ['mung bean', '1 glass noodles'],
+  ])('do not hide %s in "%s"', (allergy, ingredient) => {
+    expect(isKept(allergy, ingredient)).toBe(false);
+  });
+
+  it.each([
+    '2 carrots, halved lengthwise',
+    '1 cup rice, more as needed',
+    '2 Idaho potatoes',
+    'chicken breast, patted dry',
+    'a hundred grams of rice, cooked according to package directions',
+    'salt, if desired',
+    '120 g chickpea flour',
+    '100% buckwheat noodles',
+  ])('do not drop the safe line "%s"', (ingredient) => {
+    expect(isKept('gluten', ingredient)).toBe(true);
+  });
+
+  it('never make an unsafe line safe', () => {
+    const modifier = fc.oneof(fc.constantFrom(...MODIFIERS), fc.nat(500).map(String));
+    const modifiers = fc.array(modifier, { maxLength: 3 }).map((words) => words.join(' '));
+    const foodName = fc.constantFrom(...FOODS.keys());
+
+    fc.assert(
+      fc.property(modifiers, foodName, modifiers, (prefix, name, suffix) => {
+        expect(findHiddenFoods(name, `${prefix} ${name} ${suffix}`)).toEqual([]);
+      }),
+      { numRuns: 2000 },
+    );
+  });
+
+  it('hide no food when they form the name of another food with it', () => {
+    const pairs = [...FOODS.keys()].flatMap((line) => {
+      const words = line.split(' ');
+      return [
+        ...(MODIFIERS.has(words[0]) ? [{ name: words.slice(1).join(' '), line }] : []),
+        ...(MODIFIERS.has(words.at(-1)) ? [{ name: words.slice(0, -1).join(' '), line }] : []),
+      ].filter(({ name }) => FOODS.has(name));
+    });
+
+    expect(pairs).toContainEqual({ name: 'flour', line: 'gram flour' });
+    expect(pairs.filter(({ name, line }) => findHiddenFoods(name, line).length > 0)).toEqual([]);
+  });
+});
+
 describe('"free from" claims', () => {
   it.each([
     ['gluten', 'gluten-free oats'],
@@ -156,6 +215,7 @@ describe('resolveAllergies', () => {
     ['Dairy', 'dairy'],
     ['coeliac disease', 'barley'],
     ['penut', 'peanut'],
+    ['mlik', 'dairy'],
     ['seseme seeds', 'sesame'],
     ['nuts', 'peanut'],
     ['nuts', 'walnut'],

@@ -1,4 +1,4 @@
-import { filterSafeMeals, resolveAllergies } from './allergenFilter.js';
+import { getMealContents, isFreeOf, resolveAllergies } from './allergenFilter.js';
 import { findMentionedFoods } from './allergyText.js';
 import { isSuitableForChildren } from './childGuidelines.js';
 
@@ -9,35 +9,36 @@ export function buildAllergyProfile({ id, allergies, nonFoodAllergies }) {
   const { unresolvedAllergies } = resolveAllergies(foodAllergies);
   const isChecked = (allergy) => !unresolvedAllergies.includes(allergy);
   const avoidedAllergens = foodAllergies.filter(isChecked);
+  // Marking "peanuts and latex" as not a food must not let peanuts through.
+  const filterAllergies = [...avoidedAllergens, ...markedAllergies.flatMap(findMentionedFoods)];
   return {
     playerId: id,
     unresolvedAllergies,
     avoidedAllergens,
     checkedAllergies: allergies.filter(isChecked),
-    // Marking "peanuts and latex" as not a food must not let peanuts through.
-    filterAllergies: [...avoidedAllergens, ...markedAllergies.flatMap(findMentionedFoods)],
+    filterAllergies,
+    avoidedFoods: resolveAllergies(filterAllergies).avoidedFoods,
   };
 }
 
 /**
- * Returns those of the player's `meals` that suit a child and pass the filter, each with the record of its check.
- * An unresolved allergy is left out of `checkedAllergies`, which makes the app hide the meal.
+ * Returns `meal` with the record of its check, or null unless it suits a child and is safe for its
+ * player. An unresolved allergy is left out of `checkedAllergies`, which makes the app hide the meal.
  */
-export function checkMeals(meals, playerId, familyProfiles) {
-  const profile = familyProfiles.find((candidate) => candidate.playerId === playerId);
-  const siblingResults = familyProfiles
-    .filter((sibling) => sibling !== profile)
-    .map(({ playerId: siblingId, filterAllergies, unresolvedAllergies }) => ({
-      siblingId,
-      safeMeals: new Set(filterSafeMeals(meals, [...filterAllergies, ...unresolvedAllergies])),
-    }));
-  const suitableMeals = meals.filter(isSuitableForChildren);
-  return filterSafeMeals(suitableMeals, profile.filterAllergies).map((meal) => ({
+export function checkMeal(meal, familyProfiles) {
+  const profile = familyProfiles.find(({ playerId }) => playerId === meal.playerId);
+  const contents = getMealContents(meal);
+  if (!isFreeOf(contents, profile.avoidedFoods) || !isSuitableForChildren(meal)) {
+    return null;
+  }
+  const isSafeFor = ({ avoidedFoods, unresolvedAllergies }) =>
+    unresolvedAllergies.length === 0 && isFreeOf(contents, avoidedFoods);
+  return {
     ...meal,
     avoidedAllergens: profile.avoidedAllergens,
     checkedAllergies: profile.checkedAllergies,
-    unsafeSiblingIds: siblingResults
-      .filter(({ safeMeals }) => !safeMeals.has(meal))
-      .map(({ siblingId }) => siblingId),
-  }));
+    unsafeSiblingIds: familyProfiles
+      .filter((sibling) => sibling !== profile && !isSafeFor(sibling))
+      .map(({ playerId }) => playerId),
+  };
 }

@@ -8,6 +8,7 @@ import {
   UNKNOWN_CONTENT,
 } from './vocabulary.js';
 import {
+  buildPhraseIndex,
   findPhrases,
   findUnmatchedWords,
   PUNCTUATION,
@@ -16,6 +17,11 @@ import {
 } from './words.js';
 
 const SEPARATORS = new Set([PUNCTUATION, 'and', 'or', 'with', 'plus']);
+const PHRASE_INDEX = buildPhraseIndex(
+  [ALLERGY_DESCRIPTORS, SEPARATORS, ALLERGY_TERMS, CLAIMS, FOODS].flatMap((names) => [
+    ...names.keys(),
+  ]),
+);
 
 function isFiller(key) {
   return ALLERGY_DESCRIPTORS.has(key) || SEPARATORS.has(key);
@@ -33,9 +39,7 @@ function isSpecificFood(key) {
 /** Returns the food names that each part of `allergy` may mean; none for an unknown part. */
 function parseAllergy(allergy) {
   const words = splitWords(allergy);
-  const phrases = removeNestedPhrases(
-    findPhrases(words, (key) => isFiller(key) || lookUpFoods(key) !== undefined),
-  );
+  const phrases = removeNestedPhrases(findPhrases(words, PHRASE_INDEX));
   return [
     ...phrases.filter(({ key }) => !isFiller(key)).map(({ key }) => [key].filter(isSpecificFood)),
     ...findUnmatchedWords(words, phrases).map(findSpellingCandidates),

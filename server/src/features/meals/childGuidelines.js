@@ -1,12 +1,14 @@
 import { getNamedContents } from './foodText.js';
 
 const RESTRICTED_FOODS = ['caffeine', 'alcohol', 'supplement'];
-const DIET_TALK =
+const CALORIE_OR_WEIGHT_TERM =
   /calori|kcal|kilojoule|\b(\d*(cals?|kj)|weigh\w*|diet(s|ing)?|slim\w*|skinny|macros?|keto|detox|bmi|guilt\w*|(fat|carb)[ -](burn\w*|loss)|(body|burns?) fat|low[ -]carb)\b/i;
 
 function isSuitableText(text) {
   const contents = getNamedContents(text);
-  return !DIET_TALK.test(text) && RESTRICTED_FOODS.every((food) => !contents.has(food));
+  return (
+    !CALORIE_OR_WEIGHT_TERM.test(text) && RESTRICTED_FOODS.every((food) => !contents.has(food))
+  );
 }
 
 /** Rules out caffeine, energy drinks, alcohol, supplements and talk of calories or weight. */

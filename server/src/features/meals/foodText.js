@@ -5,10 +5,12 @@ import {
   DESCRIPTORS,
   FOOD_PARTS,
   FOODS,
+  MODIFIERS,
   SUBSTITUTES,
   UNKNOWN_CONTENT,
 } from './vocabulary.js';
 import {
+  buildPhraseIndex,
   findPhrases,
   findUnmatchedWords,
   PUNCTUATION,
@@ -22,29 +24,26 @@ const SEPARATORS = new Set(
 // "Regular or gluten-free pasta" and "not nut-free" promise nothing.
 const CLAIM_QUALIFIERS = new Set(splitWords('or not if optional almost nearly mostly'));
 const MIN_PREFIX_LENGTH = 4;
+const MODIFIER_INDEX = buildPhraseIndex([...MODIFIERS]);
+const PHRASE_INDEX = buildPhraseIndex(
+  [FOODS, FOOD_PARTS, CLAIMS, DESCRIPTORS, MODIFIERS, SEPARATORS, CLAIM_QUALIFIERS].flatMap(
+    (names) => [...names.keys()],
+  ),
+);
 
-function isKnownPhrase(key) {
-  return (
-    FOODS.has(key) ||
-    FOOD_PARTS.has(key) ||
-    CLAIMS.has(key) ||
-    DESCRIPTORS.has(key) ||
-    SEPARATORS.has(key) ||
-    /^\d+$/.test(key)
-  );
-}
+const removeNumbers = (words) => words.filter((word) => !/^\d+$/.test(word));
 
-function parseText(text) {
-  const words = splitWords(text);
-  const phrases = removeNestedPhrases(findPhrases(words, isKnownPhrase));
+function parseWords(words) {
+  const allPhrases = findPhrases(words, PHRASE_INDEX);
+  const phrases = removeNestedPhrases(allPhrases);
   const hasQualifier = words.some((word) => CLAIM_QUALIFIERS.has(word));
-  const claims = removeNestedPhrases(findPhrases(words, (key) => CLAIMS.has(key)));
+  const claims = removeNestedPhrases(allPhrases.filter(({ key }) => CLAIMS.has(key)));
   return {
     foods: phrases.filter(({ key }) => FOODS.has(key)),
     parts: phrases.filter(({ key }) => FOOD_PARTS.has(key)),
     separators: phrases.filter(({ key }) => SEPARATORS.has(key)),
     claims: hasQualifier ? [] : claims,
-    unknownWords: findUnmatchedWords(words, phrases),
+    unknownWords: removeNumbers(findUnmatchedWords(words, phrases)),
   };
 }
 
@@ -68,9 +67,9 @@ function findClaimedFoods(claim, { foods, separators }) {
   return followingFoods.filter(({ start }) => start < Math.min(separatorStart, runEnd));
 }
 
-function findSubstitutes(removedFoods) {
+function findSubstitutes(removedFood) {
   return [...SUBSTITUTES]
-    .filter(([name]) => FOODS.get(name).contents.some((food) => removedFoods.includes(food)))
+    .filter(([name]) => FOODS.get(name).contents.includes(removedFood))
     .flatMap(([, substitutes]) => substitutes);
 }
 
@@ -82,7 +81,7 @@ function collectContents(parsedText, unknownContents) {
       .flatMap(({ key }) => CLAIMS.get(key));
     const possibleContents = [
       ...contents,
-      ...findSubstitutes(contents.filter((content) => excludedFoods.includes(content))),
+      ...contents.filter((content) => excludedFoods.includes(content)).flatMap(findSubstitutes),
       ...(contents.includes(UNKNOWN_CONTENT) ? unknownContents : []),
     ];
     return [
@@ -90,6 +89,15 @@ function collectContents(parsedText, unknownContents) {
       ...possibleContents.filter((content) => !excludedFoods.includes(content)),
     ];
   });
+}
+
+/**
+ * A quantity or a preparation word can form another food's name with the word beside it, as in
+ * "120 gram flour". Reading the text without them as well means that they never hide a food.
+ */
+function collectUnmodifiedContents(words, unknownContents) {
+  const unmodifiedWords = findUnmatchedWords(words, findPhrases(words, MODIFIER_INDEX));
+  return collectContents(parseWords(removeNumbers(unmodifiedWords)), unknownContents);
 }
 
 /** The "juice" of "orange juice" has a food beside it; that of "toast and juice" has none. */
@@ -102,12 +110,19 @@ function hasAdjacentFood(part, { foods, separators }) {
 
 /** Fails closed: an ingredient with an unknown word, or with no food, may contain anything. */
 export function getPossibleContents(ingredient) {
-  const parsedText = parseText(ingredient);
+  const words = splitWords(ingredient);
+  const parsedText = parseWords(words);
   const isAccountedFor =
     parsedText.foods.length > 0 &&
     parsedText.unknownWords.length === 0 &&
     parsedText.parts.every((part) => hasAdjacentFood(part, parsedText));
-  return new Set(isAccountedFor ? collectContents(parsedText, BASE_FOODS) : BASE_FOODS);
+  if (!isAccountedFor) {
+    return new Set(BASE_FOODS);
+  }
+  return new Set([
+    ...collectContents(parsedText, BASE_FOODS),
+    ...collectUnmodifiedContents(words, BASE_FOODS),
+  ]);
 }
 
 function findPrefixContents(word) {
@@ -125,9 +140,11 @@ function findPrefixContents(word) {
  * unless it starts with a food ("Peanutty").
  */
 export function getNamedContents(text) {
-  const parsedText = parseText(text);
+  const words = splitWords(text);
+  const parsedText = parseWords(words);
   return new Set([
     ...collectContents(parsedText, []),
+    ...collectUnmodifiedContents(words, []),
     ...parsedText.unknownWords.flatMap(findPrefixContents),
   ]);
 }

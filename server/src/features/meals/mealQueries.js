@@ -23,6 +23,14 @@ export function listMeals({ trx, family }) {
   return trx('mealSuggestions').where({ familyId: family.id }).select(mealResource.fields);
 }
 
+/** Oldest first. */
+export function listPlayerMeals(db, playerId) {
+  return db('mealSuggestions')
+    .where({ playerId })
+    .orderBy('createdAt')
+    .select('id', 'timing', 'title');
+}
+
 /** An upsert of existing rows, which updates any number of them in one statement. */
 export async function updateMeals({ trx, family }, meals) {
   if (meals.length > 0) {

@@ -5,9 +5,10 @@ import { createFieldError } from '../../domain/fieldErrors.js';
 import { Problem } from '../../problem.js';
 import { createRecords } from '../../records/recordService.js';
 import { writeAsUser } from '../../sync/familyWrite.js';
-import { buildAllergyProfile, checkMeals } from './allergyProfile.js';
+import { buildAllergyProfile, checkMeal } from './allergyProfile.js';
+import { pickCatalogMeals } from './mealCatalog.js';
 import { requestMeals } from './mealPrompt.js';
-import { deleteMeals, getPlayer, listAllergyProfiles, listMeals } from './mealQueries.js';
+import { deleteMeals, getPlayer, listAllergyProfiles, listPlayerMeals } from './mealQueries.js';
 import { mealResource } from './mealResource.js';
 
 function assertResolved({ unresolvedAllergies }) {
@@ -31,26 +32,47 @@ function getMealKey({ timing, title }) {
 export async function saveSafeMeals(write, playerId, proposals) {
   const player = await getPlayer(write.trx, write.family.id, playerId);
   assertResolved(buildAllergyProfile(player));
-  const safeMeals = checkMeals(proposals, playerId, await listAllergyProfiles(write));
+  const familyProfiles = await listAllergyProfiles(write);
+  const safeMeals = proposals
+    .map((proposal) => checkMeal({ ...proposal, playerId }, familyProfiles))
+    .filter(Boolean);
   const mealsByKey = new Map(safeMeals.map((meal) => [getMealKey(meal), meal]));
 
-  const savedMeals = await listMeals(write).where({ playerId });
+  const savedMeals = await listPlayerMeals(write.trx, playerId);
   const replacedMeals = savedMeals.filter((meal) => mealsByKey.has(getMealKey(meal)));
   await deleteMeals(write, replacedMeals);
-  const inputs = [...mealsByKey.values()].map((meal) => ({ ...meal, id: randomUUID(), playerId }));
+  const inputs = [...mealsByKey.values()].map((meal) => ({ ...meal, id: randomUUID() }));
   return createRecords(write, mealResource, inputs);
 }
 
+/** Returns null when the model is not configured, not permitted, over its quota or failing. */
+async function requestModelMeals({ ai, aiGate, logger }, auth, input) {
+  if (!ai || !auth.hasAiConsent) {
+    return null;
+  }
+  try {
+    return await aiGate.runAiRequest(auth, ({ signal }) => requestMeals(ai, { ...input, signal }));
+  } catch (error) {
+    if (!(error instanceof Problem)) {
+      throw error;
+    }
+    logger.warn({ err: error }, 'meal request to the model failed; using the catalog');
+    return null;
+  }
+}
+
+/** Saves and returns meals from the model, or from the catalog when the model cannot answer. */
 export async function suggestMeals(dependencies, auth, playerId) {
-  const { db, clock, aiGate } = dependencies;
+  const { db, clock } = dependencies;
   const player = await getPlayer(db, auth.family.id, playerId);
   const profile = buildAllergyProfile(player);
   assertResolved(profile);
 
   const age = getAge(player.birthDate, toLocalDate(clock.now(), auth.family.timezone));
-  const proposals = await aiGate.runAiRequest(auth, ({ ai, signal }) =>
-    requestMeals(ai, { signal, age, allergies: profile.filterAllergies }),
-  );
+  const input = { age, allergies: profile.filterAllergies };
+  const proposals =
+    (await requestModelMeals(dependencies, auth, input)) ??
+    pickCatalogMeals({ ...input, savedMeals: await listPlayerMeals(db, playerId) });
   const { result } = await writeAsUser(dependencies, auth, { permission: 'full' }, (write) =>
     saveSafeMeals(write, playerId, proposals),
   );

@@ -1,6 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { writeFamily } from '../../sync/familyWrite.js';
-import { checkMeals } from './allergyProfile.js';
+import { checkMeal } from './allergyProfile.js';
 import { FILTER_VERSION } from './filterVersion.js';
 import {
   deleteMeals,
@@ -16,14 +17,21 @@ function hasAllergyChange({ record, previous }) {
   );
 }
 
+/** Yields to the event loop after each meal, so that other families' requests go on. */
+async function listSafeMeals(meals, familyProfiles) {
+  const checkedMeals = [];
+  for (const meal of meals) {
+    checkedMeals.push(checkMeal(meal, familyProfiles));
+    await setImmediate();
+  }
+  return checkedMeals.filter(Boolean);
+}
+
 /** Covers the whole family, because meals note siblings. */
 async function recheckFamilyMeals(write) {
   const familyProfiles = await listAllergyProfiles(write);
   const meals = await listMeals(write);
-  const safeMeals = familyProfiles.flatMap(({ playerId }) => {
-    const playerMeals = meals.filter((meal) => meal.playerId === playerId);
-    return checkMeals(playerMeals, playerId, familyProfiles);
-  });
+  const safeMeals = await listSafeMeals(meals, familyProfiles);
 
   const safeMealIds = new Set(safeMeals.map(({ id }) => id));
   const unsafeMeals = meals.filter(({ id }) => !safeMealIds.has(id));

@@ -1,27 +1,16 @@
+import { distance } from 'fastest-levenshtein';
 import { COMMON_ALLERGIES } from './vocabulary.js';
 
 const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 
-/** An edit is an insertion, a deletion, a substitution or a swap of adjacent letters. */
-function isWithinEdits(source, target, maxEditCount) {
-  if (source === target) {
-    return true;
-  }
-  if (source[0] === target[0]) {
-    return isWithinEdits(source.slice(1), target.slice(1), maxEditCount);
-  }
-  if (maxEditCount === 0) {
-    return false;
-  }
-  const isSwap = source[0] === target[1] && source[1] === target[0];
-  const remainders = [
-    [source.slice(1), target],
-    [source, target.slice(1)],
-    [source.slice(1), target.slice(1)],
-    ...(isSwap ? [[source.slice(2), target.slice(2)]] : []),
-  ];
-  return remainders.some(([left, right]) => isWithinEdits(left, right, maxEditCount - 1));
+const sortLetters = (word) => [...word].sort().join('');
+
+function isMisspelling(word, allergy) {
+  // Swapping two letters, as in "mlik", counts as two edits.
+  const isAnagram = sortLetters(word) === sortLetters(allergy);
+  const maxEditCount = isAnagram || word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  return distance(word, allergy) <= maxEditCount;
 }
 
 /** Returns every common allergy that `word` could be a misspelling of. */
@@ -29,8 +18,7 @@ export function findSpellingCandidates(word) {
   if (word.length < MIN_CORRECTED_LENGTH) {
     return [];
   }
-  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return [...COMMON_ALLERGIES].filter(
-    (allergy) => allergy[0] === word[0] && isWithinEdits(word, allergy, maxEditCount),
+    (allergy) => allergy[0] === word[0] && isMisspelling(word, allergy),
   );
 }

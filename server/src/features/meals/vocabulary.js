@@ -80,6 +80,7 @@ export const FOODS = new Map(
 export const BASE_FOODS = collectBaseFoods([...definitions.keys()]);
 export const CLAIMS = readBaseFoodsByName('claims.txt');
 export const SUBSTITUTES = readBaseFoodsByName('substitutes.txt');
+export const MODIFIERS = readNames('modifiers.txt');
 export const DESCRIPTORS = readNames('descriptors.txt');
 export const FOOD_PARTS = readNames('food-parts.txt');
 export const ALLERGY_TERMS = readBaseFoodsByName('allergy-terms.txt');

@@ -1,8 +1,8 @@
 /** The word that stands for all punctuation between two parts of a text. */
 export const PUNCTUATION = ',';
 
-// These plurals are foods, while their singulars only describe one.
-const UNSTEMMED_WORDS = new Set(['greens', 'sweets', 'sides', 'extras']);
+// These plurals differ from their singulars: "greens" is a food, and "grams" is never gram flour.
+const UNSTEMMED_WORDS = new Set(['greens', 'sweets', 'sides', 'extras', 'grams']);
 
 // Both the vocabulary and the input are stemmed, so a stem need not be an English word.
 function stemWord(word) {
@@ -28,6 +28,7 @@ export function splitWords(text) {
     .replace(/['’‘`"“”*]/g, '')
     // Otherwise "2 eggs free-range" would contain the claim "egg free".
     .replace(/\bfree[\s‐-]range\b/g, 'pastured')
+    .replace(/\b100 ?%/g, ' pure ')
     .replace(/\be\.g\./g, 'like')
     .replace(/(?<=\d)[./⁄–](?=\d)/g, ' ')
     .replace(/\bw\/(?!o)/g, ' with ')
@@ -42,18 +43,24 @@ export function buildPhraseKey(name) {
   return splitWords(name).join(' ');
 }
 
-const MAX_PHRASE_WORD_COUNT = 5;
+/** Indexes phrase keys with their leading words, so that a search stops at the first mismatch. */
+export function buildPhraseIndex(keys) {
+  const prefixes = keys.flatMap((key) =>
+    key.split(' ').map((word, index, words) => words.slice(0, index + 1).join(' ')),
+  );
+  return { keys: new Set(keys), prefixes: new Set(prefixes) };
+}
 
-/** Returns every run of `words` that `isPhrase` accepts, as `{ key, start, end }`. */
-export function findPhrases(words, isPhrase) {
+/** Returns every run of `words` that is in the phrase index, as `{ key, start, end }`. */
+export function findPhrases(words, { keys, prefixes }) {
   const phrases = [];
   for (let start = 0; start < words.length; start += 1) {
-    const maxEnd = Math.min(words.length, start + MAX_PHRASE_WORD_COUNT);
-    for (let end = start + 1; end <= maxEnd; end += 1) {
-      const key = words.slice(start, end).join(' ');
-      if (isPhrase(key)) {
+    let key = words[start];
+    for (let end = start + 1; end <= words.length && prefixes.has(key); end += 1) {
+      if (keys.has(key)) {
         phrases.push({ key, start, end });
       }
+      key = `${key} ${words[end]}`;
     }
   }
   return phrases;
