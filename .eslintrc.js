@@ -25,6 +25,11 @@ const FREEZE_RESTRICTION = {
   message: 'A frozen tab can stay on the wrong screen (react-native-screens#4518).',
 };
 
+const SWALLOWED_ERROR_RESTRICTION = {
+  selector: 'CallExpression[callee.property.name="catch"] > :function[body.body.length=0]',
+  message: 'Pass the error to services.reportError.',
+};
+
 const NUMBER_FORMAT_RESTRICTIONS = [
   'Property[key.name="signDisplay"]',
   'Property[key.name="notation"][value.value="compact"]',
@@ -110,7 +115,12 @@ module.exports = {
       excludedFiles: TEST_FILES,
       rules: {
         'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
-        'no-restricted-syntax': ['error', FREEZE_RESTRICTION, ...NUMBER_FORMAT_RESTRICTIONS],
+        'no-restricted-syntax': [
+          'error',
+          FREEZE_RESTRICTION,
+          SWALLOWED_ERROR_RESTRICTION,
+          ...NUMBER_FORMAT_RESTRICTIONS,
+        ],
         'no-restricted-globals': ['error', '__DEV__', 'structuredClone'],
       },
     },

@@ -22,6 +22,8 @@ function createDevice({ apiUrl, email, faults }) {
       connectivity: { onChange: subscribeToNothing },
       lifecycle: { onChange: subscribeToNothing },
       push: { onMessage: subscribeToNothing },
+      // The injected faults cause storage errors.
+      reportError: () => {},
       notifications: { cancelAll: async () => {} },
     };
     const { store, start, stop } = createStore({ services });

@@ -14,3 +14,10 @@ export class ApiError extends Error {
 
 export const isConnectionError = (error) =>
   error?.code === 'timeout' || error?.code === 'unreachable';
+
+/** A failed request is expected: it is retried or shown. Any other `error` goes to `reportError`. */
+export function reportUnlessApiError(error, reportError) {
+  if (!(error instanceof ApiError)) {
+    reportError(error);
+  }
+}

@@ -1,24 +1,29 @@
-import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { showToast } from '../components';
+import { useServices } from '../services/ServicesContext';
 import { saveWrites } from '../store';
 
-/** Resolves with whether `operation` succeeded, and tells the user when it did not. */
-export async function reportStorageFailure(operation) {
-  try {
-    await operation;
-    return true;
-  } catch {
-    showToast('Couldn’t save on this phone. Free up some space and try again.', { isError: true });
-    return false;
-  }
+/** Returns a function that dispatches a queue thunk and resolves with whether it was stored. */
+export function useQueueUpdate() {
+  const dispatch = useDispatch();
+  const { reportError } = useServices();
+
+  return async function updateQueue(thunk) {
+    try {
+      await dispatch(thunk);
+      return true;
+    } catch (error) {
+      reportError(error);
+      showToast('Couldn’t save on this phone. Free up some space and try again.', {
+        isError: true,
+      });
+      return false;
+    }
+  };
 }
 
-/** Returns a stable function that queues writes and resolves with whether they were stored. */
+/** Returns a function that queues writes and resolves with whether they were stored. */
 export function useSaveWrites() {
-  const dispatch = useDispatch();
-  return useCallback(
-    (writes, options) => reportStorageFailure(dispatch(saveWrites(writes, options))),
-    [dispatch],
-  );
+  const updateQueue = useQueueUpdate();
+  return (writes, options) => updateQueue(saveWrites(writes, options));
 }

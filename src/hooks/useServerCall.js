@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { isConnectionError } from '../api/ApiError';
+import { isConnectionError, reportUnlessApiError } from '../api/ApiError';
 import { describeApiError } from '../api/describeApiError';
+import { useServices } from '../services/ServicesContext';
 import { pullChanges, selectIsOffline } from '../store';
 
 /**
@@ -12,6 +13,7 @@ import { pullChanges, selectIsOffline } from '../store';
  */
 export function useServerCall(call, { messages } = {}) {
   const dispatch = useDispatch();
+  const { reportError } = useServices();
   const isOffline = useSelector(selectIsOffline);
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState(null);
@@ -28,6 +30,7 @@ export function useServerCall(call, { messages } = {}) {
     try {
       return { isSuccess: true, data: await call(...args) };
     } catch (callError) {
+      reportUnlessApiError(callError, reportError);
       setError(callError);
       if (isConnectionError(callError)) {
         // One slow call must not leave the app offline until the next poll.

@@ -1,12 +1,19 @@
 import { Component } from 'react';
 import { Button, EmptyState, ScrollScreen } from '../components';
 import { SignOutButton } from '../features/auth/components/SignOutButton';
+import { ServicesContext } from '../services/ServicesContext';
 
 export class ErrorBoundary extends Component {
+  static contextType = ServicesContext;
+
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.context.reportError(error);
   }
 
   render() {

@@ -32,3 +32,11 @@ it('shows the error in the tab that threw', async () => {
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
+
+it('reports the error that a tab threw', async () => {
+  const { services, user } = await renderWithFailingCalendar();
+
+  await user.press(screen.getByRole('tab', { name: 'Calendar' }));
+
+  expect(services.reportError).toHaveBeenCalledWith(new Error('Render failure'));
+});

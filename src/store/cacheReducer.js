@@ -4,7 +4,6 @@ import { sessionEnded } from './sessionSlice';
 
 /** The payload is a response of `GET /v1/sync` that changes something. */
 export const changesPulled = createAction('cache/changesPulled');
-export const cacheWriteRetried = createAction('cache/writeRetried');
 
 const prepareEntry = (name, value) => ({ payload: { [name]: value } });
 /** Keeps a small value on this phone until the session ends. */
@@ -23,7 +22,6 @@ const initialState = {
   ...EMPTY_COLLECTIONS,
   userValues: {},
   familyValues: {},
-  writeRetryCount: 0,
 };
 
 function mergeRecords(records, changedRecords = [], deletedIds = []) {
@@ -59,10 +57,8 @@ export function cacheReducer(state = initialState, { type, payload }) {
       return { ...state, userValues: { ...state.userValues, ...payload } };
     case setFamilyValue.type:
       return { ...state, familyValues: { ...state.familyValues, ...payload } };
-    case cacheWriteRetried.type:
-      return { ...state, writeRetryCount: state.writeRetryCount + 1 };
     case sessionEnded.type:
-      return { ...initialState, writeRetryCount: state.writeRetryCount };
+      return initialState;
     default:
       return state;
   }

@@ -1,5 +1,5 @@
 import { persistReducer, persistStore } from 'redux-persist';
-import { cacheReducer, cacheWriteRetried } from './cacheReducer';
+import { cacheReducer } from './cacheReducer';
 import { createStoredObject } from './createStoredObject';
 import { preferencesSlice } from './preferencesSlice';
 
@@ -7,9 +7,8 @@ import { preferencesSlice } from './preferencesSlice';
 const CACHE_VERSION = 1;
 
 /** Configures redux-persist for the cache and the preferences. */
-export function createPersistence(storage) {
-  const storedCache = createStoredObject(storage, 'cache');
-  let hasWriteFailed = false;
+export function createPersistence({ storage, reportError }) {
+  const storedCache = createStoredObject(storage, 'cache', reportError);
   let flushedCache = null;
   let persistor;
 
@@ -19,7 +18,7 @@ export function createPersistence(storage) {
     // The cursor and the records are one stored object, so neither can be ahead of the other.
     // An unreadable cache rehydrates as empty, without a cursor.
     storage: {
-      getItem: storedCache.read,
+      getItem: () => storedCache.read().catch(reportError),
       setItem: (_key, cache) => storedCache.write(cache),
       removeItem: storedCache.remove,
     },
@@ -28,16 +27,14 @@ export function createPersistence(storage) {
     migrate: async (cache) => (cache?._persist.version === CACHE_VERSION ? cache : undefined),
     // By default, a read that takes 5 seconds is abandoned and the cache is overwritten.
     timeout: 0,
-    writeFailHandler() {
-      hasWriteFailed = true;
-    },
+    writeFailHandler: reportError,
   };
 
   return {
     reducers: {
       cache: persistReducer(cacheConfig, cacheReducer),
       preferences: persistReducer(
-        { key: 'preferences', storage, timeout: 0 },
+        { key: 'preferences', storage, timeout: 0, writeFailHandler: reportError },
         preferencesSlice.reducer,
       ),
     },
@@ -47,23 +44,15 @@ export function createPersistence(storage) {
         persistor = persistStore(store, null, resolve);
       }),
 
-    /** Resolves once the current cache is stored. `flush()` alone also resolves after a failure. */
+    /** Resolves once the current cache is stored. */
     async flushCache(store) {
       if (store.getState().cache === flushedCache) {
         return;
       }
-      if (hasWriteFailed) {
-        hasWriteFailed = false;
-        // redux-persist writes again only after a state change.
-        store.dispatch(cacheWriteRetried());
-      }
-      const flushed = persistor.flush();
-      // Read after the call, because the flush action replaces the state object.
+      await persistor.flush();
+      // `flush` resolves after a failed write too. This write rejects, and skips what is stored.
       const { cache } = store.getState();
-      await flushed;
-      if (hasWriteFailed) {
-        throw new Error('The cache could not be written to storage');
-      }
+      await storedCache.write(cache);
       flushedCache = cache;
     },
   };

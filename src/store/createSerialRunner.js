@@ -3,9 +3,9 @@ export function createSerialRunner() {
   let lastTask = Promise.resolve();
 
   return function runSerially(task) {
-    const result = lastTask.then(task);
+    const result = lastTask.then(() => task());
     // The caller receives the failure; the next task starts regardless.
-    lastTask = result.catch(() => {});
+    lastTask = Promise.allSettled([result]);
     return result;
   };
 }

@@ -8,12 +8,12 @@ import { reachabilityChanged } from './syncSlice';
 
 /** Owns what lives as long as a session: the token, the write queue and the synchronizer. */
 export function createSessionManager({ store, services, persistence }) {
-  const { keychain, storage } = services;
+  const { keychain, storage, reportError } = services;
   const runSerially = createSerialRunner();
   const revoker = createSessionRevoker(services);
   const flushCache = () => persistence.flushCache(store);
   let session = null;
-  // Outlives its session: a sign-out that a 401 overtakes must still remove it.
+  // Not cleared with `session`: `signOut` must still remove it when a 401 ends the session first.
   let queue = null;
   let isForeground = true;
   let isStopped = false;
@@ -29,10 +29,10 @@ export function createSessionManager({ store, services, persistence }) {
   const synchronize = async () => (session ? session.synchronizer.synchronize() : false);
 
   async function openSession(token) {
-    queue = createWriteQueue({ store, storage });
+    queue = createWriteQueue({ store, storage, reportError });
     if (store.getState().cache.account) {
-      // The banner reports an unreadable queue, and every sync cycle reads it again.
-      await queue.load().catch(() => {});
+      // The banner shows an unreadable queue, and every sync cycle reads it again.
+      await queue.load().catch(reportError);
     }
     if (isStopped) {
       return;
@@ -42,6 +42,7 @@ export function createSessionManager({ store, services, persistence }) {
       api,
       queue,
       flushCache,
+      reportError,
       isForeground: () => isForeground,
     });
     session = { token, synchronizer };
@@ -59,12 +60,13 @@ export function createSessionManager({ store, services, persistence }) {
   function endSession({ isExpired }) {
     const queueClosed = closeSession({ shouldRemoveQueue: !isExpired });
     store.dispatch(sessionEnded({ isExpired }));
-    const cleanup = Promise.allSettled([
+    const cleanupTasks = [
       queueClosed,
       keychain.clearToken(),
       flushCache(),
       services.notifications.cancelAll(),
-    ]);
+    ];
+    const cleanup = Promise.all(cleanupTasks.map((task) => task?.catch(reportError)));
     return runSerially(() => cleanup);
   }
 
@@ -81,7 +83,8 @@ export function createSessionManager({ store, services, persistence }) {
     let token;
     try {
       token = await keychain.getToken();
-    } catch {
+    } catch (error) {
+      reportError(error);
       // A locked keychain does not mean that the user signed out.
       store.dispatch(sessionRestoreFailed());
       return;

@@ -1,3 +1,4 @@
+import { reportUnlessApiError } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
 import { createSerialRunner } from './createSerialRunner';
 
@@ -5,9 +6,10 @@ import { createSerialRunner } from './createSerialRunner';
  * Revokes the sessions that this phone has signed out of. Until the server confirms that, it
  * keeps pushing to the phone, so a token stays in the keychain for the next attempt.
  */
-export function createSessionRevoker({ apiBaseUrl, keychain }) {
+export function createSessionRevoker({ apiBaseUrl, keychain, reportError }) {
   const runSerially = createSerialRunner();
 
+  const handleError = (error) => reportUnlessApiError(error, reportError);
   const updateTokens = (transform) =>
     runSerially(async () =>
       keychain.setSignedOutTokens(transform(await keychain.getSignedOutTokens())),
@@ -29,14 +31,19 @@ export function createSessionRevoker({ apiBaseUrl, keychain }) {
   return {
     /** Never rejects. When the keychain fails, the session gets a single attempt. */
     addToken: (token) =>
-      updateTokens((tokens) => [...tokens, token]).catch(() => {
-        revokeSession(token).catch(() => {});
+      updateTokens((tokens) => [...tokens, token]).catch((error) => {
+        reportError(error);
+        revokeSession(token).catch(handleError);
       }),
 
     /** Never rejects: a token that fails is tried again by the next call. */
     async revokeSessions() {
-      const tokens = await keychain.getSignedOutTokens().catch(() => []);
-      await Promise.allSettled(tokens.map(revokeSession));
+      try {
+        const tokens = await keychain.getSignedOutTokens();
+        await Promise.all(tokens.map((token) => revokeSession(token).catch(handleError)));
+      } catch (error) {
+        reportError(error);
+      }
     },
   };
 }

@@ -13,9 +13,9 @@ import { syncSlice } from './syncSlice';
  * @param {Array<(startListening: Function) => void>} [options.listeners]
  */
 export function createStore({ services, listeners = [] }) {
-  const persistence = createPersistence(services.storage);
+  const persistence = createPersistence(services);
   const extra = { services };
-  const listenerMiddleware = createListenerMiddleware({ extra });
+  const listenerMiddleware = createListenerMiddleware({ extra, onError: services.reportError });
 
   const store = configureStore({
     reducer: combineReducers({

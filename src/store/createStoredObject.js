@@ -27,7 +27,7 @@ function splitIntoChunks(text) {
  *
  * @param {import('../services/types').StorageService} storage
  */
-export function createStoredObject(storage, key) {
+export function createStoredObject(storage, key, reportError) {
   const runSerially = createSerialRunner();
   const chunkKeyPrefix = `${key}/`;
   let stored = { object: {}, manifest: {} };
@@ -96,7 +96,7 @@ export function createStoredObject(storage, key) {
       const result = runSerially(() => writeObject(snapshot));
       // The caller does not wait for the removal, and the next write removes what it leaves.
       // A failed write skips it, because the manifest in storage is then unknown.
-      runSerially(() => result.then(removeUnusedChunks)).catch(() => {});
+      runSerially(() => result.then(removeUnusedChunks)).catch(reportError);
       return result;
     },
     remove: () => runSerially(removeObject),

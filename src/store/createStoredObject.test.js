@@ -5,13 +5,13 @@ const KEY = 'subject';
 
 async function storeFirstVersion() {
   const { storage } = createTestDevice().services;
-  const storedObject = createStoredObject(storage, KEY);
+  const storedObject = createStoredObject(storage, KEY, jest.fn());
   await storedObject.write({ note: 'first' });
   await storedObject.read();
   return { storage, storedObject };
 }
 
-const readAfterRestart = (storage) => createStoredObject(storage, KEY).read();
+const readAfterRestart = (storage) => createStoredObject(storage, KEY, jest.fn()).read();
 
 it('resolves a write before the replaced chunks are removed', async () => {
   const { storage, storedObject } = await storeFirstVersion();

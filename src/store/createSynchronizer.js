@@ -1,4 +1,4 @@
-import { isConnectionError } from '../api/ApiError';
+import { isConnectionError, reportUnlessApiError } from '../api/ApiError';
 import { changesPulled } from './cacheReducer';
 import { createSerialRunner } from './createSerialRunner';
 import { createWriteSender } from './createWriteSender';
@@ -14,7 +14,7 @@ const getDelay = (failureCount) =>
     : Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), POLL_INTERVAL_MS);
 
 /** Runs one session's sync cycles, one at a time: send, pull, store, remove what was sent. */
-export function createSynchronizer({ store, api, queue, flushCache, isForeground }) {
+export function createSynchronizer({ store, api, queue, flushCache, isForeground, reportError }) {
   const runSerially = createSerialRunner();
   const sender = createWriteSender({ store, api, queue });
   let nextCycle = null;
@@ -58,8 +58,12 @@ export function createSynchronizer({ store, api, queue, flushCache, isForeground
     try {
       await sendAndPull();
       failureCount = 0;
-    } catch {
+    } catch (error) {
       failureCount += 1;
+      // A cycle that `stop` interrupts always throws.
+      if (!isStopped) {
+        reportUnlessApiError(error, reportError);
+      }
     }
     clearTimeout(timer);
     if (isStopped) {

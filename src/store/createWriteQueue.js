@@ -7,7 +7,7 @@ const QUEUE_VERSION = 1;
 const EMPTY_QUEUE = { version: QUEUE_VERSION, pending: [], rejected: [] };
 
 /** The stored write queue of one session. It needs `account`, because each user has their own. */
-export function createWriteQueue({ store, storage }) {
+export function createWriteQueue({ store, storage, reportError }) {
   const runSerially = createSerialRunner();
   let storedQueue = null;
   let isClosed = false;
@@ -35,7 +35,7 @@ export function createWriteQueue({ store, storage }) {
     if (queue.status === 'ready') {
       return queue;
     }
-    storedQueue ??= createStoredObject(storage, `queue:${cache.account.user.id}`);
+    storedQueue ??= createStoredObject(storage, `queue:${cache.account.user.id}`, reportError);
     try {
       const loadedQueue = await readQueue();
       dispatchIfOpen(queueStored(loadedQueue));

@@ -1,3 +1,4 @@
+import { reportUnlessApiError } from '../../api/ApiError';
 import { selectAccess, selectIsPending, selectPlayers, syncFinished } from '../../store';
 import { prefetchLatestPage, selectCachedPage } from './chatPages';
 
@@ -10,14 +11,21 @@ const listUncachedPlayers = (state) =>
 export function addAssistantListeners(startListening) {
   startListening({
     actionCreator: syncFinished,
-    async effect({ payload: { hasFailed } }, { dispatch, getState, subscribe, unsubscribe }) {
+    async effect(
+      { payload: { hasFailed } },
+      { dispatch, extra, getState, subscribe, unsubscribe },
+    ) {
       if (hasFailed || selectAccess(getState()) !== 'full') {
         return;
       }
       // A sync that ends in the meantime starts no second request. A later one retries a failure.
       unsubscribe();
-      await Promise.allSettled(
-        listUncachedPlayers(getState()).map(({ id }) => dispatch(prefetchLatestPage(id))),
+      await Promise.all(
+        listUncachedPlayers(getState()).map(({ id }) =>
+          dispatch(prefetchLatestPage(id)).catch((error) =>
+            reportUnlessApiError(error, extra.services.reportError),
+          ),
+        ),
       );
       subscribe();
     },

@@ -1,3 +1,4 @@
+import { reportUnlessApiError } from '../../api/ApiError';
 import {
   pullChanges,
   selectAccount,
@@ -22,10 +23,13 @@ const shouldRefresh = (action, state, previousState) =>
 
 async function runSession(startListening, listenerApi) {
   const { dispatch, getState, signal } = listenerApi;
-  const { notifications, push } = listenerApi.extra.services;
+  const { notifications, push, reportError } = listenerApi.extra.services;
   const notifier = createNotifier(listenerApi);
   const runSerially = createSerialRunner();
-  const runTask = (task) => runSerially(() => signal.aborted || task()).catch(() => {});
+  const runTask = (task) =>
+    runSerially(() => signal.aborted || task()).catch((error) =>
+      reportUnlessApiError(error, reportError),
+    );
 
   function refresh() {
     runTask(notifier.registerPushToken);

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { reportUnlessApiError } from '../../api/ApiError';
 import { selectAccount, sessionEnded, sessionStarted, syncFinished } from '../../store';
 import { isReceiptRejected, receiptUnconfirmed, submitReceipt } from './requests';
 
@@ -8,7 +9,7 @@ const isOwnerSynced = (action, state) =>
   syncFinished.match(action) && !action.payload.hasFailed && selectAccount(state)?.role === 'owner';
 
 /** Resolves with whether the outcome is final. */
-async function resendReceipt({ dispatch, extra, pause }) {
+async function resendReceipt({ dispatch, extra, pause, signal }) {
   try {
     const { receipt } = await pause(extra.services.billing.getStatus());
     if (receipt) {
@@ -16,6 +17,10 @@ async function resendReceipt({ dispatch, extra, pause }) {
     }
     return true;
   } catch (error) {
+    // `pause` throws when the listener is cancelled.
+    if (!signal.aborted) {
+      reportUnlessApiError(error, extra.services.reportError);
+    }
     return isReceiptRejected(error);
   }
 }

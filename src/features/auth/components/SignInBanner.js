@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { reportUnlessApiError } from '../../../api/ApiError';
 import { Banner } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
 import { callApi, selectIsOffline } from '../../../store';
 
 const CONNECTION_CHECK_INTERVAL_MS = 5_000;
@@ -8,6 +10,7 @@ const CONNECTION_CHECK_INTERVAL_MS = 5_000;
 /** Says why signing in is not possible: the phone is offline, or the last attempt failed. */
 export function SignInBanner({ errorMessage }) {
   const dispatch = useDispatch();
+  const { reportError } = useServices();
   const isOffline = useSelector(selectIsOffline);
 
   // No pull runs without a session, so nothing else would notice that the server is back.
@@ -15,10 +18,13 @@ export function SignInBanner({ errorMessage }) {
     if (!isOffline) {
       return undefined;
     }
-    const checkConnection = () => dispatch(callApi({ url: '/health' })).catch(() => {});
+    const checkConnection = () =>
+      dispatch(callApi({ url: '/health' })).catch((error) =>
+        reportUnlessApiError(error, reportError),
+      );
     const timer = setInterval(checkConnection, CONNECTION_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [dispatch, isOffline]);
+  }, [dispatch, isOffline, reportError]);
 
   if (isOffline) {
     return (

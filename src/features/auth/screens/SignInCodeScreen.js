@@ -14,7 +14,7 @@ import { CODE_LENGTH, findCode, normalizeCodeInput, SIGN_IN_MESSAGES } from '../
 export function SignInCodeScreen({ route }) {
   const { email } = route.params;
   const dispatch = useDispatch();
-  const { clipboard } = useServices();
+  const { clipboard, reportError } = useServices();
   const [code, setCode] = useState('');
   const [inputError, setInputError] = useState(null);
   const { run, isRunning, isOffline, error, errorMessage, clearError } = useServerCall(
@@ -38,7 +38,7 @@ export function SignInCodeScreen({ route }) {
   }
 
   async function pasteCode() {
-    const pastedCode = findCode(await clipboard.getText().catch(() => ''));
+    const pastedCode = findCode((await clipboard.getText().catch(reportError)) ?? '');
     if (pastedCode) {
       changeCode(pastedCode);
     } else {

@@ -3,7 +3,7 @@ import { useServices } from '../../../services/ServicesContext';
 
 /** @returns {{status: 'loading' | 'available' | 'unavailable' | 'failed', offer?: object, reload: Function}} */
 export function useOffer() {
-  const { billing } = useServices();
+  const { billing, reportError } = useServices();
   const [result, setResult] = useState({ status: 'loading' });
 
   const reload = useCallback(async () => {
@@ -11,10 +11,11 @@ export function useOffer() {
     try {
       const offer = await billing.getOffer();
       setResult(offer ? { status: 'available', offer } : { status: 'unavailable' });
-    } catch {
+    } catch (error) {
+      reportError(error);
       setResult({ status: 'failed' });
     }
-  }, [billing]);
+  }, [billing, reportError]);
 
   useEffect(() => {
     reload();

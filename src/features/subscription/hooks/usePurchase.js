@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { reportUnlessApiError } from '../../../api/ApiError';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../services/ServicesContext';
 import { getSubmissionOutcome } from '../purchaseNotices';
@@ -18,12 +19,12 @@ const OUTCOMES = {
  */
 export function usePurchase() {
   const dispatch = useDispatch();
-  const { billing } = useServices();
+  const { billing, reportError } = useServices();
   const [operation, setOperation] = useState(null);
   const [outcome, setOutcome] = useState(null);
 
   async function resolveOutcome(name) {
-    const result = await billing[name]().catch(() => null);
+    const result = await billing[name]().catch(reportError);
     if (!result?.receipt) {
       return result ? OUTCOMES[name].noReceipt : OUTCOMES[name].failure;
     }
@@ -31,6 +32,7 @@ export function usePurchase() {
       await dispatch(submitReceipt(result.receipt));
       return OUTCOMES[name].success;
     } catch (error) {
+      reportUnlessApiError(error, reportError);
       if (!isReceiptRejected(error)) {
         dispatch(receiptUnconfirmed());
       }

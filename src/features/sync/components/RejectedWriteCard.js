@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Banner, Button, Card, ListRow, Text, useConfirm } from '../../../components';
-import { reportStorageFailure } from '../../../hooks/useSaveWrites';
+import { useQueueUpdate } from '../../../hooks/useSaveWrites';
 import {
   discardRejectedWrite,
   retryRejectedWrite,
@@ -33,7 +33,7 @@ const selectParentName = (state, record) =>
 export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const { write, problem, dependents } = rejected;
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const updateQueue = useQueueUpdate();
   const confirm = useConfirm();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const record = useSelector((state) => selectRejectedRecord(state, write.key), shallowEqual);
@@ -57,7 +57,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await reportStorageFailure(dispatch(discardRejectedWrite(write.key)));
+      await updateQueue(discardRejectedWrite(write.key));
     }
   }
 
@@ -100,7 +100,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
         {FINAL_CODES.includes(problem.code)
           ? null
           : renderButton('Try again', 'secondary', () =>
-              reportStorageFailure(dispatch(retryRejectedWrite(write.key))),
+              updateQueue(retryRejectedWrite(write.key)),
             )}
         {renderButton('Discard', 'danger', discard)}
       </View>

@@ -9,7 +9,7 @@ import { formatTrip } from '../tripText';
 
 /** Mounted only while open, so that allergies are off each time. */
 export function ShareTripSheet({ tournament, onClose }) {
-  const { share } = useServices();
+  const { share, reportError } = useServices();
   const { is24Hour } = useTimeFormat();
   const itinerary = useItinerary(tournament);
   const player = useSelector((state) => selectRecord(state, 'players', tournament.playerId));
@@ -21,7 +21,8 @@ export function ShareTripSheet({ tournament, onClose }) {
     try {
       await share.shareText({ title: tournament.name, message });
       onClose();
-    } catch {
+    } catch (error) {
+      reportError(error);
       setHasFailed(true);
     }
   }
