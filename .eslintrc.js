@@ -85,6 +85,23 @@ const APP_LAYER_ZONES = APP_LAYERS.slice(0, -1).map((layer, index) => ({
   message: `${layer} may import only what precedes it in APP_LAYERS.`,
 }));
 
+// These read the zone rules of Node, the phone or PostgreSQL, whose versions differ from the app's.
+const ZONE_RULE_RESTRICTIONS = [
+  'MemberExpression[object.name="Intl"][property.name="DateTimeFormat"]',
+  'MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
+  'CallExpression[callee.property.name="toLocaleString"] Property[key.name="timeZone"]',
+  'ImportSpecifier[imported.name="IANAZone"]',
+  'ImportDeclaration[source.value=/^moment-timezone/]',
+  'CallExpression[callee.property.name="setZone"]:not([arguments.0.callee.name="getZone"])',
+  'CallExpression[callee.object.name="DateTime"] > ObjectExpression > Property[key.name="zone"]' +
+    ':not([value.callee.name="getZone"], [value.property.name="zone"], [value.value="utc"])',
+  'Literal[value=/at time zone/i]',
+  'TemplateElement[value.raw=/at time zone/i]',
+].map((selector) => ({
+  selector,
+  message: 'Use domain/timezones.js, or pass luxon getZone(name) from server/src/timezones.js.',
+}));
+
 const IMPORT_ZONES = [
   { target: ['./src', './index.js'], from: './dev' },
   { target: './server/src', from: './server/dev' },
@@ -100,7 +117,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2024: true },
-  ignorePatterns: ['build/', 'coverage/', 'src/api/generated/', '!.*.js'],
+  ignorePatterns: ['build/', 'coverage/', 'generated/', '!.*.js'],
   rules: {
     'no-console': 'error',
     'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
@@ -111,6 +128,11 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['server/src/**', 'server/dev/**', 'server/migrations/**'],
+      excludedFiles: TEST_FILES,
+      rules: { 'no-restricted-syntax': ['error', ...ZONE_RULE_RESTRICTIONS] },
+    },
+    {
       files: ['./index.js', 'src/**', 'server/src/domain/**'],
       excludedFiles: TEST_FILES,
       rules: {
@@ -120,6 +142,7 @@ module.exports = {
           FREEZE_RESTRICTION,
           SWALLOWED_ERROR_RESTRICTION,
           ...NUMBER_FORMAT_RESTRICTIONS,
+          ...ZONE_RULE_RESTRICTIONS,
         ],
         'no-restricted-globals': ['error', '__DEV__', 'structuredClone'],
       },

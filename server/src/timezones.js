@@ -1,14 +1,52 @@
-import { IANAZone } from 'luxon';
+import { FixedOffsetZone, Zone } from 'luxon';
+import { getUtcOffset, getZoneAbbreviation } from './domain/timezones.js';
 
-// Intl also accepts offsets and ambiguous abbreviations such as "IST", which the app cannot resolve.
-const NON_IANA_ZONE_PATTERN = /^([^a-z]|SystemV|(?!UTC|GMT)[a-z]{3}$)/i;
-
-// isValidZone constructs a DateTimeFormat, which is too slow and too large for every imported row.
-const validZones = new Set();
-
-export function isIanaZone(text) {
-  if (!validZones.has(text) && !NON_IANA_ZONE_PATTERN.test(text) && IANAZone.isValidZone(text)) {
-    validZones.add(text);
+/** Gives luxon the rules that the app has. luxon's own IANAZone reads Node's, through Intl. */
+class SharedRulesZone extends Zone {
+  constructor(timezone) {
+    super();
+    this.timezone = timezone;
   }
-  return validZones.has(text);
+
+  get type() {
+    return 'shared-rules';
+  }
+
+  get name() {
+    return this.timezone;
+  }
+
+  get isUniversal() {
+    return false;
+  }
+
+  get isValid() {
+    return true;
+  }
+
+  offset(timestamp) {
+    return getUtcOffset(this.timezone, timestamp);
+  }
+
+  offsetName(timestamp) {
+    return getZoneAbbreviation(this.timezone, timestamp);
+  }
+
+  formatOffset(timestamp, format) {
+    return FixedOffsetZone.instance(this.offset(timestamp)).formatOffset(timestamp, format);
+  }
+
+  equals(other) {
+    return other.type === this.type && other.name === this.name;
+  }
+}
+
+/**
+ * The value for luxon's `zone` option and `setZone`.
+ *
+ * @param {string} name An IANA name, or a fixed offset such as `UTC+05:30`.
+ * @returns {Zone}
+ */
+export function getZone(name) {
+  return FixedOffsetZone.parseSpecifier(name) ?? new SharedRulesZone(name);
 }

@@ -1,4 +1,4 @@
-import timezoneData from './generated/timezoneData.json';
+import { COUNTRY_BY_ZONE } from '../../server/src/domain/generated/timezoneData.js';
 import { normalizeSearchText } from './search';
 import { getZoneAbbreviation } from './timezones';
 
@@ -61,7 +61,7 @@ export function formatZoneLabel(timezone, instant) {
 
 /** @returns {{timezone: string, region: string}[]} The US zones and GMT first, then by city. */
 export function searchZones(query) {
-  const otherZones = Object.entries(timezoneData.countryByZone)
+  const otherZones = Object.entries(COUNTRY_BY_ZONE)
     .filter(([timezone]) => !FEATURED_NAMES.has(timezone))
     .map(([timezone, region]) => ({ timezone, name: getZoneName(timezone), region, keywords: '' }))
     .sort((first, second) => (first.name < second.name ? -1 : 1));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DateTime } from 'luxon';
+import { convertToInstant } from '../../src/domain/timezones.js';
 import { createRecords } from '../../src/records/recordService.js';
 
 export function seedRecords(write, resource, inputs) {
@@ -8,5 +8,5 @@ export function seedRecords(write, resource, inputs) {
 }
 
 export function toInstant(date, time, zone) {
-  return DateTime.fromISO(`${date}T${time}`, { zone }).toUTC().toISO();
+  return convertToInstant(`${date}T${time}`, zone);
 }

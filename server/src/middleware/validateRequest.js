@@ -3,7 +3,7 @@ import OpenApiValidator from 'express-openapi-validator';
 import { isCalendarDate } from '../domain/dates.js';
 import { createFieldError } from '../domain/fieldErrors.js';
 import { assertValid } from '../problem.js';
-import { isIanaZone } from '../timezones.js';
+import { isIanaZone } from '../domain/timezones.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;

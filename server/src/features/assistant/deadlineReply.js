@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { getZone } from '../../timezones.js';
 
 const MAX_TOURNAMENT_COUNT = 5;
 const DEADLINE_LABELS = { entryDeadline: 'Entry', withdrawalDeadline: 'Withdrawal' };
@@ -7,7 +8,7 @@ function describeDeadline(label, deadline, { now, timezone }) {
   if (!deadline) {
     return `${label} deadline: not saved`;
   }
-  const time = DateTime.fromISO(deadline, { zone: timezone, locale: 'en-US' });
+  const time = DateTime.fromISO(deadline, { zone: getZone(timezone), locale: 'en-US' });
   return `${label} ${time > now ? 'closes' : 'closed'} ${time.toFormat("ccc, LLL d 'at' h:mm a ZZZZ")}`;
 }
 

@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { DateTime } from 'luxon';
+import { getZone } from '../../timezones.js';
 import { formatPlainAmount } from '../../domain/money.js';
 import { escapeFormula } from './formulaEscaping.js';
 
@@ -14,7 +15,7 @@ function formatDeadline(instant, zone) {
   if (!instant) {
     return '';
   }
-  const deadline = DateTime.fromISO(instant, { zone });
+  const deadline = DateTime.fromISO(instant, { zone: getZone(zone) });
   const isExact =
     deadline.equals(deadline.startOf('minute')) && deadline.getPossibleOffsets().length === 1;
   return isExact ? deadline.toFormat(WALL_CLOCK_FORMAT) : deadline.toISO();

@@ -9,6 +9,7 @@ import {
   planCustomReminder,
   planTournamentReminders,
 } from '../../domain/reminders.js';
+import { getZone } from '../../timezones.js';
 import { getAccess } from '../../access/policy.js';
 import { claimDeliveries, deleteDelivery, postponeDelivery } from './deliveryQueries.js';
 
@@ -18,14 +19,7 @@ const SEND_TIMEOUT_MS = 20_000;
 export const LEASE_MS = 30_000;
 export const RETRY_DELAY_MS = 10_000;
 const ACKNOWLEDGE_RETRY_OPTIONS = { retries: 120, minTimeout: 500, factor: 1 };
-const DEADLINE_FORMAT = {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZoneName: 'short',
-};
+const DEADLINE_FORMAT = 'ccc, LLL d, h:mm a ZZZZ';
 
 /** Null when the reminder was cancelled, moved or overtaken by its deadline since its dispatch. */
 function findCurrentPlan({ reminder, tournament, travelItem }, now) {
@@ -48,11 +42,10 @@ function isSuspended(delivery, now) {
   return key !== null && Date.parse(deadlineAt) > now && !findCurrentPlan(delivery, now);
 }
 
-// toLocaleString reuses its Intl formatter; toFormat builds a new one for every zone name.
 const formatInZone = (instant, zone) =>
-  DateTime.fromJSDate(new Date(instant), { zone }).toLocaleString(DEADLINE_FORMAT, {
-    locale: 'en-US',
-  });
+  DateTime.fromJSDate(new Date(instant), { zone: getZone(zone), locale: 'en-US' }).toFormat(
+    DEADLINE_FORMAT,
+  );
 
 /** Null when the delivery is no longer due or permitted. */
 function composeMessage(delivery, now) {

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { getZone } from '../../../timezones.js';
 import { getMaxLengths } from '../../../openapi.js';
 import { findMentions } from '../time/mentions.js';
 import { MAX_DAYS_WITHOUT_YEAR, resolveParts } from '../time/resolveParts.js';
@@ -44,7 +45,7 @@ function parseDeadline(quote, endDate) {
     return null;
   }
   // Resolving from before the tournament supplies a missing year and admits a closed deadline.
-  const lastInstant = DateTime.fromISO(endDate, { zone: parts.zone }).endOf('day');
+  const lastInstant = DateTime.fromISO(endDate, { zone: getZone(parts.zone) }).endOf('day');
   const now = lastInstant.minus({ days: MAX_DAYS_WITHOUT_YEAR }).toJSDate();
   const is24Hour = parts.is24Hour || (parts.zone === 'UTC' && !parts.meridiem);
   const instant = resolveParts({ parts: { ...parts, is24Hour }, now, timezone: parts.zone });

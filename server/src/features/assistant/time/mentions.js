@@ -1,17 +1,17 @@
+import { findZoneByName, ZONE_NAME_SOURCE } from '../../../domain/zoneNames.js';
 import { CLOCK_RULES } from './clockRules.js';
 import { DAY_BEFORE_RULE, DAY_RULES } from './dayRules.js';
 import { COUNT, createPattern, HOUR, MONTH, TOMORROW, WEEKDAY } from './vocabulary.js';
-import { findZone, ZONE_NAME } from './zoneNames.js';
 
 const UNIT = '(?:minute|min|hour|hr|day|night|morning|evening|week|weekend|month|year)';
 const AFTER_TIME = `(?<=(?:\\d|[\\d ][ap]\\.?m\\.?|noon|midnight|clock|day|${TOMORROW})[ (]{0,2})`;
 
 const markAmbiguous = () => ({ isAmbiguous: true });
 
-const markZoneAmbiguous = (name) => (findZone(name) ? markAmbiguous() : null);
+const markZoneAmbiguous = (name) => (findZoneByName(name) ? markAmbiguous() : null);
 
 function buildZone(name) {
-  const zone = findZone(name);
+  const zone = findZoneByName(name);
   return zone ? { zone } : markAmbiguous();
 }
 
@@ -36,9 +36,9 @@ const ZONE_RULES = [
   // "5pm in New York" may name a zone or a place.
   [`${AFTER_TIME}in ([a-z]+(?: (?:york|angeles))?)`, markZoneAmbiguous],
   ['(?:my|our|local) time', () => ({})],
-  [`(${ZONE_NAME})(?: standard| daylight)? time`, buildZone],
-  [`${AFTER_TIME}(${ZONE_NAME})`, buildZone],
-  [`${AFTER_TIME}(?:[ijkh]st|sgt|hkt|msk|ees?t|sast|a[sd]t|a[kwc][sd]t|nz[sd]?t)`, markAmbiguous],
+  [`(${ZONE_NAME_SOURCE})(?: standard| daylight)? time`, buildZone],
+  [`${AFTER_TIME}(${ZONE_NAME_SOURCE})`, buildZone],
+  [`${AFTER_TIME}(?:ist|msk|a[sd]t)`, markAmbiguous],
   [`${AFTER_TIME}([a-z]+)(?=\\)? to )`, markZoneAmbiguous],
   [
     `${AFTER_TIME}(?!(?:to|about|that|the|it|its|is|in|on|for) )([a-z]+(?: [a-z]+)?) time`,

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { getZone } from '../../../timezones.js';
 import { hasClock, hasDay } from './timeParts.js';
 
 const SATURDAY = 6;
@@ -116,7 +117,7 @@ function resolveClock(parts, now) {
 
 /** Returns the one future instant that `parts` name, or null. */
 export function resolveParts({ parts, now, timezone }) {
-  const phoneNow = DateTime.fromJSDate(now, { zone: timezone });
+  const phoneNow = DateTime.fromJSDate(now, { zone: getZone(timezone) });
   if (parts.isAmbiguous) {
     return null;
   }
@@ -124,7 +125,7 @@ export function resolveParts({ parts, now, timezone }) {
     const isValid = parts.durationMinutes > 0 && !hasClock(parts) && !hasDay(parts);
     return isValid ? phoneNow.plus({ minutes: parts.durationMinutes }).toJSDate() : null;
   }
-  const zoneNow = parts.zone ? phoneNow.setZone(parts.zone) : phoneNow;
+  const zoneNow = parts.zone ? phoneNow.setZone(getZone(parts.zone)) : phoneNow;
   const isRelativeDayUnclear = 'dayOffset' in parts && zoneNow.day !== phoneNow.day;
   if (!hasClock(parts) || isRelativeDayUnclear || (parts.isCurrentTime && !hasDay(parts))) {
     return null;

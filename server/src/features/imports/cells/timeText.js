@@ -1,29 +1,15 @@
-import { isIanaZone } from '../../../timezones.js';
-import { createSynonymLookup } from './text.js';
+import { findZoneByName } from '../../../domain/zoneNames.js';
 
 const TIME_SUFFIX =
   /(?:(?<=\d)t|\s+(?:(?:at|by|@|-)\s*)?)(?:(?<noon>(?:12 )?noon)|(?<hour>\d\d?)(?=:|\s?[ap]\.?m)(?::(?<minute>[0-5]\d)(?::(?<second>[0-5]\d)(?:\.(?<fraction>\d{1,3}))?)?)?\s?(?:(?<meridiem>[ap])\.?m\.?)?)\s*\(?(?<zoneText>[^()]*)\)?$/;
 const UTC_OFFSET = /^(?:utc|gmt)?([+-]\d\d?)(?::?(\d\d))?$/;
 
-// People write "EST" all year, so an abbreviation names the region and not a fixed offset.
-const findAbbreviatedZone = createSynonymLookup({
-  UTC: 'utc, gmt, z',
-  'America/New_York': 'et, est, edt, eastern, eastern time',
-  'America/Chicago': 'ct, cst, cdt, central, central time',
-  'America/Denver': 'mt, mst, mdt, mountain, mountain time',
-  'America/Los_Angeles': 'pt, pst, pdt, pacific, pacific time',
-  'Europe/London': 'bst',
-  'Europe/Paris': 'cet, cest',
-});
-
-/** Returns the IANA name for an IANA name or a common abbreviation, or undefined. */
-export function parseZoneName(text) {
-  return findAbbreviatedZone(text) ?? (isIanaZone(text) ? text : undefined);
-}
-
 function parseZoneSuffix(text) {
+  if (text === 'z') {
+    return 'UTC';
+  }
   const offset = UTC_OFFSET.exec(text);
-  return offset ? `UTC${offset[1]}:${offset[2] ?? '00'}` : findAbbreviatedZone(text);
+  return offset ? `UTC${offset[1]}:${offset[2] ?? '00'}` : findZoneByName(text);
 }
 
 function createTime({ noon, hour, minute = 0, second = 0, fraction = '', meridiem }) {

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
+import { findZoneByName } from '../../../domain/zoneNames.js';
+import { getZone } from '../../../timezones.js';
 import { validateTournament } from '../../../domain/tournament.js';
-import { parseZoneName } from '../cells/timeText.js';
 import { findBooleanWord, findStatus, isAlternateStatus } from '../cells/vocabulary.js';
 import { joinNotes, readOptionalDates, readRequiredDates } from './rowReader.js';
 
@@ -18,7 +19,7 @@ function readDateRange(row, readDates) {
 
 function readRowZone(row) {
   const text = row.getValue('timezone');
-  const zone = text ? parseZoneName(text) : undefined;
+  const zone = text ? findZoneByName(text) : undefined;
   if (text && !zone) {
     row.addError('timezone', 'invalid');
   }
@@ -41,7 +42,9 @@ function readDeadline(row, field, { startDate, rowZone, readDates, questions }) 
   if (!timeText || !zone) {
     return null;
   }
-  return DateTime.fromISO(`${dates.startDate}T${timeText}`, { zone }).set(dates.time ?? {});
+  return DateTime.fromISO(`${dates.startDate}T${timeText}`, { zone: getZone(zone) }).set(
+    dates.time ?? {},
+  );
 }
 
 function readPin(row) {
@@ -88,7 +91,7 @@ export function readTournamentRow(row, { readDates, questions, family }) {
   const deadlines = DEADLINE_FIELDS.map((field) =>
     readDeadline(row, field, { startDate, rowZone, readDates, questions }),
   );
-  const deadlineZone = deadlines.find((deadline) => deadline?.zone.type === 'iana')?.zoneName;
+  const deadlineZone = deadlines.find((deadline) => deadline?.zone.isUniversal === false)?.zoneName;
   const { status, isAlternate, unknownText } = readStatus(row);
   const { sourceUrl, caption } = readLink(row);
   const tournament = {

@@ -1,0 +1,63 @@
+// The one table of the names that people write for time zones.
+import { COUNTRY_BY_ZONE } from './generated/timezoneData.js';
+import { isIanaZone } from './timezones.js';
+
+// People write "EST" all year, so an abbreviation names its region and not a fixed offset. The
+// exceptions are MST and AEST, which Arizona and Queensland keep while their neighbors change.
+// Abbreviations that several regions use, such as IST and AST, are left out.
+const NAMES_BY_ZONE = {
+  'America/New_York': ['et', 'est', 'edt', 'eastern', 'east coast'],
+  'America/Chicago': ['ct', 'cst', 'cdt', 'central'],
+  'America/Denver': ['mt', 'mdt', 'mountain'],
+  'America/Phoenix': ['mst', 'mountain standard', 'arizona'],
+  'America/Los_Angeles': ['pt', 'pst', 'pdt', 'pacific', 'west coast'],
+  'America/Anchorage': ['akst', 'akdt', 'alaska'],
+  'Pacific/Honolulu': ['hst', 'hawaii'],
+  UTC: ['gmt', 'utc', 'greenwich mean'],
+  'Europe/London': ['bst', 'uk', 'british summer'],
+  'Europe/Paris': ['cet', 'cest', 'central european', 'central european summer'],
+  'Europe/Athens': ['eet', 'eest', 'eastern european', 'eastern european summer'],
+  'Africa/Johannesburg': ['sast'],
+  'Asia/Singapore': ['sgt'],
+  'Asia/Hong_Kong': ['hkt'],
+  'Asia/Seoul': ['kst'],
+  'Asia/Tokyo': ['jst'],
+  'Australia/Perth': ['awst'],
+  'Australia/Darwin': ['acst'],
+  'Australia/Adelaide': ['acdt'],
+  'Australia/Brisbane': ['aest', 'australian eastern standard'],
+  'Australia/Sydney': ['aedt', 'aet', 'australian eastern'],
+  'Pacific/Auckland': ['nzt', 'nzst', 'nzdt'],
+};
+
+const ZONE_BY_NAME = new Map(
+  Object.entries(NAMES_BY_ZONE).flatMap(([zone, names]) => names.map((name) => [name, zone])),
+);
+
+const toKey = (text) =>
+  text
+    .toLowerCase()
+    .replace(/[().]/g, '')
+    .replace(/[\s_]+/g, ' ')
+    .trim();
+
+const ZONE_BY_CITY = new Map(
+  Object.keys(COUNTRY_BY_ZONE).map((zone) => [toKey(zone.split('/').pop()), zone]),
+);
+
+/** A regular expression source for the table's names, in lower case and longest first. */
+export const ZONE_NAME_SOURCE = `(?:${[...ZONE_BY_NAME.keys()]
+  .sort((first, second) => second.length - first.length)
+  .join('|')})`;
+
+/**
+ * @param {string} text An abbreviation ("EST"), a region ("Eastern Standard Time"), the city of an
+ *   IANA zone ("Chicago") or an IANA name.
+ * @returns {string | undefined} The IANA name.
+ */
+export function findZoneByName(text) {
+  const name = toKey(text).replace(/ time$/, '');
+  const region = name.replace(/ (standard|daylight)$/, '');
+  const ianaName = isIanaZone(text) ? text : undefined;
+  return ZONE_BY_NAME.get(name) ?? ZONE_BY_NAME.get(region) ?? ZONE_BY_CITY.get(name) ?? ianaName;
+}
