@@ -76,6 +76,10 @@ paths:
     $ref: './openapi/travelItems.yaml#/paths/~1v1~1travel-items'
   /v1/travel-items/{id}:
     $ref: './openapi/travelItems.yaml#/paths/~1v1~1travel-items~1{id}'
+  /v1/matches:
+    $ref: './openapi/matches.yaml#/paths/~1v1~1matches'
+  /v1/matches/{id}:
+    $ref: './openapi/matches.yaml#/paths/~1v1~1matches~1{id}'
   /v1/expenses:
     $ref: './openapi/expenses.yaml#/paths/~1v1~1expenses'
   /v1/expenses/{id}:
@@ -142,6 +146,12 @@ components:
       $ref: './openapi/checklistTemplates.yaml#/components/schemas/ChecklistTemplate'
     TravelItem:
       $ref: './openapi/travelItems.yaml#/components/schemas/TravelItem'
+    Match:
+      $ref: './openapi/matches.yaml#/components/schemas/Match'
+    MatchResult:
+      $ref: './openapi/matches.yaml#/components/schemas/MatchResult'
+    MatchSet:
+      $ref: './openapi/matches.yaml#/components/schemas/MatchSet'
     Expense:
       $ref: './openapi/expenses.yaml#/components/schemas/Expense'
     Budget:

@@ -77,6 +77,9 @@ export const buildTournament = createBuilder({
   notes: '',
   sourceUrl: '',
   isAlternate: false,
+  circuit: null,
+  level: '',
+  chaperoneName: '',
 });
 
 export const buildChecklistItem = createBuilder({

@@ -58,6 +58,9 @@ components:
         travelItems:
           type: array
           items: { $ref: './travelItems.yaml#/components/schemas/TravelItem' }
+        matches:
+          type: array
+          items: { $ref: './matches.yaml#/components/schemas/Match' }
         expenses:
           type: array
           items: { $ref: './expenses.yaml#/components/schemas/Expense' }

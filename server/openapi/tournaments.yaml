@@ -79,6 +79,12 @@ components:
           status,
           entryDeadline,
           withdrawalDeadline,
+          lat,
+          lng,
+          isAlternate,
+          circuit,
+          level,
+          chaperoneName,
         ]
       properties: &tournamentProperties
         id: { $ref: './common.yaml#/components/schemas/Uuid' }
@@ -99,6 +105,9 @@ components:
         notes: { type: string, maxLength: 5000 }
         sourceUrl: { type: string, maxLength: 2000 }
         isAlternate: { type: boolean }
+        circuit: { type: string, enum: [usta, itf, utr, other, null], nullable: true }
+        level: { type: string, maxLength: 40, description: 'Such as L4 or J60, or free text.' }
+        chaperoneName: { type: string, maxLength: 80, description: The adult who goes along. }
     TournamentCreate:
       type: object
       additionalProperties: false
@@ -122,6 +131,9 @@ components:
         notes: { $ref: '#/components/schemas/Tournament/properties/notes' }
         sourceUrl: { $ref: '#/components/schemas/Tournament/properties/sourceUrl' }
         isAlternate: { $ref: '#/components/schemas/Tournament/properties/isAlternate' }
+        circuit: { $ref: '#/components/schemas/Tournament/properties/circuit' }
+        level: { $ref: '#/components/schemas/Tournament/properties/level' }
+        chaperoneName: { $ref: '#/components/schemas/Tournament/properties/chaperoneName' }
         checklistItems:
           type: array
           maxItems: 200

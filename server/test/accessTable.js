@@ -37,13 +37,14 @@ const defineRow = (statuses, buildRequest = () => ({})) => ({ statuses, buildReq
 
 function defineRecordRows(name, route, patch, options = {}) {
   const {
+    pluralName = `${name}s`,
     list = FULL,
     create = FULL_RECORD,
     buildRecord = (family) => buildRecords(family, { season: 2028 })[route],
   } = options;
   const getParams = ({ ids }) => ({ id: ids[route] });
   return {
-    [`list${name}s`]: defineRow(list),
+    [`list${pluralName}`]: defineRow(list),
     [`create${name}`]: defineRow(create, (family) => ({ body: buildRecord(family) })),
     [`update${name}`]: defineRow(FULL_RECORD, (family) => ({
       params: getParams(family),
@@ -120,6 +121,12 @@ export const ACCESS_TABLE = {
     { create: FULL },
   ),
   ...defineRecordRows('TravelItem', '/v1/travel-items', { confirmation: 'A1' }),
+  ...defineRecordRows(
+    'Match',
+    '/v1/matches',
+    { court: '7' },
+    { pluralName: 'Matches', list: SIGNED_IN },
+  ),
   ...defineRecordRows('Expense', '/v1/expenses', { amountCents: 100 }),
   ...defineRecordRows('Budget', '/v1/budgets', { amountCents: 100 }),
   ...defineRecordRows('CollegeStep', '/v1/college-steps', { done: false }),

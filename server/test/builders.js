@@ -37,6 +37,8 @@ export const buildHotel = defineBuilder({
   checkOut: '2027-01-25',
 });
 
+export const buildMatch = defineBuilder({ event: 'singles', date: '2027-01-23' });
+
 export const buildExpense = defineBuilder({
   amountCents: 5000,
   category: 'food',

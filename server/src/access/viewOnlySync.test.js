@@ -16,7 +16,7 @@ const listFields = (record) => Object.keys(record).sort();
 it('holds only the calendar collections', async () => {
   const { changes } = await member.pull();
 
-  expect(listFields(changes)).toEqual(['players', 'reminders', 'tournaments']);
+  expect(listFields(changes)).toEqual(['matches', 'players', 'reminders', 'tournaments']);
 });
 
 it("holds only a player's name and color", async () => {
@@ -30,10 +30,16 @@ it("holds only a tournament's calendar fields", async () => {
 
   expect(listFields(changes.tournaments[0])).toEqual([
     'address',
+    'chaperoneName',
+    'circuit',
     'city',
     'endDate',
     'entryDeadline',
     'id',
+    'isAlternate',
+    'lat',
+    'level',
+    'lng',
     'name',
     'playerId',
     'startDate',

@@ -7,6 +7,7 @@ import {
   ratingResource,
 } from './college/collegeResources.js';
 import { expenseResource } from './expenses/expenseResource.js';
+import { matchResource } from './matches/matchResource.js';
 import { mealResource } from './meals/mealResource.js';
 import { playerResource } from './players/playerResource.js';
 import { reminderResource } from './reminders/reminderResource.js';
@@ -19,6 +20,7 @@ export const RESOURCES = [
   checklistItemResource,
   checklistTemplateResource,
   travelItemResource,
+  matchResource,
   reminderResource,
   expenseResource,
   budgetResource,

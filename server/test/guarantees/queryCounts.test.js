@@ -16,6 +16,7 @@ const COPIED_COLLECTIONS = [
   'checklistItems',
   'checklistTemplates',
   'travelItems',
+  'matches',
   'expenses',
   'ratings',
   'coachContacts',
