@@ -2,13 +2,25 @@ const { createAccount, generateEmail } = require('./support/api');
 const { openCalendar } = require('./support/calendar');
 const {
   addExpense,
+  createExpense,
   createTournamentToday,
   expectSeasonTotal,
   openSeason,
 } = require('./support/expenses');
-const { addMember, createInvite, lapseSubscription, openFromMore } = require('./support/family');
+const {
+  addMember,
+  createInvite,
+  lapseSubscription,
+  openFromMore,
+  subscribe,
+} = require('./support/family');
 const { expect, test } = require('./support/fixtures');
-const { dispatchDeviceEvent, launchApp, readDeviceState } = require('./support/phone');
+const {
+  dispatchDeviceEvent,
+  launchApp,
+  readDeviceState,
+  returnToForeground,
+} = require('./support/phone');
 const { signInWithEmailedCode } = require('./support/signIn');
 
 // Another phone's change arrives with the next 15-second poll.
@@ -24,12 +36,11 @@ async function expectViewOnly(page) {
   await expect(getButton(page, 'Add expense')).toBeHidden();
 }
 
-test('acceptance check 6: a member is view-only until the owner subscribes, and a lapse removes no data', async ({
+test('acceptance check 6: a member who accepts an invite is view-only', async ({
   page,
   secondPhone,
   account,
 }) => {
-  test.slow();
   const memberEmail = generateEmail();
   await createTournamentToday(account, await account.createPlayer());
   await launchApp(page, { account });
@@ -42,20 +53,52 @@ test('acceptance check 6: a member is view-only until the owner subscribes, and 
   await launchApp(secondPhone);
   await signInWithEmailedCode(secondPhone, memberEmail);
   await getButton(secondPhone, 'Join family').click();
+
   await expectViewOnly(secondPhone);
+});
+
+test('acceptance check 6: a member adds an expense once the owner subscribes', async ({
+  page,
+  secondPhone,
+  account,
+}) => {
+  await createTournamentToday(account, await account.createPlayer());
+  await launchApp(secondPhone, { account: await addMember(account) });
+  await expectViewOnly(secondPhone);
+  await launchApp(page, { account });
+  await openFromMore(page, 'Family');
 
   await getButton(page, 'Subscribe').click();
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
   await expect(secondPhone.getByText(/You have full access/)).toBeVisible(AFTER_POLL);
   await openSeason(secondPhone);
   await addExpense(secondPhone, { amount: '42', category: 'Food' });
+
   await expectSeasonTotal(secondPhone, '$42');
   await expect.poll(() => account.listRecords('expenses')).toHaveLength(1);
+});
+
+test('a lapse makes a member view-only again', async ({ page, account }) => {
+  await createTournamentToday(account, await account.createPlayer());
+  await subscribe(account);
+  await launchApp(page, { account: await addMember(account) });
+  await expect(getButton(page, 'Add tournament')).toBeVisible();
 
   await lapseSubscription(account);
-  await expect(secondPhone.getByText(/The subscription ended/)).toBeVisible(AFTER_POLL);
-  await expectViewOnly(secondPhone);
-  await page.reload();
+  await returnToForeground(page);
+
+  await expect(page.getByText(/The subscription ended/)).toBeVisible();
+  await expectViewOnly(page);
+});
+
+test("a lapse keeps a member's expense", async ({ page, account }) => {
+  const player = await account.createPlayer();
+  await subscribe(account);
+  await createExpense(await addMember(account), player, { amountCents: 4200 });
+
+  await lapseSubscription(account);
+
+  await launchApp(page, { account });
   await openSeason(page);
   await expectSeasonTotal(page, '$42');
 });
@@ -111,8 +154,10 @@ test("clears a removed member's phone", async ({ page, secondPhone, account }) =
   await page.getByRole('button', { name: member.email }).click();
   await getButton(page, 'Remove from family').click();
   await getButton(page, 'Remove').click();
+  await expect(page.getByRole('button', { name: member.email })).toBeHidden();
+  await returnToForeground(secondPhone);
 
-  await expect(secondPhone.getByText('Who’s playing?')).toBeVisible(AFTER_POLL);
+  await expect(secondPhone.getByText('Who’s playing?')).toBeVisible();
 });
 
 test('picks up a purchase whose confirmation was lost at the next launch', async ({

@@ -1,6 +1,6 @@
 const path = require('node:path');
-const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
+const { listSeriousViolations } = require('./axe');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const COLOR_SCHEMES = ['light', 'dark'];
@@ -8,7 +8,6 @@ const VIEWPORTS = [
   { width: 320, height: 693 },
   { width: 430, height: 932 },
 ];
-const SERIOUS_IMPACTS = ['serious', 'critical'];
 const LAYOUT_DELAY_MS = 400;
 
 /**
@@ -31,15 +30,6 @@ function enlargeText() {
     }`;
   });
   document.head.insertAdjacentHTML('beforeend', `<style id="large-text">${rules.join('')}</style>`);
-}
-
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 
 async function saveScreenshot(page, fileName) {

@@ -46,6 +46,11 @@ function dispatchDeviceEvent(page, name, detail) {
   });
 }
 
+/** Makes the app pull now, without waiting for its next poll. */
+function returnToForeground(page) {
+  return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
 /** Confirms the open system picker with a `YYYY-MM-DD` or `HH:mm` value. */
 async function confirmPicker(page, value) {
   await page.getByTestId('system-picker').fill(value);
@@ -63,6 +68,7 @@ module.exports = {
   dispatchDeviceEvent,
   launchApp,
   readDeviceState,
+  returnToForeground,
   setServerReachable,
   writeDeviceState,
 };
