@@ -55,6 +55,7 @@ const APP_LAYERS = [
   'features/checklist',
   'features/expenses',
   'features/travel',
+  'features/matches',
   'features/withdrawal',
   'features/reminders',
   'features/college',

@@ -1,4 +1,5 @@
 import { v4 as generateId } from 'uuid';
+import { MATCH_DEFAULTS } from '../../server/src/domain/match.js';
 
 const CREATED_AT = '2026-01-01T00:00:00.000Z';
 
@@ -158,6 +159,12 @@ export const buildReminder = createBuilder({
   status: 'scheduled',
   sentAt: null,
   createdBy: 'user',
+});
+
+export const buildMatch = createBuilder({
+  ...MATCH_DEFAULTS,
+  event: 'singles',
+  date: '2027-01-23',
 });
 
 export const buildExpense = createBuilder({

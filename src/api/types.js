@@ -17,6 +17,9 @@
 /** @typedef {Schemas['ImportPreview']} ImportPreview */
 /** @typedef {Schemas['ImportRow']} ImportRow */
 /** @typedef {Schemas['Invite']} Invite */
+/** @typedef {Schemas['Match']} Match */
+/** @typedef {Schemas['MatchResult']} MatchResult */
+/** @typedef {Schemas['MatchSet']} MatchSet */
 /** @typedef {Schemas['MealSuggestion']} MealSuggestion */
 /** @typedef {Schemas['Member']} Member */
 /** @typedef {Schemas['Player']} Player */

@@ -1,3 +1,4 @@
+import { MATCH_DEFAULTS } from '../../server/src/domain/match.js';
 import { applyPlayerPatch } from '../../server/src/domain/player.js';
 import { applyTournamentPatch } from '../../server/src/domain/tournament.js';
 
@@ -36,6 +37,12 @@ export const COLLECTIONS = {
     path: '/v1/travel-items',
     parents: TOURNAMENT_CHILD,
     labelFields: ['name', 'carrier', 'company'],
+  },
+  matches: {
+    path: '/v1/matches',
+    parents: TOURNAMENT_CHILD,
+    labelFields: ['opponentName'],
+    getDefaults: () => MATCH_DEFAULTS,
   },
   reminders: {
     path: '/v1/reminders',

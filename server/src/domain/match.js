@@ -1,7 +1,8 @@
 import { addDays } from './dates.js';
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @typedef {import('../../../src/api/generated/schema').components['schemas']} Schemas */
+/** @import { FieldError } from './fieldErrors.js' */
+/** @import { Match, MatchSet, Tournament } from './types.js' */
 
 export const MAX_MATCHES_PER_TOURNAMENT = 40;
 
@@ -23,7 +24,7 @@ export const MATCH_DEFAULTS = {
 };
 
 /**
- * @param {Schemas['MatchSet'][]} sets
+ * @param {MatchSet[]} sets
  * @returns {boolean | null} Whether the player won more sets; null when the sets are level.
  */
 export function getIsWinBySets(sets) {
@@ -59,9 +60,9 @@ function validateResult({ isWin, ending, sets }) {
 /**
  * An unchanged date stays valid, so that moving a tournament never blocks a score.
  *
- * @param {Schemas['Match']} match
- * @param {{ tournament: Schemas['Tournament'], previous?: Schemas['Match'] }} context
- * @returns {import('./fieldErrors.js').FieldError[]}
+ * @param {Match} match
+ * @param {{ tournament: Tournament, previous?: Match }} context
+ * @returns {FieldError[]}
  */
 export function validateMatch(match, { tournament, previous }) {
   return [

@@ -2,6 +2,9 @@
 
 /** @typedef {import('../../../src/api/generated/schema').components['schemas']} Schemas */
 
+/** @typedef {Schemas['Match']} Match */
+/** @typedef {Schemas['MatchResult']} MatchResult */
+/** @typedef {Schemas['MatchSet']} MatchSet */
 /** @typedef {Schemas['Player']} Player */
 /** @typedef {Schemas['PlayerPatch']} PlayerPatch */
 /** @typedef {Schemas['Tournament']} Tournament */

@@ -1,6 +1,7 @@
 import { recordTypes as checklist } from '../checklist/recordTypes';
 import { recordTypes as college } from '../college/recordTypes';
 import { recordTypes as expenses } from '../expenses/recordTypes';
+import { recordTypes as matches } from '../matches/recordTypes';
 import { recordTypes as meals } from '../meals/recordTypes';
 import { recordTypes as players } from '../players/recordTypes';
 import { recordTypes as reminders } from '../reminders/recordTypes';
@@ -14,6 +15,7 @@ export const RECORD_TYPES = {
   ...checklist,
   ...college,
   ...expenses,
+  ...matches,
   ...meals,
   ...players,
   ...reminders,

@@ -1,7 +1,7 @@
 import { createInstantFormatter, formatYesNo } from '../../forms/recordType';
 import { formatDate } from '../../utils/dates';
 import { getZoneName } from '../../utils/timezoneNames';
-import { STATUS_LABELS } from './tournamentLabels';
+import { CIRCUIT_LABELS, STATUS_LABELS } from './tournamentLabels';
 
 /** @type {Record<string, import('../../forms/recordType').RecordType>} */
 export const recordTypes = {
@@ -24,6 +24,9 @@ export const recordTypes = {
       venueName: { label: 'Venue' },
       address: { label: 'Address' },
       city: { label: 'City' },
+      circuit: { label: 'Circuit', format: (circuit) => CIRCUIT_LABELS[circuit] },
+      level: { label: 'Level' },
+      chaperoneName: { label: 'Going with' },
       division: { label: 'Division' },
       sourceUrl: { label: 'Tournament page' },
       notes: { label: 'Notes' },

@@ -4,3 +4,5 @@ export const STATUS_LABELS = {
   withdrawn: 'Withdrawn',
   completed: 'Completed',
 };
+
+export const CIRCUIT_LABELS = { usta: 'USTA', itf: 'ITF', utr: 'UTR', other: 'Other' };
