@@ -44,15 +44,15 @@ export function createFakeApi({ account: initialAccount, records = {} }) {
     const scope = `${account.family.id}:${account.access}`;
     const [cursorScope, cursorRevision] = (params.cursor ?? '').split('@');
     const isReset = cursorScope !== scope;
-    const since = isReset ? 0 : Number(cursorRevision);
+    const afterRevision = isReset ? 0 : Number(cursorRevision);
     const body = { cursor: `${scope}@${revision}`, isReset, changes: {}, deletions: {} };
     for (const entry of entries.values()) {
-      if (entry.revision > since) {
+      if (entry.revision > afterRevision) {
         const group = entry.record ? body.changes : body.deletions;
         (group[entry.collection] ??= []).push(entry.record ?? entry.id);
       }
     }
-    return accountRevision > since ? { ...body, account } : body;
+    return accountRevision > afterRevision ? { ...body, account } : body;
   }
 
   function writeRecord({ method, url, data = {} }) {

@@ -10,7 +10,7 @@ import { Text } from './Text';
 const ConfirmContext = createContext(null);
 
 // iOS cannot present a Modal from the root while a sheet or a modal screen is presented.
-function TopLayer({ label, onRequestClose, children }) {
+function DialogOverlay({ label, onRequestClose, children }) {
   if (Platform.OS === 'ios') {
     return <FullWindowOverlay>{children}</FullWindowOverlay>;
   }
@@ -39,7 +39,7 @@ function ConfirmDialog({
   const { top, bottom } = useSafeAreaInsets();
   const handleCancel = () => onAnswer(false);
   return (
-    <TopLayer label={title} onRequestClose={handleCancel}>
+    <DialogOverlay label={title} onRequestClose={handleCancel}>
       <View style={styles.container} onAccessibilityEscape={handleCancel}>
         <Scrim onPress={handleCancel} />
         <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
@@ -59,7 +59,7 @@ function ConfirmDialog({
           </View>
         </View>
       </View>
-    </TopLayer>
+    </DialogOverlay>
   );
 }
 

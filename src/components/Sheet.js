@@ -37,7 +37,7 @@ function SheetPanel({ title, onClose, footer, hasList = false, children }) {
     activeOffsetY: spacing.sm,
     onUpdate: ({ translationY }) => offset.set(Math.max(translationY, 0)),
     onDeactivate: ({ translationY }) => {
-      // The panel returns in either case, because `onClose` may ask first and keep it open.
+      // The offset is reset in either case, because `onClose` may ask first and keep it open.
       offset.set(withTiming(0, SLIDE_TIMING));
       if (translationY > DISMISS_DISTANCE) {
         onClose();

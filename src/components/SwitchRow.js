@@ -4,12 +4,12 @@ import { createThemedStyles, durations, radius } from '../theme';
 import { ListRow } from './ListRow';
 import { useTimedValue } from './useTimedValue';
 
-const THUMB_TRAVEL = 20;
+const THUMB_MAX_OFFSET = 20;
 
 // Drawn, because the whole row is the control and a native Switch inside it would be a second one.
 function SwitchIndicator({ isOn }) {
   const styles = useStyles();
-  const offset = useTimedValue(isOn ? THUMB_TRAVEL : 0, durations.short);
+  const offset = useTimedValue(isOn ? THUMB_MAX_OFFSET : 0, durations.short);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>

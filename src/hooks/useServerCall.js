@@ -6,7 +6,8 @@ import { useServices } from '../services/ServicesContext';
 import { pullChanges, selectIsOffline } from '../store';
 
 /**
- * Runs a call that cannot be queued. `run` never rejects, and does nothing while a call is running.
+ * The state of a call that cannot be queued. `startCall` never rejects, and does nothing while a
+ * call is running.
  *
  * @param {(...args: any[]) => Promise<any>} call
  * @param {{messages?: Record<string, string>}} [options] The user's words by error code.
@@ -20,7 +21,7 @@ export function useServerCall(call, { messages } = {}) {
   // State would be stale for a second tap in the same frame.
   const isRunningRef = useRef(false);
 
-  async function run(...args) {
+  async function startCall(...args) {
     if (isRunningRef.current) {
       return { isSuccess: false };
     }
@@ -44,7 +45,7 @@ export function useServerCall(call, { messages } = {}) {
   }
 
   return {
-    run,
+    startCall,
     isRunning,
     isOffline,
     error,

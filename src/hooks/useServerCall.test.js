@@ -8,13 +8,13 @@ import { useServerCall } from './useServerCall';
 
 function InviteButton() {
   const dispatch = useDispatch();
-  const { run, isRunning, isOffline, errorMessage } = useServerCall(
+  const { startCall, isRunning, isOffline, errorMessage } = useServerCall(
     () => dispatch(callApi({ method: 'post', url: '/v1/invites' })),
     { messages: { already_member: 'They are already in your family.' } },
   );
   return (
     <>
-      <Button label="Invite" isLoading={isRunning} isDisabled={isOffline} onPress={run} />
+      <Button label="Invite" isLoading={isRunning} isDisabled={isOffline} onPress={startCall} />
       <Text>{errorMessage}</Text>
     </>
   );

@@ -1,5 +1,6 @@
 import { MATCH_DEFAULTS } from '../../server/src/domain/match.js';
 import { applyPlayerPatch } from '../../server/src/domain/player.js';
+import { CUSTOM_REMINDER_DEFAULTS } from '../../server/src/domain/reminders.js';
 import { applyTournamentPatch } from '../../server/src/domain/tournament.js';
 
 const PLAYER_CHILD = { playerId: 'players' };
@@ -48,16 +49,7 @@ export const COLLECTIONS = {
     path: '/v1/reminders',
     parents: { ...PLAYER_CHILD, ...TOURNAMENT_CHILD, travelItemId: 'travelItems' },
     labelFields: ['title'],
-    getDefaults: () => ({
-      kind: 'custom',
-      status: 'scheduled',
-      createdBy: 'user',
-      tournamentId: null,
-      travelItemId: null,
-      deadlineAt: null,
-      isFinal: false,
-      sentAt: null,
-    }),
+    getDefaults: () => CUSTOM_REMINDER_DEFAULTS,
   },
   expenses: {
     path: '/v1/expenses',

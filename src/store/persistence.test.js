@@ -17,7 +17,7 @@ const saveExpense = () => saveWrites([buildCreate('expenses', expense)]);
 const startStore = (records) => startTestStore({ records: { players: [player], ...records } });
 
 /** Makes `storage[method]` fail for the keys that start with `prefix`. */
-function breakStorage(storage, method, prefix) {
+function failStorageWrites(storage, method, prefix) {
   const original = storage[method];
   return jest
     .spyOn(storage, method)
@@ -49,7 +49,7 @@ it('starts offline with the cached records and the queued writes', async () => {
 
 it('sends a queued expense and downloads the cache again when the cache is unreadable', async () => {
   const { api, device, services } = await stopWithQueuedExpense();
-  breakStorage(services.storage, 'getItem', 'cache');
+  failStorageWrites(services.storage, 'getItem', 'cache');
   api.isReachable = true;
 
   const { store } = await startTestStore({ device });
@@ -71,7 +71,7 @@ it('discards a cache of another format version', async () => {
 
 it('refuses to overwrite a queue that it cannot read', async () => {
   const { device, services } = await stopWithQueuedExpense();
-  breakStorage(services.storage, 'getItem', 'queue');
+  failStorageWrites(services.storage, 'getItem', 'queue');
 
   const { store } = await startTestStore({ device });
 
@@ -81,7 +81,7 @@ it('refuses to overwrite a queue that it cannot read', async () => {
 
 it('sends the queue once it is readable again', async () => {
   const { api, device, services } = await stopWithQueuedExpense();
-  const getItem = breakStorage(services.storage, 'getItem', 'queue');
+  const getItem = failStorageWrites(services.storage, 'getItem', 'queue');
   api.isReachable = true;
   const { store } = await startTestStore({ device });
 
@@ -93,7 +93,7 @@ it('sends the queue once it is readable again', async () => {
 
 it('rejects a save that storage refuses, and does not show it', async () => {
   const { store, services } = await startStore();
-  breakStorage(services.storage, 'setItem', 'queue');
+  failStorageWrites(services.storage, 'setItem', 'queue');
 
   await expect(store.dispatch(saveExpense())).rejects.toThrow('Storage failure');
 
@@ -102,7 +102,7 @@ it('rejects a save that storage refuses, and does not show it', async () => {
 
 it('keeps a sent write queued until the cache is stored', async () => {
   const { store, services } = await startStore();
-  const setItem = breakStorage(services.storage, 'setItem', 'cache');
+  const setItem = failStorageWrites(services.storage, 'setItem', 'cache');
   await store.dispatch(saveExpense());
   await store.dispatch(pullChanges());
   expect(selectPendingCount(store.getState())).toBe(1);
@@ -115,7 +115,7 @@ it('keeps a sent write queued until the cache is stored', async () => {
 
 it('pulls a change again after a restart when it could not be stored', async () => {
   const { api, device, services, store, stop } = await startStore();
-  const setItem = breakStorage(services.storage, 'setItem', 'cache/');
+  const setItem = failStorageWrites(services.storage, 'setItem', 'cache/');
   api.put('expenses', expense);
   await store.dispatch(pullChanges());
   await stop();

@@ -102,7 +102,7 @@ const selectPendingIds = createSelector(
 
 export const selectIsPending = (state, id) => selectPendingIds(state).has(id);
 
-/** A write that is on its way is pending, but it is not marked until sending fails or is slow. */
+/** A write in flight is pending, but it is not marked until sending fails or is slow. */
 export const selectIsWaitingToSync = (state, id) =>
   selectIsSyncBlocked(state) && selectIsPending(state, id);
 

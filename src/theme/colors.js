@@ -1,16 +1,16 @@
 const BALL_YELLOW = '#DFF23A';
-const INK = '#111111';
+const NEAR_BLACK = '#111111';
 
 export const lightColors = {
   background: '#F5F7FA',
   surface: '#FFFFFF',
   surfaceMuted: '#ECEFF3',
-  surfaceEmphasis: INK,
+  surfaceEmphasis: NEAR_BLACK,
   border: '#E2E5EA',
-  text: INK,
+  text: NEAR_BLACK,
   textMuted: '#565C64',
   accent: BALL_YELLOW,
-  onAccent: INK,
+  onAccent: NEAR_BLACK,
   accentText: '#4F5C00',
   accentSurface: '#F3F9C8',
   danger: '#C4261D',
@@ -21,7 +21,7 @@ export const lightColors = {
   warningSurface: '#FFF1DC',
   info: '#0B5FB0',
   infoSurface: '#E3F0FD',
-  tabActive: INK,
+  tabActive: NEAR_BLACK,
   chartMuted: '#C9CBCE',
   track: 'rgba(86, 92, 100, 0.13)',
   scrim: 'rgba(0, 0, 0, 0.45)',
@@ -37,7 +37,7 @@ export const darkColors = {
   text: '#FFFFFF',
   textMuted: '#A0AAB5',
   accent: BALL_YELLOW,
-  onAccent: INK,
+  onAccent: NEAR_BLACK,
   accentText: BALL_YELLOW,
   accentSurface: '#24280B',
   danger: '#FF7A70',

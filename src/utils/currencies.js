@@ -1,5 +1,5 @@
 import ISO_CURRENCIES from 'currency-codes/data';
-import { normalizeSearchText } from './search';
+import { normalizeSearchText } from '../../server/src/domain/searchText.js';
 
 const COMMON_CODES = ['USD', 'CAD', 'EUR', 'GBP', 'AUD', 'MXN'];
 

@@ -1,5 +1,5 @@
 import { COUNTRY_BY_ZONE } from '../../server/src/domain/generated/timezoneData.js';
-import { normalizeSearchText } from './search';
+import { normalizeSearchText } from '../../server/src/domain/searchText.js';
 import { getZoneAbbreviation } from './timezones';
 
 const GMT_NAME = 'GMT (UTC)';

@@ -11,6 +11,18 @@ const MIN_FINAL_GAP_MS = 12 * HOUR_MS;
 /** How long after its `fireAt` a custom reminder that was saved offline is still worth showing. */
 export const CUSTOM_GRACE_MS = 24 * HOUR_MS;
 
+/** The fields of a custom reminder that its create request may omit. */
+export const CUSTOM_REMINDER_DEFAULTS = {
+  tournamentId: null,
+  travelItemId: null,
+  kind: 'custom',
+  deadlineAt: null,
+  isFinal: false,
+  status: 'scheduled',
+  createdBy: 'user',
+  sentAt: null,
+};
+
 const DEADLINE_FIELD_BY_KIND = {
   entry_deadline: 'entryDeadline',
   withdrawal_deadline: 'withdrawalDeadline',

@@ -9,7 +9,7 @@ import { listWeeks } from './months';
  * @property {object[]} tournaments Withdrawn ones included.
  * @property {(object | null)[]} lanes The tournament in each lane. Null keeps a lane empty, so that
  *   a span stays level for its whole week.
- * @property {{kind: string, label: string, at: string, tournament: object}[]} deadlines
+ * @property {{kind: string, label: string, closesAt: string, tournament: object}[]} deadlines
  * @property {import('../tournaments/conflicts').Conflict[]} conflicts
  */
 
@@ -22,10 +22,10 @@ export function groupDeadlinesByDate(tournaments, timezone) {
     .flatMap((tournament) =>
       listCalendarDeadlines(tournament).map((deadline) => ({ ...deadline, tournament })),
     )
-    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+    .sort((first, second) => Date.parse(first.closesAt) - Date.parse(second.closesAt));
   const deadlinesByDate = new Map();
   for (const deadline of deadlines) {
-    const date = getDateInZone(deadline.at, timezone);
+    const date = getDateInZone(deadline.closesAt, timezone);
     deadlinesByDate.set(date, [...(deadlinesByDate.get(date) ?? []), deadline]);
   }
   return deadlinesByDate;
@@ -35,9 +35,11 @@ export function groupDeadlinesByDate(tournaments, timezone) {
 function assignLanes(tournaments) {
   const lanes = [];
   for (const tournament of tournaments) {
-    const freeLane = lanes.find((lane) => lane[lane.length - 1].endDate < tournament.startDate);
-    if (freeLane) {
-      freeLane.push(tournament);
+    const availableLane = lanes.find(
+      (lane) => lane[lane.length - 1].endDate < tournament.startDate,
+    );
+    if (availableLane) {
+      availableLane.push(tournament);
     } else {
       lanes.push([tournament]);
     }

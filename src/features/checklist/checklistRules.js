@@ -19,7 +19,7 @@ export const compareItems = (first, second) =>
 const normalizeLabel = (label) => label.trim().toLowerCase();
 
 /** Compares items or templates by category and label, ignoring case. */
-export const isSameEntry = (first, second) =>
+export const isSameItem = (first, second) =>
   first.category === second.category &&
   normalizeLabel(first.label) === normalizeLabel(second.label);
 

@@ -1,6 +1,6 @@
 import { validateChecklistItem } from '../../../server/src/domain/checklist.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
-import { isSameEntry } from './checklistRules';
+import { isSameItem } from './checklistRules';
 
 const LABEL_ERRORS = {
   required: 'Enter what to remember',
@@ -12,7 +12,7 @@ export const toItemFields = ({ category, label }) => ({ category, label: label.t
 export function buildItemSchema(items) {
   return buildRecordSchema(
     (values) =>
-      items.some((item) => isSameEntry(item, values))
+      items.some((item) => isSameItem(item, values))
         ? [{ field: 'label', code: 'duplicate' }]
         : validateChecklistItem(values),
     ({ field, code }) => ({ name: field, message: LABEL_ERRORS[code] }),

@@ -1,5 +1,5 @@
+import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { formatDate } from '../../utils/dates';
-import { normalizeSearchText } from '../../utils/search';
 
 const MAX_SUGGESTION_COUNT = 4;
 

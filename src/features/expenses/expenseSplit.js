@@ -2,8 +2,8 @@ import { findListedTournament } from '../../../server/src/domain/tournamentMatch
 import { getSmallestUnitCents } from '../../utils/currencies';
 
 /**
- * Returns `shareCount` amounts that add up to `cents`, in whole cents or yen. The first ones take
- * the odd units.
+ * Returns `shareCount` amounts that add up to `cents`, in whole cents or yen. The remainder goes to
+ * the first shares.
  */
 export function splitCents(cents, shareCount, currency) {
   const smallestUnitCents = getSmallestUnitCents(currency);

@@ -34,10 +34,10 @@ export function describePlayerError({ field, code }) {
 
 /** The first color that the fewest of `players` use. */
 export function chooseColorIndex(players) {
-  const useCounts = PLAYER_PALETTE.map(
+  const playerCounts = PLAYER_PALETTE.map(
     (_, index) => players.filter((player) => player.colorIndex === index).length,
   );
-  return useCounts.indexOf(Math.min(...useCounts));
+  return playerCounts.indexOf(Math.min(...playerCounts));
 }
 
 export function toPlayerValues(player, defaultColorIndex) {

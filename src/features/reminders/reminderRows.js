@@ -49,7 +49,7 @@ const listSent = ({ reminders }) =>
 export const countSentRows = (records) => listSent(records).length;
 
 /**
- * A deadline has one row: its final reminder is listed only once the first has gone out.
+ * A deadline has one row: its final reminder is listed only once the first has been sent.
  *
  * @returns {ReminderRow[]} Nearest first.
  */

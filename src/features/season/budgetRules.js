@@ -11,13 +11,13 @@ export const getBudgetId = (playerId, season) => deriveId(String(season), player
 /** Only spending in the budget's own currency counts against it. */
 export function getBudgetStatus({ amountCents, currency }, totals) {
   const spentCents = getCents(totals, currency);
-  const isOver = spentCents > amountCents;
+  const isOverBudget = spentCents > amountCents;
   const difference = formatMoney(Math.abs(amountCents - spentCents), currency);
   return {
     progress: spentCents / amountCents,
-    isOver,
+    isOverBudget,
     hasOtherCurrencies: totals.some((total) => total.currency !== currency),
-    text: `${difference} ${isOver ? 'over' : 'left of'} ${formatMoney(amountCents, currency)}`,
+    text: `${difference} ${isOverBudget ? 'over' : 'left of'} ${formatMoney(amountCents, currency)}`,
   };
 }
 

@@ -47,7 +47,7 @@ describe('in every currency', () => {
       seed: SEED,
     });
 
-  const addUp = (parts) =>
+  const sumGroups = (parts) =>
     CURRENCIES.map((currency) =>
       parts.reduce((sum, { totals }) => sum + getCents(totals, currency), 0),
     );
@@ -56,7 +56,7 @@ describe('in every currency', () => {
     assertForAnyExpenses((expenses) => {
       const summary = summarize(expenses, filter);
 
-      expect(addUp(summary.categories)).toEqual(addUp([summary]));
+      expect(sumGroups(summary.categories)).toEqual(sumGroups([summary]));
     });
   });
 
@@ -64,7 +64,7 @@ describe('in every currency', () => {
     assertForAnyExpenses((expenses) => {
       const summary = summarize(expenses, filter);
 
-      expect(addUp([...summary.tournaments, summary.unassigned])).toEqual(addUp([summary]));
+      expect(sumGroups([...summary.tournaments, summary.unassigned])).toEqual(sumGroups([summary]));
     });
   });
 
@@ -74,7 +74,7 @@ describe('in every currency', () => {
         summarize(expenses, { playerId, season: 2027 }),
       );
 
-      expect(addUp(summaries)).toEqual(addUp([summarize(expenses, { season: 2027 })]));
+      expect(sumGroups(summaries)).toEqual(sumGroups([summarize(expenses, { season: 2027 })]));
     });
   });
 
@@ -84,8 +84,8 @@ describe('in every currency', () => {
         totals: [{ currency, cents: amountCents - refundCents }],
       }));
 
-      expect(addUp(SEASONS.map((season) => summarize(expenses, { season })))).toEqual(
-        addUp(netAmounts),
+      expect(sumGroups(SEASONS.map((season) => summarize(expenses, { season })))).toEqual(
+        sumGroups(netAmounts),
       );
     });
   });

@@ -1,6 +1,6 @@
 import { getExpenseSeason, getTournamentSeason } from '../../../server/src/domain/season';
 
-/** Moves `field` to the column, which gives up its earlier field. A null `field` only clears it. */
+/** Assigns `field` to the column, replacing its previous field. A null `field` only clears it. */
 export function assignColumn(columnIndexes, columnIndex, field) {
   const others = Object.entries(columnIndexes).filter(([, index]) => index !== columnIndex);
   return Object.fromEntries(field ? [...others, [field, columnIndex]] : others);

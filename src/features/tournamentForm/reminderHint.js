@@ -6,7 +6,7 @@ import { isActive } from '../tournaments/deadlines';
 const DEADLINE_FIELDS = ['entryDeadline', 'withdrawalDeadline'];
 
 /**
- * What the form promises about reminders, or null when the tournament gets none.
+ * The form's text about reminders, or null when the tournament gets none.
  *
  * @param {{status: string, entryDeadline: ?string, withdrawalDeadline: ?string}} fields
  * @param {object} options

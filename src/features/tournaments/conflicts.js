@@ -1,5 +1,5 @@
+import { normalizeCity } from '../../../server/src/domain/address.js';
 import { formatDateRange } from '../../utils/dates';
-import { normalizeCity } from '../venue/location';
 import { compareByStartDate } from './tournamentList';
 
 /**
@@ -37,11 +37,15 @@ function getConflict(first, second) {
 /** @returns {Conflict[]} Every conflict among the family's `tournaments`, by first shared day. */
 export function listConflicts(tournaments) {
   const conflicts = [];
-  let ongoing = [];
+  let overlappingTournaments = [];
   for (const tournament of tournaments.filter(isCounted).sort(compareByStartDate)) {
-    ongoing = ongoing.filter(({ endDate }) => endDate >= tournament.startDate);
-    conflicts.push(...ongoing.map((earlier) => getConflict(earlier, tournament)).filter(Boolean));
-    ongoing.push(tournament);
+    overlappingTournaments = overlappingTournaments.filter(
+      ({ endDate }) => endDate >= tournament.startDate,
+    );
+    conflicts.push(
+      ...overlappingTournaments.map((earlier) => getConflict(earlier, tournament)).filter(Boolean),
+    );
+    overlappingTournaments.push(tournament);
   }
   return conflicts;
 }

@@ -5,7 +5,7 @@ import { convertToWallClock, getDateInZone, getZoneAbbreviation } from '../../ut
 const INACTIVE_STATUSES = ['withdrawn', 'completed'];
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Whether the tournament's deadlines still matter. */
+/** Only an active tournament's deadlines are shown. */
 export const isActive = ({ status }) => !INACTIVE_STATUSES.includes(status);
 
 /**
@@ -13,30 +13,30 @@ export const isActive = ({ status }) => !INACTIVE_STATUSES.includes(status);
  * deadline comes first once the player is entered. Null when none is open.
  *
  * @param {number} now Epoch milliseconds.
- * @returns {{kind: 'entry' | 'withdrawal', at: string} | null}
+ * @returns {{kind: 'entry' | 'withdrawal', closesAt: string} | null}
  */
 function getNextDeadline({ status, entryDeadline, withdrawalDeadline }, now) {
   if (!isActive({ status })) {
     return null;
   }
   const [entry, withdrawal] = [
-    { kind: 'entry', at: entryDeadline },
-    { kind: 'withdrawal', at: withdrawalDeadline },
-  ].map((deadline) => (deadline.at && Date.parse(deadline.at) > now ? deadline : null));
+    { kind: 'entry', closesAt: entryDeadline },
+    { kind: 'withdrawal', closesAt: withdrawalDeadline },
+  ].map((deadline) => (deadline.closesAt && Date.parse(deadline.closesAt) > now ? deadline : null));
   if (!entry || !withdrawal) {
     return entry ?? withdrawal;
   }
   const isWithdrawalFirst =
-    status === 'entered' || Date.parse(withdrawal.at) < Date.parse(entry.at);
+    status === 'entered' || Date.parse(withdrawal.closesAt) < Date.parse(entry.closesAt);
   return isWithdrawalFirst ? withdrawal : entry;
 }
 
-/** @returns {{kind: string, at: string, tournament: object} | null} */
+/** @returns {{kind: string, closesAt: string, tournament: object} | null} */
 export function findEarliestDeadline(tournaments, now) {
   let earliest = null;
   for (const tournament of tournaments) {
     const deadline = getNextDeadline(tournament, now);
-    if (deadline && (!earliest || Date.parse(deadline.at) < Date.parse(earliest.at))) {
+    if (deadline && (!earliest || Date.parse(deadline.closesAt) < Date.parse(earliest.closesAt))) {
       earliest = { ...deadline, tournament };
     }
   }
@@ -57,16 +57,16 @@ export function getDeadlineBadge(tournament, now) {
   if (!deadline) {
     return { label: 'Closed', tone: 'neutral' };
   }
-  const { text, isUrgent } = getCountdown(deadline.at, now);
+  const { text, isUrgent } = getCountdown(deadline.closesAt, now);
   const label = `${getDeadlineLabel(deadline.kind)} in ${text}`;
   if (isUrgent) {
     return { label, tone: 'danger' };
   }
-  return { label, tone: Date.parse(deadline.at) - now < WEEK_MS ? 'accent' : 'neutral' };
+  return { label, tone: Date.parse(deadline.closesAt) - now < WEEK_MS ? 'accent' : 'neutral' };
 }
 
 /**
- * `instant` in the tournament's `timezone`, or null when the phone's clock reads the same. It names
+ * `instant` in the tournament's `timezone`, or null when the phone's zone has the same offset. It names
  * the zone, not the city: an ITF deadline is in GMT wherever the tournament is played.
  */
 export function formatOrganizerTime(instant, timezone, phoneTimeFormat) {

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../utils/search';
+import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 
 export function compareByStartDate(first, second) {
   if (first.startDate === second.startDate) {
@@ -7,7 +7,7 @@ export function compareByStartDate(first, second) {
   return first.startDate < second.startDate ? -1 : 1;
 }
 
-/** Keeps the tournaments whose name, city, venue and division hold every word of `query`. */
+/** Keeps the tournaments whose name, city, venue and division contain every word of `query`. */
 export function searchTournaments(tournaments, query) {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   if (words.length === 0) {

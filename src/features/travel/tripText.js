@@ -1,7 +1,7 @@
+import { listAddressLines } from '../../../server/src/domain/address.js';
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { buildDirectionsUrl, getPin } from '../venue/directions';
-import { listAddressLines } from '../venue/location';
 import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
 import { omitCancelled } from './itinerary';
 

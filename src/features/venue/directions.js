@@ -1,4 +1,4 @@
-import { listAddressLines } from './location';
+import { listAddressLines } from '../../../server/src/domain/address.js';
 
 const URL_PREFIXES = {
   apple: 'https://maps.apple.com/?daddr=',

@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '../../utils/search';
+import { normalizeCity } from '../../../server/src/domain/address.js';
+import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { isActive } from '../tournaments/deadlines';
-import { normalizeCity } from '../venue/location';
 
 function isSameLocation(a, b) {
   if (a.city && b.city) {

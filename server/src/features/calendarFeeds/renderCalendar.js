@@ -1,4 +1,5 @@
 import createCalendar, { escape, ICalAlarmType, ICalEventTransparency } from 'ical-generator';
+import { listAddressLines } from '../../domain/address.js';
 import { isWithdrawn, listCalendarDeadlines } from '../../domain/calendar.js';
 import { addDays } from '../../domain/dates.js';
 import { DEADLINE_LEAD_MS } from '../../domain/reminders.js';
@@ -8,11 +9,8 @@ const REFRESH_INTERVAL_SECONDS = 60 * 60;
 // RFC 5545 allows no control character in text, and a line break would end an unescaped property.
 const toSingleLine = (text) => text.replace(/\p{Cc}+/gu, ' ');
 
-/** Calendar apps look the location up on a map, where a street without its city is ambiguous. */
 function formatLocation({ venueName, address, city }) {
-  const [cityName] = city.toLowerCase().split(',');
-  const hasCity = address.toLowerCase().includes(`, ${cityName}`);
-  const parts = [venueName, address, hasCity ? '' : city];
+  const parts = [venueName, ...listAddressLines({ address, city })];
   return toSingleLine(parts.filter(Boolean).join(', ')) || null;
 }
 
@@ -27,11 +25,11 @@ function buildEvents(tournament, player) {
     // DTEND is exclusive.
     end: addDays(tournament.endDate, 1),
   };
-  const deadlines = listCalendarDeadlines(tournament).map(({ kind, label, at }) => ({
+  const deadlines = listCalendarDeadlines(tournament).map(({ kind, label, closesAt }) => ({
     id: `${tournament.id}-${kind}@changeover`,
     summary: `${label}: ${title}`,
-    start: at,
-    end: at,
+    start: closesAt,
+    end: closesAt,
     alarms: [{ type: ICalAlarmType.display, triggerBefore: DEADLINE_LEAD_MS / 1000 }],
   }));
   return [span, ...deadlines];

@@ -1,5 +1,10 @@
 import { createFieldError } from '../../domain/fieldErrors.js';
-import { CUSTOM_GRACE_MS, DEADLINE_KINDS, validateCustomReminder } from '../../domain/reminders.js';
+import {
+  CUSTOM_GRACE_MS,
+  CUSTOM_REMINDER_DEFAULTS,
+  DEADLINE_KINDS,
+  validateCustomReminder,
+} from '../../domain/reminders.js';
 import { Problem } from '../../problem.js';
 import { defineResource } from '../../records/resource.js';
 
@@ -58,16 +63,7 @@ export const reminderResource = defineResource({
   collection: 'reminders',
   path: '/v1/reminders',
   fields: FIELDS,
-  getDefaults: () => ({
-    tournamentId: null,
-    travelItemId: null,
-    kind: 'custom',
-    deadlineAt: null,
-    isFinal: false,
-    status: 'scheduled',
-    createdBy: 'user',
-    sentAt: null,
-  }),
+  getDefaults: () => CUSTOM_REMINDER_DEFAULTS,
   parents: { playerId: 'players', tournamentId: 'tournaments' },
   // A deadline lists one reminder. Its final reminder may be skipped, so it appears once sent.
   filter: (query) => query.whereRaw("(not is_final or status = 'sent')"),

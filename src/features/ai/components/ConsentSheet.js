@@ -6,7 +6,7 @@ import { callApi, pullChanges } from '../../../store';
 export function ConsentSheet({ onAllow, onDecline }) {
   const dispatch = useDispatch();
   // Not a queued write: the request that follows needs the server to have the consent already.
-  const { run, isRunning, errorMessage } = useServerCall(async () => {
+  const { startCall, isRunning, errorMessage } = useServerCall(async () => {
     await dispatch(callApi({ method: 'patch', url: '/v1/me', data: { hasAiConsent: true } }));
     await dispatch(pullChanges());
     onAllow();
@@ -15,7 +15,7 @@ export function ConsentSheet({ onAllow, onDecline }) {
   const footer = (
     <>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      <Button label="Allow" isLoading={isRunning} onPress={() => run()} />
+      <Button label="Allow" isLoading={isRunning} onPress={() => startCall()} />
       <Button label="Not now" variant="text" onPress={onDecline} />
     </>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -11,11 +10,6 @@ import { useChatSender } from '../hooks/useChatSender';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { StarterPrompts } from './StarterPrompts';
-
-// In a hidden tab it would pulse until the tab is opened.
-function ChatSkeleton() {
-  return useIsFocused() ? <Skeleton style={styles.skeleton} /> : null;
-}
 
 export function Chat({ header, player, draftText, setDraftText }) {
   const inputRef = useRef(null);
@@ -47,7 +41,7 @@ export function Chat({ header, player, draftText, setDraftText }) {
       );
     }
     if (!history && !isOffline && !hasLoadFailed) {
-      return <ChatSkeleton />;
+      return <Skeleton style={styles.skeleton} />;
     }
     return (
       <StarterPrompts

@@ -7,7 +7,7 @@ const MAX_TEXT_LENGTH = MAX_LENGTHS.ChatMessageCreate.text;
 const MAX_PLACEHOLDER_NAME_LENGTH = 7;
 const MIN_INPUT_HEIGHT = sizes.touchTarget + 2;
 
-function getBlockedReason({ isOffline, text }) {
+function getDisabledReason({ isOffline, text }) {
   if (isOffline) {
     return 'The assistant needs a connection.';
   }
@@ -25,13 +25,13 @@ export function Composer({
   isSending,
   isOffline,
 }) {
-  const blockedReason = getBlockedReason({ isOffline, text });
+  const disabledReason = getDisabledReason({ isOffline, text });
   const subject = playerName.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'the' : `${playerName}’s`;
   return (
     <>
-      {blockedReason ? (
+      {disabledReason ? (
         <Text variant="secondary" color="textMuted" align="center">
-          {blockedReason}
+          {disabledReason}
         </Text>
       ) : null}
       <View style={styles.row}>
@@ -50,7 +50,7 @@ export function Composer({
           icon="arrow-up"
           label="Send"
           variant="accent"
-          isDisabled={Boolean(blockedReason) || isSending || !text.trim()}
+          isDisabled={Boolean(disabledReason) || isSending || !text.trim()}
           onPress={() => onSend(text.trim())}
           style={styles.send}
         />

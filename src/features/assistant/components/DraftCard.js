@@ -15,8 +15,10 @@ function useListedTournament(draft, playerId) {
   const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
   const today = useToday();
   return useMemo(() => {
-    const own = Object.values(tournaments).filter((tournament) => tournament.playerId === playerId);
-    return findListedTournament(own, draft, today);
+    const playerTournaments = Object.values(tournaments).filter(
+      (tournament) => tournament.playerId === playerId,
+    );
+    return findListedTournament(playerTournaments, draft, today);
   }, [draft, playerId, today, tournaments]);
 }
 

@@ -5,7 +5,7 @@ import { spacing } from '../../../theme';
 import { ChatMessage, UserMessage } from './ChatMessage';
 import { TypingIndicator } from './TypingIndicator';
 
-function EarlierMessagesButton({ olderCall: { run, isRunning, isOffline, errorMessage } }) {
+function EarlierMessagesButton({ olderCall: { startCall, isRunning, isOffline, errorMessage } }) {
   return (
     <>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
@@ -15,7 +15,7 @@ function EarlierMessagesButton({ olderCall: { run, isRunning, isOffline, errorMe
         isCompact
         isLoading={isRunning}
         isDisabled={isOffline}
-        onPress={() => run()}
+        onPress={() => startCall()}
       />
     </>
   );

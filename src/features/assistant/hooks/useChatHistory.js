@@ -13,7 +13,7 @@ export function useChatHistory(playerId) {
   const cachedPage = useSelector((state) => selectCachedPage(state, playerId));
   const [history, setHistory] = useState(cachedPage);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  // The tab can mount before its first page is cached.
+  // The first page can be cached after the tab mounts.
   if (history === null && cachedPage !== null) {
     setHistory(cachedPage);
   }

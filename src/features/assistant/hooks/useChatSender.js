@@ -45,9 +45,16 @@ export function useChatSender({ playerId, setDraftText, onReply }) {
     }
   }
 
-  const { run, isRunning, errorMessage, clearError } = useServerCall(deliverText, {
+  const { startCall, isRunning, errorMessage, clearError } = useServerCall(deliverText, {
     messages: AI_ERROR_MESSAGES,
   });
 
-  return { sendText: run, isSending: isRunning, outgoing, errorMessage, clearError, consentSheet };
+  return {
+    sendText: startCall,
+    isSending: isRunning,
+    outgoing,
+    errorMessage,
+    clearError,
+    consentSheet,
+  };
 }

@@ -11,10 +11,12 @@ const RESEND_COOLDOWN_SECONDS = 30;
 export function ResendCodeButton({ email, onSent }) {
   const dispatch = useDispatch();
   const { remainingSeconds, restart } = useCooldown(RESEND_COOLDOWN_SECONDS);
-  const { run, isRunning, isOffline } = useServerCall(() => dispatch(requestSignInCode(email)));
+  const { startCall, isRunning, isOffline } = useServerCall(() =>
+    dispatch(requestSignInCode(email)),
+  );
 
   async function resend() {
-    const { isSuccess, error } = await run();
+    const { isSuccess, error } = await startCall();
     if (isSuccess) {
       restart();
       onSent();

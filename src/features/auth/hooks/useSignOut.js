@@ -7,7 +7,7 @@ import {
   selectRejectedWrites,
   signOut,
 } from '../../../store';
-import { formatChangeCount } from '../../../utils/formatChangeCount';
+import { formatCount } from '../../../utils/formatCount';
 
 function buildDialog(state) {
   const unsentCount = selectPendingCount(state) + selectRejectedWrites(state).length;
@@ -18,7 +18,7 @@ function buildDialog(state) {
       confirmLabel: 'Sign out',
     };
   }
-  const changes = unsentCount > 0 ? formatChangeCount(unsentCount) : 'changes';
+  const changes = unsentCount > 0 ? formatCount(unsentCount, 'changes') : 'changes';
   return {
     title: `Sign out and lose ${changes}?`,
     message: 'What hasn’t synced is only on this phone. Signing out deletes it for good.',

@@ -17,7 +17,7 @@ export function SignInCodeScreen({ route }) {
   const { clipboard, reportError } = useServices();
   const [code, setCode] = useState('');
   const [inputError, setInputError] = useState(null);
-  const { run, isRunning, isOffline, error, errorMessage, clearError } = useServerCall(
+  const { startCall, isRunning, isOffline, error, errorMessage, clearError } = useServerCall(
     (completeCode) => dispatch(signIn({ email, code: completeCode })),
     { messages: SIGN_IN_MESSAGES },
   );
@@ -25,7 +25,7 @@ export function SignInCodeScreen({ route }) {
 
   function changeCode(text) {
     const nextCode = normalizeCodeInput(text);
-    // A seventh digit changes nothing, and must not use up another attempt.
+    // A seventh digit changes nothing, and must not consume another attempt.
     if (nextCode === code) {
       return;
     }
@@ -33,7 +33,7 @@ export function SignInCodeScreen({ route }) {
     setInputError(null);
     clearError();
     if (nextCode.length === CODE_LENGTH) {
-      run(nextCode);
+      startCall(nextCode);
     }
   }
 
@@ -50,7 +50,7 @@ export function SignInCodeScreen({ route }) {
     const isComplete = code.length === CODE_LENGTH;
     setInputError(isComplete ? null : 'Enter all six digits');
     if (isComplete) {
-      run(code);
+      startCall(code);
     }
   }
 

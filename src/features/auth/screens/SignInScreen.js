@@ -25,14 +25,14 @@ export function SignInScreen({ navigation }) {
     defaultValues: { email: '' },
     resolver: yupResolver(emailSchema),
   });
-  const { run, isRunning, isOffline, errorMessage } = useServerCall(
+  const { startCall, isRunning, isOffline, errorMessage } = useServerCall(
     async ({ email }) => {
       await dispatch(requestSignInCode(email));
       navigation.navigate('SignInCode', { email });
     },
     { messages: SIGN_IN_MESSAGES },
   );
-  const submit = () => handleSubmit(run)();
+  const submit = () => handleSubmit(startCall)();
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>

@@ -11,9 +11,9 @@ import { EventRow } from './EventRow';
 // Conflicts are pairs, so a busy day has many. Dismissing one shows the next.
 const MAX_BANNER_COUNT = 2;
 
-function formatDeadline({ label, at, tournament }, timeFormat) {
-  const text = `${label} at ${formatTime(at, timeFormat)}`;
-  const organizerTime = formatOrganizerTime(at, tournament.timezone, timeFormat);
+function formatDeadline({ label, closesAt, tournament }, timeFormat) {
+  const text = `${label} at ${formatTime(closesAt, timeFormat)}`;
+  const organizerTime = formatOrganizerTime(closesAt, tournament.timezone, timeFormat);
   return organizerTime ? `${text} (${organizerTime})` : text;
 }
 

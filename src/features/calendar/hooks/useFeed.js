@@ -24,7 +24,7 @@ export function useFeed(playerId) {
   const revocation = useConfirmedCall({ messages: REVOKE_MESSAGES });
 
   async function create() {
-    const { error } = await creation.run();
+    const { error } = await creation.startCall();
     if (error) {
       showToast(describeApiError(error), { isError: true });
     }
@@ -33,7 +33,7 @@ export function useFeed(playerId) {
   return {
     feed,
     create,
-    revoke: () => revocation.run(REVOKE_DIALOG, revokeFeed(feed.id)),
+    revoke: () => revocation.startCall(REVOKE_DIALOG, revokeFeed(feed.id)),
     isRunning: creation.isRunning || revocation.isRunning,
     isOffline: creation.isOffline,
   };

@@ -12,7 +12,7 @@ import { spacing } from '../../../theme';
 import { CATEGORIES, CATEGORY_LABELS } from '../checklistRules';
 import { selectChecklistItems } from '../selectors';
 import { ChecklistRow } from './ChecklistRow';
-import { KeptItemsSection } from './KeptItemsSection';
+import { TemplatesSection } from './TemplatesSection';
 
 // The default checklist: 11 rows, and a header and a footer for each of 4 categories.
 const INITIAL_CELL_COUNT = 19;
@@ -66,7 +66,7 @@ function Footer() {
       <Text variant="secondary" color="textMuted" align="center">
         Swipe an item to the left to delete it.
       </Text>
-      <KeptItemsSection />
+      <TemplatesSection />
     </View>
   );
 }

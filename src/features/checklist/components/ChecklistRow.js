@@ -4,17 +4,17 @@ import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.
 import { CheckRow, IconButton, showToast, SwipeToDelete, WaitingToSync } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate, buildDelete, buildUpdate, generateId, selectRecord } from '../../../store';
-import { useKeptItems } from '../hooks/useKeptItems';
+import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
 
-function KeepButton({ item }) {
-  const { isKept, keepItem, stopKeepingItem } = useKeptItems();
-  return isKept(item) ? (
+function TemplateButton({ item }) {
+  const { hasTemplate, createTemplate, deleteTemplates } = useChecklistTemplates();
+  return hasTemplate(item) ? (
     <IconButton
       variant="plain"
       icon="pin"
       color="accentText"
       label={`Stop keeping ${item.label}`}
-      onPress={() => stopKeepingItem(item)}
+      onPress={() => deleteTemplates(item)}
     />
   ) : (
     <IconButton
@@ -22,7 +22,7 @@ function KeepButton({ item }) {
       icon="pin-outline"
       color="textMuted"
       label={`Keep ${item.label} for future tournaments`}
-      onPress={() => keepItem(item)}
+      onPress={() => createTemplate(item)}
     />
   );
 }
@@ -49,7 +49,7 @@ export const ChecklistRow = memo(function ChecklistRowContent({ id }) {
         onChange={(isChecked) =>
           saveWrites([buildUpdate('checklistItems', id, { done: isChecked })])
         }
-        action={isDefaultChecklistItem(item) ? null : <KeepButton item={item} />}
+        action={isDefaultChecklistItem(item) ? null : <TemplateButton item={item} />}
       >
         <WaitingToSync id={id} />
       </CheckRow>

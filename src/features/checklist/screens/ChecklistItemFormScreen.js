@@ -4,22 +4,22 @@ import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Button, SheetScreen, SwitchField, TextField } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { buildTemplateCreate, CATEGORY_LABELS, getNextSortOrder } from '../checklistRules';
-import { useKeptItems } from '../hooks/useKeptItems';
+import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
 import { buildItemSchema, toItemFields } from '../itemForm';
 import { selectChecklistItems } from '../selectors';
 
 export function ChecklistItemFormScreen({ navigation, route }) {
   const { tournamentId, category } = route.params;
   const items = useSelector((state) => selectChecklistItems(state, tournamentId));
-  const { isKept } = useKeptItems();
+  const { hasTemplate } = useChecklistTemplates();
   const { form, save, isSaving } = useRecordForm({
     collection: 'checklistItems',
     resolver: yupResolver(buildItemSchema(items)),
-    toValues: () => ({ category, label: '', shouldKeep: false }),
+    toValues: () => ({ category, label: '', shouldCreateTemplate: false }),
     toFields: toItemFields,
     buildCreateFields: () => ({ tournamentId, done: false, sortOrder: getNextSortOrder(items) }),
     toWrites: (writes, values) =>
-      values.shouldKeep && !isKept(values)
+      values.shouldCreateTemplate && !hasTemplate(values)
         ? [...writes, buildTemplateCreate(toItemFields(values))]
         : writes,
   });
@@ -42,7 +42,7 @@ export function ChecklistItemFormScreen({ navigation, route }) {
       />
       <SwitchField
         control={form.control}
-        name="shouldKeep"
+        name="shouldCreateTemplate"
         label="Keep for future tournaments"
         hint="Every tournament you add will have it"
       />

@@ -71,7 +71,7 @@ export function RatingCard({ history: { systems, system, ratings }, children }) 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  // With `wrap-reverse`, pills that do not fit beside the value move above it and stay in one spot.
+  // With `wrap-reverse`, pills that do not fit beside the value wrap above it and keep their position.
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

@@ -12,7 +12,7 @@ export function RatingFields({ form: { control, setValue, clearErrors } }) {
   const isStarRating = field.value === 'tennis_recruiting';
 
   function changeSystem(system) {
-    // A typed number stays, in case only the system was wrong. It has no meaning as stars.
+    // `value` is preserved when the system changes, unless either system uses stars.
     if (isStarRating !== (system === 'tennis_recruiting')) {
       setValue('value', '');
     }

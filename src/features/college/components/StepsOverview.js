@@ -11,7 +11,7 @@ export function StepsOverview({ player }) {
   const navigation = useNavigation();
   const doneKeys = useSelector(selectDoneStepKeys);
   const isFocused = useIsFocused();
-  // The rows are chosen anew only behind another screen, so that none moves under the finger.
+  // The rows are recomputed only while the screen is unfocused, so that a press reorders none.
   const [previewKeys, setPreviewKeys] = useState(doneKeys);
   if (!isFocused && previewKeys !== doneKeys) {
     setPreviewKeys(doneKeys);

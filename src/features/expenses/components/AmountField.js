@@ -10,7 +10,7 @@ const PLACEHOLDER = '0';
 const MAX_TEXT_LENGTH = 16;
 const MAX_FONT_SCALE = 1.3;
 // Room for a digit that the native input shows before the width is measured again.
-const INPUT_OVERHANG = 48;
+const INPUT_EXTRA_WIDTH = 48;
 
 function chooseVariant(characterCount) {
   if (characterCount <= 8) {
@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingRight: INPUT_OVERHANG,
-    marginRight: -INPUT_OVERHANG,
+    paddingRight: INPUT_EXTRA_WIDTH,
+    marginRight: -INPUT_EXTRA_WIDTH,
   },
   error: { justifyContent: 'center' },
   invisible: { opacity: 0 },

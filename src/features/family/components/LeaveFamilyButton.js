@@ -3,7 +3,7 @@ import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { leaveFamily } from '../requests';
 
 export function LeaveFamilyButton({ ownerName }) {
-  const { run, isRunning, isOffline } = useConfirmedCall();
+  const { startCall, isRunning, isOffline } = useConfirmedCall();
   const dialog = {
     title: `Leave ${ownerName}’s family?`,
     message:
@@ -18,7 +18,7 @@ export function LeaveFamilyButton({ ownerName }) {
         variant="danger"
         isLoading={isRunning}
         isDisabled={isOffline}
-        onPress={() => run(dialog, leaveFamily())}
+        onPress={() => startCall(dialog, leaveFamily())}
       />
     </>
   );

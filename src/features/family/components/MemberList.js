@@ -8,7 +8,7 @@ import { removeMember } from '../requests';
 export function MemberList({ account }) {
   const { members, family, user } = account;
   const [selectedMember, setSelectedMember] = useState(null);
-  const { run, isRunning, isOffline } = useConfirmedCall();
+  const { startCall, isRunning, isOffline } = useConfirmedCall();
   const isRemovalAllowed = account.role === 'owner' && !isOffline && !isRunning;
 
   function confirmRemoval({ userId, displayName }) {
@@ -17,7 +17,7 @@ export function MemberList({ account }) {
       message: 'They lose access and stop getting reminders. What they added stays.',
       confirmLabel: 'Remove',
     };
-    run(dialog, removeMember(userId));
+    startCall(dialog, removeMember(userId));
   }
 
   function renderMember(member, index) {

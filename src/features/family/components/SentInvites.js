@@ -14,7 +14,7 @@ export function SentInvites({ invites }) {
   const now = useNow();
   const shareInvite = useShareInvite();
   const [selectedInvite, setSelectedInvite] = useState(null);
-  const { run, isRunning, isOffline } = useConfirmedCall({ messages: INVITE_MESSAGES });
+  const { startCall, isRunning, isOffline } = useConfirmedCall({ messages: INVITE_MESSAGES });
 
   const openForm = ({ email }) => navigation.navigate('InviteForm', { email });
 
@@ -25,7 +25,7 @@ export function SentInvites({ invites }) {
       confirmLabel: 'Revoke',
       cancelLabel: 'Keep invite',
     };
-    run(dialog, revokeInvite(id));
+    startCall(dialog, revokeInvite(id));
   }
 
   function renderInvite(invite) {

@@ -12,7 +12,7 @@ const listInvites = (state) => listOpenInvites(selectAccount(state), Date.now())
 
 /**
  * A user without players is offered an invite at every launch and as soon as it arrives, because a
- * first player would keep them from accepting. Anyone else is offered it once, at launch.
+ * first player would prevent accepting it. Anyone else is offered it once, at launch.
  */
 function useInviteOffer(isOnboarding) {
   const navigation = useNavigation();

@@ -23,13 +23,13 @@ function InviteForm({ initialEmail = '', onCreated }) {
     defaultValues: { email: initialEmail },
     resolver,
   });
-  const { run, isRunning, isOffline } = useServerCall(async (email) =>
+  const { startCall, isRunning, isOffline } = useServerCall(async (email) =>
     onCreated(await dispatch(createInvite(email))),
   );
   useDiscardGuard(formState.isDirty);
 
   const submit = handleSubmit(async ({ email }) => {
-    const { error } = await run(email);
+    const { error } = await startCall(email);
     if (error) {
       setError('email', { message: describeApiError(error, INVITE_MESSAGES) });
     }

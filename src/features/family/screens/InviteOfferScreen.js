@@ -5,7 +5,7 @@ import { useJoinFamily } from '../hooks/useJoinFamily';
 /** Takes the whole invite, so that the screen can still explain one that has been revoked. */
 export function InviteOfferScreen({ navigation, route }) {
   const { code, ownerName, ownerEmail } = route.params.invite;
-  const { run, isRunning, isOffline, error, errorMessage } = useJoinFamily();
+  const { startCall, isRunning, isOffline, error, errorMessage } = useJoinFamily();
 
   const footer = (
     <>
@@ -14,7 +14,7 @@ export function InviteOfferScreen({ navigation, route }) {
         label="Join family"
         isLoading={isRunning}
         isDisabled={isOffline}
-        onPress={() => run(code)}
+        onPress={() => startCall(code)}
       />
       <Button label="Not now" variant="secondary" onPress={() => navigation.goBack()} />
     </>

@@ -13,8 +13,8 @@ export function JoinFamilyScreen({ route }) {
     values: { code: linkCode ? formatInviteCode(linkCode) : '' },
     resolver: yupResolver(inviteCodeSchema),
   });
-  const { run, isRunning, isOffline, error, errorMessage } = useJoinFamily();
-  const submit = handleSubmit(({ code }) => run(parseInviteCode(code)));
+  const { startCall, isRunning, isOffline, error, errorMessage } = useJoinFamily();
+  const submit = handleSubmit(({ code }) => startCall(parseInviteCode(code)));
 
   return (
     <FormScreen

@@ -20,7 +20,7 @@ export function useMealRequest(player) {
   const { requestConsent, consentSheet } = useAiConsent();
   const [hasNoSafeMeals, setHasNoSafeMeals] = useState(false);
 
-  const { run, isRunning, isOffline, error, errorMessage } = useServerCall(
+  const { startCall, isRunning, isOffline, error, errorMessage } = useServerCall(
     async () => {
       setHasNoSafeMeals(false);
       if (isPlayerPending) {
@@ -37,7 +37,7 @@ export function useMealRequest(player) {
 
   async function suggestMeals() {
     if (await requestConsent()) {
-      await run();
+      await startCall();
     }
   }
 

@@ -48,7 +48,7 @@ function PlayerMeals({ player }) {
   const listRef = useRef(null);
 
   function suggestMeals() {
-    // New meals, and any allergy that holds them back, appear at the top.
+    // New meals, and any unresolved allergy that blocks them, appear at the top.
     listRef.current.scrollToOffset({ offset: 0 });
     request.suggestMeals();
   }

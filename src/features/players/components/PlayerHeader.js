@@ -12,7 +12,7 @@ import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
 export function PlayerHeader({ right }) {
   const styles = useStyles();
   const activePlayer = useSelector(selectActivePlayer);
-  const hasDot = useHasSiblingDeadline(activePlayer?.id);
+  const hasSiblingDeadline = useHasSiblingDeadline(activePlayer?.id);
   const today = useFamilyToday();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -26,7 +26,7 @@ export function PlayerHeader({ right }) {
     'Switch player',
     activePlayer.name,
     ageLabel,
-    hasDot && 'another player has a deadline within 3 days',
+    hasSiblingDeadline && 'another player has a deadline within 3 days',
   ]
     .filter(Boolean)
     .join(', ');
@@ -42,7 +42,7 @@ export function PlayerHeader({ right }) {
         >
           <View>
             <Avatar name={activePlayer.name} colorIndex={activePlayer.colorIndex} />
-            {hasDot ? <View style={styles.dot} /> : null}
+            {hasSiblingDeadline ? <View style={styles.dot} /> : null}
           </View>
           <View style={styles.shrink}>
             <View style={styles.nameRow}>

@@ -11,7 +11,7 @@ function listPlayerDeadlines(players, tournaments, now) {
       tournaments.filter(({ playerId }) => playerId === player.id),
       now,
     );
-    return { player, deadline, countdown: deadline && getCountdown(deadline.at, now) };
+    return { player, deadline, countdown: deadline && getCountdown(deadline.closesAt, now) };
   });
 }
 

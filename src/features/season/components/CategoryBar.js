@@ -1,9 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
-import { Text, Touchable } from '../../../components';
+import { Text, Touchable, useTimedValue } from '../../../components';
 import { durations, spacing, typography, useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { CATEGORY_LABELS } from '../../expenses/expenseLabels';
@@ -20,16 +18,9 @@ export function CategoryBar({ category, cents, currency, ratio, onPress }) {
   const { colors } = useTheme();
   const hasLargeText = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const height = Math.max(Math.round(ratio * MAX_BAR_HEIGHT), MIN_BAR_HEIGHT);
-  const animatedHeight = useSharedValue(MIN_BAR_HEIGHT);
+  const animatedHeight = useTimedValue(height, durations.long, MIN_BAR_HEIGHT);
   const growStyle = useAnimatedStyle(() => ({ height: animatedHeight.get() }));
   const roundedCents = Math.round(cents / 100) * 100;
-
-  // The tab is mounted before it is opened, and the bar should grow where it is seen.
-  useFocusEffect(
-    useCallback(() => {
-      animatedHeight.set(withTiming(height, { duration: durations.long }));
-    }, [animatedHeight, height]),
-  );
 
   return (
     <Touchable

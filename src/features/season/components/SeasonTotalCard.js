@@ -9,7 +9,7 @@ import { getBudgetStatus } from '../budgetRules';
 export function SeasonTotalCard({ summary, budget, filter }) {
   const navigation = useNavigation();
   const status = budget && getBudgetStatus(budget, summary.totals);
-  const statusColor = status?.isOver ? 'danger' : 'textMuted';
+  const statusColor = status?.isOverBudget ? 'danger' : 'textMuted';
   const buttonColor = status ? statusColor : 'accentText';
 
   return (
@@ -18,7 +18,7 @@ export function SeasonTotalCard({ summary, budget, filter }) {
         <ProgressBar
           label="Budget used"
           progress={status.progress}
-          color={status.isOver ? 'danger' : 'accentText'}
+          color={status.isOverBudget ? 'danger' : 'accentText'}
           style={styles.progress}
         />
       ) : null}

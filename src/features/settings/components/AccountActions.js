@@ -5,7 +5,7 @@ import { buildDeletionDialog, deleteAccount } from '../accountDeletion';
 
 export function AccountActions({ account }) {
   const { signOut, isSigningOut } = useSignOut();
-  const { run, isRunning, isOffline } = useConfirmedCall();
+  const { startCall, isRunning, isOffline } = useConfirmedCall();
   return (
     <Section title="Account">
       <Button
@@ -20,7 +20,7 @@ export function AccountActions({ account }) {
         variant="danger"
         isLoading={isRunning}
         isDisabled={isOffline}
-        onPress={() => run(buildDeletionDialog(account), deleteAccount())}
+        onPress={() => startCall(buildDeletionDialog(account), deleteAccount())}
       />
       <OfflineNote action="delete your account" />
     </Section>

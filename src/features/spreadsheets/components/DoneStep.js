@@ -25,8 +25,8 @@ export function DoneStep({ flow }) {
   const dispatch = useDispatch();
   const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
   const { message, tab, tabLabel, nextLabel } = OUTCOMES[flow.collection];
-  const leftOutCount = flow.preview.rows.filter((row) => row.status === 'invalid').length;
-  const leftOutText = `We left out ${formatCount(leftOutCount, 'rows')} with a problem.`;
+  const skippedRowCount = flow.preview.rows.filter((row) => row.status === 'invalid').length;
+  const skippedRowText = `We left out ${formatCount(skippedRowCount, 'rows')} with a problem.`;
 
   function openTab() {
     const { playerId, season } = findImportedSeason(flow, tournaments);
@@ -40,7 +40,7 @@ export function DoneStep({ flow }) {
         icon="check-bold"
         tone="success"
         title={`${formatCount(flow.savedRecords.length, flow.collection)} imported`}
-        message={leftOutCount > 0 ? `${message} ${leftOutText}` : message}
+        message={skippedRowCount > 0 ? `${message} ${skippedRowText}` : message}
       >
         <Button label={tabLabel} onPress={openTab} />
         <Button label={nextLabel} variant="secondary" onPress={() => flow.restart('expenses')} />

@@ -101,10 +101,10 @@ export function useImportFlow(initialCollection) {
     changeTarget,
     restart,
     goToStep,
-    pickFile: () => call.run(pickFile),
-    submitText: (text) => call.run(() => openSheet({ text })),
-    selectSheet: (sheetName) => call.run(() => openSheet(state.source, sheetName)),
-    applyChoices: (choices) => call.run(() => applyChoices(choices)),
-    confirm: (selection) => call.run(() => confirm(selection)),
+    pickFile: () => call.startCall(pickFile),
+    submitText: (text) => call.startCall(() => openSheet({ text })),
+    selectSheet: (sheetName) => call.startCall(() => openSheet(state.source, sheetName)),
+    applyChoices: (choices) => call.startCall(() => applyChoices(choices)),
+    confirm: (selection) => call.startCall(() => confirm(selection)),
   };
 }

@@ -41,7 +41,7 @@ function ExportForm() {
       label="Share CSV file"
       icon="export-variant"
       isDisabled={records.length === 0}
-      onPress={() => request.run()}
+      onPress={() => request.startCall()}
     />
   );
   return (

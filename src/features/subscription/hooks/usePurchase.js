@@ -40,7 +40,7 @@ export function usePurchase() {
     }
   }
 
-  const { run, isOffline } = useServerCall(async (name) => {
+  const { startCall, isOffline } = useServerCall(async (name) => {
     setOperation(name);
     setOutcome(null);
     const timer = setTimeout(() => setOutcome('slow'), SLOW_STORE_MS);
@@ -49,5 +49,5 @@ export function usePurchase() {
     setOperation(null);
   });
 
-  return { start: run, operation, outcome, isOffline };
+  return { start: startCall, operation, outcome, isOffline };
 }

@@ -18,7 +18,7 @@ export function PaywallScreen() {
   const purchase = usePurchase();
   const isOwner = account.role === 'owner';
   const isActive = account.family.subscriptionActive;
-  const isSelling = isOwner && !isActive;
+  const isOfferShown = isOwner && !isActive;
   const notice = PURCHASE_NOTICES[purchase.outcome];
   // A pull can activate the subscription after its confirmation seemed to fail.
   const hasNotice = notice && (!isActive || notice.tone === 'success');
@@ -37,8 +37,8 @@ export function PaywallScreen() {
     >
       <PaywallHero members={account.members} {...describeSubscription(account)} />
       <BenefitTable />
-      {isSelling && offerState.status === 'loading' ? <Skeleton rowCount={1} /> : null}
-      {isSelling && offerState.offer ? <OfferCard offer={offerState.offer} /> : null}
+      {isOfferShown && offerState.status === 'loading' ? <Skeleton rowCount={1} /> : null}
+      {isOfferShown && offerState.offer ? <OfferCard offer={offerState.offer} /> : null}
       <LegalLinks />
     </ScrollScreen>
   );

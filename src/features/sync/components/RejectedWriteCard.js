@@ -12,7 +12,7 @@ import {
   selectRejectedRecord,
 } from '../../../store';
 import { spacing } from '../../../theme';
-import { formatChangeCount } from '../../../utils/formatChangeCount';
+import { formatCount } from '../../../utils/formatCount';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { describeRejectedWrite } from '../describeRejectedWrite';
 import { getFormRoute, hasForm } from '../formRoute';
@@ -46,7 +46,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
     },
   );
   const isEditable = hasFullAccess && Boolean(record) && hasForm(write.collection);
-  const relatedText = `${formatChangeCount(dependents.length)} made after it`;
+  const relatedText = `${formatCount(dependents.length, 'changes')} made after it`;
 
   async function discard() {
     const isConfirmed = await confirm({

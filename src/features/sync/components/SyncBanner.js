@@ -12,7 +12,7 @@ import {
   selectRejectedWrites,
 } from '../../../store';
 import { spacing } from '../../../theme';
-import { formatChangeCount } from '../../../utils/formatChangeCount';
+import { formatCount } from '../../../utils/formatCount';
 
 // Zero while writes go through, so that an ordinary save does not render the banner.
 const selectWaitingCount = (state) => (selectIsSyncBlocked(state) ? selectPendingCount(state) : 0);
@@ -23,7 +23,8 @@ function ConnectionBanner() {
   const isQueueUnreadable = useSelector(selectIsQueueUnreadable);
   const waitingCount = useSelector(selectWaitingCount);
   const { isRefreshing, refresh } = useRefresh();
-  const waitingText = waitingCount > 0 ? `${formatChangeCount(waitingCount)} waiting to sync` : '';
+  const waitingText =
+    waitingCount > 0 ? `${formatCount(waitingCount, 'changes')} waiting to sync` : '';
   const retryProps = { isLoading: isRefreshing, action: { label: 'Try again', onPress: refresh } };
 
   if (isQueueUnreadable) {
@@ -55,7 +56,7 @@ function RejectedWritesBanner() {
   return rejectedCount > 0 && !isReviewing ? (
     <Banner
       tone="danger"
-      title={`${formatChangeCount(rejectedCount)} couldn’t be saved`}
+      title={`${formatCount(rejectedCount, 'changes')} couldn’t be saved`}
       action={{ label: 'Review', onPress: () => navigation.navigate('RejectedWrites') }}
       style={styles.banner}
     />

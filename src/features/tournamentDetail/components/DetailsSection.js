@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { listAddressLines } from '../../../../server/src/domain/address.js';
 import { ListRow, RowGroup, Section, Text } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
@@ -6,7 +7,6 @@ import { TournamentPageRow } from '../../tournaments/components/TournamentPageRo
 import { VenueMapCard } from '../../venue/components/VenueMapCard';
 import { getPin } from '../../venue/directions';
 import { useDirections } from '../../venue/hooks/useDirections';
-import { listAddressLines } from '../../venue/location';
 
 /** A view-only member's record has no `sourceUrl` and no `notes`, and `onEdit` is undefined. */
 export function DetailsSection({ tournament, onEdit }) {

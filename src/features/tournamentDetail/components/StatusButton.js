@@ -9,7 +9,10 @@ import {
 } from '../../tournaments/displayStatus';
 import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
 
-const OPTIONS = Object.entries(DISPLAY_STATUSES).map(([value, option]) => ({ value, ...option }));
+const STATUS_OPTIONS = Object.entries(DISPLAY_STATUSES).map(([value, option]) => ({
+  value,
+  ...option,
+}));
 
 export function StatusButton({ tournament, style }) {
   const saveWrites = useSaveWrites();
@@ -45,7 +48,7 @@ export function StatusButton({ tournament, style }) {
       <OptionSheet
         title="Status"
         isOpen={isOpen}
-        options={OPTIONS}
+        options={STATUS_OPTIONS}
         value={currentStatus}
         onSelect={changeStatus}
         onClose={() => setIsOpen(false)}

@@ -5,7 +5,7 @@ const EMPTY_TEXTS = {
   past: { title: 'No past tournaments', message: 'A tournament moves here after its last day.' },
 };
 
-/** Stands in for the rows of `period` when it has none, or none that match `query`. */
+/** Replaces the rows of `period` when it has none, or none that match `query`. */
 export function EmptyPeriod({ groups, period, onPeriodChange, query }) {
   if (!query?.trim()) {
     return <EmptyState icon="trophy-outline" tone="neutral" {...EMPTY_TEXTS[period]} />;

@@ -18,9 +18,9 @@ export function NextDeadlineCard({ tournaments }) {
   if (!deadline) {
     return null;
   }
-  const { kind, at, tournament } = deadline;
-  const countdown = getCountdown(at, now);
-  const organizerTime = formatOrganizerTime(at, tournament.timezone, timeFormat);
+  const { kind, closesAt, tournament } = deadline;
+  const countdown = getCountdown(closesAt, now);
+  const organizerTime = formatOrganizerTime(closesAt, tournament.timezone, timeFormat);
   return (
     <SummaryCard
       onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}
@@ -35,7 +35,7 @@ export function NextDeadlineCard({ tournaments }) {
         {getDeadlineLabel(kind)} · {tournament.name}
       </Text>
       <Text variant="secondary" color="textMuted">
-        {formatInstant(at, timeFormat)}
+        {formatInstant(closesAt, timeFormat)}
         {organizerTime ? ` (${organizerTime})` : null}
       </Text>
     </SummaryCard>

@@ -11,7 +11,7 @@ import { TournamentRow } from './TournamentRow';
 
 const ROWS_PER_SCREEN = 5;
 // FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
-const MOUNTED_SCREEN_COUNT = 5;
+const LIST_WINDOW_SIZE = 5;
 
 const renderRow = ({ item }) => <TournamentRow tournament={item} />;
 
@@ -33,7 +33,7 @@ export function TournamentList({ tournaments, refreshControl }) {
       data={groups[period]}
       renderItem={renderRow}
       initialNumToRender={ROWS_PER_SCREEN}
-      windowSize={MOUNTED_SCREEN_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"

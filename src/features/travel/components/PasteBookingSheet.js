@@ -17,7 +17,7 @@ export function PasteBookingSheet({ onDraft, onClose }) {
   const [abortController] = useState(() => new AbortController());
   const isTooLong = text.length > MAX_LENGTHS.BookingText.text;
 
-  const { run, isRunning, isOffline, errorMessage } = useServerCall(
+  const { startCall, isRunning, isOffline, errorMessage } = useServerCall(
     async () => {
       const request = { method: 'post', url: '/v1/assistant/booking-drafts', data: { text } };
       onDraft(await dispatch(callApi({ ...request, signal: abortController.signal })));
@@ -39,7 +39,7 @@ export function PasteBookingSheet({ onDraft, onClose }) {
         label="Fill in the form"
         isLoading={isRunning}
         isDisabled={isOffline || isTooLong || !text.trim()}
-        onPress={() => run()}
+        onPress={() => startCall()}
       />
     </>
   );

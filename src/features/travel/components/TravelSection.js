@@ -8,7 +8,7 @@ import { TransportCard } from './TransportCard';
 export function TravelSection({ tournament }) {
   const navigation = useNavigation();
   const itinerary = useItinerary(tournament);
-  const toCancelCount = tournament.status === 'withdrawn' ? omitCancelled(itinerary).length : 0;
+  const uncancelledCount = tournament.status === 'withdrawn' ? omitCancelled(itinerary).length : 0;
 
   const openForm = (travelItemId) =>
     navigation.navigate('TravelForm', { tournamentId: tournament.id, travelItemId });
@@ -18,10 +18,10 @@ export function TravelSection({ tournament }) {
       title="Travel"
       action={{ label: 'Add', 'aria-label': 'Add travel', onPress: () => openForm() }}
     >
-      {toCancelCount > 0 ? (
+      {uncancelledCount > 0 ? (
         <Banner
           tone="warning"
-          title={`${toCancelCount} still to cancel`}
+          title={`${uncancelledCount} still to cancel`}
           message="Open a booking to mark it cancelled."
         />
       ) : null}

@@ -11,7 +11,7 @@ import { ConfirmationButton } from '../../travel/components/ConfirmationButton';
 // The row's padding, check mark and gap.
 const TEXT_INDENT = 56;
 
-/** Saves at once: the booking is cancelled whether or not the withdrawal goes ahead. */
+/** Saves at once: the booking is cancelled whether or not the withdrawal is confirmed. */
 export function BookingCheckRow({ item }) {
   const saveWrites = useSaveWrites();
   return (

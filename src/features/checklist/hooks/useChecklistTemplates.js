@@ -2,23 +2,23 @@ import { useSelector } from 'react-redux';
 import { showToast } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
-import { buildTemplateCreate, isSameEntry } from '../checklistRules';
+import { buildTemplateCreate, isSameItem } from '../checklistRules';
 import { selectChecklistTemplates } from '../selectors';
 
 /** The custom items that every new tournament of the family gets. */
-export function useKeptItems() {
+export function useChecklistTemplates() {
   const templates = useSelector(selectChecklistTemplates);
   const saveWrites = useSaveWrites();
   // Two phones can each have created a template for the same item.
-  const findTemplates = (item) => templates.filter((template) => isSameEntry(template, item));
+  const findTemplates = (item) => templates.filter((template) => isSameItem(template, item));
 
-  async function keepItem(item) {
+  async function createTemplate(item) {
     if (await saveWrites([buildTemplateCreate(item)])) {
       showToast(`New tournaments will have “${item.label}”`);
     }
   }
 
-  async function stopKeepingItem(item) {
+  async function deleteTemplates(item) {
     const writes = findTemplates(item).map(({ id }) => buildDelete('checklistTemplates', id));
     if (await saveWrites(writes)) {
       showToast(`New tournaments won’t have “${item.label}”`);
@@ -27,8 +27,8 @@ export function useKeptItems() {
 
   return {
     templates,
-    isKept: (item) => findTemplates(item).length > 0,
-    keepItem,
-    stopKeepingItem,
+    hasTemplate: (item) => findTemplates(item).length > 0,
+    createTemplate,
+    deleteTemplates,
   };
 }

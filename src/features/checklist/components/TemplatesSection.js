@@ -1,9 +1,9 @@
 import { IconButton, ListRow, RowGroup, Section, WaitingToSync } from '../../../components';
 import { CATEGORY_LABELS } from '../checklistRules';
-import { useKeptItems } from '../hooks/useKeptItems';
+import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
 
-export function KeptItemsSection() {
-  const { templates, stopKeepingItem } = useKeptItems();
+export function TemplatesSection() {
+  const { templates, deleteTemplates } = useChecklistTemplates();
   if (templates.length === 0) {
     return null;
   }
@@ -22,7 +22,7 @@ export function KeptItemsSection() {
                 icon="close"
                 color="textMuted"
                 label={`Remove ${template.label} from future tournaments`}
-                onPress={() => stopKeepingItem(template)}
+                onPress={() => deleteTemplates(template)}
               />
             }
           >

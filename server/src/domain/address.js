@@ -1,0 +1,23 @@
+import { normalizeSearchText } from './searchText.js';
+
+const ZIP_CODE_PATTERN = /\b\d{5}(-\d{4})?\s*$/;
+const STATE_CODE_PATTERN = / [a-z]{2}$/;
+
+/** `Tucson`, `Tucson AZ` and `Tucson, Arizona` are one city. */
+export const normalizeCity = (city) =>
+  normalizeSearchText(city.split(',')[0]).replace(STATE_CODE_PATTERN, '');
+
+// The city must end a comma-separated part: `12 Tucson Blvd` does not name it.
+const includesCity = (address, city) =>
+  address.split(',').some((part) => ` ${normalizeCity(part)}`.endsWith(` ${normalizeCity(city)}`));
+
+/**
+ * The address, then the city unless the address names it or ends in a ZIP code. A map cannot
+ * locate a street without its city.
+ *
+ * @param {{address: string, city?: string}} location
+ */
+export function listAddressLines({ address, city = '' }) {
+  const isComplete = ZIP_CODE_PATTERN.test(address) || includesCity(address, city);
+  return [address.trim(), !isComplete && city].filter(Boolean);
+}

@@ -1,0 +1,19 @@
+import { expect, it } from 'vitest';
+import { listAddressLines } from './address.js';
+
+const city = 'Tucson, AZ';
+
+it.each(['12 Main St', '12 Tucson Blvd'])('adds the city to the street address %s', (address) => {
+  expect(listAddressLines({ address, city })).toEqual([address, city]);
+});
+
+it.each(['12 Main St, tucson az', '12 Main St Tucson AZ', '12 Main St, Oro Valley, AZ 85737'])(
+  'adds no city to the complete address %s',
+  (address) => {
+    expect(listAddressLines({ address, city })).toEqual([address]);
+  },
+);
+
+it('lists the city alone without an address', () => {
+  expect(listAddressLines({ address: '', city })).toEqual([city]);
+});
