@@ -13,6 +13,7 @@ async function startPhone({ apiUrl, token, storedValues }) {
   const services = {
     apiBaseUrl: apiUrl,
     storage,
+    reportError: doNothing,
     keychain: createMemoryKeychain(token),
     connectivity: { onChange: subscribeToNothing },
     lifecycle: { onChange: subscribeToNothing },

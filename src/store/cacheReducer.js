@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { COLLECTION_NAMES } from './collections';
 import { sessionEnded } from './sessionSlice';
+import { CACHE_SCHEMA } from './upgradeCache';
 
 /** The payload is a response of `GET /v1/sync` that changes something. */
 export const changesPulled = createAction('cache/changesPulled');
@@ -17,6 +18,7 @@ export const selectFamilyValue = (state, name) => state.cache.familyValues[name]
 const EMPTY_COLLECTIONS = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, {}]));
 
 const initialState = {
+  schema: CACHE_SCHEMA,
   cursor: null,
   account: null,
   ...EMPTY_COLLECTIONS,

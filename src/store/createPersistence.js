@@ -2,8 +2,10 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { cacheReducer } from './cacheReducer';
 import { createStoredObject } from './createStoredObject';
 import { preferencesSlice } from './preferencesSlice';
+import { upgradeCache } from './upgradeCache';
 
-// Increment when the shape of a stored record changes: the cache is then downloaded again.
+// New fields and collections need no new version. A cache of another version is discarded, which
+// empties the app of a user who updates offline, so a new version needs a step in `migrate`.
 const CACHE_VERSION = 1;
 
 /** Configures redux-persist for the cache and the preferences. */
@@ -24,7 +26,8 @@ export function createPersistence({ storage, reportError }) {
     },
     serialize: false,
     deserialize: false,
-    migrate: async (cache) => (cache?._persist.version === CACHE_VERSION ? cache : undefined),
+    migrate: async (cache) =>
+      cache?._persist.version === CACHE_VERSION ? upgradeCache(cache) : undefined,
     // By default, a read that takes 5 seconds is abandoned and the cache is overwritten.
     timeout: 0,
     writeFailHandler: reportError,

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { COLLECTIONS } from './collections';
+import { completeRecord } from './completeRecord';
 import { listRecords } from './listRecords';
 import { applyUpdate } from './writes';
 
@@ -23,7 +24,8 @@ export const expandWrite = weakMapMemoize((write) => {
 
 export const applyWrite = weakMapMemoize((record, write) => {
   if (write.type === 'create') {
-    return { ...COLLECTIONS[write.collection].getDefaults?.(write), ...record, ...write.fields };
+    const defaults = COLLECTIONS[write.collection].getDefaults?.(write);
+    return completeRecord(write.collection, { ...defaults, ...record, ...write.fields });
   }
   return write.type === 'update' && record ? applyUpdate(record, write) : undefined;
 });
