@@ -5,7 +5,7 @@ paths:
       description: >-
         Reads a spreadsheet and saves nothing. Problem codes: file_too_large, workbook_too_large,
         too_many_rows, too_many_columns, no_rows, malformed_csv (errors[0].field is rows.N),
-        unreadable_workbook, legacy_workbook, unsupported_file.
+        unreadable_workbook, legacy_workbook, unsupported_file, preview_timeout, rate_limited.
       requestBody: &importRequest
         required: true
         content:
@@ -95,7 +95,8 @@ components:
         answers:
           description: >-
             By question ID. The answer to player:NAME is a player's id, or "skip". The answer to
-            currency:SYMBOL is one of the question's choices.
+            currency:SYMBOL is one of the question's choices. The answer to timezone:ABBREVIATION is
+            an IANA name.
           type: object
           properties:
             dateOrder: { type: string, enum: [month_first, day_first] }
@@ -103,11 +104,20 @@ components:
             startMonth: { type: string, pattern: '^([1-9]|1[0-2])$' }
             emptyTournament: { type: string, enum: [above, none] }
             negativeAmounts: { type: string, enum: [spending, refunds] }
+            dotInAmounts: { type: string, enum: [thousands, decimals] }
+            midnight: { type: string, enum: [start, end] }
             deadlineTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
             timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
           additionalProperties: { type: string, maxLength: 40 }
         previewHash: { type: string, maxLength: 64 }
         shouldSaveDuplicates: { type: boolean }
+        toggledRowNumbers:
+          description: >-
+            Rows to treat against their default. By default, new rows are saved, duplicates follow
+            shouldSaveDuplicates, and skipped rows are not saved.
+          type: array
+          maxItems: 5000
+          items: { type: integer }
     ImportPreview:
       type: object
       required:
@@ -155,9 +165,15 @@ components:
         status: { type: string, enum: [new, duplicate, invalid, skipped] }
         record:
           type: object
-          description: Of a new or duplicate row. A tournament or an expense, without an id.
+          description: Of a row that can be saved. A tournament or an expense, without an id.
           additionalProperties: true
-        summary: { type: string, description: Of an invalid or skipped row. The text of its cells. }
+        summary: { type: string, description: Of a row without a record. The text of its cells. }
+        match:
+          description: The saved record or the earlier row that this row repeats or resembles.
+          type: object
+          properties:
+            recordId: { type: string, format: uuid }
+            rowNumber: { type: integer }
         issues:
           description: Why the row is not saved or, when it has a record, what was adjusted.
           type: array

@@ -1,5 +1,4 @@
 import { buildPreview } from '../src/features/imports/preview.js';
-import { readSheets } from '../src/features/imports/sheets/readSheets.js';
 
 export const MAYA = { id: 'maya-id', name: 'Maya' };
 
@@ -7,7 +6,7 @@ export const MAYA = { id: 'maya-id', name: 'Maya' };
 export async function previewSheet(collection, source, { seasonData, ...options } = {}) {
   const bytes = Buffer.isBuffer(source) ? source : Buffer.from(source.join('\n'));
   const preview = buildPreview(
-    await readSheets(bytes),
+    bytes,
     { collection, playerId: MAYA.id, ...options },
     {
       family: { timezone: 'America/Los_Angeles', currency: 'USD' },

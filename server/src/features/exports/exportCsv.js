@@ -66,35 +66,34 @@ const CELL_BUILDERS = { tournaments: buildTournamentCells, expenses: buildExpens
 function getPlayerNamesById(players) {
   return new Map(
     players.map((player) => {
-      const namesakes = players.filter(({ name }) => name === player.name);
-      const suffix = namesakes.length > 1 ? ` (${namesakes.indexOf(player) + 1})` : '';
+      const sameNamePlayers = players.filter(({ name }) => name === player.name);
+      const suffix = sameNamePlayers.length > 1 ? ` (${sameNamePlayers.indexOf(player) + 1})` : '';
       return [player.id, player.name + suffix];
     }),
   );
 }
 
 /**
- * Writes UTF-8 with a BOM, without which Excel garbles accents. Where the decimal separator is a
- * comma, Excel expects semicolons between fields.
+ * Returns a function from records to CSV text. The header has a BOM, without which Excel misreads
+ * UTF-8. Where the decimal separator is a comma, Excel expects semicolons between fields.
  */
-export function buildCsv({ collection, records, players, tournaments, hasDecimalComma }) {
+export function createCsvFormatter({ collection, players, tournaments, hasDecimalComma }) {
   const playerNamesById = getPlayerNamesById(players);
   const tournamentsById = new Map(tournaments.map((tournament) => [tournament.id, tournament]));
   // A number is wrapped so that it is not escaped: "-117.2" is not a formula.
   const formatNumber = (text) => ({ numeral: hasDecimalComma ? text.replace('.', ',') : text });
-  const rows = records.map((record) =>
+  const buildRow = (record) =>
     CELL_BUILDERS[collection](record, {
       playerName: playerNamesById.get(record.playerId),
       tournament: tournamentsById.get(record.tournamentId),
       formatNumber,
-    }),
-  );
-  return stringify(rows, {
-    bom: true,
-    header: true,
+    });
+  const options = {
     delimiter: hasDecimalComma ? ';' : ',',
     record_delimiter: 'windows',
     quoted_match: /[;\t\r\n]|,\D/,
     cast: { string: escapeFormula, object: ({ numeral }) => numeral },
-  });
+  };
+  return (records, { hasHeader }) =>
+    stringify(records.map(buildRow), { ...options, bom: hasHeader, header: hasHeader });
 }

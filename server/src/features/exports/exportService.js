@@ -1,9 +1,12 @@
+import { Readable } from 'node:stream';
 import { getExpenseSeason, getTournamentSeason } from '../../domain/season.js';
 import { Problem } from '../../problem.js';
 import { assertPermission } from '../../access/policy.js';
 import { readSnapshot } from '../../sync/snapshot.js';
-import { buildCsv } from './exportCsv.js';
+import { createCsvFormatter } from './exportCsv.js';
 import { loadSeasonData } from './seasonData.js';
+
+const PAGE_SIZE = 200;
 
 function listSeasonRecords(seasonData, { collection, season, playerId }) {
   const tournamentsById = new Map(seasonData.tournaments.map((record) => [record.id, record]));
@@ -16,16 +19,30 @@ function listSeasonRecords(seasonData, { collection, season, playerId }) {
   );
 }
 
+// Each page is its own query, so that a slow client holds no connection.
+async function* generateCsv(db, { family }, { collection, ids, formatPage }) {
+  for (let index = 0; index < ids.length; index += PAGE_SIZE) {
+    const records = await db(collection)
+      .where({ familyId: family.id })
+      .whereIn('id', ids.slice(index, index + PAGE_SIZE))
+      .orderBy([collection === 'tournaments' ? 'startDate' : 'date', 'id']);
+    yield Buffer.from(formatPage(records, { hasHeader: index === 0 }));
+  }
+}
+
+/** @returns {Promise<Readable>} The bytes of the CSV file. */
 export async function exportSeason(dependencies, auth, request) {
   const { collection, season, hasDecimalComma } = request;
   const seasonData = await readSnapshot(dependencies, auth, (trx, reader) => {
     assertPermission(reader, 'full');
-    return loadSeasonData(trx, reader.family);
+    return loadSeasonData(trx, reader.family, collection);
   });
   const records = listSeasonRecords(seasonData, request);
   if (records.length === 0) {
     throw new Problem(404, 'nothing_to_export', `Season ${season} has no ${collection}`);
   }
-  const csv = buildCsv({ ...seasonData, collection, records, hasDecimalComma });
-  return { base64: Buffer.from(csv).toString('base64') };
+  const ids = records.map((record) => record.id);
+  const formatPage = createCsvFormatter({ ...seasonData, collection, hasDecimalComma });
+  const pages = generateCsv(dependencies.db, seasonData, { collection, ids, formatPage });
+  return Readable.from(pages, { objectMode: false });
 }

@@ -1,15 +1,32 @@
-import { expenseResource } from '../expenses/expenseResource.js';
-import { playerResource } from '../players/playerResource.js';
-import { listRecords } from '../../sync/listRecords.js';
-import { tournamentResource } from '../tournaments/tournamentResource.js';
+import { COMPARED_NOTE_LENGTH } from '../../domain/spreadsheets.js';
 
-/** The records that an import compares with and an export writes, each in a stable order. */
-export async function loadSeasonData(trx, family) {
-  const scope = { familyId: family.id, access: 'full' };
+const TABLES = ['players', 'tournaments', 'expenses'];
+const TOURNAMENT_COLUMNS = ['id', 'playerId', 'name', 'startDate', 'endDate', 'division'];
+const EXPENSE_COLUMNS = ['id', 'playerId', 'tournamentId', 'date', 'amountCents', 'currency'];
+
+/**
+ * What an import or an export of `collection` needs to know of a family's records, in a stable
+ * order. It omits long text, of which a family can have 100 MB.
+ */
+export async function loadSeasonData(trx, family, collection) {
+  const select = (table, ...columns) =>
+    trx(table)
+      .where({ familyId: family.id })
+      .select(...columns);
+  const noteStart = trx.raw('left(note, ?) AS note', COMPARED_NOTE_LENGTH);
+  const expenses = select('expenses', ...EXPENSE_COLUMNS, 'category', noteStart);
   return {
     family,
-    players: await listRecords(trx, playerResource, scope).orderBy(['createdAt', 'id']),
-    tournaments: await listRecords(trx, tournamentResource, scope).orderBy(['startDate', 'id']),
-    expenses: await listRecords(trx, expenseResource, scope).orderBy(['date', 'id']),
+    players: await select('players', 'id', 'name').orderBy(['createdAt', 'id']),
+    tournaments: await select('tournaments', ...TOURNAMENT_COLUMNS).orderBy(['startDate', 'id']),
+    expenses: collection === 'expenses' ? await expenses.orderBy(['date', 'id']) : [],
   };
+}
+
+/** True when a record that `loadSeasonData` reads was created or updated after `revision`. */
+export async function hasSeasonDataChanged({ trx, family }, revision) {
+  const queries = TABLES.map((table) =>
+    trx(table).select('id').where({ familyId: family.id }).where('revision', '>', revision),
+  );
+  return (await trx.unionAll(queries).limit(1)).length > 0;
 }

@@ -1,10 +1,12 @@
+import { parseAmount } from '../../domain/money.js';
 import { findHeaderCurrencyLabel } from './cells/amounts.js';
 import { getCellText, toMatchKey } from './cells/text.js';
-import { MAX_COLUMN_COUNT } from './sheets/limits.js';
+import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from './sheets/limits.js';
 
 const PLAYER_HEADERS = 'player, player name, child, kid, athlete, who';
 
-// Where a sheet has two headers of one field, the earlier in the list wins.
+// Of two headers for one field, the earlier in its list is used. A header that two fields list goes
+// to the earlier field.
 const HEADERS = {
   tournaments: {
     name: 'tournament, tournament name, name, event name, event, tourney, title, competition',
@@ -34,13 +36,21 @@ const HEADERS = {
     year: 'year',
   },
   expenses: {
-    date: 'date, expense date, date paid, paid on, transaction date, purchase date, day, when',
-    amount: 'amount, amount paid, cost, total, total cost, spent, price, paid, amt, sum, fee, $',
+    date:
+      'date, expense date, date paid, paid on, transaction date, trans date, purchase date, ' +
+      'posted date, post date, posting date, booking date, day, when',
+    amount:
+      'amount, amount paid, cost, spent, debit, debit amount, money out, paid out, withdrawal, ' +
+      'withdrawals, total, total cost, price, paid, amt, sum, fee, $',
     category: 'category, expense category, expense type, type, kind',
     tournament: 'tournament, tournament name, event, event name, tourney, trip',
-    note: 'note, description, item, what, details, expense, memo, notes, comments, comment, vendor',
+    note:
+      'note, description, item, what, details, expense, memo, notes, comments, comment, vendor, ' +
+      'merchant, merchant name, payee',
     currency: 'currency, currency code, ccy',
     refund: 'refund, refunded, refund amount',
+    credit: 'credit, credit amount, money in, paid in, deposits, income',
+    direction: 'transaction type, debit/credit, credit/debit, dr/cr, cr/dr, in/out, direction, type',
     tournamentStart: 'tournament start',
     tournamentDivision: 'tournament division',
     player: PLAYER_HEADERS,
@@ -71,11 +81,34 @@ function toHeaderKey(cell) {
 /** @returns {Record<string, number>} The column index of each field that the header names. */
 export function matchColumns(collection, headerCells) {
   const headerKeys = headerCells.slice(0, MAX_COLUMN_COUNT).map(toHeaderKey);
-  const entries = HEADER_KEYS[collection].map(({ field, keys }) => [
-    field,
-    keys.map((key) => headerKeys.indexOf(key)).find((index) => index >= 0),
-  ]);
-  return Object.fromEntries(entries.filter(([, index]) => index !== undefined));
+  const columnIndexes = {};
+  for (const { field, keys } of HEADER_KEYS[collection]) {
+    const key = keys.find((candidate) => headerKeys.includes(candidate));
+    if (key) {
+      columnIndexes[field] = headerKeys.indexOf(key);
+      headerKeys[columnIndexes[field]] = null;
+    }
+  }
+  return columnIndexes;
+}
+
+/** True when column `totalIndex` grows by the value in column `index` in most of `rows`. */
+function isRunningTotal(rows, totalIndex, index) {
+  const getCents = (row, column) => parseAmount(getCellText(row.cells[column])).cents;
+  const steps = rows.slice(1).filter((row, previousIndex) => {
+    const previousTotal = getCents(rows[previousIndex], totalIndex);
+    return getCents(row, totalIndex) - previousTotal === getCents(row, index);
+  });
+  return steps.length > Math.max(1, (rows.length - 1) / 2);
+}
+
+/** As `matchColumns`, but replaces a running total with the column that it adds up. */
+export function matchTableColumns(collection, { headers, rows }) {
+  const columnIndexes = matchColumns(collection, headers);
+  const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const amount = headers.findIndex((_, index) => isRunningTotal(topRows, columnIndexes.amount, index));
+  const isUnused = amount >= 0 && !Object.values(columnIndexes).includes(amount);
+  return isUnused ? { ...columnIndexes, amount } : columnIndexes;
 }
 
 /** The number of `cells` that name a column, for the collection that they fit best. */

@@ -1,54 +1,54 @@
 import { randomUUID } from 'node:crypto';
-import { Problem } from '../../problem.js';
 import { assertPermission } from '../../access/policy.js';
-import { expenseResource } from '../expenses/expenseResource.js';
-import { loadSeasonData } from '../exports/seasonData.js';
+import { isRowIncluded } from '../../domain/spreadsheets.js';
+import { Problem } from '../../problem.js';
 import { createNotFoundProblem } from '../../records/recordQueries.js';
 import { createRecords } from '../../records/recordService.js';
 import { writeAsUser } from '../../sync/familyWrite.js';
 import { readSnapshot } from '../../sync/snapshot.js';
+import { expenseResource } from '../expenses/expenseResource.js';
+import { hasSeasonDataChanged, loadSeasonData } from '../exports/seasonData.js';
 import { tournamentResource } from '../tournaments/tournamentResource.js';
-import { buildPreview } from './preview.js';
-import { readSheets } from './sheets/readSheets.js';
+import { buildPreviewInWorker } from './previewPool.js';
 
 const RESOURCES = { tournaments: tournamentResource, expenses: expenseResource };
+// Other requests run between batches.
+const BATCH_SIZE = 50;
 
-function assertPlayerExists({ players }, playerId) {
-  if (!players.some((player) => player.id === playerId)) {
-    throw createNotFoundProblem('players', playerId);
-  }
-}
-
+/** Resolves to the preview and the family revision that it was built from. */
 export async function previewImport(dependencies, auth, { bytes, options }) {
-  const sheets = await readSheets(bytes);
   const seasonData = await readSnapshot(dependencies, auth, (trx, reader) => {
     assertPermission(reader, 'full');
-    return loadSeasonData(trx, reader.family);
+    return loadSeasonData(trx, reader.family, options.collection);
   });
-  assertPlayerExists(seasonData, options.playerId);
-  return buildPreview(sheets, options, seasonData);
+  if (!seasonData.players.some((player) => player.id === options.playerId)) {
+    throw createNotFoundProblem('players', options.playerId);
+  }
+  const preview = await buildPreviewInWorker(bytes, options, seasonData);
+  return { preview, revision: seasonData.family.revision };
 }
 
-async function saveRows(write, sheets, options) {
-  const seasonData = await loadSeasonData(write.trx, write.family);
-  assertPlayerExists(seasonData, options.playerId);
-  const { rows, previewHash } = buildPreview(sheets, options, seasonData);
-  if (previewHash !== options.previewHash) {
-    const detail = `previewHash (${options.previewHash}) does not match the current rows`;
+async function saveRows(write, { preview, revision }, options) {
+  const { collection, previewHash, shouldSaveDuplicates } = options;
+  if (preview.previewHash !== previewHash || (await hasSeasonDataChanged(write, revision))) {
+    const detail = `previewHash (${previewHash}) does not match the current rows`;
     throw new Problem(409, 'preview_outdated', detail);
   }
-  const savedStatuses = options.shouldSaveDuplicates ? ['new', 'duplicate'] : ['new'];
-  const inputs = rows
-    .filter((row) => savedStatuses.includes(row.status))
+  const selection = { shouldSaveDuplicates, toggledRowNumbers: new Set(options.toggledRowNumbers) };
+  const inputs = preview.rows
+    .filter((row) => isRowIncluded(row, selection))
     .map((row) => ({ ...row.record, id: randomUUID() }));
-  const records = await createRecords(write, RESOURCES[options.collection], inputs);
-  return { savedCount: records.length };
+  for (let index = 0; index < inputs.length; index += BATCH_SIZE) {
+    await createRecords(write, RESOURCES[collection], inputs.slice(index, index + BATCH_SIZE));
+  }
+  return { savedCount: inputs.length };
 }
 
-/** Saves exactly the rows that the user previewed, or nothing. Resolves as `writeAsUser` does. */
-export async function confirmImport(dependencies, auth, { bytes, options, idempotencyKey }) {
-  const sheets = await readSheets(bytes);
+/** Saves the previewed rows that the user included, or nothing. Resolves as `writeAsUser` does. */
+export async function confirmImport(dependencies, auth, upload, idempotencyKey) {
+  // Built before the transaction, so that no connection or lock is held while a worker is awaited.
+  const result = await previewImport(dependencies, auth, upload);
   return writeAsUser(dependencies, auth, { permission: 'full', idempotencyKey }, (write) =>
-    saveRows(write, sheets, options),
+    saveRows(write, result, upload.options),
   );
 }

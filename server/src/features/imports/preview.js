@@ -1,21 +1,22 @@
 import { createHash } from 'node:crypto';
-import { hasRequiredColumns, listFields, matchColumns } from './columns.js';
+import { hasRequiredColumns, listFields, matchTableColumns } from './columns.js';
 import { createQuestionLog } from './questions.js';
 import { readRows } from './rows/readRows.js';
+import { readSheets } from './sheets/readSheets.js';
 import { selectTable } from './table.js';
 
 /**
- * Works out what an import would save. It has no side effects, and the confirmation runs it again.
+ * Computes what an import would save. It has no side effects, and the confirmation runs it again.
  * `rows` is empty until the required columns are matched and every question is answered.
  *
- * @param {import('./sheets/readSheets.js').Sheet[]} sheets
+ * @param {Buffer} bytes
  * @param {object} options `ImportOptions` of the OpenAPI file.
  * @param {{family: object, players: object[], tournaments: object[], expenses: object[]}} seasonData
  */
-export function buildPreview(sheets, options, seasonData) {
+export function buildPreview(bytes, options, seasonData) {
   const { collection } = options;
-  const table = selectTable(sheets, options);
-  const columnIndexes = options.columnIndexes ?? matchColumns(collection, table.headers);
+  const table = selectTable(readSheets(bytes), options);
+  const columnIndexes = options.columnIndexes ?? matchTableColumns(collection, table);
   const questionLog = createQuestionLog(options.answers ?? {});
   const allRows = hasRequiredColumns(collection, columnIndexes)
     ? readRows({ table, columnIndexes, options, seasonData, questions: questionLog })

@@ -1,6 +1,4 @@
-/**
- * @typedef {ReturnType<typeof createQuestionLog>} QuestionLog
- */
+/** @typedef {ReturnType<typeof createQuestionLog>} QuestionLog */
 
 /**
  * Records each question once, however many rows ask it.
@@ -12,13 +10,14 @@ export function createQuestionLog(answers) {
   return {
     /**
      * @param {string} id
-     * @param {{example: string, choices?: string[], impliedAnswer?: string}} details
+     * @param {{example: string, choices?: string[], impliedAnswer?: string, isValid?: Function}} details
      *   `impliedAnswer` follows from the sheet itself; the user's answer overrides it.
-     * @returns {string | null} Null while the question is open.
+     * @returns {string | null} Null while the question has no valid answer.
      */
-    ask(id, { impliedAnswer, ...details }) {
+    ask(id, { impliedAnswer = null, isValid = () => true, ...details }) {
       if (!questionsById.has(id)) {
-        questionsById.set(id, { id, ...details, answer: answers[id] ?? impliedAnswer ?? null });
+        const answer = answers[id] && isValid(answers[id]) ? answers[id] : impliedAnswer;
+        questionsById.set(id, { id, ...details, answer });
       }
       return questionsById.get(id).answer;
     },

@@ -13,12 +13,13 @@ import {
 const MIN_HEADER_CELL_COUNT = 2;
 const MAX_SAMPLE_LENGTH = 60;
 
-function findBest(items, getScore) {
+/** The first of `items` with the highest score. */
+export function findBest(items, getScore) {
   const scores = items.map(getScore);
   return items[scores.indexOf(Math.max(...scores))];
 }
 
-function hasDate({ cells }) {
+export function hasDate(cells) {
   return cells
     .slice(0, MAX_COLUMN_COUNT)
     .map(getCellText)
@@ -29,17 +30,21 @@ function countFilledCells({ cells }) {
   return cells.filter((cell) => getCellText(cell)).length;
 }
 
-/** The row with the most known column names, or else the fullest row above the first date. */
+/** The row with the most known column names, or else the fullest row above the data. */
 function findHeaderRow(rows) {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const candidates = topRows.filter((row) => !hasDate(row));
+  const candidates = topRows.filter((row) => !hasDate(row.cells));
   const namedRow = findBest(candidates, (row) => countKnownHeaders(row.cells));
   if (namedRow && countKnownHeaders(namedRow.cells) >= MIN_HEADER_CELL_COUNT) {
     return namedRow;
   }
-  const rowsAboveData = topRows.slice(0, Math.max(0, topRows.findIndex(hasDate)));
-  const fullestRow = findBest(rowsAboveData, countFilledCells);
-  return fullestRow && countFilledCells(fullestRow) >= MIN_HEADER_CELL_COUNT ? fullestRow : null;
+  // A preamble can have dates too, but in rows that are shorter than the median data row.
+  const datedRows = topRows.filter((row) => hasDate(row.cells));
+  const cellCounts = datedRows.map(countFilledCells).sort((first, second) => first - second);
+  const medianCount = cellCounts[Math.floor(cellCounts.length / 2)];
+  const firstDataRow = datedRows.find((row) => countFilledCells(row) >= medianCount);
+  const row = findBest(topRows.slice(0, Math.max(0, topRows.indexOf(firstDataRow))), countFilledCells);
+  return candidates.includes(row) && countFilledCells(row) >= MIN_HEADER_CELL_COUNT ? row : null;
 }
 
 function splitSheet({ name, rows }) {
@@ -54,8 +59,8 @@ function splitSheet({ name, rows }) {
 
 function scoreTable(collection, { headers }) {
   const columnIndexes = matchColumns(collection, headers);
-  const bonus = hasRequiredColumns(collection, columnIndexes) ? MAX_COLUMN_COUNT : 0;
-  return Object.keys(columnIndexes).length + bonus;
+  const requiredScore = hasRequiredColumns(collection, columnIndexes) ? MAX_COLUMN_COUNT : 0;
+  return Object.keys(columnIndexes).length + requiredScore;
 }
 
 function describeColumns({ headers, rows }) {
@@ -77,7 +82,7 @@ function describeColumns({ headers, rows }) {
 }
 
 /**
- * Picks the sheet named `sheetName`, or else the one that fits `collection` best, and separates
+ * Selects the sheet named `sheetName`, or else the one that fits `collection` best, and separates
  * its header from its data rows.
  *
  * @param {import('./sheets/readSheets.js').Sheet[]} sheets

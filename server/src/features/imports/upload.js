@@ -32,7 +32,7 @@ export function parseUpload(req, res, next) {
   parseMultipartBody(req, res, (error) => next(error && toUploadProblem(error)));
 }
 
-export function getUploadedBytes({ file, body }) {
-  // The BOM declares the encoding of pasted text, which then needs no detection.
-  return file?.buffer ?? Buffer.from(`\ufeff${body.text ?? ''}`);
+export function getUpload({ file, body: { text = '', options } }) {
+  // The BOM declares the encoding of pasted text.
+  return { bytes: file?.buffer ?? Buffer.from(`\ufeff${text}`), options };
 }

@@ -26,6 +26,7 @@ const CURRENCIES_BY_SYMBOL = {
 };
 const DECIMAL_COMMA = /\d,\d\d?(?!\d)/;
 const DECIMAL_POINT = /\d\.\d\d?(?!\d)/;
+const DOT_GROUPED_NUMBER = /^\D*[1-9]\d{0,2}\.\d{3}\D*$/;
 const EXCEL_DIGIT_COUNT = 15;
 const EXPONENT_NOTATION = /^\d+(\.\d+)?e[+-]?\d+$/i;
 
@@ -47,39 +48,38 @@ export function formatRoundedNumber(number) {
   return ((Math.sign(number) * hundredths) / 100).toFixed(2);
 }
 
-function hasOnlyDecimalCommas(cells) {
+/** Whether "1.234" is 1234. The sheet's decimal separators decide, or else the user. */
+function resolveHasDotGroups(cells, questions) {
   const texts = cells.filter((cell) => typeof cell === 'string');
-  return (
-    texts.some((text) => DECIMAL_COMMA.test(text)) &&
-    !texts.some((text) => DECIMAL_POINT.test(text))
-  );
+  const findText = (pattern) => texts.find((text) => pattern.test(text));
+  if (findText(DECIMAL_POINT) || findText(DECIMAL_COMMA)) {
+    return !findText(DECIMAL_POINT);
+  }
+  const example = findText(DOT_GROUPED_NUMBER);
+  return Boolean(example) && questions.ask('dotInAmounts', { example }) === 'thousands';
 }
 
 /** A bank statement writes spending as negative amounts, and refunds as positive ones. */
 function resolveIsNegated(texts, questions) {
-  const negativeTexts = texts.filter((text) => parseAmount(text, { isNegated: true }).cents);
-  const isMostlyNegative = negativeTexts.length * 2 > texts.length;
-  return (
-    isMostlyNegative &&
-    questions.ask('negativeAmounts', { example: negativeTexts[0] }) !== 'refunds'
-  );
+  const example = texts.find((text) => parseAmount(text, { isNegated: true }).cents);
+  return Boolean(example) && questions.ask('negativeAmounts', { example }) !== 'refunds';
 }
 
 /**
- * Reads the amounts of one sheet. Where every decimal separator is a comma, "1.234" is 1234.
+ * Reads the amounts of one sheet.
  *
  * @param {Record<'amountCells' | 'refundCells', import('../sheets/readSheets.js').Cell[]>} sheet
  * @param {import('../questions.js').QuestionLog} questions
  */
 export function createAmountReaders({ amountCells, refundCells }, questions) {
-  const hasDecimalCommas = hasOnlyDecimalCommas([...amountCells, ...refundCells]);
+  const hasDotGroups = resolveHasDotGroups([...amountCells, ...refundCells], questions);
 
   function getAmountText(cell) {
     const text = getCellText(cell).normalize('NFKC');
     if (typeof cell === 'number' || EXPONENT_NOTATION.test(text)) {
       return formatRoundedNumber(Number(text));
     }
-    return hasDecimalCommas ? text.replace(/\.(?=\d{3}(?!\d))/g, ' ') : text;
+    return hasDotGroups ? text.replace(/\.(?=\d{3}(?!\d))/g, ' ') : text;
   }
 
   const isNegated = resolveIsNegated(amountCells.map(getAmountText).filter(Boolean), questions);

@@ -1,30 +1,32 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DateTime } from 'luxon';
+import { getDateInZone } from '../../../domain/timezones.js';
 import { parseDateText } from './dateText.js';
 
-// These stand in for open questions, so that one pass finds them all. No row is shown or saved
+// The values of open questions, so that one pass finds them all. No row is shown or saved
 // while a question is open.
 const PROVISIONAL_ANSWERS = { dateOrder: 'month_first', year: '2000', startMonth: '1' };
+const UTC_ZONE = /^UTC([+-]0+:00)?$/;
 
 /** One date that is valid in only one order settles the order, unless another contradicts it. */
 function resolveDateOrder(texts, questions) {
-  const provenOrders = new Set();
+  const impliedOrders = new Set();
   let ambiguousText;
-  let oneSidedText;
+  let unambiguousText;
   for (const text of new Set(texts)) {
     const monthFirst = parseDateText(text, 'month_first');
     const dayFirst = parseDateText(text, 'day_first');
     if (Boolean(monthFirst) !== Boolean(dayFirst)) {
-      provenOrders.add(monthFirst ? 'month_first' : 'day_first');
-      oneSidedText ??= text;
+      impliedOrders.add(monthFirst ? 'month_first' : 'day_first');
+      unambiguousText ??= text;
     } else if (!isDeepStrictEqual(monthFirst, dayFirst)) {
       ambiguousText ??= text;
     }
   }
-  const provenOrder = provenOrders.size === 1 ? [...provenOrders][0] : undefined;
-  const example = ambiguousText ?? (provenOrders.size > 1 ? oneSidedText : undefined);
-  const answer = example && questions.ask('dateOrder', { example, impliedAnswer: provenOrder });
-  return answer ?? provenOrder ?? PROVISIONAL_ANSWERS.dateOrder;
+  const impliedOrder = impliedOrders.size === 1 ? [...impliedOrders][0] : undefined;
+  const example = ambiguousText ?? (impliedOrders.size > 1 ? unambiguousText : undefined);
+  const answer = example && questions.ask('dateOrder', { example, impliedAnswer: impliedOrder });
+  return answer ?? impliedOrder ?? PROVISIONAL_ANSWERS.dateOrder;
 }
 
 function toDate(parts) {
@@ -36,6 +38,15 @@ function completeYear(parts, reference) {
   const monthDistance = parts.month - reference.month;
   const yearOffset = Math.abs(monthDistance) > 6 ? -Math.sign(monthDistance) : 0;
   return { ...parts, year: parts.year ?? reference.year + yearOffset };
+}
+
+/** Programs export a local date as a UTC timestamp. At midnight UTC, the date is as written. */
+function convertUtcDate(date, { time, zone }, getTimezone) {
+  if (!UTC_ZONE.test(zone) || !(time.hour || time.minute)) {
+    return date;
+  }
+  const instant = DateTime.fromISO(date, { zone: 'utc' }).set(time).toMillis();
+  return getDateInZone(instant, getTimezone() ?? 'UTC');
 }
 
 /**
@@ -62,11 +73,13 @@ export function createDateReader({ rowDateTexts, otherDateTexts }, questions) {
 
   /**
    * @param {string} text
-   * @param {string} [nearbyDate] A date of the same row, which supplies a missing year.
-   * @param {number} [sectionYear] The year that the sheet states for the row.
-   * @returns {{startDate: string, endDate?: string, time?: object, zone?: string} | null}
+   * @param {object} [options]
+   * @param {string} [options.nearbyDate] Supplies a missing year.
+   * @param {number} [options.sectionYear] The year that the sheet states for the row.
+   * @param {(text: string) => string | null} [options.getTimezone] Converts a UTC timestamp's date.
+   * @returns {{startDate: string, endDate?: string} | null} With the time and zone of `text`.
    */
-  return function readDates(text, nearbyDate, sectionYear) {
+  return function readDates(text, { nearbyDate, sectionYear, getTimezone } = {}) {
     const range = parseDateText(text, dateOrder);
     if (!range) {
       return null;
@@ -78,7 +91,11 @@ export function createDateReader({ rowDateTexts, otherDateTexts }, questions) {
         : { ...range.start, year: sectionYear ?? askYear(range.start, text) });
     const startDate = toDate(completeYear(range.start, reference));
     const endDate = range.end && toDate(completeYear(range.end, reference));
-    const isValid = startDate !== null && endDate !== null;
-    return isValid ? { startDate, endDate, time: range.time, zone: range.zone } : null;
+    if (startDate === null || endDate === null) {
+      return null;
+    }
+    const isInstant = getTimezone && !endDate;
+    const date = isInstant ? convertUtcDate(startDate, range, () => getTimezone(text)) : startDate;
+    return { ...range, startDate: date, endDate };
   };
 }

@@ -1,5 +1,4 @@
 import { Info } from 'luxon';
-import { expandSerialDate } from './excelDates.js';
 import { splitTimeText } from './timeText.js';
 
 /**
@@ -8,6 +7,10 @@ import { splitTimeText } from './timeText.js';
  */
 
 const MAX_TEXT_LENGTH = 80;
+const MAX_USUAL_DAY_COUNT = 14;
+const MIN_USUAL_YEAR = 2020;
+// Excel's serial numbers for 1970-01-01, 2000-01-01 and 2100-01-01.
+const [UNIX_EPOCH_SERIAL, MIN_SERIAL, MAX_SERIAL] = [25569, 36526, 73051];
 export const MONTH_NAMES = Info.months('long', { locale: 'en' });
 const MAX_DAYS_BY_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const WEEKDAY = /\(?\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b\.?\)?/g;
@@ -16,23 +19,34 @@ const RANGE_SEPARATOR = /-|\b(?:to|thru|through|until)\b|&/g;
 // Each format must match the whole text. chrono-node does not fit here: it accepts a part of the
 // text, so "1/23-1/25" becomes one day, and it picks an order for "3/4/27" by itself.
 const DATE_FORMATS = [
-  /^(?<year>\d{4})([-/.])(?<month>\d\d?|[a-z]+)\2(?<day>\d\d?)$/,
+  /^(?<year>\d{4})([-/. ])(?<month>\d\d?|[a-z]+)\2(?<day>\d\d?)\.?$/,
   /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
-  /^(?<first>\d\d?)([-/.])(?<second>\d\d?)(?:\2(?<year>\d{4}|\d\d)?)?$/,
+  /^(?<first>\d\d?)([-/.])(?<second>\d\d?)(?:\2(?<year>\d{4}|\d\d)?)?\.?$/,
+  /^(?<first>\d\d?)[. ](?<second>\d\d?) (?<year>\d{4}|\d\d)$/,
   /^(?<day>\d\d?)[-/. ]*(?<month>[a-z]+)\.?(?:[-/ ]?'?(?<year>\d{4}|\d\d))?$/,
-  /^(?<month>[a-z]+)\.? ?(?<day>\d\d?)(?: '?(?<year>\d{4}|\d\d))?$/,
-  /^(?<month>[a-z]+)([-/])(?<day>\d\d?)(?:\2(?<year>\d{4}|\d\d))?$/,
+  /^(?<month>[a-z]+)\.? ?(?<day>\d\d?)(?:(?:\.|\.? )'?(?<year>\d{4}|\d\d))?$/,
+  /^(?<month>[a-z]+)([-/.])(?<day>\d\d?)(?:\2(?<year>\d{4}|\d\d))?$/,
 ];
 
 // One end of a range may leave out the month: "Jan 23-25, 2027", "23-25 Jan".
 const DAY_FORMAT = /^(?<day>\d\d?)\.?(?:[ /]'?(?<year>\d{4}|\d\d))?$/;
 
+/** Converts an Excel serial number in the years 2000 to 2099 to ISO text. Other text is unchanged. */
+export function expandSerialDate(text) {
+  const serial = /^\d{5}([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : 0;
+  if (serial < MIN_SERIAL || serial >= MAX_SERIAL) {
+    return text;
+  }
+  const date = new Date(Math.round((serial - UNIX_EPOCH_SERIAL) * 86_400) * 1000);
+  return date.toISOString().slice(0, 19).replace('T00:00:00', '').replace('T', ' ');
+}
+
 function normalizeText(text) {
   return text
-    .replace(WEEKDAY, ' ')
     .replace(/(?<=\d)(st|nd|rd|th)\b( of\b)?/g, '')
     .replace(/[,\s]+/g, ' ')
     .replace(/ ?([-/]) ?/g, '$1')
+    .replace(/(\d) ?\. ?(?=\d)/g, '$1.')
     .trim();
 }
 
@@ -64,24 +78,49 @@ function parseDate(text, dateOrder) {
   return createParts({ year, month: parseMonth(groups.month ?? month), day: groups.day ?? day });
 }
 
-function parseDayInMonth(text, otherEnd) {
-  const groups = otherEnd && DAY_FORMAT.exec(text)?.groups;
-  return groups ? createParts({ ...groups, month: otherEnd.month }) : null;
+function parseStartDay(text, end) {
+  if (!end || !/^\d+\.?$/.test(text)) {
+    return null;
+  }
+  const day = parseInt(text, 10);
+  const isPreviousMonth = day > end.day && end.day + 31 - day <= MAX_USUAL_DAY_COUNT;
+  return createParts({ day, month: isPreviousMonth ? end.month - 1 || 12 : end.month });
 }
 
-function parseRange(text, dateOrder) {
-  for (const { 0: separator, index } of text.matchAll(RANGE_SEPARATOR)) {
+function parseEndDay(text, start, dateOrder) {
+  // "7/27" is a day and a year only after a month, as in "2/6-7/27".
+  const isPossible = start && (dateOrder === 'month_first' || !text.includes('/'));
+  const groups = isPossible && DAY_FORMAT.exec(text)?.groups;
+  return groups ? createParts({ ...groups, month: start.month }) : null;
+}
+
+function isUsualRange({ start, end }) {
+  const dayCount = ((end.month - start.month + 12) % 12) * 31 + end.day - start.day;
+  return dayCount >= 0 && dayCount <= MAX_USUAL_DAY_COUNT && !(end.year < MIN_USUAL_YEAR);
+}
+
+/** "2/6-7/27" has two readings. The one of a tournament's length is used; with two such, neither. */
+function selectRange(ranges) {
+  const usualRanges = ranges.filter(isUsualRange);
+  return usualRanges.length > 1 ? null : (usualRanges[0] ?? ranges[0] ?? null);
+}
+
+function listRanges(text, dateOrder) {
+  return [...text.matchAll(RANGE_SEPARATOR)].flatMap(({ 0: separator, index }) => {
     const startText = text.slice(0, index).trim();
     const endText = text.slice(index + separator.length).trim();
     const fullStart = parseDate(startText, dateOrder);
     const fullEnd = parseDate(endText, dateOrder);
-    const start = fullStart ?? (/^\d+\.?$/.test(startText) && parseDayInMonth(startText, fullEnd));
-    const end = fullEnd ?? parseDayInMonth(endText, fullStart);
-    if (start && end) {
-      return { start, end };
-    }
-  }
-  return null;
+    const start = fullStart ?? parseStartDay(startText, fullEnd);
+    const ends = [fullEnd, parseEndDay(endText, fullStart, dateOrder)].filter(Boolean);
+    return start ? ends.map((end) => ({ start, end })) : [];
+  });
+}
+
+function parseDateOrRange(text, dateOrder) {
+  const dateText = normalizeText(text);
+  const start = parseDate(dateText, dateOrder);
+  return start ? { start } : selectRange(listRanges(dateText, dateOrder));
 }
 
 /**
@@ -90,17 +129,22 @@ function parseRange(text, dateOrder) {
  *
  * @param {string} text
  * @param {DateOrder} dateOrder
- * @returns {{start: DateParts, end?: DateParts, time?: object, zone?: string} | null}
+ * @returns {{start: DateParts, end?: DateParts, time?: object | 'midnight', zone?: string,
+ *   unknownZone?: string} | null}
  */
 export function parseDateText(text, dateOrder) {
   if (text.length > MAX_TEXT_LENGTH) {
     return null;
   }
-  const plainText = expandSerialDate(text.normalize('NFKC')).replace(/[–—−]/g, '-').toLowerCase();
-  const { remainingText, ...timeAndZone } = splitTimeText(plainText);
-  const dateText = normalizeText(remainingText);
-  const start = parseDate(dateText, dateOrder);
-  const range = start ? { start } : parseRange(dateText, dateOrder);
+  const plainText = expandSerialDate(text.normalize('NFKC'))
+    .toLowerCase()
+    .replace(/[–—−]/g, '-')
+    .replace(WEEKDAY, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const dateOnlyRange = parseDateOrRange(plainText, dateOrder);
+  const { dateText, ...timeAndZone } = (!dateOnlyRange && splitTimeText(plainText)) || {};
+  const range = dateText ? parseDateOrRange(dateText, dateOrder) : dateOnlyRange;
   return range && { ...range, ...timeAndZone };
 }
 

@@ -15,6 +15,12 @@ export function isPlaceholder(text) {
   return PLACEHOLDER.test(text);
 }
 
+/** Cuts `text` to `maxLength` code points, the last of which is an ellipsis. */
+export function shortenText(text, maxLength) {
+  const characters = [...text];
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
+}
+
 /** A key for comparing names that ignores letter case, accents, punctuation and spacing. */
 export function toMatchKey(text) {
   const key = text

@@ -1,41 +1,52 @@
 import { findZoneByName } from '../../../domain/zoneNames.js';
 
-const TIME_SUFFIX =
-  /(?:(?<=\d)t|\s+(?:(?:at|by|@|-)\s*)?)(?:(?<noon>(?:12 )?noon)|(?<hour>\d\d?)(?=:|\s?[ap]\.?m)(?::(?<minute>[0-5]\d)(?::(?<second>[0-5]\d)(?:\.(?<fraction>\d{1,3}))?)?)?\s?(?:(?<meridiem>[ap])\.?m\.?)?)\s*\(?(?<zoneText>[^()]*)\)?$/;
-const UTC_OFFSET = /^(?:utc|gmt)?([+-]\d\d?)(?::?(\d\d))?$/;
+const TIME_FORMATS = [
+  /[ @](?:12(?::00)? ?)?(?<word>noon|midnight)/,
+  /[ @-](?<hour>\d\d?)(?:[:.](?<minute>\d\d))?(?::(?<second>\d\d))? ?(?<meridiem>[ap])\.?m\.?/,
+  /[ @-](?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))?/,
+  /(?<!-) (?<hour>\d\d?)\.(?<minute>\d\d)(?![.\d])/, // "14.00", but not "10.05 - 12.05"
+];
+const ISO_SEPARATOR = /(\d)t(\d)/;
+const PREPOSITION = /(\bat|\bby|[@-]) *$/;
+const UTC_OFFSET = /^(?:utc|gmt)? ?([+-]) ?(0?\d|1[0-4])(?::?([0-5]\d))?$/;
+const ZONE_WORD = /^[a-z]{2,5}( time)?$/;
 
-function parseZoneSuffix(text) {
-  if (text === 'z') {
-    return 'UTC';
+/** @returns {{zone?: string, unknownZone?: string} | null} Null when `text` is not a zone. */
+function parseZone(text) {
+  const [, sign, hours, minutes = '00'] = UTC_OFFSET.exec(text) ?? [];
+  const zone = sign ? `UTC${sign}${hours}:${minutes}` : findZoneByName(text === 'z' ? 'utc' : text);
+  if (zone || !text) {
+    return { zone };
   }
-  const offset = UTC_OFFSET.exec(text);
-  return offset ? `UTC${offset[1]}:${offset[2] ?? '00'}` : findZoneByName(text);
+  return ZONE_WORD.test(text) ? { unknownZone: text.toUpperCase() } : null;
 }
 
-function createTime({ noon, hour, minute = 0, second = 0, fraction = '', meridiem }) {
-  const clockHour = noon ? 12 : Number(hour);
-  if (clockHour > (meridiem ? 12 : 23)) {
-    return null;
+function createTime({ word, hour, minute = 0, second = 0, meridiem }) {
+  if (word) {
+    return word === 'noon' ? { hour: 12, minute: 0 } : 'midnight';
   }
-  return {
-    hour: meridiem ? (clockHour % 12) + (meridiem === 'p' ? 12 : 0) : clockHour,
+  const isValid = hour <= (meridiem ? 12 : 23) && minute < 60 && second < 60;
+  const time = {
+    hour: meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : Number(hour),
     minute: Number(minute),
-    second: Number(second),
-    millisecond: Number(fraction.padEnd(3, '0')),
+    second: Math.floor(second),
+    millisecond: Math.min(999, Math.round((second % 1) * 1000)),
   };
+  return isValid ? time : null;
 }
 
 /**
- * Splits a trailing time and zone ("by 14:00gmt", "11:59 a.m. eastern") off lower-case text.
- * An invalid time or an unknown zone stays in `remainingText`, which then fails as a date.
+ * Splits lower-case text such as "may 12 by 14:00gmt" into `dateText`, `time` and a zone, or returns
+ * null. `time` is 'midnight' for that word, which can mean either end of the day.
  */
 export function splitTimeText(text) {
-  const match = TIME_SUFFIX.exec(text);
+  const spacedText = text.replace(ISO_SEPARATOR, '$1 $2');
+  const match = TIME_FORMATS.map((format) => format.exec(spacedText)).find(Boolean);
   const time = match && createTime(match.groups);
-  const zoneText = match?.groups.zoneText.trim();
-  const zone = zoneText ? parseZoneSuffix(zoneText) : undefined;
-  if (!time || (zoneText && !zone)) {
-    return { remainingText: text };
+  if (!time) {
+    return null;
   }
-  return { remainingText: text.slice(0, match.index), time, zone };
+  const zoneText = spacedText.slice(match.index + match[0].length).replace(/[()]/g, '');
+  const zone = parseZone(zoneText.trim());
+  return zone && { dateText: spacedText.slice(0, match.index).replace(PREPOSITION, ''), time, ...zone };
 }

@@ -16,15 +16,32 @@ export const findCategory = createSynonymLookup({
     'entry fee, entry, entries, fee, registration, registration fee, tournament fee, ' +
     'tournament entry',
   travel:
-    'travel, hotel, lodging, accommodation, airbnb, flight, airfare, air, car, rental car, ' +
+    'travel, hotel, lodging, accommodation, airbnb, flight, airfare, airline, air, plane, auto, car, rental car, ' +
     'car rental, gas, fuel, petrol, mileage, parking, toll, taxi, uber, train, transport, ' +
     'transportation',
   equipment:
     'equipment, gear, racquet, racket, string, stringing, restring, restringing, shoe, grip, ' +
     'ball, apparel, clothes, clothing',
   coaching: 'coaching, coach, lesson, private lesson, clinic, training, academy, camp, hitting',
-  food: 'food, meal, breakfast, lunch, dinner, snack, groceries, restaurant, dining, food & drink',
+  food: 'food, meal, breakfast, lunch, dinner, snack, groceries, restaurant, dining, food & drink, coffee',
   other: 'other, misc, miscellaneous',
+});
+
+// These name a category alone, but not as one word of several, as in "Bank fee".
+const GENERIC_WORD = /^(fees?|air|balls?|other|misc)$/i;
+
+/** The category that `text` or its known words name: "Gas/fuel", but not "Hotel & meals". */
+export function findCompoundCategory(text) {
+  const words = text.split(/\P{L}+/u).filter((word) => !GENERIC_WORD.test(word));
+  const categories = [...new Set(words.map(findCategory))].filter(Boolean);
+  return findCategory(text) ?? (categories.length === 1 ? categories[0] : undefined);
+}
+
+export const findNonSpendingKind = createSynonymLookup({
+  money_in:
+    'credit, cr, in, money in, income, inflow, received, refund, return, reimbursement, ' +
+    'paycheck, wage, salary, prize money, sponsorship',
+  repayment: 'payment, repayment, payback, settlement, settle up, transfer, credit card payment',
 });
 
 export const findBooleanWord = createSynonymLookup({

@@ -1,21 +1,37 @@
 import { toMatchKey } from '../cells/text.js';
+import { COMPARED_NOTE_LENGTH } from '../../../domain/spreadsheets.js';
 
-// A record that was typed in by hand seldom has the sheet's division or note, so a row that has no
-// exact match falls back to a compatible one.
+function listWords({ note }) {
+  return note.slice(0, COMPARED_NOTE_LENGTH).split(/\s+/).filter(Boolean).map(toMatchKey);
+}
+
+function hasWordsOf(expense, other) {
+  const words = listWords(expense);
+  return other.note !== '' && listWords(other).every((word) => words.includes(word));
+}
+
+const hasSameNote = (record, saved) => listWords(record).join() === listWords(saved).join();
+const hasSameCategory = (record, saved) => record.category === saved.category;
+
+// Records with one key are compared by each test in turn, from the strictest. An expense's note
+// identifies it best, because its category and tournament are often corrected after an import.
 const RULES = {
   tournaments: {
     getKey: ({ playerId, name, startDate }) => [playerId, toMatchKey(name), startDate].join(),
-    isExact: (record, saved) => toMatchKey(record.division) === toMatchKey(saved.division),
-    isCompatible: (record, saved) => !record.division || !saved.division,
+    tests: [
+      (record, saved) => toMatchKey(record.division) === toMatchKey(saved.division),
+      (record, saved) => !record.division || !saved.division,
+    ],
   },
   expenses: {
     getKey: ({ playerId, date, amountCents, currency }) =>
       [playerId, date, amountCents, currency].join(),
-    isExact: (record, saved) =>
-      ['tournamentId', 'category', 'note'].every((field) => record[field] === saved[field]),
-    isCompatible: (record, saved) =>
-      (record.category === saved.category || [record.category, saved.category].includes('other')) &&
-      (record.tournamentId === saved.tournamentId || !record.tournamentId || !saved.tournamentId),
+    tests: [
+      (record, saved) => hasSameCategory(record, saved) && hasSameNote(record, saved),
+      hasSameNote,
+      (record, saved) => hasWordsOf(record, saved) || hasWordsOf(saved, record),
+      (record, saved) => hasSameCategory(record, saved) && (!record.note || !saved.note),
+    ],
   },
 };
 
@@ -30,23 +46,42 @@ export function groupByKey(items, getKey) {
   return groups;
 }
 
+/** A tournament is never entered twice, whereas two equal purchases on one day are common. */
+function markRepeatedTournaments(rows) {
+  const { getKey } = RULES.tournaments;
+  const getRowKey = ({ record }) => `${getKey(record)},${toMatchKey(record.division)}`;
+  for (const [firstRow, ...laterRows] of groupByKey(rows, getRowKey).values()) {
+    const match = { rowNumber: firstRow.rowNumber };
+    laterRows.forEach((row) => Object.assign(row, { status: 'duplicate', match }));
+  }
+}
+
 /**
- * Returns the `records` that the family already has. A saved record accounts for one of them only,
- * so of two equal purchases with one saved, the second is new.
+ * Sets `status` and `match` on the new `rows` that repeat a saved record or an earlier row. A saved
+ * record accounts for one row only. An expense with only the key in common gets a warning.
  */
-export function findDuplicates(collection, records, savedRecords) {
-  const { getKey, isExact, isCompatible } = RULES[collection];
+export function markDuplicates(collection, rows, savedRecords) {
+  const { getKey, tests } = RULES[collection];
+  const listNewRows = () => rows.filter((row) => row.status === 'new');
   const savedByKey = groupByKey(savedRecords, getKey);
-  const duplicates = new Set();
-  for (const isMatch of [isExact, isCompatible]) {
-    for (const record of records.filter((candidate) => !duplicates.has(candidate))) {
-      const unmatched = savedByKey.get(getKey(record)) ?? [];
-      const index = unmatched.findIndex((saved) => isMatch(record, saved));
+  if (collection === 'tournaments') {
+    markRepeatedTournaments(listNewRows());
+  }
+  for (const isMatch of tests) {
+    for (const row of listNewRows()) {
+      const candidates = savedByKey.get(getKey(row.record)) ?? [];
+      const index = candidates.findIndex((saved) => isMatch(row.record, saved));
       if (index >= 0) {
-        unmatched.splice(index, 1);
-        duplicates.add(record);
+        const [{ id }] = candidates.splice(index, 1);
+        Object.assign(row, { status: 'duplicate', match: { recordId: id } });
       }
     }
   }
-  return duplicates;
+  for (const row of collection === 'expenses' ? listNewRows() : []) {
+    const [similar] = savedByKey.get(getKey(row.record)) ?? [];
+    if (similar) {
+      row.match = { recordId: similar.id };
+      row.issues.push({ code: 'similar_expense' });
+    }
+  }
 }

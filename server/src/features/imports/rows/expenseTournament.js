@@ -1,6 +1,5 @@
 import { addDays } from '../../../domain/dates.js';
-import { toMatchKey } from '../cells/text.js';
-import { readOptionalDates } from './rowReader.js';
+import { shortenText, toMatchKey } from '../cells/text.js';
 
 // Beyond half a year, another year's edition of the tournament is meant.
 const MAX_DISTANCE_MS = 183 * 86_400_000;
@@ -11,9 +10,9 @@ function preferMatches(tournaments, isMatch) {
   return matches.length > 0 ? matches : tournaments;
 }
 
-function listNamesakes(name, { playerId, tournamentsByKey }) {
-  const namesakes = tournamentsByKey.get(toMatchKey(name)) ?? [];
-  return namesakes.filter((tournament) => tournament.playerId === playerId);
+function listTournamentsByName(name, { playerId, tournamentsByKey, maxNameLength }) {
+  const candidates = tournamentsByKey.get(toMatchKey(shortenText(name, maxNameLength))) ?? [];
+  return candidates.filter((tournament) => tournament.playerId === playerId);
 }
 
 function listNearest(tournaments, date) {
@@ -24,43 +23,43 @@ function listNearest(tournaments, date) {
 
 function matchByName(row, name, date, context) {
   const division = row.getLine('tournamentDivision');
-  const startDate = readOptionalDates(row, 'tournamentStart', context.readDates, date)?.startDate;
-  const namesakes = listNamesakes(name, context);
+  const readStart = (text) => context.readDates(text, { nearbyDate: date })?.startDate;
+  const startDate = row.readOptional('tournamentStart', readStart);
+  const candidates = listTournamentsByName(name, context);
   const editions = startDate
-    ? namesakes.filter((tournament) => tournament.startDate === startDate)
-    : listNearest(namesakes, date);
+    ? candidates.filter((tournament) => tournament.startDate === startDate)
+    : listNearest(candidates, date);
   const [tournament] = preferMatches(
     preferMatches(editions, (edition) => edition.division === division),
     (edition) => edition.name === name,
   );
   if (!tournament) {
-    const code = namesakes.length > 0 ? 'distant_tournament' : 'unknown_tournament';
-    row.addWarning('tournament', code, { value: name });
+    const code = candidates.length > 0 ? 'distant_tournament' : 'unknown_tournament';
+    row.moveToNotes('tournament', code, name);
   }
-  return { tournament, unmatchedName: tournament ? '' : name };
+  return tournament;
 }
 
 /** An empty cell means "none" in some sheets and "as above" in others. In an export it is "none". */
 function matchEmptyCell({ section }, date, context) {
   if (!section.previousTournamentName || 'tournamentStart' in section.columnIndexes) {
-    return {};
+    return undefined;
   }
-  const tournament = listNamesakes(section.previousTournamentName, context).find(
+  const tournament = listTournamentsByName(section.previousTournamentName, context).find(
     ({ startDate, endDate }) =>
       addDays(startDate, -TRAVEL_DAY_COUNT) <= date && date <= addDays(endDate, TRAVEL_DAY_COUNT),
   );
   const answer =
     tournament && context.questions.ask('emptyTournament', { example: tournament.name });
-  return answer === 'above' ? { tournament } : {};
+  return answer === 'above' ? tournament : undefined;
 }
 
-/** @returns {{tournament?: object, unmatchedName?: string}} */
 export function matchTournament(row, date, context) {
   if (!row.getText('tournament')) {
     const heading = row.section.tournamentHeading;
     return heading ? matchByName(row, heading, date, context) : matchEmptyCell(row, date, context);
   }
   const name = row.getLine('tournament');
-  const isNone = !row.getValue('tournament') && listNamesakes(name, context).length === 0;
-  return isNone ? {} : matchByName(row, name, date, context);
+  const isNone = !row.getValue('tournament') && listTournamentsByName(name, context).length === 0;
+  return isNone ? undefined : matchByName(row, name, date, context);
 }

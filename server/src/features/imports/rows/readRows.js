@@ -1,10 +1,10 @@
 import { getMaxLengths } from '../../../openapi.js';
 import { createAmountReaders } from '../cells/amounts.js';
 import { createDateReader } from '../cells/dateReader.js';
-import { getCellText, toMatchKey } from '../cells/text.js';
+import { getCellText, shortenText, toMatchKey } from '../cells/text.js';
 import { createRowLimitProblem, MAX_ROW_COUNT } from '../sheets/limits.js';
 import { addMonthToDays } from './dayOnlyDates.js';
-import { findDuplicates, groupByKey } from './duplicates.js';
+import { groupByKey, markDuplicates } from './duplicates.js';
 import { readExpenseRow } from './expenseRow.js';
 import { readPlayerId } from './players.js';
 import { createRowReader } from './rowReader.js';
@@ -17,12 +17,14 @@ const ROW_FORMATS = {
   tournaments: {
     readRecord: readTournamentRow,
     dateField: 'startDate',
+    notesField: 'notes',
     otherDateFields: ['endDate', 'entryDeadline', 'withdrawalDeadline'],
     maxLengths: getMaxLengths('tournaments.yaml', 'Tournament'),
   },
   expenses: {
     readRecord: readExpenseRow,
     dateField: 'date',
+    notesField: 'note',
     otherDateFields: ['tournamentStart'],
     maxLengths: getMaxLengths('expenses.yaml', 'Expense'),
   },
@@ -42,15 +44,23 @@ function createCellReaders(rows, { dateField, otherDateFields }, questions) {
   };
 }
 
-function checkLengths(row, record, maxLengths) {
-  for (const [field, limit] of Object.entries(maxLengths)) {
-    if (record[field] && [...record[field]].length > limit) {
-      row.addError(field, 'too_long', { limit });
+/** Shortens text that exceeds its field, and appends to the notes what no other field holds. */
+function fitTextFields(row, record, { maxLengths, notesField }) {
+  const { [notesField]: maxNotesLength, ...otherLengths } = maxLengths;
+  for (const [field, maxLength] of Object.entries(otherLengths)) {
+    const text = record[field];
+    if (text && shortenText(text, maxLength) !== text) {
+      row.moveToNotes(field, 'shortened', text);
+      record[field] = shortenText(text, maxLength);
     }
+  }
+  record[notesField] = [record[notesField], ...row.extraNotes].filter(Boolean).join(' · ');
+  if ([...record[notesField]].length > maxNotesLength) {
+    row.addError(notesField, 'too_long', maxNotesLength);
   }
 }
 
-// An unquoted "1,234.50" splits into two cells and shifts the rest of the row.
+// In CSV, an unquoted "1,234.50" splits into two cells and shifts the rest of the row.
 function checkCellCount(row) {
   const { headers } = row.section;
   if (headers.length > 0 && row.cells.slice(headers.length).some(getCellText)) {
@@ -59,8 +69,8 @@ function checkCellCount(row) {
 }
 
 function describeUnsavedRow({ rowNumber, cells }, status, issues) {
-  const summary = cells.map(getCellText).filter(Boolean).join(' · ').slice(0, MAX_SUMMARY_LENGTH);
-  return { rowNumber, status, summary, issues };
+  const summary = cells.map(getCellText).filter(Boolean).join(' · ');
+  return { rowNumber, status, summary: shortenText(summary, MAX_SUMMARY_LENGTH), issues };
 }
 
 function readRow(row, format, context) {
@@ -69,11 +79,17 @@ function readRow(row, format, context) {
     return describeUnsavedRow(row, 'skipped', [{ code: 'other_player' }]);
   }
   const record = { playerId, ...format.readRecord(row, { ...context, playerId }) };
-  checkLengths(row, record, format.maxLengths);
-  checkCellCount(row);
-  return row.errors.length > 0
-    ? describeUnsavedRow(row, 'invalid', row.errors)
-    : { rowNumber: row.rowNumber, status: 'new', record, issues: row.warnings };
+  fitTextFields(row, record, format);
+  if (context.isCsv) {
+    checkCellCount(row);
+  }
+  if (row.errors.length > 0) {
+    return describeUnsavedRow(row, 'invalid', row.errors);
+  }
+  const { rowNumber, skipReasons, warnings } = row;
+  return skipReasons.length > 0
+    ? { rowNumber, status: 'skipped', record, issues: skipReasons }
+    : { rowNumber, status: 'new', record, issues: warnings };
 }
 
 // One year for the whole sheet may be a season's name, with the season running past New Year.
@@ -98,6 +114,8 @@ export function readRows({ table, columnIndexes, options, seasonData, questions 
     collection,
     questions,
     dateField: format.dateField,
+    isCsv: table.sheetName === '',
+    maxNameLength: ROW_FORMATS.tournaments.maxLengths.name,
     defaultPlayerId: options.playerId,
     tournamentsByKey: groupByKey(seasonData.tournaments, ({ name }) => toMatchKey(name)),
   };
@@ -113,10 +131,6 @@ export function readRows({ table, columnIndexes, options, seasonData, questions 
       ? describeUnsavedRow(row, 'skipped', [{ code: row.skipReason }])
       : readRow(createRowReader(row), format, context),
   );
-
-  const records = results.flatMap((result) => result.record ?? []);
-  const duplicates = findDuplicates(collection, records, seasonData[collection]);
-  return results.map((result) =>
-    duplicates.has(result.record) ? { ...result, status: 'duplicate' } : result,
-  );
+  markDuplicates(collection, results, seasonData[collection]);
+  return results;
 }

@@ -1,67 +1,65 @@
-import { getCellText, isPlaceholder } from '../cells/text.js';
+import { getCellText, isPlaceholder, shortenText } from '../cells/text.js';
 
 const MAX_QUOTED_LENGTH = 60;
 
-/**
- * @typedef {{field?: string, code: string, value?: string, limit?: number}} RowIssue
- * @typedef {ReturnType<typeof createRowReader>} RowReader
- */
+/** @typedef {ReturnType<typeof createRowReader>} RowReader */
 
 /**
- * Gives access to a row's cells by field, and collects what is wrong with it. An error keeps the
- * row from being saved; a warning does not.
+ * Gives access to a row's cells by field, and collects its issues. A row with an error has no
+ * record. One with a skip reason has a record, which is saved only if the user includes it.
  *
  * @param {import('../sheets/readSheets.js').SheetRow & {section: import('./sections.js').Section}} row
  */
 export function createRowReader({ rowNumber, cells, section }) {
-  const errors = [];
-  const warnings = [];
+  const [errors, warnings, skipReasons, extraNotes] = [[], [], [], []];
   const getCell = (field) => cells[section.columnIndexes[field]] ?? '';
   const getText = (field) => getCellText(getCell(field));
-  const createIssue = (field, code, details) => ({
+  const getHeader = (field) => section.headers[section.columnIndexes[field]] ?? '';
+  const createIssue = (field, code, text = getText(field)) => ({
     field,
     code,
-    value: getText(field).slice(0, MAX_QUOTED_LENGTH),
-    ...details,
+    value: shortenText(text, MAX_QUOTED_LENGTH),
   });
+
+  function moveToNotes(field, code, text) {
+    warnings.push(createIssue(field, code, text));
+    extraNotes.push(text ?? [getHeader(field), getText(field)].filter(Boolean).join(': '));
+  }
+
   return {
     rowNumber,
     cells,
     section,
     errors,
     warnings,
+    skipReasons,
+    extraNotes,
     getCell,
     getText,
+    getHeader,
     getLine: (field) => getText(field).replace(/[\t\r\n]+/g, ' '),
     /** For cells that hold a date, a number or a keyword, where "TBD" means empty. */
     getValue: (field) => (isPlaceholder(getText(field)) ? '' : getText(field)),
-    addError(field, code, details) {
-      errors.push(createIssue(field, code, details));
+    addError: (field, code, limit) => errors.push({ ...createIssue(field, code), limit }),
+    /** Adds a warning, and appends `text` (by default the header and the cell) to the notes. */
+    moveToNotes,
+    /** Returns `parse(text)` of an optional cell. Text that yields nothing moves to the notes. */
+    readOptional(field, parse) {
+      const text = this.getValue(field);
+      const value = text ? (parse(text) ?? null) : null;
+      if (text && value === null) {
+        moveToNotes(field, 'unreadable_cell');
+      }
+      return value;
     },
-    addWarning(field, code, details) {
-      warnings.push(createIssue(field, code, details));
+    /** Returns `parse(text)` of a required date cell, or null with an error. */
+    readRequiredDate(field, parse) {
+      const text = this.getValue(field);
+      const dates = text ? parse(text) : null;
+      if (!dates) {
+        this.addError(field, text ? 'invalid_date' : 'required');
+      }
+      return dates;
     },
   };
-}
-
-/** Reads an optional date cell, and reports text that is not a date. */
-export function readOptionalDates(row, field, readDates, nearbyDate) {
-  const text = row.getValue(field);
-  const dates = text ? readDates(text, nearbyDate, row.section.year) : null;
-  if (text && !dates) {
-    row.addError(field, 'invalid_date');
-  }
-  return dates;
-}
-
-export function readRequiredDates(row, field, readDates, nearbyDate) {
-  if (!row.getValue(field)) {
-    row.addError(field, 'required');
-  }
-  return readOptionalDates(row, field, readDates, nearbyDate);
-}
-
-/** Joins a note with cell text that has no other place in the record, so that none is lost. */
-export function joinNotes(...notes) {
-  return notes.filter(Boolean).join(' · ');
 }

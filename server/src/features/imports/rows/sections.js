@@ -76,7 +76,7 @@ function classifyRow(row, isLastRow, context) {
   if (texts.length > 1) {
     return { changes: readGroupingCells(row) };
   }
-  // A lone amount at the foot is a sum. Higher up it may be an expense, and is reported as a problem.
+  // An amount alone in the last row is a sum. Elsewhere it may be an expense, and is reported as a problem.
   if (/^\W*\d/.test(row.getValue('amount'))) {
     return isLastRow ? { skipReason: 'totals_row' } : {};
   }

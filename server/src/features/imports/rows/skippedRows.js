@@ -3,7 +3,7 @@ import { getCellText, toMatchKey } from '../cells/text.js';
 
 const TOTAL_LABEL = /^(\S+ ){0,2}(sub-?)?totals?:?( \S+){0,3}$|^(sum|average):?$/i;
 const SUMMARY_WORD =
-  /^((sub)?totals?|sub|grand|running|season|year(ly)?|month(ly)?|ytd|q[1-4]|20\d\d|spent|expenses|for|so|far|to|date)$/;
+  /^((sub)?totals?|sub|grand|running|season|year(ly)?|month(ly)?|ytd|q[1-4]|20\d\d|spent|balance|expenses|for|so|far|to|date)$/;
 
 export function hasValidDate(row, dateField) {
   return listDateReadings(row.getValue(dateField)).length > 0;

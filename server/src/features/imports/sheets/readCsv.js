@@ -1,40 +1,36 @@
-import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import Papa from 'papaparse';
+import { chardet } from 'jschardet';
 import { createFieldError } from '../../../domain/fieldErrors.js';
 import { Problem } from '../../../problem.js';
 import { countKnownHeaders } from '../columns.js';
+import { findBest, hasDate } from '../table.js';
 import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from './limits.js';
 
-const DELIMITERS = [',', ';', '\t'];
-const MIN_UNICODE_CONFIDENCE = 80;
-const LINE_BREAK = /\r\n|\r|\n/;
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
+// A tie goes to the earlier delimiter, which is the rarer in text.
+const DELIMITERS = ['\t', ';', ','];
+const CSV_OPTIONS = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
 
 function decodeText(bytes) {
-  // Detection is slow, and valid UTF-8 needs none. NUL bytes indicate UTF-16 or UTF-32.
-  if (isUtf8(bytes) && !bytes.includes(0)) {
-    return iconv.decode(bytes, 'utf8');
-  }
-  // chardet cannot tell single-byte encodings apart in short text; Windows-1252 is the supported one.
-  const unicodeMatch = chardet
-    .analyse(bytes)
-    .find(({ name, confidence }) => name.startsWith('UTF') && confidence >= MIN_UNICODE_CONFIDENCE);
-  return iconv.decode(bytes, unicodeMatch?.name ?? 'windows-1252');
+  const options = { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1 };
+  const { encoding } = chardet.detect(bytes, options);
+  // jschardet's "utf-16-le" is the Encoding Standard's "utf-16le".
+  return legacyHookDecode(bytes, encoding?.replace('16-', '16'));
 }
 
-// Papa Parse goes by field counts, which a title and decimal commas upset, so a delimiter that
-// yields more known column names overrides its choice.
-function selectDelimiter(text) {
-  const topLines = text.trimStart().split(LINE_BREAK, HEADER_SEARCH_ROW_COUNT);
-  const sample = topLines.filter((line) => /[,;\t]/.test(line)).join('\n');
-  const options = { delimitersToGuess: DELIMITERS, skipEmptyLines: true };
-  const candidates = ['', ...DELIMITERS].map((delimiter) => {
-    const { data, meta } = Papa.parse(sample, { ...options, delimiter });
-    return { delimiter: meta.delimiter, score: Math.max(0, ...data.map(countKnownHeaders)) };
-  });
-  return candidates.sort((first, second) => second.score - first.score)[0].delimiter;
+// Field counts alone select the comma in a file that has semicolons and decimal commas.
+function scoreDelimiter(text, delimiter) {
+  const limits = { to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
+  const rows = parse(text, { ...CSV_OPTIONS, ...limits, delimiter, skip_empty_lines: true });
+  const splitRows = rows.filter((cells) => cells.length > 1);
+  const headerCount = Math.max(0, ...splitRows.map(countKnownHeaders));
+  return headerCount + splitRows.length + splitRows.filter(hasDate).length;
 }
 
 /** @returns {import('./readSheets.js').Sheet} */
@@ -43,11 +39,8 @@ export function readCsvSheet(bytes) {
   let rowNumber = 0;
   try {
     const rows = parse(text, {
-      delimiter: selectDelimiter(text),
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: true,
+      ...CSV_OPTIONS,
+      delimiter: findBest(DELIMITERS, (delimiter) => scoreDelimiter(text, delimiter)),
       to: MAX_READ_ROW_COUNT + 1,
       on_record: (cells) => {
         rowNumber += 1;

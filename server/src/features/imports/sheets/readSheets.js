@@ -5,7 +5,7 @@ import { readXlsxSheets } from './readXlsx.js';
 /**
  * @typedef {string | number} Cell A workbook's numeric cells stay numbers; an empty cell is ''.
  * @typedef {{rowNumber: number, cells: Cell[]}} SheetRow `rowNumber` is the one that Excel shows.
- * @typedef {{name: string, rows: SheetRow[]}} Sheet Holds no empty rows.
+ * @typedef {{name: string, rows: SheetRow[]}} Sheet Holds no empty rows. CSV has no name.
  */
 
 const ZIP_SIGNATURE = '504b0304';
@@ -20,9 +20,9 @@ const UNSUPPORTED_SIGNATURES = {
  * The content decides the format, because pickers report unreliable names and media types.
  *
  * @param {Buffer} bytes
- * @returns {Promise<Sheet[]>}
+ * @returns {Sheet[]}
  */
-export async function readSheets(bytes) {
+export function readSheets(bytes) {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP_SIGNATURE) {
     return readXlsxSheets(bytes);

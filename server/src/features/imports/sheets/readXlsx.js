@@ -1,52 +1,83 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import { unzipSync } from 'fflate';
+import { read, SSF, utils } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
+import { findCurrencyLabel } from '../../../domain/money.js';
 import { MAX_SPREADSHEET_BYTE_COUNT } from '../../../domain/spreadsheets.js';
 import { Problem } from '../../../problem.js';
-import { createSizeProblem } from './limits.js';
+import { formatRoundedNumber, listCurrencies } from '../cells/amounts.js';
+import { expandSerialDate } from '../cells/dateText.js';
+import { createSizeProblem, MAX_COLUMN_COUNT } from './limits.js';
 
-const WORKER_URL = new URL('./xlsxWorker.js', import.meta.url);
-const WORKER_HEAP_LIMIT_MB = 128;
-const WORKER_TIMEOUT_MS = 12_000;
+const MAX_XML_BYTE_COUNT = 8 * 1024 * 1024;
+const XML_ENTRY = /^(xl\/|_rels\/|\[Content_Types]).*\.(xml|rels)$/;
+const READ_OPTIONS = { cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
+const DAYS_FROM_1900_TO_1904 = 1462;
+const FORMAT_CURRENCY = /\[\$([^\]-]*)[^\]]*\]/g; // [$€-407]
+const FORMAT_DECORATION = /\[[^\]]*\]|[_*].|["\\]/g; // colors, padding, quoting
 
-// Reads only the ZIP directory. The reader unpacks only XML, into buffers of the declared size.
-function getUnpackedByteCount(bytes) {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      byteCount += /\.(xml|rels)$/.test(name) ? originalSize : 0;
-      return false;
-    },
-  });
-  return byteCount;
-}
-
-// The reader fills every gap between cells, so a tiny workbook with one far-away cell needs
-// gigabytes. The worker's heap limit turns that into an error.
-async function readInWorker(bytes) {
-  const worker = new Worker(WORKER_URL, {
-    workerData: bytes,
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
-  });
-  try {
-    const signal = AbortSignal.timeout(WORKER_TIMEOUT_MS);
-    const [sheets] = await once(worker, 'message', { signal });
-    return sheets;
-  } finally {
-    await worker.terminate();
-  }
-}
-
-/** @returns {Promise<import('./readSheets.js').Sheet[]>} */
-export async function readXlsxSheets(bytes) {
-  try {
-    if (getUnpackedByteCount(bytes) <= MAX_SPREADSHEET_BYTE_COUNT) {
-      return await readInWorker(bytes);
+/** Returns a function that adds to a running size, and throws when that exceeds `maxSize`. */
+function createSizeCounter(maxSize) {
+  let totalSize = 0;
+  return function addSize(size) {
+    totalSize += size;
+    if (totalSize > maxSize) {
+      throw createSizeProblem('workbook_too_large');
     }
+    return true;
+  };
+}
+
+// SheetJS inflates every ZIP entry without a limit, so it gets an uncompressed copy of the XML.
+function parseWorkbook(bytes) {
+  const addSize = createSizeCounter(MAX_XML_BYTE_COUNT);
+  const filter = ({ name, size, originalSize }) =>
+    XML_ENTRY.test(name) && addSize(Math.max(size, originalSize));
+  try {
+    return read(Buffer.from(zipSync(unzipSync(bytes, { filter }), { level: 0 })), READ_OPTIONS);
   } catch (error) {
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') {
-      throw new Problem(422, 'unreadable_workbook', `Cannot read the workbook: ${error.message}`);
+    const detail = `Cannot read the workbook: ${error.message}`;
+    throw error instanceof Problem ? error : new Problem(422, 'unreadable_workbook', detail);
+  }
+}
+
+function convertCell({ t: type, v: value, z: format = '' }, serialOffset) {
+  if (type !== 'n') {
+    return type === 'e' ? '#ERROR!' : String(value ?? '');
+  }
+  if (SSF.is_date(format)) {
+    return expandSerialDate(String(value + serialOffset));
+  }
+  const formatText = format.replace(FORMAT_CURRENCY, ' $1 ').replace(FORMAT_DECORATION, '');
+  const label = findCurrencyLabel(formatText.normalize('NFKC'));
+  return label && listCurrencies(label).length ? `${label} ${formatRoundedNumber(value)}` : value;
+}
+
+// Iterates over the cells that exist. The sheet's range can span a million empty rows.
+function listRows(worksheet, serialOffset, addSize) {
+  const rowsByIndex = new Map();
+  for (const address of Object.keys(worksheet).filter((key) => !key.startsWith('!'))) {
+    const { r: rowIndex, c: columnIndex } = utils.decode_cell(address);
+    const cell = convertCell(worksheet[address], serialOffset);
+    if (String(cell).trim()) {
+      const row = rowsByIndex.get(rowIndex) ?? { rowNumber: rowIndex + 1, cells: [] };
+      const cellIndex = Math.min(columnIndex, MAX_COLUMN_COUNT);
+      addSize(String(cell).length + Math.max(0, cellIndex - row.cells.length));
+      row.cells[cellIndex] = cell;
+      rowsByIndex.set(rowIndex, row);
     }
   }
-  throw createSizeProblem('workbook_too_large');
+  return [...rowsByIndex.values()].map((row) => ({
+    ...row,
+    cells: Array.from(row.cells, (cell) => cell ?? ''),
+  }));
+}
+
+/** @returns {import('./readSheets.js').Sheet[]} Together no larger than a CSV file can be. */
+export function readXlsxSheets(bytes) {
+  const { Sheets, Workbook } = parseWorkbook(bytes);
+  const serialOffset = Workbook?.WBProps?.date1904 ? DAYS_FROM_1900_TO_1904 : 0;
+  const addSize = createSizeCounter(MAX_SPREADSHEET_BYTE_COUNT);
+  return Object.entries(Sheets).map(([name, worksheet = {}]) => ({
+    name,
+    rows: listRows(worksheet, serialOffset, addSize),
+  }));
 }
