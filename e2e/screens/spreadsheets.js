@@ -17,6 +17,7 @@ const EXPENSE_TEXT = [
   '2026-03-14,50,Food,,Lunch',
   '2026-03-15,"€1.234,50",Physio,Copa Ibérica,Three sessions after the long quarter-final on clay',
   '2026-03-16,free,Travel,,Parking',
+  '2026-03-17,150,Payment,,Ben paid Ana',
   'Total,1284.50',
 ].join('\n');
 
@@ -57,7 +58,7 @@ test('expense import with problems', async ({ page, account }) => {
   await page.getByRole('heading', { name: 'Match columns' }).waitFor();
   await page.getByRole('button', { name: 'Continue' }).click();
   await captureWhenVisible(page, 'Ready to import', 'import-preview-expenses');
-  await page.getByText('Row 5').scrollIntoViewIfNeeded();
+  await page.getByText('Row 6').scrollIntoViewIfNeeded();
   await page.route('**/v1/imports', () => {});
   await page.getByRole('button', { name: 'Import 1 expense' }).click();
   await captureScreen(page, 'import-saving');
@@ -71,6 +72,26 @@ test('questions about expenses', async ({ page, account }) => {
   await pasteRows(page, 'Player,Date,Amount\nLeo,Nov 20,-¥500\nMaya,Nov 21,-¥800\nMaya,Jan 3,-20');
   await page.getByRole('button', { name: 'Continue' }).click();
   await captureWhenVisible(page, 'Who is “Leo”?', 'import-questions-expenses');
+});
+
+test('open deadlines and a tournament listed twice', async ({ page, account }) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  const lines = [
+    'Name,Start,Entry deadline',
+    'Hill Cup,2026-06-14,31 May midnight IST',
+    'Hill Cup,2026-06-14,see website',
+  ];
+  await pasteRows(page, lines.join('\n'));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureWhenVisible(page, 'Which midnight?', 'import-questions-deadlines');
+  await page.getByRole('radio', { name: 'End of that day' }).click();
+  await page.getByRole('button', { name: 'Choose a time zone' }).click();
+  await page.getByRole('radio', { name: /^Eastern/ }).click();
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByText('Same as row 2').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-preview-repeated');
 });
 
 test('export', async ({ page }) => {

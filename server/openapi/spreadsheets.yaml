@@ -106,6 +106,7 @@ components:
             negativeAmounts: { type: string, enum: [spending, refunds] }
             dotInAmounts: { type: string, enum: [thousands, decimals] }
             midnight: { type: string, enum: [start, end] }
+            dateTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
             deadlineTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
             timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
           additionalProperties: { type: string, maxLength: 40 }

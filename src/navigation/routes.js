@@ -60,7 +60,7 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {undefined} More
  * @property {{isFirstPlayer: true}} Onboarding
  * @property {undefined} Paywall
- * @property {FormParams & {playerId?: string, shouldGoBack?: boolean}} PlayerForm
+ * @property {FormParams & {playerId?: string, initialName?: string, shouldGoBack?: boolean}} PlayerForm
  * @property {undefined} Players
  * @property {FormParams & {ratingId?: string}} RatingForm
  * @property {undefined} Ratings

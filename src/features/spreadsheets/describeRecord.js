@@ -1,10 +1,9 @@
 import { formatDate, formatDateRange, formatInstant } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
 import { CATEGORY_LABELS } from '../expenses/expenseLabels';
 import { STATUS_LABELS } from '../tournaments/tournamentLabels';
 import { FIELD_LABELS } from './labels';
-
-const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 function describeTournament(tournament, { is24Hour }) {
   const { startDate, endDate, timezone, status, lat } = tournament;
@@ -14,9 +13,9 @@ function describeTournament(tournament, { is24Hour }) {
   return {
     title: tournament.name,
     details: [
-      joinParts(formatDateRange(startDate, endDate), tournament.city),
-      joinParts(STATUS_LABELS[status], tournament.isAlternate && 'Alternate', tournament.division),
-      joinParts(tournament.venueName, tournament.address, lat !== null && 'Map pin'),
+      joinDetails(formatDateRange(startDate, endDate), tournament.city),
+      joinDetails(STATUS_LABELS[status], tournament.isAlternate && 'Alternate', tournament.division),
+      joinDetails(tournament.venueName, tournament.address, lat !== null && 'Map pin'),
       describeDeadline('entryDeadline'),
       describeDeadline('withdrawalDeadline'),
       tournament.notes,
@@ -28,9 +27,9 @@ function describeTournament(tournament, { is24Hour }) {
 function describeExpense(expense, { tournament }) {
   const { note, currency, refundCents } = expense;
   return {
-    title: joinParts(formatMoney(expense.amountCents, currency), CATEGORY_LABELS[expense.category]),
+    title: joinDetails(formatMoney(expense.amountCents, currency), CATEGORY_LABELS[expense.category]),
     details: [
-      joinParts(formatDate(expense.date), note),
+      joinDetails(formatDate(expense.date), note),
       tournament ? `${tournament.name}, ${formatDate(tournament.startDate)}` : 'No tournament',
       refundCents > 0 && `${formatMoney(refundCents, currency)} refunded`,
     ],
@@ -43,4 +42,19 @@ const DESCRIBERS = { tournaments: describeTournament, expenses: describeExpense 
 export function describeRecord(collection, record, context) {
   const { title, details } = DESCRIBERS[collection](record, context);
   return { title, details: details.filter(Boolean) };
+}
+
+const SUMMARIZERS = {
+  tournaments: ({ name, startDate, endDate, division }) =>
+    joinDetails(name, formatDateRange(startDate, endDate), division),
+  expenses: ({ amountCents, currency, category, note }) =>
+    joinDetails(formatMoney(amountCents, currency), CATEGORY_LABELS[category], note.split('\n')[0]),
+};
+
+/** Names the earlier row or the saved record that a row's `match` refers to, if any. */
+export function describeMatch(collection, match, savedRecord) {
+  if (match?.rowNumber) {
+    return `Same as row ${match.rowNumber}`;
+  }
+  return savedRecord ? `You already have ${SUMMARIZERS[collection](savedRecord)}` : null;
 }

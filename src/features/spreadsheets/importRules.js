@@ -1,4 +1,5 @@
 import { getExpenseSeason, getTournamentSeason } from '../../../server/src/domain/season';
+import { isRowIncluded } from '../../../server/src/domain/spreadsheets';
 
 /** Assigns `field` to the column, replacing its previous field. A null `field` only clears it. */
 export function assignColumn(columnIndexes, columnIndex, field) {
@@ -14,10 +15,8 @@ export function hasOpenQuestions({ questions }) {
   return questions.some((question) => question.answer === null);
 }
 
-export function listRecordsToSave(rows, shouldSaveDuplicates) {
-  return rows
-    .filter(({ status }) => status === 'new' || (shouldSaveDuplicates && status === 'duplicate'))
-    .map((row) => row.record);
+export function listRecordsToSave(rows, selection) {
+  return rows.filter((row) => isRowIncluded(row, selection)).map((row) => row.record);
 }
 
 export function getRecordSeason(collection, record, tournaments) {
@@ -42,7 +41,7 @@ export function findImportedSeason(
 const ROW_FILTERS = [
   { value: 'all', label: 'All', isMatch: () => true },
   { value: 'invalid', label: 'Problems', isMatch: (row) => row.status === 'invalid' },
-  { value: 'adjusted', label: 'To check', isMatch: (row) => row.record && row.issues.length > 0 },
+  { value: 'adjusted', label: 'To check', isMatch: (row) => row.status === 'new' && row.issues.length > 0 },
   { value: 'duplicate', label: 'Duplicates', isMatch: (row) => row.status === 'duplicate' },
   { value: 'skipped', label: 'Skipped', isMatch: (row) => row.status === 'skipped' },
 ];

@@ -27,6 +27,8 @@ export const FIELD_LABELS = {
   note: 'Note',
   currency: 'Currency',
   refund: 'Refund',
+  credit: 'Money in',
+  direction: 'Debit or credit',
   tournamentStart: 'Tournament start',
   tournamentDivision: 'Tournament division',
   player: 'Player',

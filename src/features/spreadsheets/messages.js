@@ -5,13 +5,15 @@ const ISSUE_MESSAGES = {
   too_long: ({ label, limit }) => `${label} is longer than ${limit} characters`,
   invalid_date: ({ cell }) => `${cell} isn’t a date we can read`,
   before_start: () => 'End date can’t be before the start date',
-  after_end: () => 'Withdrawal deadline can’t be after the end date',
+  after_end: ({ cell }) => `${cell} can’t be after the end date`,
+  unreadable_cell: ({ cell }) => `${cell} isn’t something we can read, so it goes in the notes`,
+  shortened: ({ label }) => `${label} is shortened. All of it goes in the notes`,
   amount_not_a_number: ({ cell }) => `${cell} isn’t a number`,
   amount_too_many_decimals: ({ cell }) => `${cell} has more than two decimals`,
   amount_not_positive: ({ cell }) =>
     `${cell} must be more than 0. Money you got back goes in a Refund column`,
   amount_is_credit: ({ cell }) =>
-    `${cell} is money you got back. Add it to its expense as a refund after the import`,
+    `${cell} is money coming in. If it’s a refund, add it to its expense after the import`,
   amount_too_large: ({ cell }) => `${cell} is more than 1,000,000`,
   exceeds_amount: ({ cell }) => `${cell} is more than the amount`,
   unknown_currency: ({ cell }) => `${cell} isn’t in a currency we know`,
@@ -21,6 +23,9 @@ const ISSUE_MESSAGES = {
   unknown_category: ({ value }) => `“${value}” isn’t a category, so it goes in the note`,
   unknown_tournament: ({ value }) => `No tournament is called “${value}”, so it goes in the note`,
   distant_tournament: ({ value }) => `“${value}” isn’t near this date, so it goes in the note`,
+  similar_expense: () => 'Same day and amount as another expense',
+  money_in: () => 'Money coming in, so it isn’t spending',
+  repayment: () => 'A repayment, so it isn’t spending',
   heading: () => 'A heading for the rows below',
   totals_row: () => 'A total. We add things up for you',
   repeated_header: () => 'A header',
@@ -37,7 +42,7 @@ export function describeIssue(issue) {
 export const IMPORT_MESSAGES = {
   file_too_large: 'That’s more than 2 MB. Split it up and import one part at a time.',
   workbook_too_large:
-    'That workbook holds more than 2 MB once opened. Save just the sheet you need as a CSV.',
+    'That workbook is too big once opened. Save just the sheet you need as a CSV.',
   too_many_rows: 'That’s more than 5,000 rows. Split it up and import one part at a time.',
   too_many_columns: 'That sheet has more than 100 columns. Remove the ones you don’t need.',
   no_rows: 'We didn’t find any rows in there. Check that it’s the right sheet.',
@@ -45,6 +50,7 @@ export const IMPORT_MESSAGES = {
   legacy_workbook:
     'That’s an older or password-protected Excel file. Save it as .xlsx or CSV, with no password.',
   unsupported_file: 'That isn’t a spreadsheet. Choose a CSV or .xlsx file.',
+  preview_timeout: 'Reading that took too long. Try again, or import fewer rows at a time.',
   not_found: 'That player has been deleted. Go back and choose another.',
   preview_outdated: 'Something changed since this preview, so nothing was saved this time.',
 };

@@ -3,6 +3,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { buildExpense, buildPlayer, buildTournament } from '../../../test/builders.js';
 import { createImporter } from '../../../test/spreadsheets.js';
 import { useTestServer } from '../../../test/useTestServer.js';
+import { addDays } from '../../domain/dates.js';
 
 const EXPENSES = { collection: 'expenses', season: 2027 };
 
@@ -30,6 +31,13 @@ async function exportRows(request) {
 it('starts with the BOM that Excel needs to read accents', async () => {
   await createExpense({ note: 'Café' });
   expect((await importer.exportCsv(EXPENSES)).toString()).toMatch(/^\ufeffPlayer,.*\r\n.*Café/);
+});
+
+it('writes every record of a season that spans several pages once, in date order', async () => {
+  const dates = Array.from({ length: 201 }, (_, index) => addDays('2027-01-01', index));
+  const lines = ['Date,Amount,Note', ...dates.toReversed().map((date) => `${date},5,Café`)];
+  await importer.importRows(lines.join('\n'), { collection: 'expenses' });
+  expect((await exportRows(EXPENSES)).map((row) => row.Date)).toEqual(dates);
 });
 
 it.each(['=SUM(A1)', '+1 night', '-20% off', '@club'])(

@@ -39,8 +39,8 @@ describe('preview', () => {
   });
 
   it('does not find another family’s player', async () => {
-    const stranger = await server.signIn();
-    expect((await importer.requestPreview(EXPENSE_ROWS, EXPENSES, stranger)).status).toBe(404);
+    const otherOwner = await server.signIn();
+    expect((await importer.requestPreview(EXPENSE_ROWS, EXPENSES, otherOwner)).status).toBe(404);
   });
 
   it('rejects an answer that is not valid', async () => {
@@ -49,7 +49,41 @@ describe('preview', () => {
   });
 });
 
+describe('concurrent previews', () => {
+  it('keeps the problem of a file that a worker rejects', async () => {
+    const { status, body } = await importer.requestPreview('Date,Amount\n"2027', EXPENSES);
+    expect({ status, ...body }).toMatchObject({ status: 422, errors: [{ field: 'rows.2' }] });
+  });
+
+  it('answers another family while one family’s previews are pending', async () => {
+    const otherImporter = await createImporter(server);
+    const text = ['Date,Amount', ...Array(2000).fill('2027-01-23,5')].join('\n');
+    const finishOrder = [];
+    const pending = Array.from({ length: 10 }, () =>
+      importer.getPreview(text, EXPENSES).then(() => finishOrder.push('busy')),
+    );
+    await Promise.race(pending);
+    await otherImporter.getPreview(EXPENSE_ROWS, EXPENSES).then(() => finishOrder.push('other'));
+    await Promise.all(pending);
+    expect(finishOrder.at(-1)).toBe('busy');
+  });
+});
+
 describe('confirmation', () => {
+  it('saves the rows that the user toggled on and not those toggled off', async () => {
+    const text = 'Date,Amount,Type\n2027-01-02,50,Food\n2027-01-03,30,Payment\n2027-01-04,x,Food';
+    await importer.importRows(text, { ...EXPENSES, toggledRowNumbers: [2, 3, 4] });
+    expect(await importer.list('expenses')).toMatchObject([{ amountCents: 3000 }]);
+  });
+
+  it('does not save an expense again after its category was corrected', async () => {
+    const text = 'Date,Amount,Type\n2027-01-02,50,Food';
+    await importer.importRows(text, EXPENSES);
+    const [{ id }] = await importer.list('expenses');
+    await importer.owner.patch(`/v1/expenses/${id}`, { category: 'travel' }).expect(200);
+    expect(await importer.importRows(text, EXPENSES)).toEqual({ savedCount: 0 });
+  });
+
   it('saves the previewed records and leaves invalid rows out', async () => {
     const { rows } = await importer.getPreview(EXPENSE_ROWS, EXPENSES);
     await importer.importRows(EXPENSE_ROWS, EXPENSES);

@@ -20,6 +20,30 @@ describe('columns', () => {
     });
   });
 
+  it('matches the headers of a bank statement', async () => {
+    const lines = ['Posting Date,Payee,Money out,Money in', '2027-01-23,Inn,5,'];
+    const { columnIndexes } = await previewExpenses(lines);
+    expect(columnIndexes).toEqual({ date: 0, note: 1, amount: 2, credit: 3 });
+  });
+
+  it('finds an unknown header below a preamble that has dates', async () => {
+    const lines = ['Periode;1.2.2027 - 28.2.2027', 'Dato;Tekst;Sum kr', '15.02.2027;Klub;45,00'];
+    const { columns } = await previewExpenses(lines);
+    expect(columns.map((column) => column.header)).toEqual(['Dato', 'Tekst', 'Sum kr']);
+  });
+
+  it.each(['Spent', 'Paid', 'Damage'])('takes %s and not its running total', async (header) => {
+    const rows = ['2027-01-23,20,20', '2027-01-24,30,50', '2027-01-25,60,110'];
+    const { records } = await previewExpenses([`Date,${header},Total`, ...rows]);
+    expect(records.map((record) => record.amountCents)).toEqual([2000, 3000, 6000]);
+  });
+
+  it('takes a total of price and quantity', async () => {
+    const rows = ['2027-01-23,10,1,10', '2027-01-24,10,2,20', '2027-01-25,5,3,15'];
+    const { records } = await previewExpenses(['Date,Price,Quantity,Total', ...rows]);
+    expect(records.map((record) => record.amountCents)).toEqual([1000, 2000, 1500]);
+  });
+
   it('keeps the first of pasted rows that have no header', async () => {
     const lines = ['2027-01-23\t86,40\tEntry fee\tTournament', '2027-01-24\t5\tFood\t'];
     const { records } = await previewExpenses(lines, { columnIndexes: { date: 0, amount: 1 } });
@@ -33,6 +57,7 @@ describe('rows that are not records', () => {
     ',Grand total:,55',
     '2027-12-31,TOTAL,55',
     '2027-01-31,January total,55',
+    '2027-01-31,Total balance,',
     ',,$55',
     'Date,Note,Amount',
   ])('skips %j', async (line) => {
@@ -86,6 +111,7 @@ it('asks all of a sheet’s questions at once', async () => {
 
 describe('duplicates', () => {
   const savedExpense = {
+    id: 'saved-id',
     playerId: MAYA.id,
     date: '2027-01-23',
     amountCents: 500,
@@ -111,6 +137,31 @@ describe('duplicates', () => {
     const lines = ['Date,Amount,Type,Note', '2027-01-23,5,Food,Bottle of water'];
     const preview = await previewExpenses(lines, { seasonData: { expenses: [savedExpense] } });
     expect(listStatuses(preview)).toEqual(['duplicate']);
+  });
+
+  it.each([
+    ['another category', 'Travel,Water', 'duplicate'],
+    ['no note', 'Food,', 'duplicate'],
+    ['another note', ',Overgrips', 'new'],
+    ['another note in its category', 'Food,Lunch', 'new'],
+    ['no note in another category', 'Equipment,', 'new'],
+  ])('takes an expense with %s (%j) for %s, and names the match', async (_, cells, status) => {
+    const lines = ['Date,Amount,Type,Note', `2027-01-23,5,${cells}`];
+    const { rows } = await previewExpenses(lines, { seasonData: { expenses: [savedExpense] } });
+    expect(rows).toMatchObject([{ status, match: { recordId: 'saved-id' } }]);
+  });
+
+  it('marks a tournament that the sheet lists twice', async () => {
+    const lines = ['Name,Date', 'Desert Open,2027-01-23', 'desert open,2027-01-23'];
+    expect((await previewSheet('tournaments', lines)).rows).toMatchObject([
+      { status: 'new' },
+      { status: 'duplicate', match: { rowNumber: 2 } },
+    ]);
+  });
+
+  it('keeps two equal purchases in one sheet', async () => {
+    const preview = await previewExpenses(['Date,Amount', '2027-01-23,5', '2027-01-23,5']);
+    expect(listStatuses(preview)).toEqual(['new', 'new']);
   });
 
   it.each([

@@ -41,6 +41,7 @@ export function PlayerFormScreen({ navigation, route }) {
     playerId,
     rejectedWriteKey,
     isFirstPlayer = false,
+    initialName,
     shouldGoBack = false,
   } = route.params ?? {};
   const dispatch = useDispatch();
@@ -67,7 +68,7 @@ export function PlayerFormScreen({ navigation, route }) {
     recordId: playerId,
     rejectedWriteKey,
     resolver: yupResolver(buildPlayerSchema(today)),
-    toValues: (player) => toPlayerValues(player, chooseColorIndex(players)),
+    toValues: (player) => toPlayerValues(player ?? { name: initialName }, chooseColorIndex(players)),
     toFields: toPlayerFields,
     toPatch: toPlayerPatch,
     buildCreateFields: () => ({

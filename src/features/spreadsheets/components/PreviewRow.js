@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Badge, BadgeRow, GroupedRow, ListRow, Text } from '../../../components';
+import { Badge, BadgeRow, CheckRow, GroupedRow, Icon, ListRow, Text } from '../../../components';
 import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { describeRecord } from '../describeRecord';
+import { describeMatch, describeRecord } from '../describeRecord';
 import { describeIssue } from '../messages';
 
 const STATUS_BADGES = {
@@ -14,43 +14,77 @@ const STATUS_BADGES = {
   skipped: { label: 'Skipped', tone: 'neutral' },
 };
 const ISSUE_COLORS = { invalid: 'danger', skipped: 'textMuted' };
+// The size of CheckRow's mark, so that the text of all rows is aligned.
+const ICON_SIZE = 28;
 
-export const PreviewRow = memo(function PreviewRow({ row, collection, isFirst, isLast }) {
-  const { record, status } = row;
-  const { is24Hour } = useTimeFormat();
+function RowStatus({ row, collection }) {
+  const { record, status, match } = row;
   const player = useSelector((state) => selectRecord(state, 'players', record?.playerId));
-  const tournament = useSelector((state) =>
-    selectRecord(state, 'tournaments', record?.tournamentId),
+  const savedRecord = useSelector((state) => selectRecord(state, collection, match?.recordId));
+  const messages = [...row.issues.map(describeIssue), describeMatch(collection, match, savedRecord)];
+  return (
+    <>
+      {messages.filter(Boolean).map((message) => (
+        <Text
+          key={message}
+          variant="secondary"
+          weight="medium"
+          color={ISSUE_COLORS[status] ?? 'warning'}
+        >
+          {message}
+        </Text>
+      ))}
+      <BadgeRow style={styles.badges}>
+        <Badge label={`Row ${row.rowNumber}`} />
+        {player ? <Badge label={player.name} /> : null}
+        {STATUS_BADGES[status] ? <Badge {...STATUS_BADGES[status]} /> : null}
+      </BadgeRow>
+    </>
   );
-  const { title, details } = record
-    ? describeRecord(collection, record, { tournament, is24Hour })
-    : { title: row.summary, details: [] };
+}
+
+function RecordRow({ row: { record }, collection, children, ...checkProps }) {
+  const { is24Hour } = useTimeFormat();
+  const tournament = useSelector((state) => selectRecord(state, 'tournaments', record.tournamentId));
+  const { title, details } = describeRecord(collection, record, { tournament, is24Hour });
+  return (
+    <CheckRow title={title} subtitle={details.join('\n')} style={styles.row} {...checkProps}>
+      {children}
+    </CheckRow>
+  );
+}
+
+export const PreviewRow = memo(function PreviewRow(props) {
+  const { row, collection, isIncluded, isDisabled, onToggle, isFirst, isLast } = props;
+  const status = <RowStatus row={row} collection={collection} />;
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
-      <ListRow
-        accessible
-        title={title}
-        titleColor={record ? 'text' : 'textMuted'}
-        subtitle={details.join('\n')}
-      >
-        {row.issues.map((issue) => (
-          <Text
-            key={`${issue.field}:${issue.code}`}
-            variant="secondary"
-            weight="medium"
-            color={ISSUE_COLORS[status] ?? 'warning'}
-          >
-            {describeIssue(issue)}
-          </Text>
-        ))}
-        <BadgeRow style={styles.badges}>
-          <Badge label={`Row ${row.rowNumber}`} />
-          {player ? <Badge label={player.name} /> : null}
-          {STATUS_BADGES[status] ? <Badge {...STATUS_BADGES[status]} /> : null}
-        </BadgeRow>
-      </ListRow>
+      {row.record ? (
+        <RecordRow
+          row={row}
+          collection={collection}
+          isChecked={isIncluded}
+          isDisabled={isDisabled}
+          onChange={() => onToggle(row.rowNumber)}
+        >
+          {status}
+        </RecordRow>
+      ) : (
+        <ListRow
+          accessible
+          title={row.summary}
+          titleColor="textMuted"
+          leading={<Icon name="minus" size={ICON_SIZE} color="textMuted" />}
+          style={styles.row}
+        >
+          {status}
+        </ListRow>
+      )}
     </GroupedRow>
   );
 });
 
-const styles = StyleSheet.create({ badges: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  badges: { marginTop: spacing.sm },
+});

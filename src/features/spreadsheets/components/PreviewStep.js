@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { isRowIncluded } from '../../../../server/src/domain/spreadsheets';
 import {
   Banner,
   Button,
@@ -11,8 +12,9 @@ import {
   useListContentStyle,
 } from '../../../components';
 import { spacing } from '../../../theme';
-import { groupRows, listRecordsToSave } from '../importRules';
 import { formatCount } from '../../../utils/formatCount';
+import { useRowSelection } from '../hooks/useRowSelection';
+import { groupRows, listRecordsToSave } from '../importRules';
 import { PreviewRow } from './PreviewRow';
 import { RecordSummary } from './RecordSummary';
 import { StepFooter } from './StepFooter';
@@ -21,12 +23,9 @@ export function PreviewStep({ flow }) {
   const { collection, preview } = flow;
   const contentStyle = useListContentStyle();
   const [filter, setFilter] = useState('all');
-  const [shouldSaveDuplicates, setShouldSaveDuplicates] = useState(false);
-  const groups = useMemo(() => groupRows(preview.rows), [preview]);
-  const records = useMemo(
-    () => listRecordsToSave(preview.rows, shouldSaveDuplicates),
-    [preview, shouldSaveDuplicates],
-  );
+  const { selection, toggleRow, setShouldSaveDuplicates } = useRowSelection(preview.rows);
+  const groups = groupRows(preview.rows);
+  const records = listRecordsToSave(preview.rows, selection);
   const getRows = (value) => groups.find((group) => group.value === value)?.rows ?? [];
   const visibleRows = getRows(filter);
   const problemCount = getRows('invalid').length;
@@ -54,8 +53,9 @@ export function PreviewStep({ flow }) {
         <RowGroup>
           <SwitchRow
             title="Import duplicates too"
-            subtitle={`${formatCount(duplicateCount, 'rows')} you already have`}
-            isOn={shouldSaveDuplicates}
+            subtitle={`${formatCount(duplicateCount, 'rows')} already saved or listed twice`}
+            isOn={selection.shouldSaveDuplicates}
+            isDisabled={flow.isRunning}
             onChange={setShouldSaveDuplicates}
           />
         </RowGroup>
@@ -86,7 +86,7 @@ export function PreviewStep({ flow }) {
       errorAction={
         flow.isOutdated ? { label: 'Refresh', onPress: () => flow.applyChoices({}) } : undefined
       }
-      onPress={() => flow.confirm({ shouldSaveDuplicates, savedRecords: records })}
+      onPress={() => flow.confirm(selection, records)}
     />
   );
 
@@ -101,6 +101,9 @@ export function PreviewStep({ flow }) {
           <PreviewRow
             row={item}
             collection={collection}
+            isIncluded={isRowIncluded(item, selection)}
+            isDisabled={flow.isRunning}
+            onToggle={toggleRow}
             isFirst={index === 0}
             isLast={index === visibleRows.length - 1}
           />

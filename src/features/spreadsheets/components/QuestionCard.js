@@ -15,6 +15,14 @@ const NEGATIVE_AMOUNT_OPTIONS = [
   { value: 'spending', label: 'Money spent' },
   { value: 'refunds', label: 'Money back' },
 ];
+const DOT_OPTIONS = [
+  { value: 'thousands', label: 'Thousands' },
+  { value: 'decimals', label: 'Decimals' },
+];
+const MIDNIGHT_OPTIONS = [
+  { value: 'start', label: 'Start of that day' },
+  { value: 'end', label: 'End of that day' },
+];
 
 const QUESTION_TYPES = {
   dateOrder: ({ example }) => ({
@@ -39,14 +47,31 @@ const QUESTION_TYPES = {
     description: `“${example}” has no time. You can change any tournament afterwards.`,
     Control: TimeAnswer,
   }),
-  timezone: ({ example }) => ({
-    title: 'Which time zone are deadlines in?',
-    description: `“${example}” has no time zone.`,
+  midnight: ({ example }) => ({
+    title: 'Which midnight?',
+    description: `“${example}” could be either end of the day. The start is the safer one.`,
+    Control: PillGroup,
+    options: MIDNIGHT_OPTIONS,
+  }),
+  timezone: ({ example }, zoneName) => ({
+    title: zoneName ? `Which time zone is ${zoneName}?` : 'Which time zone are deadlines in?',
+    description: zoneName ? `It’s used in “${example}”.` : `“${example}” has no time zone.`,
     Control: ZoneAnswer,
   }),
+  dateTimezone: ({ example }) => ({
+    title: 'Which time zone are the tournaments in?',
+    description: `“${example}” is in GMT, where it may be a different day.`,
+    Control: ZoneAnswer,
+  }),
+  dotInAmounts: ({ example }) => ({
+    title: 'What does the dot in amounts mean?',
+    description: `The sheet has amounts like “${example}”.`,
+    Control: PillGroup,
+    options: DOT_OPTIONS,
+  }),
   currency: ({ example, choices }) => ({
-    title: `Which currency is ${example}?`,
-    description: 'More than one currency uses this sign.',
+    title: `Which currency is “${example}”?`,
+    description: 'It could stand for more than one.',
     Control: PillGroup,
     options: choices.map((code) => ({ value: code, label: code })),
   }),
@@ -58,7 +83,7 @@ const QUESTION_TYPES = {
   }),
   negativeAmounts: ({ example }) => ({
     title: 'What are the negative amounts?',
-    description: `Most amounts are like “${example}”, as on a bank statement.`,
+    description: `The sheet has amounts like “${example}”. Bank statements often show spending this way.`,
     Control: PillGroup,
     options: NEGATIVE_AMOUNT_OPTIONS,
   }),
@@ -66,12 +91,13 @@ const QUESTION_TYPES = {
     title: `Who is “${example}”?`,
     description: 'Choose the player that these rows belong to.',
     Control: PlayerAnswer,
+    name: example,
   }),
 };
 
 export function QuestionCard({ question, value, onChange }) {
-  const [type] = question.id.split(':');
-  const { title, description, Control, options } = QUESTION_TYPES[type](question);
+  const [type, subject] = question.id.split(':');
+  const { title, description, Control, ...controlProps } = QUESTION_TYPES[type](question, subject);
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="subheading">
@@ -80,7 +106,7 @@ export function QuestionCard({ question, value, onChange }) {
       <Text variant="secondary" color="textMuted">
         {description}
       </Text>
-      <Control label={title} options={options} value={value} onChange={onChange} />
+      <Control label={title} value={value} onChange={onChange} {...controlProps} />
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { sumByCurrency } from '../../../../server/src/domain/season';
 import { SummaryCard, Text } from '../../../components';
@@ -9,10 +8,7 @@ import { formatCount } from '../../../utils/formatCount';
 /** The number of `records` and, for expenses, their totals. */
 export function RecordSummary({ label, collection, records }) {
   const familyCurrency = useSelector(selectAccount).family.currency;
-  const totals = useMemo(
-    () => (collection === 'expenses' ? sumByCurrency(records, familyCurrency) : []),
-    [collection, records, familyCurrency],
-  );
+  const totals = collection === 'expenses' ? sumByCurrency(records, familyCurrency) : [];
   return (
     <SummaryCard>
       <Text variant="overline" color="textMuted">

@@ -28,7 +28,7 @@ export function MonthAnswer(props) {
   return <PillGroup {...props} options={MONTH_OPTIONS} />;
 }
 
-export function PlayerAnswer(props) {
+export function PlayerAnswer({ name: initialName, ...props }) {
   const navigation = useNavigation();
   const options = useSelector(selectPlayers).map(({ id, name }) => ({ value: id, label: name }));
   return (
@@ -39,7 +39,7 @@ export function PlayerAnswer(props) {
         icon="plus"
         variant="secondary"
         isCompact
-        onPress={() => navigation.navigate('PlayerForm', { shouldGoBack: true })}
+        onPress={() => navigation.navigate('PlayerForm', { initialName, shouldGoBack: true })}
       />
     </>
   );

@@ -82,12 +82,17 @@ export function useImportFlow(initialCollection) {
     }
   }
 
-  async function confirm({ shouldSaveDuplicates, savedRecords }) {
+  async function confirm(selection, savedRecords) {
     const { source, choices, preview, previewId } = state;
-    const { previewHash } = preview;
-    const options = { ...target, ...choices, previewHash, shouldSaveDuplicates };
+    const options = {
+      ...target,
+      ...choices,
+      previewHash: preview.previewHash,
+      shouldSaveDuplicates: selection.shouldSaveDuplicates,
+      toggledRowNumbers: [...selection.toggledRowNumbers],
+    };
     // A retry has the same key, so a confirmation whose response was lost is not saved twice.
-    await dispatch(confirmImport(source, options, `${previewId}:${shouldSaveDuplicates}`));
+    await dispatch(confirmImport(source, options, `${previewId}:${selection.id}`));
     setState({ ...state, step: 'done', savedRecords });
   }
 
@@ -105,6 +110,6 @@ export function useImportFlow(initialCollection) {
     submitText: (text) => call.startCall(() => openSheet({ text })),
     selectSheet: (sheetName) => call.startCall(() => openSheet(state.source, sheetName)),
     applyChoices: (choices) => call.startCall(() => applyChoices(choices)),
-    confirm: (selection) => call.startCall(() => confirm(selection)),
+    confirm: (selection, records) => call.startCall(() => confirm(selection, records)),
   };
 }

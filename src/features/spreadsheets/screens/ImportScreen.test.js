@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildAccount, buildPlayer } from '../../../../dev/jest/builders';
+import { buildAccount, buildExpense, buildPlayer } from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
 import { pickDate } from '../../../../dev/jest/FakeDatePicker';
 import { renderScreen } from '../../../../dev/jest/render';
@@ -16,6 +16,7 @@ const record = {
   category: 'food',
   note: 'Lunch',
 };
+const savedExpense = buildExpense({ ...record, note: 'Team lunch' });
 const NEW_ROW = { rowNumber: 2, status: 'new', record, issues: [] };
 
 function buildPreview(overrides) {
@@ -37,7 +38,7 @@ function buildPreview(overrides) {
 
 async function renderImport(options) {
   const params = { collection: 'expenses' };
-  const app = await renderScreen('Import', { params, records: { players: [player] }, ...options });
+  const app = await renderScreen('Import', { params, records: { players: [player], expenses: [savedExpense] }, ...options });
   const press = async (name, role = 'button') =>
     app.user.press(await screen.findByRole(role, { name }));
   const listRequests = (url) => app.api.requests.filter((request) => request.url === url);
@@ -138,6 +139,8 @@ describe('questions', () => {
     [{ id: 'player:sam', example: 'Sam' }, 'Maya', player.id],
     [{ id: 'emptyTournament', example: 'Desert Open' }, 'Same tournament', 'above'],
     [{ id: 'negativeAmounts', example: '-85.00' }, 'Money spent', 'spending'],
+    [{ id: 'dotInAmounts', example: '3.000' }, 'Thousands', 'thousands'],
+    [{ id: 'midnight', example: 'May 31 midnight' }, 'End of that day', 'end'],
   ])('sends the answer to %j', async (question, label, expectedAnswer) => {
     const { press, getLastOptions } = await continuePastColumns({
       questions: [{ ...question, answer: null }],
@@ -145,6 +148,14 @@ describe('questions', () => {
     await press(label, 'radio');
     await press('Preview');
     expect(getLastOptions(PREVIEW_URL).answers).toEqual({ [question.id]: expectedAnswer });
+  });
+
+  it('opens the player form with the name from the sheet', async () => {
+    const { press } = await continuePastColumns({
+      questions: [{ id: 'player:sam', example: 'Sam', answer: null }],
+    });
+    await press('Add a player');
+    expect(await screen.findByDisplayValue('Sam')).toBeOnTheScreen();
   });
 
   it('sends the answers', async () => {
@@ -200,6 +211,33 @@ describe('preview', () => {
     await press(/Import duplicates too/, 'switch');
     await press('Import 2 expenses');
     expect(getLastOptions('/v1/imports').shouldSaveDuplicates).toBe(true);
+  });
+
+  it.each([
+    ['leaves out a new row', 'new', 'Import 1 expense'],
+    ['includes one duplicate', 'duplicate', 'Import 2 expenses'],
+    ['includes a skipped row', 'skipped', 'Import 2 expenses'],
+  ])('%s on a tap', async (_, status, buttonLabel) => {
+    const row = { ...NEW_ROW, rowNumber: 3, status, record: { ...record, note: 'Grips' } };
+    const { press, getLastOptions } = await continuePastColumns({ rows: [NEW_ROW, row] });
+    await press(/Grips/, 'checkbox');
+    await press(buttonLabel);
+    expect(getLastOptions('/v1/imports').toggledRowNumbers).toEqual([3]);
+  });
+
+  it('includes every duplicate after one was included singly', async () => {
+    const { press } = await continuePastColumns({ rows: [{ ...NEW_ROW, status: 'duplicate' }] });
+    await press(/Lunch/, 'checkbox');
+    await press(/Import duplicates too/, 'switch');
+    expect(screen.getByRole('checkbox', { name: /Lunch/ })).toBeChecked();
+  });
+
+  it.each([
+    [{ recordId: savedExpense.id }, 'You already have $86.40 · Food · Team lunch'],
+    [{ rowNumber: 7 }, 'Same as row 7'],
+  ])('shows what a duplicate matched', async (match, expectedText) => {
+    await continuePastColumns({ rows: [{ ...NEW_ROW, status: 'duplicate', match }] });
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('returns to the columns on Back', async () => {

@@ -1,16 +1,20 @@
 import { toMatchKey } from '../cells/text.js';
 import { COMPARED_NOTE_LENGTH } from '../../../domain/spreadsheets.js';
 
-function listWords({ note }) {
-  return note.slice(0, COMPARED_NOTE_LENGTH).split(/\s+/).filter(Boolean).map(toMatchKey);
+// Each record is compared with many others.
+const wordsByExpense = new WeakMap();
+
+function listWords(expense) {
+  if (!wordsByExpense.has(expense)) {
+    const words = expense.note.slice(0, COMPARED_NOTE_LENGTH).match(/\S+/g) ?? [];
+    wordsByExpense.set(expense, words.map(toMatchKey));
+  }
+  return wordsByExpense.get(expense);
 }
 
-function hasWordsOf(expense, other) {
-  const words = listWords(expense);
-  return other.note !== '' && listWords(other).every((word) => words.includes(word));
-}
-
-const hasSameNote = (record, saved) => listWords(record).join() === listWords(saved).join();
+const hasWordsOf = (expense, other) => listWords(other).every((word) => listWords(expense).includes(word));
+const hasSameNote = (record, saved) => hasWordsOf(record, saved) && hasWordsOf(saved, record);
+const hasSimilarNote = (record, saved) => hasWordsOf(record, saved) || hasWordsOf(saved, record);
 const hasSameCategory = (record, saved) => record.category === saved.category;
 
 // Records with one key are compared by each test in turn, from the strictest. An expense's note
@@ -29,8 +33,8 @@ const RULES = {
     tests: [
       (record, saved) => hasSameCategory(record, saved) && hasSameNote(record, saved),
       hasSameNote,
-      (record, saved) => hasWordsOf(record, saved) || hasWordsOf(saved, record),
-      (record, saved) => hasSameCategory(record, saved) && (!record.note || !saved.note),
+      (record, saved) => hasSameCategory(record, saved) && hasSimilarNote(record, saved),
+      (record, saved) => record.note && saved.note && hasSimilarNote(record, saved),
     ],
   },
 };

@@ -26,6 +26,38 @@ describe('currency', () => {
     const { questions } = await previewRow({ Amount: '$5' }, { seasonData });
     expect(questions).toMatchObject([{ id: 'currency:$', answer: null }]);
   });
+
+  it('asks about a Currency cell that it does not know', async () => {
+    const answers = { 'currency:Euros': 'EUR' };
+    const { record } = await previewRow({ Amount: '5', Currency: 'Euros' }, { answers });
+    expect(record.currency).toBe('EUR');
+  });
+});
+
+describe('"3.000" in a sheet without decimals', () => {
+  it('raises a question', async () => {
+    const { questions } = await previewRow({ Amount: '3.000' });
+    expect(questions).toEqual([{ id: 'dotInAmounts', example: '3.000', answer: null }]);
+  });
+
+  it('follows the answer', async () => {
+    const answers = { dotInAmounts: 'thousands' };
+    expect((await previewRow({ Amount: '3.000' }, { answers })).record.amountCents).toBe(300000);
+  });
+});
+
+it.each([
+  [{ Amount: 5, 'Transaction type': 'CREDIT', Category: 'Hotel' }, 'money_in'],
+  [{ Amount: 5, Type: 'Return', Category: 'Hotel' }, 'money_in'],
+  [{ Amount: 5, Category: 'Income' }, 'money_in'],
+  [{ Amount: '+5.00' }, 'money_in'],
+  [{ Amount: 5, Category: 'Payment' }, 'repayment'],
+])('skips %j, which is not spending', async (cells, code) => {
+  expect(await previewRow(cells)).toMatchObject({ status: 'skipped', issues: [{ code }] });
+});
+
+it('does not take the payment method "Credit" for money coming in', async () => {
+  expect((await previewRow({ Amount: 5, Method: 'Credit' })).status).toBe('new');
 });
 
 it('reads "1.234" as thousands in a sheet with decimal commas', async () => {
@@ -37,6 +69,16 @@ it('reads "1.234" as thousands in a sheet with decimal commas', async () => {
 describe('category', () => {
   it('maps a parent’s word to a category', async () => {
     expect((await previewRow({ Amount: 5, Type: 'Hotels' })).record.category).toBe('travel');
+  });
+
+  it.each([
+    ['Restaurants & Bars', 'food'],
+    ['Fuel/tolls', 'travel'],
+    ['Coach fee', 'coaching'],
+    ['Hotel & meals', 'other'],
+    ['Bank fee', 'other'],
+  ])('maps the compound %j to %s', async (text, category) => {
+    expect((await previewRow({ Amount: 5, Type: text })).record.category).toBe(category);
   });
 
   it('takes the category from the header of the amount column', async () => {
@@ -67,14 +109,26 @@ describe('refund', () => {
     const { record } = await previewRow({ Amount: 5, 'Refunded?': text });
     expect(record.refundCents).toBe(refundCents);
   });
+
+  it('keeps text that is not an amount in the note', async () => {
+    expect(await previewRow({ Amount: 5, Refund: 'pending' })).toMatchObject({
+      record: { refundCents: 0, note: 'Refund: pending' },
+      issues: [{ field: 'refund', code: 'unreadable_cell' }],
+    });
+  });
 });
 
-describe('a sheet of mostly negative amounts', () => {
+describe('a sheet with negative amounts', () => {
   const lines = ['Date,Amount', '2027-01-23,-85.00', '2027-01-24,(320.10)', '2027-01-26,85.00'];
 
   it('raises a question', async () => {
     const { questions } = await previewSheet('expenses', lines);
     expect(questions).toEqual([{ id: 'negativeAmounts', example: '-85.00', answer: null }]);
+  });
+
+  it('raises it even when most amounts are positive', async () => {
+    const { questions } = await previewSheet('expenses', [...lines, '2027-01-27,9', '2027-01-28,9']);
+    expect(questions).toMatchObject([{ id: 'negativeAmounts' }]);
   });
 
   it('has its spending imported, and not its credits', async () => {
@@ -89,6 +143,7 @@ describe('a sheet of mostly negative amounts', () => {
 
 it.each([
   [{ Amount: '' }, 'amount', 'required'],
+  [{ Debit: '', Credit: '5' }, 'credit', 'amount_is_credit'],
   [{ Amount: 'about 50' }, 'amount', 'amount_not_a_number'],
   [{ Amount: '1.234' }, 'amount', 'amount_too_many_decimals'],
   [{ Amount: '(45.00)' }, 'amount', 'amount_not_positive'],
@@ -97,7 +152,7 @@ it.each([
   [{ Amount: '5', Refund: '6' }, 'refund', 'exceeds_amount'],
   [{ Amount: '5', Date: '' }, 'date', 'required'],
 ])('reports the cause for %j', async (cells, field, code) => {
-  const answers = { negativeAmounts: 'refunds' };
+  const answers = { negativeAmounts: 'refunds', dotInAmounts: 'decimals' };
   const row = await previewRow({ ...cells, Note: 'Grips' }, { answers });
   expect(row).toMatchObject({ status: 'invalid', issues: [{ field, code }] });
 });

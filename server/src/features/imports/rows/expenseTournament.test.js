@@ -18,7 +18,7 @@ const listTournamentIds = ({ records }) => records.map((record) => record.tourna
 describe('a named tournament', () => {
   const lines = ['desert open,2027-01-23,5'];
 
-  it('is the nearest namesake, whatever its division', async () => {
+  it('is the nearest of that name, whatever its division', async () => {
     const tournaments = [
       { ...DESERT_OPEN, id: 'december', startDate: '2026-12-12' },
       { ...DESERT_OPEN, division: 'G14' },

@@ -7,7 +7,7 @@ import { readDeadline } from './deadline.js';
 const WEB_URL = /^https?:\/\/\S+$/i;
 
 function readDateRange(row, rowZone, { readDates, questions }) {
-  const getTimezone = (example) => rowZone ?? questions.ask('timezone', { example });
+  const getTimezone = (example) => rowZone ?? questions.ask('dateTimezone', { example });
   const options = { sectionYear: row.section.year, getTimezone };
   // Read as one range, either cell completes the other: "4" and "January 10, 2027".
   const range = readDates(`${row.getValue('startDate')} to ${row.getValue('endDate')}`, options);
