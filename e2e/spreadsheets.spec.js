@@ -94,7 +94,11 @@ test('shows the total of the expenses before they are saved', async ({ page, acc
 
 test('saves only the rows that the parent includes', async ({ page, account }) => {
   await account.createPlayer();
-  await previewExpenseText(page, account, 'Date,Amount,Note\n2026-01-23,50,Grips\n2026-01-24,30,Balls');
+  await previewExpenseText(
+    page,
+    account,
+    'Date,Amount,Note\n2026-01-23,50,Grips\n2026-01-24,30,Balls',
+  );
 
   await page.getByRole('checkbox', { name: /Grips/ }).click();
   await clickButton(page, 'Import 1 expense');

@@ -13,9 +13,13 @@ function describeTournament(tournament, { is24Hour }) {
   return {
     title: tournament.name,
     details: [
-      joinDetails(formatDateRange(startDate, endDate), tournament.city),
-      joinDetails(STATUS_LABELS[status], tournament.isAlternate && 'Alternate', tournament.division),
-      joinDetails(tournament.venueName, tournament.address, lat !== null && 'Map pin'),
+      joinDetails([formatDateRange(startDate, endDate), tournament.city]),
+      joinDetails([
+        STATUS_LABELS[status],
+        tournament.isAlternate && 'Alternate',
+        tournament.division,
+      ]),
+      joinDetails([tournament.venueName, tournament.address, lat !== null && 'Map pin']),
       describeDeadline('entryDeadline'),
       describeDeadline('withdrawalDeadline'),
       tournament.notes,
@@ -27,9 +31,12 @@ function describeTournament(tournament, { is24Hour }) {
 function describeExpense(expense, { tournament }) {
   const { note, currency, refundCents } = expense;
   return {
-    title: joinDetails(formatMoney(expense.amountCents, currency), CATEGORY_LABELS[expense.category]),
+    title: joinDetails([
+      formatMoney(expense.amountCents, currency),
+      CATEGORY_LABELS[expense.category],
+    ]),
     details: [
-      joinDetails(formatDate(expense.date), note),
+      joinDetails([formatDate(expense.date), note]),
       tournament ? `${tournament.name}, ${formatDate(tournament.startDate)}` : 'No tournament',
       refundCents > 0 && `${formatMoney(refundCents, currency)} refunded`,
     ],
@@ -46,9 +53,13 @@ export function describeRecord(collection, record, context) {
 
 const SUMMARIZERS = {
   tournaments: ({ name, startDate, endDate, division }) =>
-    joinDetails(name, formatDateRange(startDate, endDate), division),
+    joinDetails([name, formatDateRange(startDate, endDate), division]),
   expenses: ({ amountCents, currency, category, note }) =>
-    joinDetails(formatMoney(amountCents, currency), CATEGORY_LABELS[category], note.split('\n')[0]),
+    joinDetails([
+      formatMoney(amountCents, currency),
+      CATEGORY_LABELS[category],
+      note.split('\n')[0],
+    ]),
 };
 
 /** Names the earlier row or the saved record that a row's `match` refers to, if any. */

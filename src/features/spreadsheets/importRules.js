@@ -41,7 +41,11 @@ export function findImportedSeason(
 const ROW_FILTERS = [
   { value: 'all', label: 'All', isMatch: () => true },
   { value: 'invalid', label: 'Problems', isMatch: (row) => row.status === 'invalid' },
-  { value: 'adjusted', label: 'To check', isMatch: (row) => row.status === 'new' && row.issues.length > 0 },
+  {
+    value: 'adjusted',
+    label: 'To check',
+    isMatch: (row) => row.status === 'new' && row.issues.length > 0,
+  },
   { value: 'duplicate', label: 'Duplicates', isMatch: (row) => row.status === 'duplicate' },
   { value: 'skipped', label: 'Skipped', isMatch: (row) => row.status === 'skipped' },
 ];

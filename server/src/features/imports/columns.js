@@ -50,7 +50,8 @@ const HEADERS = {
     currency: 'currency, currency code, ccy',
     refund: 'refund, refunded, refund amount',
     credit: 'credit, credit amount, money in, paid in, deposits, income',
-    direction: 'transaction type, debit/credit, credit/debit, dr/cr, cr/dr, in/out, direction, type',
+    direction:
+      'transaction type, debit/credit, credit/debit, dr/cr, cr/dr, in/out, direction, type',
     tournamentStart: 'tournament start',
     tournamentDivision: 'tournament division',
     player: PLAYER_HEADERS,
@@ -106,7 +107,9 @@ function isRunningTotal(rows, totalIndex, index) {
 export function matchTableColumns(collection, { headers, rows }) {
   const columnIndexes = matchColumns(collection, headers);
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const amount = headers.findIndex((_, index) => isRunningTotal(topRows, columnIndexes.amount, index));
+  const amount = headers.findIndex((_, index) =>
+    isRunningTotal(topRows, columnIndexes.amount, index),
+  );
   const isUnused = amount >= 0 && !Object.values(columnIndexes).includes(amount);
   return isUnused ? { ...columnIndexes, amount } : columnIndexes;
 }

@@ -43,7 +43,10 @@ function findHeaderRow(rows) {
   const cellCounts = datedRows.map(countFilledCells).sort((first, second) => first - second);
   const medianCount = cellCounts[Math.floor(cellCounts.length / 2)];
   const firstDataRow = datedRows.find((row) => countFilledCells(row) >= medianCount);
-  const row = findBest(topRows.slice(0, Math.max(0, topRows.indexOf(firstDataRow))), countFilledCells);
+  const row = findBest(
+    topRows.slice(0, Math.max(0, topRows.indexOf(firstDataRow))),
+    countFilledCells,
+  );
   return candidates.includes(row) && countFilledCells(row) >= MIN_HEADER_CELL_COUNT ? row : null;
 }
 

@@ -68,7 +68,8 @@ export function PlayerFormScreen({ navigation, route }) {
     recordId: playerId,
     rejectedWriteKey,
     resolver: yupResolver(buildPlayerSchema(today)),
-    toValues: (player) => toPlayerValues(player ?? { name: initialName }, chooseColorIndex(players)),
+    toValues: (player) =>
+      toPlayerValues(player ?? { name: initialName }, chooseColorIndex(players)),
     toFields: toPlayerFields,
     toPatch: toPlayerPatch,
     buildCreateFields: () => ({

@@ -21,7 +21,10 @@ function RowStatus({ row, collection }) {
   const { record, status, match } = row;
   const player = useSelector((state) => selectRecord(state, 'players', record?.playerId));
   const savedRecord = useSelector((state) => selectRecord(state, collection, match?.recordId));
-  const messages = [...row.issues.map(describeIssue), describeMatch(collection, match, savedRecord)];
+  const messages = [
+    ...row.issues.map(describeIssue),
+    describeMatch(collection, match, savedRecord),
+  ];
   return (
     <>
       {messages.filter(Boolean).map((message) => (
@@ -45,7 +48,9 @@ function RowStatus({ row, collection }) {
 
 function RecordRow({ row: { record }, collection, children, ...checkProps }) {
   const { is24Hour } = useTimeFormat();
-  const tournament = useSelector((state) => selectRecord(state, 'tournaments', record.tournamentId));
+  const tournament = useSelector((state) =>
+    selectRecord(state, 'tournaments', record.tournamentId),
+  );
   const { title, details } = describeRecord(collection, record, { tournament, is24Hour });
   return (
     <CheckRow title={title} subtitle={details.join('\n')} style={styles.row} {...checkProps}>

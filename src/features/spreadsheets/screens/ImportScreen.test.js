@@ -38,7 +38,11 @@ function buildPreview(overrides) {
 
 async function renderImport(options) {
   const params = { collection: 'expenses' };
-  const app = await renderScreen('Import', { params, records: { players: [player], expenses: [savedExpense] }, ...options });
+  const app = await renderScreen('Import', {
+    params,
+    records: { players: [player], expenses: [savedExpense] },
+    ...options,
+  });
   const press = async (name, role = 'button') =>
     app.user.press(await screen.findByRole(role, { name }));
   const listRequests = (url) => app.api.requests.filter((request) => request.url === url);

@@ -48,5 +48,7 @@ export function splitTimeText(text) {
   }
   const zoneText = spacedText.slice(match.index + match[0].length).replace(/[()]/g, '');
   const zone = parseZone(zoneText.trim());
-  return zone && { dateText: spacedText.slice(0, match.index).replace(PREPOSITION, ''), time, ...zone };
+  return (
+    zone && { dateText: spacedText.slice(0, match.index).replace(PREPOSITION, ''), time, ...zone }
+  );
 }

@@ -12,7 +12,8 @@ function listWords(expense) {
   return wordsByExpense.get(expense);
 }
 
-const hasWordsOf = (expense, other) => listWords(other).every((word) => listWords(expense).includes(word));
+const hasWordsOf = (expense, other) =>
+  listWords(other).every((word) => listWords(expense).includes(word));
 const hasSameNote = (record, saved) => hasWordsOf(record, saved) && hasWordsOf(saved, record);
 const hasSimilarNote = (record, saved) => hasWordsOf(record, saved) || hasWordsOf(saved, record);
 const hasSameCategory = (record, saved) => record.category === saved.category;

@@ -47,7 +47,9 @@ function readCurrency(row, amountLabel, { family, questions }) {
 function parseRefund(row, amount, context) {
   const text = row.getValue('refund');
   const word = /\d/.test(text) ? undefined : findBooleanWord(text);
-  return word ? { yes: amount.cents, no: 0 }[word] : context.readRefund(row.getCell('refund')).cents;
+  return word
+    ? { yes: amount.cents, no: 0 }[word]
+    : context.readRefund(row.getCell('refund')).cents;
 }
 
 function readAmounts(row, context) {
@@ -83,7 +85,9 @@ function findSkipReason(row) {
   const isMoneyIn =
     row.getValue('amount').startsWith('+') ||
     findNonSpendingKind(row.getValue('direction')) === 'money_in';
-  return isMoneyIn ? 'money_in' : findNonSpendingKind(row.getValue('category') || row.getLine('note'));
+  return isMoneyIn
+    ? 'money_in'
+    : findNonSpendingKind(row.getValue('category') || row.getLine('note'));
 }
 
 /** @param {import('./rowReader.js').RowReader} row */

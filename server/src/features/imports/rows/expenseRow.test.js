@@ -127,7 +127,11 @@ describe('a sheet with negative amounts', () => {
   });
 
   it('raises it even when most amounts are positive', async () => {
-    const { questions } = await previewSheet('expenses', [...lines, '2027-01-27,9', '2027-01-28,9']);
+    const { questions } = await previewSheet('expenses', [
+      ...lines,
+      '2027-01-27,9',
+      '2027-01-28,9',
+    ]);
     expect(questions).toMatchObject([{ id: 'negativeAmounts' }]);
   });
 

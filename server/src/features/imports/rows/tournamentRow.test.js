@@ -39,7 +39,9 @@ describe('dates', () => {
   });
 
   it('asks for the zone of a UTC timestamp when the row has none', async () => {
-    expect((await previewRow({ End: '2027-01-26T07:59:00Z' })).questionIds).toEqual(['dateTimezone']);
+    expect((await previewRow({ End: '2027-01-26T07:59:00Z' })).questionIds).toEqual([
+      'dateTimezone',
+    ]);
   });
 });
 

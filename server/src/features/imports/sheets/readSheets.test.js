@@ -176,7 +176,10 @@ describe('XLSX', () => {
   it('reads a workbook without styles', async () => {
     const workbook = await createEditedWorkbook((entries) => {
       delete entries['xl/styles.xml'];
-      entries['[Content_Types].xml'] = entries['[Content_Types].xml'].replace(/<[^<]*styles[^>]*>/, '');
+      entries['[Content_Types].xml'] = entries['[Content_Types].xml'].replace(
+        /<[^<]*styles[^>]*>/,
+        '',
+      );
     });
     expect((await previewExpenses(workbook)).records).toMatchObject(EXPECTED_RECORDS);
   });
@@ -205,7 +208,9 @@ describe('XLSX', () => {
   });
 
   it('reports a stray value in the last row as one problem row', async () => {
-    const workbook = await createWorkbookWithRows('<row r="1048576"><c r="A1048576"><v>1</v></c></row>');
+    const workbook = await createWorkbookWithRows(
+      '<row r="1048576"><c r="A1048576"><v>1</v></c></row>',
+    );
     const { rows } = await previewExpenses(workbook);
     expect(rows.slice(2)).toMatchObject([{ rowNumber: 1048576, status: 'invalid' }]);
   });
