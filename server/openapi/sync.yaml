@@ -10,7 +10,7 @@ paths:
           schema: { type: string, maxLength: 500 }
       responses:
         '200':
-          description: What changed since the cursor, read from one snapshot.
+          description: One page of what changed since the cursor.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Pull' }
@@ -25,6 +25,11 @@ components:
       properties:
         cursor: { type: string }
         isReset: { type: boolean, description: The changes replace all cached records. }
+        hasMore:
+          type: boolean
+          description: >-
+            True when the client must pull again with this cursor. The pages up to the first one
+            without it, applied in order, give the family's state at one instant.
         account: { $ref: './account.yaml#/components/schemas/Account' }
         changes: { $ref: '#/components/schemas/Changes' }
         deletions:

@@ -13,6 +13,14 @@ export function createApiClient(url, token) {
     return body;
   }
 
+  const pull = (cursor) => getBody(send('get', '/v1/sync').query({ cursor }), 200);
+
+  /** Resolves with every page from `cursor` on. */
+  async function pullPages(cursor) {
+    const page = await pull(cursor);
+    return page.hasMore ? [page, ...(await pullPages(page.cursor))] : [page];
+  }
+
   return {
     get: (path) => send('get', path),
     post: (path, body) => send('post', path, body),
@@ -20,6 +28,7 @@ export function createApiClient(url, token) {
     patch: (path, body) => send('patch', path, body),
     delete: (path) => send('delete', path),
     create: (path, body) => getBody(send('post', path, body), 201),
-    pull: (cursor) => getBody(send('get', '/v1/sync').query({ cursor }), 200),
+    pull,
+    pullPages,
   };
 }

@@ -1,18 +1,10 @@
 import { Router } from 'express';
-import { assertPermission, getReadPermission } from '../access/policy.js';
 import { createWriteHandler } from '../sync/familyWrite.js';
-import { readSnapshot } from '../sync/snapshot.js';
-import { listRecords } from '../sync/listRecords.js';
+import { createListHandler } from './listHandler.js';
 import { createRecord, deleteRecord, updateRecord } from './recordService.js';
 
 function addRoutes(router, dependencies, resource) {
-  router.get(resource.path, async (req, res) => {
-    const records = await readSnapshot(dependencies, req.auth, (trx, reader) => {
-      assertPermission(reader, getReadPermission(resource));
-      return listRecords(trx, resource, { familyId: reader.family.id, access: reader.access });
-    });
-    res.json(records);
-  });
+  router.get(resource.path, createListHandler(dependencies, resource));
 
   router.post(
     resource.path,

@@ -3,6 +3,7 @@ import { runStatement } from '../database/preparedStatement.js';
 import { Problem } from '../problem.js';
 import { assertPermission, getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from './familyFields.js';
+import { runWriteTransaction } from './familyTransactions.js';
 
 /** @import { Permission, Reader, Write } from './types.js' */
 
@@ -43,7 +44,7 @@ async function incrementRevision(trx, familyId) {
  * @param {(write: Write) => Promise<unknown>} applyWrite
  */
 export function writeFamily({ db, clock }, familyId, applyWrite) {
-  return db.transaction(async (trx) => {
+  return runWriteTransaction(db, [familyId], async (trx) => {
     const family = await incrementRevision(trx, familyId);
     return family && applyWrite({ trx, family, now: clock.now() });
   });
@@ -84,7 +85,8 @@ export async function writeAsUser({ db, clock }, auth, options, applyWrite) {
   }
 
   try {
-    return { isRepeat: false, result: await db.transaction(runTransaction) };
+    const result = await runWriteTransaction(db, [auth.family.id], runTransaction);
+    return { isRepeat: false, result };
   } catch (error) {
     if (error instanceof RepeatedWriteError) {
       return { isRepeat: true };

@@ -1,9 +1,19 @@
 import { Problem } from '../problem.js';
 import { getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from './familyFields.js';
+import { runReadTransaction } from './familyTransactions.js';
 
-/** Runs `read(trx, reader, now)` on one snapshot, in which the user's access is resolved again. */
-export function readSnapshot({ db, clock }, { userId, epoch }, read) {
+/** @import { Reader } from './types.js' */
+
+/**
+ * Runs `read` on one snapshot, in which the user's access is resolved again.
+ *
+ * @param {Reader} auth
+ * @param {(trx: import('knex').Knex.Transaction, reader: Reader, now: Date) => Promise<unknown>} read
+ */
+export function readSnapshot({ db, clock }, auth, read) {
+  const { userId, epoch } = auth;
+
   async function runTransaction(trx) {
     const row = await trx('memberships')
       .join('families', 'families.id', 'memberships.familyId')
@@ -18,5 +28,5 @@ export function readSnapshot({ db, clock }, { userId, epoch }, read) {
     return read(trx, { userId, epoch, role, access, family }, now);
   }
 
-  return db.transaction(runTransaction, { isolationLevel: 'repeatable read', readOnly: true });
+  return runReadTransaction(db, auth.family.id, runTransaction);
 }

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { pullChanges } from './syncService.js';
 
-/** @param {{ resources: object[], getAccount: Function }} sources What a pull reads. */
+/** @param {import('./syncService.js').PullSources} sources */
 export function createSyncRouter(dependencies, sources) {
   return Router().get('/v1/sync', async (req, res) => {
     res.json(await pullChanges(dependencies, sources, req.auth, req.query.cursor));

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vites
 import { DEFAULT_SIGN_IN_LIMITS } from '../../src/features/auth/signInLimits.js';
 import { DAILY_INVITE_LIMITS } from '../../src/features/invites/inviteLimits.js';
 import { createApiClient } from '../apiClient.js';
+import { buildPlayer } from '../builders.js';
 import { generateEmail, startDeployment } from '../deployment.js';
 import { IS_SOAK } from '../soak.js';
 import { createTestDatabase } from '../testDatabase.js';
@@ -132,6 +133,14 @@ it('starts one session when the right code is sent to both processes', async () 
   }));
 
   expect(bodies.filter(({ token }) => token)).toHaveLength(1);
+});
+
+it('holds a record limit against writes to both processes', async () => {
+  const { token } = await deployment.signIn();
+
+  const bodies = await sendFlood(12, '/v1/players', () => ({ body: buildPlayer(), token }));
+
+  expect(countCode(bodies, 'limit_exceeded')).toBe(EXCESS_COUNT);
 });
 
 describe('invite mail', () => {

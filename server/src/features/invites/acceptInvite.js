@@ -2,6 +2,7 @@ import { parseInviteCode } from '../../domain/invites.js';
 import { Problem } from '../../problem.js';
 import { isSubscriptionActive } from '../../access/policy.js';
 import { getUser } from '../account/accountQueries.js';
+import { runWriteTransaction } from '../../sync/familyTransactions.js';
 import { markAccountChanged, writeAsUser, writeFamily } from '../../sync/familyWrite.js';
 import {
   findInviteByCode,
@@ -75,9 +76,10 @@ async function moveUser(write, code) {
 export async function acceptInvite(dependencies, auth, text) {
   const code = parseInviteCode(text);
   const { familyId } = await getInvite(dependencies.db, code);
-  const deletedInvites = await dependencies.db.transaction(async (trx) => {
+  const familyIds = [auth.family.id, familyId];
+  const deletedInvites = await runWriteTransaction(dependencies.db, familyIds, async (trx) => {
     // Locking in id order keeps two owners who accept each other's invites from deadlocking.
-    await trx('families').whereIn('id', [auth.family.id, familyId]).orderBy('id').forUpdate();
+    await trx('families').whereIn('id', familyIds).orderBy('id').forUpdate();
     const transactionDependencies = { ...dependencies, db: trx };
     const { result } = await writeAsUser(
       transactionDependencies,

@@ -1,20 +1,18 @@
+import { runWriteTransaction } from '../../sync/familyTransactions.js';
+
 /**
  * Makes the next pull of each invited user include `receivedInvites`. It runs after the invite's
  * own write: two owners who invite each other would deadlock on the two families' locks.
  */
 export async function refreshInvitees({ db }, invites) {
   const emails = invites.map(({ email }) => email);
-  await db.transaction(async (trx) => {
-    const inviteeFamilyIds = trx('memberships')
-      .join('users', 'users.id', 'memberships.userId')
-      .whereIn('email', emails)
-      .select('familyId');
+  const familyIds = await db('memberships')
+    .join('users', 'users.id', 'memberships.userId')
+    .whereIn('email', emails)
+    .pluck('family_id');
+  await runWriteTransaction(db, familyIds, async (trx) => {
     // Locking in id order, as `acceptInvite` does, prevents a deadlock between the two.
-    const familyIds = await trx('families')
-      .whereIn('id', inviteeFamilyIds)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .pluck('id');
+    await trx('families').whereIn('id', familyIds).orderBy('id').forNoKeyUpdate().select('id');
     const nextRevision = trx.raw('revision + 1');
     await trx('families')
       .whereIn('id', familyIds)
