@@ -1,5 +1,6 @@
 import { isConnectionError, reportUnlessApiError } from '../api/ApiError';
 import { changesPulled } from './cacheReducer';
+import { createPullDownloader } from './createPullDownloader';
 import { createSerialRunner } from './createSerialRunner';
 import { createWriteSender } from './createWriteSender';
 import { syncDelayed, syncFinished } from './syncSlice';
@@ -17,6 +18,7 @@ const getDelay = (failureCount) =>
 export function createSynchronizer({ store, api, queue, flushCache, isForeground, reportError }) {
   const runSerially = createSerialRunner();
   const sender = createWriteSender({ store, api, queue });
+  const downloadPull = createPullDownloader(api);
   let nextCycle = null;
   let timer = null;
   let failureCount = 0;
@@ -24,7 +26,7 @@ export function createSynchronizer({ store, api, queue, flushCache, isForeground
 
   async function pull() {
     const { cursor } = store.getState().cache;
-    const { data } = await api.get('/v1/sync', { params: { cursor } });
+    const data = await downloadPull(cursor);
     if (!isStopped && (data.cursor !== cursor || data.account)) {
       store.dispatch(changesPulled(data));
     }

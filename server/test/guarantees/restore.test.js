@@ -38,8 +38,9 @@ const resetAfterRestore = (databaseUrl) =>
     env: { ...process.env, DATABASE_URL: databaseUrl },
   });
 
-function indexPull({ account, changes }) {
-  const records = Object.values(changes).flat();
+function indexPull(pages) {
+  const [{ account }] = pages;
+  const records = pages.flatMap(({ changes }) => Object.values(changes).flat());
   return { account, records: Object.fromEntries(records.map((record) => [record.id, record])) };
 }
 
@@ -66,11 +67,11 @@ describe.runIf(await hasPostgresProgram('pg_dump'))('a restored database', () =>
     owner = await original.signIn(OWNER);
     const member = await original.signIn(MEMBER);
     await copyRecord(original, owner.familyId, 'expenses', EXTRA_EXPENSE_COUNT);
-    pullsAtBackup = { owner: await owner.pull(), member: await member.pull() };
+    pullsAtBackup = { owner: await owner.pullPages(), member: await member.pullPages() };
     await backUp(original.databaseUrl, dumpPath);
 
     await createExpenses(owner, LOST_WRITE_COUNT);
-    ({ cursor: cursorAfterBackup } = await owner.pull());
+    ({ cursor: cursorAfterBackup } = (await owner.pullPages()).at(-1));
 
     const databaseUrl = await createEmptyDatabase();
     await restore(databaseUrl, dumpPath);
@@ -89,7 +90,7 @@ describe.runIf(await hasPostgresProgram('pg_dump'))('a restored database', () =>
   ])('serves the %s the data of the backup', async (role, login) => {
     const user = await restored.signIn(login);
 
-    expect(indexPull(await user.pull())).toEqual(indexPull(pullsAtBackup[role]));
+    expect(indexPull(await user.pullPages())).toEqual(indexPull(pullsAtBackup[role]));
   });
 
   it('rejects the sessions that the backup holds', async () => {
@@ -107,8 +108,9 @@ describe.runIf(await hasPostgresProgram('pg_dump'))('a restored database', () =>
 
   it('syncs new changes and deletions incrementally', async () => {
     const user = await restored.signIn(OWNER);
-    const { cursor, changes } = await user.pull();
-    const [updated, deleted] = changes.expenses;
+    const pages = await user.pullPages();
+    const { cursor } = pages.at(-1);
+    const [updated, deleted] = pages[0].changes.expenses;
 
     await user.patch(`/v1/expenses/${updated.id}`, { note: 'Parking' }).expect(200);
     await user.delete(`/v1/expenses/${deleted.id}`).expect(204);
