@@ -44,6 +44,8 @@ paths:
     $ref: './openapi/calendarFeeds.yaml#/paths/~1calendars~1{secret}~1changeover.ics'
   /invites/{code}:
     $ref: './openapi/pages.yaml#/paths/~1invites~1{code}'
+  /unsubscribe/{id}/{signature}:
+    $ref: './openapi/pages.yaml#/paths/~1unsubscribe~1{id}~1{signature}'
   /terms:
     $ref: './openapi/pages.yaml#/paths/~1terms'
   /privacy:

@@ -8,10 +8,11 @@ export async function startMailInbox({ port = 0, ...smtpOptions } = {}) {
   const messages = [];
 
   async function storeMessage(stream, { envelope }) {
-    const { subject, text, html } = await simpleParser(stream);
+    const { subject, text, html, headers } = await simpleParser(stream);
+    const content = { subject, text, html: html || '', listHeaders: headers.get('list') };
     const receivedAt = new Date().toISOString();
     for (const { address } of envelope.rcptTo) {
-      messages.push({ id: randomUUID(), to: address, subject, text, html: html || '', receivedAt });
+      messages.push({ id: randomUUID(), to: address, ...content, receivedAt });
     }
   }
 

@@ -27,7 +27,7 @@ paths:
   /calendars/{secret}/changeover.ics:
     get:
       operationId: getCalendarFeed
-      description: The secret is the only credential. An unknown or revoked one is a 404.
+      description: The secret is the only credential. An unknown or revoked one is a 404, and more than 120 downloads in an hour are a 429.
       security: []
       parameters:
         - name: secret
@@ -40,6 +40,8 @@ paths:
           content:
             text/calendar:
               schema: { type: string }
+        '304':
+          description: If-None-Match holds the current ETag.
         default: { $ref: './common.yaml#/components/responses/Problem' }
 components:
   responses:

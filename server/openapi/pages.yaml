@@ -11,6 +11,29 @@ paths:
         '404': { $ref: '#/components/responses/Page' }
         '410': { $ref: '#/components/responses/Page' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
+  /unsubscribe/{id}/{signature}:
+    get:
+      operationId: getUnsubscribePage
+      description: Asks before turning off the reminder e-mails of the user with this id.
+      security: []
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+        - { name: signature, in: path, required: true, schema: { type: string } }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        '404': { $ref: '#/components/responses/Page' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+    post:
+      operationId: unsubscribeUser
+      description: Turns off notifyByEmail (RFC 8058). The body is ignored.
+      security: []
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+        - { name: signature, in: path, required: true, schema: { type: string } }
+      responses:
+        '200': { $ref: '#/components/responses/Page' }
+        '404': { $ref: '#/components/responses/Page' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
   /terms:
     get:
       operationId: getTermsPage

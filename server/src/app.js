@@ -16,6 +16,7 @@ import { createMemberRouter } from './features/members/memberRoutes.js';
 import { createPageRouter } from './features/pages/pageRoutes.js';
 import { createRecordRouter } from './records/recordRoutes.js';
 import { RESOURCES } from './features/resources.js';
+import { createUnsubscribeRouter } from './features/reminders/unsubscribeRoutes.js';
 import { createSubscriptionRouter } from './features/subscription/subscriptionRoutes.js';
 import { createSyncRouter } from './sync/syncRoutes.js';
 import { createRequestLogger } from './logger.js';
@@ -46,6 +47,7 @@ export function createApp(dependencies) {
   app.use(createSubscriptionRouter(dependencies));
   app.use(createCalendarFeedRouter(dependencies));
   app.use(createPageRouter());
+  app.use(createUnsubscribeRouter(dependencies));
   app.use(createMealRouter(dependencies));
   app.use(createImportRouter(dependencies));
   app.use(createExportRouter(dependencies));

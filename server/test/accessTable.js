@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { issueCode } from '../src/features/auth/signInCodes.js';
+import { buildUnsubscribeUrl } from '../src/features/reminders/unsubscribe.js';
 import { buildPlayer, buildTournament } from './builders.js';
 import { buildChatMessage, buildRecords } from './populateFamily.js';
 
@@ -59,12 +60,19 @@ function buildImportFields(playerId, previewHash) {
   return { options, text: 'Date,Amount\n2027-01-02,50' };
 }
 
+function buildUnsubscribeRequest({ owner }, { dependencies }) {
+  const signature = buildUnsubscribeUrl(dependencies.config, owner.userId).split('/').at(-1);
+  return { params: { id: owner.userId, signature } };
+}
+
 /** One row per operationId in openapi.yaml. */
 export const ACCESS_TABLE = {
   getHealth: defineRow(PUBLIC),
   getTermsPage: defineRow(PUBLIC),
   getPrivacyPage: defineRow(PUBLIC),
   getInvitePage: defineRow(PUBLIC, ({ invite }) => ({ params: { code: invite.code } })),
+  getUnsubscribePage: defineRow(PUBLIC, buildUnsubscribeRequest),
+  unsubscribeUser: { ...defineRow(PUBLIC, buildUnsubscribeRequest), isSecretUrl: true },
   sendSignInCode: defineRow(PUBLIC, () => ({ body: { email: generateEmail() } })),
   createSession: defineRow(PUBLIC, async (_family, server) => {
     const email = generateEmail();

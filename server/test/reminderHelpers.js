@@ -13,6 +13,7 @@ export function createReminderHelpers(server) {
   const pushInbox = createPushInbox({ info() {} });
   const getChannels = (overrides) =>
     createChannels({
+      config: server.dependencies.config,
       reminderMailer: server.dependencies.mailer,
       pushSender: pushInbox,
       ...overrides,
@@ -72,6 +73,9 @@ export function createReminderHelpers(server) {
     }
   }
 
+  const sendBatch = (overrides) =>
+    sendDeliveryBatch(server.dependencies, getChannels(overrides)[0]);
+
   async function deliverAfter(hours) {
     server.clock.advance(hours * HOUR_MS);
     await deliver();
@@ -91,5 +95,6 @@ export function createReminderHelpers(server) {
     listPushes: (token) => pushInbox.list(token).map(({ notification }) => notification),
     listReminders: async (user) => (await user.get('/v1/reminders')).body,
     registerPushToken,
+    sendBatch,
   };
 }

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+import { isRecipientRejected, REQUEST_MAIL_TIMEOUT_MS } from '../../adapters/mailer.js';
 import { isEmailAddress, normalizeEmail } from '../../domain/email.js';
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { createValidationProblem, Problem } from '../../problem.js';
@@ -25,8 +27,7 @@ export function parseEmail(text) {
 }
 
 function toMailProblem(error) {
-  const isRecipientRejected = error.command === 'RCPT TO' && error.responseCode >= 500;
-  return isRecipientRejected
+  return isRecipientRejected(error)
     ? createEmailProblem('email was rejected by the mail server')
     : new Problem(503, 'mail_unavailable', 'The mail server is unavailable', { cause: error });
 }
@@ -38,7 +39,7 @@ export async function signInUser(trx, { email, timezone, currency }, now) {
 }
 
 export function createSignInService(dependencies) {
-  const { db, clock, mailer } = dependencies;
+  const { db, clock, logger, mailer } = dependencies;
   const requestLimiter = createSignInLimiter(dependencies, 'codeRequests');
   const attemptLimiter = createSignInLimiter(dependencies, 'failedAttempts');
 
@@ -46,8 +47,16 @@ export function createSignInService(dependencies) {
     const email = parseEmail(input.email);
     await requestLimiter.consume({ email, ip });
     const code = await issueCode(dependencies, email);
+    const sending = mailer.send(buildSignInMail(email, code));
+    // A slow relay finishes after the response: cancelling the mail would let nobody sign in.
+    function continueInBackground() {
+      sending.catch((error) => logger.warn({ err: error }, 'Sign-in mail was not sent'));
+    }
     try {
-      await mailer.send(buildSignInMail(email, code));
+      await pTimeout(sending, {
+        milliseconds: REQUEST_MAIL_TIMEOUT_MS,
+        fallback: continueInBackground,
+      });
     } catch (error) {
       throw toMailProblem(error);
     }

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { REQUEST_MAIL_TIMEOUT_MS } from '../../adapters/mailer.js';
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -80,7 +81,7 @@ export function createInviteService(dependencies) {
   async function sendMail(invite, owner) {
     try {
       await limiter.consumeMail(owner.email, invite.email);
-      await mailer.send(buildInviteMail(invite, owner));
+      await mailer.send(buildInviteMail(invite, owner), { timeoutMs: REQUEST_MAIL_TIMEOUT_MS });
       return true;
     } catch (error) {
       logger.warn({ err: error }, 'Invite mail was not sent');

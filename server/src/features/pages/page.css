@@ -63,6 +63,12 @@ footer {
   text-align: center;
 }
 
+button {
+  width: 100%;
+  border: 0;
+  font: inherit;
+}
+
 .button {
   border-radius: 28px;
   background: var(--accent);

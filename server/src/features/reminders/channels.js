@@ -1,11 +1,16 @@
+import pTimeout from 'p-timeout';
+import { isRecipientRejected } from '../../adapters/mailer.js';
 import { composeReminderMail } from './reminderMail.js';
+import { buildUnsubscribeUrl } from './unsubscribe.js';
+
+const PUSH_TIMEOUT_MS = 20_000;
 
 /**
  * @typedef {object} Channel
  * @property {'email' | 'push'} name
  * @property {(delivery: object) => boolean} isEnabled
- * @property {(delivery: object, message: {summary: string, notification: object}) => Promise<void>} send
- * @property {(error: Error) => boolean} isPermanentFailure
+ * @property {(delivery: object, message: {summary: string, notification: object}) => Promise<unknown>} send
+ * @property {(error: Error) => import('./retryDelay.js').FailureType} classifyFailure
  */
 
 /**
@@ -14,26 +19,40 @@ import { composeReminderMail } from './reminderMail.js';
  *   whose `code` is `invalid_token` when a retry cannot succeed.
  */
 
-const createEmailChannel = (mailer) => ({
+function classifyMailFailure(error) {
+  if (isRecipientRejected(error)) {
+    return 'permanent';
+  }
+  // After a timeout the relay may have the message, so a frequent retry could flood the recipient.
+  const isTimeout = error.name === 'AbortError';
+  return isTimeout || ['RCPT TO', 'DATA'].includes(error.command) ? 'message' : 'outage';
+}
+
+const createEmailChannel = (mailer, config) => ({
   name: 'email',
   isEnabled: ({ user }) => user.notifyByEmail,
-  send: ({ user }, message) => mailer.send({ to: user.email, ...composeReminderMail(message) }),
-  // A 5xx reply to any other command is about this server's login or sender, not the recipient.
-  isPermanentFailure: (error) => error.command === 'RCPT TO' && error.responseCode >= 500,
+  send: ({ user }, message) =>
+    mailer.send({
+      to: user.email,
+      ...composeReminderMail(message, buildUnsubscribeUrl(config, user.id)),
+    }),
+  classifyFailure: classifyMailFailure,
 });
 
 const createPushChannel = (pushSender) => ({
   name: 'push',
   isEnabled: ({ user, pushToken }) => user.notifyByPush && pushToken !== null,
-  send: ({ pushToken }, { notification }) => pushSender.send(pushToken, notification),
-  isPermanentFailure: (error) => error.code === 'invalid_token',
+  // A push that outlasts its timeout can repeat. The phone shows each notification ID once.
+  send: ({ pushToken }, { notification }) =>
+    pTimeout(pushSender.send(pushToken, notification), { milliseconds: PUSH_TIMEOUT_MS }),
+  classifyFailure: (error) => (error.code === 'invalid_token' ? 'permanent' : 'outage'),
 });
 
 /**
- * @param {{reminderMailer: object, pushSender: PushSender | null}} dependencies
+ * @param {{config: object, reminderMailer: object, pushSender: PushSender | null}} dependencies
  * @returns {Channel[]}
  */
-export function createChannels({ reminderMailer, pushSender }) {
-  const emailChannel = createEmailChannel(reminderMailer);
+export function createChannels({ config, reminderMailer, pushSender }) {
+  const emailChannel = createEmailChannel(reminderMailer, config);
   return pushSender ? [emailChannel, createPushChannel(pushSender)] : [emailChannel];
 }

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createReminderHelpers } from '../../../test/reminderHelpers.js';
 import { useTestServer } from '../../../test/useTestServer.js';
-import { LEASE_MS, RETRY_DELAY_MS } from './delivery.js';
+import { LEASE_MS } from './delivery.js';
 import { claimDeliveries } from './deliveryQueries.js';
+import { FIRST_RETRY_DELAY_MS } from './retryDelay.js';
 
 const server = useTestServer();
 const helpers = createReminderHelpers(server);
@@ -205,7 +206,7 @@ describe('failures', () => {
     const { owner } = await arrangeDueReminder();
     await deliver({ reminderMailer: createFailingMailer(errorFields) });
 
-    server.clock.advance(RETRY_DELAY_MS);
+    server.clock.advance(FIRST_RETRY_DELAY_MS);
     await deliver();
 
     expect(listMail(owner)).toHaveLength(expectedCount);

@@ -1,3 +1,29 @@
+// A delivery's turn is its position among its own family's, and the lowest turn is claimed first.
+// A family's first delivery is therefore sent before another family's second.
+const INSERT_DELIVERIES = `
+  with backlogs as materialized (
+    select family_id, channel, count(*) as delivery_count
+    from reminder_deliveries join memberships using (user_id)
+    where family_id = any(:familyIds)
+    group by family_id, channel
+  )
+  insert into reminder_deliveries (reminder_id, user_id, channel, push_token, available_at, turn)
+  select
+    reminders.id, memberships.user_id, channel, target.push_token, :now,
+    coalesce(backlogs.delivery_count, 0) + row_number() over (
+      partition by family_id, channel order by reminders.deadline_at, reminders.fire_at
+    )
+  from reminders
+  join memberships using (family_id)
+  cross join lateral (
+    select 'email' as channel, null as push_token where reminders.id = any(:mailedReminderIds)
+    union
+    select 'push', push_token from sessions
+    where user_id = memberships.user_id and push_token is not null
+  ) as target
+  left join backlogs using (family_id, channel)
+  where reminders.id = any(:reminderIds) and channel = any(:channelNames)`;
+
 // One statement leases the rows and reads everything that decides whether they are still sent.
 const CLAIM_DELIVERIES = `
   with claimed as (
@@ -5,7 +31,7 @@ const CLAIM_DELIVERIES = `
     where id = any(array(
       select id from reminder_deliveries
       where channel = :channelName and available_at <= :now
-      order by available_at
+      order by turn, id
       limit :batchSize
       for update skip locked
     ))
@@ -13,6 +39,7 @@ const CLAIM_DELIVERIES = `
   )
   select
     claimed.id,
+    claimed.failure_count as "failureCount",
     (
       select max(push_token) from sessions
       where user_id = claimed.user_id and push_token = claimed.push_token and expires_at > :now
@@ -27,7 +54,7 @@ const CLAIM_DELIVERIES = `
     ) as reminder,
     (
       select json_build_object(
-        'email', email, 'notifyByEmail', notify_by_email, 'notifyByPush', notify_by_push,
+        'id', id, 'email', email, 'notifyByEmail', notify_by_email, 'notifyByPush', notify_by_push,
         'remindEntry', remind_entry, 'remindWithdrawal', remind_withdrawal,
         'remindCancellation', remind_cancellation, 'remindCustom', remind_custom,
         'remindFinal', remind_final
@@ -55,6 +82,18 @@ const CLAIM_DELIVERIES = `
   join reminders on reminders.id = claimed.reminder_id`;
 
 /**
+ * Queues a delivery for each reminder, member and channel.
+ *
+ * @param {object} batch
+ * @param {string[]} batch.familyIds
+ * @param {string[]} batch.reminderIds
+ * @param {string[]} batch.mailedReminderIds Those of `reminderIds` that also go by e-mail.
+ * @param {string[]} batch.channelNames
+ * @param {Date} batch.now
+ */
+export const insertDeliveries = (trx, batch) => trx.raw(INSERT_DELIVERIES, batch);
+
+/**
  * `role` is null when the recipient has left the family, `pushToken` when its session has ended.
  *
  * @param {{channelName: string, batchSize: number, now: Date, leaseEnd: Date}} claim
@@ -66,5 +105,5 @@ export async function claimDeliveries(db, claim) {
 
 export const deleteDelivery = (db, id) => db('reminderDeliveries').where({ id }).delete();
 
-export const postponeDelivery = (db, id, availableAt) =>
-  db('reminderDeliveries').where({ id }).update({ availableAt });
+export const updateDelivery = (db, id, fields) =>
+  db('reminderDeliveries').where({ id }).update(fields);

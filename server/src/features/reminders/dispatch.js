@@ -1,25 +1,28 @@
 import { isFinalRedundant } from '../../domain/reminders.js';
+import { insertDeliveries } from './deliveryQueries.js';
+import { consumeMailQuota } from './mailQuota.js';
 
 const BATCH_SIZE = 1000;
 
 const selectDueReminders = (trx, now) =>
-  trx('reminders')
-    .where('reminders.status', 'scheduled')
-    .where('reminders.fireAt', '<=', now)
-    .orderBy('reminders.fireAt')
-    .limit(BATCH_SIZE);
+  trx('reminders').where('status', 'scheduled').where('fireAt', '<=', now);
 
 /**
  * Begins a write of many families at once: `writeFamily` would cost a transaction for each.
  * A family that is being written is skipped until the next poll.
  */
 async function lockDueFamilies(trx, now) {
+  const dueFamilyIds = selectDueReminders(trx, now)
+    .select('familyId')
+    .groupBy('familyId')
+    .orderByRaw('min(fire_at)')
+    .limit(BATCH_SIZE);
   const families = await trx('families')
     .withMaterialized(
       'locked',
       trx('families')
         .select('id')
-        .whereIn('id', selectDueReminders(trx, now).select('familyId'))
+        .whereIn('id', dueFamilyIds)
         .forNoKeyUpdate()
         .skipLocked(),
     )
@@ -29,16 +32,23 @@ async function lockDueFamilies(trx, now) {
   return families.map(({ id }) => id);
 }
 
+/** The batch takes every family's earliest reminder before any family's second. */
 function listDueReminders(trx, familyIds, now) {
+  const batchIds = selectDueReminders(trx, now)
+    .select('id')
+    .whereIn('familyId', familyIds)
+    .orderByRaw('row_number() over (partition by family_id order by fire_at)')
+    .limit(BATCH_SIZE);
   const firstSentAt = trx({ first: 'reminders' })
     .max('first.sentAt')
     .where('first.tournamentId', trx.ref('reminders.tournamentId'))
     .where('first.deadlineAt', trx.ref('reminders.deadlineAt'))
     .whereNull('first.travelItemId')
     .whereNotNull('first.key');
-  return selectDueReminders(trx, now)
-    .whereIn('familyId', familyIds)
-    .select('id', 'fireAt', 'deadlineAt', 'isFinal', { firstSentAt });
+  return trx('reminders')
+    .whereIn('id', batchIds)
+    .orderBy('fireAt')
+    .select('id', 'familyId', 'kind', 'fireAt', 'deadlineAt', 'isFinal', { firstSentAt });
 }
 
 function isObsolete(reminder, now) {
@@ -47,18 +57,7 @@ function isObsolete(reminder, now) {
   return isClosed || (reminder.isFinal && isFinalRedundant(reminder, firstSendTime));
 }
 
-const INSERT_DELIVERIES = `
-  insert into reminder_deliveries (reminder_id, user_id, channel, push_token, available_at)
-  select reminders.id, memberships.user_id, target.channel, target.push_token, :now
-  from reminders
-  join memberships using (family_id)
-  cross join lateral (
-    select 'email' as channel, null as push_token
-    union
-    select 'push', push_token from sessions
-    where user_id = memberships.user_id and push_token is not null
-  ) as target
-  where reminders.id = any(:reminderIds) and target.channel = any(:channelNames)`;
+const listIds = (reminders) => reminders.map(({ id }) => id);
 
 /**
  * Marks one batch of due reminders as sent and, in the same transaction, queues a delivery for
@@ -75,15 +74,15 @@ export function dispatchDueReminders({ db, clock }, channelNames) {
       return 0;
     }
 
-    const reminders = await listDueReminders(trx, familyIds, now);
-    const [reminderIds, obsoleteIds] = [[], []];
-    for (const reminder of reminders) {
-      (isObsolete(reminder, now) ? obsoleteIds : reminderIds).push(reminder.id);
-    }
+    const dueReminders = await listDueReminders(trx, familyIds, now);
+    const obsoleteIds = listIds(dueReminders.filter((reminder) => isObsolete(reminder, now)));
+    const reminders = dueReminders.filter((reminder) => !isObsolete(reminder, now));
+    const reminderIds = listIds(reminders);
+    const mailedReminderIds = listIds(await consumeMailQuota(trx, reminders, now));
 
     await trx('reminders').whereIn('id', obsoleteIds).update({ status: 'cancelled' });
     await trx('reminders').whereIn('id', reminderIds).update({ status: 'sent', sentAt: now });
-    await trx.raw(INSERT_DELIVERIES, { now, reminderIds, channelNames });
-    return reminders.length;
+    await insertDeliveries(trx, { familyIds, reminderIds, mailedReminderIds, channelNames, now });
+    return dueReminders.length;
   });
 }

@@ -31,8 +31,8 @@ function buildScheduledRow(plan, now) {
 function reconcilePlannedRow(row, plan, now) {
   if (!row || row.status === 'cancelled') {
     // An edit made in the last 24 hours must not send a final reminder at once.
-    const isTooLate = plan.isFinal && Date.parse(plan.fireAt) <= now;
-    return isTooLate ? row : { ...buildScheduledRow(plan, now), ...(row && { id: row.id }) };
+    const isOverdueFinal = plan.isFinal && Date.parse(plan.fireAt) <= now;
+    return isOverdueFinal ? row : { ...buildScheduledRow(plan, now), ...(row && { id: row.id }) };
   }
   return row.status === 'sent'
     ? row

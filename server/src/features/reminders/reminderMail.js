@@ -1,16 +1,22 @@
 import { renderHtml } from '../../html.js';
 
-const OPT_OUT_TEXT =
-  'To turn these e-mails off, open Changeover, go to More, then Settings, and switch off E-mail under Reminders.';
+const SETTINGS_TEXT = 'In Changeover, More > Settings lets you choose which reminders you get.';
 
-export function composeReminderMail({ summary, notification: { title, body } }) {
+/**
+ * @param {{summary: string, notification: {title: string, body: string}}} message
+ * @param {string} unsubscribeUrl
+ */
+export function composeReminderMail({ summary, notification: { title, body } }, unsubscribeUrl) {
   return {
     subject: `${summary} · ${title}`,
-    text: `${title}\n\n${body}\n\n${OPT_OUT_TEXT}\n`,
+    // One-click unsubscription (RFC 8058) needs both headers.
+    list: { unsubscribe: unsubscribeUrl },
+    headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    text: `${title}\n\n${body}\n\nTo turn these e-mails off, open ${unsubscribeUrl}\n${SETTINGS_TEXT}\n`,
     html: renderHtml`<div style="font-family: sans-serif; max-width: 480px">
 <h1 style="font-size: 20px">${title}</h1>
 <p style="font-size: 16px">${body}</p>
-<p style="font-size: 13px; color: #565c64">${OPT_OUT_TEXT}</p>
+<p style="font-size: 13px; color: #565c64"><a href="${unsubscribeUrl}" style="color: inherit">Turn these e-mails off</a>. ${SETTINGS_TEXT}</p>
 </div>`,
   };
 }

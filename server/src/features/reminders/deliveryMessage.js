@@ -1,0 +1,57 @@
+import { DateTime } from 'luxon';
+import { composeNotification, composeSummary } from '../../domain/reminderText.js';
+import {
+  applyPreferences,
+  DEADLINE_LEAD_MS,
+  planBookingReminders,
+  planCustomReminder,
+  planTournamentReminders,
+} from '../../domain/reminders.js';
+import { getAccess } from '../../access/policy.js';
+import { getZone } from '../../timezones.js';
+
+const DEADLINE_FORMAT = 'ccc, LLL d, h:mm a ZZZZ';
+
+/** Null when the reminder was cancelled or moved, or its deadline has passed, since its dispatch. */
+function findCurrentPlan({ reminder, tournament, travelItem }, now) {
+  if (reminder.status !== 'sent') {
+    return null;
+  }
+  if (reminder.kind === 'custom') {
+    const isExpired = now - Date.parse(reminder.sentAt) > DEADLINE_LEAD_MS;
+    return isExpired ? null : planCustomReminder(reminder);
+  }
+  const plans = travelItem
+    ? planBookingReminders(travelItem, now)
+    : planTournamentReminders(tournament, now);
+  return plans.find(({ key }) => key === reminder.key) ?? null;
+}
+
+/** A withdrawal, or a booking's cancellation, can be undone while the deadline is open. */
+export function isSuspended(delivery, now) {
+  const { key, deadlineAt } = delivery.reminder;
+  return key !== null && Date.parse(deadlineAt) > now && !findCurrentPlan(delivery, now);
+}
+
+const formatInZone = (instant, zone) =>
+  DateTime.fromJSDate(new Date(instant), { zone: getZone(zone), locale: 'en-US' }).toFormat(
+    DEADLINE_FORMAT,
+  );
+
+/** Null when the delivery is no longer due or permitted. */
+export function composeMessage(delivery, now) {
+  const { role, family, user } = delivery;
+  const sendTime = now.getTime();
+  const plan = role && findCurrentPlan(delivery, sendTime);
+  const permittedPlan =
+    plan && applyPreferences(plan, { user, access: getAccess({ role, family, now }) });
+  if (!permittedPlan) {
+    return null;
+  }
+  const formatDeadline = (instant) => formatInZone(instant, family.timezone);
+  return {
+    summary: composeSummary(permittedPlan, sendTime),
+    notification: composeNotification(permittedPlan, { ...delivery, sendTime, formatDeadline }),
+  };
+}
+
