@@ -1,10 +1,16 @@
 import { Router } from 'express';
+import { createRateLimiter } from '../../rateLimiter.js';
 import { createWriteHandler } from '../../sync/familyWrite.js';
+import { getFeed, readFeedContent } from './feedContent.js';
 import { serializeFeed } from './feedQueries.js';
-import { findOrCreateFeed, renderFeed, revokeFeed } from './feedService.js';
+import { findOrCreateFeed, revokeFeed } from './feedService.js';
+import { renderCalendar } from './renderCalendar.js';
+
+export const HOURLY_DOWNLOAD_LIMIT = 120;
 
 export function createCalendarFeedRouter(dependencies) {
   const router = Router();
+  const downloadLimiter = createRateLimiter(dependencies, { name: 'feedDownloads', points: HOURLY_DOWNLOAD_LIMIT, duration: 60 * 60 });
 
   const issueFeed = async (write, playerId) =>
     serializeFeed(await findOrCreateFeed(write, playerId), dependencies.config.publicUrl);
@@ -31,11 +37,15 @@ export function createCalendarFeedRouter(dependencies) {
   );
 
   router.get('/calendars/:secret/changeover.ics', async (req, res) => {
-    const calendar = await renderFeed(dependencies, req.params.secret);
-    res
-      .type('text/calendar')
-      .set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' })
-      .send(calendar);
+    const feed = await getFeed(dependencies, req.params.secret);
+    res.set({ ETag: feed.etag, 'Cache-Control': 'private, no-cache', 'X-Robots-Tag': 'noindex' });
+    if (req.fresh) {
+      res.status(304).end();
+      return;
+    }
+    await downloadLimiter.consume(feed.id);
+    const content = await readFeedContent(dependencies.db, feed);
+    res.type('text/calendar').send(await renderCalendar(content));
   });
 
   return router;

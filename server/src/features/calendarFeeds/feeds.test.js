@@ -4,6 +4,7 @@ import { buildHotel, buildPlayer, buildTournament } from '../../../test/builders
 import { useTestServer } from '../../../test/useTestServer.js';
 import { resetAfterRestore } from '../../database/resetAfterRestore.js';
 import { createLogger } from '../../logger.js';
+import { HOURLY_DOWNLOAD_LIMIT } from './feedRoutes.js';
 
 const logLines = [];
 const server = useTestServer(() => ({
@@ -89,6 +90,65 @@ describe('content', () => {
     await addPlayerWithTournament(owner, 'Leo', { startDate: '2026-02-06', endDate: '2026-02-08' });
 
     expect(await listSummaries(await createFamilyFeed(owner))).toEqual(['Leo · Mesa Open']);
+  });
+});
+
+describe('refreshing', () => {
+  async function arrangeFeed() {
+    const owner = await server.signIn();
+    const { player, tournament } = await addPlayerWithTournament(owner, 'Maya');
+    const paths = { player: `/v1/players/${player.id}`, tournament: `/v1/tournaments/${tournament.id}` };
+    const renameRecord = (name) => owner.patch(paths[name], { name: 'Renamed' }).expect(200);
+    return { owner, renameRecord, feed: await createFamilyFeed(owner) };
+  }
+
+  const getLastModified = (event) =>
+    event.component.getFirstPropertyValue('last-modified').toUnixTime();
+
+  it.each(['tournament', 'player'])('raises SEQUENCE when the %s is edited', async (name) => {
+    const { feed, renameRecord } = await arrangeFeed();
+    const [before] = await listEvents(feed);
+
+    await renameRecord(name);
+
+    const [after] = await listEvents(feed);
+    expect(after.sequence).toBeGreaterThan(before.sequence);
+  });
+
+  it('moves LAST-MODIFIED when the tournament is edited', async () => {
+    const { feed, renameRecord } = await arrangeFeed();
+    const [before] = await listEvents(feed);
+    // LAST-MODIFIED has whole seconds.
+    await vi.waitUntil(() => Date.now() / 1000 > getLastModified(before) + 1, 2000);
+
+    await renameRecord('tournament');
+
+    const [after] = await listEvents(feed);
+    expect(getLastModified(after)).toBeGreaterThan(getLastModified(before));
+  });
+
+  it('answers 304 while nothing has changed', async () => {
+    const { feed } = await arrangeFeed();
+    const { headers } = await fetchFeed(feed);
+
+    await fetchFeed(feed).set('If-None-Match', headers.etag).expect(304);
+  });
+
+  it('sends the feed again after an edit', async () => {
+    const { feed, renameRecord } = await arrangeFeed();
+    const { headers } = await fetchFeed(feed);
+
+    await renameRecord('tournament');
+
+    await fetchFeed(feed).set('If-None-Match', headers.etag).expect(200, /Renamed/);
+  });
+
+  it('answers 429 past the hourly limit of downloads', async () => {
+    const { feed } = await arrangeFeed();
+    await fetchFeed(feed).expect(200);
+    await server.db('rateLimits').whereLike('key', 'feedDownloads%').update({ points: HOURLY_DOWNLOAD_LIMIT });
+
+    await fetchFeed(feed).expect(429).expect('Retry-After', /^\d+$/);
   });
 });
 

@@ -1,51 +1,80 @@
-import createCalendar, { escape, ICalAlarmType, ICalEventTransparency } from 'ical-generator';
-import { listAddressLines } from '../../domain/address.js';
-import { isWithdrawn, listCalendarDeadlines } from '../../domain/calendar.js';
-import { addDays } from '../../domain/dates.js';
-import { DEADLINE_LEAD_MS } from '../../domain/reminders.js';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import ICAL from 'ical.js';
+import { isCalendarDate } from '../../domain/dates.js';
+import { listTournamentEvents } from './feedEvents.js';
 
-const REFRESH_INTERVAL_SECONDS = 60 * 60;
+const REFRESH_INTERVAL = 'PT1H';
+const EVENTS_PER_TASK = 100;
+const CALENDAR_END = 'END:VCALENDAR\r\n';
 
-// RFC 5545 allows no control character in text, and a line break would end an unescaped property.
-const toSingleLine = (text) => text.replace(/\p{Cc}+/gu, ' ');
+// A line has at most 75 octets, and ical.js does not count the space that starts a folded one.
+ICAL.foldLength = 74;
 
-function formatLocation({ venueName, address, city }) {
-  const parts = [venueName, ...listAddressLines({ address, city })];
-  return toSingleLine(parts.filter(Boolean).join(', ')) || null;
+// Properties and components are built as jCal (RFC 7265), which ical.js serializes.
+
+// RFC 5545 allows no control character in text.
+const buildText = (name, text) => [name, {}, 'text', text.replace(/\p{Cc}+/gu, ' ')];
+
+const buildTime = (name, value) =>
+  isCalendarDate(value)
+    ? [name, {}, 'date', value]
+    : [name, {}, 'date-time', `${new Date(value).toISOString().slice(0, 19)}Z`];
+
+const buildAlarm = ({ summary, alarmLeadHours }) => [
+  'valarm',
+  [
+    buildText('action', 'DISPLAY'),
+    buildText('description', summary),
+    ['trigger', {}, 'duration', `-PT${alarmLeadHours}H`],
+  ],
+  [],
+];
+
+/** @param {import('./feedEvents.js').FeedEvent} event */
+function buildEvent(event) {
+  const { id, summary, location, description, start, end, alarmLeadHours, sources } = event;
+  const latest = sources.reduce((left, right) => (right.revision > left.revision ? right : left));
+  const properties = [
+    buildText('uid', `${id}@changeover`),
+    ['sequence', {}, 'integer', latest.revision],
+    buildTime('dtstamp', latest.updatedAt),
+    buildTime('last-modified', latest.updatedAt),
+    buildTime('dtstart', start),
+    end && buildTime('dtend', end),
+    buildText('summary', summary),
+    location && buildText('location', location),
+    description && buildText('description', description),
+    buildText('transp', 'TRANSPARENT'),
+    // Outlook reads this instead of TRANSP.
+    ['x-microsoft-cdo-busystatus', {}, 'unknown', 'FREE'],
+  ];
+  return ['vevent', properties.filter(Boolean), alarmLeadHours ? [buildAlarm(event)] : []];
 }
 
-function buildEvents(tournament, player) {
-  const title = toSingleLine(`${player.name} · ${tournament.name}`);
-  const span = {
-    id: `${tournament.id}@changeover`,
-    summary: title,
-    location: formatLocation(tournament),
-    allDay: true,
-    start: tournament.startDate,
-    // DTEND is exclusive.
-    end: addDays(tournament.endDate, 1),
-  };
-  const deadlines = listCalendarDeadlines(tournament).map(({ kind, label, closesAt }) => ({
-    id: `${tournament.id}-${kind}@changeover`,
-    summary: `${label}: ${title}`,
-    start: closesAt,
-    end: closesAt,
-    alarms: [{ type: ICalAlarmType.display, triggerBefore: DEADLINE_LEAD_MS / 1000 }],
-  }));
-  return [span, ...deadlines];
+function renderHeader(name) {
+  const properties = [
+    buildText('version', '2.0'),
+    buildText('prodid', '-//Changeover//Calendar feed//EN'),
+    buildText('name', name),
+    buildText('x-wr-calname', name),
+    ['refresh-interval', {}, 'duration', REFRESH_INTERVAL],
+    ['x-published-ttl', {}, 'unknown', REFRESH_INTERVAL],
+  ];
+  return ICAL.stringify(['vcalendar', properties, []]).slice(0, -CALENDAR_END.length);
 }
 
-export function renderCalendar({ feed, players, tournaments }, now) {
+/** Renders a few events per task, so that a large feed delays no other request. */
+export async function renderCalendar({ playerId, players, tournaments }) {
   const playersById = new Map(players.map((player) => [player.id, player]));
-  const name = feed.playerId ? `${playersById.get(feed.playerId).name}’s tennis` : 'Family tennis';
-  return createCalendar({
-    prodId: { company: 'Changeover', product: 'Calendar feed', language: 'EN' },
-    // ical-generator escapes the text of events, but not the calendar's name.
-    name: escape(toSingleLine(name)),
-    ttl: REFRESH_INTERVAL_SECONDS,
-    events: tournaments
-      .filter((tournament) => !isWithdrawn(tournament))
-      .flatMap((tournament) => buildEvents(tournament, playersById.get(tournament.playerId)))
-      .map((event) => ({ ...event, stamp: now, transparency: ICalEventTransparency.TRANSPARENT })),
-  }).toString();
+  const name = playerId ? `${playersById.get(playerId).name}’s tennis` : 'Family tennis';
+  const parts = [renderHeader(name)];
+  for (const tournament of tournaments) {
+    for (const event of listTournamentEvents(tournament, playersById.get(tournament.playerId))) {
+      parts.push(ICAL.stringify(buildEvent(event)));
+      if (parts.length % EVENTS_PER_TASK === 0) {
+        await yieldToEventLoop();
+      }
+    }
+  }
+  return [...parts, CALENDAR_END].join('');
 }

@@ -3,10 +3,10 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { buildPlayer, buildTournament } from '../../../test/builders.js';
 import { renderCalendar } from './renderCalendar.js';
 
-const NOW = new Date('2027-01-10T12:00:00Z');
+const VERSION = { revision: 1, updatedAt: '2027-01-10T12:00:00.000Z' };
 const ENTRY_DEADLINE = '2027-06-01T15:59:00.000Z';
 
-function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) {
+async function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) {
   const tournament = buildTournament({
     playerId: player.id,
     name: 'Mesa Open',
@@ -17,46 +17,46 @@ function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) {
     city: '',
     ...fields,
   });
-  const content = { feed: { playerId: player.id }, players: [player], tournaments: [tournament] };
-  const calendar = ICAL.Component.fromString(renderCalendar(content, NOW));
+  const text = await renderCalendar({ playerId: player.id, players: [{ ...player, ...VERSION }], tournaments: [{ ...tournament, ...VERSION }] });
+  const calendar = ICAL.Component.fromString(text);
   const events = calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
-  return { calendar, events };
+  return { text, calendar, events };
 }
 
 afterEach(() => vi.unstubAllEnvs());
 
 describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('with the process in %s', (timezone) => {
-  it('ends a tournament of June 11 to 13 on June 14', () => {
+  it('ends a tournament of June 11 to 13 on June 14', async () => {
     vi.stubEnv('TZ', timezone);
 
-    const [span] = renderTournament().events;
+    const [span] = (await renderTournament()).events;
 
     expect([span.startDate, span.endDate].map(String)).toEqual(['2027-06-11', '2027-06-14']);
   });
 
-  it('puts a deadline at its instant', () => {
+  it('puts a deadline at its instant', async () => {
     vi.stubEnv('TZ', timezone);
 
-    const [, deadline] = renderTournament({ entryDeadline: ENTRY_DEADLINE }).events;
+    const [, deadline] = (await renderTournament({ entryDeadline: ENTRY_DEADLINE })).events;
 
     expect(String(deadline.startDate)).toBe('2027-06-01T15:59:00Z');
   });
 });
 
-it('names the player and the venue', () => {
-  const [span] = renderTournament({ venueName: 'Reffkin Center', city: 'Tucson, AZ' }).events;
+it('names the player and the venue', async () => {
+  const [span] = (await renderTournament({ venueName: 'Reffkin Center', city: 'Tucson, AZ' })).events;
 
   expect([span.summary, span.location]).toEqual(['Maya · Mesa Open', 'Reffkin Center, Tucson, AZ']);
 });
 
-it.each(['12 Main St', '12 Main St, Tucson, AZ'])('names the city once after "%s"', (address) => {
-  const [span] = renderTournament({ venueName: '', address, city: 'Tucson, AZ' }).events;
+it.each(['12 Main St', '12 Main St, Tucson, AZ'])('names the city once after "%s"', async (address) => {
+  const [span] = (await renderTournament({ venueName: '', address, city: 'Tucson, AZ' })).events;
 
   expect(span.location).toBe('12 Main St, Tucson, AZ');
 });
 
-it('sets an alarm three days before a deadline', () => {
-  const [, deadline] = renderTournament({ entryDeadline: ENTRY_DEADLINE }).events;
+it('sets an alarm three days before a deadline', async () => {
+  const [, deadline] = (await renderTournament({ entryDeadline: ENTRY_DEADLINE })).events;
 
   const trigger = deadline.component
     .getFirstSubcomponent('valarm')
@@ -64,8 +64,8 @@ it('sets an alarm three days before a deadline', () => {
   expect(trigger.toSeconds()).toBe(-72 * 60 * 60);
 });
 
-it('gives the span and each deadline a UID of its own', () => {
-  const { events } = renderTournament({
+it('gives the span and each deadline a UID of its own', async () => {
+  const { events } = await renderTournament({
     entryDeadline: ENTRY_DEADLINE,
     withdrawalDeadline: '2027-06-05T15:59:00.000Z',
   });
@@ -73,24 +73,48 @@ it('gives the span and each deadline a UID of its own', () => {
   expect(new Set(events.map(({ uid }) => uid)).size).toBe(3);
 });
 
-it('leaves out a withdrawn tournament and its deadlines', () => {
-  const { events } = renderTournament({ status: 'withdrawn', entryDeadline: ENTRY_DEADLINE });
+it('leaves out a withdrawn tournament and its deadlines', async () => {
+  const { events } = await renderTournament({ status: 'withdrawn', entryDeadline: ENTRY_DEADLINE });
 
   expect(events).toEqual([]);
 });
 
-it('keeps punctuation, accents and emoji in a long address', () => {
+it('keeps punctuation, accents and emoji in a long address', async () => {
   const address = `Courts #3 & 4; Peña Blvd \\ ${'🎾'.repeat(40)}, Denver`;
 
-  const [span] = renderTournament({ address }).events;
+  const [span] = (await renderTournament({ address })).events;
 
   expect(span.location).toBe(address);
 });
 
-it('keeps a line break in a name from starting a property', () => {
+it('keeps a line break in a name from starting a property', async () => {
   const player = buildPlayer({ name: 'Maya\r\nURL:example' });
 
-  const { calendar } = renderTournament({}, player);
+  const { calendar } = await renderTournament({}, player);
 
   expect(calendar.hasProperty('url')).toBe(false);
+});
+
+it('gives a deadline no end', async () => {
+  const [, deadline] = (await renderTournament({ entryDeadline: ENTRY_DEADLINE })).events;
+
+  expect(deadline.component.hasProperty('dtend')).toBe(false);
+});
+
+it('folds every line to 75 octets', async () => {
+  const { text } = await renderTournament({ address: `${'a'.repeat(160)}${'🎾'.repeat(40)}` });
+
+  expect(Math.max(...text.split('\r\n').map((line) => Buffer.byteLength(line)))).toBe(75);
+});
+
+it('writes dates and escapes text as RFC 5545 requires', async () => {
+  const { text } = await renderTournament({ venueName: 'A; B', city: 'Mesa, AZ' });
+
+  expect(text.split('\r\n')).toEqual(
+    expect.arrayContaining([
+      'DTSTART;VALUE=DATE:20270611',
+      'LAST-MODIFIED:20270110T120000Z',
+      String.raw`LOCATION:A\; B\, Mesa\, AZ`,
+    ]),
+  );
 });
