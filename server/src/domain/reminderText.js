@@ -12,6 +12,18 @@ const PHRASE_BY_KIND = {
   cancellation_deadline: 'Free cancellation ends',
 };
 
+const NOTE_BY_ENTRY_STATUS = {
+  entered: 'Already entered. ',
+  alternate: 'Entered as an alternate. ',
+};
+
+const getEntryNote = ({ kinds, entryStatus }) =>
+  (kinds.includes('entry_deadline') && NOTE_BY_ENTRY_STATUS[entryStatus]) || '';
+
+/** Of two deadlines at one instant, the one that the family can still act on comes first. */
+const sortKinds = (reminder) =>
+  getEntryNote(reminder) ? [...reminder.kinds].reverse() : reminder.kinds;
+
 /**
  * One line, such as "Entry closes in 47h".
  *
@@ -19,12 +31,13 @@ const PHRASE_BY_KIND = {
  * @param {number} sendTime In epoch milliseconds.
  */
 export function composeSummary(reminder, sendTime) {
-  const [kind] = reminder.kinds;
+  const [kind] = sortKinds(reminder);
   if (kind === 'custom') {
     return reminder.title;
   }
   const timeLeft = formatTimeLeft(Date.parse(reminder.deadlineAt) - sendTime);
-  return `${reminder.isFinal ? 'Final reminder: ' : ''}${PHRASE_BY_KIND[kind]} in ${timeLeft}`;
+  const prefix = reminder.isFinal ? 'Final reminder: ' : getEntryNote(reminder);
+  return `${prefix}${PHRASE_BY_KIND[kind]} in ${timeLeft}`;
 }
 
 export const getBookingName = (travelItem) =>
@@ -36,7 +49,8 @@ function composeBody(reminder, { travelItem, sendTime, formatDeadline }) {
     return summary;
   }
   const booking = travelItem ? ` for ${getBookingName(travelItem)}` : '';
-  const sharedDeadline = reminder.kinds.length > 1 ? ' Withdrawal closes at the same time.' : '';
+  const [, secondKind] = sortKinds(reminder);
+  const sharedDeadline = secondKind ? ` ${PHRASE_BY_KIND[secondKind]} at the same time.` : '';
   return `${summary}${booking} (${formatDeadline(reminder.deadlineAt)}).${sharedDeadline}`;
 }
 

@@ -31,6 +31,14 @@ describe('composeSummary', () => {
     expect(composeSummary(buildReminder(), DEADLINE_TIME - durationMs)).toBe(expected);
   });
 
+  it.each([
+    ['planned', 'Entry closes in 24h'],
+    ['entered', 'Already entered. Entry closes in 24h'],
+    ['alternate', 'Entered as an alternate. Entry closes in 24h'],
+  ])('with the entry status %s reads "%s"', (entryStatus, expected) => {
+    expect(composeSummary(buildReminder({ entryStatus }), context.sendTime)).toBe(expected);
+  });
+
   it('marks a final reminder', () => {
     expect(composeSummary(buildReminder({ isFinal: true }), context.sendTime)).toBe(
       'Final reminder: Entry closes in 24h',
@@ -53,6 +61,15 @@ describe('composeNotification', () => {
 
     expect(composeNotification(reminder, context).body).toBe(
       'Entry closes in 24h (Tue 6:00 AM). Withdrawal closes at the same time.',
+    );
+  });
+
+  it('leads a merged reminder with the withdrawal once the player is entered', () => {
+    const kinds = ['entry_deadline', 'withdrawal_deadline'];
+    const reminder = buildReminder({ kinds, entryStatus: 'entered' });
+
+    expect(composeNotification(reminder, context).body).toBe(
+      'Already entered. Withdrawal closes in 24h (Tue 6:00 AM). Entry closes at the same time.',
     );
   });
 

@@ -49,6 +49,7 @@ const PREFERENCE_BY_KIND = {
  * @property {string | null} firstKey On a final reminder, the key of the one that it follows.
  * @property {string | null} deadlineAt
  * @property {string} fireAt In the past when the deadline is nearer than the lead time.
+ * @property {'planned' | 'entered' | 'alternate'} [entryStatus] Only on a tournament's deadline.
  * @property {string} [title] Only on a custom reminder.
  */
 
@@ -78,14 +79,17 @@ export function planTournamentReminders(tournament, now) {
     return [];
   }
   const getDeadline = (kind) => tournament[DEADLINE_FIELD_BY_KIND[kind]];
-  const planStage = (stage, leadMs, kinds) =>
-    planDeadline({
+  const isAlternate = tournament.status === 'entered' && tournament.isAlternate;
+  const planStage = (stage, leadMs, kinds) => ({
+    ...planDeadline({
       subjectId: tournament.id,
       stage,
       kinds,
       leadMs,
       deadlineAt: getDeadline(kinds[0]),
-    });
+    }),
+    entryStatus: isAlternate ? 'alternate' : tournament.status,
+  });
 
   const openKinds = DEADLINE_KINDS.filter((kind) => isOpen(getDeadline(kind), now));
   const isSameInstant = new Set(openKinds.map((kind) => Date.parse(getDeadline(kind)))).size === 1;
@@ -136,12 +140,6 @@ export function planCustomReminder({ id, title, fireAt }) {
 
 /** When a reminder that has not been sent yet will be, in epoch milliseconds. */
 export const getSendTime = (reminder, now) => Math.max(Date.parse(reminder.fireAt), now);
-
-/** The send time of the tournament's first reminder; null when no deadline is open. */
-export function getFirstReminderTime(tournament, now) {
-  const times = planTournamentReminders(tournament, now).map((plan) => getSendTime(plan, now));
-  return times.length > 0 ? Math.min(...times) : null;
-}
 
 /** A final reminder is skipped when the first one was sent shortly before it, or after it. */
 export const isFinalRedundant = (finalReminder, firstSendTime) =>

@@ -1,12 +1,9 @@
 import { getBookingName } from '../../../server/src/domain/reminderText';
-import {
-  getKeySubjectId,
-  getStoredKey,
-  isFinalSkipped,
-} from '../../../server/src/domain/reminders';
+import { getKeySubjectId } from '../../../server/src/domain/reminders';
 import { listRecords } from '../../store';
 import { createNewestFirstComparator } from '../expenses/expenseFilter';
 import { getReminderContext, listPlannedReminders } from './plannedReminders';
+import { getSentTimes, isNextToSend } from './sentTimes';
 
 /**
  * @typedef {object} ReminderRow
@@ -48,26 +45,11 @@ const listSent = ({ reminders }) =>
 
 export const countSentRows = (records) => listSent(records).length;
 
-/**
- * A deadline has one row: its final reminder is listed only once the first has been sent.
- *
- * @returns {ReminderRow[]} Nearest first.
- */
+/** @returns {ReminderRow[]} Nearest first. */
 export function listScheduledRows(records, now) {
-  // Only an open deadline is planned, and most sent reminders are of past seasons.
-  const isOpen = ({ deadlineAt }) => !deadlineAt || Date.parse(deadlineAt) > now;
-  const sentTimes = new Map(
-    listSent(records)
-      .filter(isOpen)
-      .map((reminder) => [getStoredKey(reminder), Date.parse(reminder.sentAt)]),
-  );
-  const isListed = ({ plan }) =>
-    plan.isFinal
-      ? sentTimes.has(plan.firstKey) && !isFinalSkipped(plan, sentTimes.get(plan.firstKey), now)
-      : !sentTimes.has(plan.key);
-
+  const sentTimes = getSentTimes(listRecords(records.reminders), now);
   return listPlannedReminders(records, now)
-    .filter(isListed)
+    .filter(({ plan }) => isNextToSend(plan, sentTimes, now))
     .map(({ plan, ...context }) => ({
       key: plan.key,
       kind: plan.kinds[0],

@@ -1,37 +1,49 @@
-import { getFirstReminderTime } from '../../../server/src/domain/reminders.js';
+import {
+  getSendTime,
+  getStoredKey,
+  isKeySuperseded,
+  planTournamentReminders,
+} from '../../../server/src/domain/reminders';
 import { formatWeekdayDate } from '../../utils/dates';
 import { getDateInZone } from '../../utils/timezones';
+import { getSentTimes, isNextToSend } from '../reminders/sentTimes';
 import { isActive } from '../tournaments/deadlines';
 
-const DEADLINE_FIELDS = ['entryDeadline', 'withdrawalDeadline'];
+/** @typedef {import('../../api/types').Tournament} Tournament */
 
 /**
  * The form's text about reminders, or null when the tournament gets none.
  *
- * @param {{status: string, entryDeadline: ?string, withdrawalDeadline: ?string}} fields
- * @param {object} options
- * @param {object | null} options.savedFields The deadlines as stored; null for a new tournament.
- * @param {number} options.now Epoch milliseconds.
- * @param {string} options.timezone The phone's zone.
+ * @param {Pick<Tournament, 'id' | 'status' | 'entryDeadline' | 'withdrawalDeadline'>} tournament
+ * @param {object} context
+ * @param {Tournament} [context.savedTournament] Absent for a new tournament.
+ * @param {import('../../api/types').Reminder[]} context.reminders Those of `savedTournament`.
+ * @param {number} context.now In epoch milliseconds.
+ * @param {string} context.timezone The phone's zone.
  */
-export function getReminderHint(fields, { savedFields, now, timezone }) {
-  if (!isActive(fields)) {
+export function getReminderHint(tournament, { savedTournament, reminders, now, timezone }) {
+  if (!isActive(tournament)) {
     return null;
   }
-  const sendTimes = DEADLINE_FIELDS.flatMap((name) => {
-    const sendTime = getFirstReminderTime({ status: fields.status, [name]: fields[name] }, now);
-    const hasBeenSent = sendTime === now && fields[name] === savedFields?.[name];
-    return sendTime === null || hasBeenSent ? [] : [sendTime];
-  });
-  if (sendTimes.includes(now)) {
+  if (!tournament.entryDeadline && !tournament.withdrawalDeadline) {
+    return 'We remind your family 3 days before each deadline.';
+  }
+  const plans = planTournamentReminders(tournament, now);
+  if (plans.length === 0) {
+    return 'That time has passed, so there won’t be a reminder.';
+  }
+
+  // A deadline that is moved back to an earlier value is reminded of again.
+  const isCurrent = (reminder) => !isKeySuperseded(getStoredKey(reminder), savedTournament);
+  const sentTimes = getSentTimes(reminders.filter(isCurrent), now);
+  const nextPlans = plans.filter((plan) => isNextToSend(plan, sentTimes, now));
+  if (nextPlans.length === 0) {
+    return 'We’ve already reminded your family.';
+  }
+  const sendTime = Math.min(...nextPlans.map((plan) => getSendTime(plan, now)));
+  if (sendTime === now) {
     return 'That’s within 3 days, so we’ll remind your family right away.';
   }
-  if (sendTimes.length > 0) {
-    const date = getDateInZone(Math.min(...sendTimes), timezone);
-    return `We’ll remind your family on ${formatWeekdayDate(date)}.`;
-  }
-  const deadlines = DEADLINE_FIELDS.map((name) => fields[name]).filter(Boolean);
-  return deadlines.length > 0 && deadlines.every((deadline) => Date.parse(deadline) <= now)
-    ? 'That time has passed, so there won’t be a reminder.'
-    : 'We remind your family 3 days before each deadline.';
+  const date = formatWeekdayDate(getDateInZone(sendTime, timezone));
+  return `We’ll remind your family ${sentTimes.size > 0 ? 'again ' : ''}on ${date}.`;
 }

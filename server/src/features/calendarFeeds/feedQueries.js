@@ -13,7 +13,10 @@ export function listUserFeeds(trx, userId) {
 }
 
 export function findFeedBySecret(trx, secret) {
-  return joinMembership(trx).join('families', 'families.id', 'memberships.familyId').where({ secret }).first('calendarFeeds.id', 'familyId', 'playerId', 'revision');
+  return joinMembership(trx)
+    .join('families', 'families.id', 'memberships.familyId')
+    .where({ secret })
+    .first('calendarFeeds.id', 'familyId', 'playerId', 'revision');
 }
 
 export function selectMembershipId(trx, userId) {

@@ -10,7 +10,11 @@ export const HOURLY_DOWNLOAD_LIMIT = 120;
 
 export function createCalendarFeedRouter(dependencies) {
   const router = Router();
-  const downloadLimiter = createRateLimiter(dependencies, { name: 'feedDownloads', points: HOURLY_DOWNLOAD_LIMIT, duration: 60 * 60 });
+  const downloadLimiter = createRateLimiter(dependencies, {
+    name: 'feedDownloads',
+    points: HOURLY_DOWNLOAD_LIMIT,
+    duration: 60 * 60,
+  });
 
   const issueFeed = async (write, playerId) =>
     serializeFeed(await findOrCreateFeed(write, playerId), dependencies.config.publicUrl);

@@ -97,7 +97,10 @@ describe('refreshing', () => {
   async function arrangeFeed() {
     const owner = await server.signIn();
     const { player, tournament } = await addPlayerWithTournament(owner, 'Maya');
-    const paths = { player: `/v1/players/${player.id}`, tournament: `/v1/tournaments/${tournament.id}` };
+    const paths = {
+      player: `/v1/players/${player.id}`,
+      tournament: `/v1/tournaments/${tournament.id}`,
+    };
     const renameRecord = (name) => owner.patch(paths[name], { name: 'Renamed' }).expect(200);
     return { owner, renameRecord, feed: await createFamilyFeed(owner) };
   }
@@ -140,13 +143,18 @@ describe('refreshing', () => {
 
     await renameRecord('tournament');
 
-    await fetchFeed(feed).set('If-None-Match', headers.etag).expect(200, /Renamed/);
+    await fetchFeed(feed)
+      .set('If-None-Match', headers.etag)
+      .expect(200, /Renamed/);
   });
 
   it('answers 429 past the hourly limit of downloads', async () => {
     const { feed } = await arrangeFeed();
     await fetchFeed(feed).expect(200);
-    await server.db('rateLimits').whereLike('key', 'feedDownloads%').update({ points: HOURLY_DOWNLOAD_LIMIT });
+    await server
+      .db('rateLimits')
+      .whereLike('key', 'feedDownloads%')
+      .update({ points: HOURLY_DOWNLOAD_LIMIT });
 
     await fetchFeed(feed).expect(429).expect('Retry-After', /^\d+$/);
   });

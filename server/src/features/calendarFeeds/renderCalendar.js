@@ -45,8 +45,6 @@ function buildEvent(event) {
     location && buildText('location', location),
     description && buildText('description', description),
     buildText('transp', 'TRANSPARENT'),
-    // Outlook reads this instead of TRANSP.
-    ['x-microsoft-cdo-busystatus', {}, 'unknown', 'FREE'],
   ];
   return ['vevent', properties.filter(Boolean), alarmLeadHours ? [buildAlarm(event)] : []];
 }

@@ -17,7 +17,11 @@ async function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) 
     city: '',
     ...fields,
   });
-  const text = await renderCalendar({ playerId: player.id, players: [{ ...player, ...VERSION }], tournaments: [{ ...tournament, ...VERSION }] });
+  const text = await renderCalendar({
+    playerId: player.id,
+    players: [{ ...player, ...VERSION }],
+    tournaments: [{ ...tournament, ...VERSION }],
+  });
   const calendar = ICAL.Component.fromString(text);
   const events = calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
   return { text, calendar, events };
@@ -44,16 +48,20 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('with the process in 
 });
 
 it('names the player and the venue', async () => {
-  const [span] = (await renderTournament({ venueName: 'Reffkin Center', city: 'Tucson, AZ' })).events;
+  const [span] = (await renderTournament({ venueName: 'Reffkin Center', city: 'Tucson, AZ' }))
+    .events;
 
   expect([span.summary, span.location]).toEqual(['Maya · Mesa Open', 'Reffkin Center, Tucson, AZ']);
 });
 
-it.each(['12 Main St', '12 Main St, Tucson, AZ'])('names the city once after "%s"', async (address) => {
-  const [span] = (await renderTournament({ venueName: '', address, city: 'Tucson, AZ' })).events;
+it.each(['12 Main St', '12 Main St, Tucson, AZ'])(
+  'names the city once after "%s"',
+  async (address) => {
+    const [span] = (await renderTournament({ venueName: '', address, city: 'Tucson, AZ' })).events;
 
-  expect(span.location).toBe('12 Main St, Tucson, AZ');
-});
+    expect(span.location).toBe('12 Main St, Tucson, AZ');
+  },
+);
 
 it('sets an alarm three days before a deadline', async () => {
   const [, deadline] = (await renderTournament({ entryDeadline: ENTRY_DEADLINE })).events;

@@ -61,6 +61,18 @@ describe('channels', () => {
     expect(listMail(owner)).toMatchObject([{ text: expect.stringContaining('at the same time') }]);
   });
 
+  it('says that the player is entered when that changed after the dispatch', async () => {
+    const { owner, tournamentPath } = await arrangeDueReminder();
+    await dispatch();
+
+    await owner.patch(tournamentPath, { status: 'entered' }).expect(200);
+    await deliver();
+
+    expect(listSubjects(owner)).toEqual([
+      'Already entered. Entry closes in 48h · Maya · Desert Open',
+    ]);
+  });
+
   it('says in the e-mail how to turn reminders off', async () => {
     const { owner } = await arrangeDueReminder();
 

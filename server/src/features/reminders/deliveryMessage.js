@@ -54,4 +54,3 @@ export function composeMessage(delivery, now) {
     notification: composeNotification(permittedPlan, { ...delivery, sendTime, formatDeadline }),
   };
 }
-

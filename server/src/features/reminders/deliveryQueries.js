@@ -68,8 +68,8 @@ const CLAIM_DELIVERIES = `
     (select json_build_object('name', name) from players where id = reminders.player_id) as player,
     (
       select json_build_object(
-        'id', id, 'name', name, 'status', status, 'entryDeadline', entry_deadline,
-        'withdrawalDeadline', withdrawal_deadline
+        'id', id, 'name', name, 'status', status, 'isAlternate', is_alternate,
+        'entryDeadline', entry_deadline, 'withdrawalDeadline', withdrawal_deadline
       ) from tournaments where id = reminders.tournament_id
     ) as tournament,
     (

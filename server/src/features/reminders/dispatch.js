@@ -20,11 +20,7 @@ async function lockDueFamilies(trx, now) {
   const families = await trx('families')
     .withMaterialized(
       'locked',
-      trx('families')
-        .select('id')
-        .whereIn('id', dueFamilyIds)
-        .forNoKeyUpdate()
-        .skipLocked(),
+      trx('families').select('id').whereIn('id', dueFamilyIds).forNoKeyUpdate().skipLocked(),
     )
     .whereIn('id', trx('locked').select('id'))
     .increment('revision')

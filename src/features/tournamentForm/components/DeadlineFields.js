@@ -3,29 +3,22 @@ import { StyleSheet } from 'react-native';
 import { Banner, Card, DateTimeField, Pill, PillRow, TimezoneField } from '../../../components';
 import { useRevalidation } from '../../../forms/useRevalidation';
 import { spacing } from '../../../theme';
-import { useNow } from '../../../utils/clock';
-import { useTimeFormat } from '../../../utils/useTimeFormat';
-import { getReminderHint } from '../reminderHint';
+import { useReminderHint } from '../hooks/useReminderHint';
 import { toDeadlineFields } from '../tournamentForm';
 
-export function DeadlineFields({ form, isNew }) {
+export function DeadlineFields({ form, id }) {
   const { control } = form;
   const [entryDeadline, withdrawalDeadline, timezone, status, endDate] = useWatch({
     control,
     name: ['entryDeadline', 'withdrawalDeadline', 'timezone', 'status', 'endDate'],
   });
   useRevalidation(form, { name: 'withdrawalDeadline', dependency: `${endDate} ${timezone}` });
-  const now = useNow();
-  const phoneTimezone = useTimeFormat().timezone;
   const entryDate = entryDeadline?.split('T')[0];
-  const hint = getReminderHint(
-    { status, ...toDeadlineFields({ entryDeadline, withdrawalDeadline, timezone }) },
-    {
-      savedFields: isNew ? null : toDeadlineFields(form.formState.defaultValues),
-      now,
-      timezone: phoneTimezone,
-    },
-  );
+  const hint = useReminderHint({
+    id,
+    status,
+    ...toDeadlineFields({ entryDeadline, withdrawalDeadline, timezone }),
+  });
 
   const copyEntryDeadline = () =>
     form.setValue('withdrawalDeadline', entryDeadline, { shouldDirty: true, shouldValidate: true });

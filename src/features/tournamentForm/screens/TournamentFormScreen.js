@@ -31,7 +31,7 @@ export function TournamentFormScreen({ route: { params = {} } }) {
       />
       <DateFields form={form} />
       <ConflictWarnings control={control} id={id} playerId={playerId} kind="overlap" />
-      <DeadlineFields form={form} isNew={isNew} />
+      <DeadlineFields form={form} id={id} />
       <StatusFields control={control} />
       <VenueFields control={control} />
       <ConflictWarnings control={control} id={id} playerId={playerId} kind="different_cities" />
