@@ -1,4 +1,4 @@
-const TABLE_NAMES = ['players', 'tournaments'];
+const TABLE_NAMES = ['players', 'tournaments', 'matches'];
 
 export async function up(knex) {
   await knex.raw(`
