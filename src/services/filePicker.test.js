@@ -1,4 +1,4 @@
-import { errorCodes, pick } from '@react-native-documents/picker';
+import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { filePicker } from './filePicker';
 
 // The package's exports do not include its mock.
@@ -6,17 +6,18 @@ jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   types: { csv: ['text/csv'], xlsx: 'xlsx', xls: 'xls', plainText: 'text/plain' },
   pick: jest.fn(),
+  keepLocalCopy: jest.fn(async () => [{ status: 'success', localUri: 'file:///caches/copy' }]),
 }));
 
 const FILE = { uri: 'content://downloads/1', name: 'season.csv', type: 'text/csv', size: 1200 };
 
-test('returns the chosen file as a form part', async () => {
+test('returns the app’s own copy of the chosen file as a form part', async () => {
   pick.mockResolvedValueOnce([FILE]);
 
   expect(await filePicker.pickSpreadsheet()).toEqual({
     name: 'season.csv',
     size: 1200,
-    formPart: { uri: FILE.uri, name: 'season.csv', type: 'text/csv' },
+    formPart: { uri: 'file:///caches/copy', name: 'season.csv', type: 'text/csv' },
   });
 });
 
@@ -38,4 +39,11 @@ test('rejects on any other failure', async () => {
   pick.mockRejectedValueOnce(new Error('No document provider'));
 
   await expect(filePicker.pickSpreadsheet()).rejects.toThrow('No document provider');
+});
+
+test('rejects when the file cannot be copied', async () => {
+  pick.mockResolvedValueOnce([FILE]);
+  keepLocalCopy.mockResolvedValueOnce([{ status: 'error', copyError: 'No space left' }]);
+
+  await expect(filePicker.pickSpreadsheet()).rejects.toThrow('No space left');
 });
