@@ -91,6 +91,10 @@ test('calendar links', async ({ page, account, context }) => {
   await expect(page.getByRole('heading', { name: 'Your link' })).toBeVisible();
   await captureScreen(page, 'calendar-links');
 
+  await page.getByRole('button', { name: /^Add to Google Calendar/ }).click();
+  await captureScreen(page, 'calendar-links-google');
+  await pressButton(page, 'Cancel');
+
   await pressButton(page, 'Turn off my link');
   await captureScreen(page, 'calendar-links-confirm');
 

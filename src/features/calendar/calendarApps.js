@@ -1,12 +1,7 @@
-const toWebcalUrl = (url) => url.replace(/^https?:/, 'webcal:');
-
-const APPLE = { name: 'Apple Calendar', icon: 'apple', buildSubscribeUrl: toWebcalUrl };
-
-const GOOGLE = {
-  name: 'Google Calendar',
-  icon: 'google',
-  buildSubscribeUrl: (url) =>
-    `https://calendar.google.com/calendar/r?cid=${encodeURIComponent(toWebcalUrl(url))}`,
+const APPLE = {
+  name: 'Apple Calendar',
+  icon: 'apple',
+  buildSubscribeUrl: (url) => url.replace(/^https?:/, 'webcal:'),
 };
 
 const OUTLOOK = {
@@ -16,6 +11,6 @@ const OUTLOOK = {
     `https://outlook.live.com/calendar/0/addfromweb?url=${encodeURIComponent(url)}`,
 };
 
-/** Android has no built-in handler for `webcal:`. */
+/** The apps that can subscribe from a phone. Android has no built-in handler for `webcal:`. */
 export const listCalendarApps = (platform) =>
-  platform === 'android' ? [GOOGLE, OUTLOOK] : [APPLE, GOOGLE, OUTLOOK];
+  platform === 'android' ? [OUTLOOK] : [APPLE, OUTLOOK];

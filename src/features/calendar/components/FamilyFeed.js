@@ -11,6 +11,7 @@ import {
 import { useServices } from '../../../services/ServicesContext';
 import { listCalendarApps } from '../calendarApps';
 import { useFeed } from '../hooks/useFeed';
+import { GoogleCalendarRow } from './GoogleCalendarRow';
 
 export function FamilyFeed() {
   const { clipboard } = useServices();
@@ -45,6 +46,7 @@ export function FamilyFeed() {
             onPress={() => openUrl(buildSubscribeUrl(feed.url))}
           />
         ))}
+        <GoogleCalendarRow url={feed.url} />
         <ListRow
           icon="content-copy"
           title="Copy link"

@@ -33,14 +33,15 @@ it('says so when the link cannot be created', async () => {
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
 });
 
-it('hands Google Calendar the link as one encoded webcal parameter', async () => {
+it('shares the link with the steps for Google Calendar on a computer', async () => {
   const { services, user } = await renderLinks(buildAccount({ calendarFeeds: [feed] }));
 
-  await user.press(getButton('Add to Google Calendar'));
+  await user.press(getButton(/^Add to Google Calendar/));
+  await user.press(getButton('Send link'));
 
-  expect(services.links.openUrl).toHaveBeenCalledWith(
-    'https://calendar.google.com/calendar/r?cid=webcal%3A%2F%2Fexample.com%2Fcalendars%2Fs%2Fchangeover.ics',
-  );
+  const [{ message }] = services.share.shareText.mock.lastCall;
+  expect(message).toContain('On a computer');
+  expect(message).toContain(feed.url);
 });
 
 it('offers Apple Calendar only on iOS', async () => {
