@@ -26,6 +26,7 @@ export function createMemoryKeychain(initialToken = null) {
     async clearToken() {
       token = null;
     },
+    discardOrphanedToken: async () => {},
     getSignedOutTokens: async () => signedOutTokens,
     async setSignedOutTokens(tokens) {
       signedOutTokens = tokens;

@@ -1,4 +1,5 @@
 import * as Keychain from 'react-native-keychain';
+import { storage } from './storage';
 
 const SESSION_SERVICE = 'com.changeover.app.session';
 const SIGNED_OUT_SERVICE = 'com.changeover.app.signedOut';
@@ -31,4 +32,15 @@ export const keychain = {
 
   getSignedOutTokens: async () => JSON.parse(await readSecret(SIGNED_OUT_SERVICE)) ?? [],
   setSignedOutTokens: (tokens) => writeSecret(SIGNED_OUT_SERVICE, JSON.stringify(tokens)),
+
+  // The iOS keychain outlives an uninstall. Sign-in stores the cache before the token, so a token
+  // beside empty storage is an earlier installation's.
+  async discardOrphanedToken() {
+    const isNewInstallation = (await storage.getAllKeys()).length === 0;
+    const token = isNewInstallation ? await keychain.getToken() : null;
+    if (token) {
+      await keychain.clearToken();
+      await keychain.setSignedOutTokens([...(await keychain.getSignedOutTokens()), token]);
+    }
+  },
 };

@@ -1,5 +1,13 @@
+import { waitFor } from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
+import { startTestStore } from '../../dev/jest/startTestStore';
+import { selectSessionStatus } from '../store';
 import { keychain } from './keychain';
+import { storage } from './storage';
+
+jest.mock('./storage', () => ({
+  storage: require('../../dev/jest/createMemoryStorage').createMemoryStorage(),
+}));
 
 // The library ships no mock. Its functions resolve with `false` when they have no result.
 jest.mock('react-native-keychain', () => ({
@@ -59,4 +67,45 @@ test('stores signed-out tokens apart from the current one', async () => {
 
   const [current, signedOut] = Keychain.setGenericPassword.mock.calls.slice(-2);
   expect(signedOut[2].service).not.toBe(current[2].service);
+});
+
+describe('at launch, with a token in the keychain', () => {
+  const launchApp = () => startTestStore({ services: { keychain, storage } });
+
+  beforeEach(async () => {
+    const secrets = new Map();
+    Keychain.getGenericPassword.mockImplementation(async ({ service }) => secrets.get(service));
+    Keychain.resetGenericPassword.mockImplementation(async ({ service }) =>
+      secrets.delete(service),
+    );
+    Keychain.setGenericPassword.mockImplementation(async (_username, password, { service }) =>
+      secrets.set(service, { password }),
+    );
+    storage.values.clear();
+    await keychain.setToken('token-1');
+  });
+
+  test('a reinstall starts signed out', async () => {
+    const { store } = await launchApp();
+
+    expect(selectSessionStatus(store.getState())).toBe('signedOut');
+  });
+
+  test("a reinstall revokes the earlier installation's session", async () => {
+    const { api } = await launchApp();
+
+    await waitFor(() =>
+      expect(api.requests).toMatchObject([
+        { method: 'delete', headers: { Authorization: 'Bearer token-1' } },
+      ]),
+    );
+  });
+
+  test('an update stays signed in', async () => {
+    await storage.setItem('persist:preferences', '{}');
+
+    const { store } = await launchApp();
+
+    expect(selectSessionStatus(store.getState())).toBe('signedIn');
+  });
 });

@@ -37,6 +37,8 @@
  * @property {() => Promise<void>} clearToken
  * @property {() => Promise<string[]>} getSignedOutTokens Those that the server has yet to revoke.
  * @property {(tokens: string[]) => Promise<void>} setSignedOutTokens
+ * @property {() => Promise<void>} discardOrphanedToken Signs out the session that an uninstall left
+ *   behind. It must run before anything is written to storage.
  */
 
 /**
@@ -135,7 +137,7 @@
 
 /**
  * @typedef {object} LocaleService
- * @property {() => string} getTimezone An IANA name.
+ * @property {() => string} getTimezone An IANA name. It can change while the app runs.
  * @property {() => string} getCurrency An ISO 4217 code.
  * @property {() => number} getFirstWeekday 0 is Sunday.
  * @property {() => boolean} is24HourClock

@@ -139,6 +139,7 @@ export function createSessionManager({ store, services, persistence }) {
         services.connectivity.onChange(handleConnectivityChange),
         services.lifecycle.onChange(handleLifecycleChange),
       ];
+      await keychain.discardOrphanedToken().catch(reportError);
       await persistence.rehydrate(store);
       await restoreSession();
       revoker.revokeSessions();

@@ -20,6 +20,8 @@ const keychain = {
   getToken: async () => readDeviceState('sessionToken'),
   setToken: async (token) => writeDeviceState('sessionToken', token),
   clearToken: async () => writeDeviceState('sessionToken', null),
+  // The preview has no uninstall, and its test logins store a token beside empty storage.
+  discardOrphanedToken: async () => {},
   getSignedOutTokens: async () => readDeviceState('signedOutTokens') ?? [],
   setSignedOutTokens: async (tokens) => writeDeviceState('signedOutTokens', tokens),
 };
@@ -32,8 +34,15 @@ const clipboard = {
 // Read once: screens ask on every render, and constructing a DateTimeFormat is slow.
 const { timeZone, hour12 } = Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions();
 
+// As in Hermes, JavaScript's own zone stays the one of the launch when the phone moves.
+let phoneTimezone = readDeviceState('timezone') ?? timeZone;
+onDeviceEvent('timezonechange', (timezone) => {
+  phoneTimezone = timezone;
+  writeDeviceState('timezone', timezone);
+});
+
 const locale = {
-  getTimezone: () => timeZone,
+  getTimezone: () => phoneTimezone,
   getCurrency: () => 'USD',
   getFirstWeekday: () => new Intl.Locale(navigator.language).getWeekInfo().firstDay % 7,
   is24HourClock: () => !hour12,
