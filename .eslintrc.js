@@ -36,6 +36,22 @@ const NUMBER_FORMAT_RESTRICTIONS = [
   'CallExpression[callee.property.name="formatToParts"][callee.object.callee.property.name="NumberFormat"]',
 ].map((selector) => ({ selector, message: 'Intl.NumberFormat lacks it in Hermes on iOS.' }));
 
+// Hermes keeps the UTC offset that it saw at launch, so its local time is wrong after a flight.
+const LOCAL_ZONE_RESTRICTIONS = [
+  'CallExpression > MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes)$/]',
+  'MemberExpression[property.name=/^(getTimezoneOffset|toDateString|toTimeString)$/]',
+  'MemberExpression[object.callee.name="Date"][property.name=/^to(Locale)?String$/]',
+  'NewExpression[callee.name="Date"][arguments.length>1]',
+  'NewExpression[callee.name="Date"] > TemplateLiteral[quasis.1.value.raw=/^T/]' +
+    ':not(:has(TemplateElement[tail=true][value.raw=/Z$/]))',
+  'CallExpression[callee.name=/^(Date|moment)$/]',
+  'MemberExpression[object.name="moment"][property.name="unix"]',
+  'CallExpression[callee.property.name="local"]',
+].map((selector) => ({
+  selector,
+  message: "JavaScript's local zone goes stale. Use UTC, or pass the zone of useTimeFormat.",
+}));
+
 // The app's layers, lowest first. A directory may import only those listed before it.
 const APP_LAYERS = [
   'api',
@@ -143,6 +159,7 @@ module.exports = {
           FREEZE_RESTRICTION,
           SWALLOWED_ERROR_RESTRICTION,
           ...NUMBER_FORMAT_RESTRICTIONS,
+          ...LOCAL_ZONE_RESTRICTIONS,
           ...ZONE_RULE_RESTRICTIONS,
         ],
         'no-restricted-globals': ['error', '__DEV__', 'structuredClone'],

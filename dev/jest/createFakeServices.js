@@ -42,6 +42,19 @@ function createFakeNotifications() {
   };
 }
 
+function createFakeLocale() {
+  let timezone = 'America/Los_Angeles';
+  return {
+    getTimezone: () => timezone,
+    setTimezone(nextTimezone) {
+      timezone = nextTimezone;
+    },
+    getCurrency: () => 'USD',
+    getFirstWeekday: () => 0,
+    is24HourClock: () => false,
+  };
+}
+
 function FakeVenueMap({ pin, onPinChange }) {
   const position = pin ? `${pin.lat}, ${pin.lng}` : 'No pin';
   return <View accessible aria-label="Map" aria-valuetext={position} onPinChange={onPinChange} />;
@@ -74,12 +87,7 @@ export function createFakeServices({ token }) {
     share: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     clipboard: { getText: jest.fn(async () => ''), setText: jest.fn(async () => {}) },
     filePicker: { pickSpreadsheet: jest.fn(async () => null) },
-    locale: {
-      getTimezone: () => 'America/Los_Angeles',
-      getCurrency: () => 'USD',
-      getFirstWeekday: () => 0,
-      is24HourClock: () => false,
-    },
+    locale: createFakeLocale(),
     links: { ...createEmitter('onUrl'), openUrl: jest.fn(async () => {}) },
   };
 }

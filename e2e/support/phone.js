@@ -38,7 +38,7 @@ function writeDeviceState(page, name, value) {
   );
 }
 
-/** @param {'notificationpress' | 'openurl'} name */
+/** @param {'notificationpress' | 'openurl' | 'timezonechange'} name */
 function dispatchDeviceEvent(page, name, detail) {
   return page.evaluate((event) => window.dispatchEvent(new CustomEvent(event.name, event)), {
     name,
@@ -49,6 +49,12 @@ function dispatchDeviceEvent(page, name, detail) {
 /** Makes the app pull now, without waiting for its next poll. */
 function returnToForeground(page) {
   return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Changes the phone's time zone without a restart, and returns to the app. */
+async function movePhoneToZone(page, timezone) {
+  await dispatchDeviceEvent(page, 'timezonechange', timezone);
+  await returnToForeground(page);
 }
 
 /** Confirms the open system picker with a `YYYY-MM-DD` or `HH:mm` value. */
@@ -67,6 +73,7 @@ module.exports = {
   confirmPicker,
   dispatchDeviceEvent,
   launchApp,
+  movePhoneToZone,
   readDeviceState,
   returnToForeground,
   setServerReachable,

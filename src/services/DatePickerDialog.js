@@ -10,18 +10,19 @@ import { formatPickerValue, toPickerProps } from './pickerValues';
  * @param {import('./types').DatePickerProps} props
  */
 export function DatePickerDialog({ mode, value, minimumDate, maximumDate, onConfirm, onDismiss }) {
-  const handleConfirm = useEffectEvent((_event, date) => onConfirm(formatPickerValue(mode, date)));
+  const handleConfirm = useEffectEvent((selection) => onConfirm(selection));
   const handleDismiss = useEffectEvent(() => onDismiss());
   const getPickerProps = useEffectEvent(() =>
-    toPickerProps({ mode, value, minimumDate, maximumDate }),
+    toPickerProps({ mode, value, minimumDate, maximumDate }, locale.getTimezone()),
   );
 
   useEffect(() => {
     let isOpen = true;
+    const pickerProps = getPickerProps();
     DateTimePickerAndroid.open({
-      ...getPickerProps(),
+      ...pickerProps,
       is24Hour: locale.is24HourClock(),
-      onValueChange: handleConfirm,
+      onValueChange: (_event, date) => handleConfirm(formatPickerValue(pickerProps, date)),
       // The cleanup's own dismissal is not the user's.
       onDismiss: () => isOpen && handleDismiss(),
       onError: handleDismiss,

@@ -16,7 +16,7 @@ test('confirms the chosen date', () => {
   const props = buildDatePickerProps();
   render(<DatePickerDialog {...props} />);
 
-  getDialog().onValueChange({}, new Date(2027, 1, 6, 12));
+  getDialog().onValueChange({}, new Date('2027-02-06T12:00:00Z'));
 
   expect(props.onConfirm).toHaveBeenCalledWith('2027-02-06');
 });
@@ -43,7 +43,7 @@ test('confirms through the latest callback', () => {
   render(<DatePickerDialog {...buildDatePickerProps()} />);
   screen.rerender(<DatePickerDialog {...latestProps} />);
 
-  getDialog().onValueChange({}, new Date(2027, 1, 6, 12));
+  getDialog().onValueChange({}, new Date('2027-02-06T12:00:00Z'));
 
   expect(latestProps.onConfirm).toHaveBeenCalled();
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Sheet } from '../components';
 import { useTheme } from '../theme';
+import { locale } from './locale';
 import { formatPickerValue, toPickerProps } from './pickerValues';
 
 /**
@@ -23,14 +24,17 @@ export function DatePickerSheet({
   // Stored by mode, because a caller may switch from date to time without a remount.
   const [selections, setSelections] = useState({});
   const selection = selections[mode] ?? value;
-  const pickerProps = toPickerProps({ mode, value: selection, minimumDate, maximumDate });
+  const pickerProps = toPickerProps(
+    { mode, value: selection, minimumDate, maximumDate },
+    locale.getTimezone(),
+  );
 
   function handleValueChange(_event, date) {
-    setSelections({ ...selections, [mode]: formatPickerValue(mode, date) });
+    setSelections({ ...selections, [mode]: formatPickerValue(pickerProps, date) });
   }
 
   function handleDone() {
-    onConfirm(formatPickerValue(mode, pickerProps.value));
+    onConfirm(formatPickerValue(pickerProps, pickerProps.value));
   }
 
   return (

@@ -3,6 +3,7 @@ import { buildDatePickerProps } from '../../dev/jest/datePickerProps';
 import { DatePickerSheet } from './DatePickerSheet';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 
 const selectDate = (date) =>
   fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
@@ -11,7 +12,7 @@ const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name 
 test('confirms the selected date on Done', () => {
   const props = buildDatePickerProps();
   render(<DatePickerSheet {...props} />);
-  selectDate(new Date(2027, 1, 6, 12));
+  selectDate(new Date('2027-02-06T12:00:00Z'));
 
   pressButton('Done');
 
@@ -30,7 +31,7 @@ test('confirms the nearest permitted date when the initial value is out of range
 test('starts from the given time when the mode changes', () => {
   const timeProps = buildDatePickerProps({ mode: 'time', value: '11:59' });
   render(<DatePickerSheet {...buildDatePickerProps()} />);
-  selectDate(new Date(2027, 1, 6, 12));
+  selectDate(new Date('2027-02-06T12:00:00Z'));
   screen.rerender(<DatePickerSheet {...timeProps} />);
 
   pressButton('Done');

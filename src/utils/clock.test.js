@@ -1,10 +1,12 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { createFakeServices } from '../../dev/jest/createFakeServices';
 import { ServicesContext } from '../services/ServicesContext';
 import { useNow, useToday } from './clock';
+import { useTimeFormat } from './useTimeFormat';
 
 const MINUTE_MS = 60_000;
-const services = { locale: { getTimezone: () => 'America/Los_Angeles' } };
+let services;
 
 function wrapper({ children }) {
   return <ServicesContext value={services}>{children}</ServicesContext>;
@@ -12,6 +14,9 @@ function wrapper({ children }) {
 
 // 17:31:20 on December 31 in Los Angeles.
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-01T01:31:20Z') }));
+beforeEach(() => {
+  services = createFakeServices({ token: null });
+});
 afterEach(() => jest.useRealTimers());
 
 test('ticks at the start of the next minute', () => {
@@ -53,4 +58,23 @@ test("changes today's date at local midnight", () => {
   act(() => jest.advanceTimersByTime(7 * 60 * MINUTE_MS));
 
   expect(result.current).toBe('2027-01-01');
+});
+
+test("changes today's date when the app returns in another zone", () => {
+  const { result } = renderHook(() => useToday(), { wrapper });
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  services.locale.setTimezone('Europe/Paris');
+  act(() => handleAppStateChange('active'));
+
+  expect(result.current).toBe('2027-01-01');
+});
+
+test('formats times in the new zone within a minute of a change in the foreground', () => {
+  const { result } = renderHook(useTimeFormat, { wrapper });
+
+  services.locale.setTimezone('America/New_York');
+  act(() => jest.advanceTimersByTime(MINUTE_MS));
+
+  expect(result.current.timezone).toBe('America/New_York');
 });

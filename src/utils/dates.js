@@ -2,6 +2,7 @@
 import moment from 'moment';
 import { convertToWallClock, getZoneAbbreviation } from './timezones';
 
+const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 const MONTH_NAMES = moment.monthsShort();
 const WEEKDAY_NAMES = moment.weekdaysShort();
 
@@ -11,8 +12,12 @@ export function getDateParts(date) {
   return { year, monthName: MONTH_NAMES[month - 1], day };
 }
 
+// Around New Year the current year depends on the zone, so every date then shows its year.
 function formatYearSuffix(year) {
-  return year === new Date().getFullYear() ? '' : `, ${year}`;
+  const isCurrentEverywhere = [-MAX_UTC_OFFSET_MS, MAX_UTC_OFFSET_MS].every(
+    (offsetMs) => new Date(Date.now() + offsetMs).getUTCFullYear() === year,
+  );
+  return isCurrentEverywhere ? '' : `, ${year}`;
 }
 
 /** `Jan 23`; outside the current year, `Jan 23, 2026`. */

@@ -47,3 +47,9 @@ test('follows a 24-hour clock', () => {
 
   expect(formatInstant('2027-07-02T01:30:00Z', timeFormat)).toBe('Jul 1, 18:30 PDT');
 });
+
+test("shows the year of every date on New Year's Eve, whatever the phone's zone", () => {
+  jest.setSystemTime(new Date('2027-01-01T02:00:00Z'));
+
+  expect(['2026-12-31', '2027-01-02'].map(formatDate)).toEqual(['Dec 31, 2026', 'Jan 2, 2027']);
+});

@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { useClockValue } from './clock';
 
 /** The phone's zone and hour cycle, as the options of `formatTime` and `formatInstant`. */
 export function useTimeFormat() {
   const { locale } = useServices();
-  const timezone = locale.getTimezone();
+  // Nothing reports a change of zone, so it is read again each minute and on foreground.
+  const timezone = useClockValue(() => locale.getTimezone());
   const is24Hour = locale.is24HourClock();
   return useMemo(() => ({ timezone, is24Hour }), [timezone, is24Hour]);
 }

@@ -48,7 +48,7 @@ export function formatOpeningDate({ grade, opensOn }, graduationYear) {
     return null;
   }
   if (!graduationYear) {
-    return `From ${moment(opensOn, 'MM-DD').format('MMM D')}`;
+    return `From ${moment.utc(opensOn, 'MM-DD').format('MMM D')}`;
   }
   const endYear = getGradeEndYear(grade, graduationYear);
   const year = opensOn >= SCHOOL_YEAR_START ? endYear - 1 : endYear;

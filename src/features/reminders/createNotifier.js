@@ -6,7 +6,7 @@ import { readPermission, requestPermission, selectPermission } from './permissio
 import { listPlannedReminders } from './plannedReminders';
 import { selectReminderRecords } from './selectors';
 
-const LEDGER_NAME = 'reminderLedger';
+const LOG_NAME = 'reminderLedger';
 const PUSH_TOKEN_NAME = 'registeredPushToken';
 
 // `schedule` rejects a timestamp that has passed by the time that it reaches the native module.
@@ -17,11 +17,14 @@ const MIN_SCHEDULE_DELAY_MS = 2000;
  * The caller runs one method at a time. `signal` aborts when the session ends.
  */
 export function createNotifier({ dispatch, getState, signal, extra: { api, services } }) {
-  const { locale, notifications, push } = services;
+  const { locale, notifications, push, reportError } = services;
   let hasAskedPermission = false;
+  // The zone in which this launch scheduled each ID. The system's list alone proves nothing: a
+  // force stop on Android removes the alarms that it lists, and iOS keeps a wall-clock time.
+  const scheduledTimezones = new Map();
 
-  /** @returns {import('./localSchedule').Ledger} */
-  const getLedger = () => selectUserValue(getState(), LEDGER_NAME) ?? {};
+  /** @returns {import('./localSchedule').NotificationLog} */
+  const getLog = () => selectUserValue(getState(), LOG_NAME) ?? {};
   const getRegisteredToken = () => selectUserValue(getState(), PUSH_TOKEN_NAME) ?? null;
 
   function saveValue(name, value) {
@@ -56,23 +59,28 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
     return selectPermission(getState()) === 'granted';
   }
 
-  /** Resolves to the notification's ledger entry. */
+  /** Resolves to the notification's log entry. */
   async function displayNotification(notification) {
     await notifications.cancelScheduled(notification.id);
     await notifications.display(notification);
     return { timestamp: Date.now() };
   }
 
-  /** Resolves to the notification's ledger entry. */
+  /** Resolves to the notification's log entry. */
   async function scheduleNotification({ notification, timestamp }, scheduledEntry) {
     if (timestamp - Date.now() < MIN_SCHEDULE_DELAY_MS) {
       return displayNotification(notification);
     }
     const entry = { timestamp, title: notification.title, body: notification.body };
-    if (shallowEqual(entry, scheduledEntry)) {
+    const timezone = locale.getTimezone();
+    if (
+      shallowEqual(entry, scheduledEntry) &&
+      scheduledTimezones.get(notification.id) === timezone
+    ) {
       return scheduledEntry;
     }
     await notifications.schedule(notification, timestamp);
+    scheduledTimezones.set(notification.id, timezone);
     return entry;
   }
 
@@ -85,8 +93,8 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
     const account = selectAccount(getState());
     const records = selectReminderRecords(getState());
     const now = Date.now();
-    const previousLedger = getLedger();
-    const shown = getShownEntries(previousLedger, { records, scheduledIds, now });
+    const previousLog = getLog();
+    const shown = getShownEntries(previousLog, { records, scheduledIds, now });
     const isLocal = isEnabled && getRegisteredToken() === null;
     const planned = isLocal ? listPlannedReminders(records, now) : [];
     const items = listLocalNotifications(planned, {
@@ -97,29 +105,31 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
       formatDeadline,
     });
 
-    const ledger = { ...shown };
+    const notificationLog = { ...shown };
     for (const id of scheduledIds) {
       if (!items.some(({ notification }) => notification.id === id)) {
         await notifications.cancelScheduled(id);
-      } else if (previousLedger[id]) {
-        ledger[id] = previousLedger[id];
+      } else if (previousLog[id]) {
+        notificationLog[id] = previousLog[id];
       }
     }
-    try {
-      for (const item of items) {
-        const { id } = item.notification;
-        ledger[id] = await scheduleNotification(item, ledger[id]);
+    for (const item of items) {
+      const { id } = item.notification;
+      try {
+        notificationLog[id] = await scheduleNotification(item, notificationLog[id]);
+      } catch (error) {
+        // The later ones are still scheduled, and the next rebuild tries this one again.
+        reportError(error);
       }
-    } finally {
-      saveValue(LEDGER_NAME, ledger);
     }
+    saveValue(LOG_NAME, notificationLog);
   }
 
   async function displayPush(notification) {
-    const isShown = getLedger()[notification.id]?.timestamp <= Date.now();
+    const isShown = getLog()[notification.id]?.timestamp <= Date.now();
     if (!isShown) {
       const entry = await displayNotification(notification);
-      saveValue(LEDGER_NAME, { ...getLedger(), [notification.id]: entry });
+      saveValue(LOG_NAME, { ...getLog(), [notification.id]: entry });
     }
   }
 

@@ -23,7 +23,7 @@ const shouldRefresh = (action, state, previousState) =>
 
 async function runSession(startListening, listenerApi) {
   const { dispatch, getState, signal } = listenerApi;
-  const { notifications, push, reportError } = listenerApi.extra.services;
+  const { lifecycle, notifications, push, reportError } = listenerApi.extra.services;
   const notifier = createNotifier(listenerApi);
   const runSerially = createSerialRunner();
   const runTask = (task) =>
@@ -32,21 +32,23 @@ async function runSession(startListening, listenerApi) {
     );
 
   function refresh() {
-    runTask(notifier.registerPushToken);
-    runTask(notifier.rebuildSchedule);
+    if (selectHasLoaded(getState())) {
+      runTask(notifier.registerPushToken);
+      runTask(notifier.rebuildSchedule);
+    }
   }
 
   const unsubscribers = [
     startListening({ predicate: shouldRefresh, effect: refresh }),
+    // The phone's zone may have changed, and on a poor connection the app may close before a sync ends.
+    lifecycle.onChange(refresh),
     push.onMessage((notification) => {
       runTask(() => notifier.displayPush(notification));
       dispatch(pullChanges());
     }),
   ];
   signal.addEventListener('abort', () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
-  if (selectHasLoaded(getState())) {
-    refresh();
-  }
+  refresh();
 
   await listenerApi.take(sessionEnded.match);
   listenerApi.cancel();

@@ -10,7 +10,6 @@ import { createTestDevice } from '../../../dev/jest/createTestDevice';
 import { startTestStore } from '../../../dev/jest/startTestStore';
 import { buildCreate, buildUpdate, clearSession, pullChanges, saveWrites } from '../../store';
 import { addReminderListeners } from './listeners';
-import { MAX_SCHEDULED_COUNT } from './localSchedule';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 const PUSH = { id: 'tournament:deadline:1', title: 'Maya', body: 'Entry closes in 48h', data: {} };
@@ -110,7 +109,7 @@ describe('without a push token', () => {
     expect(device.services.notifications.schedule).toHaveBeenCalledTimes(2);
   });
 
-  it('schedules only the nearest notifications', async () => {
+  it('schedules only the 50 nearest notifications', async () => {
     const tournaments = Array.from({ length: 60 }, (_, index) =>
       buildWithDeadline(200 - index, { status: 'entered' }),
     );
@@ -119,7 +118,7 @@ describe('without a push token', () => {
     await launchApp(device);
 
     expect(listScheduledHours(device)).toEqual(
-      Array.from({ length: MAX_SCHEDULED_COUNT }, (_, index) => 69 + index),
+      Array.from({ length: 50 }, (_, index) => 69 + index),
     );
   });
 
@@ -197,6 +196,47 @@ describe('without a push token', () => {
     await dispatch(pullChanges());
 
     expect(listScheduledHours(device)).toEqual([168, 216]);
+  });
+
+  it('reports a notification that the system refuses, and schedules the next', async () => {
+    const device = createDevice({ tournaments: [buildWithDeadline(240)] });
+    const error = new Error('Scheduling failed');
+    const { schedule } = device.services.notifications;
+    const scheduleNotification = schedule.getMockImplementation();
+    schedule.mockImplementation((notification, timestamp) =>
+      timestamp === NOW + 168 * HOUR_MS
+        ? Promise.reject(error)
+        : scheduleNotification(notification, timestamp),
+    );
+
+    await launchApp(device);
+
+    expect(device.services.reportError).toHaveBeenCalledWith(error);
+    expect(listScheduledHours(device)).toEqual([216]);
+  });
+
+  it('schedules afresh at launch, because a force stop removes alarms that stay listed', async () => {
+    const device = createDevice({ tournaments: [buildWithDeadline(240)] });
+    await (await launchApp(device)).stop();
+    device.services.notifications.schedule.mockClear();
+
+    await launchApp(device);
+
+    expect(device.services.notifications.schedule).toHaveBeenCalledTimes(2);
+  });
+
+  it('schedules afresh in another zone, without waiting for a sync', async () => {
+    const reminder = buildReminder({ playerId: player.id, fireAt: getInstant(30) });
+    const device = createDevice({ reminders: [reminder] });
+    await launchApp(device);
+    device.services.notifications.schedule.mockClear();
+    device.api.on('get', '/v1/sync', () => new Promise(() => {}));
+
+    device.services.locale.setTimezone('America/New_York');
+    device.services.lifecycle.emit(true);
+    await flushTasks();
+
+    expect(device.services.notifications.schedule).toHaveBeenCalledTimes(1);
   });
 
   it('leaves nothing scheduled when the session ends during a rebuild', async () => {

@@ -10,7 +10,7 @@ import {
 } from '../../../server/src/domain/reminders';
 
 // Android keeps about 50 pending triggers and iOS 64.
-export const MAX_SCHEDULED_COUNT = 50;
+const MAX_SCHEDULED_COUNT = 50;
 
 // Outlasts the longest time for which a shown reminder is still planned.
 const RETENTION_MS = 2 * DEADLINE_LEAD_MS;
@@ -18,24 +18,24 @@ const RETENTION_MS = 2 * DEADLINE_LEAD_MS;
 /**
  * What this phone has shown or scheduled, by notification ID.
  *
- * @typedef {Record<string, {timestamp: number, title?: string, body?: string}>} Ledger
+ * @typedef {Record<string, {timestamp: number, title?: string, body?: string}>} NotificationLog
  */
 
 /**
- * The part of the ledger that has been shown and could still be planned again.
+ * The part of the log that has been shown and could still be planned again.
  * An overdue notification that the system still holds has not been shown.
  *
- * @param {Ledger} ledger
- * @returns {Ledger}
+ * @param {NotificationLog} notificationLog
+ * @returns {NotificationLog}
  */
-export function getShownEntries(ledger, { records, scheduledIds, now }) {
+export function getShownEntries(notificationLog, { records, scheduledIds, now }) {
   const isShown = ([id, { timestamp }]) => timestamp <= now && !scheduledIds.includes(id);
   const isRelevant = ([id, { timestamp }]) => {
     const subjectId = getKeySubjectId(id);
     const subject = records.tournaments[subjectId] ?? records.travelItems[subjectId];
     return now - timestamp <= RETENTION_MS && !(subject && isKeySuperseded(id, subject));
   };
-  return Object.fromEntries(Object.entries(ledger).filter(isShown).filter(isRelevant));
+  return Object.fromEntries(Object.entries(notificationLog).filter(isShown).filter(isRelevant));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import {
@@ -16,8 +17,9 @@ import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { buildSchema, convertToFields, convertToValues, describeFieldError } from '../reminderForm';
 
 export function ReminderFormScreen({ navigation, route: { params = {} } }) {
-  const { timezone } = useTimeFormat();
-  const today = useToday();
+  // The form holds a wall-clock time, so it keeps the zone that it opened in when the phone moves.
+  const [{ timezone }] = useState(useTimeFormat());
+  const today = useToday(timezone);
   const players = useSelector(selectPlayers);
   const activePlayerId = useSelector(selectActivePlayerId);
   const tournament = useSelector((state) =>
