@@ -112,8 +112,8 @@ const ZONE_RULE_RESTRICTIONS = [
   'CallExpression[callee.property.name="setZone"]:not([arguments.0.callee.name="getZone"])',
   'CallExpression[callee.object.name="DateTime"] > ObjectExpression > Property[key.name="zone"]' +
     ':not([value.callee.name="getZone"], [value.property.name="zone"], [value.value="utc"])',
-  'Literal[value=/at time zone/i]',
-  'TemplateElement[value.raw=/at time zone/i]',
+  'Literal[value=/\\bat time zone/i]',
+  'TemplateElement[value.raw=/\\bat time zone/i]',
 ].map((selector) => ({
   selector,
   message: 'Use domain/timezones.js, or pass luxon getZone(name) from server/src/timezones.js.',

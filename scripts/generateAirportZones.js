@@ -13,7 +13,8 @@ const secondZoneByCode = new Map(secondSource.map(({ code, timezone }) => [code,
 
 function isConfirmed({ iata, time }) {
   const [zone, secondZone] = [time, secondZoneByCode.get(iata) ?? ''].map(tz.zone);
-  const hasSameOffset = (timestamp) => zone.utcOffset(timestamp) === secondZone.utcOffset(timestamp);
+  const hasSameOffset = (timestamp) =>
+    zone.utcOffset(timestamp) === secondZone.utcOffset(timestamp);
   return Boolean(zone && secondZone) && SAMPLE_TIMESTAMPS.every(hasSameOffset);
 }
 

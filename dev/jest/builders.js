@@ -81,6 +81,7 @@ export const buildTournament = createBuilder({
   circuit: null,
   level: '',
   chaperoneName: '',
+  venueTimezone: null,
 });
 
 export const buildChecklistItem = createBuilder({
@@ -115,6 +116,7 @@ export const buildTravelItem = createBuilder({
   freeCancelUntil: null,
   freeCancelTimezone: null,
   isCancelled: false,
+  expenseId: null,
 });
 
 const NO_HOTEL_FIELDS = { name: '', checkIn: null, checkOut: null };

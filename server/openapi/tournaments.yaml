@@ -62,7 +62,9 @@ paths:
 components:
   schemas:
     Tournament:
-      description: Calendar access receives only the required fields.
+      description: >-
+        Calendar access receives only the required fields. timezone is the zone of the deadlines;
+        venueTimezone is the zone of the venue, and null until it is known.
       type: object
       additionalProperties: false
       required:
@@ -76,6 +78,7 @@ components:
           address,
           city,
           timezone,
+          venueTimezone,
           status,
           entryDeadline,
           withdrawalDeadline,
@@ -96,6 +99,7 @@ components:
         address: { type: string, maxLength: 300 }
         city: { type: string, maxLength: 80 }
         timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        venueTimezone: { $ref: './common.yaml#/components/schemas/NullableTimezone' }
         status: { type: string, enum: [planned, entered, withdrawn, completed] }
         entryDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
         withdrawalDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
@@ -122,6 +126,7 @@ components:
         address: { $ref: '#/components/schemas/Tournament/properties/address' }
         city: { $ref: '#/components/schemas/Tournament/properties/city' }
         timezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        venueTimezone: { $ref: './common.yaml#/components/schemas/NullableTimezone' }
         status: { $ref: '#/components/schemas/Tournament/properties/status' }
         entryDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }
         withdrawalDeadline: { $ref: './common.yaml#/components/schemas/NullableInstant' }

@@ -15,7 +15,8 @@ paths:
       operationId: createTravelItem
       description: >-
         A flight requires carrier, departAt and arriveAt; a hotel name, checkIn and checkOut; a car
-        company, pickupAt and dropoffAt. An omitted zone defaults to the tournament's.
+        company, pickupAt and dropoffAt. An omitted zone defaults to the tournament's venueTimezone,
+        or else to its timezone.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'
@@ -74,6 +75,7 @@ components:
           type,
           confirmation,
           isCancelled,
+          expenseId,
           carrier,
           flightNumber,
           departAirport,
@@ -100,6 +102,11 @@ components:
         type: { type: string, enum: [flight, hotel, car] }
         confirmation: { type: string, maxLength: 60 }
         isCancelled: { type: boolean }
+        expenseId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The expense that holds the price. It may have been deleted since.
         carrier: { type: string, maxLength: 80 }
         flightNumber: { type: string, maxLength: 20 }
         departAirport: { type: string, maxLength: 60 }

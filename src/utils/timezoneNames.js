@@ -11,36 +11,36 @@ const FEATURED_ZONES = [
     name: 'Eastern',
     region: 'New York, Atlanta, Orlando',
     keywords:
-      'ET EST EDT Miami Tampa Boca Raton Delray Beach Bradenton Lake Nona Florida Boston Philadelphia Washington Baltimore College Park Charlotte Raleigh Cary Charleston Macon Georgia Cincinnati Columbus Cleveland Ohio Kalamazoo Michigan Indianapolis Pittsburgh Virginia Carolina New Jersey',
+      'ET, EST, EDT, Miami, Tampa, Boca Raton, Delray Beach, Bradenton, Lake Nona, Florida, Boston, Philadelphia, Washington, Baltimore, College Park, Charlotte, Raleigh, Cary, Charleston, Macon, Georgia, Cincinnati, Columbus, Cleveland, Ohio, Kalamazoo, Michigan, Indianapolis, Pittsburgh, Virginia, Carolina, New Jersey',
   },
   {
     timezone: 'America/Chicago',
     name: 'Central',
     region: 'Chicago, Dallas, Houston',
     keywords:
-      'CT CST CDT Austin San Antonio Waco Texas Mobile Alabama Nashville Memphis New Orleans Minneapolis Milwaukee St. Louis Kansas City Omaha Tulsa Oklahoma Little Rock Illinois',
+      'CT, CST, CDT, Austin, San Antonio, Waco, Texas, Mobile, Alabama, Nashville, Memphis, New Orleans, Minneapolis, Milwaukee, St. Louis, Kansas City, Omaha, Tulsa, Oklahoma, Little Rock, Illinois',
   },
   {
     timezone: 'America/Denver',
     name: 'Mountain',
     region: 'Denver, Salt Lake City',
-    keywords: 'MT MST MDT Colorado Springs Utah Albuquerque New Mexico El Paso',
+    keywords: 'MT, MST, MDT, Colorado Springs, Utah, Albuquerque, New Mexico, El Paso',
   },
   {
     timezone: 'America/Phoenix',
     name: 'Arizona',
     region: 'Phoenix, Tucson',
-    keywords: 'MST Scottsdale Mesa Tempe Surprise',
+    keywords: 'MST, Scottsdale, Mesa, Tempe, Surprise',
   },
   {
     timezone: 'America/Los_Angeles',
     name: 'Pacific',
     region: 'Los Angeles, San Diego, Seattle',
     keywords:
-      'PT PST PDT San Francisco San Jose Sacramento Irvine Carson Indian Wells Palm Springs California Las Vegas Nevada Portland Oregon',
+      'PT, PST, PDT, San Francisco, San Jose, Sacramento, Irvine, Carson, Indian Wells, Palm Springs, California, Las Vegas, Nevada, Portland, Oregon',
   },
-  { timezone: 'America/Anchorage', name: 'Alaska', region: 'Anchorage', keywords: 'AKST AKDT' },
-  { timezone: 'Pacific/Honolulu', name: 'Hawaii', region: 'Honolulu', keywords: 'HST Maui' },
+  { timezone: 'America/Anchorage', name: 'Alaska', region: 'Anchorage', keywords: 'AKST, AKDT' },
+  { timezone: 'Pacific/Honolulu', name: 'Hawaii', region: 'Honolulu', keywords: 'HST, Maui' },
   { timezone: 'UTC', name: GMT_NAME, region: 'Used for ITF deadlines', keywords: 'Greenwich' },
 ];
 
@@ -51,8 +51,20 @@ export function getZoneName(timezone) {
   return FEATURED_NAMES.get(timezone) ?? timezone.split('/').pop().replace(/_/g, ' ');
 }
 
+/** @returns {string | undefined} The zone of a US city that the zone picker lists by that name. */
+export function findFeaturedZoneByCity(city) {
+  const isCity = (name) => normalizeSearchText(name) === normalizeSearchText(city);
+  return FEATURED_ZONES.find(({ region, keywords }) =>
+    `${region}, ${keywords}`.split(', ').some(isCity),
+  )?.timezone;
+}
+
 /** @returns {string} Such as `Arizona (MST)`, with the abbreviation in effect at `instant`. */
 export function formatZoneLabel(timezone, instant) {
+  if (timezone.startsWith('Etc/GMT')) {
+    // The name of a fixed offset has the opposite sign: Etc/GMT+5 is GMT-5.
+    return getZoneAbbreviation(timezone, instant);
+  }
   const name = getZoneName(timezone);
   return ['UTC', GMT_NAME].includes(name)
     ? GMT_NAME

@@ -46,6 +46,7 @@ it("holds only a tournament's calendar fields", async () => {
     'status',
     'timezone',
     'venueName',
+    'venueTimezone',
     'withdrawalDeadline',
   ]);
 });

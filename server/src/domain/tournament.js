@@ -56,3 +56,10 @@ export function applyTournamentPatch(tournament, patch) {
     ? { ...tournament, ...patch, lat: null, lng: null }
     : { ...tournament, ...patch };
 }
+
+/**
+ * The zone of times at the venue. The deadlines' zone stands in until the venue's is known.
+ *
+ * @param {Tournament} tournament
+ */
+export const getVenueTimezone = ({ venueTimezone, timezone }) => venueTimezone ?? timezone;

@@ -32,6 +32,7 @@ export const TRAVEL_DEFAULTS_BY_TYPE = {
 export const TRAVEL_DEFAULTS = {
   confirmation: '',
   isCancelled: false,
+  expenseId: null,
   ...TRAVEL_DEFAULTS_BY_TYPE.flight,
   ...TRAVEL_DEFAULTS_BY_TYPE.hotel,
   ...TRAVEL_DEFAULTS_BY_TYPE.car,

@@ -19,6 +19,7 @@ export const recordTypes = {
         format: createInstantFormatter('timezone'),
       },
       timezone: { label: 'Time zone', format: getZoneName },
+      venueTimezone: { label: 'Venue’s time zone', format: getZoneName },
       status: { label: 'Status', format: (status) => STATUS_LABELS[status] },
       isAlternate: { label: 'Alternate list', format: formatYesNo },
       venueName: { label: 'Venue' },

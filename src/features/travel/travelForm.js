@@ -7,7 +7,7 @@ import {
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
-import { getVenueTimezone } from '../venue/location';
+import { findVenueTimezone } from '../venue/venueTimezone';
 import { omitCancelled } from './itinerary';
 
 const ERROR_MESSAGES = {
@@ -37,7 +37,7 @@ export function describeTravelError({ field, code }) {
 
 /** A trip's first flight is taken to leave from home, and a further one to return there. */
 export function getDefaultTimezones({ tournament, itinerary, familyTimezone }) {
-  const timezone = getVenueTimezone(tournament, familyTimezone);
+  const { timezone } = findVenueTimezone(tournament, { tournaments: [], familyTimezone });
   const isReturn = omitCancelled(itinerary).some(({ type }) => type === 'flight');
   return {
     departTimezone: isReturn ? timezone : familyTimezone,
@@ -61,7 +61,7 @@ export function toTravelValues(item, defaultTimezones) {
 /** Drops what was entered for another type, and the zone of an empty instant. */
 export function toTravelFields(values) {
   const { type, isCancelled } = values;
-  const fields = { ...TRAVEL_DEFAULTS, type, isCancelled };
+  const fields = { ...TRAVEL_DEFAULTS, type, isCancelled, expenseId: values.expenseId };
   for (const name of ['confirmation', ...Object.keys(TRAVEL_DEFAULTS_BY_TYPE[type])]) {
     fields[name] = values[name]?.trim() ?? null;
   }

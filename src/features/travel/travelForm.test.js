@@ -9,7 +9,7 @@ import {
 
 const HOME = 'America/Los_Angeles';
 const AWAY = 'America/New_York';
-const trip = { tournament: buildTournament({ timezone: AWAY }), familyTimezone: HOME };
+const trip = { tournament: buildTournament({ venueTimezone: AWAY }), familyTimezone: HOME };
 const defaultTimezones = getDefaultTimezones({ ...trip, itinerary: [] });
 
 const buildValues = (values) => ({ ...toTravelValues(undefined, defaultTimezones), ...values });
@@ -89,7 +89,7 @@ describe('default zones', () => {
   });
 
   it('uses the family’s zone when the deadlines are in GMT', () => {
-    const tournament = buildTournament({ timezone: 'UTC' });
+    const tournament = buildTournament({ timezone: 'UTC', city: '' });
 
     expect(getDefaultTimezones({ ...trip, tournament, itinerary: [] })).toMatchObject({
       arriveTimezone: HOME,

@@ -1,3 +1,4 @@
+import { getVenueTimezone } from '../../domain/tournament.js';
 import {
   TIMEZONE_FIELDS_BY_INSTANT,
   TRAVEL_DEFAULTS,
@@ -7,9 +8,9 @@ import {
 import { defineResource } from '../../records/resource.js';
 import { reconcileBookingReminders } from '../reminders/reconciliation.js';
 
-const COMMON_FIELDS = ['id', 'tournamentId', 'type', 'confirmation', 'isCancelled'];
+const COMMON_FIELDS = ['id', 'tournamentId', 'type', 'confirmation', 'isCancelled', 'expenseId'];
 
-/** Empties the fields of other types, and gives an instant without a zone the tournament's. */
+/** Empties the fields of other types, and gives an instant without a zone the venue's. */
 function normalizeTravelItem(item, { parents }) {
   const normalized = { ...TRAVEL_DEFAULTS };
   for (const field of [...COMMON_FIELDS, ...Object.keys(TRAVEL_DEFAULTS_BY_TYPE[item.type])]) {
@@ -17,7 +18,7 @@ function normalizeTravelItem(item, { parents }) {
   }
   for (const [instantField, timezoneField] of Object.entries(TIMEZONE_FIELDS_BY_INSTANT)) {
     if (normalized[instantField]) {
-      normalized[timezoneField] ??= parents.tournamentId.timezone;
+      normalized[timezoneField] ??= getVenueTimezone(parents.tournamentId);
     }
   }
   return normalized;

@@ -37,6 +37,14 @@ it("gives an instant without a zone the tournament's zone", async () => {
   expect(body.freeCancelTimezone).toBe('America/Phoenix');
 });
 
+it("prefers the venue's zone to the deadlines'", async () => {
+  await owner.patch(`/v1/tournaments/${tournament.id}`, { venueTimezone: 'America/Chicago' });
+
+  const { body } = await postItem(buildHotel({ freeCancelUntil: '2027-01-20T01:00:00Z' }));
+
+  expect(body.freeCancelTimezone).toBe('America/Chicago');
+});
+
 it('empties the fields of other types', async () => {
   const { body } = await postItem(buildHotel({ carrier: 'Southwest' }));
 

@@ -12,7 +12,7 @@ import { renderScreen } from '../../../../dev/jest/render';
 const DRAFT_URL = '/v1/assistant/booking-drafts';
 
 const player = buildPlayer();
-const tournament = buildTournament({ playerId: player.id, timezone: 'America/Phoenix' });
+const tournament = buildTournament({ playerId: player.id, venueTimezone: 'America/Phoenix' });
 const hotel = buildTravelItem({ tournamentId: tournament.id });
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -33,7 +33,7 @@ async function pickValues(user, name, values) {
 }
 
 describe('an existing booking', () => {
-  it('sends only the cancellation deadline, in the tournament’s zone', async () => {
+  it('sends only the cancellation deadline, in the venue’s zone', async () => {
     const { user, api } = await renderForm({ item: hotel });
 
     await pickValues(user, /^Free to cancel until,/, ['2027-01-20', '18:00']);
