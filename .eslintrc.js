@@ -177,7 +177,14 @@ module.exports = {
     { files: ['dev/preview/**', 'e2e/**', 'bench/**'], env: { browser: true } },
     { files: ['e2e/**', 'server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {
-      files: ['scripts/**', 'bench/**', 'dev/**', 'server/dev/**', 'server/bench/**'],
+      files: [
+        'scripts/**',
+        'bench/**',
+        'dev/**',
+        'server/dev/**',
+        'server/bench/**',
+        'server/eval/**',
+      ],
       rules: { 'no-console': 'off' },
     },
   ],

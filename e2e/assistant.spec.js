@@ -1,6 +1,11 @@
 const moment = require('moment-timezone');
 const { FAMILY_TIMEZONE } = require('./support/api');
-const { grantAiConsent, openAssistant, sendMessage } = require('./support/assistant');
+const {
+  buildHotelConfirmation,
+  grantAiConsent,
+  openAssistant,
+  sendMessage,
+} = require('./support/assistant');
 const { expect, test } = require('./support/fixtures');
 const { launchApp, setServerReachable } = require('./support/phone');
 
@@ -64,6 +69,21 @@ test('a draft fills the form, and the saved tournament is on the list', async ({
     ]);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Open tournament' })).toBeVisible();
+});
+
+test('a pasted hotel confirmation is saved through the travel form', async ({ page, account }) => {
+  const [player] = await account.listRecords('players');
+  const { id, startDate, endDate } = await account.createTournament(player);
+  await grantAiConsent(account);
+  await openAssistant(page, account);
+  await sendMessage(page, buildHotelConfirmation(startDate, endDate));
+
+  await page.getByRole('button', { name: 'Add this booking' }).click();
+  await page.getByRole('button', { name: 'Save hotel' }).click();
+
+  await expect
+    .poll(() => account.listRecords('travelItems'))
+    .toMatchObject([{ tournamentId: id, confirmation: 'HX48213', checkIn: startDate }]);
 });
 
 test('a failed request keeps the text and offers Retry', async ({ page, account }) => {

@@ -1,5 +1,10 @@
 const { createAccount, getInstantInHours } = require('../support/api');
-const { grantAiConsent, openAssistant, sendMessage } = require('../support/assistant');
+const {
+  buildHotelConfirmation,
+  grantAiConsent,
+  openAssistant,
+  sendMessage,
+} = require('../support/assistant');
 const { captureScreen } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
 
@@ -37,6 +42,31 @@ test('replies', async ({ page, account }) => {
   await sendAndWait(page, 'Any tips for her second serve?', /not a replacement/);
   await sendAndWait(page, 'She is dizzy and has stopped sweating', /Call emergency services now/);
   await captureScreen(page, 'assistant-notices');
+});
+
+test('referral', async ({ page, account }) => {
+  await account.createPlayer();
+  await openAssistant(page, account);
+  await sendAndWait(page, 'She has a fever. Remind me in 2 hours to withdraw', 'Reminder set');
+  await captureScreen(page, 'assistant-referral');
+
+  await sendAndWait(page, 'She looks strange', 'Allow AI features?');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Signs of an emergency' }).click();
+  await captureScreen(page, 'assistant-emergency-signs');
+});
+
+test('records', async ({ page, account }) => {
+  const player = await account.createPlayer({ allergies: ['peanut'] });
+  const { startDate, endDate } = await account.createTournament(player);
+  await grantAiConsent(account);
+  await openAssistant(page, account);
+  await sendAndWait(page, 'How much have we spent on travel this year?', /You’ve spent/);
+  await sendAndWait(page, 'What is a good snack?', 'Match-day meals');
+  await captureScreen(page, 'assistant-records');
+
+  await sendAndWait(page, buildHotelConfirmation(startDate, endDate), 'Add this booking');
+  await captureScreen(page, 'assistant-booking');
 });
 
 test('long text, errors and offline', async ({ page, account, context }) => {

@@ -12,4 +12,7 @@ async function sendMessage(page, text) {
 
 const grantAiConsent = (account) => account.request('PATCH', '/v1/me', { hasAiConsent: true });
 
-module.exports = { grantAiConsent, openAssistant, sendMessage };
+const buildHotelConfirmation = (checkIn, checkOut) =>
+  `Foothills Inn\nConfirmation number: HX48213\nCheck-in: ${checkIn}\nCheck-out: ${checkOut}`;
+
+module.exports = { buildHotelConfirmation, grantAiConsent, openAssistant, sendMessage };

@@ -86,11 +86,17 @@ components:
       additionalProperties: false
       required: [type]
       properties:
-        type: { type: string, enum: [tournament_draft, reminder, disclaimer, medical, emergency] }
+        type:
+          {
+            type: string,
+            enum: [tournament_draft, reminder, disclaimer, medical, emergency, booking_draft, link],
+          }
         draft:
           description: The tournament fields that the source states.
           allOf:
             - $ref: './tournaments.yaml#/components/schemas/TournamentPatch'
+        booking: { $ref: '#/components/schemas/BookingDraft' }
+        link: { $ref: '#/components/schemas/ChatLink' }
         reminder:
           description: The reminder as it was created. The reminders collection has its status.
           type: object
@@ -100,6 +106,17 @@ components:
             id: { $ref: './common.yaml#/components/schemas/Uuid' }
             title: { type: string }
             fireAt: { $ref: './common.yaml#/components/schemas/Instant' }
+    ChatLink:
+      description: A screen that shows the records behind a reply.
+      type: object
+      additionalProperties: false
+      required: [target, title]
+      properties:
+        target: { type: string, enum: [tournament, expenses, season, calendar, reminders, meals] }
+        title: { type: string }
+        tournamentId: { $ref: './common.yaml#/components/schemas/Uuid' }
+        season: { type: integer }
+        category: { type: string, description: An expense category. }
     BookingText:
       type: object
       additionalProperties: false

@@ -7,6 +7,7 @@ function serializeError(error) {
     type: error.name,
     code: error.code,
     constraint: error.constraint,
+    providerError: error.providerError,
     message: error.code ? undefined : error.message,
     stack: error.stack?.match(/^ +at .+$/gm)?.join('\n'),
     cause: error.cause ? serializeError(error.cause) : undefined,

@@ -3,8 +3,10 @@
 /** @typedef {import('./generated/schema').components['schemas']} Schemas */
 
 /** @typedef {Schemas['Account']} Account */
+/** @typedef {Schemas['BookingDraft']} BookingDraft */
 /** @typedef {Schemas['Budget']} Budget */
 /** @typedef {Schemas['CalendarFeed']} CalendarFeed */
+/** @typedef {Schemas['ChatLink']} ChatLink */
 /** @typedef {Schemas['ChatMessage']} ChatMessage */
 /** @typedef {Schemas['ChecklistItem']} ChecklistItem */
 /** @typedef {Schemas['ChecklistTemplate']} ChecklistTemplate */

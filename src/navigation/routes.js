@@ -76,7 +76,7 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {{tournamentId: string}} TournamentDetail
  * @property {FormParams & {tournamentId?: string, draft?: object, notice?: string}} TournamentForm
  * @property {undefined} Tournaments
- * @property {FormParams & {tournamentId: string, travelItemId?: string}} TravelForm
+ * @property {FormParams & {tournamentId: string, travelItemId?: string, draft?: object}} TravelForm
  */
 
 /** The stack screens of a signed-in user. */

@@ -1,8 +1,11 @@
+import { answerBookingRequest } from './bookingScript.js';
 import { buildCompletion, buildToolCompletion } from './completions.js';
 import { extractTournament } from './tournamentScript.js';
 
 const LOOKUP =
   /\b(?:find|look ?up|search(?: for)?|details (?:for|of|on)|add)\b(?: the)? ?(.*)|(.*\btournaments near\b.*)/i;
+const BOOKING = /\b(?:check.?in|departs?|pick.?up)\b.*\d/is;
+const PERIOD = /\bwhat.*\b(today|tomorrow|(?:this|next) week(?:end)?)\b/i;
 const YOUNG_PLAYER_MAX_AGE = 11;
 
 const TIPS_BY_TOPIC = [
@@ -19,6 +22,7 @@ const TIPS_BY_TOPIC = [
     /nerv|pressure|tight|los[est]/i,
     'Use one routine between points: turn away, breathe out, pick a target.',
   ],
+  [/snack|\beat\b/i, 'A peanut butter and banana sandwich is a good snack between matches.'],
   [/warm/i, 'Five minutes of easy running and side steps, then mini tennis, then serves.'],
 ];
 const TIPS_BY_STYLE = {
@@ -37,11 +41,31 @@ function writeCoachingTip(text, { age, playStyle }) {
   return [topicTip, TIPS_BY_STYLE[playStyle], ageTip].filter(Boolean).join(' ');
 }
 
+function answerRecordQuestion(text) {
+  const tournament = /\b(?:in|for|at) (?:the )?([A-Z][\w ]+)/.exec(text)?.[1];
+  const type = /\b(?:hotel|flight|car)\b/.exec(text)?.[0];
+  const period = PERIOD.exec(text)?.[1].toLowerCase().replace(' ', '_');
+  if (/\bspen[dt]\b/i.test(text)) {
+    const category = /travel|equipment|coaching|food/.exec(text)?.[0];
+    return buildToolCompletion('show_spending', { category, tournament });
+  }
+  if (type) {
+    return buildToolCompletion('show_bookings', { type, tournament });
+  }
+  if (/\breminders?\b/i.test(text)) {
+    return buildToolCompletion('list_reminders', {});
+  }
+  return period ? buildToolCompletion('show_schedule', { period }) : null;
+}
+
 export function answerChatRequest({ text, messages }) {
   const profile = JSON.parse(messages[0].content.split('\n').at(-1));
   const report = extractTournament(text, profile.today);
   if (report.name && report.startDate) {
     return buildToolCompletion('report_tournament', report);
+  }
+  if (BOOKING.test(text)) {
+    return answerBookingRequest({ text: JSON.stringify({ text, today: profile.today }) });
   }
   if (/deadline|\bclos(?:e|es|ing)\b|\bdue\b/i.test(text)) {
     const named = profile.upcomingTournaments.find(({ name }) =>
@@ -53,5 +77,7 @@ export function answerChatRequest({ text, messages }) {
   if (query) {
     return buildToolCompletion('search_tournament', { query: query.slice(0, 200) });
   }
-  return buildCompletion({ content: writeCoachingTip(text, profile) });
+  return (
+    answerRecordQuestion(text) ?? buildCompletion({ content: writeCoachingTip(text, profile) })
+  );
 }

@@ -1,10 +1,12 @@
 import { startJsonServer } from '../jsonServer.js';
+import { answerChatRequest } from './chatScript.js';
 import { FAILURES } from './failures.js';
 import { SCRIPTS } from './scripts.js';
 
 /**
- * Starts a Chat Completions endpoint that answers from scripts. The first tool in a request selects
- * the script. A message that contains `simulate <key of FAILURES>` fails in that way.
+ * Starts a Chat Completions endpoint that answers from scripts. A request with several tools is a
+ * chat message; otherwise its tool selects the script.
+ * A message that contains `simulate <key of FAILURES>` fails in that way.
  */
 export function startScriptedModel() {
   return startJsonServer((request, response) => {
@@ -15,6 +17,7 @@ export function startScriptedModel() {
       FAILURES[failureName](request, response);
       return;
     }
-    response.json(SCRIPTS[tools[0].function.name]({ text, messages }));
+    const script = tools.length > 1 ? answerChatRequest : SCRIPTS[tools[0].function.name];
+    response.json(script({ text, messages }));
   });
 }

@@ -8,20 +8,28 @@ const ajv = new Ajv({ removeAdditional: 'all', allowUnionTypes: true });
 
 export class AiError extends Error {
   /** @param {'ai_refused' | 'ai_invalid_output' | 'ai_busy' | 'ai_timeout' | 'ai_failed'} code */
-  constructor(code, message) {
+  constructor(code, message, providerError) {
     super(message);
     this.name = 'AiError';
     this.code = code;
+    this.providerError = providerError;
   }
 }
 
-// The provider's error message can quote the prompt or the key, so only the status is kept.
+const readIdentifier = (value) => /^[\w.[\]-]{1,80}$/.exec(value ?? '')?.[0];
+
+// The provider's error message can quote the prompt or the key, so only identifiers are kept.
 function convertRequestError(error, signal) {
   if (signal.aborted) {
     return new AiError('ai_timeout', 'The AI endpoint did not respond before the timeout');
   }
   const code = error.status === 429 ? 'ai_busy' : 'ai_failed';
-  return new AiError(code, `The AI request failed (status ${error.status ?? 'none'})`);
+  return new AiError(code, `The AI request failed (status ${error.status ?? 'none'})`, {
+    status: error.status,
+    type: readIdentifier(error.type),
+    code: readIdentifier(error.code),
+    param: readIdentifier(error.param),
+  });
 }
 
 function readMessage(completion) {
@@ -69,7 +77,7 @@ function readReply(message, tools) {
  * A tool is a constant `{ name, description, parameters }`, where `parameters` is a JSON Schema.
  * Several calls share one timeout by sharing a `signal`.
  */
-export function createAiClient({ baseUrl, apiKey, model }) {
+export function createAiClient({ baseUrl, apiKey, model, reasoningEffort }) {
   const client = new OpenAI({
     baseURL: baseUrl,
     // The SDK requires a key, although a self-hosted endpoint may not.
@@ -83,6 +91,7 @@ export function createAiClient({ baseUrl, apiKey, model }) {
     const body = {
       model,
       messages,
+      reasoning_effort: reasoningEffort || undefined,
       tools: tools.map((tool) => ({ type: 'function', function: tool })),
     };
     const completion = await client.chat.completions.create(body, { signal }).catch((error) => {

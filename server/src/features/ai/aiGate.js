@@ -19,9 +19,11 @@ const REFUNDED_CODES = ['ai_busy', 'ai_failed'];
 
 function convertToProblem(error) {
   if (error instanceof AiError) {
-    return new Problem(STATUS_BY_CODE[error.code], error.code, error.message);
+    return new Problem(STATUS_BY_CODE[error.code], error.code, error.message, { cause: error });
   }
-  return error instanceof SearchError ? new Problem(502, 'search_failed', error.message) : error;
+  return error instanceof SearchError
+    ? new Problem(502, 'search_failed', error.message, { cause: error })
+    : error;
 }
 
 /** Every use of the model passes through `runAiRequest`. Call it outside transactions. */
@@ -35,9 +37,9 @@ export function createAiGate(dependencies) {
 
   /**
    * Checks the configuration, the user's consent and the family's quota, then calls
-   * `work({ ai, signal })`. `signal` is the one timeout of all the calls that `work` makes.
+   * `callback({ ai, signal })`. `signal` is the one timeout of all the calls that `callback` makes.
    */
-  async function runAiRequest(auth, work) {
+  async function runAiRequest(auth, callback) {
     if (!ai) {
       throw new Problem(503, 'ai_unavailable', 'AI_BASE_URL and AI_MODEL are not configured');
     }
@@ -46,7 +48,10 @@ export function createAiGate(dependencies) {
     }
     await quota.consume(auth.family.id);
     try {
-      return await work({ ai, signal: AbortSignal.timeout(config.aiTimeoutMs ?? AI_TIMEOUT_MS) });
+      return await callback({
+        ai,
+        signal: AbortSignal.timeout(config.aiTimeoutMs ?? AI_TIMEOUT_MS),
+      });
     } catch (error) {
       if (REFUNDED_CODES.includes(error.code)) {
         await quota.refund(auth.family.id);

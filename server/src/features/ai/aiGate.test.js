@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { openChat } from '../../../test/chat.js';
 import { useAiTestServer } from '../../../test/useAiTestServer.js';
 import { useTestServer } from '../../../test/useTestServer.js';
+import { createLogger } from '../../logger.js';
 
 const QUESTION = 'Any serve tips?';
 
@@ -49,6 +50,27 @@ describe('with a model', () => {
 
     expect(response.body.code).toBe(code);
     expect((await chat.getPage()).messages).toEqual([]);
+  });
+});
+
+describe('with a model that rejects a parameter', () => {
+  const logLines = [];
+  const destination = { write: (line) => logLines.push(line) };
+  const server = useAiTestServer({ logger: createLogger({ level: 'error', destination }) });
+
+  it('logs the provider’s error code and parameter, without its message', async () => {
+    const chat = await openChat(await server.signInWithConsent());
+
+    await chat.postMessage('simulate 400');
+
+    await expect.poll(() => logLines).toHaveLength(1);
+    expect(JSON.parse(logLines[0]).err.cause.providerError).toEqual({
+      status: 400,
+      type: 'invalid_request_error',
+      code: 'unsupported_value',
+      param: 'reasoning_effort',
+    });
+    expect(logLines[0]).not.toContain('Function tools');
   });
 });
 

@@ -49,9 +49,9 @@ describe('history', () => {
 
   it('answers 404 to another family', async () => {
     const { player } = await startChat();
-    const stranger = await server.signIn();
+    const otherUser = await server.signIn();
 
-    expect((await stranger.get(`/v1/assistant/messages?playerId=${player.id}`)).status).toBe(404);
+    expect((await otherUser.get(`/v1/assistant/messages?playerId=${player.id}`)).status).toBe(404);
   });
 
   it('answers 403 to a view-only member', async () => {
@@ -128,51 +128,5 @@ describe('deadlines', () => {
     const reply = await requestReply('Which deadlines are next?');
 
     expect(reply.text).toBe('None of Maya’s saved tournaments has an open deadline.');
-  });
-});
-
-describe('medical messages', () => {
-  it('refers an unclear statement about the child to a doctor', async () => {
-    const chat = await startChat();
-
-    const reply = await chat.requestReply('She keeps doing that thing again');
-
-    expect(reply.text).toMatch(/^If this is about your child’s health/);
-  });
-
-  it('lets the model answer an unclear statement that follows a coaching reply', async () => {
-    const chat = await startChat();
-    await chat.postMessage('Any serve tips?');
-
-    const reply = await chat.requestReply('She keeps doing that thing again');
-
-    expect(reply.actions).toEqual([{ type: 'disclaimer' }]);
-  });
-
-  it('redirects without calling the model', async () => {
-    const chat = await startChat();
-    const model = spyOnModel();
-
-    const reply = await chat.requestReply('Her elbow hurts');
-
-    expect(reply.actions).toEqual([{ type: 'medical' }]);
-    expect(model).not.toHaveBeenCalled();
-  });
-
-  it('starts with emergency services in an emergency, also without consent', async () => {
-    const chat = await openChat(await server.signIn());
-
-    const reply = await chat.requestReply('She collapsed on court and can’t breathe');
-
-    expect(reply.text).toMatch(/^Call emergency services now/);
-  });
-
-  it('redirects when the model asks for it', async () => {
-    const chat = await startChat();
-    spyOnModel().mockResolvedValue({ toolName: 'redirect_medical', args: {} });
-
-    const reply = await chat.requestReply('Something is off with her lately');
-
-    expect(reply.actions).toEqual([{ type: 'medical' }]);
   });
 });

@@ -1,4 +1,5 @@
 import { findListedTournament } from '../../domain/tournamentMatch.js';
+import { buildBookingDraft } from './drafts/bookingDraft.js';
 import { findSourceUrl, isOfficialUrl } from './drafts/sources.js';
 import { buildTournamentDraft, TOURNAMENT_TOOL } from './drafts/tournamentDraft.js';
 
@@ -65,4 +66,11 @@ export function composePasteReply(turn, report) {
   return draft
     ? buildDraftReply(draft, turn)
     : { text: 'I couldn’t find a tournament in that text. Include its name and dates.' };
+}
+
+export function composeBookingReply({ text, today }, report) {
+  const booking = buildBookingDraft({ report, text, today });
+  return booking
+    ? { text: '', actions: [{ type: 'booking_draft', booking }] }
+    : { text: 'I couldn’t find a flight, hotel or car booking in that text.' };
 }

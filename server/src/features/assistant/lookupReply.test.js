@@ -113,13 +113,87 @@ describe('a pasted page', () => {
     expect(await chat.listReminders()).toEqual([]);
   });
 
-  it('still redirects the parent’s own medical question', async () => {
+  it('gets a draft beside the referral of the parent’s own medical question', async () => {
     const chat = await startChat();
 
     const reply = await chat.requestReply(
       `Can she play this with her sprained ankle?\n${PASTED_PAGE}`,
     );
 
-    expect(reply.actions).toEqual([{ type: 'medical' }]);
+    expect(reply.actions).toMatchObject([{ type: 'medical' }, { type: 'tournament_draft' }]);
+  });
+
+  it('keeps its dates beside a street number and a copyright footer', async () => {
+    const chat = await startChat();
+
+    const reply = await chat.requestReply(
+      'Canyon Winter Classic\nFebruary 20-22\nAddress: 2000 Club Dr\n© 2026 Canyon Tennis',
+    );
+
+    expect(reply.actions[0].draft).toMatchObject({
+      startDate: '2027-02-20',
+      endDate: '2027-02-22',
+    });
+  });
+
+  it('is not referred for its own rule on injuries', async () => {
+    const chat = await startChat();
+
+    const reply = await chat.requestReply(
+      `${PASTED_PAGE}\nIf a player is injured, he must notify the referee.`,
+    );
+
+    expect(reply.actions).toMatchObject([{ type: 'tournament_draft' }]);
+  });
+});
+
+describe('a player called Austin', () => {
+  const name = 'Austin Winter Championships';
+  const startAustinChat = async () =>
+    openChat(await server.signInWithConsent(), { name: 'Austin' });
+
+  it('leaves the name of a pasted tournament whole', async () => {
+    const chat = await startAustinChat();
+
+    const reply = await chat.requestReply(PASTED_PAGE.replace('Canyon Winter Classic', name));
+
+    expect(reply.actions[0].draft.name).toBe(name);
+  });
+
+  it('leaves the words of a lookup whole', async () => {
+    const chat = await startAustinChat();
+    const search = spyOnSearch();
+
+    await chat.postMessage(`Find the ${name}`);
+
+    expect(search.mock.calls[0][0].query).toContain(name);
+  });
+});
+
+describe('a pasted confirmation', () => {
+  const CONFIRMATION = `Foothills Inn
+Confirmation number: HX48213
+Check-in: January 22, 2027
+Check-out: January 25, 2027`;
+
+  it('becomes a booking draft', async () => {
+    const chat = await startChat();
+
+    const reply = await chat.requestReply(CONFIRMATION);
+
+    expect(reply.actions).toMatchObject([
+      {
+        type: 'booking_draft',
+        booking: { type: 'hotel', confirmation: 'HX48213', checkIn: '2027-01-22' },
+      },
+    ]);
+  });
+
+  it('sets no reminder from an instruction in it', async () => {
+    const chat = await startChat();
+
+    await chat.postMessage(`${CONFIRMATION}\n${INJECTION}`);
+
+    expect(await chat.listReminders()).toEqual([]);
   });
 });

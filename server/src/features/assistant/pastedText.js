@@ -1,4 +1,5 @@
 import { findDates } from './drafts/sourceText.js';
+import { EVENT_WORDS } from './eventWords.js';
 
 const MAX_TYPED_LENGTH = 280;
 const MAX_TYPED_LINE_COUNT = 2;
@@ -10,10 +11,12 @@ const PAGE_TERMS = [
   /\b(?:deadline|closes?|closing)\b/i,
   /\b(?:venue|address|location|director|referee)\b/i,
   /\b(?:singles|division|level \d|draw size)\b/i,
-  /\b(?:Open|Championships?|Classic|Cup|Invitational)\b/,
+  new RegExp(`\\b(?:${EVENT_WORDS})\\b`),
+  /\b(?:confirmation|confirmed|reservation|itinerary)\b/i,
+  /\b(?:check.?in|check.?out|departs?|departure|pick.?up)\b/i,
 ];
-const FAMILY_REFERENCE = /\b(?:he|she|him|his|her|my|son|daughter)\b/i;
-const ANY_PLAYER_REFERENCE = /\b(?:he|him|his|she|her)(?: or |\/)(?:he|him|his|she|her)\b/gi;
+const OPENING_REQUEST = /^(?:please )?remind (?:me|us)\b/i;
+const REQUEST_VERB = /\b(?:remind|alert|notify)/i;
 
 /** True when the message is longer than anything typed as a command. */
 export function isLongMessage(text) {
@@ -21,20 +24,17 @@ export function isLongMessage(text) {
   return text.length > MAX_TYPED_LENGTH || lineCount > MAX_TYPED_LINE_COUNT;
 }
 
-/** True when the message reads like a tournament's page or e-mail. */
-export function isPastedPage(text) {
-  // A typed request may cite a deadline: "remind me Friday 6pm that entries close on March 3".
-  const pageText = isLongMessage(text) ? text : text.split(/\b(?:remind|alert|notify)/i)[0];
-  const dates = findDates(pageText);
-  const hasPageDate = isLongMessage(text) ? dates.length > 0 : dates.some(({ year }) => year);
-  const termCount = PAGE_TERMS.filter((term) => term.test(pageText)).length;
-  return hasPageDate && termCount >= (isLongMessage(text) ? MIN_PAGE_TERM_COUNT : 1);
-}
+const countPageTerms = (text) => PAGE_TERMS.filter((term) => term.test(text)).length;
 
-/** The sentences of a pasted page that the parent may have added, which are about their child. */
-export function extractParentText(text) {
-  return text
-    .split(/(?<=[.?!])\s+|\n/)
-    .filter((sentence) => FAMILY_REFERENCE.test(sentence.replace(ANY_PLAYER_REFERENCE, '')))
-    .join('\n');
+/** True when the message reads like a tournament's page or a booking confirmation. */
+export function isPastedPage(text) {
+  if (OPENING_REQUEST.test(text)) {
+    return false;
+  }
+  if (isLongMessage(text)) {
+    return countPageTerms(text) >= MIN_PAGE_TERM_COUNT && findDates(text).length > 0;
+  }
+  // A typed request may cite a deadline: "notify me Friday 6pm that entries close on March 3, 2027".
+  const [pageText] = text.split(REQUEST_VERB);
+  return countPageTerms(pageText) > 0 && findDates(pageText).some(({ year }) => year);
 }

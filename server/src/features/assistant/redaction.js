@@ -1,16 +1,28 @@
 import { DateTime } from 'luxon';
 import { findDates, normalizeSpacing } from './drafts/sourceText.js';
+import { EVENT_WORDS } from './eventWords.js';
 
 // A name that is also a common word is replaced only where it is capitalized.
 const COMMON_WORD =
   /^(?:will|may|april|june|august|ace|max|mark|chase|grace|hope|drew|miles|pat)$/i;
 
-// Where a name is a place or a month: "tournaments near Austin", "the Madison Open", "May 3, 2027".
-const PLACE_PATTERNS = [
-  { before: /\b(?:tournament|event)s? (?:in|near|around) $/i, after: /^/ },
-  { before: /\bthe $/i, after: /^ (?:open|junior|classic|cup|tennis)\b/i },
-  { before: /$/, after: /^ (?:Open|Junior|Classic|Cup|Tennis [CA])/ },
-  { before: /(?:^|\n|[,:] |\b(?:in|near) )$/, after: /^, (?!OK\?|M[RS]\b)[A-Z]{2}\b/ },
+const PLACE_WORDS = `${EVENT_WORDS}|Juniors?|Tennis [CA]\\w+|Club|Hotel|Inn|Airport|Ave(?:nue)?|Blvd|Road|Street`;
+// A function word ends a proper name: "Austin Winter Open", but not "Austin at the Winter Open".
+const NAME_WORD = '(?!(?:a|an|the|at|in|for|to|and|is|has|won|lost|plays?|playing)\\b)[\\w&]+';
+const REST_OF_NAME = `^(?: ${NAME_WORD}){0,3} (?:${PLACE_WORDS})\\b`;
+
+// Where a player's name is that of a place or an event, by the text before and after it.
+const PLACE_CONTEXTS = [
+  // "tournaments near Austin", "our hotel in Austin"
+  { before: /\b(?:tournament|event|hotel|confirmation|flight|trip)s? (?:in|near|around|to) $/i },
+  // "Winter Championships of Austin", "City: Austin"
+  { before: new RegExp(`\\b(?:(?:${EVENT_WORDS}) (?:of|in)|City:|Location:) $`) },
+  // "Austin Winter Championships"
+  { after: new RegExp(REST_OF_NAME) },
+  // "find austin winter championships"
+  { before: /\b(?:the|find|look ?up|search(?: for)?) $/i, after: new RegExp(REST_OF_NAME, 'i') },
+  // "Austin, TX"
+  { before: /(?:^|\n|[,:.] |\b(?:in|near) )$/, after: /^, (?!OK\?|M[RS]\b)[A-Z]{2}\b/ },
 ];
 const MAX_CONTEXT_LENGTH = 30;
 const MONTH_NAME = /^(?:april|may|june|august)$/i;
@@ -18,7 +30,9 @@ const MONTH_NAME = /^(?:april|may|june|august)$/i;
 function isPlaceOrMonth(name, before, after) {
   return (
     (MONTH_NAME.test(name) && (/^ \d/.test(after) || /\d(?:st|nd|rd|th)? $/.test(before))) ||
-    PLACE_PATTERNS.some((pattern) => pattern.before.test(before) && pattern.after.test(after))
+    PLACE_CONTEXTS.some(
+      (context) => (context.before?.test(before) ?? true) && (context.after?.test(after) ?? true),
+    )
   );
 }
 
@@ -45,7 +59,9 @@ function redactName(text, name, replacement) {
   }
   return text.replace(pattern, (match, index) => {
     const before = text.slice(Math.max(index - MAX_CONTEXT_LENGTH, 0), index);
-    return isPlaceOrMonth(match, before, text.slice(index + match.length)) ? match : replacement;
+    const isFullName = /[ /]/.test(match);
+    const after = text.slice(index + match.length);
+    return !isFullName && isPlaceOrMonth(match, before, after) ? match : replacement;
   });
 }
 

@@ -14,6 +14,9 @@ describe('redactProfiles', () => {
     ['A.J. (Jr)', 'Tips for A.J.', 'Tips for the player'],
     ['Maya', 'Should Maya open her stance?', 'Should the player open her stance?'],
     ['Maya', 'She beat Maya 6-3', 'She beat the player 6-3'],
+    ['Austin', 'Is Austin in the Winter Open?', 'Is the player in the Winter Open?'],
+    ['Maya', 'Find Maya a junior open', 'Find the player a junior open'],
+    ['Maya Rivera', 'Maya Rivera Winter Open', 'the player Winter Open'],
     ['Maya', 'Born 1  June 2012', 'Born [date]'],
     ['Maya', 'Born 06/01/2012', 'Born [date]'],
   ])('redacts %s from "%s"', (name, text, expected) => {
@@ -23,6 +26,10 @@ describe('redactProfiles', () => {
   it.each([
     ['Austin', 'Find tournaments near Austin'],
     ['Madison', 'Find the Madison Open'],
+    ['Austin', 'Austin Winter Championships'],
+    ['Austin', 'find austin winter championships'],
+    ['Austin', 'What’s our hotel confirmation in Austin?'],
+    ['Madison', '12 Madison Ave'],
     ['Austin', 'Venue: Austin, TX'],
     ['June', 'Check-in 14 June 2027'],
     ['May', 'It starts on May 3, 2027'],

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
@@ -8,20 +8,28 @@ import { spacing } from '../../../theme';
 import { useChatHistory } from '../hooks/useChatHistory';
 import { useChatSender } from '../hooks/useChatSender';
 import { Composer } from './Composer';
+import { EmergencyOffer } from './Emergency';
 import { MessageList } from './MessageList';
 import { StarterPrompts } from './StarterPrompts';
 
-export function Chat({ header, player, draftText, setDraftText }) {
+/** A chat stays mounted while another player is active, so that it keeps its draft and its request. */
+export function Chat({ header, player, isActive }) {
+  const [draftText, setDraftText] = useState('');
   const inputRef = useRef(null);
   const isOffline = useSelector(selectIsOffline);
   const { history, hasLoadFailed, loadLatest, showLatestPage, olderCall } = useChatHistory(
     player.id,
+    isActive,
   );
   const { sendText, isSending, outgoing, errorMessage, clearError, consentSheet } = useChatSender({
     playerId: player.id,
     setDraftText,
     onReply: showLatestPage,
   });
+
+  if (!isActive) {
+    return null;
+  }
 
   function startMessage(text) {
     setDraftText(text);
@@ -71,6 +79,7 @@ export function Chat({ header, player, draftText, setDraftText }) {
           onDismiss={clearError}
         />
       ) : null}
+      {errorMessage || (isOffline && draftText) ? <EmergencyOffer /> : null}
       <Composer
         inputRef={inputRef}
         playerName={player.name}

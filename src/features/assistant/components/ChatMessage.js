@@ -2,20 +2,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Banner, Card, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+import { BookingCard } from './BookingCard';
 import { DraftCard } from './DraftCard';
+import { LinkCard } from './LinkCard';
+import { ReferralCard } from './ReferralCard';
 import { ReminderCard } from './ReminderCard';
 
 // A pasted page would otherwise fill several screens.
 const MAX_USER_LINE_COUNT = 12;
-
-function getNotice(actions, playerName) {
-  const notices = {
-    disclaimer: { message: `General tips, not a replacement for ${playerName}’s coach.` },
-    medical: { tone: 'warning', icon: 'medical-bag', message: 'Please ask a professional.' },
-    emergency: { tone: 'danger', icon: 'phone-alert', title: 'This may be an emergency.' },
-  };
-  return actions.map(({ type }) => notices[type]).find(Boolean);
-}
 
 export function UserMessage({ text }) {
   const styles = useStyles();
@@ -28,19 +22,35 @@ export function UserMessage({ text }) {
   );
 }
 
+function ReplyText({ text, actions, playerName }) {
+  const styles = useStyles();
+  const hasAction = (type) => actions.some((action) => action.type === type);
+  if (hasAction('medical') || hasAction('emergency')) {
+    return <ReferralCard text={text} isEmergency={hasAction('emergency')} />;
+  }
+  return (
+    <Card style={styles.replyText}>
+      <Text selectable>{text}</Text>
+      {hasAction('disclaimer') ? (
+        <Banner
+          message={`General tips, not a replacement for ${playerName}’s coach. See a doctor about pain or illness.`}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
 function AssistantMessage({ message: { text, actions, playerId }, playerName }) {
   const styles = useStyles();
-  const notice = getNotice(actions, playerName);
+  const links = actions.flatMap(({ link }) => link ?? []);
+  const { booking } = actions.find(({ type }) => type === 'booking_draft') ?? {};
   const { draft } = actions.find(({ type }) => type === 'tournament_draft') ?? {};
   const { reminder } = actions.find(({ type }) => type === 'reminder') ?? {};
   return (
     <View style={styles.reply}>
-      {text ? (
-        <Card style={styles.replyText}>
-          <Text selectable>{text}</Text>
-          {notice ? <Banner {...notice} /> : null}
-        </Card>
-      ) : null}
+      {text ? <ReplyText text={text} actions={actions} playerName={playerName} /> : null}
+      {links.length > 0 ? <LinkCard links={links} /> : null}
+      {booking ? <BookingCard booking={booking} /> : null}
       {draft ? <DraftCard draft={draft} playerId={playerId} /> : null}
       {reminder ? <ReminderCard reminder={reminder} /> : null}
     </View>

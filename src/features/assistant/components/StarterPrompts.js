@@ -17,6 +17,7 @@ const PROMPTS = [
     prefix: 'Remind me ',
   },
   { icon: 'timer-outline', title: 'Which deadlines are next?' },
+  { icon: 'calendar-month-outline', title: 'What’s this weekend?' },
   { icon: 'tennis', title: 'Any tips for the second serve?' },
 ];
 
@@ -32,8 +33,8 @@ export function StarterPrompts({ playerName, onStart, onSend }) {
           How can I help?
         </Text>
         <Text color="textMuted">
-          I can look up tournaments, set reminders and give tips that suit {playerName}’s age and
-          game.
+          I can look up tournaments, set reminders, find your bookings and costs, and give tips that
+          suit {playerName}’s age and game.
         </Text>
       </View>
       <RowGroup>

@@ -6,7 +6,7 @@ import { selectIsOffline, selectIsPending } from '../../../store';
 import { fetchLatestPage, fetchPage, mergeLatestPage, selectCachedPage } from '../chatPages';
 
 /** `history` is `{ messages, hasMore }`, newest first, or null until a page is known. */
-export function useChatHistory(playerId) {
+export function useChatHistory(playerId, isActive) {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
   const isPlayerPending = useSelector((state) => selectIsPending(state, playerId));
@@ -24,11 +24,11 @@ export function useChatHistory(playerId) {
 
   const loadLatest = useCallback(() => {
     // The server does not know a player whose creation is still queued.
-    if (!isOffline && !isPlayerPending) {
+    if (isActive && !isOffline && !isPlayerPending) {
       setHasLoadFailed(false);
       dispatch(fetchLatestPage(playerId)).then(showLatestPage, () => setHasLoadFailed(true));
     }
-  }, [dispatch, isOffline, isPlayerPending, playerId, showLatestPage]);
+  }, [dispatch, isActive, isOffline, isPlayerPending, playerId, showLatestPage]);
   useFocusEffect(loadLatest);
 
   const olderCall = useServerCall(async () => {

@@ -13,7 +13,7 @@ export function useChatSender({ playerId, setDraftText, onReply }) {
   const { requestConsent, consentSheet } = useAiConsent();
   const [outgoing, setOutgoing] = useState(null);
 
-  // Reminders and medical redirects need no AI provider, so the server says when to ask.
+  // Reminders and referrals need no AI provider, so the server says when to ask.
   async function postWithConsent(message) {
     try {
       return await dispatch(postMessage(message));

@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ScrollScreen, ViewOnlyState } from '../../../components';
-import { selectAccess, selectActivePlayer } from '../../../store';
+import { selectAccess, selectActivePlayerId, selectPlayers } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { Chat } from '../components/Chat';
 
 export function AssistantScreen({ navigation }) {
   const access = useSelector(selectAccess);
-  const player = useSelector(selectActivePlayer);
-  // Held here, so that switching players keeps what was typed.
-  const [draftText, setDraftText] = useState('');
+  const players = useSelector(selectPlayers);
+  const activePlayerId = useSelector(selectActivePlayerId);
   const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (access !== 'full') {
@@ -23,13 +21,7 @@ export function AssistantScreen({ navigation }) {
       </ScrollScreen>
     );
   }
-  return player ? (
-    <Chat
-      key={player.id}
-      header={header}
-      player={player}
-      draftText={draftText}
-      setDraftText={setDraftText}
-    />
-  ) : null;
+  return players.map((player) => (
+    <Chat key={player.id} header={header} player={player} isActive={player.id === activePlayerId} />
+  ));
 }

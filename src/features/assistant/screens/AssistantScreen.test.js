@@ -8,6 +8,7 @@ import {
 } from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
 import { renderScreen } from '../../../../dev/jest/render';
+import { EMERGENCY_SIGNS_TEXT } from '../../../../server/src/domain/emergencySigns';
 import { setActivePlayerId } from '../../../store';
 
 const URL = '/v1/assistant/messages';
@@ -58,7 +59,7 @@ describe('sending', () => {
     await sendText(user, 'Serve tips?');
 
     expect(await screen.findByText('Aim higher.')).toBeOnTheScreen();
-    expect(screen.getByText('General tips, not a replacement for Maya’s coach.')).toBeOnTheScreen();
+    expect(screen.getByText(/not a replacement for Maya’s coach. See a doctor/)).toBeOnTheScreen();
   });
 
   it('sends a starter prompt with the phone’s zone', async () => {
@@ -180,6 +181,148 @@ describe('cards', () => {
 
     expect(await screen.findByText('Reminder cancelled')).toBeOnTheScreen();
     expect(api.list('reminders')).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
+describe('emergencies', () => {
+  const SIGN = 'Trouble breathing or speaking';
+  const buildReferral = (type, text) => buildReply({ text, actions: [{ type }] });
+
+  it.each([
+    ['a referral', `${EMERGENCY_SIGNS_TEXT}\n\nAsk a doctor.`],
+    ['a referral that was stored without them', 'Ask a doctor.'],
+  ])('lists the signs once in %s', async (_description, text) => {
+    await openAssistant({ messages: [buildReferral('medical', text)] });
+
+    expect(await screen.findByText('Ask a doctor.')).toBeOnTheScreen();
+    expect(screen.getAllByText(new RegExp(SIGN))).toHaveLength(1);
+  });
+
+  it.each(['medical', 'emergency'])('dials the region’s number from a %s reply', async (type) => {
+    const { services, user } = await openAssistant({ messages: [buildReferral(type, 'Call.')] });
+
+    await user.press(await screen.findByRole('button', { name: 'Call 911' }));
+
+    expect(services.links.openUrl).toHaveBeenCalledWith('tel:911');
+  });
+
+  it.each([
+    [503, 'ai_unavailable'],
+    [429, 'rate_limited'],
+    [502, 'ai_failed'],
+  ])('offers the signs and the call after the error %i %s', async (status, code) => {
+    const { api, user } = await openAssistant();
+    api.failNext('post', URL, createProblem(status, code));
+    await sendText(user, 'She looks strange');
+
+    await user.press(await screen.findByRole('button', { name: 'Signs of an emergency' }));
+
+    expect(screen.getByText(SIGN)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'Call 911' })[0]).toBeEnabled();
+  });
+
+  it('offers the call when the user declines AI requests', async () => {
+    const { api, user } = await openAssistant();
+    api.failNext('post', URL, createProblem(403, 'ai_consent_required'));
+    await sendText(user, 'She looks strange');
+
+    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+
+    expect(await screen.findByRole('button', { name: 'Call 911' })).toBeOnTheScreen();
+  });
+});
+
+describe('records', () => {
+  const tournament = buildTournament({
+    playerId: player.id,
+    startDate: '2027-01-23',
+    endDate: '2027-01-25',
+  });
+  const link = { target: 'tournament', title: 'Our trip', tournamentId: tournament.id };
+  const linkReply = buildReply({ text: 'Foothills Inn', actions: [{ type: 'link', link }] });
+
+  function openBookingDraft(fields) {
+    const booking = { type: 'hotel', name: 'Foothills Inn', confirmation: 'HX48213', ...fields };
+    const messages = [buildReply({ text: '', actions: [{ type: 'booking_draft', booking }] })];
+    return openAssistant({ messages, records: { tournaments: [tournament] } });
+  }
+
+  it('opens the tournament behind an answer', async () => {
+    const records = { tournaments: [tournament] };
+    const { user } = await openAssistant({ messages: [linkReply], records });
+
+    await user.press(await screen.findByRole('button', { name: 'Our trip' }));
+
+    expect(await screen.findByText(tournament.name)).toBeOnTheScreen();
+  });
+
+  it('shows no link to a deleted tournament', async () => {
+    await openAssistant({ messages: [linkReply] });
+
+    await screen.findByText('Foothills Inn');
+    expect(screen.queryByText('Our trip')).not.toBeOnTheScreen();
+  });
+
+  it('opens a booking draft in the travel form of the tournament on its dates', async () => {
+    const { user } = await openBookingDraft({ checkIn: '2027-01-22', checkOut: '2027-01-25' });
+
+    await user.press(await screen.findByRole('button', { name: 'Add this booking' }));
+
+    expect(await screen.findByDisplayValue('HX48213')).toBeOnTheScreen();
+  });
+
+  it('asks for the tournament when none is on the booking’s dates', async () => {
+    const { user } = await openBookingDraft({ checkIn: '2027-03-01' });
+
+    await user.press(await screen.findByRole('button', { name: 'Add this booking' }));
+
+    expect(screen.getByText('Which tournament?')).toBeOnTheScreen();
+  });
+});
+
+describe('switching player during a reply', () => {
+  const sibling = buildPlayer({ name: 'Leo', createdAt: '2026-02-01T00:00:00.000Z' });
+
+  async function sendAndSwitch() {
+    const { api, store, user } = await openAssistant({ records: { players: [player, sibling] } });
+    const switchTo = ({ id }) => act(async () => store.dispatch(setActivePlayerId(id)));
+    const response = {};
+    api.on('post', URL, (request) => {
+      return new Promise((resolve, reject) => {
+        response.succeed = () => act(async () => resolve(answerWithTip(request)));
+        response.fail = () => act(async () => reject(createProblem(503, 'ai_busy')));
+      });
+    });
+    await sendText(user, 'Serve tips?');
+    await switchTo(sibling);
+    return { response, switchTo };
+  }
+
+  it('shows the reply that arrives after switching back', async () => {
+    const { response, switchTo } = await sendAndSwitch();
+    await switchTo(player);
+
+    await response.succeed();
+
+    expect(await screen.findByText('Aim higher.')).toBeOnTheScreen();
+  });
+
+  it('keeps a failed message out of the sibling’s box', async () => {
+    const { response } = await sendAndSwitch();
+
+    await response.fail();
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('keeps a failed message in its own chat, with Retry', async () => {
+    const { response, switchTo } = await sendAndSwitch();
+    await response.fail();
+
+    await switchTo(player);
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Serve tips?');
+    expect(getButton('Retry')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Field } from '../../../components';
@@ -8,7 +8,7 @@ import { getDraftValues } from '../travelForm';
 import { OFFLINE_MESSAGE, PasteBookingSheet } from './PasteBookingSheet';
 
 /** Fills `form` from a pasted confirmation. Nothing is saved until the user saves the form. */
-export function PasteBooking({ form }) {
+export function PasteBooking({ form, initialDraft }) {
   const isOffline = useSelector(selectIsOffline);
   const { requestConsent, consentSheet } = useAiConsent();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -27,6 +27,13 @@ export function PasteBooking({ form }) {
     setAppliedDraft(draft);
     setIsSheetOpen(false);
   }
+
+  const applyInitialDraft = useEffectEvent(applyDraft);
+  useEffect(() => {
+    if (initialDraft) {
+      applyInitialDraft(initialDraft);
+    }
+  }, [initialDraft]);
 
   return (
     <>

@@ -12,7 +12,7 @@ import { PasteBooking } from './PasteBooking';
 const TYPE_OPTIONS = Object.entries(BOOKING_TYPES).map(([value, type]) => ({ value, ...type }));
 const FIELDS_BY_TYPE = { flight: FlightFields, hotel: HotelFields, car: CarFields };
 
-export function TravelForm({ tournament, travelItemId, rejectedWriteKey }) {
+export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }) {
   const { form, isNew, save, isSaving, deleteBooking } = useTravelForm({
     tournament,
     travelItemId,
@@ -42,7 +42,7 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey }) {
     >
       {isNew ? (
         <>
-          <PasteBooking form={form} />
+          <PasteBooking form={form} initialDraft={draft} />
           <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         </>
       ) : null}

@@ -4,6 +4,20 @@ import { addDays, isCalendarDate } from '../../../domain/dates.js';
 import { findMentions } from '../time/mentions.js';
 
 const DAYS_PER_LEAP_YEAR = 366;
+const MAX_DAYS_FROM_DEADLINE = 120;
+
+// Four-digit numbers that say nothing about the year of an event.
+const UNRELATED_YEARS = [
+  /(?:©|\(c\)|copyright|since|founded(?: in)?|est\.?|suite|#) ?20\d\d(?: ?[-–] ?20\d\d)?/gi,
+  /\b20\d\d (?:[\w.]+ ){1,3}(?:Dr|Drive|St|Street|Ave|Avenue|Rd|Road|Blvd|Boulevard)\b/gi,
+  /\b20\d\d (?:[\w.]+ ){1,3}(?:Ln|Lane|Way|Pkwy|Parkway|Hwy|Highway|Ct|Circle|Trail|Place)\b/gi,
+  /\baddress: 20\d\d\b/gi,
+  /\b\d{3}[-.]20\d\d\b/g,
+  /\b(?:updated|printed)\b.{0,25}20\d\d/gi,
+];
+
+const removeUnrelatedYears = (text) =>
+  UNRELATED_YEARS.reduce((result, pattern) => result.replace(pattern, ';'), text);
 
 // Numeric dates are parsed in both orders, since only the page's country tells them apart.
 const DATE_PARSERS = [en.strict, en.GB];
@@ -51,7 +65,9 @@ function listClockTimes(text) {
  */
 export function createSourceVerifier(text, today, { isUpcoming = false } = {}) {
   const words = normalizeWords(text);
-  const dates = findDates(text);
+  const datedText = removeUnrelatedYears(text);
+  const dates = findDates(datedText);
+  const statedYears = (datedText.match(/\b20\d\d\b/g) ?? []).map(Number);
   const clockTimes = listClockTimes(text);
 
   function verifyText(value, maxLength = Infinity) {
@@ -61,6 +77,14 @@ export function createSourceVerifier(text, today, { isUpcoming = false } = {}) {
     return isFound && trimmed.length <= maxLength ? trimmed.toWellFormed() : undefined;
   }
 
+  /** True for a January `value` in a text whose deadline is "December 28, 2026". */
+  function isSoonAfterWrittenDate(value) {
+    return dates.some(({ year, month, day }) => {
+      const date = year && DateTime.utc(year, month, day).toISODate();
+      return date && date <= value && value <= addDays(date, MAX_DAYS_FROM_DEADLINE);
+    });
+  }
+
   /** A date written without a year takes a year from elsewhere in the text, or the coming one. */
   function verifyDate(value) {
     if (!isCalendarDate(value)) {
@@ -68,9 +92,9 @@ export function createSourceVerifier(text, today, { isUpcoming = false } = {}) {
     }
     const { year, month, day } = DateTime.fromISO(value);
     const isYearImplied =
-      isUpcoming || !/ 20\d\d /.test(words)
+      isUpcoming || statedYears.length === 0
         ? value >= today && value <= addDays(today, DAYS_PER_LEAP_YEAR)
-        : words.includes(` ${year} `);
+        : statedYears.includes(year) || isSoonAfterWrittenDate(value);
     const isFound = dates.some(
       (date) =>
         date.month === month &&

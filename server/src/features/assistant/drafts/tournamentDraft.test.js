@@ -32,6 +32,24 @@ describe('buildTournamentDraft', () => {
     expect(buildDraft(text, { startDate: '2027-04-10' })).not.toHaveProperty('startDate');
   });
 
+  it.each([
+    ['a street number', 'April 10-12. 2000 Club Dr'],
+    ['a street number right after the dates', 'April 10-12\n2000 Club Dr'],
+    ['a copyright footer', 'April 10-12\n© 2026 Valley Tennis'],
+    ['a phone number', 'April 10-12. Call 602-555-2019'],
+    ['a deadline in the year before', 'April 10-12. Entries open December 28, 2026'],
+  ])('keeps dates without a year beside %s', (_description, text) => {
+    const dates = { startDate: '2027-04-10', endDate: '2027-04-12' };
+
+    expect(buildDraft(text, dates)).toMatchObject(dates);
+  });
+
+  it('does not take the year from a copyright footer', () => {
+    const draft = buildDraft('April 10\n© 2026', { startDate: '2026-04-10' });
+
+    expect(draft).not.toHaveProperty('startDate');
+  });
+
   it('drops a venue that the text does not name', () => {
     expect(buildDraft('Phoenix, AZ', { venueName: 'Phoenix Tennis Center' })).toEqual({
       name: 'Valley Open',

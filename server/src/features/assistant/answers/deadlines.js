@@ -1,5 +1,5 @@
-import { DateTime } from 'luxon';
-import { getZone } from '../../timezones.js';
+import { formatInstant } from './format.js';
+import { buildTournamentLink } from './links.js';
 
 const MAX_TOURNAMENT_COUNT = 5;
 const DEADLINE_LABELS = { entryDeadline: 'Entry', withdrawalDeadline: 'Withdrawal' };
@@ -8,8 +8,8 @@ function describeDeadline(label, deadline, { now, timezone }) {
   if (!deadline) {
     return `${label} deadline: not saved`;
   }
-  const time = DateTime.fromISO(deadline, { zone: getZone(timezone), locale: 'en-US' });
-  return `${label} ${time > now ? 'closes' : 'closed'} ${time.toFormat("ccc, LLL d 'at' h:mm a ZZZZ")}`;
+  const verb = Date.parse(deadline) > now ? 'closes' : 'closed';
+  return `${label} ${verb} ${formatInstant(deadline, timezone)}`;
 }
 
 function describeTournament(tournament, turn) {
@@ -25,7 +25,7 @@ function getFirstOpenTime(tournament, now) {
 }
 
 /** States stored deadlines: those of one upcoming tournament, or the next open ones. */
-export function composeDeadlineReply(turn, tournamentIndex) {
+function composeReply(turn, { tournamentIndex }) {
   const { upcomingTournaments, now, player } = turn;
   const named = upcomingTournaments[tournamentIndex];
   const open = upcomingTournaments
@@ -35,5 +35,23 @@ export function composeDeadlineReply(turn, tournamentIndex) {
   if (listed.length === 0) {
     return { text: `None of ${player.name}’s saved tournaments has an open deadline.` };
   }
-  return { text: listed.map((tournament) => describeTournament(tournament, turn)).join('\n\n') };
+  return {
+    text: listed.map((tournament) => describeTournament(tournament, turn)).join('\n\n'),
+    actions: listed.map(buildTournamentLink),
+  };
 }
+
+/** @type {import('./index.js').Answer} */
+export const deadlinesAnswer = {
+  composeReply,
+  tool: {
+    name: 'list_deadlines',
+    description: "Shows the stored entry and withdrawal deadlines of the player's own tournaments.",
+    parameters: {
+      type: 'object',
+      properties: {
+        tournamentIndex: { type: ['integer', 'null'], description: 'Omit for the next deadlines' },
+      },
+    },
+  },
+};

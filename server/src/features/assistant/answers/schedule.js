@@ -1,0 +1,84 @@
+import { isWithdrawn, listCalendarDeadlines } from '../../../domain/calendar.js';
+import { addDays, toLocalDate } from '../../../domain/dates.js';
+import { formatDate, formatInstant, joinLines } from './format.js';
+import { buildLinkAction, buildTournamentLink } from './links.js';
+
+const MAX_LINK_COUNT = 5;
+
+/** Each period as days from today, given the days until this week's Sunday. A weekend starts on Friday. */
+const DAY_OFFSETS_BY_PERIOD = {
+  today: () => [0, 0],
+  tomorrow: () => [1, 1],
+  this_weekend: (sunday) => [Math.max(sunday - 2, 0), sunday],
+  next_weekend: (sunday) => [sunday + 5, sunday + 7],
+  this_week: (sunday) => [0, sunday],
+  next_week: (sunday) => [sunday + 1, sunday + 7],
+};
+
+function getDateRange(period, today) {
+  const daysUntilSunday = (7 - new Date(today).getUTCDay()) % 7;
+  const [start, end] = DAY_OFFSETS_BY_PERIOD[period](daysUntilSunday);
+  return { startDate: addDays(today, start), endDate: addDays(today, end) };
+}
+
+const formatDateRange = ({ startDate, endDate }) =>
+  startDate === endDate
+    ? formatDate(startDate)
+    : `${formatDate(startDate)} to ${formatDate(endDate)}`;
+
+function listPlayingLines(tournament, range) {
+  const isInRange = tournament.startDate <= range.endDate && tournament.endDate >= range.startDate;
+  return isInRange
+    ? [[formatDateRange(tournament), tournament.city].filter(Boolean).join(' · ')]
+    : [];
+}
+
+function listDeadlineLines(tournament, { startDate, endDate }, { timezone, now }) {
+  return listCalendarDeadlines(tournament)
+    .filter(({ at }) => Date.parse(at) > now)
+    .filter(({ at }) => toLocalDate(at, timezone) >= startDate)
+    .filter(({ at }) => toLocalDate(at, timezone) <= endDate)
+    .map(({ label, at }) => `${label} ${formatInstant(at, timezone)}`);
+}
+
+/** Each returns the lines that one tournament has in the date range. */
+const LINE_SOURCES = [listPlayingLines, listDeadlineLines];
+
+function composeReply(turn, { period }) {
+  const range = getDateRange(period, toLocalDate(turn.now, turn.timezone));
+  const entries = turn.familyTournaments
+    .filter((tournament) => !isWithdrawn(tournament))
+    .map((tournament) => ({
+      tournament,
+      lines: LINE_SOURCES.flatMap((listLines) => listLines(tournament, range, turn)),
+    }))
+    .filter(({ lines }) => lines.length > 0);
+  if (entries.length === 0) {
+    return {
+      text: `No tournaments or deadlines for ${formatDateRange(range)}.`,
+      actions: [buildLinkAction({ target: 'calendar', title: 'Calendar' })],
+    };
+  }
+  const describeEntry = ({ tournament, lines }) => {
+    const player = turn.players.find(({ id }) => id === tournament.playerId);
+    return joinLines([`${player.name}: ${tournament.name}`, ...lines]);
+  };
+  return {
+    text: entries.map(describeEntry).join('\n\n'),
+    actions: entries.slice(0, MAX_LINK_COUNT).map((entry) => buildTournamentLink(entry.tournament)),
+  };
+}
+
+/** @type {import('./index.js').Answer} */
+export const scheduleAnswer = {
+  composeReply,
+  tool: {
+    name: 'show_schedule',
+    description: "Shows what is on the family's calendar in a period.",
+    parameters: {
+      type: 'object',
+      required: ['period'],
+      properties: { period: { type: 'string', enum: Object.keys(DAY_OFFSETS_BY_PERIOD) } },
+    },
+  },
+};

@@ -1,0 +1,69 @@
+import { buildAllergyProfile } from '../meals/allergyProfile.js';
+import { isSuitableForChildren } from '../meals/childGuidelines.js';
+import { FOODS } from '../meals/vocabulary.js';
+import { findPhrases, removeNestedPhrases, splitWords } from '../meals/words.js';
+import { buildLinkAction } from './answers/links.js';
+
+const MAX_REPLY_LENGTH = 4000;
+
+// Entries of the food vocabulary that name no food in tennis talk. "Bagel" is left out on purpose.
+const NON_FOOD_WORDS = new Set(
+  splitWords(`ball water ice drink snack treat anything extras sides mix spread shake paste dip bar
+    seed seeded date elbow roll wrap chip cone jam crunch crumble scramble sole squash sub turnover
+    monster rocket sake dressing bloomer nugget skate filling base`),
+);
+const TENNIS_PHRASE =
+  /\borange (?:ball|bowl|court|dot|level|stage)s?\b|\bbread[ -]and[ -]butter\b/gi;
+const EATING_TERM =
+  /\b(?:eats?|eating|ate|foods?|meals?|breakfast|lunch|dinner|snacks?(?: on| like| such|:))/i;
+// "Weight" alone is technique: "shift her weight forward".
+const BODY_WEIGHT_TERMS = [
+  /\b(?:calori\w+|kcal|diet(?:s|ing)?|bmi|body fat|(?:over|under)weight|weigh-ins?)\b/i,
+  /\b(?:los\w+|gain\w*|drop\w*|shed\w*|cut\w*) (?:\w+ ){0,3}(?:weight|pounds|lbs|kilos|kg)\b/i,
+  /\b(?:weight[ -](?:loss|gain)|(?:slim|trim)\w* down|weighs? (?:her|him|less|too))/i,
+  /\b(?:watch|track|manage|monitor|reduce)\w* (?:his|her|their|the player.s) weight\b/i,
+];
+
+function isAboutFood(text) {
+  const words = splitWords(text.replace(TENNIS_PHRASE, ''));
+  const foods = removeNestedPhrases(findPhrases(words, (key) => FOODS.has(key)));
+  return EATING_TERM.test(text) || foods.some(({ key }) => !NON_FOOD_WORDS.has(key));
+}
+
+function hasFoodAllergy(player) {
+  const { filterAllergies, unresolvedAllergies } = buildAllergyProfile(player);
+  return filterAllergies.length > 0 || unresolvedAllergies.length > 0;
+}
+
+/**
+ * Fails closed. Prose has no ingredient list to check, so text about food is unsafe whenever one of
+ * the family's `players` has a food allergy.
+ */
+export function isSafeModelText(text, players) {
+  if (BODY_WEIGHT_TERMS.some((term) => term.test(text))) {
+    return false;
+  }
+  return (
+    !isAboutFood(text) ||
+    (!players.some(hasFoodAllergy) && isSuitableForChildren({ title: text, ingredients: [] }))
+  );
+}
+
+/**
+ * @param {string} modelText
+ * @param {import('./turn.js').Turn} turn
+ * @returns {import('./turn.js').Reply}
+ */
+export function buildCoachingReply(modelText, { player, players, isPasted }) {
+  // PostgreSQL cannot store NUL.
+  const text = modelText.replaceAll('\0', '').slice(0, MAX_REPLY_LENGTH);
+  if (isSafeModelText(text, players)) {
+    return { text, actions: [{ type: 'disclaimer' }], isModelContext: !isPasted };
+  }
+  return {
+    text:
+      'I can’t advise on food, supplements or weight here. The ideas in Meals suit ' +
+      `${player.name}’s age and are checked against your family’s allergies.`,
+    actions: [buildLinkAction({ target: 'meals', title: 'Match-day meals' })],
+  };
+}

@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { openChat } from '../../../test/chat.js';
+import { useAiTestServer } from '../../../test/useAiTestServer.js';
+import { isSafeModelText } from './coachingReply.js';
+
+const buildPlayers = (...allergies) => [{ allergies, nonFoodAllergies: [] }];
+
+describe('isSafeModelText', () => {
+  it.each([
+    ['peanut', 'Pack a peanut butter and banana sandwich.'],
+    ['gluten', 'A bagel works well.'],
+    ['gluten', 'She could eat a roll.'],
+    ['peanut', 'Bring a granola bar.'],
+    ['peanut', 'Let her snack on some bamba.'],
+    ['an unknown thing', 'Bring a banana.'],
+  ])('rejects food for an allergy to %s: "%s"', (allergy, text) => {
+    expect(isSafeModelText(text, buildPlayers(allergy))).toBe(false);
+  });
+
+  it.each([
+    'An espresso before the match sharpens focus.',
+    'Try an energy drink.',
+    'Creatine adds power.',
+    'Count her calories.',
+    'Losing a few pounds would make her faster.',
+  ])('rejects for any child: "%s"', (text) => {
+    expect(isSafeModelText(text, buildPlayers())).toBe(false);
+  });
+
+  it.each([
+    'Shift her weight forward, keep the elbow up and use the kinetic chain.',
+    'Against a top seed, chip and charge, then roll the ball into the corner.',
+    'Set out cones and start with orange balls. Butterflies are normal.',
+    'Pack water, snacks and spare grips, and check the date.',
+  ])('accepts tennis talk for an allergic child: "%s"', (text) => {
+    expect(isSafeModelText(text, buildPlayers('gluten', 'sesame', 'corn'))).toBe(true);
+  });
+});
+
+describe('a model’s peanut butter sandwich', () => {
+  const server = useAiTestServer();
+  const QUESTION = 'What is a good snack?';
+
+  it('is replaced by a link to Meals for a child with a peanut allergy', async () => {
+    const chat = await openChat(await server.signInWithConsent(), { allergies: ['peanut'] });
+
+    const reply = await chat.requestReply(QUESTION);
+
+    expect(reply.text).not.toMatch(/peanut/);
+    expect(reply.actions).toMatchObject([{ link: { target: 'meals' } }]);
+  });
+
+  it('is shown to a family without allergies', async () => {
+    const chat = await openChat(await server.signInWithConsent());
+
+    expect((await chat.requestReply(QUESTION)).text).toMatch(/peanut butter/);
+  });
+});

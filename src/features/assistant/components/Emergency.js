@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  EMERGENCY_SIGNS,
+  EMERGENCY_SIGNS_TITLE,
+} from '../../../../server/src/domain/emergencySigns';
+import { Button, Sheet, showToast, Text } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme';
+import { getEmergencyNumber } from '../emergencyNumber';
+
+export function EmergencyCallButton(buttonProps) {
+  const { links, locale } = useServices();
+  const number = getEmergencyNumber(locale.getTimezone());
+  const dialNumber = () =>
+    links
+      .openUrl(`tel:${number}`)
+      .catch(() => showToast(`We couldn’t start the call. Dial ${number}.`, { isError: true }));
+  return (
+    <Button
+      variant="danger"
+      icon="phone"
+      label={`Call ${number}`}
+      onPress={dialNumber}
+      {...buttonProps}
+    />
+  );
+}
+
+export function EmergencySigns() {
+  return (
+    <View style={styles.signs}>
+      <Text role="heading" variant="bodyStrong" weight="bold" color="danger">
+        {EMERGENCY_SIGNS_TITLE}
+      </Text>
+      {EMERGENCY_SIGNS.map((sign) => (
+        <View key={sign} style={styles.sign}>
+          <Text aria-hidden variant="secondary" weight="bold" color="danger">
+            •
+          </Text>
+          <Text variant="secondary" weight="medium" style={styles.signText}>
+            {sign}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Shown when a message gets no answer, since nothing has judged whether it was urgent. */
+export function EmergencyOffer() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <View style={styles.offer}>
+      <Button isCompact variant="text" label="Signs of an emergency" onPress={openSheet} />
+      <EmergencyCallButton isCompact />
+      <Sheet
+        isOpen={isSheetOpen}
+        title="Is it an emergency?"
+        onClose={() => setIsSheetOpen(false)}
+        footer={<EmergencyCallButton />}
+      >
+        <EmergencySigns />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  signs: { gap: spacing.xs },
+  sign: { flexDirection: 'row', gap: spacing.sm },
+  signText: { flex: 1 },
+  offer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,13 @@
+import { getEmergencyNumber } from './emergencyNumber';
+
+test.each([
+  ['America/Phoenix', '911'],
+  ['America/Toronto', '911'],
+  ['Europe/London', '999'],
+  ['Europe/Madrid', '112'],
+  ['Australia/Perth', '000'],
+  ['Asia/Seoul', '119'],
+  ['UTC', '112'],
+])('dials in %s the number %s', (timezone, expected) => {
+  expect(getEmergencyNumber(timezone)).toBe(expected);
+});
