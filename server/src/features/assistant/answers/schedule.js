@@ -35,10 +35,10 @@ function listPlayingLines(tournament, range) {
 
 function listDeadlineLines(tournament, { startDate, endDate }, { timezone, now }) {
   return listCalendarDeadlines(tournament)
-    .filter(({ at }) => Date.parse(at) > now)
-    .filter(({ at }) => toLocalDate(at, timezone) >= startDate)
-    .filter(({ at }) => toLocalDate(at, timezone) <= endDate)
-    .map(({ label, at }) => `${label} ${formatInstant(at, timezone)}`);
+    .filter(({ closesAt }) => Date.parse(closesAt) > now)
+    .filter(({ closesAt }) => toLocalDate(closesAt, timezone) >= startDate)
+    .filter(({ closesAt }) => toLocalDate(closesAt, timezone) <= endDate)
+    .map(({ label, closesAt }) => `${label} ${formatInstant(closesAt, timezone)}`);
 }
 
 /** Each returns the lines that one tournament has in the date range. */
