@@ -1,10 +1,11 @@
 import { buildAllergyProfile } from '../meals/allergyProfile.js';
 import { isSuitableForChildren } from '../meals/childGuidelines.js';
 import { FOODS } from '../meals/vocabulary.js';
-import { findPhrases, removeNestedPhrases, splitWords } from '../meals/words.js';
+import { buildPhraseIndex, findPhrases, removeNestedPhrases, splitWords } from '../meals/words.js';
 import { buildLinkAction } from './answers/links.js';
 
 const MAX_REPLY_LENGTH = 4000;
+const FOOD_INDEX = buildPhraseIndex([...FOODS.keys()]);
 
 // Entries of the food vocabulary that name no food in tennis talk. "Bagel" is left out on purpose.
 const NON_FOOD_WORDS = new Set(
@@ -26,7 +27,7 @@ const BODY_WEIGHT_TERMS = [
 
 function isAboutFood(text) {
   const words = splitWords(text.replace(TENNIS_PHRASE, ''));
-  const foods = removeNestedPhrases(findPhrases(words, (key) => FOODS.has(key)));
+  const foods = removeNestedPhrases(findPhrases(words, FOOD_INDEX));
   return EATING_TERM.test(text) || foods.some(({ key }) => !NON_FOOD_WORDS.has(key));
 }
 

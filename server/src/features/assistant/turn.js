@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../domain/dates.js';
+import { getDateInZone } from '../../domain/timezones.js';
 import { findLastReply, listModelHistory } from './chatQueries.js';
 import { isPastedPage } from './pastedText.js';
 
@@ -17,7 +17,7 @@ const ACTIVE_STATUSES = ['planned', 'entered'];
 
 export async function loadTurn({ db, clock }, { family, userId }, player, message) {
   const now = clock.now();
-  const today = toLocalDate(now, family.timezone);
+  const today = getDateInZone(now, family.timezone);
   const familyId = family.id;
   const familyTournaments = await db('tournaments').where({ familyId }).orderBy('startDate');
   const tournaments = familyTournaments.filter(({ playerId }) => playerId === player.id);

@@ -1,5 +1,6 @@
 import { isWithdrawn, listCalendarDeadlines } from '../../../domain/calendar.js';
-import { addDays, toLocalDate } from '../../../domain/dates.js';
+import { addDays } from '../../../domain/dates.js';
+import { getDateInZone } from '../../../domain/timezones.js';
 import { formatDate, formatInstant, joinLines } from './format.js';
 import { buildLinkAction, buildTournamentLink } from './links.js';
 
@@ -36,8 +37,8 @@ function listPlayingLines(tournament, range) {
 function listDeadlineLines(tournament, { startDate, endDate }, { timezone, now }) {
   return listCalendarDeadlines(tournament)
     .filter(({ closesAt }) => Date.parse(closesAt) > now)
-    .filter(({ closesAt }) => toLocalDate(closesAt, timezone) >= startDate)
-    .filter(({ closesAt }) => toLocalDate(closesAt, timezone) <= endDate)
+    .filter(({ closesAt }) => getDateInZone(closesAt, timezone) >= startDate)
+    .filter(({ closesAt }) => getDateInZone(closesAt, timezone) <= endDate)
     .map(({ label, closesAt }) => `${label} ${formatInstant(closesAt, timezone)}`);
 }
 
@@ -45,7 +46,7 @@ function listDeadlineLines(tournament, { startDate, endDate }, { timezone, now }
 const LINE_SOURCES = [listPlayingLines, listDeadlineLines];
 
 function composeReply(turn, { period }) {
-  const range = getDateRange(period, toLocalDate(turn.now, turn.timezone));
+  const range = getDateRange(period, getDateInZone(turn.now, turn.timezone));
   const entries = turn.familyTournaments
     .filter((tournament) => !isWithdrawn(tournament))
     .map((tournament) => ({
