@@ -1,8 +1,11 @@
+/** @import { Problem } from './types' */
+
 /**
  * The failure of an API request. `problem` is the server's problem document, or null when none
  * arrived: then `code` is `timeout`, `unreachable`, `cancelled` or `session_ended`.
  */
 export class ApiError extends Error {
+  /** @param {{code: string, message: string, problem?: Problem | null}} fields */
   constructor({ code, message, problem = null }) {
     super(message);
     this.name = 'ApiError';

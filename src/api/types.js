@@ -34,4 +34,16 @@
 /** @typedef {Schemas['TravelItem']} TravelItem */
 /** @typedef {Schemas['User']} User */
 
+/** @typedef {keyof Schemas['Changes']} CollectionName */
+
+/**
+ * @template {CollectionName} C
+ * @typedef {NonNullable<Schemas['Changes'][C]>[number]} RecordOf
+ */
+
+/**
+ * @template T
+ * @typedef {(dispatch: Function, getState: Function, extra: object) => Promise<T>} Thunk
+ */
+
 export {};

@@ -1,9 +1,11 @@
 import { applyUpdate, generateId } from './writes';
 
+/** @import { Problem } from '../api/types' */
+
 /**
  * @typedef {object} RejectedWrite
  * @property {import('./writes').Write} write
- * @property {{code: string, errors?: object[], limit?: number}} problem
+ * @property {Pick<Problem, 'code' | 'errors' | 'limit'>} problem
  * @property {import('./writes').Write[]} dependents Later writes that need the rejected record.
  *
  * @typedef {{pending: import('./writes').Write[], rejected: RejectedWrite[]}} Queue

@@ -5,6 +5,8 @@ import { applyWrite, applyWrites, expandWrite, resolveOrphans } from './overlay'
 import { selectIsSyncBlocked } from './syncSlice';
 import { isWriteForFamily } from './writes';
 
+/** @import { Account, CollectionName, Player, RecordOf } from '../api/types' */
+
 function hasSameEntries(first, second) {
   if (first === second) {
     return true;
@@ -71,14 +73,20 @@ for (const collection of Object.keys(COLLECTIONS)) {
   collectionSelectors[collection] = createCollectionSelector(collection);
 }
 
-/** Returns `{ [id]: record }`: the cache with the pending writes applied. */
+/**
+ * Returns `{ [id]: record }`: the cache with the pending writes applied.
+ *
+ * @type {<C extends CollectionName>(state: object, collection: C) => Record<string, RecordOf<C>>}
+ */
 export const selectCollection = (state, collection) => collectionSelectors[collection](state);
 
+/** @type {<C extends CollectionName>(state: object, collection: C, id: string) => RecordOf<C> | undefined} */
 export const selectRecord = (state, collection, id) => selectCollection(state, collection)[id];
 
 const applySettingsWrites = (settings, writes) =>
   writes.reduce((result, write) => applyWrite(result, write), settings);
 
+/** @type {(state: object) => Account | null} */
 export const selectAccount = createSelector(
   [selectCachedAccount, createWritesSelector('user'), createWritesSelector('family')],
   (account, userWrites, familyWrites) =>
@@ -89,7 +97,7 @@ export const selectAccount = createSelector(
     },
 );
 
-/** @returns {'full' | 'calendar' | null} */
+/** @returns {Account['access'] | null} */
 export const selectAccess = (state) => selectCachedAccount(state)?.access ?? null;
 
 export const selectHasLoaded = (state) =>
@@ -109,7 +117,11 @@ export const selectIsWaitingToSync = (state, id) =>
 // A view-only member receives no `createdAt`.
 const getPlayerSortKey = (player) => `${player.createdAt ?? ''} ${player.name}`;
 
-/** The family's players, in the order in which they were added. */
+/**
+ * The family's players, in the order in which they were added.
+ *
+ * @type {(state: object) => Player[]}
+ */
 export const selectPlayers = createSelector([collectionSelectors.players], (players) =>
   Object.values(players).sort((first, second) =>
     getPlayerSortKey(first).localeCompare(getPlayerSortKey(second)),

@@ -15,6 +15,8 @@ function getLabel(state, { collection, id, fields }) {
 /**
  * Resolves once all of `writes` are stored, and rejects, storing none, when storage fails.
  * `replacedKey` names a rejected write that they correct.
+ *
+ * @param {import('./writes').Write[]} writes
  */
 export const saveWrites =
   (writes, { replacedKey } = {}) =>
@@ -41,7 +43,11 @@ export const pullChanges =
   (_dispatch, _getState, { sessionManager }) =>
     sessionManager.synchronize();
 
-/** Sends a request outside the queue. Resolves with the body, or rejects with an `ApiError`. */
+/**
+ * Sends a request outside the queue. Resolves with the body, or rejects with an `ApiError`.
+ *
+ * @param {import('axios').AxiosRequestConfig} request
+ */
 export const callApi =
   (request) =>
   async (_dispatch, _getState, { api }) =>

@@ -1,11 +1,13 @@
 import { v4 as generateId } from 'uuid';
 import { COLLECTIONS, SETTINGS_PATHS } from './collections';
 
+/** @import { CollectionName, RecordOf } from '../api/types' */
+
 /**
  * @typedef {object} Write
  * @property {string} key The idempotency key.
  * @property {'create' | 'update' | 'delete'} type
- * @property {string} collection A key of `COLLECTIONS` or `SETTINGS_PATHS`.
+ * @property {CollectionName | 'user' | 'family'} collection
  * @property {string} id The record's ID.
  * @property {object} fields The request body.
  * @property {string} createdAt
@@ -24,6 +26,7 @@ function buildWrite(type, collection, id, fields) {
   return { key: generateId(), type, collection, id, fields, createdAt: new Date().toISOString() };
 }
 
+/** @type {<C extends CollectionName>(collection: C, record: Partial<RecordOf<C>>) => Write} */
 export const buildCreate = (collection, record) =>
   buildWrite('create', collection, record.id, record);
 

@@ -7,6 +7,8 @@ import {
   setFamilyValue,
 } from '../../store';
 
+/** @import { ChatMessage, Thunk } from '../../api/types' */
+
 const MESSAGES_URL = '/v1/assistant/messages';
 const CACHE_NAME = 'chatPages';
 // Keeps pasted pages from filling the phone's storage.
@@ -46,7 +48,11 @@ const cachePage = (playerId, page) => (dispatch, getState) => {
   dispatch(setFamilyValue(CACHE_NAME, Object.fromEntries(entries)));
 };
 
-/** Without `beforeId`, the latest page. */
+/**
+ * Without `beforeId`, the latest page.
+ *
+ * @returns {Thunk<{messages: ChatMessage[], hasMore: boolean}>}
+ */
 export const fetchPage = (playerId, beforeId) =>
   callApi({ url: MESSAGES_URL, params: { playerId, beforeId } });
 

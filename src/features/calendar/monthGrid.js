@@ -3,20 +3,25 @@ import { getDateInZone } from '../../utils/timezones';
 import { listConflicts } from '../tournaments/conflicts';
 import { listWeeks } from './months';
 
+/** @import { Tournament } from '../../api/types' */
+
 /**
  * @typedef {object} Day
  * @property {string} date
- * @property {object[]} tournaments Withdrawn ones included.
- * @property {(object | null)[]} lanes The tournament in each lane. Null keeps a lane empty, so that
+ * @property {Tournament[]} tournaments Withdrawn ones included.
+ * @property {(Tournament | null)[]} lanes The tournament in each lane. Null keeps a lane empty, so that
  *   a span stays level for its whole week.
- * @property {{kind: string, label: string, closesAt: string, tournament: object}[]} deadlines
+ * @property {{kind: string, label: string, closesAt: string, tournament: Tournament}[]} deadlines
  * @property {import('../tournaments/conflicts').Conflict[]} conflicts
  */
 
 const overlapsRange = ({ startDate, endDate }, firstDate, lastDate) =>
   startDate <= lastDate && endDate >= firstDate;
 
-/** @returns {Map<string, Day['deadlines']>} By the date in `timezone`, each list in time order. */
+/**
+ * @param {Tournament[]} tournaments
+ * @returns {Map<string, Day['deadlines']>} By the date in `timezone`, each list in time order.
+ */
 export function groupDeadlinesByDate(tournaments, timezone) {
   const deadlines = tournaments
     .flatMap((tournament) =>
@@ -76,7 +81,11 @@ export function buildMonthGrid({ month, firstWeekday, tournaments, deadlinesByDa
   );
 }
 
-/** The first `count` tournaments that start after `date`. */
+/**
+ * The first `count` tournaments that start after `date`.
+ *
+ * @param {Tournament[]} tournaments
+ */
 export const listNextTournaments = (tournaments, date, count) =>
   tournaments
     .filter((tournament) => tournament.startDate > date && !isWithdrawn(tournament))

@@ -1,6 +1,12 @@
 import { callAndPull } from '../../store';
 
-/** A null `playerId` asks for the whole family's feed. */
+/** @import { CalendarFeed, Thunk } from '../../api/types' */
+
+/**
+ * A null `playerId` asks for the whole family's feed.
+ *
+ * @returns {Thunk<CalendarFeed>}
+ */
 export const createFeed = (playerId) =>
   callAndPull({
     method: 'post',

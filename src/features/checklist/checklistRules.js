@@ -1,6 +1,8 @@
 import { ENUMS } from '../../api/generated/constants';
 import { buildCreate, generateId } from '../../store';
 
+/** @import { ChecklistItem } from '../../api/types' */
+
 export const CATEGORIES = ENUMS.ChecklistItem.category;
 
 export const CATEGORY_LABELS = {
@@ -23,10 +25,12 @@ export const isSameItem = (first, second) =>
   first.category === second.category &&
   normalizeLabel(first.label) === normalizeLabel(second.label);
 
+/** @param {ChecklistItem[]} items */
 export const countDone = (items) => items.filter((item) => item.done).length;
 
 export const buildTemplateCreate = ({ category, label }) =>
   buildCreate('checklistTemplates', { id: generateId(), category, label });
 
+/** @param {ChecklistItem[]} items */
 export const getNextSortOrder = (items) =>
   Math.max(-1, ...items.map(({ sortOrder }) => sortOrder)) + 1;

@@ -1,6 +1,8 @@
 import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { formatDate } from '../../utils/dates';
 
+/** @import { CoachContact } from '../../api/types' */
+
 const MAX_SUGGESTION_COUNT = 4;
 
 export const CONTACT_METHODS = {
@@ -10,7 +12,11 @@ export const CONTACT_METHODS = {
   visit: { label: 'Visit', icon: 'map-marker-outline' },
 };
 
-/** `E-mail · Jan 4`. */
+/**
+ * `E-mail · Jan 4`.
+ *
+ * @param {CoachContact} contact
+ */
 export const formatContact = ({ method, contactedOn }) =>
   `${CONTACT_METHODS[method].label} · ${formatDate(contactedOn)}`;
 
@@ -20,6 +26,8 @@ const compareNewestFirst = (a, b) =>
 /**
  * Returns `{ key, name, contacts }` for each school. Schools and their contacts are newest first.
  * Names that differ only in case, accents or punctuation are one school.
+ *
+ * @param {CoachContact[]} contacts
  */
 export function groupBySchool(contacts) {
   const schools = new Map();

@@ -1,6 +1,8 @@
 import { BLUE_CHIP, RATING_SYSTEMS } from '../../../server/src/domain/ratings.js';
 import { formatCount } from '../../utils/formatCount';
 
+/** @import { Rating } from '../../api/types' */
+
 const BLUE_CHIP_LABEL = 'Blue Chip';
 
 export const SYSTEM_LABELS = {
@@ -16,7 +18,11 @@ export const toSystemOption = (system) => ({ value: system, label: SYSTEM_LABELS
 /** A value without its system's unit. */
 export const formatStoredValue = (value) => (value === BLUE_CHIP ? BLUE_CHIP_LABEL : value);
 
-/** `6.42`, `#1,204`, `3 stars` or `Blue Chip`. */
+/**
+ * `6.42`, `#1,204`, `3 stars` or `Blue Chip`.
+ *
+ * @param {Rating} rating
+ */
 export function formatRatingValue({ system, value }) {
   if (system === 'tennis_recruiting') {
     return value === BLUE_CHIP ? BLUE_CHIP_LABEL : formatCount(Number(value), 'stars');

@@ -2,6 +2,8 @@ import { BLUE_CHIP, RATING_SYSTEMS } from '../../../server/src/domain/ratings.js
 import { formatDate, getDateParts } from '../../utils/dates';
 import { formatRatingValue, SYSTEM_LABELS } from './ratingLabels';
 
+/** @import { Rating } from '../../api/types' */
+
 // Every `ratings` parameter in this file is a non-empty array of one system, oldest first.
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -23,13 +25,21 @@ function normalizeRange(values) {
   return values.map((value) => (range === 0 ? 0.5 : (value - min) / range));
 }
 
-/** Coordinates from 0 to 1: `x` is proportional to the date, and `y` is 0 for the best rating. */
+/**
+ * Coordinates from 0 to 1: `x` is proportional to the date, and `y` is 0 for the best rating.
+ *
+ * @param {Rating[]} ratings
+ */
 export function getChartPoints(ratings) {
   const heights = normalizeRange(ratings.map(getScore));
   return normalizeRange(ratings.map(getTime)).map((x, index) => ({ x, y: 1 - heights[index] }));
 }
 
-/** The change from the first rating to the last, or null when they are equal. */
+/**
+ * The change from the first rating to the last, or null when they are equal.
+ *
+ * @param {Rating[]} ratings
+ */
 export function getRatingChange(ratings) {
   const difference = getScore(ratings.at(-1)) - getScore(ratings[0]);
   if (difference === 0) {
@@ -46,7 +56,11 @@ function formatMonth(date) {
   return `${monthName} ${year}`;
 }
 
-/** The labels of the date axis, evenly spaced from the first rating to the last. */
+/**
+ * The labels of the date axis, evenly spaced from the first rating to the last.
+ *
+ * @param {Rating[]} ratings
+ */
 export function getAxisLabels(ratings) {
   const [first, last] = [ratings[0], ratings.at(-1)];
   if (getTime(last) - getTime(first) < MIN_MONTH_AXIS_DAYS * DAY_MS) {
@@ -59,7 +73,11 @@ export function getAxisLabels(ratings) {
 const describePoint = (rating) =>
   `${formatRatingValue(rating)} on ${formatDate(rating.recordedOn)}`;
 
-/** What the chart shows, for a screen reader. */
+/**
+ * What the chart shows, for a screen reader.
+ *
+ * @param {Rating[]} ratings
+ */
 export function describeTrend(ratings) {
   const change = getRatingChange(ratings);
   const best = ratings.reduce((a, b) => (getScore(b) >= getScore(a) ? b : a));

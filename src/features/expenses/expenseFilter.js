@@ -1,10 +1,12 @@
 import { getExpenseSeason } from '../../../server/src/domain/season.js';
 import { listRecords } from '../../store';
 
+/** @import { Expense, Tournament } from '../../api/types' */
+
 /**
  * Returns the expenses that match every given criterion, newest first.
  *
- * @param {{expenses: object, tournaments: object}} records Collections, by ID.
+ * @param {{expenses: Record<string, Expense>, tournaments: Record<string, Tournament>}} records
  * @param {{playerId?: string, tournamentId?: string, season?: number, category?: string}} filter
  */
 export function filterExpenses(

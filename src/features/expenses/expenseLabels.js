@@ -3,6 +3,8 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
 import { STATUS_LABELS } from '../tournaments/tournamentLabels';
 
+/** @import { Expense, Tournament } from '../../api/types' */
+
 export const CATEGORY_LABELS = {
   entry_fee: 'Entry fee',
   travel: 'Travel',
@@ -37,7 +39,11 @@ export function formatTotals(totals, familyCurrency, separator = ' + ') {
 export const formatRowTotals = (totals, familyCurrency) =>
   formatTotals(totals, familyCurrency, '\n+ ');
 
-/** `Jan 23–25 · Tucson, AZ`. */
+/**
+ * `Jan 23–25 · Tucson, AZ`.
+ *
+ * @param {Tournament} tournament
+ */
 export function describeTournament({ startDate, endDate, city, status }) {
   return joinDetails([
     formatDateRange(startDate, endDate),
@@ -46,6 +52,7 @@ export function describeTournament({ startDate, endDate, city, status }) {
   ]);
 }
 
+/** @param {Expense} expense */
 export function describeRefund({ amountCents, refundCents, currency }) {
   const refundText = formatMoney(refundCents, currency);
   return refundCents === amountCents

@@ -1,6 +1,8 @@
 import { findListedTournament } from '../../../server/src/domain/tournamentMatch.js';
 import { getSmallestUnitCents } from '../../utils/currencies';
 
+/** @import { Expense } from '../../api/types' */
+
 /**
  * Returns `shareCount` amounts that add up to `cents`, in whole cents or yen. The remainder goes to
  * the first shares.
@@ -25,6 +27,8 @@ function findSiblingTournamentId(tournament, siblingId, tournaments) {
 /**
  * Returns `{ playerId, tournamentId, amountCents }` for the expense's own player and then each of
  * `siblingIds`. A sibling's share goes on their own entry in the same tournament, if they have one.
+ *
+ * @param {Expense} expense
  */
 export function buildShares(expense, siblingIds, tournaments) {
   const { playerId, tournamentId, amountCents, currency } = expense;

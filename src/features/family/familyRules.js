@@ -6,6 +6,8 @@ import {
   parseInviteCode,
 } from '../../../server/src/domain/invites.js';
 
+/** @import { Account, Invite, Member } from '../../api/types' */
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const inviteCodeSchema = object({
@@ -19,12 +21,15 @@ export const inviteCodeSchema = object({
     ),
 });
 
+/** @param {Account} account */
 export const getOwnerName = ({ members }) =>
   members.find(({ role }) => role === 'owner').displayName;
 
+/** @param {Account} account */
 export const listOpenInvites = ({ receivedInvites }, now) =>
   receivedInvites.filter((invite) => !isInviteExpired(invite, now));
 
+/** @param {Member} member */
 export function getRoleBadge(member, family) {
   if (member.role === 'owner') {
     return { label: 'Owner', tone: 'accent' };
@@ -34,6 +39,7 @@ export function getRoleBadge(member, family) {
     : { label: 'View only', tone: 'neutral' };
 }
 
+/** @param {Invite} invite */
 export function formatExpiry(invite, now) {
   if (isInviteExpired(invite, now)) {
     return 'Expired';
@@ -47,12 +53,18 @@ export function formatExpiry(invite, now) {
     : `Expires in ${Math.round(dayCount)} days`;
 }
 
+/** @param {Invite} invite */
 export const buildShareContent = ({ url, email, code }) => ({
   title: 'Join our family in Changeover',
   message: `Follow our tennis season in Changeover: ${url}\n\nSign in with ${email}. Your invite code is ${formatInviteCode(code)}.`,
 });
 
-/** Explains why the app has just returned to its first screen; null when it has not. */
+/**
+ * Explains why the app has just returned to its first screen; null when it has not.
+ *
+ * @param {Account} previous
+ * @param {Account} current
+ */
 export function describeAccountChange(previous, current) {
   if (previous.family.id !== current.family.id) {
     return current.role === 'member'

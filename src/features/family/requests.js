@@ -1,11 +1,14 @@
 import { callAndPull, pullChanges } from '../../store';
 
+/** @import { Invite, Thunk } from '../../api/types' */
+
 /** Queued writes belong to the current family, so they are sent before the user leaves it. */
 const changeFamily = (request) => async (dispatch) => {
   await dispatch(pullChanges());
   await dispatch(callAndPull(request));
 };
 
+/** @returns {Thunk<Invite>} */
 export const createInvite = (email) =>
   callAndPull({ method: 'post', url: '/v1/invites', data: { email } });
 

@@ -4,6 +4,8 @@ import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { PLAYER_PALETTE } from '../../theme';
 import { addAllergy, diffAllergies } from './allergies';
 
+/** @import { Player } from '../../api/types' */
+
 export const PLAY_STYLE_OPTIONS = [
   { value: 'baseline', label: 'Baseline' },
   { value: 'all_court', label: 'All-court' },
@@ -32,7 +34,11 @@ export function describePlayerError({ field, code }) {
   return { name: field, message: ERROR_MESSAGES[field]?.[code] ?? 'Check this and try again' };
 }
 
-/** The first color that the fewest of `players` use. */
+/**
+ * The first color that the fewest of `players` use.
+ *
+ * @param {Player[]} players
+ */
 export function chooseColorIndex(players) {
   const playerCounts = PLAYER_PALETTE.map(
     (_, index) => players.filter((player) => player.colorIndex === index).length,

@@ -6,12 +6,14 @@ import {
 } from '../../../server/src/domain/reminders';
 import { listRecords } from '../../store';
 
+/** @import { Player, Reminder, Tournament, TravelItem } from '../../api/types' */
+
 /**
  * @typedef {object} ReminderRecords Collections keyed by ID, with pending writes applied.
- * @property {Record<string, object>} players
- * @property {Record<string, object>} tournaments
- * @property {Record<string, object>} travelItems
- * @property {Record<string, object>} reminders
+ * @property {Record<string, Player>} players
+ * @property {Record<string, Tournament>} tournaments
+ * @property {Record<string, TravelItem>} travelItems
+ * @property {Record<string, Reminder>} reminders
  */
 
 const isActiveCustom = (reminder, now) =>

@@ -5,10 +5,16 @@ import { formatMoney } from '../../utils/money';
 import { findAmountError, toAmountText } from '../expenses/amountRules';
 import { getCents } from './seasonSummary';
 
+/** @import { Budget } from '../../api/types' */
+
 /** Derived, so that two phones that set the same budget offline write one record. */
 export const getBudgetId = (playerId, season) => deriveId(String(season), playerId);
 
-/** Only spending in the budget's own currency counts against it. */
+/**
+ * Only spending in the budget's own currency counts against it.
+ *
+ * @param {Budget} budget
+ */
 export function getBudgetStatus({ amountCents, currency }, totals) {
   const spentCents = getCents(totals, currency);
   const isOverBudget = spentCents > amountCents;

@@ -7,6 +7,8 @@ import { ENUMS } from '../../api/generated/constants';
 import { listRecords } from '../../store';
 import { createNewestFirstComparator, filterExpenses } from '../expenses/expenseFilter';
 
+/** @import { Expense, Tournament } from '../../api/types' */
+
 function groupExpenses(expenses, field) {
   const groups = new Map();
   for (const expense of expenses) {
@@ -21,7 +23,7 @@ function groupExpenses(expenses, field) {
 /**
  * Everything that the Season screens show. Each `totals` is a result of `sumByCurrency`.
  *
- * @param {{expenses: object, tournaments: object}} records Collections, by ID.
+ * @param {{expenses: Record<string, Expense>, tournaments: Record<string, Tournament>}} records
  * @param {{season: number, playerId?: string}} filter Without `playerId`, the whole family's.
  */
 export function summarizeSeason(records, { season, playerId }, familyCurrency) {

@@ -1,6 +1,8 @@
 import { callApi, clearSession } from '../../store';
 import { getOwnerName } from '../family/familyRules';
 
+/** @import { Account } from '../../api/types' */
+
 const SUBSCRIPTION_WARNING =
   'This doesn’t cancel a subscription. If you have one, cancel it separately in the App Store or Google Play.';
 
@@ -9,6 +11,7 @@ export const deleteAccount = () => async (dispatch) => {
   await dispatch(clearSession());
 };
 
+/** @param {Account} account */
 export function buildDeletionDialog(account) {
   if (account.role === 'member') {
     return {

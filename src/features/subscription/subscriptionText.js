@@ -2,14 +2,18 @@ import { formatDate } from '../../utils/dates';
 import { getDateInZone } from '../../utils/timezones';
 import { getOwnerName } from '../family/familyRules';
 
+/** @import { Account, Family } from '../../api/types' */
+
 const formatExpiryDate = ({ subscriptionExpiresAt, timezone }) =>
   formatDate(getDateInZone(subscriptionExpiresAt, timezone));
 
+/** @param {Family} family */
 export const summarizeSubscription = (family) =>
   family.subscriptionActive
     ? `Active until ${formatExpiryDate(family)}`
     : 'Members are view-only without it';
 
+/** @param {Account} account */
 export function describeSubscription(account) {
   const { family, role } = account;
   const memberNote = `${getOwnerName(account)} manages your family’s subscription.`;

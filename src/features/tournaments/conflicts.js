@@ -2,12 +2,14 @@ import { normalizeCity } from '../../../server/src/domain/address.js';
 import { formatDateRange } from '../../utils/dates';
 import { compareByStartDate } from './tournamentList';
 
+/** @import { Tournament } from '../../api/types' */
+
 /**
  * @typedef {object} Conflict
  * @property {string} key Changes with the shared days, so a dismissal ends when they move.
  * @property {'overlap' | 'different_cities'} kind
- * @property {object} first The tournament that starts first.
- * @property {object} second
+ * @property {Tournament} first The tournament that starts first.
+ * @property {Tournament} second
  * @property {string} startDate The first shared day.
  * @property {string} endDate The last shared day.
  */
@@ -34,7 +36,10 @@ function getConflict(first, second) {
   return { key, kind, first, second, startDate, endDate };
 }
 
-/** @returns {Conflict[]} Every conflict among the family's `tournaments`, by first shared day. */
+/**
+ * @param {Tournament[]} tournaments
+ * @returns {Conflict[]} Every conflict among the family's `tournaments`, by first shared day.
+ */
 export function listConflicts(tournaments) {
   const conflicts = [];
   let overlappingTournaments = [];
@@ -50,7 +55,11 @@ export function listConflicts(tournaments) {
   return conflicts;
 }
 
-/** @returns {Conflict[]} The conflicts of `tournament`, which replaces its stored version. */
+/**
+ * @param {Tournament} tournament
+ * @param {Tournament[]} tournaments
+ * @returns {Conflict[]} The conflicts of `tournament`, which replaces its stored version.
+ */
 export function listTournamentConflicts(tournament, tournaments) {
   if (!tournament.startDate || !tournament.endDate || !isCounted(tournament)) {
     return [];

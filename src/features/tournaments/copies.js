@@ -1,6 +1,8 @@
 import { addDays } from '../../../server/src/domain/dates.js';
 import { getTournamentSeason } from '../../../server/src/domain/season.js';
 
+/** @import { Tournament } from '../../api/types' */
+
 const DAYS_IN_52_WEEKS = 364;
 const DAYS_IN_53_WEEKS = 371;
 
@@ -13,7 +15,11 @@ const getVenueFields = ({ venueName, address, city, lat, lng, timezone }) => ({
   timezone,
 });
 
-/** The same event for another player, whose division, status and notes are their own. */
+/**
+ * The same event for another player, whose division, status and notes are their own.
+ *
+ * @param {Tournament} tournament
+ */
 export function buildSiblingDraft(tournament, playerId) {
   const { name, startDate, endDate, entryDeadline, withdrawalDeadline, sourceUrl } = tournament;
   return {
@@ -28,7 +34,11 @@ export function buildSiblingDraft(tournament, playerId) {
   };
 }
 
-/** Next year's edition, on the same weekdays. Its deadlines and its page are not known yet. */
+/**
+ * Next year's edition, on the same weekdays. Its deadlines and its page are not known yet.
+ *
+ * @param {Tournament} tournament
+ */
 export function buildNextYearDraft(tournament) {
   const { playerId, name, startDate, endDate, division, notes } = tournament;
   const season = getTournamentSeason(tournament);

@@ -2,6 +2,8 @@ import { getCountdown } from '../../utils/countdown';
 import { formatInstant, formatTime } from '../../utils/dates';
 import { convertToWallClock, getDateInZone, getZoneAbbreviation } from '../../utils/timezones';
 
+/** @import { Tournament } from '../../api/types' */
+
 const INACTIVE_STATUSES = ['withdrawn', 'completed'];
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -31,7 +33,10 @@ function getNextDeadline({ status, entryDeadline, withdrawalDeadline }, now) {
   return isWithdrawalFirst ? withdrawal : entry;
 }
 
-/** @returns {{kind: string, closesAt: string, tournament: object} | null} */
+/**
+ * @param {Tournament[]} tournaments
+ * @returns {{kind: string, closesAt: string, tournament: Tournament} | null}
+ */
 export function findEarliestDeadline(tournaments, now) {
   let earliest = null;
   for (const tournament of tournaments) {
@@ -48,7 +53,10 @@ export function getDeadlineLabel(kind) {
   return kind === 'entry' ? 'Entry closes' : 'Withdrawal closes';
 }
 
-/** @returns {{label: string, tone: string} | null} Null when a row shows only its status. */
+/**
+ * @param {Tournament} tournament
+ * @returns {{label: string, tone: string} | null} Null when a row shows only its status.
+ */
 export function getDeadlineBadge(tournament, now) {
   if (!isActive(tournament) || !(tournament.entryDeadline || tournament.withdrawalDeadline)) {
     return null;

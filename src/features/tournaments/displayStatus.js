@@ -1,5 +1,7 @@
 import { STATUS_LABELS } from './tournamentLabels';
 
+/** @import { Tournament } from '../../api/types' */
+
 /** The stored statuses plus `alternate`, which is stored as `entered` with `isAlternate`. */
 export const DISPLAY_STATUSES = {
   planned: {
@@ -34,6 +36,7 @@ export const DISPLAY_STATUSES = {
   },
 };
 
+/** @param {Tournament} tournament */
 export const getDisplayStatus = ({ status, isAlternate }) =>
   status === 'entered' && isAlternate ? 'alternate' : status;
 

@@ -1,5 +1,7 @@
 import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 
+/** @import { Tournament } from '../../api/types' */
+
 export function compareByStartDate(first, second) {
   if (first.startDate === second.startDate) {
     return first.name.localeCompare(second.name);
@@ -7,7 +9,11 @@ export function compareByStartDate(first, second) {
   return first.startDate < second.startDate ? -1 : 1;
 }
 
-/** Keeps the tournaments whose name, city, venue and division contain every word of `query`. */
+/**
+ * Keeps the tournaments whose name, city, venue and division contain every word of `query`.
+ *
+ * @param {Tournament[]} tournaments
+ */
 export function searchTournaments(tournaments, query) {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   if (words.length === 0) {
@@ -19,7 +25,11 @@ export function searchTournaments(tournaments, query) {
   });
 }
 
-/** Takes `tournaments` by start date. Both periods begin with the one nearest to `today`. */
+/**
+ * Takes `tournaments` by start date. Both periods begin with the one nearest to `today`.
+ *
+ * @param {Tournament[]} tournaments
+ */
 export function groupByPeriod(tournaments, today) {
   return {
     upcoming: tournaments.filter(({ endDate }) => endDate >= today),

@@ -2,6 +2,8 @@ import { normalizeCity } from '../../../server/src/domain/address.js';
 import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { isActive } from '../tournaments/deadlines';
 
+/** @import { Tournament } from '../../api/types' */
+
 function isSameLocation(a, b) {
   if (a.city && b.city) {
     return normalizeCity(a.city) === normalizeCity(b.city);
@@ -11,7 +13,12 @@ function isSameLocation(a, b) {
   );
 }
 
-/** The tournaments that another player still plays in the same location on overlapping dates. */
+/**
+ * The tournaments that another player still plays in the same location on overlapping dates.
+ *
+ * @param {Tournament[]} tournaments
+ * @param {Tournament} tournament
+ */
 export function findSiblingTournaments(tournaments, tournament) {
   return tournaments.filter(
     (other) =>
@@ -27,6 +34,7 @@ export function findSiblingTournaments(tournaments, tournament) {
  * Null while a withdrawal is on time. Without a withdrawal deadline the entry deadline counts,
  * because many organizers end free withdrawal when entries close.
  *
+ * @param {Tournament} tournament
  * @returns {{title: string, message: string} | null}
  */
 export function getPenaltyWarning({ entryDeadline, withdrawalDeadline }, now) {

@@ -5,6 +5,8 @@ import { getCountdown } from '../../../utils/countdown';
 import { findEarliestDeadline } from '../../tournaments/deadlines';
 import { selectTournaments } from '../../tournaments/selectors';
 
+/** @import { Player } from '../../../api/types' */
+
 function listPlayerDeadlines(players, tournaments, now) {
   return players.map((player) => {
     const deadline = findEarliestDeadline(
@@ -15,7 +17,7 @@ function listPlayerDeadlines(players, tournaments, now) {
   });
 }
 
-/** @returns {{player: object, deadline: object | null, countdown: object | null}[]} */
+/** @returns {{player: Player, deadline: object | null, countdown: object | null}[]} */
 export function usePlayerDeadlines() {
   return listPlayerDeadlines(useSelector(selectPlayers), useSelector(selectTournaments), useNow());
 }
