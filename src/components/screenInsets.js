@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo } from 'react';
+import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
 
@@ -14,8 +14,5 @@ export function useBottomInset() {
 export function useListContentStyle({ hasAddButton = false } = {}) {
   const addButtonClearance = hasAddButton ? sizes.addButton + spacing.lg : 0;
   const paddingBottom = useBottomInset() + spacing.lg + addButtonClearance;
-  return useMemo(
-    () => ({ flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom }),
-    [paddingBottom],
-  );
+  return { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom };
 }

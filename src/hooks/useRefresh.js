@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { pullChanges } from '../store';
 
@@ -7,11 +7,11 @@ export function useRefresh() {
   const dispatch = useDispatch();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refresh = useCallback(async () => {
+  async function refresh() {
     setIsRefreshing(true);
     await dispatch(pullChanges());
     setIsRefreshing(false);
-  }, [dispatch]);
+  }
 
   return { isRefreshing, refresh };
 }

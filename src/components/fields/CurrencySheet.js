@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { searchCurrencies } from '../../utils/currencies';
 import { OptionSheet } from '../OptionSheet';
 import { SearchField } from '../SearchField';
@@ -6,14 +6,10 @@ import { Text } from '../Text';
 
 function CurrencySearchSheet(sheetProps) {
   const [query, setQuery] = useState('');
-  const options = useMemo(
-    () =>
-      searchCurrencies(query).map(({ code, name }) => ({
-        value: code,
-        label: `${code} · ${name}`,
-      })),
-    [query],
-  );
+  const options = searchCurrencies(query).map(({ code, name }) => ({
+    value: code,
+    label: `${code} · ${name}`,
+  }));
   const header = (
     <>
       <SearchField label="Search by currency or country" value={query} onChangeText={setQuery} />

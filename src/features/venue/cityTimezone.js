@@ -1,6 +1,6 @@
 import { COUNTRY_BY_ZONE } from '../../../server/src/domain/generated/timezoneData.js';
+import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { findZoneByName } from '../../../server/src/domain/zoneNames.js';
-import { normalizeSearchText } from '../../utils/search';
 import { findFeaturedZoneByCity } from '../../utils/timezoneNames';
 
 // A state that spans two zones is listed under the one where most of its people live.

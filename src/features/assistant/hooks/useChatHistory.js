@@ -1,13 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { reportUnlessApiError } from '../../../api/ApiError';
 import { useServerCall } from '../../../hooks/useServerCall';
+import { useServices } from '../../../services/ServicesContext';
 import { selectIsOffline, selectIsPending } from '../../../store';
 import { fetchLatestPage, fetchPage, mergeLatestPage, selectCachedPage } from '../chatPages';
 
 /** `history` is `{ messages, hasMore }`, newest first, or null until a page is known. */
 export function useChatHistory(playerId, isActive) {
   const dispatch = useDispatch();
+  const { reportError } = useServices();
   const isOffline = useSelector(selectIsOffline);
   const isPlayerPending = useSelector((state) => selectIsPending(state, playerId));
   const cachedPage = useSelector((state) => selectCachedPage(state, playerId));
@@ -26,9 +29,12 @@ export function useChatHistory(playerId, isActive) {
     // The server does not know a player whose creation is still queued.
     if (isActive && !isOffline && !isPlayerPending) {
       setHasLoadFailed(false);
-      dispatch(fetchLatestPage(playerId)).then(showLatestPage, () => setHasLoadFailed(true));
+      dispatch(fetchLatestPage(playerId)).then(showLatestPage, (error) => {
+        reportUnlessApiError(error, reportError);
+        setHasLoadFailed(true);
+      });
     }
-  }, [dispatch, isActive, isOffline, isPlayerPending, playerId, showLatestPage]);
+  }, [dispatch, isActive, isOffline, isPlayerPending, playerId, reportError, showLatestPage]);
   useFocusEffect(loadLatest);
 
   const olderCall = useServerCall(async () => {

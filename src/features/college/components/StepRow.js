@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { CheckRow, IconButton, WaitingToSync } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate } from '../../../store';
@@ -9,7 +9,7 @@ import { StepSheet } from './StepSheet';
 export function StepRow({ step, player, doneKeys, timing }) {
   const saveWrites = useSaveWrites();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const id = useMemo(() => getStepId(player.id, step.key), [player.id, step.key]);
+  const id = getStepId(player.id, step.key);
   const isDone = doneKeys.includes(step.key);
 
   // The server treats the create of an existing step as an update.

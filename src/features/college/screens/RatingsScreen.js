@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AddButton, EmptyState, Screen, ScreenHeader, SectionHeader } from '../../../components';
@@ -12,7 +11,7 @@ import { selectRatingHistory } from '../selectors';
 
 export function RatingsScreen({ navigation }) {
   const history = useSelector(selectRatingHistory);
-  const ratings = useMemo(() => [...history.ratings].reverse(), [history]);
+  const ratings = [...history.ratings].reverse();
   return (
     <CollegeGate>
       <Screen header={<ScreenHeader title="Ratings" />}>
