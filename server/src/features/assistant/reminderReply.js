@@ -1,9 +1,9 @@
 import { toLocalDate } from '../../domain/dates.js';
 import { getMaxLengths } from '../../openapi.js';
-import { isLongMessage } from './pastedText.js';
-import { isReminderRequest, parseReminderRequest } from './reminderRequest.js';
-import { resolveParts } from './time/resolveParts.js';
-import { applyAnswer, hasClock, hasDay } from './time/timeParts.js';
+import { composeReminderQuestion } from './reminderQuestion.js';
+import { isReminderInquiry, parseReminderRequest, parseTimeAnswer } from './reminderRequest.js';
+import { resolveParts } from './time/readings.js';
+import { applyAnswer } from './time/timeParts.js';
 
 const MAX_TITLE_LENGTH = getMaxLengths('reminders.yaml', 'Reminder').title;
 const DEFAULT_TITLE = 'Reminder';
@@ -12,22 +12,12 @@ const ANSWER_PREFIX =
 const ANSWER_SUFFIX =
   /\s+(?:then|instead|works|is (?:fine|good|great)|would be (?:fine|good|great))\W*$/i;
 const REFUSAL = /^(?:never ?mind|nvm|forget (?:it|that)|cancel(?: it| that)?|no(?: thanks)?)\W*$/i;
+const REQUEST_ON_LAST_LINE = /\n((?:please )?remind (?:me|us) .*)$/i;
 
-function composeQuestion(parts, context) {
-  const canResolve = (extraParts) =>
-    resolveParts({ ...context, parts: { ...parts, ...extraParts } });
-  if (
-    hasDay(parts) &&
-    !hasClock(parts) &&
-    canResolve({ hour: 23, minute: 59, is24Hour: true, period: undefined })
-  ) {
-    return 'What time that day should I remind you?';
-  }
-  if (hasClock(parts) && !parts.meridiem && canResolve({ meridiem: 'p' })) {
-    return 'Is that a.m. or p.m.?';
-  }
-  return 'When should I remind you? Give me one future day and time, like “Friday 6pm” or “March 3 at 9am”.';
-}
+const INQUIRY_REPLY = {
+  text: 'I haven’t set or changed anything. You can check and cancel your reminders here.',
+  actions: [{ type: 'link', link: { target: 'reminders', title: 'Reminders' } }],
+};
 
 /** An unanswered question lapses at midnight, when its "tomorrow" would change meaning. */
 function getPendingRequest({ previousReply, now, timezone }) {
@@ -36,34 +26,40 @@ function getPendingRequest({ previousReply, now, timezone }) {
   return isCurrent ? previousReply.pendingReminder : null;
 }
 
-function readRequest(text, pending) {
-  if (pending) {
-    const answer = parseReminderRequest(text.replace(ANSWER_PREFIX, '').replace(ANSWER_SUFFIX, ''));
-    if (!answer.title && Object.keys(answer.parts).length > 0) {
-      return { title: pending.title, parts: applyAnswer(pending.parts, answer.parts) };
-    }
-  }
-  return isReminderRequest(text) ? parseReminderRequest(text) : null;
+function readAnswer(text, pending) {
+  const answer = parseTimeAnswer(text.replace(ANSWER_PREFIX, '').replace(ANSWER_SUFFIX, ''));
+  return answer && { title: pending.title, parts: applyAnswer(pending.parts, answer) };
 }
 
-/** Returns null unless the message asks for a reminder or answers the question about its time. */
+/** The last line may be the parent's or the page's, so it never sets a reminder unasked. */
+function readPastedRequest(text) {
+  const request = parseReminderRequest(REQUEST_ON_LAST_LINE.exec(text)?.[1] ?? '');
+  return request && { ...request, parts: { ...request.parts, isAmbiguous: true } };
+}
+
+function fitTitle(title) {
+  const isTooLong = title.length > MAX_TITLE_LENGTH;
+  return (
+    (isTooLong ? `${title.slice(0, MAX_TITLE_LENGTH - 1)}…` : title).toWellFormed() || DEFAULT_TITLE
+  );
+}
+
+/** Returns null unless the message is about reminders or answers the question about one's time. */
 export function composeReminderReply(turn) {
-  const { text, isPasted, now, timezone } = turn;
-  if (isPasted || isLongMessage(text)) {
-    return null;
-  }
+  const { text, isPasted } = turn;
   const pending = getPendingRequest(turn);
   if (pending && REFUSAL.test(text)) {
     return { text: 'OK, I haven’t set a reminder.' };
   }
-  const request = readRequest(text, pending);
+  const request = isPasted
+    ? readPastedRequest(text)
+    : (pending && readAnswer(text, pending)) || parseReminderRequest(text);
   if (!request) {
-    return null;
+    return !isPasted && isReminderInquiry(text) ? INQUIRY_REPLY : null;
   }
-  const fireAt = resolveParts({ parts: request.parts, now, timezone });
-  if (!fireAt) {
-    return { text: composeQuestion(request.parts, { now, timezone }), pendingReminder: request };
-  }
-  const title = request.title.slice(0, MAX_TITLE_LENGTH).toWellFormed() || DEFAULT_TITLE;
-  return { text: '', reminder: { title, fireAt: fireAt.toISOString() } };
+  const title = fitTitle(request.title);
+  const fireAt = resolveParts(request.parts, turn);
+  return fireAt
+    ? { text: '', reminder: { title, fireAt: fireAt.toISOString() } }
+    : composeReminderQuestion({ ...request, title }, turn);
 }

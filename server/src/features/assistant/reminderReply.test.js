@@ -57,7 +57,106 @@ describe('a reminder request', () => {
   });
 });
 
+describe('a message with more than a request', () => {
+  it('sets the reminder of a request that lines of tasks follow', async () => {
+    const chat = await startChat();
+
+    await chat.postMessage(
+      'Remind me Friday 6pm to:\n- restring\n- pack for Saturday\n- enter the Valley Open by March 3',
+    );
+
+    expect(await chat.listReminders()).toMatchObject([
+      {
+        title: 'Restring, pack for Saturday, enter the Valley Open by March 3',
+        fireAt: FRIDAY_6PM,
+      },
+    ]);
+  });
+
+  it('sets the reminder of a request that follows a symptom', async () => {
+    const chat = await startChat();
+
+    await chat.postMessage('She has a fever. Remind me Friday 6pm to withdraw');
+
+    expect(await chat.listReminders()).toMatchObject([{ title: 'Withdraw', fireAt: FRIDAY_6PM }]);
+  });
+
+  it.each([
+    [
+      'in the middle of a sentence',
+      'we are at the courts all day remind me Friday 6pm to restring',
+    ],
+    [
+      'below a pasted page',
+      `Valley Open\nEntry deadline: March 3, 2027\nVenue: Valley Club\n${REQUEST}`,
+    ],
+  ])('offers the time of a request %s', async (_description, text) => {
+    const chat = await startChat();
+
+    const { actions } = await chat.requestReply(text);
+
+    expect(actions).toMatchObject([{ question: { title: 'Restring', choices: [FRIDAY_6PM] } }]);
+  });
+});
+
+describe.each([
+  'Do I have a reminder Friday 6pm?',
+  'I no longer need a reminder Friday 6pm to restring',
+  'Don’t remind me Friday 6pm',
+  'What reminders do we have?',
+])('"%s"', (text) => {
+  it('creates no reminder', async () => {
+    const chat = await startChat();
+
+    await chat.postMessage(text).expect(200);
+
+    expect(await chat.listReminders()).toEqual([]);
+  });
+
+  it('is answered with a link to the reminders', async () => {
+    const chat = await startChat();
+
+    const reply = await chat.requestReply(text);
+
+    expect(reply.actions).toMatchObject([{ link: { target: 'reminders' } }]);
+  });
+});
+
 describe('the follow-up question', () => {
+  it.each([
+    ['a.m. or p.m.', 'remind me Friday at 6 to restring', ['2027-01-15T14:00:00.000Z', FRIDAY_6PM]],
+    [
+      'this Friday or next',
+      'remind me next Friday 6pm to restring',
+      [FRIDAY_6PM, '2027-01-23T02:00:00.000Z'],
+    ],
+    [
+      'the usual hours',
+      'remind me Friday evening to restring',
+      [FRIDAY_6PM, '2027-01-16T03:00:00.000Z', '2027-01-16T04:00:00.000Z'],
+    ],
+  ])('offers %s as choices', async (_description, text, choices) => {
+    const chat = await startChat();
+    server.clock.set('2027-01-13T18:00:00Z');
+
+    const { actions } = await chat.requestReply(text);
+
+    expect(actions).toMatchObject([
+      { type: 'reminder_question', question: { title: 'Restring', choices } },
+    ]);
+  });
+
+  it('takes no typed answer once a choice has created its reminder', async () => {
+    const chat = await startChat();
+    const [{ question }] = (await chat.requestReply('remind me Friday at 6 to restring')).actions;
+    const reminder = { id: question.id, playerId: chat.player.id, title: question.title };
+    await chat.user.create('/v1/reminders', { ...reminder, fireAt: FRIDAY_6PM });
+
+    await chat.postMessage('pm');
+
+    expect(await chat.listReminders()).toHaveLength(1);
+  });
+
   it.each([
     ['remind me to restring', /^When should I remind you/, 'Friday 6pm'],
     ['remind me Friday to restring', /^What time that day/, 'how about 6pm?'],

@@ -1,55 +1,108 @@
-import { findRequestedTime } from './time/phrases.js';
-import { removeRanges } from './time/textRanges.js';
+import { findPhrases } from './time/phrases.js';
+import { extractRequestedTime } from './time/requestedTime.js';
 
-const REQUEST_PATTERN =
-  /\b(?:(?:remind|remid|remnd|ping|nudge|alert|notify|text|buzz|wake) (?:me|us)(?: up)?|(?:(?:set|add|create|make|schedule|put|need|want|like|get|have|send|give)(?: me| us)?(?: up| in)? (?:an? |another )?)(?:reminder|alarm|alert)|(?:don'?t|do not) let (?:me|us) forget|^remind(?:er)?)\b/i;
-const RECALL_PATTERN =
+const REMINDER_NOUN = '(?:an? |another )?(?:reminder|alarm|alert)';
+const REQUEST_WORDS = new RegExp(
+  `\\b(?:${[
+    '(?:remind|remid|remnd) (?:me|us)',
+    '(?:ping|nudge|alert|notify|text|buzz|wake) me(?: up)?',
+    `(?:set|add|create|make|schedule|put|send|give)(?: me| us| up| in)? ${REMINDER_NOUN}`,
+    `(?:(?:i|we)(?:'d| would)? )?(?:need|want|like) ${REMINDER_NOUN}`,
+    `(?:can|could) (?:i|we) (?:get|have) ${REMINDER_NOUN}`,
+    "(?:don'?t|do not) let (?:me|us) forget",
+    '^remind(?:er)?',
+  ].join('|')})\\b`,
+  'i',
+);
+// What may stand between the start of a clause and the request words.
+const POLITE_OPENING =
+  /(?:\b(?:please|pls|plz|just|(?:can|could|would|will) (?:you|u|i|we)|(?:i|we)(?:'d| would)? (?:need|want|like)(?: you)? to|(?:don't forget|remember) to)[ ,]+)*$/i;
+const CLAUSE_END = /(?:^|[.!?,;:\n-]|\b(?:and|so|also|then|hey|hi|ok|okay|thanks))\s*$/i;
+
+const RECALL =
   /^[\s,]*(?:again,? )?(?:how|what|why|which|who|where|whether|when(?:'s| is| does| do| are)\b|when .*\?$)/i;
-const NEGATION_PATTERN =
-  /\b(?:don'?t|do not|never|stop|no need to|did (?:you|i)|didn'?t(?: you)?|how (?:do|can) i) $/i;
+const QUESTION =
+  /\b(?:(?:do|did|have|didn't) (?:i|we|you)|(?:is|are) there|(?:what|which|when)(?: time)?(?: is| are|'s)? (?:my|our|the))\b/i;
+const CANCELLATION =
+  /\b(?:cancel\w*|delete|remove|undo|stop|change|move|turn off|no longer|no need|don'?t|do not|never)\b/i;
+const REMINDER_WORD = /\bremind(?:ers?| me| us|ing me)\b/i;
+const REMINDER_LIST = /\b(?:what|which|any|my|our|list|show)(?: \w+)? reminders\b/i;
+
+const TITLE_START =
+  /^(?:[\s,.:;)•*-]|(?:please|pls|hey|hi|sharp|to|that|about|of|for|re(?!-))\b)+/i;
+const TITLE_END = /(?:[\s,.:;!?-]|\b(?:please|pls|thanks|thank you|thx))+$/i;
+const LINE_BREAK = /[ ,.:;]*\n(?:[•*-] ?|\d[.)] )?/g;
 
 const normalizeText = (text) =>
-  text.replace(/[‘’]/g, "'").replace(/[–—]/g, '-').replace(/\s+/g, ' ').trim();
+  text
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, '-')
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n\s*/g, '\n')
+    .trim();
 
-function buildTitle(text, request, timeRanges) {
-  const [before, after] = removeRanges(text, timeRanges).split(request.text);
-  const cleanText = (fragment = '') =>
-    fragment
-      .replace(/\s+/g, ' ')
-      .replace(
-        /^(?:[\s,.:;-]|(?:please|pls|hey|hi|sharp|ish|to|that|about|of|for|re(?!-))\b)+/i,
-        '',
-      )
-      .replace(
-        /(?:[\s,.:;!?-]|\b(?:please|pls|thanks|thank you|thx|(?:can|could|would|will) you))+$/i,
-        '',
-      );
-  const title = cleanText(after) || cleanText(before);
+function cleanTitle(text) {
+  const title = text
+    .replace(LINE_BREAK, ', ')
+    .replace(/ +/g, ' ')
+    .replace(/ (?=[,.])/g, '')
+    .replace(TITLE_START, '')
+    .replace(TITLE_END, '');
   return title.charAt(0).toUpperCase() + title.slice(1);
 }
 
-/** True for "remind me to…"; false for "remind me how a tiebreak works" and "don't remind me". */
-export function isReminderRequest(message) {
-  const text = normalizeText(message);
-  const match = REQUEST_PATTERN.exec(text);
-  return (
-    match !== null &&
-    !NEGATION_PATTERN.test(text.slice(0, match.index)) &&
-    !RECALL_PATTERN.test(text.slice(match.index + match[0].length))
-  );
+const isQuestionOrCancellation = (text) => QUESTION.test(text) || CANCELLATION.test(text);
+
+/** "Remind me how a tiebreak works" is a question for the model. */
+function isRecall(text) {
+  const [, after = ''] = text.split(REQUEST_WORDS);
+  return RECALL.test(after);
 }
 
 /**
- * Splits a request, or the answer to a follow-up question, into its time and its task.
+ * Returns null unless the message asks for a reminder. Only request words that open a clause are
+ * sure to ask for one. When in doubt, the time is marked ambiguous, so that the parent confirms it.
  *
- * @returns {{parts: import('./time/timeParts.js').TimeParts, title: string}}
+ * @returns {{ parts: import('./time/timeParts.js').TimeParts, title: string } | null}
  */
 export function parseReminderRequest(message) {
   const text = normalizeText(message);
-  const match = REQUEST_PATTERN.exec(text);
-  const request = match
-    ? { start: match.index, end: match.index + match[0].length, text: match[0] }
-    : { start: 0, end: 0 };
-  const { parts, ranges } = findRequestedTime(text, request);
-  return { parts, title: buildTitle(text, request, ranges) };
+  const { 0: words, index } = REQUEST_WORDS.exec(text) ?? [];
+  if (!words || isRecall(text)) {
+    return null;
+  }
+  const { parts, before, after } = extractRequestedTime({
+    before: text.slice(0, index).replace(POLITE_OPENING, ''),
+    after: text.slice(index + words.length).replace(/^ /, ''),
+  });
+  const isCommand = CLAUSE_END.test(before);
+  const clause = text
+    .slice(0, index)
+    .split(/[.!?,;\n]/)
+    .at(-1);
+  if (!isCommand && (!/^remind/i.test(words) || isQuestionOrCancellation(clause))) {
+    return null;
+  }
+  // "Reminder Friday 6pm?" and "Reminder Friday 6pm is cancelled" may ask for nothing.
+  const isLabel = /^reminder$/i.test(words) && (text.endsWith('?') || CANCELLATION.test(text));
+  const hasSecondRequest = REMINDER_WORD.test(after);
+  return {
+    title: cleanTitle(after) || cleanTitle(before),
+    parts: isCommand && !isLabel && !hasSecondRequest ? parts : { ...parts, isAmbiguous: true },
+  };
+}
+
+export const isReminderRequest = (message) => parseReminderRequest(message) !== null;
+
+/** True for a message that is no request, and that asks about reminders or wants one changed. */
+export function isReminderInquiry(message) {
+  const text = normalizeText(message);
+  const hasSubject = isQuestionOrCancellation(text) || findPhrases(text).length > 0;
+  return REMINDER_LIST.test(text) || (REMINDER_WORD.test(text) && hasSubject && !isRecall(text));
+}
+
+/** Returns the time parts of a message that holds nothing else, or null. */
+export function parseTimeAnswer(message) {
+  const { parts, after } = extractRequestedTime({ before: '', after: normalizeText(message) });
+  return !cleanTitle(after) && Object.keys(parts).length > 0 ? parts : null;
 }

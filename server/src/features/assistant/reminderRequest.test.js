@@ -15,6 +15,11 @@ describe('isReminderRequest', () => {
     "don't remind me tomorrow at 5pm",
     'cancel the reminder for Friday 6pm',
     'her serve reminds me of mine',
+    'I set a reminder for Friday 6pm, please cancel it',
+    'Will I get a reminder Friday 6pm?',
+    'Do I need a reminder Friday 6pm?',
+    'No need to remind me Friday 6pm',
+    'The coach will text me tomorrow at 5pm, what should I ask?',
   ])('rejects "%s"', (text) => {
     expect(isReminderRequest(text)).toBe(false);
   });

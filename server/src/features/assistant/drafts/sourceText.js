@@ -1,7 +1,7 @@
 import * as en from 'chrono-node/en';
 import { DateTime } from 'luxon';
 import { addDays, isCalendarDate } from '../../../domain/dates.js';
-import { findMentions } from '../time/mentions.js';
+import { findMentions } from '../time/phrases.js';
 
 const DAYS_PER_LEAP_YEAR = 366;
 const MAX_DAYS_FROM_DEADLINE = 120;

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 import { getZone } from '../../../timezones.js';
 import { getMaxLengths } from '../../../openapi.js';
-import { findMentions } from '../time/mentions.js';
-import { MAX_DAYS_WITHOUT_YEAR, resolveParts } from '../time/resolveParts.js';
+import { findPhrases } from '../time/phrases.js';
+import { MAX_DAYS_WITHOUT_YEAR, resolveParts } from '../time/readings.js';
 import { mergeParts } from '../time/timeParts.js';
 import { createSourceVerifier, omitUndefined } from './sourceText.js';
 
@@ -40,7 +40,8 @@ export const TOURNAMENT_TOOL = {
 
 /** Returns `{ instant, zone }`, or null unless `quote` states a date, a time and a zone. */
 function parseDeadline(quote, endDate) {
-  const parts = mergeParts(findMentions(quote).map((mention) => mention.parts));
+  const phrases = findPhrases(quote.replace(/(\d)(GMT|UTC)/, '$1 $2'));
+  const parts = mergeParts(phrases.map((phrase) => phrase.parts));
   if (!parts.month || !parts.zone || !endDate) {
     return null;
   }
@@ -48,7 +49,7 @@ function parseDeadline(quote, endDate) {
   const lastInstant = DateTime.fromISO(endDate, { zone: getZone(parts.zone) }).endOf('day');
   const now = lastInstant.minus({ days: MAX_DAYS_WITHOUT_YEAR }).toJSDate();
   const is24Hour = parts.is24Hour || (parts.zone === 'UTC' && !parts.meridiem);
-  const instant = resolveParts({ parts: { ...parts, is24Hour }, now, timezone: parts.zone });
+  const instant = resolveParts({ ...parts, is24Hour }, { now, timezone: parts.zone });
   return instant && instant <= lastInstant ? { instant, zone: parts.zone } : null;
 }
 
