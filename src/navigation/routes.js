@@ -56,7 +56,7 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {{email?: string}} InviteForm
  * @property {{invite: import('../api/types').ReceivedInvite}} InviteOffer
  * @property {{code?: string}} JoinFamily
- * @property {undefined} Meals
+ * @property {{playerId?: string, timing?: import('../api/types').MealSuggestion['timing']} | undefined} Meals
  * @property {undefined} More
  * @property {{isFirstPlayer: true}} Onboarding
  * @property {undefined} Paywall

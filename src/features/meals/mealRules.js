@@ -2,6 +2,27 @@ import { ENUMS } from '../../api/generated/constants';
 
 const TIMINGS = ENUMS.MealSuggestion.timing;
 
+export const TIMING_DISPLAYS = {
+  pre_match: {
+    label: 'Before',
+    title: 'Before the match',
+    advice: 'A familiar meal, 3 to 4 hours ahead.',
+    icon: 'rice',
+  },
+  between_matches: {
+    label: 'Between',
+    title: 'Between matches',
+    advice: 'A snack if the gap is over an hour. Otherwise, water.',
+    icon: 'food-apple-outline',
+  },
+  post_match: {
+    label: 'After',
+    title: 'After the match',
+    advice: 'A snack within 30 minutes, a meal within 2 hours.',
+    icon: 'silverware-fork-knife',
+  },
+};
+
 export const isMarkedNonFood = (player, allergy) => player.nonFoodAllergies.includes(allergy);
 
 /** `player` includes pending edits, so a new allergy hides a meal before the server knows it. */
@@ -13,13 +34,23 @@ export function isMealChecked(meal, player) {
   );
 }
 
-/** Newest suggestions first, and those of one request in match-day order. */
-export function compareMeals(left, right) {
+function compareMeals(left, right) {
   return (
     Date.parse(right.createdAt) - Date.parse(left.createdAt) ||
-    TIMINGS.indexOf(left.timing) - TIMINGS.indexOf(right.timing) ||
     left.title.localeCompare(right.title)
   );
+}
+
+/**
+ * Returns a list section for each timing that has meals, in match-day order and newest meal first.
+ *
+ * @param {import('../../api/types').MealSuggestion[]} meals
+ */
+export function groupMealsByTiming(meals) {
+  return TIMINGS.map((timing) => ({
+    key: timing,
+    data: meals.filter((meal) => meal.timing === timing).sort(compareMeals),
+  })).filter(({ data }) => data.length > 0);
 }
 
 /**

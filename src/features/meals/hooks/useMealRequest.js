@@ -1,21 +1,20 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServerCall } from '../../../hooks/useServerCall';
-import { callApi, pullChanges, selectIsPending } from '../../../store';
-import { AI_ERROR_MESSAGES } from '../../ai/aiErrorMessages';
+import { callApi, pullChanges, selectAccount, selectIsPending } from '../../../store';
 import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { findUnresolvedAllergies } from '../mealRules';
 import { selectPlayerMeals } from '../selectors';
 
 const ERROR_MESSAGES = {
-  ...AI_ERROR_MESSAGES,
-  ai_refused: AI_ERROR_MESSAGES.ai_failed,
   limit_exceeded: 'Your family has too many saved meals. Delete some, then try again.',
 };
 
+/** Without the user's consent to AI requests, the server suggests meals from its catalog. */
 export function useMealRequest(player) {
   const dispatch = useDispatch();
-  const meals = useSelector(selectPlayerMeals);
+  const meals = useSelector((state) => selectPlayerMeals(state, player.id));
+  const hasAiConsent = useSelector((state) => selectAccount(state).user.hasAiConsent);
   const isPlayerPending = useSelector((state) => selectIsPending(state, player.id));
   const { requestConsent, consentSheet } = useAiConsent();
   const [hasNoSafeMeals, setHasNoSafeMeals] = useState(false);
@@ -35,14 +34,16 @@ export function useMealRequest(player) {
     { messages: ERROR_MESSAGES },
   );
 
-  async function suggestMeals() {
+  async function suggestMealsWithAi() {
     if (await requestConsent()) {
       await startCall();
     }
   }
 
   return {
-    suggestMeals,
+    suggestMeals: startCall,
+    suggestMealsWithAi,
+    hasAiConsent,
     consentSheet,
     isRunning,
     isOffline,

@@ -1,28 +1,31 @@
-import { useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Banner,
   EmptyState,
+  PillGroup,
   Screen,
   ScreenHeader,
   ScrollScreen,
   Skeleton,
-  useListContentStyle,
   ViewOnlyState,
 } from '../../../components';
-import { useRefresh } from '../../../hooks/useRefresh';
-import { selectAccess, selectActivePlayer } from '../../../store';
+import { selectAccess, selectActivePlayerId, selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { AllergySummary } from '../components/AllergySummary';
-import { MealCard } from '../components/MealCard';
+import { MealList } from '../components/MealList';
 import { SuggestFooter } from '../components/SuggestFooter';
 import { useMealRequest } from '../hooks/useMealRequest';
-import { selectCheckedMeals, selectPlayerMeals } from '../selectors';
+import { groupMealsByTiming, isMealChecked, TIMING_DISPLAYS } from '../mealRules';
+import { selectPlayerMeals } from '../selectors';
 
 const HEADER = <ScreenHeader title="Match-day meals" />;
-
-const renderMeal = ({ item }) => <MealCard meal={item} />;
+const ALL_TIMINGS = 'all';
+const TIMING_OPTIONS = [
+  { value: ALL_TIMINGS, label: 'All' },
+  ...Object.entries(TIMING_DISPLAYS).map(([value, { label }]) => ({ value, label })),
+];
 
 function NoMeals({ player, hasHiddenMeals }) {
   return hasHiddenMeals ? (
@@ -39,47 +42,53 @@ function NoMeals({ player, hasHiddenMeals }) {
   );
 }
 
-function PlayerMeals({ player }) {
-  const meals = useSelector(selectCheckedMeals);
-  const savedMealCount = useSelector(selectPlayerMeals).length;
+function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
+  const [timing, setTiming] = useState(initialTiming);
+  const savedMeals = useSelector((state) => selectPlayerMeals(state, player.id));
   const request = useMealRequest(player);
-  const { isRefreshing, refresh } = useRefresh();
-  const contentStyle = useListContentStyle();
   const listRef = useRef(null);
 
+  const checkedMeals = savedMeals.filter((meal) => isMealChecked(meal, player));
+  const sections = groupMealsByTiming(checkedMeals).filter(({ key }) =>
+    [ALL_TIMINGS, key].includes(timing),
+  );
+
   function suggestMeals() {
-    // New meals, and any unresolved allergy that blocks them, appear at the top.
-    listRef.current.scrollToOffset({ offset: 0 });
+    // New meals come first, and an unresolved allergy that blocks them appears at the top.
+    listRef.current.getScrollResponder()?.scrollTo({ y: 0 });
     request.suggestMeals();
   }
 
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <AllergySummary player={player} unresolvedAllergies={request.unresolvedAllergies} />
+      <Banner tone="warning" message="Always check labels. Brands and kitchens differ." />
+      {checkedMeals.length > 0 ? (
+        <PillGroup label="Timing" options={TIMING_OPTIONS} value={timing} onChange={setTiming} />
+      ) : null}
+      {request.isRunning ? <Skeleton rowCount={2} /> : null}
+    </View>
+  );
+  const emptyState = (
+    <NoMeals player={player} hasHiddenMeals={checkedMeals.length < savedMeals.length} />
+  );
+
   return (
     <Screen header={HEADER} footer={<SuggestFooter request={request} onSuggest={suggestMeals} />}>
-      <FlatList
-        ref={listRef}
-        data={meals}
-        renderItem={renderMeal}
-        contentContainerStyle={contentStyle}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
-        ListHeaderComponent={
-          <View style={styles.listHeader}>
-            <AllergySummary player={player} unresolvedAllergies={request.unresolvedAllergies} />
-            <Banner tone="warning" message="Always check labels. Brands and kitchens differ." />
-            {request.isRunning ? <Skeleton rowCount={2} /> : null}
-          </View>
-        }
-        ListEmptyComponent={
-          request.isRunning ? null : <NoMeals player={player} hasHiddenMeals={savedMealCount > 0} />
-        }
+      <MealList
+        listRef={listRef}
+        sections={sections}
+        header={listHeader}
+        emptyState={request.isRunning ? null : emptyState}
       />
       {request.consentSheet}
     </Screen>
   );
 }
 
-export function MealsScreen({ navigation }) {
-  const player = useSelector(selectActivePlayer);
+export function MealsScreen({ navigation, route: { params = {} } }) {
+  const playerId = useSelector((state) => params.playerId ?? selectActivePlayerId(state));
+  const player = useSelector((state) => selectRecord(state, 'players', playerId));
   const access = useSelector(selectAccess);
   if (access !== 'full') {
     return (
@@ -92,7 +101,9 @@ export function MealsScreen({ navigation }) {
     );
   }
   // The key discards one player's request state when another becomes active.
-  return player ? <PlayerMeals key={player.id} player={player} /> : null;
+  return player ? (
+    <PlayerMeals key={player.id} player={player} initialTiming={params.timing} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({ listHeader: { gap: spacing.md } });

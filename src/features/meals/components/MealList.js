@@ -1,0 +1,62 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+import {
+  closeSwipedRow,
+  GroupedRow,
+  SectionHeader,
+  Text,
+  useListContentStyle,
+} from '../../../components';
+import { useRefresh } from '../../../hooks/useRefresh';
+import { spacing } from '../../../theme';
+import { TIMING_DISPLAYS } from '../mealRules';
+import { MealRow } from './MealRow';
+
+const renderRow = ({ item, index, section }) => (
+  <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
+    <MealRow meal={item} />
+  </GroupedRow>
+);
+
+const renderTimingHeader = ({ section }) => (
+  <View style={styles.timingHeader}>
+    <SectionHeader title={TIMING_DISPLAYS[section.key].title} style={styles.timingTitle} />
+    <Text variant="secondary" color="textMuted">
+      {TIMING_DISPLAYS[section.key].advice}
+    </Text>
+  </View>
+);
+
+function SwipeHint() {
+  return (
+    <Text variant="secondary" color="textMuted" align="center" style={styles.hint}>
+      Swipe a meal to the left to delete it.
+    </Text>
+  );
+}
+
+export function MealList({ listRef, sections, header, emptyState }) {
+  const { isRefreshing, refresh } = useRefresh();
+  const contentStyle = useListContentStyle();
+  return (
+    <SectionList
+      ref={listRef}
+      sections={sections}
+      renderItem={renderRow}
+      renderSectionHeader={renderTimingHeader}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={contentStyle}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      onScrollBeginDrag={closeSwipedRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={sections.length > 0 ? SwipeHint : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  timingHeader: { marginTop: spacing.lg, marginBottom: spacing.sm },
+  timingTitle: { minHeight: 0 },
+  hint: { marginTop: spacing.md },
+});
