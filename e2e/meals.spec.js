@@ -1,3 +1,4 @@
+const { swipeLeft } = require('./support/checklist');
 const { expect, test } = require('./support/fixtures');
 const { createConsentedPlayer, openMeals, suggestMeals } = require('./support/meals');
 
@@ -43,4 +44,26 @@ test('rechecks saved meals when an allergy is added', async ({ page, account }) 
 
   await expect(page.getByText('Avoids peanut').first()).toBeVisible();
   await expect(page.getByText(PEANUT_FOODS)).toHaveCount(0);
+});
+
+test('suggests meals for each timing without permission for AI', async ({ page, account }) => {
+  await account.createPlayer({ allergies: ['milk', 'egg', 'wheat'] });
+  await openMeals(page, account);
+
+  await suggestMeals(page);
+
+  await expect(page.getByRole('heading', { name: /the match$|^Between matches$/ })).toHaveCount(3);
+});
+
+test('deletes a meal by swiping', async ({ page, account }) => {
+  const player = await account.createPlayer();
+  await account.request('POST', `/v1/players/${player.id}/meal-suggestions`);
+  const listMeals = () => account.listRecords('mealSuggestions');
+  const { id, title } = (await listMeals()).find(({ timing }) => timing === 'pre_match');
+  await openMeals(page, account);
+
+  await swipeLeft(page, page.getByText(title, { exact: true }));
+  await page.getByRole('button', { name: `Delete ${title}` }).click();
+
+  await expect.poll(async () => (await listMeals()).map((meal) => meal.id)).not.toContain(id);
 });

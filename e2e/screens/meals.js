@@ -10,6 +10,17 @@ test('filled', async ({ page }) => {
   await captureScreen(page, 'meals-filled');
 });
 
+test('from the catalog', async ({ page, account }) => {
+  await account.createPlayer({ allergies: ['peanut', 'sesame'] });
+  await openMeals(page, account);
+  await suggestMeals(page);
+  await expect(page.getByText('Before the match')).toBeVisible();
+  await captureScreen(page, 'meals-catalog');
+
+  await page.getByRole('radio', { name: 'Between' }).click();
+  await captureScreen(page, 'meals-one-timing');
+});
+
 test('view-only', async ({ page }) => {
   await openMeals(page, await createAccount('sam@example.com'));
   await captureScreen(page, 'meals-view-only');

@@ -11,8 +11,7 @@ async function addChecklistItem(page, label, { shouldKeep = false } = {}) {
   await page.getByRole('button', { name: 'Add item' }).click();
 }
 
-async function swipeItem(page, name) {
-  const item = page.getByRole('checkbox', { name });
+async function swipeLeft(page, item) {
   await item.hover();
   const { x, y, width, height } = await item.boundingBox();
   await page.mouse.down();
@@ -20,4 +19,6 @@ async function swipeItem(page, name) {
   await page.mouse.up();
 }
 
-module.exports = { addChecklistItem, openChecklist, swipeItem };
+const swipeItem = (page, name) => swipeLeft(page, page.getByRole('checkbox', { name }));
+
+module.exports = { addChecklistItem, openChecklist, swipeItem, swipeLeft };

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildChatMessage, buildPlayer } from '../../../../dev/jest/builders';
-import { confirmPicker } from '../../../../dev/jest/FakeDatePicker';
+import { pickDate } from '../../../../dev/jest/FakeDatePicker';
 import { renderScreen } from '../../../../dev/jest/render';
 import { generateId } from '../../../store';
 
@@ -28,8 +28,8 @@ async function openQuestion({ laterMessages = [] } = {}) {
 
 async function pickTime(user, date, time) {
   await user.press(getButton('Pick a time'));
-  await confirmPicker(date);
-  await confirmPicker(time);
+  await pickDate(date);
+  await pickDate(time);
 }
 
 it('sets the reminder with one tap on a choice', async () => {
