@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { convertToInstant, convertToWallClock } from '../../domain/timezones.js';
 import { composeReminderReply } from './reminderReply.js';
@@ -136,5 +137,30 @@ describe('the time of a reminder request', () => {
     });
 
     expect(reminder.fireAt).toBe('2027-03-19T22:00:00.000Z');
+  });
+});
+
+describe('the phrases in test/reminderPhrases.txt', () => {
+  const results = readFileSync(
+    new URL('../../../test/reminderPhrases.txt', import.meta.url),
+    'utf8',
+  )
+    .split('\n')
+    .filter((line) => line && !line.startsWith('#'))
+    .map((line) => {
+      const [expected, ...words] = line.replaceAll('\\n', '\n').split(' ');
+      return { line, expected, actual: resolveLocalTime(words.join(' ')) };
+    });
+
+  it('get no wrong time', () => {
+    expect(results.filter(({ expected, actual }) => actual && actual !== expected)).toEqual([]);
+  });
+
+  it('get their time without a question in at least 90% of ordinary requests', () => {
+    const ordinaryResults = results.filter(({ expected }) => expected !== 'ask');
+
+    const resolvedResults = ordinaryResults.filter(({ actual }) => actual);
+
+    expect(resolvedResults.length / ordinaryResults.length).toBeGreaterThanOrEqual(0.9);
   });
 });

@@ -39,7 +39,7 @@ const CALENDAR_WORD = new RegExp(
   'i',
 );
 const OTHER_WEEK_OR_MONTH = new RegExp(`\\b(?:week|month|(?:in|of) ${MONTH})\\b`, 'i');
-const TASK_DETAIL = /\b(?:for|about)(?: (?!(?:on|in|at|to)\b)[\w']+){1,3}|\w+'s\b/gi;
+const TASK_DETAIL = /\b(?:for|about)(?: (?!(?:on|in|at|to)\b)[\w']+){1,3}|\b\w+'s\b/gi;
 const LONG_DAY_NAMES = ['tuesday', 'wednesday', 'thursday', 'saturday', 'tomorrow'];
 
 function removePhrases(text, phrases) {
