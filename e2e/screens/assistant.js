@@ -69,6 +69,17 @@ test('records', async ({ page, account }) => {
   await captureScreen(page, 'assistant-booking');
 });
 
+test('a question about a reminder’s time', async ({ page, account }) => {
+  await account.createPlayer();
+  await openAssistant(page, account);
+  await sendAndWait(page, 'remind me Friday at 6 to restring', 'Is that a.m. or p.m.?');
+  await captureScreen(page, 'assistant-reminder-question');
+
+  await page.getByRole('button', { name: /6:00 PM/ }).click();
+  await sendAndWait(page, 'Do I have a reminder Friday 6pm?', /I haven’t set or changed/);
+  await captureScreen(page, 'assistant-reminder-answered');
+});
+
 test('long text, errors and offline', async ({ page, account, context }) => {
   const player = await account.createPlayer({ name: 'Maximiliana Wolfeschlegelstein' });
   await account.createTournament(player, { entryDeadline: getInstantInHours(100) });

@@ -89,13 +89,24 @@ components:
         type:
           {
             type: string,
-            enum: [tournament_draft, reminder, disclaimer, medical, emergency, booking_draft, link],
+            enum:
+              [
+                tournament_draft,
+                reminder,
+                reminder_question,
+                disclaimer,
+                medical,
+                emergency,
+                booking_draft,
+                link,
+              ],
           }
         draft:
           description: The tournament fields that the source states.
           allOf:
             - $ref: './tournaments.yaml#/components/schemas/TournamentPatch'
         booking: { $ref: '#/components/schemas/BookingDraft' }
+        question: { $ref: '#/components/schemas/ReminderQuestion' }
         link: { $ref: '#/components/schemas/ChatLink' }
         reminder:
           description: The reminder as it was created. The reminders collection has its status.
@@ -106,6 +117,19 @@ components:
             id: { $ref: './common.yaml#/components/schemas/Uuid' }
             title: { type: string }
             fireAt: { $ref: './common.yaml#/components/schemas/Instant' }
+    ReminderQuestion:
+      description: >-
+        A reminder that lacks a time. The client answers by creating a reminder with this id and
+        title, at one of the choices or at another time.
+      type: object
+      additionalProperties: false
+      required: [id, title, choices]
+      properties:
+        id: { $ref: './common.yaml#/components/schemas/Uuid' }
+        title: { type: string }
+        choices:
+          type: array
+          items: { $ref: './common.yaml#/components/schemas/Instant' }
     ChatLink:
       description: A screen that shows the records behind a reply.
       type: object

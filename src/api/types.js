@@ -30,6 +30,7 @@
 /** @typedef {Schemas['Rating']} Rating */
 /** @typedef {Schemas['ReceivedInvite']} ReceivedInvite */
 /** @typedef {Schemas['Reminder']} Reminder */
+/** @typedef {Schemas['ReminderQuestion']} ReminderQuestion */
 /** @typedef {Schemas['Tournament']} Tournament */
 /** @typedef {Schemas['TravelItem']} TravelItem */
 /** @typedef {Schemas['User']} User */

@@ -23,12 +23,16 @@ export async function hasMessage(db, { playerId, id }) {
   return Boolean(await db('chatMessages').where({ playerId, id }).first('id'));
 }
 
-export function findLastReply(db, { playerId, userId }) {
-  return selectNewestFirst(db, { playerId, userId, role: 'assistant' }).first(
+/** A question about a reminder's time stops being pending once a tap has created that reminder. */
+export async function findLastReply(db, { playerId, userId }) {
+  const reply = await selectNewestFirst(db, { playerId, userId, role: 'assistant' }).first(
     'pendingReminder',
     'isModelContext',
     'createdAt',
   );
+  const id = reply?.pendingReminder?.id;
+  const isAnswered = id && (await db('reminders').where({ id }).first('id'));
+  return isAnswered ? { ...reply, pendingReminder: null } : reply;
 }
 
 export async function listModelHistory(db, playerId) {

@@ -19,7 +19,7 @@ const OPENING_REQUEST = /^(?:please )?remind (?:me|us)\b/i;
 const REQUEST_VERB = /\b(?:remind|alert|notify)/i;
 
 /** True when the message is longer than anything typed as a command. */
-export function isLongMessage(text) {
+function isLongMessage(text) {
   const lineCount = text.split('\n').filter((line) => line.trim()).length;
   return text.length > MAX_TYPED_LENGTH || lineCount > MAX_TYPED_LINE_COUNT;
 }

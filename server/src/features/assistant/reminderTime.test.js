@@ -105,6 +105,7 @@ describe('the time of a reminder request', () => {
     ['a number that may be the hour', 'remind me to go to court 3 10am tomorrow'],
     ['a count that is no hour', 'remind me 20 minutes before her match'],
     ['a task that starts like a weekday', 'remind me 7am sun cream'],
+    ['a time that may be the event’s', 'remind me tonight about the lesson at 9'],
     ['a range', 'remind me tomorrow 10 to 11am to call'],
     ['a month away from its day', 'In March, remind me on the 20th at 5pm to pay'],
     ['a week away from its weekday', 'remind me Friday week at 6pm to pay'],

@@ -7,6 +7,7 @@ import { DraftCard } from './DraftCard';
 import { LinkCard } from './LinkCard';
 import { ReferralCard } from './ReferralCard';
 import { ReminderCard } from './ReminderCard';
+import { ReminderQuestionCard } from './ReminderQuestionCard';
 
 // A pasted page would otherwise fill several screens.
 const MAX_USER_LINE_COUNT = 12;
@@ -40,12 +41,13 @@ function ReplyText({ text, actions, playerName }) {
   );
 }
 
-function AssistantMessage({ message: { text, actions, playerId }, playerName }) {
+function AssistantMessage({ message: { text, actions, playerId }, playerName, isLatest }) {
   const styles = useStyles();
   const links = actions.flatMap(({ link }) => link ?? []);
   const { booking } = actions.find(({ type }) => type === 'booking_draft') ?? {};
   const { draft } = actions.find(({ type }) => type === 'tournament_draft') ?? {};
   const { reminder } = actions.find(({ type }) => type === 'reminder') ?? {};
+  const { question } = actions.find(({ type }) => type === 'reminder_question') ?? {};
   return (
     <View style={styles.reply}>
       {text ? <ReplyText text={text} actions={actions} playerName={playerName} /> : null}
@@ -53,15 +55,18 @@ function AssistantMessage({ message: { text, actions, playerId }, playerName }) 
       {booking ? <BookingCard booking={booking} /> : null}
       {draft ? <DraftCard draft={draft} playerId={playerId} /> : null}
       {reminder ? <ReminderCard reminder={reminder} /> : null}
+      {question ? (
+        <ReminderQuestionCard question={question} playerId={playerId} isLatest={isLatest} />
+      ) : null}
     </View>
   );
 }
 
-export const ChatMessage = memo(function ChatMessage({ message, playerName }) {
+export const ChatMessage = memo(function ChatMessage({ message, playerName, isLatest }) {
   return message.role === 'user' ? (
     <UserMessage text={message.text} />
   ) : (
-    <AssistantMessage message={message} playerName={playerName} />
+    <AssistantMessage message={message} playerName={playerName} isLatest={isLatest} />
   );
 });
 

@@ -34,7 +34,9 @@ function PendingExchange({ text }) {
 export function MessageList({ history, pendingText, playerName, olderCall }) {
   const listRef = useRef(null);
   const renderItem = useCallback(
-    ({ item }) => <ChatMessage message={item} playerName={playerName} />,
+    ({ item, index }) => (
+      <ChatMessage message={item} playerName={playerName} isLatest={index === 0} />
+    ),
     [playerName],
   );
 

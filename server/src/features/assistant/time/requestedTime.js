@@ -13,6 +13,7 @@ const ENDS_WITH_PREPOSITION =
 const ENDS_WITH_DETERMINER =
   /(?:\b(?:the|an?|every|each|last|next|other|good|first|second|third)|'s) $/i;
 const STARTS_WITH_PERIOD = /^(?:morning|afternoon|evening|night)/i;
+const TWO_NUMBERS = /^\d \d/;
 const SUBORDINATE_CLAUSE =
   /\n|\b(?:that|because|since|so|when|before|after|has|was|due|deadline)\b/i;
 const EVENT_VERB = /\b(?:close|start|open|end|begin|leave|land|play)s\b/i;
@@ -26,12 +27,13 @@ const UNREAD_QUALIFIER =
   /^[ ,]*(?:[\d(+/-]|(?:and|or|of|on|in|to|is|the|we|s?he|during|before|after|next)\b|\w+ (?:to|time)\b)/i;
 const ENDS_WITH_HOMONYM = / (?:sat|sun|\d+(?:st|nd|rd|th)?)$/i;
 
+// Words elsewhere in the message that can change what the time means.
 const CORRECTION =
   /\b(?:actually|i mean|never ?mind|no wait|(?:make|scratch|cancel|not) (?:it|this|that))\b/i;
 const ENDS_WITH_ALTERNATIVE = /\b(?:and|or|then|again|no|not|sorry)[ ,]*(?:on |at )?$/i;
 const REPETITION_OR_ZONE =
   /\b(?:every|each|daily|weekly|monthly|\w+days|[ecmp][sd]t|gmt|utc)\b|, \w+ time\b/i;
-const SCHEDULING_VERB = /\b(?:book|reserve|(?:re)?schedule|cancel|move|confirm|arrange)\b/i;
+const EVENT_MENTION = /\b(?:about|book|reserve|(?:re)?schedule|cancel|move|confirm|arrange)\b/i;
 const EVENT_CLAUSE =
   /(?:^|[.!?,] )(?:on|for|before|during|after)\b|\b(?<!ask |check |see )(?:when|once|as soon as)\b/i;
 const CALENDAR_WORD = new RegExp(
@@ -62,7 +64,7 @@ function isTaskTime({ start, end, parts }, text) {
     !descriptions.some((pattern) => pattern.test(text.slice(0, start))) &&
     // "Finals night at 8pm" and "6 10pm" start before the phrase does.
     !STARTS_WITH_PERIOD.test(text.slice(start)) &&
-    !/^\d \d/.test(text.slice(start - 2)) &&
+    !TWO_NUMBERS.test(text.slice(start - 2)) &&
     BOUNDARY.test(text.slice(end))
   );
 }
@@ -132,7 +134,7 @@ export function extractRequestedTime({ before, after }) {
     leading.some((phrase) => hasUnreadQualifier(phrase, after)) ||
     others.some(({ start }) => ENDS_WITH_ALTERNATIVE.test(after.slice(0, start))) ||
     // In "at 5pm to book a court on Saturday", the day may be the court's.
-    (adjacent.length > 0 && trailing.length > 0 && SCHEDULING_VERB.test(after)) ||
+    (adjacent.length > 0 && trailing.length > 0 && EVENT_MENTION.test(after)) ||
     hasUnreadContext(`${rest.before} ${rest.after}`, parts);
   return { ...rest, parts: isAmbiguous ? { ...parts, isAmbiguous } : parts };
 }
