@@ -9,7 +9,7 @@ import { hasMessage, insertMessages, listMessages } from './chatQueries.js';
 import { classifyMedicalMessage } from './medical/classifyMessage.js';
 import { composeModelReply, composeReferral } from './modelReply.js';
 import { buildReferral } from './referral.js';
-import { composeReminderReply } from './reminderReply.js';
+import { composeReminderInquiryReply, composeReminderReply } from './reminderReply.js';
 import { loadTurn } from './turn.js';
 
 // Bounds the storage of messages that need no model and so escape the AI quota.
@@ -42,9 +42,10 @@ export function createChatService(dependencies) {
   const messageLimiter = createRateLimiter(dependencies, MESSAGE_LIMIT);
 
   /** A medical check replaces advice only: a reminder or a lookup is answered beside the referral. */
-  function composeReply(auth, turn) {
+  async function composeReply(auth, turn) {
     const level = classifyMedicalMessage(turn);
-    const reminderReply = composeReminderReply(turn);
+    const reminderReply =
+      composeReminderReply(turn) ?? (await composeReminderInquiryReply(turn, db));
     if (reminderReply) {
       return level ? buildReferral(level, reminderReply) : reminderReply;
     }

@@ -1,5 +1,6 @@
 import { toLocalDate } from '../../domain/dates.js';
 import { getMaxLengths } from '../../openapi.js';
+import { remindersAnswer } from './answers/reminders.js';
 import { composeReminderQuestion } from './reminderQuestion.js';
 import { isReminderInquiry, parseReminderRequest, parseTimeAnswer } from './reminderRequest.js';
 import { resolveParts } from './time/readings.js';
@@ -13,11 +14,6 @@ const ANSWER_SUFFIX =
   /\s+(?:then|instead|works|is (?:fine|good|great)|would be (?:fine|good|great))\W*$/i;
 const REFUSAL = /^(?:never ?mind|nvm|forget (?:it|that)|cancel(?: it| that)?|no(?: thanks)?)\W*$/i;
 const REQUEST_ON_LAST_LINE = /\n((?:please )?remind (?:me|us) .*)$/i;
-
-const INQUIRY_REPLY = {
-  text: 'I haven’t set or changed anything. You can check and cancel your reminders here.',
-  actions: [{ type: 'link', link: { target: 'reminders', title: 'Reminders' } }],
-};
 
 /** An unanswered question lapses at midnight, when its "tomorrow" would change meaning. */
 function getPendingRequest({ previousReply, now, timezone }) {
@@ -44,7 +40,7 @@ function fitTitle(title) {
   );
 }
 
-/** Returns null unless the message is about reminders or answers the question about one's time. */
+/** Returns null unless the message asks for a reminder or answers the question about its time. */
 export function composeReminderReply(turn) {
   const { text, isPasted } = turn;
   const pending = getPendingRequest(turn);
@@ -55,11 +51,20 @@ export function composeReminderReply(turn) {
     ? readPastedRequest(text)
     : (pending && readAnswer(text, pending)) || parseReminderRequest(text);
   if (!request) {
-    return !isPasted && isReminderInquiry(text) ? INQUIRY_REPLY : null;
+    return null;
   }
   const title = fitTitle(request.title);
   const fireAt = resolveParts(request.parts, turn);
   return fireAt
     ? { text: '', reminder: { title, fireAt: fireAt.toISOString() } }
     : composeReminderQuestion({ ...request, title }, turn);
+}
+
+/** Returns null unless the message asks about reminders or wants one changed. It lists them. */
+export async function composeReminderInquiryReply(turn, db) {
+  if (turn.isPasted || !isReminderInquiry(turn.text)) {
+    return null;
+  }
+  const reply = await remindersAnswer.composeReply(turn, {}, db);
+  return { ...reply, text: `I haven’t set or changed anything. ${reply.text}` };
 }

@@ -57,6 +57,7 @@ function buildZone(name) {
  */
 export const FORMS = {
   today: ['(?:later )?today', () => ({ dayOffset: 0 })],
+  yesterday: ['yesterday', () => ({ dayOffset: -1 })],
   tonight: ['(?:later )?(?:tonight|tonite)', () => ({ dayOffset: 0, period: 'night' })],
   tomorrow: [`((?:the )?day after )?${TOMORROW}`, (dayAfter) => ({ dayOffset: dayAfter ? 2 : 1 })],
   weekday: [
