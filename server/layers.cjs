@@ -26,6 +26,7 @@ const FEATURE_LAYERS = [
   'meals',
   'players',
   'tournaments',
+  'matches',
   'travelItems',
   'expenses',
   'budgets',

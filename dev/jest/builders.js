@@ -23,6 +23,8 @@ export function buildAccount({ user: userFields, family: familyFields, ...overri
     remindCustom: true,
     remindCancellation: true,
     remindFinal: true,
+    remindMatch: true,
+    remindChanges: true,
     ...userFields,
   };
   const family = {
@@ -153,6 +155,8 @@ export const buildCar = (overrides) =>
 export const buildReminder = createBuilder({
   tournamentId: null,
   travelItemId: null,
+  matchId: null,
+  changedByUserId: null,
   kind: 'custom',
   title: 'Restring racquets',
   fireAt: '2027-01-16T02:00:00.000Z',

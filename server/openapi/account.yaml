@@ -61,6 +61,8 @@ components:
           remindCustom,
           remindCancellation,
           remindFinal,
+          remindMatch,
+          remindChanges,
         ]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Uuid' }
@@ -74,6 +76,8 @@ components:
         remindCustom: { type: boolean }
         remindCancellation: { type: boolean }
         remindFinal: { type: boolean }
+        remindMatch: { type: boolean }
+        remindChanges: { type: boolean }
     UserPatch:
       type: object
       additionalProperties: false
@@ -87,6 +91,8 @@ components:
         remindCustom: { type: boolean }
         remindCancellation: { type: boolean }
         remindFinal: { type: boolean }
+        remindMatch: { type: boolean }
+        remindChanges: { type: boolean }
     Family:
       type: object
       additionalProperties: false

@@ -4,7 +4,7 @@ paths:
       operationId: listReminders
       responses:
         '200':
-          description: The family's reminders. A final reminder is listed once it has been sent.
+          description: The family's reminders. A final reminder or a change notice is listed once it has been sent.
           content:
             application/json:
               schema:
@@ -72,6 +72,7 @@ components:
           playerId,
           tournamentId,
           travelItemId,
+          matchId,
           kind,
           title,
           fireAt,
@@ -79,6 +80,7 @@ components:
           isFinal,
           status,
           createdBy,
+          changedByUserId,
           sentAt,
         ]
       properties:
@@ -86,10 +88,11 @@ components:
         playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
         tournamentId: { $ref: './common.yaml#/components/schemas/NullableUuid' }
         travelItemId: { $ref: './common.yaml#/components/schemas/NullableUuid' }
+        matchId: { $ref: './common.yaml#/components/schemas/NullableUuid' }
         kind:
           {
             type: string,
-            enum: [entry_deadline, withdrawal_deadline, cancellation_deadline, custom],
+            enum: [entry_deadline, withdrawal_deadline, cancellation_deadline, custom, match, tournament_change],
           }
         title: &title { type: string, minLength: 1, maxLength: 200 }
         fireAt: { $ref: './common.yaml#/components/schemas/Instant' }
@@ -97,6 +100,7 @@ components:
         isFinal: { type: boolean }
         status: { type: string, enum: [scheduled, sent, cancelled] }
         createdBy: { type: string, enum: [system, assistant, user] }
+        changedByUserId: { $ref: './common.yaml#/components/schemas/NullableUuid' }
         sentAt: { $ref: './common.yaml#/components/schemas/NullableInstant' }
     ReminderCreate:
       type: object

@@ -6,7 +6,9 @@ import { EMPTY_RECORDS } from '../api/generated/emptyRecords';
  *
  * @type {Record<string, (record: object) => object>}
  */
-const NON_EMPTY_DEFAULTS = {};
+const NON_EMPTY_DEFAULTS = {
+  'account.user': () => ({ remindMatch: true, remindChanges: true }),
+};
 
 function completeValue(path, value) {
   if (!EMPTY_RECORDS[path] || value === null) {

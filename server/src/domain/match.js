@@ -1,5 +1,7 @@
 import { addDays } from './dates.js';
 import { createFieldError, validateRequired } from './fieldErrors.js';
+import { convertToInstant } from './timezones.js';
+import { getVenueTimezone } from './tournament.js';
 
 /** @import { FieldError } from './fieldErrors.js' */
 /** @import { Match, MatchSet, Tournament } from './types.js' */
@@ -34,6 +36,14 @@ export function getIsWinBySets(sets) {
   );
   return setMargin === 0 ? null : setMargin > 0;
 }
+
+/**
+ * @param {Match} match
+ * @param {Tournament} tournament
+ * @returns {string | null} When the match starts; null while its time is to be announced.
+ */
+export const getMatchInstant = ({ date, time }, tournament) =>
+  time ? convertToInstant(`${date}T${time}`, getVenueTimezone(tournament)) : null;
 
 function validateDate({ date }, { startDate, endDate }) {
   const firstDate = addDays(startDate, -DATE_MARGIN_DAYS);

@@ -1,3 +1,6 @@
+import { formatCourt } from './matchText.js';
+import { getVenueTimezone } from './tournament.js';
+
 const MINUTE_MS = 60_000;
 
 // Rounding to the minute first keeps a send that is seconds late from reading "71h".
@@ -32,10 +35,13 @@ const sortKinds = (reminder) =>
  */
 export function composeSummary(reminder, sendTime) {
   const [kind] = sortKinds(reminder);
-  if (kind === 'custom') {
+  if (!reminder.deadlineAt) {
     return reminder.title;
   }
   const timeLeft = formatTimeLeft(Date.parse(reminder.deadlineAt) - sendTime);
+  if (kind === 'match') {
+    return `${reminder.title} in ${timeLeft}${reminder.isNotBefore ? ' at the earliest' : ''}`;
+  }
   const prefix = reminder.isFinal ? 'Final reminder: ' : getEntryNote(reminder);
   return `${prefix}${PHRASE_BY_KIND[kind]} in ${timeLeft}`;
 }
@@ -43,10 +49,20 @@ export function composeSummary(reminder, sendTime) {
 export const getBookingName = (travelItem) =>
   travelItem.name || travelItem.company || `your ${travelItem.type}`;
 
-function composeBody(reminder, { travelItem, sendTime, formatDeadline }) {
+/** Such as " Court 4 at Reffkin Center.", or nothing when neither is known. */
+function composeCourtSentence({ court, siteName }) {
+  const text = [court && formatCourt(court), siteName].filter(Boolean).join(' at ');
+  return text && ` ${text}.`;
+}
+
+function composeBody(reminder, { tournament, travelItem, match, sendTime, formatDeadline }) {
   const summary = composeSummary(reminder, sendTime);
   if (!reminder.deadlineAt) {
     return summary;
+  }
+  if (match) {
+    const startTime = formatDeadline(reminder.deadlineAt, getVenueTimezone(tournament));
+    return `${summary} (${startTime}).${composeCourtSentence(match)}`;
   }
   const booking = travelItem ? ` for ${getBookingName(travelItem)}` : '';
   const [, secondKind] = sortKinds(reminder);
@@ -60,8 +76,10 @@ function composeBody(reminder, { travelItem, sendTime, formatDeadline }) {
  * @param {import('./types.js').Player} context.player
  * @param {import('./types.js').Tournament | null} context.tournament
  * @param {import('./types.js').TravelItem | null} context.travelItem
+ * @param {import('./types.js').Match | null} context.match
  * @param {number} context.sendTime When the text reaches the user, in epoch milliseconds.
- * @param {(instant: string) => string} context.formatDeadline
+ * @param {(instant: string, timezone?: string) => string} context.formatDeadline Without
+ *   `timezone`, in the recipient's zone.
  */
 export function composeNotification(reminder, context) {
   const { player, tournament } = context;

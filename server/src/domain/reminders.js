@@ -1,20 +1,29 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
+import { getMatchInstant } from './match.js';
+import { formatRound } from './matchText.js';
+import { buildKey } from './reminderKeys.js';
 
-/** @import { Reminder, Tournament, TravelItem, User } from './types.js' */
+/** @import { Match, Reminder, Tournament, TravelItem } from './types.js' */
 
 export const HOUR_MS = 3_600_000;
 export const DEADLINE_LEAD_MS = 72 * HOUR_MS;
 const FINAL_LEAD_MS = 24 * HOUR_MS;
 const CANCELLATION_LEAD_MS = 24 * HOUR_MS;
+const MATCH_LEAD_MS = HOUR_MS;
 const MIN_FINAL_GAP_MS = 12 * HOUR_MS;
 
 /** How long after its `fireAt` a custom reminder that was saved offline is still worth showing. */
 export const CUSTOM_GRACE_MS = 24 * HOUR_MS;
 
+/** How long a custom reminder or a change notice that could not be delivered is tried again. */
+export const DELIVERY_WINDOW_MS = 72 * HOUR_MS;
+
 /** The fields of a custom reminder that its create request may omit. */
 export const CUSTOM_REMINDER_DEFAULTS = {
   tournamentId: null,
   travelItemId: null,
+  matchId: null,
+  changedByUserId: null,
   kind: 'custom',
   deadlineAt: null,
   isFinal: false,
@@ -28,16 +37,9 @@ const DEADLINE_FIELD_BY_KIND = {
   withdrawal_deadline: 'withdrawalDeadline',
 };
 
-export const DEADLINE_KINDS = Object.keys(DEADLINE_FIELD_BY_KIND);
+const DEADLINE_KINDS = Object.keys(DEADLINE_FIELD_BY_KIND);
 
 const ACTIONABLE_KIND_BY_STATUS = { planned: 'entry_deadline', entered: 'withdrawal_deadline' };
-
-const PREFERENCE_BY_KIND = {
-  entry_deadline: 'remindEntry',
-  withdrawal_deadline: 'remindWithdrawal',
-  cancellation_deadline: 'remindCancellation',
-  custom: 'remindCustom',
-};
 
 /**
  * One notification that a record requires. Every `now` in this module is in epoch milliseconds.
@@ -47,13 +49,13 @@ const PREFERENCE_BY_KIND = {
  * @property {string[]} kinds Holds both deadline kinds when they fall at the same instant.
  * @property {boolean} isFinal
  * @property {string | null} firstKey On a final reminder, the key of the one that it follows.
- * @property {string | null} deadlineAt
+ * @property {string | null} deadlineAt On a match reminder, the match's start.
  * @property {string} fireAt In the past when the deadline is nearer than the lead time.
  * @property {'planned' | 'entered' | 'alternate'} [entryStatus] Only on a tournament's deadline.
- * @property {string} [title] Only on a custom reminder.
+ * @property {string} [title] The text of a custom reminder or a change notice, or a match's round.
+ * @property {boolean} [isNotBefore] Only on a match reminder.
+ * @property {string | null} [changedByUserId] Whose change a notice reports.
  */
-
-const buildKey = (subjectId, stage, instant) => `${subjectId}:${stage}:${Date.parse(instant)}`;
 
 const isOpen = (deadlineAt, now) => Boolean(deadlineAt) && Date.parse(deadlineAt) > now;
 
@@ -123,18 +125,44 @@ export function planBookingReminders(travelItem, now) {
 }
 
 /**
+ * @param {Match} match
+ * @param {Tournament} tournament
+ * @returns {PlannedReminder[]}
+ */
+export function planMatchReminders(match, tournament, now) {
+  if (match.result || !ACTIONABLE_KIND_BY_STATUS[tournament.status]) {
+    return [];
+  }
+  const startsAt = getMatchInstant(match, tournament);
+  if (!isOpen(startsAt, now)) {
+    return [];
+  }
+  const plan = planDeadline({
+    subjectId: match.id,
+    stage: 'match',
+    kinds: ['match'],
+    deadlineAt: startsAt,
+    leadMs: MATCH_LEAD_MS,
+  });
+  return [{ ...plan, title: formatRound(match), isNotBefore: match.isNotBefore }];
+}
+
+/**
+ * The plan of a custom reminder or a change notice, which no other record implies.
+ *
  * @param {Reminder} reminder
  * @returns {PlannedReminder}
  */
-export function planCustomReminder({ id, title, fireAt }) {
+export function planStoredReminder({ id, kind, title, fireAt, changedByUserId }) {
   return {
-    key: buildKey(id, 'custom', fireAt),
-    kinds: ['custom'],
+    key: buildKey(id, kind, fireAt),
+    kinds: [kind],
     isFinal: false,
     firstKey: null,
     deadlineAt: null,
     fireAt,
     title,
+    changedByUserId,
   };
 }
 
@@ -148,50 +176,6 @@ export const isFinalRedundant = (finalReminder, firstSendTime) =>
 /** Whether a final reminder that has not been scheduled yet is left out; a late one always is. */
 export const isFinalSkipped = (finalReminder, firstSendTime, now) =>
   Date.parse(finalReminder.fireAt) <= now || isFinalRedundant(finalReminder, firstSendTime);
-
-/**
- * The key of the plan that a Reminder record was made from.
- *
- * @param {Reminder} reminder
- */
-export function getStoredKey(reminder) {
-  if (reminder.kind === 'custom') {
-    return planCustomReminder(reminder).key;
-  }
-  return reminder.travelItemId
-    ? buildKey(reminder.travelItemId, 'cancellation', reminder.deadlineAt)
-    : buildKey(reminder.tournamentId, reminder.isFinal ? 'final' : 'deadline', reminder.deadlineAt);
-}
-
-export const getKeySubjectId = (key) => key.split(':')[0];
-
-/**
- * Whether the deadline in `key` was moved or removed on `subject`, a tournament or a travel item.
- * Such a key is discarded, so that moving the deadline back reminds again.
- */
-export function isKeySuperseded(key, subject) {
-  const deadlineTime = Number(key.split(':')[2]);
-  return [subject.entryDeadline, subject.withdrawalDeadline, subject.freeCancelUntil].every(
-    (deadlineAt) => Date.parse(deadlineAt) !== deadlineTime,
-  );
-}
-
-/**
- * Narrows a reminder to the kinds that the user receives; null when none remains.
- *
- * @param {PlannedReminder} reminder
- * @param {{user: User, access: 'full' | 'calendar'}} recipient
- */
-export function applyPreferences(reminder, { user, access }) {
-  if (reminder.isFinal && !user.remindFinal) {
-    return null;
-  }
-  const kinds = reminder.kinds.filter(
-    (kind) =>
-      user[PREFERENCE_BY_KIND[kind]] && (access === 'full' || DEADLINE_KINDS.includes(kind)),
-  );
-  return kinds.length > 0 ? { ...reminder, kinds } : null;
-}
 
 /**
  * @param {Reminder} reminder

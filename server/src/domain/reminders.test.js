@@ -1,13 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import {
-  applyPreferences,
-  HOUR_MS,
-  isFinalRedundant,
-  isKeySuperseded,
-  planBookingReminders,
-  planCustomReminder,
-  planTournamentReminders,
-} from './reminders.js';
+import { isKeySuperseded } from './reminderKeys.js';
+import { applyPreferences } from './reminderRecipients.js';
+import { HOUR_MS, isFinalRedundant, planBookingReminders, planCustomReminder, planTournamentReminders } from './reminders.js';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 const addHours = (hours) => new Date(NOW + hours * HOUR_MS).toISOString();

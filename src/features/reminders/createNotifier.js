@@ -33,8 +33,8 @@ export function createNotifier({ dispatch, getState, signal, extra: { api, servi
     }
   }
 
-  const formatDeadline = (instant) =>
-    formatInstant(instant, { timezone: locale.getTimezone(), is24Hour: locale.is24HourClock() });
+  const formatDeadline = (instant, timezone = locale.getTimezone()) =>
+    formatInstant(instant, { timezone, is24Hour: locale.is24HourClock() });
 
   async function registerPushToken() {
     const pushToken = await push.getToken();

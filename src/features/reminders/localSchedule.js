@@ -1,13 +1,8 @@
+import { getMatchInstant } from '../../../server/src/domain/match';
 import { composeNotification } from '../../../server/src/domain/reminderText';
-import {
-  applyPreferences,
-  DEADLINE_LEAD_MS,
-  getKeySubjectId,
-  getSendTime,
-  isFinalRedundant,
-  isFinalSkipped,
-  isKeySuperseded,
-} from '../../../server/src/domain/reminders';
+import { getKeySubjectId, isKeySuperseded } from '../../../server/src/domain/reminderKeys';
+import { applyPreferences } from '../../../server/src/domain/reminderRecipients';
+import { DEADLINE_LEAD_MS, getSendTime, isFinalRedundant, isFinalSkipped } from '../../../server/src/domain/reminders';
 
 // Android keeps about 50 pending triggers and iOS 64.
 const MAX_SCHEDULED_COUNT = 50;
@@ -21,6 +16,13 @@ const RETENTION_MS = 2 * DEADLINE_LEAD_MS;
  * @typedef {Record<string, {timestamp: number, title?: string, body?: string}>} NotificationLog
  */
 
+function findSubject({ tournaments, travelItems, matches }, id) {
+  const match = matches[id];
+  return match
+    ? { startsAt: getMatchInstant(match, tournaments[match.tournamentId]) }
+    : (tournaments[id] ?? travelItems[id]);
+}
+
 /**
  * The part of the log that has been shown and could still be planned again.
  * An overdue notification that the system still holds has not been shown.
@@ -31,8 +33,7 @@ const RETENTION_MS = 2 * DEADLINE_LEAD_MS;
 export function getShownEntries(notificationLog, { records, scheduledIds, now }) {
   const isShown = ([id, { timestamp }]) => timestamp <= now && !scheduledIds.includes(id);
   const isRelevant = ([id, { timestamp }]) => {
-    const subjectId = getKeySubjectId(id);
-    const subject = records.tournaments[subjectId] ?? records.travelItems[subjectId];
+    const subject = findSubject(records, getKeySubjectId(id));
     return now - timestamp <= RETENTION_MS && !(subject && isKeySuperseded(id, subject));
   };
   return Object.fromEntries(Object.entries(notificationLog).filter(isShown).filter(isRelevant));

@@ -1,7 +1,9 @@
 import {
   CUSTOM_GRACE_MS,
   planBookingReminders,
-  planCustomReminder,
+  DELIVERY_WINDOW_MS,
+  planMatchReminders,
+  planStoredReminder,
   planTournamentReminders,
 } from '../../../server/src/domain/reminders';
 import { listRecords } from '../../store';
@@ -16,18 +18,20 @@ import { listRecords } from '../../store';
  * @property {Record<string, Reminder>} reminders
  */
 
-const isActiveCustom = (reminder, now) =>
-  reminder.kind === 'custom' &&
-  reminder.status !== 'cancelled' &&
-  Date.parse(reminder.fireAt) > now - CUSTOM_GRACE_MS;
+const isActiveCustom = ({ kind, status, fireAt }, now) =>
+  kind === 'custom' && status !== 'cancelled' && Date.parse(fireAt) > now - CUSTOM_GRACE_MS;
+
+const isRecentNotice = ({ kind, fireAt }, now) =>
+  kind === 'tournament_change' && Date.parse(fireAt) > now - DELIVERY_WINDOW_MS;
 
 /** The records that a reminder's text names. */
-export function getReminderContext(records, { playerId, tournamentId, travelItemId }) {
+export function getReminderContext(records, { playerId, tournamentId, travelItemId, matchId }) {
   const tournament = records.tournaments[tournamentId] ?? null;
   return {
     player: records.players[playerId ?? tournament.playerId],
     tournament,
     travelItem: records.travelItems[travelItemId] ?? null,
+    match: records.matches[matchId] ?? null,
   };
 }
 
@@ -51,8 +55,14 @@ export function listPlannedReminders(records, now) {
         travelItemId: travelItem.id,
       }),
     ),
+    ...listRecords(records.matches).flatMap((match) =>
+      attachContext(planMatchReminders(match, records.tournaments[match.tournamentId], now), {
+        tournamentId: match.tournamentId,
+        matchId: match.id,
+      }),
+    ),
     ...listRecords(records.reminders)
-      .filter((reminder) => isActiveCustom(reminder, now))
-      .flatMap((reminder) => attachContext([planCustomReminder(reminder)], reminder)),
+      .filter((reminder) => isActiveCustom(reminder, now) || isRecentNotice(reminder, now))
+      .flatMap((reminder) => attachContext([planStoredReminder(reminder)], reminder)),
   ].sort((left, right) => Date.parse(left.plan.fireAt) - Date.parse(right.plan.fireAt));
 }

@@ -1,5 +1,5 @@
 import { getBookingName } from '../../../server/src/domain/reminderText';
-import { getKeySubjectId } from '../../../server/src/domain/reminders';
+import { getKeySubjectId } from '../../../server/src/domain/reminderKeys';
 import { listRecords } from '../../store';
 import { createNewestFirstComparator } from '../expenses/expenseFilter';
 import { getReminderContext, listPlannedReminders } from './plannedReminders';
@@ -36,6 +36,9 @@ function describeContext({ player, tournament, travelItem }) {
 }
 
 function getPlanTitle({ kinds, title, isFinal }) {
+  if (kinds[0] === 'match') {
+    return `${title} reminder`;
+  }
   const label = title ?? LABEL_BY_KINDS[kinds.join()];
   return isFinal ? `Final ${label.toLowerCase()}` : label;
 }

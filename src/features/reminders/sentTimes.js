@@ -1,4 +1,5 @@
-import { getStoredKey, isFinalSkipped } from '../../../server/src/domain/reminders';
+import { getStoredKey } from '../../../server/src/domain/reminderKeys';
+import { isFinalSkipped } from '../../../server/src/domain/reminders';
 
 /**
  * @param {import('../../api/types').Reminder[]} reminders

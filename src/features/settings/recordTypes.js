@@ -13,6 +13,8 @@ export const recordTypes = {
       remindEntry: { label: 'Entry deadlines', format: formatOnOff },
       remindWithdrawal: { label: 'Withdrawal deadlines', format: formatOnOff },
       remindFinal: { label: 'Final reminder', format: formatOnOff },
+      remindMatch: { label: 'Matches', format: formatOnOff },
+      remindChanges: { label: 'Schedule changes', format: formatOnOff },
       remindCancellation: { label: 'Free cancellation', format: formatOnOff },
       remindCustom: { label: 'Custom reminders', format: formatOnOff },
       hasAiConsent: { label: 'Sharing with the AI provider', format: formatOnOff },

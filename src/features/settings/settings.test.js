@@ -18,6 +18,8 @@ it.each([
   ['Entry deadlines', 'remindEntry'],
   ['Withdrawal deadlines', 'remindWithdrawal'],
   ['Final reminder', 'remindFinal'],
+  ['Matches', 'remindMatch'],
+  ['Schedule changes', 'remindChanges'],
   ['Free cancellation', 'remindCancellation'],
   ['Custom reminders', 'remindCustom'],
   ['AI features', 'hasAiConsent'],

@@ -1,9 +1,5 @@
-import {
-  getSendTime,
-  getStoredKey,
-  isKeySuperseded,
-  planTournamentReminders,
-} from '../../../server/src/domain/reminders';
+import { getStoredKey, isKeySuperseded } from '../../../server/src/domain/reminderKeys';
+import { getSendTime, planTournamentReminders } from '../../../server/src/domain/reminders';
 import { formatWeekdayDate } from '../../utils/dates';
 import { getDateInZone } from '../../utils/timezones';
 import { getSentTimes, isNextToSend } from '../reminders/sentTimes';

@@ -12,6 +12,8 @@ const USER_FIELDS = [
   'remindCustom',
   'remindCancellation',
   'remindFinal',
+  'remindMatch',
+  'remindChanges',
 ];
 
 export function getUser(trx, userId) {

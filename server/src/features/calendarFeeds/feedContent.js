@@ -1,6 +1,8 @@
 import { addDays } from '../../domain/dates.js';
 import { Problem } from '../../problem.js';
+import { runReadTransaction } from '../../sync/familyTransactions.js';
 import { listRecords } from '../../sync/listRecords.js';
+import { matchResource } from '../matches/matchResource.js';
 import { playerResource } from '../players/playerResource.js';
 import { tournamentResource } from '../tournaments/tournamentResource.js';
 import { findFeedBySecret } from './feedQueries.js';
@@ -31,8 +33,11 @@ export function readFeedContent(db, { familyId, playerId, today }) {
       .where(playerId ? { playerId } : {})
       .where('endDate', '>=', addDays(today, -HISTORY_DAY_COUNT))
       .orderBy(['startDate', 'id']);
-    return { playerId, players, tournaments };
+    const matches = await selectRows(matchResource)
+      .whereRaw('tournament_id = any(?)', [tournaments.map(({ id }) => id)])
+      .orderBy(['date', 'id']);
+    return { playerId, players, tournaments, matches };
   }
 
-  return db.transaction(runTransaction, { isolationLevel: 'repeatable read', readOnly: true });
+  return runReadTransaction(db, familyId, runTransaction);
 }

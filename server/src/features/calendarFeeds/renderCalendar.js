@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import ICAL from 'ical.js';
 import { isCalendarDate } from '../../domain/dates.js';
-import { listTournamentEvents } from './feedEvents.js';
+import { generateEvents } from './feedEvents.js';
 
 const REFRESH_INTERVAL = 'PT1H';
 const EVENTS_PER_TASK = 100;
@@ -62,17 +62,14 @@ function renderHeader(name) {
 }
 
 /** Renders a few events per task, so that a large feed delays no other request. */
-export async function renderCalendar({ playerId, players, tournaments }) {
-  const playersById = new Map(players.map((player) => [player.id, player]));
-  const name = playerId ? `${playersById.get(playerId).name}’s tennis` : 'Family tennis';
-  const parts = [renderHeader(name)];
-  for (const tournament of tournaments) {
-    for (const event of listTournamentEvents(tournament, playersById.get(tournament.playerId))) {
+export async function renderCalendar(content) {
+  const player = content.players.find(({ id }) => id === content.playerId);
+  const parts = [renderHeader(player ? `${player.name}’s tennis` : 'Family tennis')];
+    for (const event of generateEvents(content)) {
       parts.push(ICAL.stringify(buildEvent(event)));
       if (parts.length % EVENTS_PER_TASK === 0) {
         await yieldToEventLoop();
       }
-    }
   }
   return [...parts, CALENDAR_END].join('');
 }

@@ -1,6 +1,7 @@
 import { MATCH_DEFAULTS, MAX_MATCHES_PER_TOURNAMENT, validateMatch } from '../../domain/match.js';
 import { Problem } from '../../problem.js';
 import { defineResource } from '../../records/resource.js';
+import { reconcileMatchReminders } from '../reminders/reconciliation.js';
 
 const FIELDS = ['id', 'tournamentId', 'event', 'date', ...Object.keys(MATCH_DEFAULTS)];
 
@@ -29,5 +30,5 @@ export const matchResource = defineResource({
   getDefaults: () => MATCH_DEFAULTS,
   validate: (match, { parents, previous }) =>
     validateMatch(match, { tournament: parents.tournamentId, previous }),
-  afterSave: [assertWithinTournamentLimit],
+  afterSave: [assertWithinTournamentLimit, reconcileMatchReminders],
 });

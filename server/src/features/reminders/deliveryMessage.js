@@ -1,30 +1,31 @@
 import { DateTime } from 'luxon';
 import { composeNotification, composeSummary } from '../../domain/reminderText.js';
-import {
-  applyPreferences,
-  DEADLINE_LEAD_MS,
-  planBookingReminders,
-  planCustomReminder,
-  planTournamentReminders,
-} from '../../domain/reminders.js';
+import { applyPreferences } from '../../domain/reminderRecipients.js';
+import { DELIVERY_WINDOW_MS, planBookingReminders, planMatchReminders, planStoredReminder, planTournamentReminders } from '../../domain/reminders.js';
 import { getAccess } from '../../access/policy.js';
 import { getZone } from '../../timezones.js';
 
 const DEADLINE_FORMAT = 'ccc, LLL d, h:mm a ZZZZ';
 
+function listPlans({ tournament, travelItem, match }, now) {
+  if (match) {
+    return planMatchReminders(match, tournament, now);
+  }
+  return travelItem
+    ? planBookingReminders(travelItem, now)
+    : planTournamentReminders(tournament, now);
+}
+
 /** Null when the reminder was cancelled or moved, or its deadline has passed, since its dispatch. */
-function findCurrentPlan({ reminder, tournament, travelItem }, now) {
+function findCurrentPlan({ reminder, ...subjects }, now) {
   if (reminder.status !== 'sent') {
     return null;
   }
-  if (reminder.kind === 'custom') {
-    const isExpired = now - Date.parse(reminder.sentAt) > DEADLINE_LEAD_MS;
-    return isExpired ? null : planCustomReminder(reminder);
+  if (!reminder.deadlineAt) {
+    const isExpired = now - Date.parse(reminder.sentAt) > DELIVERY_WINDOW_MS;
+    return isExpired ? null : planStoredReminder(reminder);
   }
-  const plans = travelItem
-    ? planBookingReminders(travelItem, now)
-    : planTournamentReminders(tournament, now);
-  return plans.find(({ key }) => key === reminder.key) ?? null;
+  return listPlans(subjects, now).find(({ key }) => key === reminder.key) ?? null;
 }
 
 /** A withdrawal, or a booking's cancellation, can be undone while the deadline is open. */
@@ -48,7 +49,7 @@ export function composeMessage(delivery, now) {
   if (!permittedPlan) {
     return null;
   }
-  const formatDeadline = (instant) => formatInZone(instant, family.timezone);
+  const formatDeadline = (instant, timezone = family.timezone) => formatInZone(instant, timezone);
   return {
     summary: composeSummary(permittedPlan, sendTime),
     notification: composeNotification(permittedPlan, { ...delivery, sendTime, formatDeadline }),

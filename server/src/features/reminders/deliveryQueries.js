@@ -50,14 +50,15 @@ const CLAIM_DELIVERIES = `
     ) as role,
     json_build_object(
       'id', reminders.id, 'key', key, 'kind', kind, 'title', title, 'fireAt', fire_at,
-      'deadlineAt', deadline_at, 'status', status, 'sentAt', sent_at
+      'deadlineAt', deadline_at, 'status', status, 'sentAt', sent_at,
+      'changedByUserId', changed_by_user_id
     ) as reminder,
     (
       select json_build_object(
         'id', id, 'email', email, 'notifyByEmail', notify_by_email, 'notifyByPush', notify_by_push,
         'remindEntry', remind_entry, 'remindWithdrawal', remind_withdrawal,
         'remindCancellation', remind_cancellation, 'remindCustom', remind_custom,
-        'remindFinal', remind_final
+        'remindFinal', remind_final, 'remindMatch', remind_match, 'remindChanges', remind_changes
       ) from users where id = claimed.user_id
     ) as "user",
     (
@@ -69,7 +70,8 @@ const CLAIM_DELIVERIES = `
     (
       select json_build_object(
         'id', id, 'name', name, 'status', status, 'isAlternate', is_alternate,
-        'entryDeadline', entry_deadline, 'withdrawalDeadline', withdrawal_deadline
+        'entryDeadline', entry_deadline, 'withdrawalDeadline', withdrawal_deadline,
+        'timezone', timezone, 'venueTimezone', venue_timezone
       ) from tournaments where id = reminders.tournament_id
     ) as tournament,
     (
@@ -77,7 +79,14 @@ const CLAIM_DELIVERIES = `
         'id', id, 'type', type, 'name', name, 'company', company, 'isCancelled', is_cancelled,
         'freeCancelUntil', free_cancel_until
       ) from travel_items where id = reminders.travel_item_id
-    ) as "travelItem"
+    ) as "travelItem",
+    (
+      select json_build_object(
+        'id', id, 'event', event, 'date', date, 'time', time, 'isNotBefore', is_not_before,
+        'round', round, 'isConsolation', is_consolation, 'siteName', site_name, 'court', court,
+        'result', result
+      ) from matches where id = reminders.match_id
+    ) as match
   from claimed
   join reminders on reminders.id = claimed.reminder_id`;
 

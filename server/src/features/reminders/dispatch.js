@@ -40,6 +40,7 @@ function listDueReminders(trx, familyIds, now) {
     .where('first.tournamentId', trx.ref('reminders.tournamentId'))
     .where('first.deadlineAt', trx.ref('reminders.deadlineAt'))
     .whereNull('first.travelItemId')
+    .whereNull('first.matchId')
     .whereNotNull('first.key');
   return trx('reminders')
     .whereIn('id', batchIds)
@@ -74,7 +75,8 @@ export function dispatchDueReminders({ db, clock }, channelNames) {
     const obsoleteIds = listIds(dueReminders.filter((reminder) => isObsolete(reminder, now)));
     const reminders = dueReminders.filter((reminder) => !isObsolete(reminder, now));
     const reminderIds = listIds(reminders);
-    const mailedReminderIds = listIds(await consumeMailQuota(trx, reminders, now));
+    const mailableReminders = reminders.filter(({ kind }) => kind !== 'match');
+    const mailedReminderIds = listIds(await consumeMailQuota(trx, mailableReminders, now));
 
     await trx('reminders').whereIn('id', obsoleteIds).update({ status: 'cancelled' });
     await trx('reminders').whereIn('id', reminderIds).update({ status: 'sent', sentAt: now });

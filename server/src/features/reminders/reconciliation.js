@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { getMatchInstant } from '../../domain/match.js';
+import { getVenueTimezone } from '../../domain/tournament.js';
 import { composeSummary } from '../../domain/reminderText.js';
-import {
-  getKeySubjectId,
-  getSendTime,
-  isKeySuperseded,
-  planBookingReminders,
-  planTournamentReminders,
-} from '../../domain/reminders.js';
+import { getKeySubjectId, isKeySuperseded } from '../../domain/reminderKeys.js';
+import { getSendTime, planBookingReminders, planMatchReminders, planTournamentReminders } from '../../domain/reminders.js';
 
 // Keeps a statement under PostgreSQL's limit of 65,535 parameters.
 const UPSERT_CHUNK_SIZE = 2000;
@@ -83,6 +80,31 @@ async function reconcileSchedules({ trx, family, now }, subjectColumn, schedules
   }
 }
 
+function reconcileMatchSchedules(write, matches, tournaments) {
+  const tournamentsById = new Map(tournaments.map((tournament) => [tournament.id, tournament]));
+  const schedules = matches.map((match) => {
+    const tournament = tournamentsById.get(match.tournamentId);
+    return {
+      subject: { id: match.id, startsAt: getMatchInstant(match, tournament) },
+      plans: planMatchReminders(match, tournament, write.now.getTime()),
+      parentIds: { playerId: tournament.playerId, tournamentId: tournament.id, matchId: match.id },
+    };
+  });
+  return reconcileSchedules(write, 'matchId', schedules);
+}
+
+/** An `afterSave` hook of matches. */
+export async function reconcileMatchReminders(write, changes) {
+  const matches = changes.map(({ record }) => record);
+  const tournamentIds = matches.map(({ tournamentId }) => tournamentId);
+  const tournaments = await write.trx('tournaments').whereIn('id', tournamentIds);
+  await reconcileMatchSchedules(write, matches, tournaments);
+}
+
+const affectsMatches = ({ record, previous }) =>
+  previous &&
+  (record.status !== previous.status || getVenueTimezone(record) !== getVenueTimezone(previous));
+
 /** An `afterSave` hook of tournaments. */
 export async function reconcileTournamentReminders(write, changes) {
   const schedules = changes.map(({ record: tournament }) => ({
@@ -91,6 +113,11 @@ export async function reconcileTournamentReminders(write, changes) {
     parentIds: { playerId: tournament.playerId, tournamentId: tournament.id, travelItemId: null },
   }));
   await reconcileSchedules(write, 'tournamentId', schedules);
+
+  for (const { record: tournament } of changes.filter(affectsMatches)) {
+    const matches = await write.trx('matches').where({ tournamentId: tournament.id });
+    await reconcileMatchSchedules(write, matches, [tournament]);
+  }
 }
 
 /** An `afterSave` hook of travel items. The reminder follows a booking to another tournament. */

@@ -1,10 +1,6 @@
 import { createFieldError } from '../../domain/fieldErrors.js';
-import {
-  CUSTOM_GRACE_MS,
-  CUSTOM_REMINDER_DEFAULTS,
-  DEADLINE_KINDS,
-  validateCustomReminder,
-} from '../../domain/reminders.js';
+import { CALENDAR_KINDS } from '../../domain/reminderRecipients.js';
+import { CUSTOM_GRACE_MS, CUSTOM_REMINDER_DEFAULTS, validateCustomReminder } from '../../domain/reminders.js';
 import { Problem } from '../../problem.js';
 import { defineResource } from '../../records/resource.js';
 
@@ -13,6 +9,7 @@ const FIELDS = [
   'playerId',
   'tournamentId',
   'travelItemId',
+  'matchId',
   'kind',
   'title',
   'fireAt',
@@ -20,6 +17,7 @@ const FIELDS = [
   'isFinal',
   'status',
   'createdBy',
+  'changedByUserId',
   'sentAt',
 ];
 
@@ -65,10 +63,10 @@ export const reminderResource = defineResource({
   fields: FIELDS,
   getDefaults: () => CUSTOM_REMINDER_DEFAULTS,
   parents: { playerId: 'players', tournamentId: 'tournaments' },
-  // A deadline lists one reminder. Its final reminder may be skipped, so it appears once sent.
-  filter: (query) => query.whereRaw("(not is_final or status = 'sent')"),
+  // A final reminder may be skipped, and a change notice may cancel out: both appear once sent.
+  filter: (query) => query.whereRaw("(status = 'sent' or not (is_final or kind = 'tournament_change'))"),
   calendarFields: FIELDS,
-  calendarFilter: (query) => query.whereIn('kind', DEADLINE_KINDS),
+  calendarFilter: (query) => query.whereIn('kind', CALENDAR_KINDS),
   limit: 20_000,
   applyPatch,
   validate,

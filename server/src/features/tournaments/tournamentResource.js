@@ -1,6 +1,7 @@
 import { applyTournamentPatch, validateTournament } from '../../domain/tournament.js';
 import { createChecklists } from '../checklistItems/createChecklists.js';
 import { defineResource } from '../../records/resource.js';
+import { recordTournamentDeletion, recordTournamentEdits } from '../reminders/changeNotices.js';
 import { reconcileTournamentReminders } from '../reminders/reconciliation.js';
 
 const CALENDAR_FIELDS = [
@@ -54,5 +55,6 @@ export const tournamentResource = defineResource({
   }),
   applyPatch: applyTournamentPatch,
   validate: validateTournament,
-  afterSave: [createChecklists, reconcileTournamentReminders],
+  afterSave: [createChecklists, reconcileTournamentReminders, recordTournamentEdits],
+  beforeDelete: [recordTournamentDeletion],
 });

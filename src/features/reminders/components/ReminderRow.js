@@ -21,6 +21,8 @@ const ICON_BY_KIND = {
   withdrawal_deadline: 'timer-outline',
   cancellation_deadline: 'calendar-remove-outline',
   custom: 'bell-outline',
+  match: 'tennis',
+  tournament_change: 'calendar-edit-outline',
 };
 
 function CancelButton({ reminderId, title }) {

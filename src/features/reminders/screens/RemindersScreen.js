@@ -54,7 +54,7 @@ export function RemindersScreen({ navigation }) {
           tone="info"
           icon="eye-outline"
           title="View only"
-          message="You get deadline reminders. You can add your own once the family’s owner subscribes."
+          message="You get deadline and match reminders. You can add your own once the family’s owner subscribes."
         />
       ) : null}
       <PillGroup

@@ -15,6 +15,12 @@ const KINDS = [
     title: 'Final reminder',
     subtitle: '24 hours before, if you still need to act',
   },
+  { field: 'remindMatch', title: 'Matches', subtitle: '1 hour before, never by e-mail' },
+  {
+    field: 'remindChanges',
+    title: 'Schedule changes',
+    subtitle: 'When someone else withdraws, moves or deletes a tournament',
+  },
   {
     field: 'remindCancellation',
     title: 'Free cancellation',
