@@ -43,5 +43,7 @@ export async function down(knex) {
   await knex.schema.alterTable('reminders', (table) =>
     table.dropColumns('matchId', 'changedByUserId', 'change'),
   );
-  await knex.schema.alterTable('users', (table) => table.dropColumns('remindMatch', 'remindChanges'));
+  await knex.schema.alterTable('users', (table) =>
+    table.dropColumns('remindMatch', 'remindChanges'),
+  );
 }

@@ -92,7 +92,15 @@ components:
         kind:
           {
             type: string,
-            enum: [entry_deadline, withdrawal_deadline, cancellation_deadline, custom, match, tournament_change],
+            enum:
+              [
+                entry_deadline,
+                withdrawal_deadline,
+                cancellation_deadline,
+                custom,
+                match,
+                tournament_change,
+              ],
           }
         title: &title { type: string, minLength: 1, maxLength: 200 }
         fireAt: { $ref: './common.yaml#/components/schemas/Instant' }

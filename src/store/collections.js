@@ -47,7 +47,12 @@ export const COLLECTIONS = {
   },
   reminders: {
     path: '/v1/reminders',
-    parents: { ...PLAYER_CHILD, ...TOURNAMENT_CHILD, travelItemId: 'travelItems', matchId: 'matches' },
+    parents: {
+      ...PLAYER_CHILD,
+      ...TOURNAMENT_CHILD,
+      travelItemId: 'travelItems',
+      matchId: 'matches',
+    },
     labelFields: ['title'],
     getDefaults: () => CUSTOM_REMINDER_DEFAULTS,
   },

@@ -30,6 +30,11 @@ export function formatRound({ event, round, isConsolation }) {
   return text[0].toUpperCase() + text.slice(1);
 }
 
+const COURT_NUMBER_PATTERN = /^(\d.*|[a-z]\d*)$/i;
+
+/** "4" and "B2" gain the word "Court". A name, such as "Stadium", stays as it is. */
+export const formatCourt = (court) => (COURT_NUMBER_PATTERN.test(court) ? `Court ${court}` : court);
+
 function formatSet({ playerScore, opponentScore, isMatchTiebreak }) {
   const score = `${playerScore}–${opponentScore}`;
   return isMatchTiebreak ? `[${score}]` : score;

@@ -11,7 +11,12 @@ const PREFERENCE_BY_KIND = {
 };
 
 /** The kinds that hold only calendar data, and so reach view-only members. */
-export const CALENDAR_KINDS = ['entry_deadline', 'withdrawal_deadline', 'match', 'tournament_change'];
+export const CALENDAR_KINDS = [
+  'entry_deadline',
+  'withdrawal_deadline',
+  'match',
+  'tournament_change',
+];
 
 /**
  * Narrows a reminder to the kinds that the user receives; null when none remains.

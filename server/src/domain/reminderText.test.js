@@ -82,6 +82,20 @@ describe('composeNotification', () => {
     );
   });
 
+  it.each([
+    [{ court: '', siteName: '' }, false, 'Final in 24h (Tue 6:00 AM).'],
+    [{ court: '4', siteName: 'Reffkin' }, false, 'Final in 24h (Tue 6:00 AM). Court 4 at Reffkin.'],
+    [
+      { court: 'Stadium', siteName: '' },
+      true,
+      'Final in 24h at the earliest (Tue 6:00 AM). Stadium.',
+    ],
+  ])('describes the match %j', (match, isNotBefore, expected) => {
+    const reminder = buildReminder({ kinds: ['match'], title: 'Final', isNotBefore });
+
+    expect(composeNotification(reminder, { ...context, match }).body).toBe(expected);
+  });
+
   it('uses the title of a custom reminder that has no tournament', () => {
     const reminder = buildReminder({ kinds: ['custom'], deadlineAt: null, title: 'Restring' });
 

@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { isKeySuperseded } from './reminderKeys.js';
 import { applyPreferences } from './reminderRecipients.js';
-import { HOUR_MS, isFinalRedundant, planBookingReminders, planCustomReminder, planTournamentReminders } from './reminders.js';
+import {
+  HOUR_MS,
+  isFinalRedundant,
+  planBookingReminders,
+  planMatchReminders,
+  planStoredReminder,
+  planTournamentReminders,
+} from './reminders.js';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 const addHours = (hours) => new Date(NOW + hours * HOUR_MS).toISOString();
@@ -100,6 +107,32 @@ describe('isKeySuperseded', () => {
   });
 });
 
+describe('planMatchReminders', () => {
+  const planMatch = (matchFields, tournamentFields) =>
+    planMatchReminders(
+      { id: 'match-1', event: 'singles', date: '2027-01-23', time: '10:00', ...matchFields },
+      buildTournament({
+        timezone: 'America/New_York',
+        venueTimezone: 'America/Phoenix',
+        ...tournamentFields,
+      }),
+      NOW,
+    );
+
+  it("fires an hour before the time in the venue's zone", () => {
+    expect(planMatch()).toMatchObject([{ fireAt: '2027-01-23T16:00:00.000Z' }]);
+  });
+
+  it.each([
+    ['has no time', { time: null }, {}],
+    ['has a result', { result: { isWin: true } }, {}],
+    ['has started', { date: '2027-01-09' }, {}],
+    ['is in a withdrawn tournament', {}, { status: 'withdrawn' }],
+  ])('plans nothing for a match that %s', (_title, matchFields, tournamentFields) => {
+    expect(planMatch(matchFields, tournamentFields)).toEqual([]);
+  });
+});
+
 describe('applyPreferences', () => {
   const buildRecipient = ({ access = 'full', ...preferences }) => ({
     access,
@@ -129,7 +162,12 @@ describe('applyPreferences', () => {
   });
 
   it('drops a custom reminder for a view-only member', () => {
-    const custom = planCustomReminder({ id: 'custom-1', title: 'Restring', fireAt: addHours(1) });
+    const custom = planStoredReminder({
+      id: 'custom-1',
+      kind: 'custom',
+      title: 'Restring',
+      fireAt: addHours(1),
+    });
 
     expect(applyPreferences(custom, buildRecipient({ access: 'calendar' }))).toBeNull();
   });

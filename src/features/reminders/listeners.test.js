@@ -1,6 +1,7 @@
 import { HOUR_MS } from '../../../server/src/domain/reminders';
 import {
   buildAccount,
+  buildMatch,
   buildPlayer,
   buildReminder,
   buildTournament,
@@ -52,6 +53,77 @@ const listTokenRequests = ({ api }) =>
 
 beforeEach(() => jest.useFakeTimers({ now: NOW, advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
+
+describe('a match, without a push token', () => {
+  const tournament = buildTournament({ playerId: player.id, venueTimezone: 'America/Phoenix' });
+  // 10:00 in Phoenix is five hours from NOW.
+  const match = buildMatch({ tournamentId: tournament.id, date: '2027-01-10', time: '10:00' });
+  const moveMatch = (time) => saveWrites([buildUpdate('matches', match.id, { time })]);
+
+  it('is scheduled when it was saved offline', async () => {
+    const device = createDevice({ tournaments: [tournament] });
+    const { dispatch } = await launchApp(device);
+    device.services.connectivity.emit(false);
+
+    await dispatch(saveWrites([buildCreate('matches', match)]));
+
+    expect(listScheduledHours(device)).toEqual([4]);
+  });
+
+  it.each([
+    ['10:30', [4.5]],
+    [null, []],
+  ])('takes its reminder along when its time becomes %s', async (time, expectedHours) => {
+    const device = createDevice({ tournaments: [tournament], matches: [match] });
+    const { dispatch } = await launchApp(device);
+
+    await dispatch(moveMatch(time));
+
+    expect(listScheduledHours(device)).toEqual(expectedHours);
+  });
+
+  it("is shown once, in the venue's time, when it starts within the hour", async () => {
+    const device = createDevice({
+      tournaments: [tournament],
+      matches: [{ ...match, time: '05:45' }],
+    });
+    const { dispatch } = await launchApp(device);
+
+    await dispatch(pullChanges());
+
+    expect(listDisplayedBodies(device)).toEqual(['Match in 45m (Sun, Jan 10 · 5:45 AM MST).']);
+  });
+});
+
+describe('a change notice, without a push token', () => {
+  const account = buildAccount();
+  const buildNotice = (changedByUserId) =>
+    buildReminder({
+      playerId: player.id,
+      kind: 'tournament_change',
+      title: 'Withdrawn by Sam',
+      status: 'sent',
+      fireAt: getInstant(-30),
+      changedByUserId,
+    });
+
+  it('is shown once across a restart', async () => {
+    const device = createDevice({ account, reminders: [buildNotice(buildPlayer().id)] });
+    await (await launchApp(device)).stop();
+
+    await launchApp(device);
+
+    expect(listDisplayedBodies(device)).toEqual(['Withdrawn by Sam']);
+  });
+
+  it('is not shown to the user who made the change', async () => {
+    const device = createDevice({ account, reminders: [buildNotice(account.user.id)] });
+
+    await launchApp(device);
+
+    expect(listDisplayedBodies(device)).toEqual([]);
+  });
+});
 
 describe('without a push token', () => {
   it('schedules the first and the final reminder of a deadline', async () => {

@@ -2,7 +2,12 @@ import { getMatchInstant } from '../../../server/src/domain/match';
 import { composeNotification } from '../../../server/src/domain/reminderText';
 import { getKeySubjectId, isKeySuperseded } from '../../../server/src/domain/reminderKeys';
 import { applyPreferences } from '../../../server/src/domain/reminderRecipients';
-import { DEADLINE_LEAD_MS, getSendTime, isFinalRedundant, isFinalSkipped } from '../../../server/src/domain/reminders';
+import {
+  DEADLINE_LEAD_MS,
+  getSendTime,
+  isFinalRedundant,
+  isFinalSkipped,
+} from '../../../server/src/domain/reminders';
 
 // Android keeps about 50 pending triggers and iOS 64.
 const MAX_SCHEDULED_COUNT = 50;

@@ -8,13 +8,14 @@ import {
 } from '../../../server/src/domain/reminders';
 import { listRecords } from '../../store';
 
-/** @import { Player, Reminder, Tournament, TravelItem } from '../../api/types' */
+/** @import { Match, Player, Reminder, Tournament, TravelItem } from '../../api/types' */
 
 /**
  * @typedef {object} ReminderRecords Collections keyed by ID, with pending writes applied.
  * @property {Record<string, Player>} players
  * @property {Record<string, Tournament>} tournaments
  * @property {Record<string, TravelItem>} travelItems
+ * @property {Record<string, Match>} matches
  * @property {Record<string, Reminder>} reminders
  */
 

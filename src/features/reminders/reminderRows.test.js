@@ -1,4 +1,9 @@
-import { buildPlayer, buildReminder, buildTournament } from '../../../dev/jest/builders';
+import {
+  buildMatch,
+  buildPlayer,
+  buildReminder,
+  buildTournament,
+} from '../../../dev/jest/builders';
 import { HOUR_MS } from '../../../server/src/domain/reminders';
 import { listScheduledRows, listSentRows } from './reminderRows';
 
@@ -7,7 +12,13 @@ const getInstant = (hours) => new Date(NOW + hours * HOUR_MS).toISOString();
 const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 const player = buildPlayer();
 
-function buildRecords({ deadlineHours, isSent = false, tournamentFields, reminders = [] }) {
+function buildRecords({
+  deadlineHours,
+  isSent = false,
+  tournamentFields,
+  reminders = [],
+  matches = [],
+}) {
   const deadlineAt = deadlineHours ? getInstant(deadlineHours) : null;
   const tournament = buildTournament({
     playerId: player.id,
@@ -26,6 +37,7 @@ function buildRecords({ deadlineHours, isSent = false, tournamentFields, reminde
     players: indexById([player]),
     tournaments: indexById([tournament]),
     travelItems: {},
+    matches: indexById(matches.map((match) => ({ ...match, tournamentId: tournament.id }))),
     reminders: indexById(isSent ? [sentReminder] : reminders),
   };
 }
@@ -77,4 +89,22 @@ it('lists sent reminders latest first', () => {
     { instant: getInstant(-1) },
     { instant: getInstant(-5) },
   ]);
+});
+
+it('lists a timed match an hour before its start', () => {
+  const records = buildRecords({
+    tournamentFields: { venueTimezone: 'UTC' },
+    matches: [buildMatch({ date: '2027-01-10', time: '17:00', round: 'semifinal' })],
+  });
+
+  expect(listScheduledRows(records, NOW)).toMatchObject([
+    { title: 'Semifinal reminder', instant: getInstant(4) },
+  ]);
+});
+
+it('does not list a sent change notice as scheduled', () => {
+  const fields = { kind: 'tournament_change', status: 'sent', fireAt: getInstant(0) };
+  const records = buildRecords({ reminders: [buildCustom({ ...fields, sentAt: getInstant(0) })] });
+
+  expect(listScheduledRows(records, NOW)).toEqual([]);
 });

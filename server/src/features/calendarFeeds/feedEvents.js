@@ -70,7 +70,9 @@ function buildMatchEvent(match, tournament, player) {
     id: match.id,
     summary: `${formatRound(match)}${note}: ${formatTitle(tournament, player)}`,
     location: formatLocation({ ...tournament, ...site }),
-    description: [court && formatCourt(court), formatChaperone(tournament)].filter(Boolean).join('. '),
+    description: [court && formatCourt(court), formatChaperone(tournament)]
+      .filter(Boolean)
+      .join('. '),
     start,
     end,
     sources: [match, tournament, player],

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { describe, expect, it, vi } from 'vitest';
-import { buildHotel, buildPlayer, buildTournament } from '../../../test/builders.js';
+import { buildHotel, buildMatch, buildPlayer, buildTournament } from '../../../test/builders.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 import { resetAfterRestore } from '../../database/resetAfterRestore.js';
 import { createLogger } from '../../logger.js';
@@ -52,6 +52,19 @@ describe('content', () => {
     const feed = await createPlayerFeed(owner, player);
 
     expect(await listSummaries(feed)).toEqual(['Maya · Mesa Open']);
+  });
+
+  it("holds a player's matches, and not a sibling's", async () => {
+    const owner = await server.signIn();
+    const maya = await addPlayerWithTournament(owner, 'Maya');
+    const leo = await addPlayerWithTournament(owner, 'Leo');
+    for (const { tournament } of [maya, leo]) {
+      await owner.create('/v1/matches', buildMatch({ tournamentId: tournament.id, time: '09:00' }));
+    }
+
+    const feed = await createPlayerFeed(owner, maya.player);
+
+    expect(await listSummaries(feed)).toEqual(['Match: Maya · Mesa Open', 'Maya · Mesa Open']);
   });
 
   it("holds no notes, bookings or profile, even in the owner's feed", async () => {

@@ -65,11 +65,11 @@ function renderHeader(name) {
 export async function renderCalendar(content) {
   const player = content.players.find(({ id }) => id === content.playerId);
   const parts = [renderHeader(player ? `${player.name}’s tennis` : 'Family tennis')];
-    for (const event of generateEvents(content)) {
-      parts.push(ICAL.stringify(buildEvent(event)));
-      if (parts.length % EVENTS_PER_TASK === 0) {
-        await yieldToEventLoop();
-      }
+  for (const event of generateEvents(content)) {
+    parts.push(ICAL.stringify(buildEvent(event)));
+    if (parts.length % EVENTS_PER_TASK === 0) {
+      await yieldToEventLoop();
+    }
   }
   return [...parts, CALENDAR_END].join('');
 }

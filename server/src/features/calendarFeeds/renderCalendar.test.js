@@ -1,12 +1,16 @@
 import ICAL from 'ical.js';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { buildPlayer, buildTournament } from '../../../test/builders.js';
+import { buildMatch, buildPlayer, buildTournament } from '../../../test/builders.js';
+import { MATCH_DEFAULTS } from '../../domain/match.js';
 import { renderCalendar } from './renderCalendar.js';
 
 const VERSION = { revision: 1, updatedAt: '2027-01-10T12:00:00.000Z' };
 const ENTRY_DEADLINE = '2027-06-01T15:59:00.000Z';
 
-async function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) {
+async function renderTournament(
+  { matches = [], ...fields } = {},
+  player = buildPlayer({ name: 'Maya' }),
+) {
   const tournament = buildTournament({
     playerId: player.id,
     name: 'Mesa Open',
@@ -21,6 +25,12 @@ async function renderTournament(fields, player = buildPlayer({ name: 'Maya' })) 
     playerId: player.id,
     players: [{ ...player, ...VERSION }],
     tournaments: [{ ...tournament, ...VERSION }],
+    matches: matches.map((match) => ({
+      ...MATCH_DEFAULTS,
+      ...match,
+      ...VERSION,
+      tournamentId: tournament.id,
+    })),
   });
   const calendar = ICAL.Component.fromString(text);
   const events = calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
@@ -125,4 +135,67 @@ it('writes dates and escapes text as RFC 5545 requires', async () => {
       String.raw`LOCATION:A\; B\, Mesa\, AZ`,
     ]),
   );
+});
+
+it('says who is going', async () => {
+  const [span] = (await renderTournament({ chaperoneName: 'Dana' })).events;
+
+  expect(span.description).toBe('Going with Dana');
+});
+
+describe('a match', () => {
+  async function renderMatch(matchFields, tournamentFields) {
+    const { events, text } = await renderTournament({
+      venueName: 'Reffkin Center',
+      city: 'Tucson, AZ',
+      timezone: 'America/New_York',
+      venueTimezone: 'America/Phoenix',
+      matches: [buildMatch({ date: '2027-06-12', time: '09:00', round: 'final', ...matchFields })],
+      ...tournamentFields,
+    });
+    return { event: events[1], text };
+  }
+
+  it("starts at its time in the venue's zone", async () => {
+    const { event } = await renderMatch();
+
+    expect(String(event.startDate)).toBe('2027-06-12T16:00:00Z');
+  });
+
+  it('takes the whole day while it has no time', async () => {
+    const { event } = await renderMatch({ time: null });
+
+    expect([event.startDate, event.endDate].map(String)).toEqual(['2027-06-12', '2027-06-13']);
+  });
+
+  it.each([
+    [{}, 'Final: Maya · Mesa Open'],
+    [{ isNotBefore: true }, 'Final (earliest start): Maya · Mesa Open'],
+    [{ time: null }, 'Final (time to be announced): Maya · Mesa Open'],
+  ])('with %j is titled "%s"', async (fields, expected) => {
+    expect((await renderMatch(fields)).event.summary).toBe(expected);
+  });
+
+  it.each([
+    [{}, 'Reffkin Center, Tucson, AZ'],
+    [{ siteName: 'Himmel Park' }, 'Himmel Park, Tucson, AZ'],
+  ])('with %j is located at "%s"', async (fields, expected) => {
+    expect((await renderMatch(fields)).event.location).toBe(expected);
+  });
+
+  it('names neither the opponent nor the score', async () => {
+    const result = {
+      isWin: true,
+      ending: 'played_out',
+      sets: [{ playerScore: 6, opponentScore: 3 }],
+    };
+
+    const { text } = await renderMatch({ opponentName: 'Noor', result });
+
+    expect(text).not.toMatch(/Noor|6–3/);
+  });
+
+  it('is left out with its withdrawn tournament', async () => {
+    expect((await renderMatch({}, { status: 'withdrawn' })).text).not.toContain('VEVENT');
+  });
 });

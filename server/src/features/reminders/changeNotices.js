@@ -33,7 +33,7 @@ async function recordChange(write, tournament, previous, after) {
     .join('users', 'users.id', 'memberships.userId')
     .where({ familyId: family.id })
     .select('userId', 'displayName');
-  if (members.length === 1) {
+  if (!actor || members.length === 1) {
     return;
   }
   const scheduledNotice = await trx('reminders')
@@ -61,7 +61,12 @@ async function recordChange(write, tournament, previous, after) {
       ...notice,
       // Without its reference, the notice is not deleted with the tournament.
       tournamentId: after.isDeleted ? null : tournament.id,
-      title: describeChange({ before, after, tournamentName: tournament.name, userName: displayName }),
+      title: describeChange({
+        before,
+        after,
+        tournamentName: tournament.name,
+        userName: displayName,
+      }),
       changedByUserId: userId,
       change: { before, users },
     })
@@ -73,7 +78,7 @@ async function recordChange(write, tournament, previous, after) {
 export async function recordTournamentEdits(write, changes) {
   for (const { record, previous } of changes.filter((change) => change.previous)) {
     const [before, after] = [previous, record].map(getScheduleState);
-    if (write.actor && (isMoved(before, after) || before.isWithdrawn !== after.isWithdrawn)) {
+    if (isMoved(before, after) || before.isWithdrawn !== after.isWithdrawn) {
       await recordChange(write, record, before, after);
     }
   }

@@ -1,7 +1,13 @@
 import { DateTime } from 'luxon';
 import { composeNotification, composeSummary } from '../../domain/reminderText.js';
 import { applyPreferences } from '../../domain/reminderRecipients.js';
-import { DELIVERY_WINDOW_MS, planBookingReminders, planMatchReminders, planStoredReminder, planTournamentReminders } from '../../domain/reminders.js';
+import {
+  DELIVERY_WINDOW_MS,
+  planBookingReminders,
+  planMatchReminders,
+  planStoredReminder,
+  planTournamentReminders,
+} from '../../domain/reminders.js';
 import { getAccess } from '../../access/policy.js';
 import { getZone } from '../../timezones.js';
 

@@ -4,7 +4,12 @@ import { getMatchInstant } from '../../domain/match.js';
 import { getVenueTimezone } from '../../domain/tournament.js';
 import { composeSummary } from '../../domain/reminderText.js';
 import { getKeySubjectId, isKeySuperseded } from '../../domain/reminderKeys.js';
-import { getSendTime, planBookingReminders, planMatchReminders, planTournamentReminders } from '../../domain/reminders.js';
+import {
+  getSendTime,
+  planBookingReminders,
+  planMatchReminders,
+  planTournamentReminders,
+} from '../../domain/reminders.js';
 
 // Keeps a statement under PostgreSQL's limit of 65,535 parameters.
 const UPSERT_CHUNK_SIZE = 2000;

@@ -1,6 +1,10 @@
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { CALENDAR_KINDS } from '../../domain/reminderRecipients.js';
-import { CUSTOM_GRACE_MS, CUSTOM_REMINDER_DEFAULTS, validateCustomReminder } from '../../domain/reminders.js';
+import {
+  CUSTOM_GRACE_MS,
+  CUSTOM_REMINDER_DEFAULTS,
+  validateCustomReminder,
+} from '../../domain/reminders.js';
 import { Problem } from '../../problem.js';
 import { defineResource } from '../../records/resource.js';
 
@@ -64,7 +68,8 @@ export const reminderResource = defineResource({
   getDefaults: () => CUSTOM_REMINDER_DEFAULTS,
   parents: { playerId: 'players', tournamentId: 'tournaments' },
   // A final reminder may be skipped, and a change notice may cancel out: both appear once sent.
-  filter: (query) => query.whereRaw("(status = 'sent' or not (is_final or kind = 'tournament_change'))"),
+  filter: (query) =>
+    query.whereRaw("(status = 'sent' or not (is_final or kind = 'tournament_change'))"),
   calendarFields: FIELDS,
   calendarFilter: (query) => query.whereIn('kind', CALENDAR_KINDS),
   limit: 20_000,
