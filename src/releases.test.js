@@ -33,6 +33,14 @@ describe.each(listReleases())('offline, after an update from release $version', 
     expect(screen.getAllByText(text, { exact: false })[0]).toBeVisible();
   });
 
+  it('reopens a rejected tournament in its form', async () => {
+    const { user } = await renderOffline('RejectedWrites');
+
+    await user.press(screen.getByRole('button', { name: /^Edit: .*Canyon Invitational/ }));
+
+    expect(screen.getByDisplayValue('Canyon Invitational')).toBeVisible();
+  });
+
   it.each([
     ['cached', 'Desert Winter Open', 'Foothills Inn'],
     ['queued', 'Lakeside Open', 'Sunway Rentals'],

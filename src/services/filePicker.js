@@ -9,7 +9,8 @@ async function copyToCache(uri) {
   const files = [{ uri, fileName: 'spreadsheet' }];
   const [copy] = await keepLocalCopy({ files, destination: 'cachesDirectory' });
   if (copy.status !== 'success') {
-    throw new Error(`The picked file could not be copied: ${copy.copyError}`);
+    const error = new Error(`The picked file could not be copied: ${copy.copyError}`);
+    throw Object.assign(error, { code: 'file_not_copied' });
   }
   return copy.localUri;
 }

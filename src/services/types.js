@@ -132,7 +132,8 @@
 /**
  * @typedef {object} FilePickerService
  * @property {() => Promise<{name: string, size: number | null, formPart: object} | null>} pickSpreadsheet
- *   Null when cancelled. `formPart` is the value to append to a `FormData`.
+ *   Null when cancelled. `formPart` is the value to append to a `FormData`. Rejects with the code
+ *   `file_not_copied` when the file cannot be read or stored.
  */
 
 /**

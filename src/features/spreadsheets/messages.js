@@ -41,6 +41,7 @@ export function describeIssue(issue) {
 
 export const IMPORT_MESSAGES = {
   file_too_large: 'That’s more than 2 MB. Split it up and import one part at a time.',
+  file_not_copied: 'We couldn’t get that file. Download it to your phone, then choose it again.',
   workbook_too_large:
     'That workbook is too big once opened. Save just the sheet you need as a CSV.',
   too_many_rows: 'That’s more than 5,000 rows. Split it up and import one part at a time.',
