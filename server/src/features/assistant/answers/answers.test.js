@@ -3,6 +3,7 @@ import {
   buildExpense,
   buildFlight,
   buildHotel,
+  buildMatch,
   buildTournament,
 } from '../../../../test/builders.js';
 import { openChat } from '../../../../test/chat.js';
@@ -120,6 +121,19 @@ describe('the schedule', () => {
 
     expect(reply.text).toBe('Maya: Desert Winter Open\nSat, Jan 9 to Mon, Jan 11 · Tucson, AZ');
     expect(reply.actions).toMatchObject([{ link: { tournamentId: chat.tournament.id } }]);
+  });
+
+  it('lists an unplayed match at the venue’s time', async () => {
+    const chat = await startChat({ startDate: '2027-01-09', endDate: '2027-01-11' });
+    const fields = { date: '2027-01-10', time: '14:30', round: 'semifinal' };
+    await chat.user.create(
+      '/v1/matches',
+      buildMatch({ tournamentId: chat.tournament.id, ...fields }),
+    );
+
+    const reply = await chat.requestReply('What’s this weekend?');
+
+    expect(reply.text).toContain('Semifinal: Sun, Jan 10 at 2:30 PM');
   });
 
   it('lists a deadline in the period', async () => {

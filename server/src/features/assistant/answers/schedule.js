@@ -1,7 +1,8 @@
 import { isWithdrawn, listCalendarDeadlines } from '../../../domain/calendar.js';
 import { addDays } from '../../../domain/dates.js';
+import { formatRound } from '../../../domain/matchText.js';
 import { getDateInZone } from '../../../domain/timezones.js';
-import { formatDate, formatInstant, joinLines } from './format.js';
+import { formatDate, formatInstant, formatTime, joinLines } from './format.js';
 import { buildLinkAction, buildTournamentLink } from './links.js';
 
 const MAX_LINK_COUNT = 5;
@@ -42,16 +43,31 @@ function listDeadlineLines(tournament, { startDate, endDate }, { timezone, now }
     .map(({ label, closesAt }) => `${label} ${formatInstant(closesAt, timezone)}`);
 }
 
-/** Each returns the lines that one tournament has in the date range. */
-const LINE_SOURCES = [listPlayingLines, listDeadlineLines];
+function listMatchLines(tournament, _range, { matches }) {
+  return matches
+    .filter(({ tournamentId }) => tournamentId === tournament.id)
+    .map((match) => {
+      const time =
+        match.time && `${match.isNotBefore ? 'not before' : 'at'} ${formatTime(match.time)}`;
+      return [`${formatRound(match)}:`, formatDate(match.date), time].filter(Boolean).join(' ');
+    });
+}
 
-function composeReply(turn, { period }) {
+/** Each returns the lines that one tournament has in the date range. */
+const LINE_SOURCES = [listPlayingLines, listMatchLines, listDeadlineLines];
+
+async function composeReply(turn, { period }, db) {
   const range = getDateRange(period, getDateInZone(turn.now, turn.timezone));
+  const matches = await db('matches')
+    .where({ familyId: turn.family.id, result: null })
+    .whereBetween('date', [range.startDate, range.endDate])
+    .orderBy(['date', 'time']);
+  const context = { ...turn, matches };
   const entries = turn.familyTournaments
     .filter((tournament) => !isWithdrawn(tournament))
     .map((tournament) => ({
       tournament,
-      lines: LINE_SOURCES.flatMap((listLines) => listLines(tournament, range, turn)),
+      lines: LINE_SOURCES.flatMap((listLines) => listLines(tournament, range, context)),
     }))
     .filter(({ lines }) => lines.length > 0);
   if (entries.length === 0) {
