@@ -47,6 +47,13 @@ async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
+/** The copy is for one test file, so its commits do not wait for the disk. */
+export async function copyDatabase(templateUrl, databaseUrl) {
+  const [name, template] = [databaseUrl, templateUrl].map(getDatabaseName).map(pg.escapeIdentifier);
+  await runMaintenanceStatement(databaseUrl, `CREATE DATABASE ${name} TEMPLATE ${template}`);
+  await runMaintenanceStatement(databaseUrl, `ALTER DATABASE ${name} SET synchronous_commit = off`);
+}
+
 export async function ensureDatabase(databaseUrl) {
   try {
     await createDatabaseIfMissing(databaseUrl);

@@ -25,7 +25,7 @@ import { handleError, handleNotFound } from './middleware/handleError.js';
 import { createRequestValidator } from './middleware/validateRequest.js';
 
 export function createApp(dependencies) {
-  const { config, logger } = dependencies;
+  const { config, logger, requestValidator = createRequestValidator(config) } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);
@@ -36,7 +36,7 @@ export function createApp(dependencies) {
   app.use('/v1', createAuthenticator(dependencies));
   app.use('/v1/imports', parseUpload);
   app.use(express.json({ limit: '100kb' }));
-  app.use(createRequestValidator(config));
+  app.use(requestValidator);
 
   app.use(createSyncRouter(dependencies, { resources: RESOURCES, getAccount }));
   app.use(createRecordRouter(dependencies, RESOURCES));

@@ -16,6 +16,21 @@ function listOperations() {
 
 export const OPERATIONS = listOperations();
 
+const DESTRUCTIVE_OPERATION_IDS = [
+  'acceptInvite',
+  'deleteAccount',
+  'deletePlayer',
+  'deleteSession',
+  'deleteTournament',
+  'leaveFamily',
+  'removeMember',
+  'revokeCalendarFeed',
+  'revokeInvite',
+];
+
+/** Whether the operation removes something of `populateFamily` that other operations need. */
+export const isDestructive = ({ operationId }) => DESTRUCTIVE_OPERATION_IDS.includes(operationId);
+
 /** The last parameter is the result of `buildRequest` in the operation's row of `ACCESS_TABLE`. */
 export function sendOperation(client, { method, path }, { params, query, body, fields }) {
   const url = path.replace(/{(\w+)}/g, (_match, name) => params[name]);

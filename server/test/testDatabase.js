@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  copyDatabase,
   dropDatabase,
   ensureDatabase,
   getDatabaseUrl,
@@ -10,17 +11,34 @@ import { createLogger } from '../src/logger.js';
 
 export const SILENT_LOGGER = createLogger({ level: 'silent' });
 
+function generateDatabaseUrl() {
+  return replaceDatabaseName(
+    getDatabaseUrl(),
+    `changeover_test_${randomUUID().replaceAll('-', '')}`,
+  );
+}
+
 /** Creates a database with a unique name, on the server that DATABASE_URL names. Returns its URL. */
 export async function createEmptyDatabase() {
-  const name = `changeover_test_${randomUUID().replaceAll('-', '')}`;
-  const url = replaceDatabaseName(getDatabaseUrl(), name);
+  const url = generateDatabaseUrl();
   await ensureDatabase(url);
+  return url;
+}
+
+/** Copies the template of `globalSetup`. Outside Vitest there is none, and the database is empty. */
+async function createFromTemplate() {
+  const templateUrl = process.env.TEST_TEMPLATE_URL;
+  if (!templateUrl) {
+    return createEmptyDatabase();
+  }
+  const url = generateDatabaseUrl();
+  await copyDatabase(templateUrl, url);
   return url;
 }
 
 /** Migrates the database at `existingUrl`, or else a new one. `drop()` removes it either way. */
 export async function createTestDatabase(logger = SILENT_LOGGER, existingUrl = undefined) {
-  const url = existingUrl ?? (await createEmptyDatabase());
+  const url = existingUrl ?? (await createFromTemplate());
   const db = createDatabase(url, logger);
 
   async function drop() {

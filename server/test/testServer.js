@@ -8,6 +8,7 @@ import { signInUser } from '../src/features/auth/signInService.js';
 import { markAccountChanged, writeFamily } from '../src/sync/familyWrite.js';
 import { startHttpServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
+import { createRequestValidator } from '../src/middleware/validateRequest.js';
 import { createApiClient } from './apiClient.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase } from './testDatabase.js';
@@ -18,8 +19,10 @@ const TEST_CONFIG = {
   authSecret: 'test-secret-of-at-least-32-characters',
   // Lets a test choose its client address with X-Forwarded-For.
   trustProxy: 1,
-  shouldValidateResponses: true,
 };
+
+// Compiling the schemas takes about a second, so the servers of one worker share them.
+const requestValidator = createRequestValidator({ shouldValidateResponses: true });
 
 /** The real app on a free port, with its own database and SMTP inbox. */
 export async function startTestServer({ config, databaseUrl, ...overrides } = {}) {
@@ -31,6 +34,7 @@ export async function startTestServer({ config, databaseUrl, ...overrides } = {}
   const dependencies = {
     config: { ...TEST_CONFIG, ...config },
     logger,
+    requestValidator,
     db: database.db,
     mailer,
     clock: testClock,

@@ -57,10 +57,15 @@ it('holds only deadline reminders', async () => {
   expect(changes.reminders.map(({ kind }) => kind)).toEqual(['entry_deadline']);
 });
 
-it("holds neither the members' addresses nor the owner's invites", async () => {
+it("holds no member's address", async () => {
   const { account } = await member.pull();
 
   expect(listFields(account.members[0])).toEqual(['displayName', 'role', 'userId']);
+});
+
+it("holds none of the owner's invites", async () => {
+  const { account } = await member.pull();
+
   expect(account.invites).toEqual([]);
 });
 

@@ -10,6 +10,7 @@ describe.each([
 ])('with the server and the family in $timezone', ({ timezone, offset, birthdayStart }) => {
   beforeAll(() => {
     vi.stubEnv('TZ', timezone);
+    expect(new Date('2027-01-01').getTimezoneOffset()).toBe(offset);
   });
   afterAll(() => {
     vi.unstubAllEnvs();
@@ -20,10 +21,6 @@ describe.each([
     const player = await owner.create('/v1/players', buildPlayer({ birthDate: '2014-03-10' }));
     return { owner, playerId: player.id };
   }
-
-  it('runs the process in that zone', () => {
-    expect(new Date('2027-01-01').getTimezoneOffset()).toBe(offset);
-  });
 
   it('returns a birth date unchanged', async () => {
     const { owner } = await createPlayer();

@@ -39,15 +39,22 @@ describe('creating a tournament', () => {
     expect(await listChecklistItems()).toHaveLength(11);
   });
 
-  it("adds the family's templates to the default checklist, without duplicates", async () => {
+  it("adds the family's templates to the default checklist", async () => {
     await owner.create('/v1/checklist-templates', buildChecklistItem({ label: 'Sunscreen' }));
-    await owner.create('/v1/checklist-templates', buildChecklistItem({ label: 'Shoes' }));
 
     await createTournament();
 
     const labels = (await listChecklistItems()).map(({ label }) => label);
     expect(labels).toHaveLength(12);
     expect(labels).toContain('Sunscreen');
+  });
+
+  it('skips a template that repeats a default item', async () => {
+    await owner.create('/v1/checklist-templates', buildChecklistItem({ label: 'Shoes' }));
+
+    await createTournament();
+
+    expect(await listChecklistItems()).toHaveLength(11);
   });
 
   it('stores the carried checklist items instead of the default ones', async () => {
