@@ -25,7 +25,7 @@ import { handleError, handleNotFound } from './middleware/handleError.js';
 import { createRequestValidator } from './middleware/validateRequest.js';
 
 export function createApp(dependencies) {
-  const { config, logger, requestValidator = createRequestValidator(config) } = dependencies;
+  const { config, logger, requestValidator = createRequestValidator() } = dependencies;
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);

@@ -41,7 +41,7 @@ function rejectUnstorableText(req, _res, next) {
   next();
 }
 
-export function createRequestValidator({ shouldValidateResponses = false }) {
+export function createRequestValidator({ shouldValidateResponses = false } = {}) {
   const openApiMiddleware = OpenApiValidator.middleware({
     apiSpec: fileURLToPath(new URL('../../openapi.yaml', import.meta.url)),
     $refParser: { mode: 'dereference' },
