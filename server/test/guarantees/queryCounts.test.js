@@ -92,12 +92,16 @@ it('takes no more queries to create a tournament with a longer checklist', () =>
   }));
 
 it.each([
-  ['tournaments', 'Name,Start date,Entry deadline', 'Mesa Open,2027-02-06,2027-01-25 14:00 GMT'],
-  ['expenses', 'Date,Amount', '2027-01-02,50'],
-])('takes no more queries to import more %s', (collection, header, row) =>
+  [
+    'tournaments',
+    'Name,Start date,Entry deadline',
+    (day) => `Open ${day},2027-02-0${day},2027-01-25 14:00 GMT`,
+  ],
+  ['expenses', 'Date,Amount', (day) => `2027-01-0${day},50`],
+])('takes no more queries to import more %s', (collection, header, buildRow) =>
   expectConstantQueryCount(async (rowCount) => {
     const { importRows } = await createImporter(server);
-    const text = [header, ...buildList(rowCount, () => row)].join('\n');
+    const text = [header, ...buildList(rowCount, (index) => buildRow(index + 1))].join('\n');
 
     return countQueries(server, async () => {
       expect(await importRows(text, { collection })).toEqual({ savedCount: rowCount });
