@@ -35,6 +35,22 @@ test('an item added offline is sent on reconnect', async ({ page, context, accou
   await expect.poll(() => listLabels(account)).toContain('Sun hat');
 });
 
+test('one tap fits the list to a drive, and another to a trip abroad', async ({
+  page,
+  account,
+}) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+
+  await getItem(page, 'We’re driving').click();
+  await getItem(page, 'Abroad').click();
+
+  await expect.poll(() => listLabels(account)).toContain('Passport');
+  expect((await listLabels(account)).filter((label) => label.endsWith('booked'))).toEqual([
+    'Hotel booked',
+  ]);
+});
+
 test('swiping an item deletes it', async ({ page, account }) => {
   await launchOnTournament(page, account);
   await openChecklist(page);

@@ -1,12 +1,14 @@
 const { getInstantInHours } = require('../support/api');
 const { grantAiConsent } = require('../support/assistant');
 const { captureScreen } = require('../support/captureScreen');
+const { openChecklist } = require('../support/checklist');
 const { expect, test } = require('../support/fixtures');
 const { chooseMenuAction } = require('../support/tournamentForm');
 const {
   buildCar,
   buildFlight,
   buildHotel,
+  buildRoundTripText,
   getInstant,
   launchOnTrip,
   openTravelForm,
@@ -90,6 +92,30 @@ test('pasting a confirmation', async ({ page, account }) => {
   await submitConfirmation(page, 'Foothills Inn\nConfirmation: 88412907\nCheck-in: March 5');
   await expect(page.getByText('Filled in from your text')).toBeVisible();
   await captureScreen(page, 'travel-paste-filled');
+});
+
+test('a pasted round trip', async ({ page, account }) => {
+  await grantAiConsent(account);
+  await launchOnTrip(page, account);
+  await openTravelForm(page, 'Flight');
+  await getButton(page, 'Paste a confirmation').click();
+  await submitConfirmation(page, buildRoundTripText());
+  await scrollToHeading(page, 'Return flight');
+  await captureScreen(page, 'travel-round-trip');
+
+  await getButton(page, 'Save 2 flights').click();
+  await getButton(page, /^Southwest WN 1482/).click();
+  await page.getByText('Already in Expenses').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'travel-price-saved');
+});
+
+test('a checklist for a drive abroad', async ({ page, account }) => {
+  await launchOnTrip(page, account);
+  await openChecklist(page);
+  await page.getByRole('checkbox', { name: 'We’re driving' }).click();
+  await page.getByRole('checkbox', { name: 'Abroad' }).click();
+  await expect(page.getByText('0 of 15 done')).toBeVisible();
+  await captureScreen(page, 'checklist-drive-abroad');
 });
 
 test('venue map and pin', async ({ page, account }) => {

@@ -45,6 +45,15 @@ const buildCar = (fields) => ({
   ...fields,
 });
 
+const buildRoundTripText = () => `Southwest confirmation: K7Q2PD
+Flight WN 1482
+Departs San Diego (SAN) ${getDateInDays(19)} 4:10 PM
+Arrives Tucson (TUS) ${getDateInDays(19)} 6:25 PM
+Flight WN 2210
+Departs Tucson (TUS) ${getDateInDays(22)} 7:05 PM
+Arrives San Diego (SAN) ${getDateInDays(22)} 7:25 PM
+Total: $412.60`;
+
 /** Creates Maya's tournament in Tucson with `bookings`, launches the app and opens it. */
 async function launchOnTrip(page, account, { player, tournament: fields, bookings = [] } = {}) {
   const tournament = await account.createTournament(await account.createPlayer(player), {
@@ -99,6 +108,7 @@ module.exports = {
   buildCar,
   buildFlight,
   buildHotel,
+  buildRoundTripText,
   createSiblingTournament,
   getInstant,
   launchOnTrip,

@@ -152,6 +152,7 @@ components:
       type: string
       pattern: '^\d{4}-\d\d-\d\dT\d\d:\d\d$'
     BookingDraft:
+      description: A zone is present only where the text states one.
       type: object
       additionalProperties: false
       required: [type]
@@ -172,3 +173,24 @@ components:
         pickupAt: { $ref: '#/components/schemas/WallClock' }
         dropoffAt: { $ref: '#/components/schemas/WallClock' }
         freeCancelUntil: { $ref: '#/components/schemas/WallClock' }
+        departTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        arriveTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        pickupTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        dropoffTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        freeCancelTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+        price: { type: string, maxLength: 20, description: The total as written. }
+        laterLegs:
+          description: The flights after the first.
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            properties:
+              carrier: { $ref: '#/components/schemas/BookingDraft/properties/carrier' }
+              flightNumber: { $ref: '#/components/schemas/BookingDraft/properties/flightNumber' }
+              departAirport: { $ref: '#/components/schemas/BookingDraft/properties/departAirport' }
+              arriveAirport: { $ref: '#/components/schemas/BookingDraft/properties/arriveAirport' }
+              departAt: { $ref: '#/components/schemas/WallClock' }
+              departTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
+              arriveAt: { $ref: '#/components/schemas/WallClock' }
+              arriveTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }

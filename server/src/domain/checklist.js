@@ -3,9 +3,12 @@ import { validateRequired } from './fieldErrors.js';
 /** @import { FieldError } from './fieldErrors.js' */
 /** @import { ChecklistItem, ChecklistTemplate } from './types.js' */
 
+/** The default item that a booking of each type checks. */
+export const BOOKING_LABELS = { flight: 'Flight booked', hotel: 'Hotel booked', car: 'Car booked' };
+
 const DEFAULT_LABELS = {
   registration: ['Entry submitted', 'Entry confirmed'],
-  travel: ['Flight booked', 'Hotel booked', 'Car booked'],
+  travel: Object.values(BOOKING_LABELS),
   equipment: ['Racquets strung', 'Shoes', 'Grips', 'Water bottle'],
   documents: ['ID', 'Membership card'],
 };

@@ -3,6 +3,9 @@ import { createFieldError, validateRequired } from './fieldErrors.js';
 /** @import { FieldError } from './fieldErrors.js' */
 /** @import { TravelItem } from './types.js' */
 
+/** The most flights that one paste or one form holds. */
+export const MAX_LEG_COUNT = 12;
+
 const CANCELLATION_DEFAULTS = { freeCancelUntil: null, freeCancelTimezone: null };
 
 /** The fields that each type uses, with their empty values. */

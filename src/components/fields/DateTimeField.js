@@ -11,13 +11,17 @@ import { PickerField } from './PickerField';
 // Only where the picker opens. The field stays unchanged until the user confirms a time.
 const INITIAL_PICKER_TIME = '12:00';
 
-/** Holds the wall clock `YYYY-MM-DDTHH:mm` in `timezone`, or null. Asks for the date, then the time. */
+/**
+ * Holds the wall clock `YYYY-MM-DDTHH:mm` in `timezone`, or null. Asks for the date, then the time.
+ * With `getDateForTime`, an empty field asks only for the time.
+ */
 export function DateTimeField({
   control,
   name,
   timezone,
   initialDate,
   minimumDate,
+  getDateForTime,
   ...fieldProps
 }) {
   const { DatePicker } = useServices();
@@ -28,6 +32,8 @@ export function DateTimeField({
   const [savedDate, savedTime = INITIAL_PICKER_TIME] = value ? value.split('T') : [];
   const [isOpen, setIsOpen] = useState(false);
   const [pickedDate, setPickedDate] = useState(null);
+  const isTimeOnly = !value && Boolean(getDateForTime);
+  const getWallClock = (time) => `${isTimeOnly ? getDateForTime(time) : pickedDate}T${time}`;
 
   function closePicker() {
     setIsOpen(false);
@@ -35,7 +41,7 @@ export function DateTimeField({
   }
 
   function getPickerProps() {
-    if (!pickedDate) {
+    if (!pickedDate && !isTimeOnly) {
       return {
         mode: 'date',
         title: fieldProps.label,
@@ -44,14 +50,14 @@ export function DateTimeField({
         onConfirm: setPickedDate,
       };
     }
-    const instant = convertToInstant(`${pickedDate}T${savedTime}`, timezone);
+    const instant = convertToInstant(getWallClock(savedTime), timezone);
     return {
       mode: 'time',
       title: `Time in ${formatZoneLabel(timezone, instant)}`,
       value: savedTime,
       onConfirm: (time) => {
         closePicker();
-        onChange(`${pickedDate}T${time}`);
+        onChange(getWallClock(time));
       },
     };
   }
@@ -61,7 +67,7 @@ export function DateTimeField({
       controller={controller}
       icon="timer-outline"
       text={value ? formatInstant(convertToInstant(value, timezone), { timezone, is24Hour }) : null}
-      placeholder="Add date and time"
+      placeholder={isTimeOnly ? 'Add time' : 'Add date and time'}
       isClearable
       onOpen={() => setIsOpen(true)}
       {...fieldProps}

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { Input } from '../Input';
 import { Field } from './Field';
 
-export function TextField({ control, name, label, hint, ...inputProps }) {
+export function TextField({ control, name, label, hint, onChangeText, ...inputProps }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -11,7 +11,10 @@ export function TextField({ control, name, label, hint, ...inputProps }) {
         aria-label={label}
         accessibilityHint={fieldState.error?.message}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) => {
+          field.onChange(text);
+          onChangeText?.(text);
+        }}
         onBlur={field.onBlur}
         hasError={fieldState.invalid}
         {...inputProps}

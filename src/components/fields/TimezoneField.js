@@ -9,12 +9,16 @@ import { Text } from '../Text';
 import { Field } from './Field';
 import { TimezoneSheet } from './TimezoneSheet';
 
-/** Holds an IANA name. `date` (`YYYY-MM-DD`) selects between abbreviations such as PST and PDT. */
-export function TimezoneField({ control, name, label = 'Times are in', date }) {
+/**
+ * Holds an IANA name, or null while `defaultTimezone` applies. `date` (`YYYY-MM-DD`) selects
+ * between abbreviations such as PST and PDT.
+ */
+export function TimezoneField({ control, name, label = 'Times are in', date, defaultTimezone }) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const instant = date ? `${date}T12:00:00Z` : undefined;
-  const zoneLabel = formatZoneLabel(field.value, instant ?? Date.now());
+  const timezone = field.value ?? defaultTimezone;
+  const zoneLabel = formatZoneLabel(timezone, instant ?? Date.now());
   return (
     <Field ref={field.ref} error={fieldState.error?.message}>
       <View style={styles.row}>
@@ -37,7 +41,7 @@ export function TimezoneField({ control, name, label = 'Times are in', date }) {
       </View>
       <TimezoneSheet
         isOpen={isOpen}
-        value={field.value}
+        value={timezone}
         instant={instant}
         onSelect={field.onChange}
         onClose={() => setIsOpen(false)}

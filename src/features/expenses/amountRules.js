@@ -31,6 +31,6 @@ export function findAmountError(text, currency, parseOptions) {
     }[errorCode];
   }
   return hasOtherCurrency(text, currency)
-    ? `This isn’t in ${currency}. Change the currency below.`
+    ? `This isn’t in ${currency}. Change the currency.`
     : undefined;
 }

@@ -4,11 +4,12 @@ import {
   TRAVEL_DEFAULTS_BY_TYPE,
   validateTravelItem,
 } from '../../../server/src/domain/travelItem.js';
-import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
-import { findVenueTimezone } from '../venue/venueTimezone';
-import { omitCancelled } from './itinerary';
+import { findAmountError } from '../expenses/amountRules';
+import { EMPTY_LEG, getLegFieldName, listLegs } from './flightLegs';
+
+/** @import { TravelItem } from '../../api/types' */
 
 const ERROR_MESSAGES = {
   carrier: { required: 'Enter the airline' },
@@ -35,56 +36,92 @@ export function describeTravelError({ field, code }) {
   return { name: field, message: ERROR_MESSAGES[field]?.[code] ?? describeFieldErrorCode(code) };
 }
 
-/** A trip's first flight is taken to leave from home, and a further one to return there. */
-export function getDefaultTimezones({ tournament, itinerary, familyTimezone }) {
-  const { timezone } = findVenueTimezone(tournament, { tournaments: [], familyTimezone });
-  const isReturn = omitCancelled(itinerary).some(({ type }) => type === 'flight');
-  return {
-    departTimezone: isReturn ? timezone : familyTimezone,
-    arriveTimezone: isReturn ? familyTimezone : timezone,
-    pickupTimezone: timezone,
-    dropoffTimezone: timezone,
-    freeCancelTimezone: timezone,
-  };
-}
+/**
+ * The form's state: a booking's fields, with each instant as a wall clock. A zone is null until
+ * it is picked, stated in pasted text or stored, and meanwhile follows the airport or the venue.
+ *
+ * @typedef {TravelItem & Trip & {laterLegs: object[], price: string}} TravelValues
+ */
 
-/** The form holds each instant as a wall clock in its own zone. `item` is undefined when new. */
-export function toTravelValues(item, defaultTimezones) {
-  const values = { type: 'flight', ...TRAVEL_DEFAULTS, ...item };
+/**
+ * @typedef {object} Trip
+ * @property {string} homeTimezone
+ * @property {string} venueTimezone
+ * @property {boolean} isReturn Whether the trip already has a flight.
+ * @property {string} currency Of the price.
+ */
+
+const EMPTY_VALUES = { type: 'flight', ...TRAVEL_DEFAULTS, laterLegs: [], price: '' };
+
+/**
+ * @param {TravelItem | undefined} item Undefined for a new booking.
+ * @param {Trip} trip
+ * @returns {TravelValues}
+ */
+export function toTravelValues(item, trip) {
+  const values = { ...EMPTY_VALUES, ...trip, ...item };
   for (const [instantField, timezoneField] of Object.entries(TIMEZONE_FIELDS_BY_INSTANT)) {
-    values[timezoneField] ??= defaultTimezones[timezoneField];
     values[instantField] &&= convertToWallClock(values[instantField], values[timezoneField]);
   }
   return values;
 }
 
 /** Drops what was entered for another type, and the zone of an empty instant. */
-export function toTravelFields(values) {
-  const { type, isCancelled } = values;
-  const fields = { ...TRAVEL_DEFAULTS, type, isCancelled, expenseId: values.expenseId };
+function toRecordFields(values) {
+  const { type, isCancelled, expenseId, venueTimezone } = values;
+  const fields = { ...TRAVEL_DEFAULTS, type, isCancelled, expenseId };
   for (const name of ['confirmation', ...Object.keys(TRAVEL_DEFAULTS_BY_TYPE[type])]) {
     fields[name] = values[name]?.trim() ?? null;
   }
   for (const [instantField, timezoneField] of Object.entries(TIMEZONE_FIELDS_BY_INSTANT)) {
-    if (fields[instantField]) {
-      fields[instantField] = convertToInstant(fields[instantField], fields[timezoneField]);
-    } else {
-      fields[timezoneField] = null;
-    }
+    fields[timezoneField] = fields[instantField] && (fields[timezoneField] ?? venueTimezone);
+    fields[instantField] &&= convertToInstant(fields[instantField], fields[timezoneField]);
   }
   return fields;
 }
 
-export const travelSchema = buildRecordSchema(
-  (values) => validateTravelItem(toTravelFields(values)),
-  describeTravelError,
-);
+/**
+ * The API's fields for each record that the form saves: its booking, then a flight's later legs.
+ *
+ * @param {TravelValues} values
+ */
+export function listTravelFields(values) {
+  const bookings = values.type === 'flight' ? listLegs(values) : [values];
+  return bookings.map((booking) => toRecordFields({ ...values, ...booking }));
+}
+
+/** @param {TravelValues} values */
+export const toTravelFields = (values) => listTravelFields(values)[0];
+
+/**
+ * @param {TravelValues} values
+ * @returns {{name: string, message: string}[]}
+ */
+export function listTravelErrors(values) {
+  const recordErrors = listTravelFields(values).flatMap((fields, index) =>
+    validateTravelItem(fields).map((error) => ({
+      ...describeTravelError(error),
+      name: getLegFieldName(index, error.field),
+    })),
+  );
+  const priceMessage = values.price.trim() && findAmountError(values.price, values.currency);
+  return priceMessage ? [...recordErrors, { name: 'price', message: priceMessage }] : recordErrors;
+}
 
 /** The values that a pasted `draft` sets. Those of `previousDraft` go, so that two never mix. */
 export function getDraftValues(draft, previousDraft) {
-  const clearedEntries = Object.keys(previousDraft ?? {}).map((name) => [
-    name,
-    TRAVEL_DEFAULTS[name],
-  ]);
-  return { ...Object.fromEntries(clearedEntries), ...draft };
+  // A zone that was picked for what the form held before must not outrank the pasted airports.
+  const clearedNames = [
+    ...Object.keys(previousDraft ?? {}),
+    ...Object.values(TIMEZONE_FIELDS_BY_INSTANT),
+  ];
+  return {
+    ...Object.fromEntries(clearedNames.map((name) => [name, EMPTY_VALUES[name]])),
+    ...draft,
+    laterLegs: (draft.laterLegs ?? []).map((leg) => ({
+      ...EMPTY_LEG,
+      carrier: draft.carrier ?? '',
+      ...leg,
+    })),
+  };
 }

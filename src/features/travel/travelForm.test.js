@@ -1,28 +1,26 @@
-import { buildCar, buildFlight, buildTournament } from '../../../dev/jest/builders';
+import { buildCar, buildFlight } from '../../../dev/jest/builders';
+import { buildReturnLeg, getArrivalDate } from './flightLegs';
 import {
-  getDefaultTimezones,
   getDraftValues,
+  listTravelErrors,
+  listTravelFields,
   toTravelFields,
   toTravelValues,
-  travelSchema,
 } from './travelForm';
 
 const HOME = 'America/Los_Angeles';
 const AWAY = 'America/New_York';
-const trip = { tournament: buildTournament({ venueTimezone: AWAY }), familyTimezone: HOME };
-const defaultTimezones = getDefaultTimezones({ ...trip, itinerary: [] });
+const trip = { homeTimezone: HOME, venueTimezone: AWAY, isReturn: false, currency: 'USD' };
+const TIMES = { departAt: '2027-01-22T08:00', arriveAt: '2027-01-22T18:00' };
 
-const buildValues = (values) => ({ ...toTravelValues(undefined, defaultTimezones), ...values });
+const buildValues = (values) => ({ ...toTravelValues(undefined, trip), ...values });
 
 const listErrors = (values) =>
-  travelSchema.validate(buildValues(values), { abortEarly: false }).then(
-    () => [],
-    (error) => error.inner.map(({ path, message }) => [path, message]),
-  );
+  listTravelErrors(buildValues(values)).map(({ name, message }) => [name, message]);
 
 describe('validation', () => {
-  it('accepts a westbound flight that lands at an earlier clock time', async () => {
-    const errors = await listErrors({
+  it('accepts a westbound flight that lands at an earlier clock time', () => {
+    const errors = listErrors({
       carrier: 'Delta',
       departAt: '2027-01-25T18:00',
       departTimezone: AWAY,
@@ -33,8 +31,8 @@ describe('validation', () => {
     expect(errors).toEqual([]);
   });
 
-  it('rejects an eastbound flight that lands before it departs, at a later clock time', async () => {
-    const errors = await listErrors({
+  it('rejects an eastbound flight that lands before it departs, at a later clock time', () => {
+    const errors = listErrors({
       carrier: 'Delta',
       departAt: '2027-01-22T16:00',
       arriveAt: '2027-01-22T18:00',
@@ -43,14 +41,20 @@ describe('validation', () => {
     expect(errors).toEqual([['arriveAt', expect.stringContaining('before the flight departs')]]);
   });
 
-  it('rejects a check-out before the check-in', async () => {
+  it('rejects a check-out before the check-in', () => {
     const hotel = { type: 'hotel', name: 'Inn', checkIn: '2027-01-22', checkOut: '2027-01-21' };
 
-    expect(await listErrors(hotel)).toEqual([['checkOut', 'Check-out can’t be before check-in']]);
+    expect(listErrors(hotel)).toEqual([['checkOut', 'Check-out can’t be before check-in']]);
   });
 
-  it('names each missing field of a car', async () => {
-    expect(await listErrors({ type: 'car', company: '  ' })).toEqual([
+  it('rejects a price in another currency', () => {
+    expect(listErrors({ ...TIMES, carrier: 'Delta', price: '€90' })).toEqual([
+      ['price', expect.stringContaining('isn’t in USD')],
+    ]);
+  });
+
+  it('names each missing field of a car', () => {
+    expect(listErrors({ type: 'car', company: '  ' })).toEqual([
       ['company', 'Enter the rental company'],
       ['pickupAt', 'Add the pick-up time'],
       ['dropoffAt', 'Add the drop-off time'],
@@ -60,7 +64,7 @@ describe('validation', () => {
 
 describe('conversion', () => {
   it('holds each time as the wall clock of its own zone', () => {
-    expect(toTravelValues(buildFlight(), defaultTimezones)).toMatchObject({
+    expect(toTravelValues(buildFlight(), trip)).toMatchObject({
       departAt: '2027-01-22T16:10',
       arriveAt: '2027-01-22T18:25',
     });
@@ -69,7 +73,7 @@ describe('conversion', () => {
   it('returns an unedited record’s fields unchanged', () => {
     const car = buildCar();
 
-    expect(car).toMatchObject(toTravelFields(toTravelValues(car, defaultTimezones)));
+    expect(car).toMatchObject(toTravelFields(toTravelValues(car, trip)));
   });
 
   it('drops what was entered for another type', () => {
@@ -83,34 +87,77 @@ describe('conversion', () => {
   });
 });
 
-describe('default zones', () => {
-  it('has the first flight leave from home', () => {
-    expect(defaultTimezones).toMatchObject({ departTimezone: HOME, arriveTimezone: AWAY });
-  });
+describe('a flight’s zones', () => {
+  it.each([
+    ['lead from home to the venue', {}, [HOME, AWAY]],
+    ['lead home when the trip has a flight', { isReturn: true }, [AWAY, HOME]],
+    [
+      'follow airport codes',
+      { departAirport: 'ord', arriveAirport: 'Tucson (TUS)' },
+      ['America/Chicago', 'America/Phoenix'],
+    ],
+    ['ignore a name that starts like a code', { arriveAirport: 'San Juan' }, [HOME, AWAY]],
+    [
+      'keep a stated zone over the airport’s',
+      { arriveAirport: 'TUS', arriveTimezone: 'UTC' },
+      [HOME, 'UTC'],
+    ],
+  ])('%s', (_description, values, expectedZones) => {
+    const fields = toTravelFields(buildValues({ ...TIMES, ...values }));
 
-  it('uses the family’s zone when the deadlines are in GMT', () => {
-    const tournament = buildTournament({ timezone: 'UTC', city: '' });
-
-    expect(getDefaultTimezones({ ...trip, tournament, itinerary: [] })).toMatchObject({
-      arriveTimezone: HOME,
-      freeCancelTimezone: HOME,
-    });
-  });
-
-  it('has a further flight return home', () => {
-    expect(getDefaultTimezones({ ...trip, itinerary: [buildFlight()] })).toMatchObject({
-      departTimezone: AWAY,
-      arriveTimezone: HOME,
-    });
+    expect([fields.departTimezone, fields.arriveTimezone]).toEqual(expectedZones);
   });
 });
 
-it('clears the values of an earlier pasted booking', () => {
-  const previousDraft = { type: 'hotel', name: 'Inn', confirmation: '8841' };
+describe('a return flight', () => {
+  const outbound = buildValues({
+    ...TIMES,
+    carrier: 'Delta',
+    flightNumber: 'DL 1',
+    departAirport: 'Home field',
+    arriveAirport: 'ORD',
+    confirmation: 'K7Q2PD',
+  });
 
-  expect(getDraftValues({ type: 'hotel', name: 'Lodge' }, previousDraft)).toEqual({
+  it('mirrors the airports and zones, under the same confirmation', () => {
+    const laterLegs = [{ ...buildReturnLeg(outbound), ...TIMES }];
+
+    expect(listTravelFields({ ...outbound, laterLegs })[1]).toMatchObject({
+      carrier: 'Delta',
+      flightNumber: '',
+      departAirport: 'ORD',
+      departTimezone: 'America/Chicago',
+      arriveAirport: 'Home field',
+      arriveTimezone: HOME,
+      confirmation: 'K7Q2PD',
+    });
+  });
+
+  it('has its errors beside its own fields', () => {
+    const errors = listErrors({ ...outbound, laterLegs: [buildReturnLeg(outbound)] });
+
+    expect(errors.map(([name]) => name)).toEqual(['laterLegs.0.departAt', 'laterLegs.0.arriveAt']);
+  });
+});
+
+it.each([
+  ['an evening flight', '2027-01-22T16:10', 'America/Phoenix', '18:25', '2027-01-22'],
+  ['a red-eye', '2027-01-22T22:30', AWAY, '06:45', '2027-01-23'],
+  ['a flight across the date line', '2027-01-22T22:30', 'Australia/Sydney', '08:40', '2027-01-24'],
+])('finds the arrival date of %s', (_description, departAt, arriveTimezone, time, expectedDate) => {
+  expect(getArrivalDate({ departAt, departTimezone: HOME, arriveTimezone }, time)).toBe(
+    expectedDate,
+  );
+});
+
+it('clears the values of an earlier pasted booking', () => {
+  const previousDraft = { type: 'flight', confirmation: '8841', price: '$90', laterLegs: [{}] };
+
+  expect(getDraftValues({ type: 'hotel', name: 'Lodge' }, previousDraft)).toMatchObject({
     type: 'hotel',
     name: 'Lodge',
     confirmation: '',
+    price: '',
+    laterLegs: [],
   });
 });

@@ -3,6 +3,7 @@ import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { buildDirectionsUrl, getPin } from '../venue/directions';
 import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
+import { getHotelLocation } from './hotelLocation';
 import { omitCancelled } from './itinerary';
 
 function listVenueLines(tournament) {
@@ -16,9 +17,9 @@ function listVenueLines(tournament) {
   ];
 }
 
-const listBookingLines = (item, is24Hour) => [
+const listBookingLines = (item, tournament, is24Hour) => [
   `${BOOKING_TYPES[item.type].label}: ${getBookingTitle(item)}`,
-  item.address,
+  listAddressLines(getHotelLocation(item, tournament)).join(', '),
   ...formatBookingTimes(item, is24Hour),
   item.confirmation && `Confirmation: ${item.confirmation}`,
 ];
@@ -29,7 +30,7 @@ export function formatTrip({ tournament, player, itinerary }, { shouldListAllerg
   const paragraphs = [
     [`${player.name}: ${name}`, joinDetails([formatDateRange(startDate, endDate), division])],
     listVenueLines(tournament),
-    ...omitCancelled(itinerary).map((item) => listBookingLines(item, is24Hour)),
+    ...omitCancelled(itinerary).map((item) => listBookingLines(item, tournament, is24Hour)),
     [shouldListAllergies && `${player.name}’s allergies: ${player.allergies.join(', ')}`],
   ];
   return paragraphs

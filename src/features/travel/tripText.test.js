@@ -33,7 +33,7 @@ Pick-up: Fri, Jan 22 · 7:00 PM MST
 Drop-off: Mon, Jan 25 · 5:00 PM MST
 
 Hotel: Palm Court Inn
-5 Grant Rd
+5 Grant Rd, Tucson
 Check-in: Fri, Jan 22
 Check-out: Mon, Jan 25
 Confirmation: 8841`);

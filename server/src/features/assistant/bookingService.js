@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../domain/dates.js';
+import { getDateInZone } from '../../domain/timezones.js';
 import { Problem } from '../../problem.js';
 import { createAiGate } from '../ai/aiGate.js';
 import { BOOKING_TOOL, buildBookingDraft } from './drafts/bookingDraft.js';
@@ -12,7 +12,7 @@ export function createBookingService(dependencies) {
   const { runAiRequest } = createAiGate(dependencies);
 
   async function readBooking(auth, text) {
-    const today = toLocalDate(clock.now(), auth.family.timezone);
+    const today = getDateInZone(clock.now(), auth.family.timezone);
     const players = await db('players').where({ familyId: auth.family.id });
     const report = await runAiRequest(auth, ({ ai, signal }) => {
       const input = { today, text: redactProfiles(text, players) };

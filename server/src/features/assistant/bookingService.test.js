@@ -50,6 +50,27 @@ describe('POST /v1/assistant/booking-drafts', () => {
     });
   });
 
+  it('reads every leg and the total of a round trip', async () => {
+    const draft = await readBooking(`${FLIGHT}
+Return flight AS 633
+Departs Tucson (TUS) Mon, Jan 25, 2027 6:05 PM MST
+Arrives San Diego (SAN) Mon, Jan 25, 2027 6:25 PM
+Total: $412.60`);
+
+    expect(draft.price).toBe('$412.60');
+    expect(draft.laterLegs).toEqual([
+      {
+        carrier: 'Alaska Airlines',
+        flightNumber: 'AS 633',
+        departAirport: 'TUS',
+        arriveAirport: 'SAN',
+        departAt: '2027-01-25T18:05',
+        departTimezone: 'America/Phoenix',
+        arriveAt: '2027-01-25T18:25',
+      },
+    ]);
+  });
+
   it('drops the values that the text does not contain', async () => {
     vi.spyOn(server.dependencies.ai, 'requestData').mockResolvedValue({
       type: 'flight',

@@ -1,40 +1,44 @@
 import { memo } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.js';
 import { CheckRow, IconButton, showToast, SwipeToDelete, WaitingToSync } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate, buildDelete, buildUpdate, generateId, selectRecord } from '../../../store';
+import { isSameItem } from '../checklistRules';
 import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
+import { selectChecklistItems } from '../selectors';
 
 function TemplateButton({ item }) {
   const { hasTemplate, createTemplate, deleteTemplates } = useChecklistTemplates();
-  return hasTemplate(item) ? (
+  const isKept = hasTemplate(item);
+  const toggleTemplate = useDoubleTapGuard(() => (isKept ? deleteTemplates : createTemplate)(item));
+  return (
     <IconButton
       variant="plain"
-      icon="pin"
-      color="accentText"
-      label={`Stop keeping ${item.label}`}
-      onPress={() => deleteTemplates(item)}
-    />
-  ) : (
-    <IconButton
-      variant="plain"
-      icon="pin-outline"
-      color="textMuted"
-      label={`Keep ${item.label} for future tournaments`}
-      onPress={() => createTemplate(item)}
+      icon={isKept ? 'pin' : 'pin-outline'}
+      color={isKept ? 'accentText' : 'textMuted'}
+      label={isKept ? `Stop keeping ${item.label}` : `Keep ${item.label} for future tournaments`}
+      onPress={toggleTemplate}
     />
   );
 }
 
 export const ChecklistRow = memo(function ChecklistRowContent({ id }) {
+  const store = useStore();
   const saveWrites = useSaveWrites();
   const item = useSelector((state) => selectRecord(state, 'checklistItems', id));
   const { label, done } = item;
 
-  async function deleteItem() {
-    const restoreItem = () =>
+  // The list is read when Undo is tapped: the item may have been added again since.
+  function restoreItem() {
+    const items = selectChecklistItems(store.getState(), item.tournamentId);
+    if (!items.some((other) => isSameItem(other, item))) {
       saveWrites([buildCreate('checklistItems', { ...item, id: generateId() })]);
+    }
+  }
+
+  async function deleteItem() {
     if (await saveWrites([buildDelete('checklistItems', id)])) {
       showToast(`${label} deleted`, { action: { label: 'Undo', onPress: restoreItem } });
     }

@@ -18,6 +18,8 @@ async function checkNextItem() {
   return user;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('shows the following item once the next one is checked', async () => {
   await checkNextItem();
 
@@ -30,4 +32,13 @@ it('unchecks the item with Undo', async () => {
   await user.press(await screen.findByRole('button', { name: 'Undo' }));
 
   expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
+});
+
+it('checks one item on a double tap', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  const user = await checkNextItem();
+
+  await user.press(screen.getByRole('checkbox', { name: 'Up next, Grips' }));
+
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, showToast, Touchable } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { sizes, spacing } from '../../../theme';
@@ -9,11 +10,11 @@ export function NextItemCheckbox({ item: { id, label } }) {
   const saveWrites = useSaveWrites();
   const saveDone = (done) => saveWrites([buildUpdate('checklistItems', id, { done })]);
 
-  async function checkItem() {
+  const checkItem = useDoubleTapGuard(async () => {
     if (await saveDone(true)) {
       showToast(`${label} checked`, { action: { label: 'Undo', onPress: () => saveDone(false) } });
     }
-  }
+  });
 
   return (
     <Touchable

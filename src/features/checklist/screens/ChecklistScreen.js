@@ -1,23 +1,30 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Screen, ScreenHeader, SummaryCard, Text } from '../../../components';
+import { Screen, ScreenHeader, Text } from '../../../components';
 import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
 import { countDone } from '../checklistRules';
 import { ChecklistList } from '../components/ChecklistList';
 import { ChecklistProgress } from '../components/ChecklistProgress';
+import { TripPills } from '../components/TripPills';
 import { selectChecklistItems } from '../selectors';
 
-function DoneCount({ tournamentId }) {
-  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
+function ChecklistSummary({ tournament: { id, name } }) {
+  const items = useSelector((state) => selectChecklistItems(state, id));
   return (
-    <>
-      <Text variant="hero" color="accentText" isTabular>
-        {countDone(items)} of {items.length} done
-      </Text>
-      <ChecklistProgress items={items} style={styles.progress} />
-    </>
+    <View style={styles.summary}>
+      <View style={styles.titleRow}>
+        <Text variant="bodyStrong" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="secondary" color="textMuted" isTabular>
+          {countDone(items)} of {items.length} done
+        </Text>
+      </View>
+      <ChecklistProgress items={items} />
+      <TripPills tournamentId={id} />
+    </View>
   );
 }
 
@@ -28,17 +35,23 @@ export function ChecklistScreen({ route }) {
     return <MissingTournament />;
   }
 
-  const summary = (
-    <SummaryCard>
-      <Text variant="bodyStrong">{tournament.name}</Text>
-      <DoneCount tournamentId={tournamentId} />
-    </SummaryCard>
-  );
   return (
     <Screen header={<ScreenHeader title="Checklist" />}>
-      <ChecklistList tournamentId={tournamentId} header={summary} />
+      <ChecklistList
+        tournamentId={tournamentId}
+        header={<ChecklistSummary tournament={tournament} />}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ progress: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm + 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+});

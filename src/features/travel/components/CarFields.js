@@ -2,13 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { TextField } from '../../../components';
 import { useRevalidation } from '../../../forms/useRevalidation';
-import { LocalTimeCard } from './LocalTimeCard';
+import { VenueTimeCard } from './VenueTimeCard';
 
 export function CarFields({ form, tournament }) {
   const { control } = form;
   const dependencies = useWatch({
     control,
-    name: ['pickupAt', 'pickupTimezone', 'dropoffTimezone'],
+    name: ['pickupAt', 'pickupTimezone', 'dropoffTimezone', 'venueTimezone'],
   });
   useRevalidation(form, { name: 'dropoffAt', dependency: dependencies.join() });
   return (
@@ -21,7 +21,7 @@ export function CarFields({ form, tournament }) {
         autoCapitalize="words"
         maxLength={MAX_LENGTHS.TravelItem.company}
       />
-      <LocalTimeCard
+      <VenueTimeCard
         control={control}
         name="pickupAt"
         label="Pick-up"
@@ -29,7 +29,7 @@ export function CarFields({ form, tournament }) {
         initialDate={tournament.startDate}
         isClearable={false}
       />
-      <LocalTimeCard
+      <VenueTimeCard
         control={control}
         name="dropoffAt"
         label="Drop-off"

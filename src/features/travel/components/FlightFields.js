@@ -1,74 +1,59 @@
-import { useWatch } from 'react-hook-form';
-import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { FieldRow, TextField } from '../../../components';
-import { useRevalidation } from '../../../forms/useRevalidation';
-import { LocalTimeCard } from './LocalTimeCard';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { Button, Section } from '../../../components';
+import {
+  buildReturnLeg,
+  canAddReturn,
+  getLegFieldName,
+  isReturnLeg,
+  listLegs,
+} from '../flightLegs';
+import { FlightLegCard } from './FlightLegCard';
 
-const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
-
-export function FlightFields({ form, tournament }) {
+/** A flight and the later legs of its confirmation. `hasOtherFlight` means one saved on this trip. */
+export function FlightFields({ form, tournament: { startDate, endDate }, hasOtherFlight }) {
   const { control } = form;
-  const [departAt, ...timezones] = useWatch({
-    control,
-    name: ['departAt', 'departTimezone', 'arriveTimezone'],
-  });
-  useRevalidation(form, { name: 'arriveAt', dependency: `${departAt} ${timezones}` });
+  const { fields, append, remove } = useFieldArray({ control, name: 'laterLegs' });
+  // Subscribes to every value. They are read from the form, which is never behind `fields`.
+  useWatch({ control });
+  const values = form.getValues();
+  const legs = listLegs(values);
+
+  const addReturn = () =>
+    append(buildReturnLeg(values), { focusName: getLegFieldName(legs.length, 'flightNumber') });
+
+  function renderLaterLeg(leg, laterIndex) {
+    const index = laterIndex + 1;
+    const title = isReturnLeg(legs, index) ? 'Return flight' : `Flight ${index + 1}`;
+    const removeAction = {
+      label: 'Remove',
+      'aria-label': `Remove ${title.toLowerCase()}`,
+      onPress: () => remove(laterIndex),
+    };
+    return (
+      <Section key={fields[laterIndex]?.id ?? index} title={title} action={removeAction}>
+        <FlightLegCard form={form} leg={leg} index={index} initialDate={endDate} />
+      </Section>
+    );
+  }
+
   return (
     <>
-      <FieldRow>
-        <TextField
-          control={control}
-          name="carrier"
-          label="Airline"
-          placeholder="Like Southwest"
-          autoCapitalize="words"
-          maxLength={MAX_LENGTHS.TravelItem.carrier}
+      <FlightLegCard
+        form={form}
+        leg={legs[0]}
+        index={0}
+        initialDate={values.isReturn ? endDate : startDate}
+      />
+      {legs.slice(1).map(renderLaterLeg)}
+      {!hasOtherFlight && canAddReturn(legs) ? (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="swap-horizontal"
+          label="Add return"
+          onPress={addReturn}
         />
-        <TextField
-          control={control}
-          name="flightNumber"
-          label="Flight number"
-          placeholder="Like WN 1482"
-          maxLength={MAX_LENGTHS.TravelItem.flightNumber}
-          {...CODE_INPUT_PROPS}
-        />
-      </FieldRow>
-      <LocalTimeCard
-        control={control}
-        name="departAt"
-        label="Departs"
-        timezoneLabel="Departure time is in"
-        initialDate={tournament.startDate}
-        isClearable={false}
-      >
-        <TextField
-          control={control}
-          name="departAirport"
-          label="From"
-          icon="airplane-takeoff"
-          placeholder="Airport, like SAN"
-          maxLength={MAX_LENGTHS.TravelItem.departAirport}
-          {...CODE_INPUT_PROPS}
-        />
-      </LocalTimeCard>
-      <LocalTimeCard
-        control={control}
-        name="arriveAt"
-        label="Arrives"
-        timezoneLabel="Arrival time is in"
-        initialDate={departAt?.split('T')[0] ?? tournament.startDate}
-        isClearable={false}
-      >
-        <TextField
-          control={control}
-          name="arriveAirport"
-          label="To"
-          icon="airplane-landing"
-          placeholder="Airport, like TUS"
-          maxLength={MAX_LENGTHS.TravelItem.arriveAirport}
-          {...CODE_INPUT_PROPS}
-        />
-      </LocalTimeCard>
+      ) : null}
     </>
   );
 }

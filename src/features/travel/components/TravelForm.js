@@ -1,27 +1,30 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { ChoiceField, FormScreen, IconButton, SwitchField, TextField } from '../../../components';
+import { VenueTimezoneField } from '../../venue/components/VenueTimezoneField';
 import { BOOKING_TYPES } from '../bookingText';
 import { useTravelForm } from '../hooks/useTravelForm';
 import { CarFields } from './CarFields';
 import { FlightFields } from './FlightFields';
 import { HotelFields } from './HotelFields';
-import { LocalTimeCard } from './LocalTimeCard';
 import { PasteBooking } from './PasteBooking';
+import { PriceField } from './PriceField';
+import { VenueTimeCard } from './VenueTimeCard';
 
 const TYPE_OPTIONS = Object.entries(BOOKING_TYPES).map(([value, type]) => ({ value, ...type }));
 const FIELDS_BY_TYPE = { flight: FlightFields, hotel: HotelFields, car: CarFields };
 
 export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }) {
-  const { form, isNew, save, isSaving, deleteBooking } = useTravelForm({
+  const { form, isNew, save, isSaving, hasOtherFlight, deleteBooking } = useTravelForm({
     tournament,
     travelItemId,
     rejectedWriteKey,
   });
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
+  const [type, laterLegs] = useWatch({ control, name: ['type', 'laterLegs'] });
   const TypeFields = FIELDS_BY_TYPE[type];
   const noun = BOOKING_TYPES[type].label.toLowerCase();
+  const legCount = type === 'flight' ? laterLegs.length + 1 : 1;
 
   const deleteButton = (
     <IconButton
@@ -36,7 +39,7 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
     <FormScreen
       title={isNew ? 'New booking' : `Edit ${noun}`}
       right={isNew ? null : deleteButton}
-      saveLabel={`Save ${noun}`}
+      saveLabel={legCount > 1 ? `Save ${legCount} flights` : `Save ${noun}`}
       isSaving={isSaving}
       onSave={save}
     >
@@ -46,7 +49,8 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
           <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         </>
       ) : null}
-      <TypeFields form={form} tournament={tournament} />
+      <VenueTimezoneField control={control} tournament={tournament} />
+      <TypeFields form={form} tournament={tournament} hasOtherFlight={hasOtherFlight} />
       <TextField
         control={control}
         name="confirmation"
@@ -56,8 +60,9 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
         autoCorrect={false}
         maxLength={MAX_LENGTHS.TravelItem.confirmation}
       />
+      <PriceField form={form} />
       {type === 'flight' ? null : (
-        <LocalTimeCard
+        <VenueTimeCard
           control={control}
           name="freeCancelUntil"
           label="Free to cancel until"

@@ -27,7 +27,14 @@ export function TravelSection({ tournament }) {
       ) : null}
       {itinerary.map((item) => {
         const BookingCard = item.type === 'hotel' ? HotelCard : TransportCard;
-        return <BookingCard key={item.id} item={item} onPress={() => openForm(item.id)} />;
+        return (
+          <BookingCard
+            key={item.id}
+            item={item}
+            tournament={tournament}
+            onPress={() => openForm(item.id)}
+          />
+        );
       })}
       {itinerary.length === 0 ? (
         <RowGroup>

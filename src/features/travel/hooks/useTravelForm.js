@@ -1,35 +1,79 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { showToast, useConfirm } from '../../../components';
+import { buildRecordSchema } from '../../../forms/buildRecordSchema';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildDelete, selectAccount } from '../../../store';
+import { buildCreate, buildDelete, generateId, selectAccount } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { selectChecklistItems } from '../../checklist/selectors';
+import { buildBookedWrites } from '../../checklist/tripRules';
+import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
+import { buildExpenseWrites, linkExpense } from '../bookingExpense';
 import { getBookingTitle } from '../bookingText';
+import { omitCancelled } from '../itinerary';
 import {
   describeTravelError,
-  getDefaultTimezones,
+  listTravelErrors,
+  listTravelFields,
   toTravelFields,
   toTravelValues,
-  travelSchema,
 } from '../travelForm';
+import { useExpenseLookup } from './useExpenseLookup';
 import { useItinerary } from './useItinerary';
 
 /** `useRecordForm` for a booking of `tournament`, plus `deleteBooking`, which asks first. */
 export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
+  const tournamentId = tournament.id;
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
-  const itinerary = useItinerary(tournament);
-  const familyTimezone = useSelector((state) => selectAccount(state).family.timezone);
-  const defaultTimezones = getDefaultTimezones({ tournament, itinerary, familyTimezone });
+  const today = useToday();
+  const findExpense = useExpenseLookup();
+  const [newExpenseId] = useState(generateId);
+  const family = useSelector((state) => selectAccount(state).family);
+  const venue = useSelector((state) => selectVenueTimezone(state, tournament));
+  const checklistItems = useSelector((state) => selectChecklistItems(state, tournamentId));
+  const hasOtherFlight = omitCancelled(useItinerary(tournament)).some(
+    ({ id, type }) => type === 'flight' && id !== travelItemId,
+  );
+  const trip = {
+    homeTimezone: family.timezone,
+    venueTimezone: venue.timezone,
+    isReturn: hasOtherFlight,
+    currency: family.currency,
+  };
 
+  const applyPrice = (values) =>
+    linkExpense(values, { expense: findExpense(values), newExpenseId });
+
+  function addRelatedWrites(bookingWrites, formValues) {
+    const values = applyPrice(formValues);
+    const laterLegWrites = listTravelFields(values)
+      .slice(1)
+      .map((fields) => buildCreate('travelItems', { ...fields, id: generateId(), tournamentId }));
+    return [
+      ...buildVenueTimezoneWrites(tournament, values.venueTimezone),
+      ...bookingWrites,
+      ...laterLegWrites,
+      ...buildExpenseWrites(values, { tournament, today }),
+      ...(recordForm.isNew ? buildBookedWrites(checklistItems, values.type) : []),
+    ];
+  }
+
+  const schema = buildRecordSchema(
+    (values) => listTravelErrors(applyPrice(values)),
+    (error) => error,
+  );
   const recordForm = useRecordForm({
     collection: 'travelItems',
     recordId: travelItemId,
     rejectedWriteKey,
-    resolver: yupResolver(travelSchema),
-    toValues: (item) => toTravelValues(item, defaultTimezones),
-    toFields: toTravelFields,
-    buildCreateFields: () => ({ tournamentId: tournament.id }),
+    resolver: yupResolver(schema),
+    toValues: (item) => toTravelValues(item, trip),
+    toFields: (values) => toTravelFields(applyPrice(values)),
+    toWrites: addRelatedWrites,
+    buildCreateFields: () => ({ tournamentId }),
     describeFieldError: describeTravelError,
   });
 
@@ -46,5 +90,5 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
     }
   }
 
-  return { ...recordForm, deleteBooking };
+  return { ...recordForm, hasOtherFlight, deleteBooking };
 }

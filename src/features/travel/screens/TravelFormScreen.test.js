@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAccount,
+  buildFlight,
   buildPlayer,
   buildTournament,
   buildTravelItem,
@@ -75,6 +76,17 @@ describe('an existing booking', () => {
 
     await waitFor(() => expect(api.list('travelItems')).toEqual([]));
   });
+});
+
+it('gives a stored flight the zone of a newly typed airport', async () => {
+  const { user, api } = await renderForm({ item: buildFlight({ tournamentId: tournament.id }) });
+
+  fireEvent.changeText(screen.getByLabelText('To'), 'LAS');
+  await user.press(getButton('Save flight'));
+
+  await waitFor(() =>
+    expect(api.list('travelItems')).toMatchObject([{ arriveTimezone: 'America/Los_Angeles' }]),
+  );
 });
 
 describe('pasting a confirmation', () => {

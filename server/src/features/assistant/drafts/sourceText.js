@@ -1,7 +1,6 @@
 import * as en from 'chrono-node/en';
 import { DateTime } from 'luxon';
 import { addDays, isCalendarDate } from '../../../domain/dates.js';
-import { findMentions } from '../time/phrases.js';
 
 const DAYS_PER_LEAP_YEAR = 366;
 const MAX_DAYS_FROM_DEADLINE = 120;
@@ -19,8 +18,17 @@ const UNRELATED_YEARS = [
 const removeUnrelatedYears = (text) =>
   UNRELATED_YEARS.reduce((result, pattern) => result.replace(pattern, ';'), text);
 
+const WRITTEN_DATE_PARSER = /SlashDate|YearMonthDay|Endian/;
+
+// chrono's other parsers read times and durations, in quadratic time over a run such as "1 day 1 day".
+function keepWrittenDateParsers(chrono) {
+  const copy = chrono.clone();
+  copy.parsers = copy.parsers.filter((parser) => WRITTEN_DATE_PARSER.test(parser.constructor.name));
+  return copy;
+}
+
 // Numeric dates are parsed in both orders, since only the page's country tells them apart.
-const DATE_PARSERS = [en.strict, en.GB];
+const DATE_PARSERS = [en.strict, en.GB].map(keepWrittenDateParsers);
 
 const normalizeWords = (text) =>
   ` ${text
@@ -47,15 +55,6 @@ export function findDates(text) {
   );
 }
 
-function listClockTimes(text) {
-  return findMentions(normalizeSpacing(text))
-    .filter(({ parts }) => 'hour' in parts)
-    .map(({ parts: { hour, minute, meridiem } }) => ({
-      hour: meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour,
-      minute,
-    }));
-}
-
 /**
  * Checks a model's values against the text that it read. Each method returns the value when the
  * text contains it, and undefined otherwise.
@@ -68,7 +67,6 @@ export function createSourceVerifier(text, today, { isUpcoming = false } = {}) {
   const datedText = removeUnrelatedYears(text);
   const dates = findDates(datedText);
   const statedYears = (datedText.match(/\b20\d\d\b/g) ?? []).map(Number);
-  const clockTimes = listClockTimes(text);
 
   function verifyText(value, maxLength = Infinity) {
     const trimmed = value?.replace(/[\s\p{Cc}]+/gu, ' ').trim();
@@ -104,15 +102,7 @@ export function createSourceVerifier(text, today, { isUpcoming = false } = {}) {
     return isFound ? value : undefined;
   }
 
-  function verifyWallClock(value) {
-    const [, date, hour, minute] = /^(.{10})T([01]\d|2[0-3]):(\d\d)/.exec(value ?? '') ?? [];
-    const isTimeFound = clockTimes.some(
-      (time) => time.hour === Number(hour) && time.minute === Number(minute),
-    );
-    return isTimeFound && verifyDate(date) ? `${date}T${hour}:${minute}` : undefined;
-  }
-
-  return { verifyText, verifyDate, verifyWallClock };
+  return { verifyText, verifyDate };
 }
 
 export function omitUndefined(fields) {

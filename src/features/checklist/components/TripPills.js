@@ -1,0 +1,61 @@
+import { useSelector } from 'react-redux';
+import { Pill, PillRow, showToast } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { selectChecklistItems, selectChecklistTemplates } from '../selectors';
+import { buildAbroadWrites, buildDrivingWrites, isAbroad, isDriving } from '../tripRules';
+
+const TRIP_OPTIONS = [
+  {
+    label: 'We’re driving',
+    icon: 'car-outline',
+    isOn: isDriving,
+    buildWrites: buildDrivingWrites,
+    onMessage: 'Flight and rental car removed',
+    offMessage: 'Flight and rental car added',
+  },
+  {
+    label: 'Abroad',
+    icon: 'passport',
+    isOn: isAbroad,
+    buildWrites: buildAbroadWrites,
+    onMessage: 'Passport and other items for abroad added',
+    offMessage: 'Items for abroad removed',
+  },
+];
+
+function TripPill({ option, checklist }) {
+  const saveWrites = useSaveWrites();
+  const isOn = option.isOn(checklist);
+  const toggleOption = useDoubleTapGuard(async () => {
+    if (await saveWrites(option.buildWrites(checklist, !isOn))) {
+      showToast(isOn ? option.offMessage : option.onMessage);
+    }
+  });
+  return (
+    <Pill
+      role="checkbox"
+      label={option.label}
+      icon={option.icon}
+      isSelected={isOn}
+      onPress={toggleOption}
+    />
+  );
+}
+
+/** Fits the checklist to the trip. Whether an option is on follows from the items; nothing stores it. */
+export function TripPills({ tournamentId }) {
+  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
+  const templates = useSelector(selectChecklistTemplates);
+  return (
+    <PillRow>
+      {TRIP_OPTIONS.map((option) => (
+        <TripPill
+          key={option.label}
+          option={option}
+          checklist={{ tournamentId, items, templates }}
+        />
+      ))}
+    </PillRow>
+  );
+}

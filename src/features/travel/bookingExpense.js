@@ -1,0 +1,65 @@
+import { parseAmount } from '../../../server/src/domain/money.js';
+import { buildCreate, listRecords } from '../../store';
+import { joinDetails } from '../../utils/joinDetails';
+import { toTravelFields } from './travelForm';
+
+/** @import { Expense, Tournament, TravelItem } from '../../api/types' */
+/** @import { TravelValues } from './travelForm' */
+
+const normalizeConfirmation = (text) => text.replace(/[\s#-]/g, '').toUpperCase();
+
+/**
+ * The expense that already holds a booking's price: its own, or that of any booking of the family
+ * with the same type and confirmation number.
+ *
+ * @param {Pick<TravelItem, 'type' | 'confirmation' | 'expenseId'>} booking
+ * @param {{travelItems: Record<string, TravelItem>, expenses: Record<string, Expense>}} collections
+ * @returns {Expense | undefined}
+ */
+export function findBookingExpense({ type, confirmation, expenseId }, { travelItems, expenses }) {
+  const number = normalizeConfirmation(confirmation);
+  const isSameConfirmation = (item) =>
+    number !== '' && item.type === type && normalizeConfirmation(item.confirmation) === number;
+  const pricedItem = listRecords(travelItems).find(
+    (item) => expenses[item.expenseId] && isSameConfirmation(item),
+  );
+  return expenses[expenseId] ?? expenses[pricedItem?.expenseId];
+}
+
+/**
+ * Points `values` at the booking's existing `expense`, which a price never adds to, or at the
+ * expense that its price creates.
+ *
+ * @param {TravelValues} values
+ * @param {{expense?: Expense, newExpenseId: string}} options
+ */
+export function linkExpense(values, { expense, newExpenseId }) {
+  if (expense) {
+    return { ...values, price: '', expenseId: expense.id };
+  }
+  return values.price.trim() ? { ...values, expenseId: newExpenseId } : values;
+}
+
+/**
+ * @param {TravelValues} values The result of `linkExpense`.
+ * @param {{tournament: Tournament, today: string}} options
+ */
+export function buildExpenseWrites(values, { tournament, today }) {
+  if (!values.price.trim()) {
+    return [];
+  }
+  const { carrier, name, company, confirmation } = toTravelFields(values);
+  return [
+    buildCreate('expenses', {
+      id: values.expenseId,
+      playerId: tournament.playerId,
+      tournamentId: tournament.id,
+      amountCents: parseAmount(values.price).cents,
+      refundCents: 0,
+      currency: values.currency,
+      category: 'travel',
+      date: today,
+      note: joinDetails([carrier, name, company, confirmation]),
+    }),
+  ];
+}
