@@ -12,10 +12,11 @@ const SNAPSHOT_OPTIONS = { isolationLevel: 'repeatable read', readOnly: true };
 const writeQueues = new AsyncLock({ timeout: QUEUE_TIMEOUT_MS });
 const readQueues = new AsyncLock({ timeout: QUEUE_TIMEOUT_MS });
 
-async function runQueued(queues, familyIds, startTransaction) {
+/** Runs `runTask` after the earlier tasks of `familyIds` in `queues`, or rejects with a 503. */
+export async function runQueued(queues, familyIds, runTask) {
   try {
     // The same order in every caller prevents a deadlock.
-    return await queues.acquire([...new Set(familyIds)].sort(), startTransaction);
+    return await queues.acquire([...new Set(familyIds)].sort(), runTask);
   } catch (error) {
     if (error instanceof AsyncLock.AsyncLockError) {
       const detail = "The request is queued behind too many of the family's earlier requests";

@@ -1,3 +1,4 @@
+import { max } from 'd3-array';
 import { parseAmount } from '../../domain/money.js';
 import { findHeaderCurrencyLabel } from './cells/amounts.js';
 import { getCellText, toMatchKey } from './cells/text.js';
@@ -62,15 +63,11 @@ const HEADERS = {
 
 const REQUIRED_FIELDS = { tournaments: ['name', 'startDate'], expenses: ['date', 'amount'] };
 
-const HEADER_KEYS = Object.fromEntries(
-  Object.entries(HEADERS).map(([collection, headersByField]) => [
-    collection,
-    Object.entries(headersByField).map(([field, headers]) => ({
-      field,
-      keys: headers.split(', ').map(toMatchKey),
-    })),
-  ]),
-);
+const toFieldKeys = ([field, headers]) => ({ field, keys: headers.split(', ').map(toMatchKey) });
+const HEADER_KEYS = {
+  tournaments: Object.entries(HEADERS.tournaments).map(toFieldKeys),
+  expenses: Object.entries(HEADERS.expenses).map(toFieldKeys),
+};
 
 /** Ignores a remark in parentheses and a currency: "Date (m/d)", "Amount USD". */
 function toHeaderKey(cell) {
@@ -107,25 +104,20 @@ function isRunningTotal(rows, totalIndex, index) {
 export function matchTableColumns(collection, { headers, rows }) {
   const columnIndexes = matchColumns(collection, headers);
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const amount = headers.findIndex((_, index) =>
-    isRunningTotal(topRows, columnIndexes.amount, index),
-  );
+  const isSummed = (_, index) => isRunningTotal(topRows, columnIndexes.amount, index);
+  const amount = headers.findIndex(isSummed);
   const isUnused = amount >= 0 && !Object.values(columnIndexes).includes(amount);
   return isUnused ? { ...columnIndexes, amount } : columnIndexes;
 }
 
 /** The number of `cells` that name a column, for the collection that they fit best. */
 export function countKnownHeaders(cells) {
-  return Math.max(
-    ...Object.keys(HEADERS).map((name) => Object.keys(matchColumns(name, cells)).length),
-  );
+  return max(Object.keys(HEADERS), (name) => Object.keys(matchColumns(name, cells)).length);
 }
 
 export function listFields(collection) {
-  return Object.keys(HEADERS[collection]).map((name) => ({
-    name,
-    isRequired: REQUIRED_FIELDS[collection].includes(name),
-  }));
+  const isRequired = (name) => REQUIRED_FIELDS[collection].includes(name);
+  return Object.keys(HEADERS[collection]).map((name) => ({ name, isRequired: isRequired(name) }));
 }
 
 export function hasRequiredColumns(collection, columnIndexes) {

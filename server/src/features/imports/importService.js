@@ -45,10 +45,11 @@ async function saveRows(write, { preview, revision }, options) {
 }
 
 /** Saves the previewed rows that the user included, or nothing. Resolves as `writeAsUser` does. */
-export async function confirmImport(dependencies, auth, upload, idempotencyKey) {
+export async function confirmImport(dependencies, auth, upload) {
+  const { options, idempotencyKey } = upload;
   // Built before the transaction, so that no connection or lock is held while a worker is awaited.
   const result = await previewImport(dependencies, auth, upload);
   return writeAsUser(dependencies, auth, { permission: 'full', idempotencyKey }, (write) =>
-    saveRows(write, result, upload.options),
+    saveRows(write, result, options),
   );
 }

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
+import { Problem } from '../../problem.js';
 import { hasRequiredColumns, listFields, matchTableColumns } from './columns.js';
 import { createQuestionLog } from './questions.js';
 import { readRows } from './rows/readRows.js';
 import { readSheets } from './sheets/readSheets.js';
-import { selectTable } from './table.js';
+import { describeColumns, selectTable } from './table.js';
 
 /**
  * Computes what an import would save. It has no side effects, and the confirmation runs it again.
@@ -15,7 +16,8 @@ import { selectTable } from './table.js';
  */
 export function buildPreview(bytes, options, seasonData) {
   const { collection } = options;
-  const table = selectTable(readSheets(bytes), options);
+  const { table, sheetNames } = selectTable(readSheets(bytes), options);
+  const columns = describeColumns(table);
   const columnIndexes = options.columnIndexes ?? matchTableColumns(collection, table);
   const questionLog = createQuestionLog(options.answers ?? {});
   const allRows = hasRequiredColumns(collection, columnIndexes)
@@ -24,13 +26,25 @@ export function buildPreview(bytes, options, seasonData) {
   const questions = questionLog.list();
   const rows = questions.some((question) => question.answer === null) ? [] : allRows;
   return {
-    sheetName: table.sheetName,
-    sheetNames: table.sheetNames,
-    columns: table.columns,
+    sheetName: table.name,
+    sheetNames,
+    columns,
     fields: listFields(collection),
     columnIndexes,
     questions,
     rows,
     previewHash: createHash('sha256').update(JSON.stringify(rows)).digest('hex'),
   };
+}
+
+/** The worker's entry point. It returns a `Problem`, which would lose its class if thrown. */
+export function runPreviewTask({ bytes, options, seasonData }) {
+  try {
+    return { preview: buildPreview(Buffer.from(bytes), options, seasonData) };
+  } catch (error) {
+    if (error instanceof Problem) {
+      return { problem: error.toJSON() };
+    }
+    throw error;
+  }
 }

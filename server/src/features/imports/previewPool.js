@@ -5,7 +5,8 @@ import { createSizeProblem } from './sheets/limits.js';
 const TASK_TIMEOUT_MS = 12_000;
 
 const pool = new Piscina({
-  filename: new URL('./previewWorker.js', import.meta.url).href,
+  filename: new URL('./preview.js', import.meta.url).href,
+  name: 'runPreviewTask',
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 60_000,

@@ -1,20 +1,15 @@
 import multer from 'multer';
-import { MAX_SPREADSHEET_BYTE_COUNT } from '../../domain/spreadsheets.js';
+import { MAX_SPREADSHEET_BYTE_COUNT as MAX_BYTE_COUNT } from '../../domain/spreadsheets.js';
 import { Problem } from '../../problem.js';
 import { assertPermission } from '../../access/policy.js';
 import { createSizeProblem } from './sheets/limits.js';
 
 // Room for the `options` part and the multipart framing.
-const MAX_BODY_BYTE_COUNT = MAX_SPREADSHEET_BYTE_COUNT + 100 * 1024;
+const MAX_BODY_BYTE_COUNT = MAX_BYTE_COUNT + 100 * 1024;
 const SIZE_ERROR_CODES = ['LIMIT_FILE_SIZE', 'LIMIT_FIELD_VALUE'];
 
 const parseMultipartBody = multer({
-  limits: {
-    fileSize: MAX_SPREADSHEET_BYTE_COUNT,
-    fieldSize: MAX_SPREADSHEET_BYTE_COUNT,
-    files: 1,
-    fields: 2,
-  },
+  limits: { fileSize: MAX_BYTE_COUNT, fieldSize: MAX_BYTE_COUNT, files: 1, fields: 2 },
 }).single('file');
 
 function toUploadProblem(error) {
@@ -32,7 +27,8 @@ export function parseUpload(req, res, next) {
   parseMultipartBody(req, res, (error) => next(error && toUploadProblem(error)));
 }
 
-export function getUpload({ file, body: { text = '', options } }) {
+export function getUpload({ file, body: { text = '', options }, headers }) {
   // The BOM declares the encoding of pasted text.
-  return { bytes: file?.buffer ?? Buffer.from(`\ufeff${text}`), options };
+  const bytes = file?.buffer ?? Buffer.from(`\ufeff${text}`);
+  return { bytes, options, idempotencyKey: headers['idempotency-key'] };
 }

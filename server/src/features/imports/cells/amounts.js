@@ -59,19 +59,13 @@ function resolveHasDotGroups(cells, questions) {
   return Boolean(example) && questions.ask('dotInAmounts', { example }) === 'thousands';
 }
 
-/** A bank statement writes spending as negative amounts, and refunds as positive ones. */
-function resolveIsNegated(texts, questions) {
-  const example = texts.find((text) => parseAmount(text, { isNegated: true }).cents);
-  return Boolean(example) && questions.ask('negativeAmounts', { example }) !== 'refunds';
-}
-
 /**
  * Reads the amounts of one sheet.
  *
- * @param {Record<'amountCells' | 'refundCells', import('../sheets/readSheets.js').Cell[]>} sheet
+ * @param {import('../sheets/readSheets.js').Cell[]} amountCells
  * @param {import('../questions.js').QuestionLog} questions
  */
-export function createAmountReaders({ amountCells, refundCells }, questions) {
+export function createAmountReaders(amountCells, refundCells, questions) {
   const hasDotGroups = resolveHasDotGroups([...amountCells, ...refundCells], questions);
 
   function getAmountText(cell) {
@@ -82,7 +76,10 @@ export function createAmountReaders({ amountCells, refundCells }, questions) {
     return hasDotGroups ? text.replace(/\.(?=\d{3}(?!\d))/g, ' ') : text;
   }
 
-  const isNegated = resolveIsNegated(amountCells.map(getAmountText).filter(Boolean), questions);
+  // A bank statement writes spending as negative amounts, and refunds as positive ones.
+  const isNegative = (text) => parseAmount(text, { isNegated: true }).cents;
+  const example = amountCells.map(getAmountText).find(isNegative);
+  const isNegated = Boolean(example) && questions.ask('negativeAmounts', { example }) !== 'refunds';
 
   function readAmount(cell) {
     const text = getAmountText(cell);

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DateTime } from 'luxon';
+import { isCalendarDate } from '../../../domain/dates.js';
 import { getDateInZone } from '../../../domain/timezones.js';
 import { parseDateText } from './dateText.js';
 
@@ -29,20 +30,18 @@ function resolveDateOrder(texts, questions) {
   return answer ?? impliedOrder ?? PROVISIONAL_ANSWERS.dateOrder;
 }
 
-function toDate(parts) {
-  return DateTime.utc(parts.year, parts.month, parts.day).toISODate();
-}
-
-/** Gives `parts` the year that puts it within six months of `reference`, unless it has one. */
-function completeYear(parts, reference) {
-  const monthDistance = parts.month - reference.month;
+/** A missing year is the one that puts the date within six months of `reference`. */
+function toDate({ year, month, day }, reference) {
+  const monthDistance = month - reference.month;
   const yearOffset = Math.abs(monthDistance) > 6 ? -Math.sign(monthDistance) : 0;
-  return { ...parts, year: parts.year ?? reference.year + yearOffset };
+  const parts = [year ?? reference.year + yearOffset, month, day];
+  const date = parts.map((part) => String(part).padStart(2, '0')).join('-');
+  return isCalendarDate(date) ? date : null;
 }
 
 /** Programs export a local date as a UTC timestamp. At midnight UTC, the date is as written. */
 function convertUtcDate(date, { time, zone }, getTimezone) {
-  if (!UTC_ZONE.test(zone) || !(time.hour || time.minute)) {
+  if (!UTC_ZONE.test(zone) || !(time?.hour || time?.minute)) {
     return date;
   }
   const instant = DateTime.fromISO(date, { zone: 'utc' }).set(time).toMillis();
@@ -89,8 +88,8 @@ export function createDateReader({ rowDateTexts, otherDateTexts }, questions) {
       (nearbyDate
         ? DateTime.fromISO(nearbyDate, { zone: 'utc' })
         : { ...range.start, year: sectionYear ?? askYear(range.start, text) });
-    const startDate = toDate(completeYear(range.start, reference));
-    const endDate = range.end && toDate(completeYear(range.end, reference));
+    const startDate = toDate(range.start, reference);
+    const endDate = range.end && toDate(range.end, reference);
     if (startDate === null || endDate === null) {
       return null;
     }

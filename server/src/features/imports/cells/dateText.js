@@ -1,4 +1,6 @@
 import { Info } from 'luxon';
+import { MAX_COLUMN_COUNT } from '../sheets/limits.js';
+import { getCellText } from './text.js';
 import { splitTimeText } from './timeText.js';
 
 /**
@@ -52,13 +54,8 @@ function normalizeText(text) {
 
 /** Returns 1 to 12 for a lower-case month name or its abbreviation, and 0 for other text. */
 export function parseMonthName(text) {
-  return text.length < 3
-    ? 0
-    : MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(text)) + 1;
-}
-
-function parseMonth(text) {
-  return /^\d/.test(text) ? Number(text) : parseMonthName(text);
+  const isMatch = (name) => text.length >= 3 && name.toLowerCase().startsWith(text);
+  return MONTH_NAMES.findIndex(isMatch) + 1;
 }
 
 function createParts({ year, month, day }) {
@@ -75,7 +72,8 @@ function parseDate(text, dateOrder) {
   }
   const { first, second, year } = groups;
   const [month, day] = dateOrder === 'day_first' ? [second, first] : [first, second];
-  return createParts({ year, month: parseMonth(groups.month ?? month), day: groups.day ?? day });
+  const monthNumber = Number(groups.month ?? month) || parseMonthName(groups.month ?? '');
+  return createParts({ year, month: monthNumber, day: groups.day ?? day });
 }
 
 function parseStartDay(text, end) {
@@ -99,12 +97,6 @@ function isUsualRange({ start, end }) {
   return dayCount >= 0 && dayCount <= MAX_USUAL_DAY_COUNT && !(end.year < MIN_USUAL_YEAR);
 }
 
-/** "2/6-7/27" has two readings. The one of a tournament's length is used; with two such, neither. */
-function selectRange(ranges) {
-  const usualRanges = ranges.filter(isUsualRange);
-  return usualRanges.length > 1 ? null : (usualRanges[0] ?? ranges[0] ?? null);
-}
-
 function listRanges(text, dateOrder) {
   return [...text.matchAll(RANGE_SEPARATOR)].flatMap(({ 0: separator, index }) => {
     const startText = text.slice(0, index).trim();
@@ -117,10 +109,13 @@ function listRanges(text, dateOrder) {
   });
 }
 
+/** "2/6-7/27" has two readings. The one of a usual length is used; of two such, neither. */
 function parseDateOrRange(text, dateOrder) {
   const dateText = normalizeText(text);
   const start = parseDate(dateText, dateOrder);
-  return start ? { start } : selectRange(listRanges(dateText, dateOrder));
+  const ranges = start ? [{ start }] : listRanges(dateText, dateOrder);
+  const usualRanges = ranges.length > 1 ? ranges.filter(isUsualRange) : [];
+  return usualRanges.length > 1 ? null : (usualRanges[0] ?? ranges[0] ?? null);
 }
 
 /**
@@ -129,8 +124,8 @@ function parseDateOrRange(text, dateOrder) {
  *
  * @param {string} text
  * @param {DateOrder} dateOrder
- * @returns {{start: DateParts, end?: DateParts, time?: object | 'midnight', zone?: string,
- *   unknownZone?: string} | null}
+ * @returns {{start: DateParts, end?: DateParts, time?: object, isMidnight?: boolean,
+ *   zone?: string, unknownZone?: string} | null}
  */
 export function parseDateText(text, dateOrder) {
   if (text.length > MAX_TEXT_LENGTH) {
@@ -151,4 +146,9 @@ export function parseDateText(text, dateOrder) {
 /** The results of `parseDateText` in each date order in which `text` is valid. */
 export function listDateReadings(text) {
   return ['month_first', 'day_first'].flatMap((dateOrder) => parseDateText(text, dateOrder) ?? []);
+}
+
+export function hasDate(cells) {
+  const isDate = (cell) => listDateReadings(getCellText(cell)).length > 0;
+  return cells.slice(0, MAX_COLUMN_COUNT).some(isDate);
 }

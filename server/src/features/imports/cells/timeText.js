@@ -21,10 +21,7 @@ function parseZone(text) {
   return ZONE_WORD.test(text) ? { unknownZone: text.toUpperCase() } : null;
 }
 
-function createTime({ word, hour, minute = 0, second = 0, meridiem }) {
-  if (word) {
-    return word === 'noon' ? { hour: 12, minute: 0 } : 'midnight';
-  }
+function createTime({ word, hour = word === 'noon' ? 12 : 0, minute = 0, second = 0, meridiem }) {
   const isValid = hour <= (meridiem ? 12 : 23) && minute < 60 && second < 60;
   const time = {
     hour: meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : Number(hour),
@@ -35,10 +32,7 @@ function createTime({ word, hour, minute = 0, second = 0, meridiem }) {
   return isValid ? time : null;
 }
 
-/**
- * Splits lower-case text such as "may 12 by 14:00gmt" into `dateText`, `time` and a zone, or returns
- * null. `time` is 'midnight' for that word, which can mean either end of the day.
- */
+/** Splits lower-case text such as "may 12 by 14:00gmt" into its parts, or returns null. */
 export function splitTimeText(text) {
   const spacedText = text.replace(ISO_SEPARATOR, '$1 $2');
   const match = TIME_FORMATS.map((format) => format.exec(spacedText)).find(Boolean);
@@ -48,7 +42,8 @@ export function splitTimeText(text) {
   }
   const zoneText = spacedText.slice(match.index + match[0].length).replace(/[()]/g, '');
   const zone = parseZone(zoneText.trim());
-  return (
-    zone && { dateText: spacedText.slice(0, match.index).replace(PREPOSITION, ''), time, ...zone }
-  );
+  const dateText = spacedText.slice(0, match.index).replace(PREPOSITION, '');
+  // The word can mean either end of the day.
+  const isMidnight = match.groups.word === 'midnight';
+  return zone && { dateText, ...zone, ...(isMidnight ? { isMidnight } : { time }) };
 }

@@ -27,16 +27,6 @@ export const findCategory = createSynonymLookup({
   other: 'other, misc, miscellaneous',
 });
 
-// These name a category alone, but not as one word of several, as in "Bank fee".
-const GENERIC_WORD = /^(fees?|air|balls?|other|misc)$/i;
-
-/** The category that `text` or its known words name: "Gas/fuel", but not "Hotel & meals". */
-export function findCompoundCategory(text) {
-  const words = text.split(/\P{L}+/u).filter((word) => !GENERIC_WORD.test(word));
-  const categories = [...new Set(words.map(findCategory))].filter(Boolean);
-  return findCategory(text) ?? (categories.length === 1 ? categories[0] : undefined);
-}
-
 export const findNonSpendingKind = createSynonymLookup({
   money_in:
     'credit, cr, in, money in, income, inflow, received, refund, return, reimbursement, ' +
@@ -49,8 +39,4 @@ export const findBooleanWord = createSynonymLookup({
   no: 'no, n, false, 0',
 });
 
-const findAlternateWord = createSynonymLookup({ alternate: 'alternate, waitlist, waitlisted' });
-
-export function isAlternateStatus(text) {
-  return Boolean(findAlternateWord(text));
-}
+export const findAlternateWord = createSynonymLookup({ yes: 'alternate, waitlist, waitlisted' });

@@ -6,17 +6,12 @@ import { getZone } from '../../../timezones.js';
 // A missing year is the one within six months of this many days before the start date, so a
 // deadline is up to ten months before its tournament.
 const YEAR_REFERENCE_DAY_COUNT = 120;
+const MIDNIGHT_TIMES = { start: '00:00', end: '23:59' };
 
-function resolveTime(time, example, questions) {
-  if (time === 'midnight') {
-    const isStartOfDay = questions.ask('midnight', { example }) === 'start';
-    return isStartOfDay ? { hour: 0 } : { hour: 23, minute: 59 };
-  }
-  if (time) {
-    return time;
-  }
-  const [hour, minute] = (questions.ask('deadlineTime', { example }) ?? '0:0').split(':');
-  return { hour: Number(hour), minute: Number(minute) };
+function askTime(isMidnight, example, questions) {
+  const answer = questions.ask(isMidnight ? 'midnight' : 'deadlineTime', { example });
+  const [hour, minute] = (MIDNIGHT_TIMES[answer] ?? answer ?? '00:00').split(':').map(Number);
+  return { hour, minute };
 }
 
 function askZone(unknownZone, example, questions) {
@@ -34,7 +29,7 @@ export function readDeadline(row, field, { startDate, rowZone, readDates, questi
     if (!dates || dates.endDate) {
       return null;
     }
-    const time = resolveTime(dates.time, text, questions);
+    const time = dates.time ?? askTime(dates.isMidnight, text, questions);
     const zone = dates.zone ?? rowZone ?? askZone(dates.unknownZone, text, questions);
     const deadline = DateTime.fromISO(dates.startDate, { zone: getZone(zone) }).set(time);
     return { instant: deadline.toUTC().toISO(), zone };

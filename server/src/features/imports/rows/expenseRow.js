@@ -1,55 +1,37 @@
 import { findHeaderCurrencyLabel, listCurrencies } from '../cells/amounts.js';
-import {
-  findBooleanWord,
-  findCategory,
-  findCompoundCategory,
-  findNonSpendingKind,
-} from '../cells/vocabulary.js';
+import { findBooleanWord, findCategory, findNonSpendingKind } from '../cells/vocabulary.js';
 import { matchTournament } from './expenseTournament.js';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD'];
-
-function askCurrency(label, choices, questions) {
-  const isValid = (answer) => choices.includes(answer);
-  return questions.ask(`currency:${label}`, { example: label, choices, isValid });
-}
+// These name a category alone, but not as one word of several, as in "Bank fee".
+const GENERIC_WORD = /^(fees?|air|balls?|other|misc)$/i;
 
 function readCurrency(row, amountLabel, { family, questions }) {
   const columnLabel = row.getValue('currency');
   const headerLabel = findHeaderCurrencyLabel(row.getHeader('amount'));
   const labels = [columnLabel, amountLabel, headerLabel].filter(Boolean);
-  if (labels.length === 0) {
-    return family.currency;
-  }
-  const [candidates, ...otherCandidates] = labels.map(listCurrencies);
-  if (candidates.length === 0 && columnLabel) {
-    const choices = [...new Set([family.currency, ...COMMON_CURRENCIES])];
-    return askCurrency(columnLabel, choices, questions);
-  }
-  if (candidates.length === 0) {
-    row.addError('amount', 'unknown_currency');
-    return null;
-  }
+  const [candidates = [family.currency], otherCandidates = []] = labels.map(listCurrencies);
   // "$12" under the header "Amount (CAD)" is narrowed to CAD.
-  const narrowed = candidates.filter((code) => otherCandidates[0]?.includes(code));
-  if (columnLabel && amountLabel && narrowed.length === 0) {
+  const narrowed = candidates.filter((code) => otherCandidates.includes(code));
+  const codes = narrowed.length > 0 ? narrowed : candidates;
+  if (!columnLabel && candidates.length === 0) {
+    row.addError('amount', 'unknown_currency');
+  } else if (columnLabel && amountLabel && candidates.length > 0 && narrowed.length === 0) {
     row.addError('amount', 'conflicting_currency');
-    return null;
+  } else if (codes.length !== 1 && !codes.includes(family.currency)) {
+    const choices = codes.length ? codes : [...new Set([family.currency, ...COMMON_CURRENCIES])];
+    const isValid = (answer) => choices.includes(answer);
+    return questions.ask(`currency:${labels[0]}`, { example: labels[0], choices, isValid });
   }
-  const choices = narrowed.length > 0 ? narrowed : candidates;
-  if (choices.length === 1 || choices.includes(family.currency)) {
-    return choices.length === 1 ? choices[0] : family.currency;
-  }
-  return askCurrency(labels[0], choices, questions);
+  return codes.length === 1 ? codes[0] : family.currency;
 }
 
 /** The column may hold an amount, or answer "Refunded?". */
 function parseRefund(row, amount, context) {
   const text = row.getValue('refund');
   const word = /\d/.test(text) ? undefined : findBooleanWord(text);
-  return word
-    ? { yes: amount.cents, no: 0 }[word]
-    : context.readRefund(row.getCell('refund')).cents;
+  const { cents } = context.readRefund(row.getCell('refund'));
+  return word ? { yes: amount.cents, no: 0 }[word] : cents;
 }
 
 function readAmounts(row, context) {
@@ -68,6 +50,13 @@ function readAmounts(row, context) {
   return { amountCents: amount.cents, refundCents, currency };
 }
 
+/** The category that `text` or its known words name: "Gas/fuel", but not "Hotel & meals". */
+function findCompoundCategory(text) {
+  const words = text.split(/\P{L}+/u).filter((word) => !GENERIC_WORD.test(word));
+  const categories = [...new Set(words.map(findCategory))].filter(Boolean);
+  return findCategory(text) ?? (categories.length === 1 ? categories[0] : undefined);
+}
+
 /** Without a Category cell, a note or an amount header such as "Hotel" names the category. */
 function readCategory(row) {
   const text = row.getValue('category');
@@ -81,23 +70,17 @@ function readCategory(row) {
   return category ?? 'other';
 }
 
-function findSkipReason(row) {
-  const isMoneyIn =
-    row.getValue('amount').startsWith('+') ||
-    findNonSpendingKind(row.getValue('direction')) === 'money_in';
-  return isMoneyIn
-    ? 'money_in'
-    : findNonSpendingKind(row.getValue('category') || row.getLine('note'));
+/** @returns {'money_in' | 'repayment' | undefined} Why the row is not spending. */
+export function findSkipReason(row) {
+  const isCredit = findNonSpendingKind(row.getValue('direction')) === 'money_in';
+  const kind = findNonSpendingKind(row.getValue('category') || row.getLine('note'));
+  return isCredit || row.getValue('amount').startsWith('+') ? 'money_in' : kind;
 }
 
 /** @param {import('./rowReader.js').RowReader} row */
 export function readExpenseRow(row, context) {
   const options = { sectionYear: row.section.year, getTimezone: () => context.family.timezone };
   const date = row.readRequiredDate('date', (text) => context.readDates(text, options))?.startDate;
-  const skipReason = findSkipReason(row);
-  if (skipReason) {
-    row.skipReasons.push({ code: skipReason });
-  }
   return {
     date,
     ...readAmounts(row, context),

@@ -1,11 +1,12 @@
+import { group } from 'd3-array';
 import { getMaxLengths } from '../../../openapi.js';
 import { createAmountReaders } from '../cells/amounts.js';
 import { createDateReader } from '../cells/dateReader.js';
 import { getCellText, shortenText, toMatchKey } from '../cells/text.js';
-import { createRowLimitProblem, MAX_ROW_COUNT } from '../sheets/limits.js';
+import { createCountProblem, MAX_ROW_COUNT } from '../sheets/limits.js';
 import { addMonthToDays } from './dayOnlyDates.js';
-import { groupByKey, markDuplicates } from './duplicates.js';
-import { readExpenseRow } from './expenseRow.js';
+import { markDuplicates } from './duplicates.js';
+import { findSkipReason, readExpenseRow } from './expenseRow.js';
 import { readPlayerId } from './players.js';
 import { createRowReader } from './rowReader.js';
 import { assignSections } from './sections.js';
@@ -23,6 +24,7 @@ const ROW_FORMATS = {
   },
   expenses: {
     readRecord: readExpenseRow,
+    findSkipReason,
     dateField: 'date',
     notesField: 'note',
     otherDateFields: ['tournamentStart'],
@@ -32,15 +34,11 @@ const ROW_FORMATS = {
 
 function createCellReaders(rows, { dateField, otherDateFields }, questions) {
   const listValues = (field) => rows.map((row) => row.getValue(field)).filter(Boolean);
-  const dateTexts = {
-    rowDateTexts: listValues(dateField),
-    otherDateTexts: otherDateFields.flatMap(listValues),
-  };
   const listCells = (field) => rows.map((row) => row.getCell(field));
-  const moneyCells = { amountCells: listCells('amount'), refundCells: listCells('refund') };
+  const otherDateTexts = otherDateFields.flatMap(listValues);
   return {
-    readDates: createDateReader(dateTexts, questions),
-    ...createAmountReaders(moneyCells, questions),
+    readDates: createDateReader({ rowDateTexts: listValues(dateField), otherDateTexts }, questions),
+    ...createAmountReaders(listCells('amount'), listCells('refund'), questions),
   };
 }
 
@@ -60,14 +58,6 @@ function fitTextFields(row, record, { maxLengths, notesField }) {
   }
 }
 
-// In CSV, an unquoted "1,234.50" splits into two cells and shifts the rest of the row.
-function checkCellCount(row) {
-  const { headers } = row.section;
-  if (headers.length > 0 && row.cells.slice(headers.length).some(getCellText)) {
-    row.addError(undefined, 'extra_cells');
-  }
-}
-
 function describeUnsavedRow({ rowNumber, cells }, status, issues) {
   const summary = cells.map(getCellText).filter(Boolean).join(' · ');
   return { rowNumber, status, summary: shortenText(summary, MAX_SUMMARY_LENGTH), issues };
@@ -80,16 +70,17 @@ function readRow(row, format, context) {
   }
   const record = { playerId, ...format.readRecord(row, { ...context, playerId }) };
   fitTextFields(row, record, format);
-  if (context.isCsv) {
-    checkCellCount(row);
+  // In CSV, an unquoted "1,234.50" splits into two cells and shifts the rest of the row.
+  const headerCount = row.section.headers.length;
+  if (context.isCsv && headerCount > 0 && row.cells.slice(headerCount).some(getCellText)) {
+    row.addError(undefined, 'extra_cells');
   }
   if (row.errors.length > 0) {
     return describeUnsavedRow(row, 'invalid', row.errors);
   }
-  const { rowNumber, skipReasons, warnings } = row;
-  return skipReasons.length > 0
-    ? { rowNumber, status: 'skipped', record, issues: skipReasons }
-    : { rowNumber, status: 'new', record, issues: warnings };
+  const code = format.findSkipReason?.(row);
+  const issues = code ? [{ code }] : row.warnings;
+  return { rowNumber: row.rowNumber, status: code ? 'skipped' : 'new', record, issues };
 }
 
 // One year for the whole sheet may be a season's name, with the season running past New Year.
@@ -98,11 +89,6 @@ function dropSharedYear(rows) {
   return years.size > 1
     ? rows
     : rows.map((row) => ({ ...row, section: { ...row.section, year: undefined } }));
-}
-
-function prepareRows(table, columnIndexes, context) {
-  const rows = assignSections(table.rows, { headers: table.headers, columnIndexes }, context);
-  return addMonthToDays(addMonthToDays(dropSharedYear(rows), context.dateField), 'endDate');
 }
 
 /** Turns a table into the preview's rows, in sheet order. Questions go to `questions`. */
@@ -114,22 +100,24 @@ export function readRows({ table, columnIndexes, options, seasonData, questions 
     collection,
     questions,
     dateField: format.dateField,
-    isCsv: table.sheetName === '',
+    isCsv: table.name === '',
     maxNameLength: ROW_FORMATS.tournaments.maxLengths.name,
     defaultPlayerId: options.playerId,
-    tournamentsByKey: groupByKey(seasonData.tournaments, ({ name }) => toMatchKey(name)),
+    tournamentsByKey: group(seasonData.tournaments, ({ name }) => toMatchKey(name)),
   };
-  const rows = prepareRows(table, columnIndexes, familyContext);
-  const dataRows = rows.filter((row) => !row.skipReason).map(createRowReader);
+  const firstSection = { headers: table.headers, columnIndexes };
+  const sheetRows = dropSharedYear(assignSections(table.rows, firstSection, familyContext));
+  const rows = [format.dateField, 'endDate'].reduce(addMonthToDays, sheetRows).map(createRowReader);
+  const dataRows = rows.filter((row) => !row.skipReason);
   if (dataRows.length > MAX_ROW_COUNT) {
-    throw createRowLimitProblem();
+    throw createCountProblem('rows');
   }
 
   const context = { ...familyContext, ...createCellReaders(dataRows, format, questions) };
   const results = rows.map((row) =>
     row.skipReason
       ? describeUnsavedRow(row, 'skipped', [{ code: row.skipReason }])
-      : readRow(createRowReader(row), format, context),
+      : readRow(row, format, context),
   );
   markDuplicates(collection, results, seasonData[collection]);
   return results;

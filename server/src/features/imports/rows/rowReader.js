@@ -5,34 +5,22 @@ const MAX_QUOTED_LENGTH = 60;
 /** @typedef {ReturnType<typeof createRowReader>} RowReader */
 
 /**
- * Gives access to a row's cells by field, and collects its issues. A row with an error has no
- * record. One with a skip reason has a record, which is saved only if the user includes it.
+ * Gives access to a row's cells by field, and collects its issues. An error keeps the row from
+ * being saved; a warning does not.
  *
  * @param {import('../sheets/readSheets.js').SheetRow & {section: import('./sections.js').Section}} row
  */
-export function createRowReader({ rowNumber, cells, section }) {
-  const [errors, warnings, skipReasons, extraNotes] = [[], [], [], []];
+export function createRowReader(row) {
+  const { cells, section } = row;
+  const [errors, warnings, extraNotes] = [[], [], []];
   const getCell = (field) => cells[section.columnIndexes[field]] ?? '';
   const getText = (field) => getCellText(getCell(field));
   const getHeader = (field) => section.headers[section.columnIndexes[field]] ?? '';
-  const createIssue = (field, code, text = getText(field)) => ({
-    field,
-    code,
-    value: shortenText(text, MAX_QUOTED_LENGTH),
-  });
-
-  function moveToNotes(field, code, text) {
-    warnings.push(createIssue(field, code, text));
-    extraNotes.push(text ?? [getHeader(field), getText(field)].filter(Boolean).join(': '));
-  }
-
+  const quote = (text) => shortenText(text, MAX_QUOTED_LENGTH);
   return {
-    rowNumber,
-    cells,
-    section,
+    ...row,
     errors,
     warnings,
-    skipReasons,
     extraNotes,
     getCell,
     getText,
@@ -40,15 +28,19 @@ export function createRowReader({ rowNumber, cells, section }) {
     getLine: (field) => getText(field).replace(/[\t\r\n]+/g, ' '),
     /** For cells that hold a date, a number or a keyword, where "TBD" means empty. */
     getValue: (field) => (isPlaceholder(getText(field)) ? '' : getText(field)),
-    addError: (field, code, limit) => errors.push({ ...createIssue(field, code), limit }),
+    addError: (field, code, limit) =>
+      errors.push({ field, code, limit, value: quote(getText(field)) }),
     /** Adds a warning, and appends `text` (by default the header and the cell) to the notes. */
-    moveToNotes,
+    moveToNotes(field, code, text) {
+      warnings.push({ field, code, value: quote(text ?? getText(field)) });
+      extraNotes.push(text ?? [getHeader(field), getText(field)].filter(Boolean).join(': '));
+    },
     /** Returns `parse(text)` of an optional cell. Text that yields nothing moves to the notes. */
     readOptional(field, parse) {
       const text = this.getValue(field);
       const value = text ? (parse(text) ?? null) : null;
       if (text && value === null) {
-        moveToNotes(field, 'unreadable_cell');
+        this.moveToNotes(field, 'unreadable_cell');
       }
       return value;
     },

@@ -1,8 +1,7 @@
-import { parseMonthName } from '../cells/dateText.js';
+import { hasDate, parseMonthName } from '../cells/dateText.js';
 import { getCellText, toMatchKey } from '../cells/text.js';
 import { hasRequiredColumns, matchColumns } from '../columns.js';
 import { createRowReader } from './rowReader.js';
-import { hasValidDate, isRepeatedHeader, isTotalsRow } from './skippedRows.js';
 
 /**
  * @typedef {object} Section What the rows above a row, and its own cells, say about it.
@@ -16,6 +15,9 @@ import { hasValidDate, isRepeatedHeader, isTotalsRow } from './skippedRows.js';
  */
 
 const PERIOD = /^(?<monthName>[a-z]+)?[.,\s]*(?<year>20\d\d)?:?$/i;
+const TOTAL_LABEL = /^(\S+ ){0,2}(sub-?)?totals?:?( \S+){0,3}$|^(sum|average):?$/i;
+const SUMMARY_WORD =
+  /^((sub)?totals?|sub|grand|running|season|year(ly)?|month(ly)?|ytd|q[1-4]|20\d\d|spent|balance|expenses|for|so|far|to|date)$/;
 const NO_TOURNAMENT = { tournamentHeading: undefined, previousTournamentName: undefined };
 
 /** Reads "March", "2027" or "March 2027"; null for other text. */
@@ -39,15 +41,21 @@ function parseHeading(text, { collection, players, tournamentsByKey }) {
   return parsePeriod(text);
 }
 
-/** A second table may have other columns than the first. */
-function parseHeader(row, { collection, dateField }) {
-  if (hasValidDate(row, dateField)) {
-    return null;
-  }
-  const columnIndexes = matchColumns(collection, row.cells);
-  return hasRequiredColumns(collection, columnIndexes)
-    ? { headers: row.cells.map(getCellText), columnIndexes }
-    : null;
+/** True for "Total", "January total" and "Total spent", but not for "Hotel total". */
+function isSummaryLabel(text) {
+  const words = text.toLowerCase().match(/\w+/g);
+  return words.every((word) => SUMMARY_WORD.test(word) || parseMonthName(word));
+}
+
+/** True for "12/31/26, Total, 5000", but not for a categorized expense whose note is "Total". */
+function isDatedTotal(row, totalLabels) {
+  const category = row.getValue('category');
+  return totalLabels.some(isSummaryLabel) && (!category || TOTAL_LABEL.test(category));
+}
+
+function isRepeatedHeader({ cells, section: { headers } }) {
+  const isSame = (header, index) => toMatchKey(header) === toMatchKey(getCellText(cells[index]));
+  return headers.length > 0 && headers.every(isSame);
 }
 
 // These are often merged cells, which hold their value in the first row only.
@@ -65,14 +73,19 @@ function classifyRow(row, isLastRow, context) {
   if (isRepeatedHeader(row)) {
     return { skipReason: 'repeated_header' };
   }
-  const header = parseHeader(row, context);
-  if (header) {
-    return { changes: header, skipReason: 'repeated_header' };
-  }
-  if (isTotalsRow(row, context.dateField)) {
-    return { changes: NO_TOURNAMENT, skipReason: 'totals_row' };
+  const isDated = hasDate([row.getCell(context.dateField)]);
+  // A second table may have other columns than the first.
+  const columnIndexes = isDated ? {} : matchColumns(context.collection, row.cells);
+  if (hasRequiredColumns(context.collection, columnIndexes)) {
+    const headers = row.cells.map(getCellText);
+    return { changes: { headers, columnIndexes }, skipReason: 'repeated_header' };
   }
   const texts = row.cells.map(getCellText).filter(Boolean);
+  const totalLabels = texts.filter((text) => TOTAL_LABEL.test(text));
+  const isExpense = context.collection === 'expenses';
+  if (isDated ? isExpense && isDatedTotal(row, totalLabels) : totalLabels.length > 0) {
+    return { changes: NO_TOURNAMENT, skipReason: 'totals_row' };
+  }
   if (texts.length > 1) {
     return { changes: readGroupingCells(row) };
   }

@@ -1,7 +1,7 @@
 import { isIanaZone } from '../../../domain/timezones.js';
 import { validateTournament } from '../../../domain/tournament.js';
 import { findZoneByName } from '../../../domain/zoneNames.js';
-import { findBooleanWord, findStatus, isAlternateStatus } from '../cells/vocabulary.js';
+import { findAlternateWord, findBooleanWord, findStatus } from '../cells/vocabulary.js';
 import { readDeadline } from './deadline.js';
 
 const WEB_URL = /^https?:\/\/\S+$/i;
@@ -17,10 +17,8 @@ function readDateRange(row, rowZone, { readDates, questions }) {
   const start = row.readRequiredDate('startDate', (text) => readDates(text, options));
   const readEnd = (text) => readDates(text, { nearbyDate: start.startDate, getTimezone });
   const end = start && row.readOptional('endDate', readEnd);
-  return {
-    startDate: start?.startDate,
-    endDate: end?.endDate ?? end?.startDate ?? start?.endDate ?? start?.startDate,
-  };
+  const lastDates = end ?? start;
+  return { startDate: start?.startDate, endDate: lastDates?.endDate ?? lastDates?.startDate };
 }
 
 function readPin(row) {
@@ -43,10 +41,8 @@ function readStatus(row) {
   if (text && !findStatus(text)) {
     row.moveToNotes('status', 'unknown_status', text);
   }
-  return {
-    status: findStatus(text) ?? 'planned',
-    isAlternate: isAlternateStatus(text) || findBooleanWord(row.getValue('isAlternate')) === 'yes',
-  };
+  const alternateWord = findAlternateWord(text) ?? findBooleanWord(row.getValue('isAlternate'));
+  return { status: findStatus(text) ?? 'planned', isAlternate: alternateWord === 'yes' };
 }
 
 /** @param {import('./rowReader.js').RowReader} row */

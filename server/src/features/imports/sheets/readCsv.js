@@ -1,10 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse/sync';
+import { greatest } from 'd3-array';
 import { chardet } from 'jschardet';
 import { createFieldError } from '../../../domain/fieldErrors.js';
 import { Problem } from '../../../problem.js';
+import { hasDate } from '../cells/dateText.js';
 import { countKnownHeaders } from '../columns.js';
-import { findBest, hasDate } from '../table.js';
 import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from './limits.js';
 
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
@@ -17,11 +18,14 @@ const CSV_OPTIONS = {
   ltrim: true,
 };
 
+// Precedes the sample, in which jschardet would take a leading "BMW Open" for a bitmap's signature.
+const SAMPLE_PREFIX = Buffer.from('\n\n');
+
 function decodeText(bytes) {
-  const options = { includeEncodings: ENCODINGS, maxBytes: bytes.length + 1 };
-  const { encoding } = chardet.detect(bytes, options);
-  // jschardet's "utf-16-le" is the Encoding Standard's "utf-16le".
-  return legacyHookDecode(bytes, encoding?.replace('16-', '16'));
+  const sample = Buffer.concat([SAMPLE_PREFIX, bytes]);
+  const options = { includeEncodings: ENCODINGS, maxBytes: sample.length + 1 };
+  // jschardet's "utf-16-le" is the Encoding Standard's "utf-16le". A BOM overrides the label.
+  return legacyHookDecode(bytes, chardet.detect(sample, options).encoding?.replace('16-', '16'));
 }
 
 // Field counts alone select the comma in a file that has semicolons and decimal commas.
@@ -40,7 +44,7 @@ export function readCsvSheet(bytes) {
   try {
     const rows = parse(text, {
       ...CSV_OPTIONS,
-      delimiter: findBest(DELIMITERS, (delimiter) => scoreDelimiter(text, delimiter)),
+      delimiter: greatest(DELIMITERS, (delimiter) => scoreDelimiter(text, delimiter)),
       to: MAX_READ_ROW_COUNT + 1,
       on_record: (cells) => {
         rowNumber += 1;

@@ -9,28 +9,17 @@ import { readXlsxSheets } from './readXlsx.js';
  */
 
 const ZIP_SIGNATURE = '504b0304';
-const UNSUPPORTED_SIGNATURES = {
-  d0cf11e0: 'legacy_workbook', // .xls, and password-protected .xlsx
-  25504446: 'unsupported_file', // PDF
-  '89504e47': 'unsupported_file', // PNG
-  ffd8ff: 'unsupported_file', // JPEG
-};
+const LEGACY_SIGNATURE = 'd0cf11e0';
+const PDF_OR_IMAGE_SIGNATURE = /^(25504446|89504e47|ffd8ff)/;
 
-/**
- * The content decides the format, because pickers report unreliable names and media types.
- *
- * @param {Buffer} bytes
- * @returns {Sheet[]}
- */
+/** The content decides the format, because pickers report unreliable names and media types. */
 export function readSheets(bytes) {
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === ZIP_SIGNATURE) {
-    return readXlsxSheets(bytes);
+  if (signature === LEGACY_SIGNATURE) {
+    throw new Problem(422, 'legacy_workbook', 'The file is .xls or a password-protected .xlsx');
   }
-  for (const [prefix, code] of Object.entries(UNSUPPORTED_SIGNATURES)) {
-    if (signature.startsWith(prefix)) {
-      throw new Problem(422, code, `File signature ${signature} is neither CSV nor XLSX`);
-    }
+  if (PDF_OR_IMAGE_SIGNATURE.test(signature)) {
+    throw new Problem(422, 'unsupported_file', `File signature ${signature} is not CSV or XLSX`);
   }
-  return [readCsvSheet(bytes)];
+  return signature === ZIP_SIGNATURE ? readXlsxSheets(bytes) : [readCsvSheet(bytes)];
 }

@@ -69,6 +69,11 @@ describe('CSV', () => {
     expect((await previewExpenses(lines)).records).toMatchObject(EXPECTED_RECORDS);
   });
 
+  it.each(['BMW Open', 'MZ Cup', 'ID3 season'])('reads text that starts with %j', async (title) => {
+    const { records } = await previewExpenses(iconv.encode(`${title}\n${CSV}`, 'windows-1252'));
+    expect(records).toMatchObject(EXPECTED_RECORDS);
+  });
+
   it('numbers rows as a spreadsheet program does', async () => {
     const lines = ['Title', '', HEADER, '2027-01-23,5,"two\nlines"', ',,', '2027-01-24,6,'];
     const { rows } = await previewExpenses(lines);

@@ -20,7 +20,7 @@ function createSizeCounter(maxSize) {
   return function addSize(size) {
     totalSize += size;
     if (totalSize > maxSize) {
-      throw createSizeProblem('workbook_too_large');
+      throw createSizeProblem('workbook_too_large', maxSize);
     }
     return true;
   };
@@ -51,24 +51,21 @@ function convertCell({ t: type, v: value, z: format = '' }, serialOffset) {
   return label && listCurrencies(label).length ? `${label} ${formatRoundedNumber(value)}` : value;
 }
 
-// Iterates over the cells that exist. The sheet's range can span a million empty rows.
+// Iterates over the stored cells, in their order, because the range can span a million empty rows.
 function listRows(worksheet, serialOffset, addSize) {
-  const rowsByIndex = new Map();
+  const cellsByRowIndex = new Map();
   for (const address of Object.keys(worksheet).filter((key) => !key.startsWith('!'))) {
     const { r: rowIndex, c: columnIndex } = utils.decode_cell(address);
     const cell = convertCell(worksheet[address], serialOffset);
     if (String(cell).trim()) {
-      const row = rowsByIndex.get(rowIndex) ?? { rowNumber: rowIndex + 1, cells: [] };
-      const cellIndex = Math.min(columnIndex, MAX_COLUMN_COUNT);
-      addSize(String(cell).length + Math.max(0, cellIndex - row.cells.length));
-      row.cells[cellIndex] = cell;
-      rowsByIndex.set(rowIndex, row);
+      const cells = cellsByRowIndex.get(rowIndex) ?? [];
+      const gapLength = Math.max(0, Math.min(columnIndex, MAX_COLUMN_COUNT) - cells.length);
+      addSize(gapLength + String(cell).length);
+      cells.push(...Array(gapLength).fill(''), cell);
+      cellsByRowIndex.set(rowIndex, cells);
     }
   }
-  return [...rowsByIndex.values()].map((row) => ({
-    ...row,
-    cells: Array.from(row.cells, (cell) => cell ?? ''),
-  }));
+  return [...cellsByRowIndex].map(([rowIndex, cells]) => ({ rowNumber: rowIndex + 1, cells }));
 }
 
 /** @returns {import('./readSheets.js').Sheet[]} Together no larger than a CSV file can be. */
