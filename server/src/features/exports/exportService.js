@@ -6,7 +6,8 @@ import { readSnapshot } from '../../sync/snapshot.js';
 import { createCsvFormatter } from './exportCsv.js';
 import { loadSeasonData } from './seasonData.js';
 
-const PAGE_SIZE = 200;
+// Other requests run between pages, and a page with the longest notes has 200 kB.
+const PAGE_SIZE = 40;
 
 function listSeasonRecords(seasonData, { collection, season, playerId }) {
   const tournamentsById = new Map(seasonData.tournaments.map((record) => [record.id, record]));

@@ -135,6 +135,7 @@ it.each([
   [{ Start: 'Feb 30, 2027' }, { field: 'startDate', code: 'invalid_date', value: 'Feb 30, 2027' }],
   [{ End: 'Jan 21' }, { field: 'endDate', code: 'before_start' }],
   [{ 'Withdraw by': '2027-01-25 9:00 PT' }, { field: 'withdrawalDeadline', code: 'after_end' }],
+  [{ Deadline: 'Feb 28 9:00 PT' }, { field: 'entryDeadline', code: 'after_end' }],
 ])('reports the cause for %j', async (cells, issue) => {
   expect(await previewRow(cells)).toMatchObject({
     rowNumber: 2,
