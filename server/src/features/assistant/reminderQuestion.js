@@ -26,7 +26,7 @@ function getQuestionText(parts, choices, phone) {
     return 'When should I remind you? I need a day and time that hasn’t passed.';
   }
   if (parts.isAmbiguous) {
-    return 'When should I remind you? I couldn’t be sure of one time, so nothing is set yet.';
+    return 'When should I remind you? I need one clear time before I set it.';
   }
   if (!hasClock(parts)) {
     return hasDay(parts) ? 'What time that day should I remind you?' : 'When should I remind you?';

@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../domain/dates.js';
+import { getDateInZone } from '../../domain/timezones.js';
 import { getMaxLengths } from '../../openapi.js';
 import { remindersAnswer } from './answers/reminders.js';
 import { composeReminderQuestion } from './reminderQuestion.js';
@@ -18,7 +18,8 @@ const REQUEST_ON_LAST_LINE = /\n((?:please )?remind (?:me|us) .*)$/i;
 /** An unanswered question lapses at midnight, when its "tomorrow" would change meaning. */
 function getPendingRequest({ previousReply, now, timezone }) {
   const isCurrent =
-    previousReply && toLocalDate(previousReply.createdAt, timezone) === toLocalDate(now, timezone);
+    previousReply &&
+    getDateInZone(previousReply.createdAt, timezone) === getDateInZone(now, timezone);
   return isCurrent ? previousReply.pendingReminder : null;
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getAge } from '../../domain/age.js';
-import { toLocalDate } from '../../domain/dates.js';
+import { getDateInZone } from '../../domain/timezones.js';
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { Problem } from '../../problem.js';
 import { createRecords } from '../../records/recordService.js';
@@ -68,7 +68,7 @@ export async function suggestMeals(dependencies, auth, playerId) {
   const profile = buildAllergyProfile(player);
   assertResolved(profile);
 
-  const age = getAge(player.birthDate, toLocalDate(clock.now(), auth.family.timezone));
+  const age = getAge(player.birthDate, getDateInZone(clock.now(), auth.family.timezone));
   const input = { age, allergies: profile.filterAllergies };
   const proposals =
     (await requestModelMeals(dependencies, auth, input)) ??

@@ -53,7 +53,8 @@ function ReminderChoices({ question: { id, title, choices }, playerId }) {
           <ListRow
             key={fireAt}
             icon="bell-plus-outline"
-            title={`${formatWeekdayDate(wallClock.slice(0, 10))} · ${formatTime(fireAt, timeFormat)}`}
+            title={formatTime(fireAt, timeFormat)}
+            subtitle={formatWeekdayDate(wallClock.slice(0, 10))}
             hasChevron={false}
             onPress={() => setReminder(fireAt)}
           />

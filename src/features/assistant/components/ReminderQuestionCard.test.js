@@ -35,7 +35,7 @@ async function pickTime(user, date, time) {
 it('sets the reminder with one tap on a choice', async () => {
   const { api, user } = await openQuestion();
 
-  await user.press(getButton(/Fri, Jan 15.* 6:00 PM/));
+  await user.press(getButton(/6:00 PM/));
 
   const expected = { id: question.id, playerId: player.id, title: 'Restring', fireAt: FRIDAY_6PM };
   await waitFor(() => expect(api.list('reminders')).toMatchObject([expected]));

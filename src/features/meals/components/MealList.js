@@ -34,7 +34,7 @@ function SwipeHint() {
   );
 }
 
-export function MealList({ listRef, sections, header, emptyState }) {
+export function MealList({ listRef, sections, header, footer, emptyState }) {
   const { isRefreshing, refresh } = useRefresh();
   const contentStyle = useListContentStyle();
   return (
@@ -50,7 +50,12 @@ export function MealList({ listRef, sections, header, emptyState }) {
       onScrollBeginDrag={closeSwipedRow}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={sections.length > 0 ? SwipeHint : null}
+      ListFooterComponent={
+        <>
+          {sections.length > 0 ? <SwipeHint /> : null}
+          {footer}
+        </>
+      }
     />
   );
 }

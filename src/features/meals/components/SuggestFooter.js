@@ -25,15 +25,6 @@ export function SuggestFooter({ request, onSuggest }) {
         isDisabled={isDisabled}
         onPress={onSuggest}
       />
-      {request.hasAiConsent || isDisabled ? null : (
-        <Button
-          label="Use AI for more ideas"
-          variant="text"
-          isCompact
-          isDisabled={isRunning}
-          onPress={request.suggestMealsWithAi}
-        />
-      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Banner,
+  Button,
   EmptyState,
   PillGroup,
   Screen,
@@ -17,8 +18,8 @@ import { AllergySummary } from '../components/AllergySummary';
 import { MealList } from '../components/MealList';
 import { SuggestFooter } from '../components/SuggestFooter';
 import { useMealRequest } from '../hooks/useMealRequest';
-import { groupMealsByTiming, isMealChecked, TIMING_DISPLAYS } from '../mealRules';
-import { selectPlayerMeals } from '../selectors';
+import { groupMealsByTiming, TIMING_DISPLAYS } from '../mealRules';
+import { selectCheckedMeals, selectPlayerMeals } from '../selectors';
 
 const HEADER = <ScreenHeader title="Match-day meals" />;
 const ALL_TIMINGS = 'all';
@@ -45,18 +46,18 @@ function NoMeals({ player, hasHiddenMeals }) {
 function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
   const [timing, setTiming] = useState(initialTiming);
   const savedMeals = useSelector((state) => selectPlayerMeals(state, player.id));
+  const checkedMeals = useSelector((state) => selectCheckedMeals(state, player.id));
   const request = useMealRequest(player);
   const listRef = useRef(null);
 
-  const checkedMeals = savedMeals.filter((meal) => isMealChecked(meal, player));
   const sections = groupMealsByTiming(checkedMeals).filter(({ key }) =>
     [ALL_TIMINGS, key].includes(timing),
   );
 
-  function suggestMeals() {
+  function startRequest(suggestMeals) {
     // New meals come first, and an unresolved allergy that blocks them appears at the top.
     listRef.current.getScrollResponder()?.scrollTo({ y: 0 });
-    request.suggestMeals();
+    suggestMeals();
   }
 
   const listHeader = (
@@ -69,16 +70,30 @@ function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
       {request.isRunning ? <Skeleton rowCount={2} /> : null}
     </View>
   );
+  const aiButton = (
+    <Button
+      label="Use AI for more ideas"
+      variant="text"
+      isDisabled={request.isRunning || request.isOffline}
+      onPress={() => startRequest(request.suggestMealsWithAi)}
+    />
+  );
   const emptyState = (
     <NoMeals player={player} hasHiddenMeals={checkedMeals.length < savedMeals.length} />
   );
 
   return (
-    <Screen header={HEADER} footer={<SuggestFooter request={request} onSuggest={suggestMeals} />}>
+    <Screen
+      header={HEADER}
+      footer={
+        <SuggestFooter request={request} onSuggest={() => startRequest(request.suggestMeals)} />
+      }
+    >
       <MealList
         listRef={listRef}
         sections={sections}
         header={listHeader}
+        footer={request.hasAiConsent ? null : aiButton}
         emptyState={request.isRunning ? null : emptyState}
       />
       {request.consentSheet}
