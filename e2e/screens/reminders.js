@@ -1,4 +1,5 @@
-const { createAccount, getInstantInHours } = require('../support/api');
+const { randomUUID } = require('node:crypto');
+const { createAccount, getDateInDays, getInstantInHours, listMail } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
 const { launchApp, setServerReachable } = require('../support/phone');
@@ -59,6 +60,75 @@ test('long text, permission denied, offline and sent', async ({ page, account })
 
   await page.getByRole('radio', { name: /^Sent/ }).click();
   await captureScreen(page, 'reminders-sent');
+});
+
+test('matches and change notices', async ({ page, account }) => {
+  const player = await account.createPlayer();
+  const date = getDateInDays(1);
+  const tournament = await account.createTournament(player, { startDate: date, endDate: date });
+  const fields = { tournamentId: tournament.id, date };
+  await account.createRecord('/v1/matches', {
+    ...fields,
+    event: 'singles',
+    round: 'semifinal',
+    time: '09:00',
+  });
+  await account.createRecord('/v1/matches', {
+    ...fields,
+    event: 'doubles',
+    round: 'quarterfinal',
+    isConsolation: true,
+    time: '14:30',
+  });
+  // The server sends a notice only after ten minutes, so these are added to the first pull.
+  const buildNotice = (title, tournamentId, hourCount) => ({
+    id: randomUUID(),
+    playerId: player.id,
+    tournamentId,
+    kind: 'tournament_change',
+    title,
+    status: 'sent',
+    fireAt: getInstantInHours(hourCount),
+    sentAt: getInstantInHours(hourCount),
+  });
+  const pull = await account.request('GET', '/v1/sync');
+  pull.changes.reminders.push(
+    buildNotice('Moved by Sam to Mar 8–10 (was Mar 1–3)', tournament.id, -80),
+    buildNotice('Coastal Junior Classic (Feb 27 – Mar 2) deleted by Sam', null, -100),
+  );
+  await page.route('**/v1/sync*', (route) => route.fulfill({ json: pull }), { times: 1 });
+
+  await openReminders(page, account);
+  await expect(page.getByText('Semifinal reminder')).toBeVisible();
+  await captureScreen(page, 'reminders-matches');
+
+  await page.getByRole('radio', { name: /^Sent/ }).click();
+  await expect(page.getByText(/^Moved by Sam/)).toBeVisible();
+  await captureScreen(page, 'reminders-notices');
+});
+
+test('settings', async ({ page, account }) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Settings/ }).click();
+  await page.getByText('Custom reminders').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reminders-settings');
+});
+
+test('page that turns e-mails off', async ({ page, account }) => {
+  await account.createTournament(await account.createPlayer(), {
+    entryDeadline: getInstantInHours(48),
+  });
+  await expect.poll(() => listMail(account.email)).toHaveLength(1);
+  const [{ listHeaders }] = await listMail(account.email);
+
+  await page.goto(listHeaders.unsubscribe.url);
+  await captureScreen(page, 'reminders-unsubscribe');
+
+  await page.getByRole('button', { name: 'Turn off e-mails' }).click();
+  await expect(page.getByRole('heading', { name: 'Reminder e-mails are off' })).toBeVisible();
+  await captureScreen(page, 'reminders-unsubscribed');
 });
 
 test('view-only', async ({ page }) => {
