@@ -3,8 +3,8 @@ import { renderPage } from '../pages/layout.js';
 import { isSignatureValid, unsubscribeUser } from './unsubscribe.js';
 
 const CONFIRMATION_PAGE = renderPage(
-  'Turn off reminder e-mails?',
-  `<p>Notifications on your phone stay as they are, and so do the rest of your family’s e-mails.</p>
+  'Stop getting reminders by e-mail?',
+  `<p>This changes nothing for the rest of your family, or for the notifications on your phone.</p>
 <form method="post"><button class="button">Turn off e-mails</button></form>`,
 );
 const SUCCESS_PAGE = renderPage(

@@ -12,7 +12,7 @@ import {
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { spacing } from '../../../theme';
-import { formatTime, formatWeekdayDate } from '../../../utils/dates';
+import { formatDate, formatTime, formatWeekdayDate } from '../../../utils/dates';
 import { getDateInZone } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 
@@ -50,11 +50,11 @@ function CancelButton({ reminderId, title }) {
 function TimeBadge({ instant, state }) {
   const timeFormat = useTimeFormat();
   const date = getDateInZone(instant, timeFormat.timezone);
-  const time = `${formatWeekdayDate(date)} · ${formatTime(instant, timeFormat)}`;
+  const time = formatTime(instant, timeFormat);
   if (state === 'sent') {
-    return <Badge label={`Sent ${time}`} icon="check" tone="neutral" />;
+    return <Badge label={`Sent ${formatDate(date)} · ${time}`} icon="check" tone="neutral" />;
   }
-  return <Badge label={state === 'due' ? 'Due now' : time} tone="accent" />;
+  return <Badge label={state === 'due' ? 'Due now' : `${formatWeekdayDate(date)} · ${time}`} tone="accent" />;
 }
 
 /** Takes the fields of a `ReminderRow`. Without `tournamentId`, a deadline's row opens nothing. */
