@@ -2,7 +2,9 @@ export async function seedChecklists({ trx }, { tournaments }) {
   const completedIds = Object.values(tournaments)
     .filter(({ status }) => status === 'completed')
     .map(({ id }) => id);
-  await trx('checklistItems').whereIn('tournamentId', completedIds).update({ done: true });
+  await trx('checklistItems')
+    .whereIn('tournamentId', [...completedIds, tournaments.sonoran.id])
+    .update({ done: true });
   await trx('checklistItems')
     .where({ tournamentId: tournaments.desert.id })
     .whereIn('label', ['Flight booked', 'Hotel booked', 'Shoes', 'Membership card'])

@@ -4,6 +4,8 @@ import { seedRecords } from './support.js';
 
 // Tournament key, days before today, category, amountCents, note.
 const TOURNAMENT_EXPENSES = [
+  ['sonoran', 12, 'entry_fee', 9_500, ''],
+  ['sonoran', 2, 'travel', 41_200, 'Old Town Suites'],
   ['desert', 2, 'travel', 46_800, 'Foothills Inn'],
   ['desert', 4, 'travel', 37_820, 'Flights to Tucson'],
   ['coastal', 1, 'entry_fee', 9_500, 'Singles and doubles'],

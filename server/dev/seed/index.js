@@ -6,6 +6,7 @@ import { seedChecklists } from './checklists.js';
 import { seedCollege } from './college.js';
 import { seedExpenses } from './expenses.js';
 import { seedInvites } from './invites.js';
+import { seedMatches } from './matches.js';
 import { seedMeals } from './meals.js';
 import { seedPlayers } from './players.js';
 import { seedReminders } from './reminders.js';
@@ -18,6 +19,7 @@ async function seedFeatures(write) {
   demo.tournaments = await seedTournaments(write, demo);
   await seedChecklists(write, demo);
   await seedTravelItems(write, demo);
+  await seedMatches(write, demo);
   await seedReminders(write, demo);
   await seedExpenses(write, demo);
   await seedBudgets(write, demo);

@@ -7,8 +7,37 @@ import { seedRecords, toInstant } from './support.js';
 const SATURDAY = 6;
 const MIN_LEAD_DAYS = 4;
 
-// `week` 0 is the first Saturday after MIN_LEAD_DAYS; deadline offsets are days before the start.
+// `week` 0 is the first Saturday after MIN_LEAD_DAYS. A tournament in play has `daysAgo` instead.
+// Deadline offsets are days before the start.
 const SCHEDULE = {
+  sonoran: {
+    player: 'maya',
+    daysAgo: 1,
+    dayCount: 3,
+    entryOffset: 9,
+    withdrawalOffset: 9,
+    name: 'Sonoran Junior Open',
+    venueName: 'Camelback Tennis Center',
+    address: '4289 N Hayden Rd, Scottsdale, AZ 85251',
+    city: 'Scottsdale, AZ',
+    timezone: 'America/Phoenix',
+    lat: 33.4992,
+    lng: -111.9084,
+    status: 'entered',
+    chaperoneName: 'Sam',
+    sourceUrl: 'https://playtennis.usta.com/tournaments',
+  },
+  bayside: {
+    player: 'leo',
+    daysAgo: 0,
+    dayCount: 1,
+    name: 'Bayside 10s',
+    venueName: 'Canyon Park Courts',
+    address: '2221 Morley Field Dr, San Diego, CA 92104',
+    city: 'San Diego, CA',
+    status: 'entered',
+    chaperoneName: 'Dana',
+  },
   desert: {
     player: 'maya',
     week: 1,
@@ -36,6 +65,16 @@ const SCHEDULE = {
     city: 'San Diego, CA',
     status: 'entered',
   },
+  fullerton: {
+    player: 'maya',
+    week: 4,
+    dayCount: 2,
+    entryOffset: 12,
+    name: 'Fullerton Open',
+    city: 'Fullerton, CA',
+    circuit: 'utr',
+    level: '',
+  },
   spring: {
     player: 'maya',
     week: 9,
@@ -46,6 +85,8 @@ const SCHEDULE = {
     venueName: 'Palm Valley Tennis Park',
     address: '78200 Miles Ave, Indian Wells, CA 92210',
     city: 'Indian Wells, CA',
+    level: 'L3',
+    chaperoneName: 'Dana',
   },
   valley: {
     player: 'leo',
@@ -64,21 +105,28 @@ const SCHEDULE = {
   starter: { player: 'leo', week: -5, dayCount: 1, name: 'Starter Series', city: 'Carlsbad, CA' },
 };
 
-const DIVISIONS = { maya: 'Girls 14', leo: 'Boys 10' };
+const PLAYER_DEFAULTS = {
+  maya: { division: 'Girls 14', circuit: 'usta', level: 'L4' },
+  leo: { division: 'Boys 10', circuit: 'usta', level: 'L7' },
+};
 
 function getFirstSaturday(fromDate) {
   return addDays(fromDate, (SATURDAY - DateTime.fromISO(fromDate).weekday + 7) % 7);
 }
 
 function buildTournament(demo, entry) {
-  const { player, week, dayCount, entryOffset, withdrawalOffset, ...fields } = entry;
-  const startDate = addDays(getFirstSaturday(addDays(demo.today, MIN_LEAD_DAYS)), week * 7);
+  const { player, week, daysAgo, dayCount, entryOffset, withdrawalOffset, ...fields } = entry;
+  const startDate =
+    week === undefined
+      ? addDays(demo.today, -daysAgo)
+      : addDays(getFirstSaturday(addDays(demo.today, MIN_LEAD_DAYS)), week * 7);
   const timezone = fields.timezone ?? DEMO_TIMEZONE;
   const getDeadline = (offset, time) =>
     offset ? toInstant(addDays(startDate, -offset), time, timezone) : null;
   return {
     playerId: demo.players[player].id,
-    division: DIVISIONS[player],
+    ...PLAYER_DEFAULTS[player],
+    venueTimezone: timezone,
     status: week < 0 ? 'completed' : 'planned',
     startDate,
     endDate: addDays(startDate, dayCount - 1),

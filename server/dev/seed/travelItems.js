@@ -3,9 +3,46 @@ import { travelItemResource } from '../../src/features/travelItems/travelItemRes
 import { DEMO_TIMEZONE } from './accounts.js';
 import { seedRecords, toInstant } from './support.js';
 
-export async function seedTravelItems(write, { tournaments: { desert, spring } }) {
+function buildCurrentTrip({ id, startDate, endDate, venueTimezone }) {
+  const arrivalDate = addDays(startDate, -1);
+  const flight = { tournamentId: id, type: 'flight', carrier: 'Southwest', confirmation: 'M4T8RW' };
+  return [
+    {
+      ...flight,
+      flightNumber: 'WN 903',
+      departAirport: 'SAN',
+      departAt: toInstant(arrivalDate, '15:20', DEMO_TIMEZONE),
+      departTimezone: DEMO_TIMEZONE,
+      arriveAirport: 'PHX',
+      arriveAt: toInstant(arrivalDate, '16:35', DEMO_TIMEZONE),
+      arriveTimezone: venueTimezone,
+    },
+    {
+      tournamentId: id,
+      type: 'hotel',
+      name: 'Old Town Suites',
+      address: '7325 E 3rd Ave, Scottsdale, AZ 85251',
+      checkIn: arrivalDate,
+      checkOut: endDate,
+      confirmation: '55103368',
+    },
+    {
+      ...flight,
+      flightNumber: 'WN 2210',
+      departAirport: 'PHX',
+      departAt: toInstant(endDate, '19:05', venueTimezone),
+      departTimezone: venueTimezone,
+      arriveAirport: 'SAN',
+      arriveAt: toInstant(endDate, '20:20', venueTimezone),
+      arriveTimezone: DEMO_TIMEZONE,
+    },
+  ];
+}
+
+export async function seedTravelItems(write, { tournaments: { sonoran, desert, spring } }) {
   const arrivalDate = addDays(desert.startDate, -1);
   await seedRecords(write, travelItemResource, [
+    ...buildCurrentTrip(sonoran),
     {
       tournamentId: desert.id,
       type: 'flight',
