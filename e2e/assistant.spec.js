@@ -86,6 +86,15 @@ test('a pasted hotel confirmation is saved through the travel form', async ({ pa
     .toMatchObject([{ tournamentId: id, confirmation: 'HX48213', checkIn: startDate }]);
 });
 
+test('on a small phone, a referral opens at the emergency signs', async ({ page, account }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openAssistant(page, account);
+
+  await sendMessage(page, 'She has a fever. Remind me in 2 hours to withdraw');
+
+  await expect(page.getByText('Call emergency services now for any of these')).toBeInViewport();
+});
+
 test('a failed request keeps the text and offers Retry', async ({ page, account }) => {
   await grantAiConsent(account);
   await openAssistant(page, account);

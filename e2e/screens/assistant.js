@@ -52,6 +52,8 @@ test('referral', async ({ page, account }) => {
 
   await sendAndWait(page, 'She looks strange', 'Allow AI features?');
   await page.getByRole('button', { name: 'Not now' }).click();
+  await captureScreen(page, 'assistant-unanswered');
+
   await page.getByRole('button', { name: 'Signs of an emergency' }).click();
   await captureScreen(page, 'assistant-emergency-signs');
 });

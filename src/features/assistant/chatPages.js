@@ -17,6 +17,10 @@ const MAX_CACHED_TEXT_LENGTH = 1500;
 export const selectCachedPage = (state, playerId) =>
   selectFamilyValue(state, CACHE_NAME)?.[playerId] ?? null;
 
+/** @param {import('../../api/types').ChatMessage} message */
+export const isReferral = ({ actions }) =>
+  actions.some(({ type }) => type === 'medical' || type === 'emergency');
+
 /** Combines the latest `page` with the older messages of `history`. Both are newest first. */
 export function mergeLatestPage(history, page) {
   const findIndex = (message) => history.messages.findIndex(({ id }) => id === message.id);

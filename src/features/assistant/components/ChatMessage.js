@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Banner, Card, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+import { isReferral } from '../chatPages';
 import { BookingCard } from './BookingCard';
 import { DraftCard } from './DraftCard';
 import { LinkCard } from './LinkCard';
@@ -26,7 +27,7 @@ export function UserMessage({ text }) {
 function ReplyText({ text, actions, playerName }) {
   const styles = useStyles();
   const hasAction = (type) => actions.some((action) => action.type === type);
-  if (hasAction('medical') || hasAction('emergency')) {
+  if (isReferral({ actions })) {
     return <ReferralCard text={text} isEmergency={hasAction('emergency')} />;
   }
   return (

@@ -1,7 +1,8 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Banner, Button } from '../../../components';
 import { spacing } from '../../../theme';
+import { isReferral } from '../chatPages';
 import { ChatMessage, UserMessage } from './ChatMessage';
 import { TypingIndicator } from './TypingIndicator';
 
@@ -33,9 +34,15 @@ function PendingExchange({ text }) {
 /** The list is inverted: its header is at the bottom and its footer at the top. */
 export function MessageList({ history, pendingText, playerName, olderCall }) {
   const listRef = useRef(null);
+  const [listHeight, setListHeight] = useState(0);
+  const [latestHeight, setLatestHeight] = useState(0);
   const renderItem = useCallback(
     ({ item, index }) => (
-      <ChatMessage message={item} playerName={playerName} isLatest={index === 0} />
+      <View
+        onLayout={({ nativeEvent }) => index === 0 && setLatestHeight(nativeEvent.layout.height)}
+      >
+        <ChatMessage message={item} playerName={playerName} isLatest={index === 0} />
+      </View>
     ),
     [playerName],
   );
@@ -46,9 +53,20 @@ export function MessageList({ history, pendingText, playerName, olderCall }) {
     }
   }, [pendingText]);
 
+  // A referral that is taller than the list opens at its start, where the emergency signs are.
+  const latestMessage = history?.messages[0];
+  const hasNewReferral = !pendingText && Boolean(latestMessage) && isReferral(latestMessage);
+  useEffect(() => {
+    if (hasNewReferral && listHeight > 0) {
+      const offset = Math.max(latestHeight + spacing.md - listHeight, 0);
+      listRef.current.scrollToOffset({ offset, animated: false });
+    }
+  }, [hasNewReferral, latestHeight, listHeight]);
+
   return (
     <FlatList
       ref={listRef}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       inverted
       data={history?.messages}
       renderItem={renderItem}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { generateId } from '../../../store';
 import { AI_ERROR_MESSAGES } from '../../ai/aiErrorMessages';
 import { useAiConsent } from '../../ai/hooks/useAiConsent';
-import { postMessage } from '../chatPages';
+import { isReferral, postMessage } from '../chatPages';
 
 /** `outgoing` is the message that is being sent, or that failed. */
 export function useChatSender({ playerId, setDraftText, onReply }) {
@@ -29,6 +29,10 @@ export function useChatSender({ playerId, setDraftText, onReply }) {
     const [reply] = page.messages;
     setOutgoing(null);
     onReply(page);
+    if (isReferral(reply)) {
+      // The keyboard would cover the emergency signs and the call button.
+      Keyboard.dismiss();
+    }
     AccessibilityInfo.announceForAccessibility(reply.text || 'The assistant replied');
   }
 
