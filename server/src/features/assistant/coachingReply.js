@@ -7,14 +7,18 @@ import { buildLinkAction } from './answers/links.js';
 const MAX_REPLY_LENGTH = 4000;
 const FOOD_INDEX = buildPhraseIndex([...FOODS.keys()]);
 
-// Entries of the food vocabulary that name no food in tennis talk. "Bagel" is left out on purpose.
+// Entries of the food vocabulary that name no food in tennis talk.
 const NON_FOOD_WORDS = new Set(
   splitWords(`ball water ice drink snack treat anything extras sides mix spread shake paste dip bar
     seed seeded date elbow roll wrap chip cone jam crunch crumble scramble sole squash sub turnover
-    monster rocket sake dressing bloomer nugget skate filling base`),
+    monster rocket sake dressing bloomer nugget skate filling base bite relish seasoned`),
 );
 const TENNIS_PHRASE =
   /\borange (?:ball|bowl|court|dot|level|stage)s?\b|\bbread[ -]and[ -]butter\b/gi;
+// Vocabulary keys are stems, which do not tell "crisp" from "crisps" or "grit" from "grits".
+const TENNIS_SINGULAR = /\b(?:crisp|grit)\b/gi;
+const PACKED_FOOD =
+  /\b(?:pack|bring|offer|grab)\b[^.]*\b(?:wraps?|rolls?|chips|seeds|dates|bars?|bites|shakes?)\b/i;
 const EATING_TERM =
   /\b(?:eats?|eating|ate|foods?|meals?|breakfast|lunch|dinner|snacks?(?: on| like| such|:))/i;
 // "Weight" alone is technique: "shift her weight forward".
@@ -26,9 +30,13 @@ const BODY_WEIGHT_TERMS = [
 ];
 
 function isAboutFood(text) {
-  const words = splitWords(text.replace(TENNIS_PHRASE, ''));
+  const words = splitWords(text.replace(TENNIS_PHRASE, '').replace(TENNIS_SINGULAR, ''));
   const foods = removeNestedPhrases(findPhrases(words, FOOD_INDEX));
-  return EATING_TERM.test(text) || foods.some(({ key }) => !NON_FOOD_WORDS.has(key));
+  return (
+    EATING_TERM.test(text) ||
+    PACKED_FOOD.test(text) ||
+    foods.some(({ key }) => !NON_FOOD_WORDS.has(key))
+  );
 }
 
 function hasFoodAllergy(player) {

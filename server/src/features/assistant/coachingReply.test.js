@@ -10,6 +10,7 @@ describe('isSafeModelText', () => {
     ['peanut', 'Pack a peanut butter and banana sandwich.'],
     ['gluten', 'A bagel works well.'],
     ['gluten', 'She could eat a roll.'],
+    ['gluten', 'Pack water and a wrap.'],
     ['peanut', 'Bring a granola bar.'],
     ['peanut', 'Let her snack on some bamba.'],
     ['an unknown thing', 'Bring a banana.'],
@@ -30,6 +31,7 @@ describe('isSafeModelText', () => {
   it.each([
     'Shift her weight forward, keep the elbow up and use the kinetic chain.',
     'Against a top seed, chip and charge, then roll the ball into the corner.',
+    'Crisp volleys and a slice with bite take grit.',
     'Set out cones and start with orange balls. Butterflies are normal.',
     'Pack water, snacks and spare grips, and check the date.',
   ])('accepts tennis talk for an allergic child: "%s"', (text) => {
