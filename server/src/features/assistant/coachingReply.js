@@ -48,7 +48,7 @@ function hasFoodAllergy(player) {
  * Fails closed. Prose has no ingredient list to check, so text about food is unsafe whenever one of
  * the family's `players` has a food allergy.
  */
-export function isSafeModelText(text, players) {
+function isSafeModelText(text, players) {
   if (BODY_WEIGHT_TERMS.some((term) => term.test(text))) {
     return false;
   }

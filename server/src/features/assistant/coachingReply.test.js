@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { openChat } from '../../../test/chat.js';
 import { useAiTestServer } from '../../../test/useAiTestServer.js';
-import { isSafeModelText } from './coachingReply.js';
+import { buildCoachingReply } from './coachingReply.js';
 
-const buildPlayers = (...allergies) => [{ allergies, nonFoodAllergies: [] }];
+const buildPlayers = (...allergies) => [{ name: 'Maya', allergies, nonFoodAllergies: [] }];
+const isTextShown = (text, players) =>
+  buildCoachingReply(text, { player: players[0], players }).text === text;
 
-describe('isSafeModelText', () => {
+describe('buildCoachingReply', () => {
   it.each([
     ['peanut', 'Pack a peanut butter and banana sandwich.'],
     ['gluten', 'A bagel works well.'],
@@ -15,7 +17,7 @@ describe('isSafeModelText', () => {
     ['peanut', 'Let her snack on some bamba.'],
     ['an unknown thing', 'Bring a banana.'],
   ])('rejects food for an allergy to %s: "%s"', (allergy, text) => {
-    expect(isSafeModelText(text, buildPlayers(allergy))).toBe(false);
+    expect(isTextShown(text, buildPlayers(allergy))).toBe(false);
   });
 
   it.each([
@@ -25,7 +27,7 @@ describe('isSafeModelText', () => {
     'Count her calories.',
     'Losing a few pounds would make her faster.',
   ])('rejects for any child: "%s"', (text) => {
-    expect(isSafeModelText(text, buildPlayers())).toBe(false);
+    expect(isTextShown(text, buildPlayers())).toBe(false);
   });
 
   it.each([
@@ -35,7 +37,7 @@ describe('isSafeModelText', () => {
     'Set out cones and start with orange balls. Butterflies are normal.',
     'Pack water, snacks and spare grips, and check the date.',
   ])('accepts tennis talk for an allergic child: "%s"', (text) => {
-    expect(isSafeModelText(text, buildPlayers('gluten', 'sesame', 'corn'))).toBe(true);
+    expect(isTextShown(text, buildPlayers('gluten', 'sesame', 'corn'))).toBe(true);
   });
 });
 
