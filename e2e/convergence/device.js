@@ -1,6 +1,7 @@
 const axios = require('axios');
 const { createMemoryKeychain, createMemoryStorage } = require('../../dev/jest/createMemoryStorage');
 const { createStore, selectRejectedWrites, selectSessionStatus } = require('../../src/store');
+const { createPullDownloader } = require('../../src/store/createPullDownloader');
 
 const subscribeToNothing = () => () => {};
 
@@ -64,7 +65,7 @@ function createDevice({ apiUrl, email, faults }) {
     /** Returns what a new phone of this user would download. */
     async downloadSnapshot() {
       const headers = { Authorization: `Bearer ${await keychain.getToken()}` };
-      return (await api.get('/v1/sync', { headers })).data;
+      return createPullDownloader(api.create({ headers }))(null);
     },
   };
 }

@@ -100,6 +100,7 @@ describe('deleting a player', () => {
       'families',
       'idempotency_keys',
       'invites',
+      'mail_usages',
       'memberships',
       'sessions',
       'tombstones',
