@@ -1,5 +1,6 @@
 import { COUNTRY_BY_ZONE } from '../../server/src/domain/generated/timezoneData.js';
 import { normalizeSearchText } from '../../server/src/domain/searchText.js';
+import { NAMES_BY_ZONE } from '../../server/src/domain/zoneNames.js';
 import { getZoneAbbreviation } from './timezones';
 
 const GMT_NAME = 'GMT (UTC)';
@@ -11,37 +12,37 @@ const FEATURED_ZONES = [
     name: 'Eastern',
     region: 'New York, Atlanta, Orlando',
     keywords:
-      'ET, EST, EDT, Miami, Tampa, Boca Raton, Delray Beach, Bradenton, Lake Nona, Florida, Boston, Philadelphia, Washington, Baltimore, College Park, Charlotte, Raleigh, Cary, Charleston, Macon, Georgia, Cincinnati, Columbus, Cleveland, Ohio, Kalamazoo, Michigan, Indianapolis, Pittsburgh, Virginia, Carolina, New Jersey',
+      'Miami, Tampa, Boca Raton, Delray Beach, Bradenton, Lake Nona, Florida, Boston, Philadelphia, Washington, Baltimore, College Park, Charlotte, Raleigh, Cary, Charleston, Macon, Georgia, Cincinnati, Columbus, Cleveland, Ohio, Kalamazoo, Michigan, Indianapolis, Pittsburgh, Virginia, Carolina, New Jersey',
   },
   {
     timezone: 'America/Chicago',
     name: 'Central',
     region: 'Chicago, Dallas, Houston',
     keywords:
-      'CT, CST, CDT, Austin, San Antonio, Waco, Texas, Mobile, Alabama, Nashville, Memphis, New Orleans, Minneapolis, Milwaukee, St. Louis, Kansas City, Omaha, Tulsa, Oklahoma, Little Rock, Illinois',
+      'Austin, San Antonio, Waco, Texas, Mobile, Alabama, Nashville, Memphis, New Orleans, Minneapolis, Milwaukee, St. Louis, Kansas City, Omaha, Tulsa, Oklahoma, Little Rock, Illinois',
   },
   {
     timezone: 'America/Denver',
     name: 'Mountain',
     region: 'Denver, Salt Lake City',
-    keywords: 'MT, MST, MDT, Colorado Springs, Utah, Albuquerque, New Mexico, El Paso',
+    keywords: 'Colorado Springs, Utah, Albuquerque, New Mexico, El Paso',
   },
   {
     timezone: 'America/Phoenix',
     name: 'Arizona',
     region: 'Phoenix, Tucson',
-    keywords: 'MST, Scottsdale, Mesa, Tempe, Surprise',
+    keywords: 'Scottsdale, Mesa, Tempe, Surprise',
   },
   {
     timezone: 'America/Los_Angeles',
     name: 'Pacific',
     region: 'Los Angeles, San Diego, Seattle',
     keywords:
-      'PT, PST, PDT, San Francisco, San Jose, Sacramento, Irvine, Carson, Indian Wells, Palm Springs, California, Las Vegas, Nevada, Portland, Oregon',
+      'San Francisco, San Jose, Sacramento, Irvine, Carson, Indian Wells, Palm Springs, California, Las Vegas, Nevada, Portland, Oregon',
   },
-  { timezone: 'America/Anchorage', name: 'Alaska', region: 'Anchorage', keywords: 'AKST, AKDT' },
-  { timezone: 'Pacific/Honolulu', name: 'Hawaii', region: 'Honolulu', keywords: 'HST, Maui' },
-  { timezone: 'UTC', name: GMT_NAME, region: 'Used for ITF deadlines', keywords: 'Greenwich' },
+  { timezone: 'America/Anchorage', name: 'Alaska', region: 'Anchorage', keywords: '' },
+  { timezone: 'Pacific/Honolulu', name: 'Hawaii', region: 'Honolulu', keywords: 'Maui' },
+  { timezone: 'UTC', name: GMT_NAME, region: 'Used for ITF deadlines', keywords: '' },
 ];
 
 const FEATURED_NAMES = new Map(FEATURED_ZONES.map(({ timezone, name }) => [timezone, name]));
@@ -53,7 +54,7 @@ export function getZoneName(timezone) {
 
 /** @returns {string | undefined} The zone of a US city that the zone picker lists by that name. */
 export function findFeaturedZoneByCity(city) {
-  const isCity = (name) => normalizeSearchText(name) === normalizeSearchText(city);
+  const isCity = (name) => name !== '' && normalizeSearchText(name) === normalizeSearchText(city);
   return FEATURED_ZONES.find(({ region, keywords }) =>
     `${region}, ${keywords}`.split(', ').some(isCity),
   )?.timezone;
@@ -78,7 +79,8 @@ export function searchZones(query) {
     .map(([timezone, region]) => ({ timezone, name: getZoneName(timezone), region, keywords: '' }))
     .sort((first, second) => (first.name < second.name ? -1 : 1));
   const wordPrefix = ` ${normalizeSearchText(query)}`;
-  return [...FEATURED_ZONES, ...otherZones].filter(({ timezone, name, region, keywords }) =>
-    ` ${normalizeSearchText(`${name} ${region} ${keywords} ${timezone}`)}`.includes(wordPrefix),
-  );
+  return [...FEATURED_ZONES, ...otherZones].filter(({ timezone, name, region, keywords }) => {
+    const words = [name, region, keywords, timezone, ...(NAMES_BY_ZONE[timezone] ?? [])];
+    return ` ${normalizeSearchText(words.join(' '))}`.includes(wordPrefix);
+  });
 }

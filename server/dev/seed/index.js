@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../src/domain/dates.js';
+import { getDateInZone } from '../../src/domain/timezones.js';
 import { writeFamily } from '../../src/sync/familyWrite.js';
 import { hasDemoAccounts, seedAccounts } from './accounts.js';
 import { seedBudgets } from './budgets.js';
@@ -14,7 +14,7 @@ import { seedTournaments } from './tournaments.js';
 import { seedTravelItems } from './travelItems.js';
 
 async function seedFeatures(write) {
-  const demo = { today: toLocalDate(write.now, write.family.timezone) };
+  const demo = { today: getDateInZone(write.now, write.family.timezone) };
   demo.players = await seedPlayers(write, demo);
   demo.tournaments = await seedTournaments(write, demo);
   await seedChecklists(write, demo);

@@ -1,5 +1,3 @@
-export { getDateInZone as toLocalDate } from './timezones.js';
-
 const CALENDAR_DATE_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,4 +1,4 @@
-import { toLocalDate } from './dates.js';
+import { getDateInZone } from './timezones.js';
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
 /** @import { FieldError } from './fieldErrors.js' */
@@ -11,7 +11,7 @@ function validateDates({ startDate, endDate, withdrawalDeadline, timezone }) {
     const detail = `endDate (${endDate}) must not be before startDate (${startDate})`;
     return [createFieldError('endDate', 'before_start', detail)];
   }
-  if (withdrawalDeadline && endDate && toLocalDate(withdrawalDeadline, timezone) > endDate) {
+  if (withdrawalDeadline && endDate && getDateInZone(withdrawalDeadline, timezone) > endDate) {
     const detail = `withdrawalDeadline (${withdrawalDeadline}) must not be after endDate (${endDate}) in ${timezone}`;
     return [createFieldError('withdrawalDeadline', 'after_end', detail)];
   }

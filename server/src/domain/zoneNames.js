@@ -5,7 +5,7 @@ import { isIanaZone } from './timezones.js';
 // People write "EST" all year, so an abbreviation names its region and not a fixed offset. The
 // exceptions are MST and AEST, which Arizona and Queensland keep while their neighbors change.
 // Abbreviations that several regions use, such as IST and AST, are left out.
-const NAMES_BY_ZONE = {
+export const NAMES_BY_ZONE = {
   'America/New_York': ['et', 'est', 'edt', 'eastern', 'east coast'],
   'America/Chicago': ['ct', 'cst', 'cdt', 'central'],
   'America/Denver': ['mt', 'mdt', 'mountain'],

@@ -6,7 +6,8 @@ import { startServerProcess } from '../../test/serverProcess.js';
 import { IS_SOAK } from '../../test/soak.js';
 import { startTcpProxy } from '../../test/tcpProxy.js';
 import { startTestServer } from '../../test/testServer.js';
-import { addDays, toLocalDate } from '../domain/dates.js';
+import { addDays } from '../domain/dates.js';
+import { getDateInZone } from '../domain/timezones.js';
 import { HOUR_MS } from '../domain/reminders.js';
 import { createRecords } from '../records/recordService.js';
 import { writeFamily } from '../sync/familyWrite.js';
@@ -35,7 +36,7 @@ async function arrangeFamilies({ onTestFinished, annotate }) {
   }
 
   async function createDueReminders() {
-    const startDate = addDays(toLocalDate(server.clock.now(), 'UTC'), 20);
+    const startDate = addDays(getDateInZone(server.clock.now(), 'UTC'), 20);
     const entryDeadline = new Date(Date.now() + 48 * HOUR_MS).toISOString();
     for (const { owner, player } of families) {
       const inputs = Array.from({ length: REMINDERS_PER_FAMILY }, (_, index) =>

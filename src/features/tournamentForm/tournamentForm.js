@@ -47,6 +47,7 @@ export function toTournamentValues(tournament, familyTimezone) {
     withdrawalDeadline: withdrawalDeadline
       ? convertToWallClock(withdrawalDeadline, timezone)
       : null,
+    venueTimezone: tournament.venueTimezone ?? null,
     status: tournament.status ?? 'planned',
     isAlternate: tournament.isAlternate ?? false,
     pin: Number.isFinite(lat) ? { lat, lng, address: texts.address } : null,
@@ -74,6 +75,7 @@ export function toTournamentFields(values) {
     startDate,
     endDate,
     timezone,
+    venueTimezone: values.venueTimezone,
     status,
     isAlternate: status === 'entered' && values.isAlternate,
     lat: pin?.lat ?? null,

@@ -64,6 +64,21 @@ export function buildReturnLeg(values) {
   };
 }
 
+/**
+ * The airport that is nearest the venue: where the last flight to leave by `startDate` lands.
+ *
+ * @param {TravelValues} values
+ */
+export function getVenueAirport(values, startDate) {
+  if (values.isReturn) {
+    return values.departAirport;
+  }
+  const connections = values.laterLegs.filter(
+    (leg) => leg.departAt?.split('T')[0] <= startDate && leg.arriveAirport !== values.departAirport,
+  );
+  return (connections.at(-1) ?? values).arriveAirport;
+}
+
 /** The date on which it is first `time` (`HH:mm`) at the leg's destination after its departure. */
 export function getArrivalDate({ departAt, departTimezone, arriveTimezone }, time) {
   const departure = convertToInstant(departAt, departTimezone);

@@ -55,29 +55,29 @@ function parseCity(city) {
   return { name, regions, state };
 }
 
-function findCountryZone({ name, regions }) {
-  const zones = Object.keys(COUNTRY_BY_ZONE).filter((zone) =>
-    regions.includes(normalizeSearchText(COUNTRY_BY_ZONE[zone])),
+const listCountryZones = (regions) =>
+  Object.keys(COUNTRY_BY_ZONE).filter((zone) =>
+    regions.includes(COUNTRY_BY_ZONE[zone].toLowerCase()),
   );
-  const cityZone = findZoneByName(name);
-  if (zones.includes(cityZone)) {
-    return cityZone;
-  }
-  return zones.length === 1 ? zones[0] : undefined;
-}
 
 /**
  * @param {string} city As typed in a tournament: `Tucson`, `Mesa, AZ` or `San José, Costa Rica`.
  * @returns {string | undefined} The likeliest IANA zone. It is offered, never saved unseen.
  */
 export function guessCityTimezone(city) {
-  const place = parseCity(city);
-  const { name, regions, state } = place;
+  const { name, regions, state } = parseCity(city);
+  const namedZone = findZoneByName(name);
+  if (regions.length === 0) {
+    return findFeaturedZoneByCity(name) ?? namedZone;
+  }
+  const countryZones = listCountryZones(regions);
+  if (countryZones.includes(namedZone)) {
+    return namedZone;
+  }
   if (state) {
     return ZONE_BY_CITY_AND_STATE.get(`${name} ${state.code}`) ?? state.timezone;
   }
-  const featuredZone = regions.length === 0 ? findFeaturedZoneByCity(name) : undefined;
-  return findCountryZone(place) ?? featuredZone ?? findZoneByName(name);
+  return countryZones.length === 1 ? countryZones[0] : namedZone;
 }
 
 /** True unless the names differ, or both cities have a state or country and those differ. */

@@ -19,6 +19,8 @@ test.each([
   ['Vancouver, WA', 'America/Los_Angeles'],
   ['San José, Costa Rica', 'America/Costa_Rica'],
   ['Madrid, Spain', 'Europe/Madrid'],
+  ['Tbilisi, Georgia', 'Asia/Tbilisi'],
+  ['Macon, Georgia', 'America/New_York'],
   ['Toronto', 'America/Toronto'],
   ['Springs', undefined],
   ['', undefined],

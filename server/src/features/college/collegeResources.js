@@ -1,12 +1,12 @@
 import { COLLEGE_MIN_AGE, isCollegeEligible } from '../../domain/age.js';
 import { validateCoachContact } from '../../domain/coachContact.js';
-import { toLocalDate } from '../../domain/dates.js';
+import { getDateInZone } from '../../domain/timezones.js';
 import { createFieldError } from '../../domain/fieldErrors.js';
 import { normalizeRatingValue, validateRating } from '../../domain/ratings.js';
 import { defineResource } from '../../records/resource.js';
 
 function validateAge({ write, parents: { playerId: player } }) {
-  if (isCollegeEligible(player.birthDate, toLocalDate(write.now, write.family.timezone))) {
+  if (isCollegeEligible(player.birthDate, getDateInZone(write.now, write.family.timezone))) {
     return [];
   }
   const detail = `playerId (${player.id}) must reference a player aged ${COLLEGE_MIN_AGE} or older`;

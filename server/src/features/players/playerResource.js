@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../domain/dates.js';
+import { getDateInZone } from '../../domain/timezones.js';
 import { applyPlayerPatch, MAX_PLAYER_COUNT, validatePlayer } from '../../domain/player.js';
 import { recheckMeals } from '../meals/recheckMeals.js';
 import { defineResource } from '../../records/resource.js';
@@ -29,6 +29,6 @@ export const playerResource = defineResource({
   }),
   applyPatch: applyPlayerPatch,
   validate: (player, { write }) =>
-    validatePlayer(player, toLocalDate(write.now, write.family.timezone)),
+    validatePlayer(player, getDateInZone(write.now, write.family.timezone)),
   afterSave: [recheckMeals],
 });

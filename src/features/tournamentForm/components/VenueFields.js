@@ -2,6 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { TextField } from '../../../components';
 import { PinField } from '../../venue/components/PinField';
+import { SavedTimezoneField } from '../../venue/components/SavedTimezoneField';
 import { getCurrentPin } from '../tournamentForm';
 
 export function VenueFields({ control }) {
@@ -38,6 +39,7 @@ export function VenueFields({ control }) {
         autoCapitalize="words"
         maxLength={MAX_LENGTHS.Tournament.city}
       />
+      <SavedTimezoneField control={control} />
       <PinField
         pin={currentPin}
         onChange={(pin) => pinField.onChange(pin && { ...pin, address })}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, toLocalDate } from '../../../../server/src/domain/dates.js';
+import { addDays } from '../../../../server/src/domain/dates.js';
+import { getDateInZone } from '../../../../server/src/domain/timezones.js';
 import { buildAccount, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
 import { renderScreen } from '../../../../dev/jest/render';
 
@@ -7,7 +8,7 @@ const maya = buildPlayer();
 const leo = buildPlayer({ name: 'Leo', createdAt: '2026-02-01T00:00:00.000Z' });
 
 function buildTournamentInDays(dayCount, fields) {
-  const date = addDays(toLocalDate(Date.now(), 'UTC'), dayCount);
+  const date = addDays(getDateInZone(Date.now(), 'UTC'), dayCount);
   return buildTournament({ playerId: maya.id, startDate: date, endDate: date, ...fields });
 }
 

@@ -4,19 +4,23 @@ import {
   buildReturnLeg,
   canAddReturn,
   getLegFieldName,
+  getVenueAirport,
   isReturnLeg,
   listLegs,
 } from '../flightLegs';
+import { useAirportZoneOffer } from '../hooks/useAirportZoneOffer';
 import { FlightLegCard } from './FlightLegCard';
 
 /** A flight and the later legs of its confirmation. `hasOtherFlight` means one saved on this trip. */
-export function FlightFields({ form, tournament: { startDate, endDate }, hasOtherFlight }) {
+export function FlightFields({ form, tournament, hasOtherFlight }) {
+  const { startDate, endDate } = tournament;
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'laterLegs' });
   // Subscribes to every value. They are read from the form, which is never behind `fields`.
   useWatch({ control });
   const values = form.getValues();
   const legs = listLegs(values);
+  useAirportZoneOffer(form, { tournament, airport: getVenueAirport(values, startDate) });
 
   const addReturn = () =>
     append(buildReturnLeg(values), { focusName: getLegFieldName(legs.length, 'flightNumber') });

@@ -78,9 +78,10 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
   });
 
   async function deleteBooking() {
+    const expenseNote = findExpense(recordForm.record) ? ' Its expense stays.' : '';
     const isConfirmed = await confirm({
       title: `Delete ${getBookingTitle(recordForm.record)}?`,
-      message: 'This removes it for the whole family. It doesn’t cancel the booking itself.',
+      message: `This removes it for the whole family. It doesn’t cancel the booking itself.${expenseNote}`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -89,6 +89,31 @@ it('gives a stored flight the zone of a newly typed airport', async () => {
   );
 });
 
+it('offers the destination airport’s zone for a venue in an unknown city', async () => {
+  await renderScreen('TravelForm', {
+    params: { tournamentId: tournament.id },
+    records: {
+      players: [player],
+      tournaments: [{ ...tournament, venueTimezone: null, city: 'Wesley Chapel' }],
+    },
+  });
+
+  fireEvent.changeText(screen.getByLabelText('To'), 'TPA');
+
+  expect(await screen.findByRole('button', { name: /^The venue is in Eastern/ })).toBeOnTheScreen();
+});
+
+it('shows every leg of a draft from the assistant', async () => {
+  const draft = { type: 'flight', flightNumber: 'WN 1', laterLegs: [{ flightNumber: 'WN 2' }] };
+
+  await renderScreen('TravelForm', {
+    params: { tournamentId: tournament.id, draft },
+    records: { players: [player], tournaments: [tournament] },
+  });
+
+  expect(await screen.findByDisplayValue('WN 2')).toBeOnTheScreen();
+});
+
 describe('pasting a confirmation', () => {
   const draft = { type: 'hotel', name: 'Foothills Inn', checkIn: '2027-01-22' };
 
