@@ -90,14 +90,14 @@ export function matchColumns(collection, headerCells) {
   return columnIndexes;
 }
 
-/** True when column `totalIndex` grows by the value in column `index` in most of `rows`. */
+/** True when column `totalIndex` grows by the value in column `index` in over two thirds of `rows`. */
 function isRunningTotal(rows, totalIndex, index) {
   const getCents = (row, column) => parseAmount(getCellText(row.cells[column])).cents;
-  const steps = rows.slice(1).filter((row, previousIndex) => {
-    const previousTotal = getCents(rows[previousIndex], totalIndex);
+  const steps = rows.filter((row, rowIndex) => {
+    const previousTotal = rowIndex > 0 ? getCents(rows[rowIndex - 1], totalIndex) : 0;
     return getCents(row, totalIndex) - previousTotal === getCents(row, index);
   });
-  return steps.length > Math.max(1, (rows.length - 1) / 2);
+  return steps.length > Math.max(1, (rows.length * 2) / 3);
 }
 
 /** As `matchColumns`, but replaces a running total with the column that it adds up. */

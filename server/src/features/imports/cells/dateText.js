@@ -85,10 +85,8 @@ function parseStartDay(text, end) {
   return createParts({ day, month: isPreviousMonth ? end.month - 1 || 12 : end.month });
 }
 
-function parseEndDay(text, start, dateOrder) {
-  // "7/27" is a day and a year only after a month, as in "2/6-7/27".
-  const isPossible = start && (dateOrder === 'month_first' || !text.includes('/'));
-  const groups = isPossible && DAY_FORMAT.exec(text)?.groups;
+function parseEndDay(text, start, canEndInYear) {
+  const groups = start && (canEndInYear || !text.includes('/')) && DAY_FORMAT.exec(text)?.groups;
   return groups ? createParts({ ...groups, month: start.month }) : null;
 }
 
@@ -104,7 +102,9 @@ function listRanges(text, dateOrder) {
     const fullStart = parseDate(startText, dateOrder);
     const fullEnd = parseDate(endText, dateOrder);
     const start = fullStart ?? parseStartDay(startText, fullEnd);
-    const ends = [fullEnd, parseEndDay(endText, fullStart, dateOrder)].filter(Boolean);
+    // "7/27" is a day and a year only in the form "2/6-7/27".
+    const canEndInYear = dateOrder === 'month_first' && separator === '-' && !fullStart?.year;
+    const ends = [fullEnd, parseEndDay(endText, fullStart, canEndInYear)].filter(Boolean);
     return start ? ends.map((end) => ({ start, end })) : [];
   });
 }

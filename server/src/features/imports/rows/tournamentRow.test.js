@@ -28,6 +28,10 @@ describe('dates', () => {
     expect(record).toMatchObject({ startDate, endDate: '2027-03-06' });
   });
 
+  it('does not read the end date "2/27" as a day and a year', async () => {
+    expect((await previewRow({ Start: '2/1/27', End: '2/27' })).record.endDate).toBe('2027-02-27');
+  });
+
   it('takes the date of a UTC timestamp in the row’s zone', async () => {
     const { record } = await previewRow({ End: '2027-01-26T07:59:00Z', Zone: 'Pacific' });
     expect(record.endDate).toBe('2027-01-25');
