@@ -70,6 +70,7 @@ const APP_LAYERS = [
   'features/players',
   'features/checklist',
   'features/expenses',
+  'features/sharedCosts',
   'features/travel',
   'features/matches',
   'features/withdrawal',

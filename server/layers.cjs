@@ -28,6 +28,7 @@ const FEATURE_LAYERS = [
   'tournaments',
   'matches',
   'travelItems',
+  'sharedCosts',
   'expenses',
   'budgets',
   'college',

@@ -90,6 +90,14 @@ paths:
     $ref: './openapi/budgets.yaml#/paths/~1v1~1budgets'
   /v1/budgets/{id}:
     $ref: './openapi/budgets.yaml#/paths/~1v1~1budgets~1{id}'
+  /v1/cost-agreements:
+    $ref: './openapi/sharedCosts.yaml#/paths/~1v1~1cost-agreements'
+  /v1/cost-agreements/{id}:
+    $ref: './openapi/sharedCosts.yaml#/paths/~1v1~1cost-agreements~1{id}'
+  /v1/repayments:
+    $ref: './openapi/sharedCosts.yaml#/paths/~1v1~1repayments'
+  /v1/repayments/{id}:
+    $ref: './openapi/sharedCosts.yaml#/paths/~1v1~1repayments~1{id}'
   /v1/college-steps:
     $ref: './openapi/collegeSteps.yaml#/paths/~1v1~1college-steps'
   /v1/college-steps/{id}:
@@ -158,6 +166,12 @@ components:
       $ref: './openapi/expenses.yaml#/components/schemas/Expense'
     Budget:
       $ref: './openapi/budgets.yaml#/components/schemas/Budget'
+    Payer:
+      $ref: './openapi/sharedCosts.yaml#/components/schemas/Payer'
+    CostAgreement:
+      $ref: './openapi/sharedCosts.yaml#/components/schemas/CostAgreement'
+    Repayment:
+      $ref: './openapi/sharedCosts.yaml#/components/schemas/Repayment'
     CollegeStep:
       $ref: './openapi/collegeSteps.yaml#/components/schemas/CollegeStep'
     Rating:

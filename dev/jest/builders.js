@@ -181,6 +181,27 @@ export const buildExpense = createBuilder({
   category: 'entry_fee',
   date: '2027-01-05',
   note: '',
+  splitId: null,
+  payer: null,
+  firstPayerPercent: null,
+});
+
+export const buildCostAgreement = createBuilder({
+  isEnabled: true,
+  firstPayerName: 'Dana',
+  firstPayerUserId: null,
+  secondPayerName: 'Sam',
+  secondPayerUserId: null,
+  firstPayerPercent: 60,
+});
+
+export const buildRepayment = createBuilder({
+  fromPayer: 'second',
+  toPayer: 'first',
+  amountCents: 2000,
+  currency: 'USD',
+  date: '2027-01-08',
+  note: '',
 });
 
 export const buildBudget = createBuilder({ season: 2027, amountCents: 500_000, currency: 'USD' });

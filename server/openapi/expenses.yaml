@@ -65,7 +65,20 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, playerId, tournamentId, amountCents, refundCents, currency, category, date, note]
+        [
+          id,
+          playerId,
+          tournamentId,
+          amountCents,
+          refundCents,
+          currency,
+          category,
+          date,
+          note,
+          splitId,
+          payer,
+          firstPayerPercent,
+        ]
       properties: &expenseProperties
         id: { $ref: './common.yaml#/components/schemas/Uuid' }
         playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
@@ -76,6 +89,22 @@ components:
         category: { type: string, enum: [entry_fee, travel, equipment, coaching, food, other] }
         date: { $ref: './common.yaml#/components/schemas/Date' }
         note: { type: string, maxLength: 5000 }
+        splitId:
+          description: The same on each player's share of one purchase.
+          type: string
+          format: uuid
+          nullable: true
+        payer:
+          description: Who paid, of the two payers in the family's cost agreement.
+          type: string
+          enum: [first, second, null]
+          nullable: true
+        firstPayerPercent:
+          description: What the first payer bears. null when the expense is not shared.
+          type: integer
+          minimum: 0
+          maximum: 100
+          nullable: true
     ExpenseCreate:
       type: object
       additionalProperties: false

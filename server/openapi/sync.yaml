@@ -72,6 +72,12 @@ components:
         budgets:
           type: array
           items: { $ref: './budgets.yaml#/components/schemas/Budget' }
+        costAgreements:
+          type: array
+          items: { $ref: './sharedCosts.yaml#/components/schemas/CostAgreement' }
+        repayments:
+          type: array
+          items: { $ref: './sharedCosts.yaml#/components/schemas/Repayment' }
         collegeSteps:
           type: array
           items: { $ref: './collegeSteps.yaml#/components/schemas/CollegeStep' }

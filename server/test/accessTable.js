@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { issueCode } from '../src/features/auth/signInCodes.js';
 import { buildUnsubscribeUrl } from '../src/features/reminders/unsubscribe.js';
-import { buildPlayer, buildTournament } from './builders.js';
+import { buildCostAgreement, buildPlayer, buildTournament } from './builders.js';
 import { buildChatMessage, buildRecords } from './populateFamily.js';
 
 export const CALLERS = [
@@ -22,6 +22,8 @@ const PUBLIC = [OK, OK, OK, OK, OK, OK];
 const SIGNED_IN = [401, OK, OK, OK, OK, OK];
 const FULL = [401, OK, OK, 403, OK, OK];
 const FULL_RECORD = [401, 404, 404, 403, OK, OK];
+const FULL_UPSERT_RECORD = [401, 409, 409, 403, OK, OK];
+const FULL_WITH_PAYERS = [401, 422, 422, 403, OK, OK];
 const OWNER = [401, OK, OK, 403, 403, OK];
 const OWNER_RECORD = [401, 404, 404, 403, 403, OK];
 const OWNERS_OWN_RECORD = [401, 404, 404, 404, 404, OK];
@@ -137,9 +139,24 @@ export const ACCESS_TABLE = {
   ),
   ...defineRecordRows('Expense', '/v1/expenses', { amountCents: 100 }),
   ...defineRecordRows('Budget', '/v1/budgets', { amountCents: 100 }),
+  ...defineRecordRows(
+    'Repayment',
+    '/v1/repayments',
+    { amountCents: 100 },
+    { create: FULL_WITH_PAYERS },
+  ),
   ...defineRecordRows('CollegeStep', '/v1/college-steps', { done: false }),
   ...defineRecordRows('Rating', '/v1/ratings', { value: '7' }),
   ...defineRecordRows('CoachContact', '/v1/coach-contacts', { notes: 'Replied' }),
+
+  listCostAgreements: defineRow(FULL),
+  createCostAgreement: defineRow(FULL_UPSERT_RECORD, ({ ids }) => ({
+    body: buildCostAgreement({ id: ids['/v1/cost-agreements'] }),
+  })),
+  updateCostAgreement: defineRow(FULL_RECORD, ({ ids }) => ({
+    params: { id: ids['/v1/cost-agreements'] },
+    body: { firstPayerPercent: 50 },
+  })),
 
   listMealSuggestions: defineRow(FULL),
   suggestMeals: defineRow(FULL_RECORD, ({ playerId }) => ({ params: { id: playerId } })),

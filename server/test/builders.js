@@ -47,6 +47,19 @@ export const buildExpense = defineBuilder({
 
 export const buildBudget = defineBuilder({ season: 2027, amountCents: 1_200_000 });
 
+export const buildCostAgreement = defineBuilder({
+  firstPayerName: 'Dana',
+  secondPayerName: 'Sam',
+  firstPayerPercent: 60,
+});
+
+export const buildRepayment = defineBuilder({
+  fromPayer: 'second',
+  toPayer: 'first',
+  amountCents: 2000,
+  date: '2027-01-10',
+});
+
 export const buildCollegeStep = defineBuilder({ stepKey: 'core_courses', done: true });
 
 export const buildRating = defineBuilder({

@@ -4,11 +4,13 @@ import {
   buildChecklistItem,
   buildCoachContact,
   buildCollegeStep,
+  buildCostAgreement,
   buildExpense,
   buildHotel,
   buildMatch,
   buildPlayer,
   buildRating,
+  buildRepayment,
   buildTournament,
 } from './builders.js';
 
@@ -28,6 +30,7 @@ export function buildRecords({ playerId, tournamentId }, { season = 2027 } = {})
     '/v1/matches': buildMatch({ tournamentId }),
     '/v1/expenses': buildExpense({ playerId, tournamentId }),
     '/v1/budgets': buildBudget({ playerId, season }),
+    '/v1/repayments': buildRepayment(),
     '/v1/reminders': buildReminder({ playerId }),
     '/v1/college-steps': buildCollegeStep({ playerId, stepKey: `step_${season}` }),
     '/v1/ratings': buildRating({ playerId }),
@@ -54,6 +57,10 @@ export async function populateFamily(server) {
     '/v1/tournaments',
     buildTournament({ playerId, entryDeadline: '2027-01-20T17:00:00.000Z', notes: 'Bring cash' }),
   );
+  const agreement = await owner.create(
+    '/v1/cost-agreements',
+    buildCostAgreement({ firstPayerUserId: owner.userId, secondPayerUserId: member.userId }),
+  );
   const records = Object.entries(buildRecords({ playerId, tournamentId }));
   const [invite, feed] = await Promise.all([
     owner.create('/v1/invites', { email: `${randomUUID()}@example.com` }),
@@ -66,6 +73,7 @@ export async function populateFamily(server) {
     ...Object.fromEntries(records.map(([route, { id }]) => [route, id])),
     '/v1/players': playerId,
     '/v1/tournaments': tournamentId,
+    '/v1/cost-agreements': agreement.id,
     '/v1/meal-suggestions': meal.id,
   };
   return { owner, member, invite, feed, playerId, tournamentId, ids };

@@ -12,6 +12,7 @@
 /** @typedef {Schemas['ChecklistTemplate']} ChecklistTemplate */
 /** @typedef {Schemas['CoachContact']} CoachContact */
 /** @typedef {Schemas['CollegeStep']} CollegeStep */
+/** @typedef {Schemas['CostAgreement']} CostAgreement */
 /** @typedef {Schemas['Expense']} Expense */
 /** @typedef {Schemas['Family']} Family */
 /** @typedef {Schemas['FieldError']} FieldError */
@@ -24,6 +25,7 @@
 /** @typedef {Schemas['MatchSet']} MatchSet */
 /** @typedef {Schemas['MealSuggestion']} MealSuggestion */
 /** @typedef {Schemas['Member']} Member */
+/** @typedef {Schemas['Payer']} Payer */
 /** @typedef {Schemas['Player']} Player */
 /** @typedef {Schemas['Problem']} Problem */
 /** @typedef {Schemas['Pull']} Pull */
@@ -31,6 +33,7 @@
 /** @typedef {Schemas['ReceivedInvite']} ReceivedInvite */
 /** @typedef {Schemas['Reminder']} Reminder */
 /** @typedef {Schemas['ReminderQuestion']} ReminderQuestion */
+/** @typedef {Schemas['Repayment']} Repayment */
 /** @typedef {Schemas['Tournament']} Tournament */
 /** @typedef {Schemas['TravelItem']} TravelItem */
 /** @typedef {Schemas['User']} User */

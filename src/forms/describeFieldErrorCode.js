@@ -8,6 +8,9 @@ const FIELD_ERROR_MESSAGES = {
   before_start: 'This can’t be before the start',
   after_end: 'This can’t be after the end date',
   exceeds_amount: 'This can’t be more than the amount',
+  same_payer: 'This must differ between the two payers',
+  not_member: 'This person is no longer in the family',
+  unknown_payer: 'Turn on shared costs first',
 };
 
 export const describeFieldErrorCode = (code) =>

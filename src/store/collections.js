@@ -63,6 +63,8 @@ export const COLLECTIONS = {
     labelFields: ['note'],
   },
   budgets: { path: '/v1/budgets', parents: PLAYER_CHILD, labelFields: ['season'] },
+  costAgreements: { path: '/v1/cost-agreements' },
+  repayments: { path: '/v1/repayments', labelFields: ['note'] },
   collegeSteps: { path: '/v1/college-steps', parents: PLAYER_CHILD, labelFields: ['stepKey'] },
   ratings: { path: '/v1/ratings', parents: PLAYER_CHILD, labelFields: ['value'] },
   coachContacts: { path: '/v1/coach-contacts', parents: PLAYER_CHILD, labelFields: ['school'] },

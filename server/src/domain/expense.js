@@ -19,5 +19,8 @@ export function validateExpense(expense, tournament) {
     const detail = `tournamentId (${tournament.id}) must belong to playerId (${playerId})`;
     errors.push(createFieldError('tournamentId', 'other_player', detail));
   }
+  if (Number.isInteger(expense.firstPayerPercent)) {
+    errors.push(...validateRequired(expense, ['payer']));
+  }
   return errors;
 }

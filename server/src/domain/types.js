@@ -13,6 +13,9 @@
 /** @typedef {Schemas['ChecklistItem']} ChecklistItem */
 /** @typedef {Schemas['ChecklistTemplate']} ChecklistTemplate */
 /** @typedef {Schemas['Expense']} Expense */
+/** @typedef {Schemas['Payer']} Payer */
+/** @typedef {Schemas['CostAgreement']} CostAgreement */
+/** @typedef {Schemas['Repayment']} Repayment */
 /** @typedef {Schemas['Rating']} Rating */
 /** @typedef {Schemas['CoachContact']} CoachContact */
 /** @typedef {Schemas['Reminder']} Reminder */

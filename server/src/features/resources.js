@@ -11,6 +11,8 @@ import { matchResource } from './matches/matchResource.js';
 import { mealResource } from './meals/mealResource.js';
 import { playerResource } from './players/playerResource.js';
 import { reminderResource } from './reminders/reminderResource.js';
+import { costAgreementResource } from './sharedCosts/costAgreementResource.js';
+import { repaymentResource } from './sharedCosts/repaymentResource.js';
 import { tournamentResource } from './tournaments/tournamentResource.js';
 import { travelItemResource } from './travelItems/travelItemResource.js';
 
@@ -24,6 +26,8 @@ export const RESOURCES = [
   reminderResource,
   expenseResource,
   budgetResource,
+  costAgreementResource,
+  repaymentResource,
   collegeStepResource,
   ratingResource,
   coachContactResource,

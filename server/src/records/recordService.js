@@ -68,6 +68,7 @@ export async function createRecords(write, resource, inputs) {
     prepareRecord(resource, values, { write, parents: parentsByIndex[index] }),
   );
   assertWithinLimit(resource, recordCount + records.length);
+  await runHooks(resource.beforeSave, write, records);
   const stored = await insertRows(write, resource, records);
   const changes = stored.map((record, index) => ({ record, input: inputs[index] }));
   await runHooks(resource.afterSave, write, changes);
@@ -101,6 +102,7 @@ export async function updateRecord(write, resource, id, patch) {
   const parents = await loadParents(write, resource, merged);
   assertValid(validateImmutableFields(resource, merged, previous));
   const prepared = prepareRecord(resource, merged, { write, parents, previous });
+  await runHooks(resource.beforeSave, write, [prepared]);
   const record = await updateRow(write, resource, prepared);
   await runHooks(resource.afterSave, write, [{ record, previous, input: patch }]);
   return record;

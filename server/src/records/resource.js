@@ -23,6 +23,8 @@
  * @property {(record: SyncedRecord, context: { write, parents, previous }) => FieldError[]} [validate]
  *   Returns field errors. `parents` holds the parent rows by referencing field, with instants in
  *   PostgreSQL's JSON format, which has an offset instead of `Z`.
+ * @property {Array<(write: Write, records: SyncedRecord[]) => Promise<void>>} [beforeSave]
+ *   Checks that need a query. They run after `validate`.
  * @property {Array<(write: Write, changes: { record, previous, input }[]) => Promise<void>>} [afterSave]
  *   Run in the write's transaction. `previous` is undefined for a created record.
  * @property {Array<(write: Write, record: SyncedRecord) => Promise<void>>} [beforeDelete]
@@ -41,6 +43,7 @@ export function defineResource(declaration) {
     applyPatch: (previous, patch) => ({ ...previous, ...patch }),
     normalize: (record) => record,
     validate: () => [],
+    beforeSave: [],
     afterSave: [],
     beforeDelete: [],
     ...declaration,

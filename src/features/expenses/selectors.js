@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getDefaultSharing } from '../../../server/src/domain/sharedCosts.js';
 import {
   selectAccount,
   selectActivePlayerId,
@@ -17,6 +18,18 @@ export const selectExpenseRecords = createSelector(
 );
 
 export const selectFamilyCurrency = (state) => selectAccount(state)?.family.currency;
+
+/** @type {(state: object) => import('../../api/types').CostAgreement | undefined} */
+export const selectCostAgreement = (state) =>
+  Object.values(selectCollection(state, 'costAgreements'))[0];
+
+export const selectUserId = (state) => selectAccount(state)?.user.id;
+
+/** `{ payer, firstPayerPercent }` for an expense that this user logs now. */
+export const selectDefaultSharing = createSelector(
+  [selectCostAgreement, selectUserId],
+  getDefaultSharing,
+);
 
 /** The expense that the form's route `params` name, or the defaults of a new one. */
 export function selectInitialExpense(state, params, today) {

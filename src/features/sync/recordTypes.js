@@ -7,6 +7,7 @@ import { recordTypes as players } from '../players/recordTypes';
 import { recordTypes as reminders } from '../reminders/recordTypes';
 import { recordTypes as season } from '../season/recordTypes';
 import { recordTypes as settings } from '../settings/recordTypes';
+import { recordTypes as sharedCosts } from '../sharedCosts/recordTypes';
 import { recordTypes as tournaments } from '../tournaments/recordTypes';
 import { recordTypes as travel } from '../travel/recordTypes';
 
@@ -21,6 +22,7 @@ export const RECORD_TYPES = {
   ...reminders,
   ...season,
   ...settings,
+  ...sharedCosts,
   ...tournaments,
   ...travel,
 };

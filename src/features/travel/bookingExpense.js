@@ -42,9 +42,9 @@ export function linkExpense(values, { expense, newExpenseId }) {
 
 /**
  * @param {TravelValues} values The result of `linkExpense`.
- * @param {{tournament: Tournament, today: string}} options
+ * @param {{tournament: Tournament, today: string, sharing: Pick<Expense, 'payer' | 'firstPayerPercent'>}} options
  */
-export function buildExpenseWrites(values, { tournament, today }) {
+export function buildExpenseWrites(values, { tournament, today, sharing }) {
   if (!values.price.trim()) {
     return [];
   }
@@ -60,6 +60,7 @@ export function buildExpenseWrites(values, { tournament, today }) {
       category: 'travel',
       date: today,
       note: joinDetails([carrier, name, company, confirmation]),
+      ...sharing,
     }),
   ];
 }

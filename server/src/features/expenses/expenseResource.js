@@ -1,5 +1,6 @@
 import { validateExpense } from '../../domain/expense.js';
 import { defineResource } from '../../records/resource.js';
+import { createPayerCheck } from '../sharedCosts/payerChecks.js';
 
 export const expenseResource = defineResource({
   collection: 'expenses',
@@ -15,6 +16,9 @@ export const expenseResource = defineResource({
     'category',
     'date',
     'note',
+    'splitId',
+    'payer',
+    'firstPayerPercent',
   ],
   parents: { playerId: 'players', tournamentId: 'tournaments' },
   getDefaults: ({ family }) => ({
@@ -22,6 +26,10 @@ export const expenseResource = defineResource({
     refundCents: 0,
     currency: family.currency,
     note: '',
+    splitId: null,
+    payer: null,
+    firstPayerPercent: null,
   }),
   validate: (expense, { parents }) => validateExpense(expense, parents.tournamentId),
+  beforeSave: [createPayerCheck('payer')],
 });

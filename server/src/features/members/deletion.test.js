@@ -97,11 +97,13 @@ describe('deleting a player', () => {
     expect(await listTablesContaining()).toEqual([
       'calendar_feeds',
       'checklist_templates',
+      'cost_agreements',
       'families',
       'idempotency_keys',
       'invites',
       'mail_usages',
       'memberships',
+      'repayments',
       'sessions',
       'tombstones',
       'users',

@@ -8,7 +8,11 @@ export function EmptySeason({ player, season }) {
       title={`No expenses in ${season}`}
       message={`Log what you spend and see what ${player.name}’s season really costs.`}
     >
-      <Button label="Add expense" icon="plus" onPress={() => navigation.navigate('ExpenseForm')} />
+      <Button
+        label="Log the first one"
+        icon="plus"
+        onPress={() => navigation.navigate('ExpenseForm', { season })}
+      />
       <Button
         label="Import a spreadsheet"
         variant="secondary"

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AddButton, GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
+import { GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
@@ -20,7 +19,6 @@ const COLLAPSED_TOURNAMENT_COUNT = 4;
 
 export function SeasonOverview({ player, season }) {
   const summary = useSeasonSummary({ playerId: player.id, season });
-  const navigation = useNavigation();
   const filter = { playerId: player.id, season };
   const budget = useSelector((state) => selectBudget(state, player.id, season));
   const familyCurrency = useSelector(selectFamilyCurrency);
@@ -28,7 +26,7 @@ export function SeasonOverview({ player, season }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const hasExpenses = summary.totals.length > 0;
   const isEmpty = !hasExpenses && !budget;
-  const contentStyle = useListContentStyle({ hasAddButton: !isEmpty });
+  const contentStyle = useListContentStyle();
 
   if (isEmpty) {
     return (
@@ -77,29 +75,21 @@ export function SeasonOverview({ player, season }) {
   );
 
   return (
-    <>
-      <SectionList
-        sections={sections}
-        stickySectionHeadersEnabled={false}
-        refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={header}
-        renderSectionHeader={({ section: { title, detail, action } }) => (
-          <SectionHeader
-            title={title}
-            detail={detail}
-            action={action}
-            style={styles.sectionHeader}
-          />
-        )}
-        renderItem={({ item, index, section }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-            {section.renderRow(item)}
-          </GroupedRow>
-        )}
-      />
-      <AddButton label="Add expense" onPress={() => navigation.navigate('ExpenseForm')} />
-    </>
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      refreshControl={refreshControl}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={header}
+      renderSectionHeader={({ section: { title, detail, action } }) => (
+        <SectionHeader title={title} detail={detail} action={action} style={styles.sectionHeader} />
+      )}
+      renderItem={({ item, index, section }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {section.renderRow(item)}
+        </GroupedRow>
+      )}
+    />
   );
 }
 

@@ -33,7 +33,6 @@ export function SeasonPicker({ season, currentSeason, onChange }) {
         aria-label={`Season, ${season}`}
         aria-expanded={isOpen}
         trailingIcon="chevron-down"
-        isSelected
         onPress={() => setIsOpen(true)}
       />
       {isOpen ? (

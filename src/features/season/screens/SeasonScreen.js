@@ -1,22 +1,34 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Screen, ScrollScreen, ViewOnlyState } from '../../../components';
+import { PillGroup, Screen, ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
+import { spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getDateParts } from '../../../utils/dates';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
+import { AddExpenseButton } from '../components/AddExpenseButton';
 import { SeasonOverview } from '../components/SeasonOverview';
 import { SeasonPicker } from '../components/SeasonPicker';
+
+// `Content` and `Action`, the button at the end of the toolbar, both take `player` and `season`.
+const VIEWS = [
+  { value: 'costs', label: 'Costs', Content: SeasonOverview, Action: AddExpenseButton },
+];
 
 export function SeasonScreen({ navigation, route }) {
   const isViewOnly = useSelector(selectAccess) === 'calendar';
   const player = useSelector(selectActivePlayer);
   const currentSeason = getDateParts(useToday()).year;
   const season = route.params?.season ?? currentSeason;
+  const [viewValue, setViewValue] = useState(VIEWS[0].value);
+  const { Content, Action } = VIEWS.find(({ value }) => value === viewValue);
+  const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (isViewOnly) {
     return (
-      <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
+      <ScrollScreen header={header}>
         <ViewOnlyState
           subject="season costs"
           onOpenCalendar={() => navigation.navigate('Calendar')}
@@ -25,21 +37,37 @@ export function SeasonScreen({ navigation, route }) {
     );
   }
 
-  const headerControls = (
-    <>
-      <SeasonPicker
-        season={season}
-        currentSeason={currentSeason}
-        onChange={(year) => navigation.setParams({ season: year })}
-      />
-      <ReminderBell />
-    </>
-  );
+  if (!player) {
+    return <Screen header={header} />;
+  }
+
   return (
-    <Screen header={<PlayerHeader right={headerControls} />}>
-      {player ? (
-        <SeasonOverview key={`${player.id} ${season}`} player={player} season={season} />
-      ) : null}
+    <Screen header={header}>
+      <View style={styles.toolbar}>
+        {VIEWS.length > 1 ? (
+          <PillGroup label="View" options={VIEWS} value={viewValue} onChange={setViewValue} />
+        ) : null}
+        <View style={styles.controls}>
+          <SeasonPicker
+            season={season}
+            currentSeason={currentSeason}
+            onChange={(year) => navigation.setParams({ season: year })}
+          />
+          <Action player={player} season={season} />
+        </View>
+      </View>
+      <Content key={`${player.id} ${season}`} player={player} season={season} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
+});

@@ -9,6 +9,7 @@ import { buildCreate, buildDelete, generateId, selectAccount } from '../../../st
 import { useToday } from '../../../utils/clock';
 import { selectChecklistItems } from '../../checklist/selectors';
 import { buildBookedWrites } from '../../checklist/tripRules';
+import { selectDefaultSharing } from '../../expenses/selectors';
 import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
 import { buildExpenseWrites, linkExpense } from '../bookingExpense';
 import { getBookingTitle } from '../bookingText';
@@ -32,6 +33,7 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
   const findExpense = useExpenseLookup();
   const [newExpenseId] = useState(generateId);
   const family = useSelector((state) => selectAccount(state).family);
+  const sharing = useSelector(selectDefaultSharing);
   const venue = useSelector((state) => selectVenueTimezone(state, tournament));
   const checklistItems = useSelector((state) => selectChecklistItems(state, tournamentId));
   const hasOtherFlight = omitCancelled(useItinerary(tournament)).some(
@@ -56,7 +58,7 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
       ...buildVenueTimezoneWrites(tournament, values.venueTimezone),
       ...bookingWrites,
       ...laterLegWrites,
-      ...buildExpenseWrites(values, { tournament, today }),
+      ...buildExpenseWrites(values, { tournament, today, sharing }),
       ...(recordForm.isNew ? buildBookedWrites(checklistItems, values.type) : []),
     ];
   }
