@@ -4,7 +4,7 @@ import { isCalendarDate } from '../../domain/dates.js';
 import { generateEvents } from './feedEvents.js';
 
 const REFRESH_INTERVAL = 'PT1H';
-const EVENTS_PER_TASK = 100;
+const EVENTS_PER_TASK = 20;
 const CALENDAR_END = 'END:VCALENDAR\r\n';
 
 // A line has at most 75 octets, and ical.js does not count the space that starts a folded one.
