@@ -1,6 +1,5 @@
 import { afterEach, expect, it } from 'vitest';
 import { DELIVERY_BATCH_SIZE } from '../../src/features/reminders/delivery.js';
-import { DAILY_MAIL_QUOTA_BY_KIND } from '../../src/features/reminders/mailQuota.js';
 import { reminderResource } from '../../src/features/reminders/reminderResource.js';
 import { tournamentResource } from '../../src/features/tournaments/tournamentResource.js';
 import { createRecords } from '../../src/records/recordService.js';
@@ -10,7 +9,7 @@ import { createReminderHelpers } from '../reminderHelpers.js';
 import { useTestServer } from '../useTestServer.js';
 
 const BACKLOG_SIZE = 2000;
-const QUOTA = DAILY_MAIL_QUOTA_BY_KIND.custom;
+const QUOTA = 50;
 const server = useTestServer();
 const helpers = createReminderHelpers(server);
 const { createOwner, dispatch, getInstant, listPushes, registerPushToken, sendBatch } = helpers;

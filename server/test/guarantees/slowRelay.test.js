@@ -5,7 +5,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { startMailInbox } from '../../dev/mailInbox.js';
 import { createMailer, REQUEST_MAIL_TIMEOUT_MS } from '../../src/adapters/mailer.js';
-import { LEASE_MS } from '../../src/features/reminders/delivery.js';
 import { createApiClient } from '../apiClient.js';
 import { generateEmail } from '../deployment.js';
 import { createReminderHelpers } from '../reminderHelpers.js';
@@ -14,6 +13,7 @@ import { IS_SOAK } from '../soak.js';
 import { useTestServer } from '../useTestServer.js';
 
 const APP_TIMEOUT_MS = 15_000;
+const LEASE_MS = 30_000;
 const server = useTestServer();
 const { createOwner, deliver, getInstant } = createReminderHelpers(server);
 

@@ -6,7 +6,7 @@ import { serializeFeed } from './feedQueries.js';
 import { findOrCreateFeed, revokeFeed } from './feedService.js';
 import { renderCalendar } from './renderCalendar.js';
 
-export const HOURLY_DOWNLOAD_LIMIT = 120;
+const HOURLY_DOWNLOAD_LIMIT = 120;
 
 export function createCalendarFeedRouter(dependencies) {
   const router = Router();

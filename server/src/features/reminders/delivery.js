@@ -5,7 +5,7 @@ import { getRetryDelayMs } from './retryDelay.js';
 
 /** A whole batch is sent at once, so no claimed delivery waits while its check goes stale. */
 export const DELIVERY_BATCH_SIZE = 5;
-export const LEASE_MS = 30_000;
+const LEASE_MS = 30_000;
 const LEASE_RENEWAL_INTERVAL_MS = 10_000;
 const SUSPENSION_POLL_INTERVAL_MS = 60_000;
 const ACKNOWLEDGE_RETRY_OPTIONS = { retries: 120, minTimeout: 500, factor: 1 };

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createReminderHelpers } from '../../../test/reminderHelpers.js';
 import { useTestServer } from '../../../test/useTestServer.js';
-import { LEASE_MS } from './delivery.js';
 import { claimDeliveries } from './deliveryQueries.js';
-import { FIRST_RETRY_DELAY_MS } from './retryDelay.js';
 
+const LEASE_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 10_000;
 const server = useTestServer();
 const helpers = createReminderHelpers(server);
 const { createOwner, deliver, deliverAfter, dispatch, getInstant, registerPushToken } = helpers;

@@ -1,5 +1,5 @@
 /** How many reminders of a kind a family has e-mailed per UTC day. A deadline has no quota. */
-export const DAILY_MAIL_QUOTA_BY_KIND = { custom: 50, tournament_change: 50 };
+const DAILY_MAIL_QUOTA_BY_KIND = { custom: 50, tournament_change: 50 };
 
 const getUsageKey = ({ familyId, kind }) => `${familyId} ${kind}`;
 

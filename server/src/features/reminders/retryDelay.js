@@ -5,7 +5,7 @@
  * @typedef {'permanent' | 'message' | 'outage'} FailureType
  */
 
-export const FIRST_RETRY_DELAY_MS = 10_000;
+const FIRST_RETRY_DELAY_MS = 10_000;
 
 // The low maximum for an outage gets every reminder out soon after the relay has recovered.
 const MAX_DELAY_MS_BY_FAILURE_TYPE = { message: 3_600_000, outage: 120_000 };
