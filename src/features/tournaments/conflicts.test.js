@@ -21,7 +21,7 @@ const buildOther = (fields) =>
 
 describe('listConflicts', () => {
   it('finds the days that one player’s tournaments share', () => {
-    expect(listConflicts([buildOther(), desert])).toMatchObject([
+    expect(listConflicts([desert, buildOther()])).toMatchObject([
       { kind: 'overlap', first: desert, startDate: '2020-01-26', endDate: '2020-01-26' },
     ]);
   });
@@ -34,7 +34,7 @@ describe('listConflicts', () => {
     const long = buildOther({ startDate: '2020-01-01', endDate: '2020-02-15' });
     const later = buildOther({ startDate: '2020-02-01', endDate: '2020-02-02' });
 
-    expect(listConflicts([desert, later, long]).map(({ second }) => second)).toEqual([
+    expect(listConflicts([long, desert, later]).map(({ second }) => second)).toEqual([
       desert,
       later,
     ]);
@@ -57,6 +57,41 @@ describe('listConflicts', () => {
     },
   );
 
+  it('tells apart two cities of one name', () => {
+    const other = buildOther({ playerId: leo.id, city: 'Portland, ME' });
+
+    expect(listConflicts([{ ...desert, city: 'Portland, OR' }, other])).toHaveLength(1);
+  });
+
+  it.each([
+    ['80 Bay Rd', 1],
+    ['12 main st.', 0],
+  ])('compares “%s” with 12 Main St when a city is missing', (address, expectedCount) => {
+    const other = buildOther({ playerId: leo.id, city: '', address });
+
+    expect(listConflicts([{ ...desert, address: '12 Main St' }, other])).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  it.each([
+    ['', 1],
+    ['dana', 1],
+    ['Sam', 0],
+  ])('with Dana in Tucson and “%s” in Irvine, finds %i', (chaperoneName, expectedCount) => {
+    const other = buildOther({ playerId: leo.id, city: 'Irvine', chaperoneName });
+
+    expect(listConflicts([{ ...desert, chaperoneName: 'Dana' }, other])).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  it('lists one conflict per further tournament when 2,000 share a day', () => {
+    const tournaments = Array.from({ length: 2000 }, () => buildOther());
+
+    expect(listConflicts(tournaments)).toHaveLength(1999);
+  });
+
   it('changes the key when the shared days change', () => {
     const other = buildOther();
     const [before] = listConflicts([desert, other]);
@@ -71,6 +106,12 @@ describe('listTournamentConflicts', () => {
     const other = buildOther();
 
     expect(listTournamentConflicts(other, [desert])).toEqual(listConflicts([desert, other]));
+  });
+
+  it('stops at two of a kind', () => {
+    const others = [buildOther(), buildOther(), buildOther()];
+
+    expect(listTournamentConflicts(desert, others)).toHaveLength(2);
   });
 
   it('ignores the tournament’s stored version', () => {

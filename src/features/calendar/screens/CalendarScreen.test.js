@@ -105,3 +105,14 @@ it('unmarks every day of a dismissed conflict', async () => {
 
   expect(screen.queryAllByRole('button', { name: /Schedule conflict/ })).toEqual([]);
 });
+
+it('ends a conflict once each sibling has a different adult', async () => {
+  const { user } = await renderCalendar([{ ...desertOpen, chaperoneName: 'Dana' }, harborCup]);
+  await user.press(getButton(/^Saturday, January 23/));
+  await user.press(getButton('Who’s going?'));
+
+  await user.type(screen.getByLabelText('With Leo at Harbor Cup'), 'Grandpa');
+  await user.press(getButton('Save'));
+
+  expect(screen.queryAllByRole('button', { name: /Schedule conflict/ })).toEqual([]);
+});

@@ -9,9 +9,9 @@ import { selectTournaments } from '../../tournaments/selectors';
 export function ConflictWarnings({ control, id, playerId, kind }) {
   const tournaments = useSelector(selectTournaments);
   const hasPlayer = useSelector((state) => Boolean(selectRecord(state, 'players', playerId)));
-  const [name, startDate, endDate, city, status] = useWatch({
+  const [name, startDate, endDate, city, address, status] = useWatch({
     control,
-    name: ['name', 'startDate', 'endDate', 'city', 'status'],
+    name: ['name', 'startDate', 'endDate', 'city', 'address', 'status'],
   });
   // Another phone can delete the player while the form is open.
   if (!hasPlayer) {
@@ -24,9 +24,11 @@ export function ConflictWarnings({ control, id, playerId, kind }) {
     startDate,
     endDate,
     city: city.trim(),
+    address: address.trim(),
+    chaperoneName: tournaments.find((saved) => saved.id === id)?.chaperoneName,
     status,
   };
   return listTournamentConflicts(tournament, tournaments)
     .filter((conflict) => conflict.kind === kind)
-    .map((conflict) => <ConflictBanner key={conflict.key} conflict={conflict} />);
+    .map((conflict) => <ConflictBanner key={conflict.key} conflict={conflict} isDraft />);
 }

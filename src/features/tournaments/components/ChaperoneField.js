@@ -1,0 +1,38 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { PillGroup, TextField } from '../../../components';
+import { spacing } from '../../../theme';
+import { selectChaperoneNames } from '../chaperones';
+
+/** Any name, with the members and earlier chaperones one tap away. `onPick` follows that tap. */
+export function ChaperoneField({ control, name = 'chaperoneName', label = 'Going with', onPick }) {
+  const { field } = useController({ control, name });
+  const chaperoneNames = useSelector(selectChaperoneNames);
+
+  function pickName(chaperoneName) {
+    field.onChange(chaperoneName);
+    onPick?.();
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        control={control}
+        name={name}
+        label={label}
+        placeholder="An adult’s name"
+        autoCapitalize="words"
+        maxLength={80}
+      />
+      <PillGroup
+        label={`${label}: suggestions`}
+        options={chaperoneNames.map((value) => ({ value, label: value }))}
+        value={field.value}
+        onChange={pickName}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.xs } });

@@ -1,0 +1,50 @@
+import { useForm } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { Button, Sheet } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { buildUpdate, selectCollection } from '../../../store';
+import { ChaperoneField } from './ChaperoneField';
+
+/**
+ * Asks who goes to each of `tournaments`. Mount it only while it is open. With one tournament, a
+ * tap on an offered name saves at once.
+ *
+ * @param {{tournaments: import('../../../api/types').Tournament[], onClose: () => void}} props
+ */
+export function ChaperoneSheet({ tournaments, onClose }) {
+  const players = useSelector((state) => selectCollection(state, 'players'));
+  const saveWrites = useSaveWrites();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: Object.fromEntries(
+      tournaments.map(({ id, chaperoneName }) => [id, chaperoneName]),
+    ),
+  });
+
+  const saveNames = handleSubmit(async (nameById) => {
+    const writes = Object.entries(nameById)
+      .filter(([id, name]) => name.trim() !== formState.defaultValues[id])
+      .map(([id, name]) => buildUpdate('tournaments', id, { chaperoneName: name.trim() }));
+    if (writes.length === 0 || (await saveWrites(writes))) {
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet
+      isOpen
+      title="Who’s going?"
+      onClose={onClose}
+      footer={<Button label="Save" onPress={() => saveNames()} />}
+    >
+      {tournaments.map(({ id, name, playerId }) => (
+        <ChaperoneField
+          key={id}
+          control={control}
+          name={id}
+          label={`With ${players[playerId].name} at ${name}`}
+          onPick={tournaments.length === 1 ? saveNames : undefined}
+        />
+      ))}
+    </Sheet>
+  );
+}
