@@ -1,0 +1,33 @@
+import { useSelector } from 'react-redux';
+import { Banner, showToast } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { buildUpdate } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { toStatusFields } from '../../tournaments/displayStatus';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { isAwaitingCompletion } from '../../tournaments/phase';
+
+/** Renders nothing unless `tournament` is over and still to be marked completed. */
+export function CompletionOffer({ tournament }) {
+  const saveWrites = useSaveWrites();
+  const today = useToday();
+  const hasMatches = useSelector((state) => selectTournamentMatches(state, tournament.id).length > 0);
+  if (!isAwaitingCompletion(tournament, { today, hasMatches })) {
+    return null;
+  }
+
+  async function markCompleted() {
+    if (await saveWrites([buildUpdate('tournaments', tournament.id, toStatusFields('completed'))])) {
+      showToast('Marked completed');
+    }
+  }
+
+  return (
+    <Banner
+      tone="accent"
+      icon="flag-checkered"
+      message={`${tournament.name} is over.`}
+      action={{ label: 'Mark completed', onPress: markCompleted }}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useWatch } from 'react-hook-form';
+import { MAX_MATCHES_PER_TOURNAMENT } from '../../../../server/src/domain/match.js';
+import { ROUND_LABELS } from '../../../../server/src/domain/matchText.js';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import {
+  Banner,
+  FieldRow,
+  FormScreen,
+  IconButton,
+  PillGroup,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '../../../components';
+import { VenueTimezoneField } from '../../venue/components/VenueTimezoneField';
+import { useMatchForm } from '../hooks/useMatchForm';
+import { EVENT_LABELS } from '../matchLabels';
+import { OpponentField } from './OpponentField';
+import { SiteFields } from './SiteFields';
+import { StartFields } from './StartFields';
+
+const toOptions = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+const EVENT_OPTIONS = toOptions(EVENT_LABELS);
+const ROUND_OPTIONS = [...toOptions(ROUND_LABELS), { value: null, label: 'Not set' }];
+
+export function MatchForm(props) {
+  const { tournament } = props;
+  const { form, id, isNew, isOverLimit, save, isSaving, changeEvent, deleteMatch } =
+    useMatchForm(props);
+  const { control } = form;
+  const event = useWatch({ control, name: 'event' });
+
+  const deleteButton = (
+    <IconButton icon="trash-can-outline" label="Delete match" color="danger" onPress={deleteMatch} />
+  );
+
+  return (
+    <FormScreen
+      title={isNew ? 'New match' : 'Edit match'}
+      right={isNew ? null : deleteButton}
+      saveLabel="Save match"
+      isSaving={isSaving}
+      isSaveDisabled={isOverLimit}
+      onSave={save}
+    >
+      {isOverLimit ? (
+        <Banner
+          tone="warning"
+          message={`A tournament holds up to ${MAX_MATCHES_PER_TOURNAMENT} matches. Delete one to add another.`}
+        />
+      ) : null}
+      <PillGroup label="Event" options={EVENT_OPTIONS} value={event} onChange={changeEvent} />
+      <StartFields control={control} tournament={tournament} />
+      <VenueTimezoneField control={control} tournament={tournament} />
+      <FieldRow>
+        <SelectField control={control} name="round" label="Round" options={ROUND_OPTIONS} />
+        <TextField
+          control={control}
+          name="court"
+          label="Court"
+          placeholder="Number or name"
+          maxLength={MAX_LENGTHS.Match.court}
+        />
+      </FieldRow>
+      <OpponentField
+        control={control}
+        label={event === 'doubles' ? 'Opponents' : 'Opponent'}
+        playerId={tournament.playerId}
+        matchId={id}
+      />
+      {event === 'doubles' ? (
+        <TextField
+          control={control}
+          name="partnerName"
+          label="Partner"
+          autoCapitalize="words"
+          autoCorrect={false}
+          maxLength={MAX_LENGTHS.Match.partnerName}
+        />
+      ) : null}
+      <SwitchField control={control} name="isConsolation" label="Consolation draw" />
+      <SiteFields form={form} />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        multiline
+        maxLength={MAX_LENGTHS.Match.notes}
+      />
+    </FormScreen>
+  );
+}

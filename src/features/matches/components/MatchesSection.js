@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ListRow, RowGroup, Section } from '../../../components';
+import { selectAccess } from '../../../store';
+import { formatMinutes } from '../../../utils/countdown';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { getGapMinutes } from '../matchTimes';
+import { ResultRow } from './ResultRow';
+import { UnplayedMatchRow } from './UnplayedMatchRow';
+
+function GapRow({ minuteCount, tournament: { playerId }, canEdit }) {
+  const navigation = useNavigation();
+  const openMeals = () => navigation.navigate('Meals', { playerId, timing: 'between_matches' });
+  return (
+    <ListRow
+      icon="food-apple-outline"
+      tone="neutral"
+      title={`${formatMinutes(minuteCount)} between starts`}
+      subtitle={canEdit ? 'What to eat between matches' : null}
+      onPress={canEdit ? openMeals : undefined}
+    />
+  );
+}
+
+/** The matches still to play, in order, and then the results, latest first. */
+export function MatchesSection({ tournament }) {
+  const navigation = useNavigation();
+  const canEdit = useSelector(selectAccess) === 'full';
+  const matches = useSelector((state) => selectTournamentMatches(state, tournament.id));
+  const results = matches.filter(({ result }) => result).reverse();
+  const unplayedMatches = matches.filter(({ result }) => !result);
+  const openForm = () => navigation.navigate('MatchForm', { tournamentId: tournament.id });
+  const addAction = { label: 'Add', 'aria-label': 'Add match', onPress: openForm };
+  const rowProps = { tournament, canEdit };
+
+  const unplayedRows = unplayedMatches.flatMap((match, index) => {
+    const minuteCount = getGapMinutes(match, matches);
+    const row = <UnplayedMatchRow key={match.id} match={match} isNext={index === 0} {...rowProps} />;
+    const gapRow = minuteCount && (
+      <GapRow key={`${match.id} gap`} minuteCount={minuteCount} {...rowProps} />
+    );
+    // The match before the first unplayed one is a result, and results are listed below.
+    return index === 0 ? [row, gapRow] : [gapRow, row];
+  });
+
+  return (
+    <Section title="Matches" action={canEdit ? addAction : undefined}>
+      <RowGroup>
+        {unplayedRows}
+        {results.map((match) => (
+          <ResultRow key={match.id} match={match} {...rowProps} />
+        ))}
+        {matches.length === 0 ? (
+          <ListRow
+            icon="tennis-ball"
+            tone="neutral"
+            title="No matches yet"
+            subtitle={canEdit ? 'Add the first one when the draw is out' : null}
+            onPress={canEdit ? openForm : undefined}
+          />
+        ) : null}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { ListRow, Pill, PillRow, RowGroup, Text, TextField } from '../../../components';
+import { selectCollection } from '../../../store';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatResult } from '../matchLabels';
+import { groupResultsByOpponent, listMeetings, suggestOpponents } from '../meetings';
+import { selectPlayerMatches } from '../selectors';
+import { ResultSquare } from './ResultSquare';
+
+const MAX_MEETING_COUNT = 5;
+
+function EarlierMeetings({ meetings }) {
+  const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
+  return (
+    <>
+      <Text variant="overline" color="textMuted">
+        Played {meetings.length === 1 ? 'once' : `${meetings.length} times`} before
+      </Text>
+      <RowGroup>
+        {meetings.slice(0, MAX_MEETING_COUNT).map(({ id, tournamentId, date, result }) => (
+          <ListRow
+            key={id}
+            leading={<ResultSquare isWin={result.isWin} />}
+            title={formatResult(result)}
+            subtitle={joinDetails([tournaments[tournamentId].name, formatDate(date)])}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+/** Offers the player's earlier opponents while a name is typed, then lists the meetings. */
+export function OpponentField({ control, label, playerId, matchId }) {
+  const { field } = useController({ control, name: 'opponentName' });
+  const matches = useSelector((state) => selectPlayerMatches(state, playerId));
+  const resultsByOpponent = useMemo(
+    () => groupResultsByOpponent(matches.filter(({ id }) => id !== matchId)),
+    [matchId, matches],
+  );
+  const meetings = listMeetings(resultsByOpponent, field.value);
+  const suggestions = meetings.length > 0 ? [] : suggestOpponents(resultsByOpponent, field.value);
+  return (
+    <View style={styles.field}>
+      <TextField
+        control={control}
+        name="opponentName"
+        label={label}
+        placeholder="As on the draw"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.Match.opponentName}
+      />
+      {suggestions.length > 0 ? (
+        <PillRow>
+          {suggestions.map((name) => (
+            <Pill key={name} icon="history" label={name} onPress={() => field.onChange(name)} />
+          ))}
+        </PillRow>
+      ) : null}
+      {meetings.length > 0 ? <EarlierMeetings meetings={meetings} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { formatRound, formatScore } from '../../../../server/src/domain/matchText.js';
+import { ActionSheet, ListRow, useConfirm, WaitingToSync } from '../../../components';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { buildUpdate } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatRelativeDay } from '../../tournaments/scheduleText';
+import { useShareMatch } from '../hooks/useShareMatch';
+import { formatResult } from '../matchLabels';
+import { ResultSquare } from './ResultSquare';
+
+function ResultMenu({ match, tournament, canEdit, onClose }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const saveWrites = useSaveWrites();
+  const shareMatch = useShareMatch(match, tournament);
+  const { id: matchId, tournamentId } = match;
+
+  async function removeScore() {
+    const isConfirmed = await confirm({
+      title: 'Remove this score?',
+      message: 'The match stays, as not played yet.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await saveWrites([buildUpdate('matches', matchId, { result: null })]);
+    }
+  }
+
+  const editActions = [
+    {
+      label: 'Edit score',
+      icon: 'numeric',
+      onPress: () => navigation.navigate('MatchScore', { matchId }),
+    },
+    {
+      label: 'Edit match',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('MatchForm', { tournamentId, matchId }),
+    },
+    { label: 'Remove score', icon: 'eraser', isDestructive: true, onPress: removeScore },
+  ];
+  const actions = [
+    { label: 'Share result', icon: 'share-variant-outline', onPress: shareMatch },
+    ...(canEdit ? editActions : []),
+  ];
+  return <ActionSheet isOpen title={formatResult(match.result)} actions={actions} onClose={onClose} />;
+}
+
+export function ResultRow({ match, tournament, canEdit }) {
+  const today = useToday();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { id, date, opponentName, result } = match;
+  const title = opponentName || formatRound(match);
+  const subtitle = joinDetails([opponentName && formatRound(match), formatRelativeDay(date, today)]);
+  return (
+    <>
+      <ListRow
+        aria-label={[formatResult(result), title, subtitle].join(', ')}
+        leading={<ResultSquare isWin={result.isWin} />}
+        title={title}
+        subtitle={subtitle}
+        value={formatScore(result)}
+        onPress={() => setIsMenuOpen(true)}
+      >
+        <WaitingToSync id={id} />
+      </ListRow>
+      {isMenuOpen ? (
+        <ResultMenu
+          match={match}
+          tournament={tournament}
+          canEdit={canEdit}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}

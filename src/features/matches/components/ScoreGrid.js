@@ -1,0 +1,140 @@
+import { View } from 'react-native';
+import { Badge, Icon, IconButton, Pill, Text, Touchable } from '../../../components';
+import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { eraseCell, getWinner, selectCell, SET_INDEXES, toggleTiebreak } from '../scoreEntry';
+
+const CELL_SIZE = 50;
+// The cells have a fixed width, so that three sets fit beside a name.
+const MAX_FONT_SCALE = 1.2;
+
+function SetHeading({ setIndex, isTiebreak, onPress }) {
+  const styles = useStyles();
+  const color = isTiebreak ? 'accentText' : 'textMuted';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Set ${setIndex + 1} is a match tiebreak`}
+      aria-checked={isTiebreak}
+      onPress={onPress}
+      style={styles.heading}
+    >
+      <Text variant="overline" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Set {setIndex + 1}
+      </Text>
+      <View style={styles.tiebreakMark}>
+        <Icon name={isTiebreak ? 'checkbox-marked' : 'checkbox-blank-outline'} size={14} color={color} />
+        <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          TB
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function ScoreCell({ label, text, isCurrent, ...touchableProps }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${label}, ${text || 'empty'}`}
+      style={[styles.cell, isCurrent && styles.currentCell]}
+      {...touchableProps}
+    >
+      <Text variant="headline" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+function WinnerMark({ entry, onChange, name, isPlayer }) {
+  const { isWin, isAsked } = getWinner(entry);
+  const isWinner = isWin === isPlayer;
+  if (!isAsked) {
+    return isWinner ? <Badge label="Won" tone="success" /> : null;
+  }
+  return (
+    <Pill
+      role="checkbox"
+      label="Won"
+      aria-label={`${name} won`}
+      isSelected={isWinner}
+      onPress={() => onChange({ ...entry, chosenIsWin: isPlayer })}
+    />
+  );
+}
+
+/** @param {{entry: import('../scoreEntry').ScoreEntry, names: [string, string]}} props */
+export function ScoreGrid({ entry, onChange, names }) {
+  const styles = useStyles();
+  const isWalkover = entry.ending === 'walkover';
+  return (
+    <View style={styles.grid}>
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <IconButton
+            icon="backspace-outline"
+            label="Erase"
+            isDisabled={isWalkover}
+            onPress={() => onChange(eraseCell(entry))}
+          />
+        </View>
+        {SET_INDEXES.map((setIndex) => (
+          <SetHeading
+            key={setIndex}
+            setIndex={setIndex}
+            isTiebreak={entry.tiebreaks[setIndex]}
+            onPress={() => onChange(toggleTiebreak(entry, setIndex))}
+          />
+        ))}
+      </View>
+      {names.map((name, sideIndex) => (
+        <View key={sideIndex} style={styles.row}>
+          <View style={styles.side}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <WinnerMark entry={entry} onChange={onChange} name={name} isPlayer={sideIndex === 0} />
+          </View>
+          {SET_INDEXES.map((setIndex) => {
+            const cellIndex = setIndex * 2 + sideIndex;
+            return (
+              <ScoreCell
+                key={setIndex}
+                label={`${name}, set ${setIndex + 1}`}
+                text={isWalkover ? '' : entry.cells[cellIndex]}
+                isCurrent={!isWalkover && cellIndex === entry.cellIndex}
+                isDisabled={isWalkover}
+                onPress={() => onChange(selectCell(entry, cellIndex))}
+              />
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { gap: spacing.xs + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  name: { flexShrink: 1 },
+  heading: {
+    width: CELL_SIZE,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tiebreakMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
+  cell: {
+    width: CELL_SIZE,
+    minHeight: CELL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    borderWidth: 2,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+  },
+  currentCell: { borderColor: colors.accentText, backgroundColor: colors.accentSurface },
+}));

@@ -1,0 +1,46 @@
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { addDays } from '../../../../server/src/domain/dates.js';
+import { DateField, FieldRow, Pill, PillRow, TimeField } from '../../../components';
+import { spacing } from '../../../theme';
+import { useToday } from '../../../utils/clock';
+import { formatRelativeDay } from '../../tournaments/scheduleText';
+
+/** The date and the time at the venue. While the tournament is on, a day takes one tap. */
+export function StartFields({ control, tournament: { startDate, endDate } }) {
+  const today = useToday();
+  const time = useWatch({ control, name: 'time' });
+  const { field: date } = useController({ control, name: 'date' });
+  const { field: notBefore } = useController({ control, name: 'isNotBefore' });
+  const nearDates = [today, addDays(today, 1)].filter((day) => day >= startDate && day <= endDate);
+  return (
+    <View style={styles.fields}>
+      <FieldRow>
+        <DateField control={control} name="date" label="Date" />
+        <TimeField control={control} name="time" label="Time" placeholder="Not announced" />
+      </FieldRow>
+      <PillRow>
+        {nearDates.map((nearDate) => (
+          <Pill
+            key={nearDate}
+            role="checkbox"
+            label={formatRelativeDay(nearDate, today)}
+            isSelected={date.value === nearDate}
+            onPress={() => date.onChange(nearDate)}
+          />
+        ))}
+        {time ? (
+          <Pill
+            role="checkbox"
+            icon="clock-start"
+            label="Not before"
+            isSelected={notBefore.value}
+            onPress={() => notBefore.onChange(!notBefore.value)}
+          />
+        ) : null}
+      </PillRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.xs } });

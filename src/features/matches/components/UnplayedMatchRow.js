@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { formatCourt, formatRound } from '../../../../server/src/domain/matchText.js';
+import { ListRow, Pill, PillRow, Text, WaitingToSync } from '../../../components';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
+import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
+import { formatMatchStart } from '../../tournaments/scheduleText';
+import { useDirections } from '../../venue/hooks/useDirections';
+import { useShareMatch } from '../hooks/useShareMatch';
+import { getMatchLocation } from '../matchLabels';
+import { DelayPill } from './DelayPill';
+
+/** `isNext` marks the one match whose score is expected first. */
+export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
+  const navigation = useNavigation();
+  const dayFormat = useDayFormat();
+  const shareMatch = useShareMatch(match, tournament);
+  const { openDirections } = useDirections(getMatchLocation(match, tournament));
+  const { id: matchId, tournamentId, court, opponentName, partnerName, notes } = match;
+  const site = match.siteName || match.siteAddress;
+  const openForm = () => navigation.navigate('MatchForm', { tournamentId, matchId });
+  const timePill = match.time ? (
+    <DelayPill match={match} />
+  ) : (
+    <Pill icon="clock-outline" label="Set time" onPress={openForm} />
+  );
+
+  return (
+    <View>
+      <ListRow
+        icon="tennis-ball"
+        title={joinDetails([formatMatchStart(match, dayFormat), formatCourt(court)])}
+        subtitle={joinDetails([
+          formatRound(match),
+          opponentName,
+          partnerName && `with ${partnerName}`,
+          site && `at ${site}`,
+        ])}
+        hasChevron={false}
+        onPress={canEdit ? openForm : undefined}
+      >
+        {notes ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {notes}
+          </Text>
+        ) : null}
+        <WaitingToSync id={matchId} />
+      </ListRow>
+      <PillRow style={styles.actions}>
+        {canEdit ? timePill : null}
+        <Pill icon="share-variant-outline" label="Share" onPress={shareMatch} />
+        {site ? <Pill icon="near-me" label="Directions to site" onPress={openDirections} /> : null}
+        {canEdit ? (
+          <Pill
+            label="Enter score"
+            isSelected={isNext}
+            onPress={() => navigation.navigate('MatchScore', { matchId })}
+          />
+        ) : null}
+      </PillRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useSelector } from 'react-redux';
+import { showToast, useConfirm } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { buildDelete, selectRecord } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
+import { buildMatchSchema, describeMatchError, toMatchFields, toMatchValues } from '../matchForm';
+import { buildMatchDraft, canAddMatch, getNextDraw } from '../nextMatch';
+
+/** `useRecordForm` for a match of `tournament`, plus `changeEvent` and `deleteMatch`. */
+export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
+  const confirm = useConfirm();
+  const saveWrites = useSaveWrites();
+  const today = useToday();
+  const matches = useSelector((state) => selectTournamentMatches(state, tournament.id));
+  const previous = useSelector((state) => selectRecord(state, 'matches', matchId));
+  const { timezone } = useSelector((state) => selectVenueTimezone(state, tournament));
+
+  const recordForm = useRecordForm({
+    collection: 'matches',
+    recordId: matchId,
+    rejectedWriteKey,
+    resolver: yupResolver(buildMatchSchema({ tournament, previous })),
+    toValues: (match) =>
+      toMatchValues(match ?? buildMatchDraft(matches, { tournament, today, event }), timezone),
+    toFields: toMatchFields,
+    buildCreateFields: () => ({ tournamentId: tournament.id }),
+    toWrites: (writes, { venueTimezone }) => [
+      ...buildVenueTimezoneWrites(tournament, venueTimezone),
+      ...writes,
+    ],
+    describeFieldError: (error) => describeMatchError(error, tournament),
+  });
+  const { form, id, isNew, record } = recordForm;
+
+  // A new match follows the chosen event's own draw.
+  function changeEvent(newEvent) {
+    const values = record ? { event: newEvent } : getNextDraw(matches, newEvent);
+    for (const [name, value] of Object.entries(values)) {
+      form.setValue(name, value, { shouldDirty: true });
+    }
+  }
+
+  async function deleteMatch() {
+    const isConfirmed = await confirm({
+      title: 'Delete this match?',
+      message: `This removes it${previous?.result ? ' and its score' : ''} for the whole family.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await saveWrites([buildDelete('matches', id)]))) {
+      showToast('Match deleted');
+      recordForm.close();
+    }
+  }
+
+  const isOverLimit = isNew && !canAddMatch(matches.filter((match) => match.id !== id));
+  return { ...recordForm, isOverLimit, changeEvent, deleteMatch };
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useDiscardGuard } from '../../../forms/useDiscardGuard';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { buildUpdate } from '../../../store';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { describeFollowingMatch } from '../nextMatch';
+import { buildResult, createScoreEntry, describeMissingInput, getWinner } from '../scoreEntry';
+import { selectPlayerMatches } from '../selectors';
+
+/**
+ * The state of the score keypad. Saving writes only `result`, so that it never undoes another
+ * parent's change to the court or the time.
+ *
+ * @param {import('../../../api/types').Match} match
+ */
+export function useScoreForm(match, playerId) {
+  const navigation = useNavigation();
+  const saveWrites = useSaveWrites();
+  const matches = useSelector((state) => selectTournamentMatches(state, match.tournamentId));
+  const playerMatches = useSelector((state) => selectPlayerMatches(state, playerId));
+  const [initialEntry] = useState(() => createScoreEntry(match.result, playerMatches));
+  const [entry, setEntry] = useState(initialEntry);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const allowLeaving = useDiscardGuard(entry.cells.join() !== initialEntry.cells.join());
+  // Set by the first tap. It stays set after a save, while the sheet closes.
+  const isLockedRef = useRef(false);
+  const missingInput = describeMissingInput(entry);
+  const { isWin } = getWinner(entry);
+
+  async function saveResult(closeSheet) {
+    setIsSubmitted(true);
+    if (missingInput || isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    if (await saveWrites([buildUpdate('matches', match.id, { result: buildResult(entry) })])) {
+      allowLeaving();
+      closeSheet();
+    } else {
+      isLockedRef.current = false;
+    }
+  }
+
+  const { tournamentId, event } = match;
+  return {
+    entry,
+    setEntry,
+    error: isSubmitted ? missingInput : null,
+    followingMatch: isWin === null ? null : describeFollowingMatch(match, { isWin, matches }),
+    save: () => saveResult(() => navigation.goBack()),
+    saveAndAdd: () => saveResult(() => navigation.replace('MatchForm', { tournamentId, event })),
+  };
+}

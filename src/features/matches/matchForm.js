@@ -1,0 +1,45 @@
+import { MATCH_DEFAULTS, validateMatch } from '../../../server/src/domain/match.js';
+import { buildRecordSchema } from '../../forms/buildRecordSchema';
+import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
+import { formatDateRange } from '../../utils/dates';
+
+/** @import { Match, Tournament } from '../../api/types' */
+
+/** @param {Partial<Match>} match A saved match, or the draft of a new one. */
+export const toMatchValues = (match, venueTimezone) => ({
+  ...MATCH_DEFAULTS,
+  ...match,
+  venueTimezone,
+});
+
+/** The result is not among the fields: only the score keypad writes it. */
+export const toMatchFields = (values) => ({
+  event: values.event,
+  date: values.date,
+  time: values.time,
+  isNotBefore: Boolean(values.time) && values.isNotBefore,
+  round: values.round,
+  isConsolation: values.isConsolation,
+  court: values.court.trim(),
+  opponentName: values.opponentName.trim(),
+  partnerName: values.event === 'doubles' ? values.partnerName.trim() : '',
+  siteName: values.siteName.trim(),
+  siteAddress: values.siteAddress.trim(),
+  notes: values.notes.trim(),
+});
+
+/** @param {Tournament} tournament */
+export function describeMatchError({ field, code }, { startDate, endDate }) {
+  const message =
+    code === 'outside_tournament'
+      ? `This is more than a week from the tournament (${formatDateRange(startDate, endDate)})`
+      : describeFieldErrorCode(code);
+  return { name: field, message };
+}
+
+/** @param {{tournament: Tournament, previous?: Match}} context */
+export const buildMatchSchema = (context) =>
+  buildRecordSchema(
+    (values) => validateMatch(toMatchFields(values), context),
+    (error) => describeMatchError(error, context.tournament),
+  );

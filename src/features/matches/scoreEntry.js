@@ -1,0 +1,126 @@
+import { getIsWinBySets } from '../../../server/src/domain/match.js';
+
+/** @import { Match, MatchResult } from '../../api/types' */
+
+/**
+ * The state of the score keypad.
+ *
+ * @typedef {object} ScoreEntry
+ * @property {string[]} cells The typed digits: for each set, the player's and then the opponent's.
+ * @property {number} cellIndex The cell that takes the next digit; `cells.length` after the last.
+ * @property {boolean} isAppending Whether the next digit is that cell's second.
+ * @property {boolean[]} tiebreaks Whether each set is a match tiebreak.
+ * @property {MatchResult['ending']} ending
+ * @property {boolean | null} chosenIsWin Counts only when the sets do not decide the winner.
+ */
+
+export const SET_INDEXES = [0, 1, 2];
+
+// A tiebreak does not reach 30 points, so any other first digit is the whole score.
+const TENS_DIGITS = ['1', '2'];
+
+const getSetIndex = (cellIndex) => Math.floor(cellIndex / 2);
+const replaceAt = (values, index, value) => values.map((old, i) => (i === index ? value : old));
+
+/**
+ * @param {MatchResult | null} result
+ * @param {Match[]} playerMatches Oldest first. A third set starts as the last one among them did.
+ * @returns {ScoreEntry}
+ */
+export function createScoreEntry(result, playerMatches) {
+  const sets = result?.sets ?? [];
+  const lastThirdSet = playerMatches.findLast((match) => match.result?.sets[2])?.result.sets[2];
+  const defaultTiebreaks = [false, false, lastThirdSet?.isMatchTiebreak ?? false];
+  return {
+    cells: SET_INDEXES.flatMap((index) =>
+      sets[index] ? [`${sets[index].playerScore}`, `${sets[index].opponentScore}`] : ['', ''],
+    ),
+    cellIndex: sets.length * 2,
+    isAppending: false,
+    tiebreaks: SET_INDEXES.map((index) => sets[index]?.isMatchTiebreak ?? defaultTiebreaks[index]),
+    ending: result?.ending ?? 'played_out',
+    chosenIsWin: result?.isWin ?? null,
+  };
+}
+
+/** @param {ScoreEntry} entry */
+export const selectCell = (entry, cellIndex) => ({ ...entry, cellIndex, isAppending: false });
+
+/** @param {ScoreEntry} entry */
+export function typeDigit(entry, digit) {
+  const { cells, cellIndex, isAppending, tiebreaks } = entry;
+  if (cellIndex === cells.length) {
+    return entry;
+  }
+  const text = isAppending ? cells[cellIndex] + digit : digit;
+  const needsSecondDigit = tiebreaks[getSetIndex(cellIndex)] && TENS_DIGITS.includes(text);
+  return {
+    ...entry,
+    cells: replaceAt(cells, cellIndex, text),
+    cellIndex: needsSecondDigit ? cellIndex : cellIndex + 1,
+    isAppending: needsSecondDigit,
+  };
+}
+
+/**
+ * Empties the current cell, or the previous one when the current one is empty.
+ *
+ * @param {ScoreEntry} entry
+ */
+export function eraseCell(entry) {
+  const cellIndex = entry.cells[entry.cellIndex] ? entry.cellIndex : Math.max(entry.cellIndex - 1, 0);
+  return { ...selectCell(entry, cellIndex), cells: replaceAt(entry.cells, cellIndex, '') };
+}
+
+/** @param {ScoreEntry} entry */
+export const toggleTiebreak = (entry, setIndex) => ({
+  ...entry,
+  isAppending: false,
+  tiebreaks: replaceAt(entry.tiebreaks, setIndex, !entry.tiebreaks[setIndex]),
+});
+
+const getSetCells = ({ cells }, setIndex) => cells.slice(setIndex * 2, setIndex * 2 + 2);
+
+/** The sets that have both scores. A walkover has none. */
+function listSets(entry) {
+  const indexes = entry.ending === 'walkover' ? [] : SET_INDEXES;
+  return indexes
+    .filter((index) => getSetCells(entry, index).every(Boolean))
+    .map((index) => {
+      const [playerScore, opponentScore] = getSetCells(entry, index).map(Number);
+      return { playerScore, opponentScore, isMatchTiebreak: entry.tiebreaks[index] };
+    });
+}
+
+/**
+ * @param {ScoreEntry} entry
+ * @returns {{isWin: boolean | null, isAsked: boolean}} `isAsked` unless the sets decide it.
+ */
+export function getWinner(entry) {
+  const isWinBySets = entry.ending === 'played_out' ? getIsWinBySets(listSets(entry)) : null;
+  return { isWin: isWinBySets ?? entry.chosenIsWin, isAsked: isWinBySets === null };
+}
+
+/**
+ * @param {ScoreEntry} entry
+ * @returns {string | null} What the user must add before the result can be saved.
+ */
+export function describeMissingInput(entry) {
+  const halfSetIndex = SET_INDEXES.findIndex(
+    (index) => getSetCells(entry, index).filter(Boolean).length === 1,
+  );
+  if (halfSetIndex !== -1 && entry.ending !== 'walkover') {
+    return `Set ${halfSetIndex + 1} needs both scores.`;
+  }
+  return getWinner(entry).isWin === null ? 'Who won? Tap “Won” beside a name.' : null;
+}
+
+/**
+ * @param {ScoreEntry} entry
+ * @returns {MatchResult}
+ */
+export const buildResult = (entry) => ({
+  isWin: getWinner(entry).isWin,
+  ending: entry.ending,
+  sets: listSets(entry),
+});

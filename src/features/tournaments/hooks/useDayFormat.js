@@ -1,0 +1,7 @@
+import { useToday } from '../../../utils/clock';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+
+/** The phone's date and hour cycle, as the options of the functions in `scheduleText.js`. */
+export function useDayFormat() {
+  return { today: useToday(), is24Hour: useTimeFormat().is24Hour };
+}

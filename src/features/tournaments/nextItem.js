@@ -1,0 +1,112 @@
+import { getMatchInstant } from '../../../server/src/domain/match.js';
+import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
+import { convertToInstant } from '../../utils/timezones';
+import { findEarliestDeadline, isActive } from './deadlines';
+import { getPhase } from './phase';
+
+/** @import { Match, Tournament, TravelItem } from '../../api/types' */
+
+/**
+ * @typedef {object} NextItem
+ * @property {'match' | 'booking' | 'tournament' | 'deadline'} kind
+ * @property {Tournament} tournament
+ * @property {Match} [match]
+ * @property {TravelItem} [booking]
+ * @property {{kind: string, closesAt: string}} [deadline]
+ */
+
+const HOUR_MS = 3_600_000;
+const BOOKING_LEAD_MS = 24 * HOUR_MS;
+// The counter asks for the confirmation number, and a late flight delays the pick-up.
+const PICKUP_GRACE_MS = 2 * HOUR_MS;
+const USUAL_CHECK_IN_TIME = '15:00';
+// Only orders a match that is to be announced among that day's bookings.
+const ASSUMED_MATCH_TIME = '12:00';
+
+/** Epoch milliseconds. A hotel has no time, so it is ordered after the rest of its first day. */
+function getBookingTimes(booking, tournament) {
+  if (booking.type === 'hotel') {
+    const [startMs, endMs] = [USUAL_CHECK_IN_TIME, '23:59'].map((time) =>
+      Date.parse(convertToInstant(`${booking.checkIn}T${time}`, getVenueTimezone(tournament))),
+    );
+    return { startMs, endMs, orderMs: endMs };
+  }
+  const startMs = Date.parse(booking.departAt ?? booking.pickupAt);
+  const endMs = booking.type === 'flight' ? Date.parse(booking.arriveAt) : startMs + PICKUP_GRACE_MS;
+  return { startMs, endMs, orderMs: startMs };
+}
+
+const compareOrder = (first, second) => first.orderMs - second.orderMs;
+
+/**
+ * The flights, pick-ups and check-ins of `tournament` that are not over, in order.
+ *
+ * @param {TravelItem[]} bookings
+ * @param {{tournament: Tournament, now: number}} context
+ * @returns {(NextItem & {startMs: number})[]}
+ */
+export const listPendingBookings = (bookings, { tournament, now }) =>
+  bookings
+    .filter((booking) => !booking.isCancelled)
+    .map((booking) => ({
+      kind: 'booking',
+      tournament,
+      booking,
+      ...getBookingTimes(booking, tournament),
+    }))
+    .filter(({ endMs }) => endMs > now)
+    .sort(compareOrder);
+
+function findImminentBooking(bookings, { tournament, now }) {
+  if (tournament.status === 'withdrawn') {
+    return null;
+  }
+  const [item] = listPendingBookings(bookings, { tournament, now });
+  return item && item.startMs - now <= BOOKING_LEAD_MS ? item : null;
+}
+
+function findTodaysMatch(matches, { tournament, today }) {
+  const match = isActive(tournament) && matches.find(({ date, result }) => date === today && !result);
+  if (!match) {
+    return null;
+  }
+  const instant = getMatchInstant({ ...match, time: match.time ?? ASSUMED_MATCH_TIME }, tournament);
+  return { kind: 'match', tournament, match, orderMs: Date.parse(instant) };
+}
+
+function findCurrentTournament(tournaments, today) {
+  const current = tournaments.filter((tournament) => getPhase(tournament, today) === 'during');
+  const tournament = current.find(({ status }) => status === 'entered') ?? current[0];
+  return tournament ? { kind: 'tournament', tournament } : null;
+}
+
+function findNextDeadline(tournaments, now) {
+  const deadline = findEarliestDeadline(tournaments, now);
+  return deadline && { kind: 'deadline', tournament: deadline.tournament, deadline };
+}
+
+/**
+ * What comes next for one player: the earliest of today's unplayed matches and the bookings within
+ * 24 hours; otherwise the tournament being played; otherwise the next deadline.
+ *
+ * @param {Tournament[]} tournaments The player's.
+ * @param {object} context
+ * @param {Map<string, Match[]>} context.matchesByTournament Each list ordered by start.
+ * @param {Map<string, TravelItem[]>} context.bookingsByTournament
+ * @param {number} context.now Epoch milliseconds.
+ * @param {string} context.today The phone's date.
+ * @returns {NextItem | null}
+ */
+export function findNextItem(tournaments, context) {
+  const { matchesByTournament, bookingsByTournament, now, today } = context;
+  const [scheduledItem] = tournaments
+    .flatMap((tournament) => [
+      findTodaysMatch(matchesByTournament.get(tournament.id) ?? [], { tournament, today }),
+      findImminentBooking(bookingsByTournament.get(tournament.id) ?? [], { tournament, now }),
+    ])
+    .filter(Boolean)
+    .sort(compareOrder);
+  return (
+    scheduledItem ?? findCurrentTournament(tournaments, today) ?? findNextDeadline(tournaments, now)
+  );
+}

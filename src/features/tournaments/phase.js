@@ -1,0 +1,50 @@
+import { isActive } from './deadlines';
+
+/** @import { Tournament } from '../../api/types' */
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const countDays = (firstDate, lastDate) =>
+  (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
+
+/**
+ * A withdrawn tournament stays `before`, because its bookings are what is left to deal with.
+ *
+ * @param {Tournament} tournament
+ * @param {string} today The phone's date.
+ * @returns {'before' | 'during' | 'after'}
+ */
+export function getPhase({ status, startDate, endDate }, today) {
+  if (status === 'withdrawn') {
+    return 'before';
+  }
+  if (status === 'completed' || today > endDate) {
+    return 'after';
+  }
+  return today < startDate ? 'before' : 'during';
+}
+
+/**
+ * @param {Tournament} tournament
+ * @returns {string | null} "Day 2 of 3"; null unless the tournament is being played on `today`.
+ */
+export function formatTournamentDay(tournament, today) {
+  if (getPhase(tournament, today) !== 'during') {
+    return null;
+  }
+  const { startDate, endDate } = tournament;
+  return startDate === endDate
+    ? 'Today'
+    : `Day ${countDays(startDate, today)} of ${countDays(startDate, endDate)}`;
+}
+
+/**
+ * Whether `tournament` is over, was played, and is not marked completed yet.
+ *
+ * @param {Tournament} tournament
+ * @param {{today: string, hasMatches: boolean}} context
+ */
+export function isAwaitingCompletion(tournament, { today, hasMatches }) {
+  const isInDraw = tournament.status === 'entered' && !tournament.isAlternate;
+  return isActive(tournament) && today > tournament.endDate && (isInDraw || hasMatches);
+}
