@@ -1,22 +1,51 @@
-import { createThemedStyles, radius, sizes, spacing } from '../theme';
+import { useRef } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { createThemedStyles, durations, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { useBottomInset } from './screenInsets';
 import { Touchable } from './Touchable';
 
-export function AddButton({ label, onPress }) {
+const SLIDE_DISTANCE = sizes.addButton + 2 * spacing.lg;
+
+/**
+ * Slides the add button away while a list scrolls down, and back when it scrolls up or ends. Give
+ * `onScroll` to the list and `slideOffset` to the button.
+ */
+export function useAddButtonSlide() {
+  const slideOffset = useSharedValue(0);
+  const scrollStateRef = useRef({ y: 0, isHidden: false });
+
+  function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const { y } = contentOffset;
+    const isAtEnd = y + layoutMeasurement.height >= contentSize.height - sizes.addButton;
+    const isHidden = y > 0 && y >= scrollStateRef.current.y && !isAtEnd;
+    if (isHidden !== scrollStateRef.current.isHidden) {
+      slideOffset.set(withTiming(isHidden ? SLIDE_DISTANCE : 0, { duration: durations.medium }));
+    }
+    scrollStateRef.current = { y, isHidden };
+  }
+
+  return { slideOffset, onScroll };
+}
+
+export function AddButton({ label, slideOffset, onPress }) {
   const styles = useStyles();
   const bottom = useBottomInset() + spacing.lg;
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: slideOffset?.get() ?? 0 }],
+  }));
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, { bottom }]}>
-      <Icon name="plus" size={28} color="onAccent" />
-    </Touchable>
+    <Animated.View style={[styles.position, { bottom }, slideStyle]}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+        <Icon name="plus" size={28} color="onAccent" />
+      </Touchable>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  position: { position: 'absolute', right: spacing.lg },
   button: {
-    position: 'absolute',
-    right: spacing.lg,
     width: sizes.addButton,
     height: sizes.addButton,
     alignItems: 'center',

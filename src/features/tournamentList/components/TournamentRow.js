@@ -1,27 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Badge, BadgeRow, Card, Text, WaitingToSync } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
-import { useNow } from '../../../utils/clock';
-import { formatDateRange, getDateParts } from '../../../utils/dates';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Badge, BadgeRow, GroupedRow, Text, Touchable, WaitingToSync } from '../../../components';
+import { spacing } from '../../../theme';
+import { useNow, useToday } from '../../../utils/clock';
+import { formatDateRange, getDateParts, getWeekdayName } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
+import { getFinish } from '../../matches/finish';
+import { OverlapBadge } from '../../tournaments/components/OverlapBadge';
 import { StatusBadge } from '../../tournaments/components/StatusBadge';
 import { getDeadlineBadge } from '../../tournaments/deadlines';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { formatTournamentDay, getPhase } from '../../tournaments/phase';
+import { formatLevel } from '../../tournaments/tournamentLabels';
 
 // On a narrower screen the badges need the card's full width.
 const MIN_INDENTED_WIDTH = 360;
 
 function DateTile({ date }) {
-  const styles = useStyles();
-  const { monthName, day } = getDateParts(date);
   return (
     <View aria-hidden style={styles.tile}>
       <Text variant="overline" color="textMuted">
-        {monthName}
+        {getWeekdayName(date)}
       </Text>
       <Text variant="headline" isTabular>
-        {day}
+        {getDateParts(date).day}
       </Text>
     </View>
   );
@@ -32,55 +36,71 @@ function DeadlineBadge({ tournament }) {
   return badge ? <Badge icon="timer-outline" {...badge} /> : null;
 }
 
+function FinishBadge({ tournament }) {
+  const finish = useSelector(
+    (state) => getFinish(selectTournamentMatches(state, tournament.id), 'singles')?.label,
+  );
+  return finish ? <Badge icon="trophy-outline" tone="accent" label={finish} /> : null;
+}
+
+function DayBadge({ tournament }) {
+  return <Badge icon="tennis" tone="accent" label={formatTournamentDay(tournament, useToday())} />;
+}
+
+const BADGES_BY_PHASE = { before: DeadlineBadge, during: DayBadge, after: FinishBadge };
+
 function Badges({ tournament }) {
-  const styles = useStyles();
+  const PhaseBadge = BADGES_BY_PHASE[getPhase(tournament, useToday())];
   return (
     <BadgeRow style={styles.badges}>
-      <DeadlineBadge tournament={tournament} />
       <StatusBadge tournament={tournament} />
+      <OverlapBadge tournament={tournament} />
+      <PhaseBadge tournament={tournament} />
       <WaitingToSync id={tournament.id} />
     </BadgeRow>
   );
 }
 
-export const TournamentRow = memo(function TournamentRowContent({ tournament }) {
-  const styles = useStyles();
+/** Takes an item of `buildListItems`. */
+export const TournamentRow = memo(function TournamentRowContent({ tournament, heading, isLast }) {
   const navigation = useNavigation();
   const { id, name, startDate, endDate, city } = tournament;
   const { width, fontScale } = useWindowDimensions();
   const isIndented = width >= MIN_INDENTED_WIDTH * fontScale;
   return (
-    <Card
-      style={styles.card}
-      onPress={() => navigation.navigate('TournamentDetail', { tournamentId: id })}
-    >
-      <View style={styles.summary}>
-        <DateTile date={startDate} />
-        <View style={styles.details}>
-          <Text variant="subheading">{name}</Text>
-          <Text variant="secondary" color="textMuted">
-            {joinDetails([formatDateRange(startDate, endDate), city])}
-          </Text>
-          {isIndented ? <Badges tournament={tournament} /> : null}
-        </View>
-      </View>
-      {isIndented ? null : <Badges tournament={tournament} />}
-    </Card>
+    <>
+      {heading ? (
+        <Text role="heading" variant="overline" color="textMuted" style={styles.heading}>
+          {heading}
+        </Text>
+      ) : null}
+      <GroupedRow isFirst={Boolean(heading)} isLast={isLast}>
+        <Touchable
+          style={styles.row}
+          onPress={() => navigation.navigate('TournamentDetail', { tournamentId: id })}
+        >
+          <View style={styles.summary}>
+            <DateTile date={startDate} />
+            <View style={styles.details}>
+              <Text variant="subheading">{name}</Text>
+              <Text variant="secondary" color="textMuted">
+                {joinDetails([formatDateRange(startDate, endDate), formatLevel(tournament), city])}
+              </Text>
+              {isIndented ? <Badges tournament={tournament} /> : null}
+            </View>
+          </View>
+          {isIndented ? null : <Badges tournament={tournament} />}
+        </Touchable>
+      </GroupedRow>
+    </>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.xs, marginTop: spacing.md, padding: spacing.md + 2 },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  tile: {
-    alignItems: 'center',
-    minWidth: 52,
-    paddingHorizontal: spacing.xs + 2,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    borderRadius: radius.input,
-    backgroundColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
+  row: { gap: spacing.xs, padding: spacing.md + 2 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: { alignItems: 'center', minWidth: 38 },
   details: { flex: 1, gap: spacing.xs / 2 },
-  badges: { marginTop: spacing.xs + 2 },
-}));
+  badges: { marginTop: spacing.xs },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow, RowGroup, Section } from '../../../components';
+import { useClockValue } from '../../../utils/clock';
+import { joinDetails } from '../../../utils/joinDetails';
+import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
+import { listPendingBookings } from '../../tournaments/nextItem';
+import { describeBookingStart } from '../../tournaments/scheduleText';
+import { getBookingTitle } from '../../travel/bookingText';
+import { ConfirmationButton } from '../../travel/components/ConfirmationButton';
+import { TravelSection } from '../../travel/components/TravelSection';
+import { useItinerary } from '../../travel/hooks/useItinerary';
+
+function BookingRow({ booking }) {
+  const navigation = useNavigation();
+  const { icon, startText } = describeBookingStart(booking, useDayFormat());
+  const { id: travelItemId, tournamentId, departAirport, arriveAirport, confirmation } = booking;
+  const airports = departAirport && arriveAirport && `${departAirport} to ${arriveAirport}`;
+  return (
+    <ListRow
+      icon={icon}
+      title={startText}
+      subtitle={joinDetails([airports, getBookingTitle(booking)])}
+      action={confirmation ? <ConfirmationButton confirmation={confirmation} /> : null}
+      onPress={() => navigation.navigate('TravelForm', { tournamentId, travelItemId })}
+    />
+  );
+}
+
+/** Travel while the tournament is being played: the next booking, with the others a tap away. */
+export function NextBookingSection({ tournament }) {
+  const navigation = useNavigation();
+  const itinerary = useItinerary(tournament);
+  const bookingId = useClockValue(
+    (now) => listPendingBookings(itinerary, { tournament, now })[0]?.booking.id,
+  );
+  if (itinerary.length === 0) {
+    return <TravelSection tournament={tournament} />;
+  }
+  const booking = itinerary.find(({ id }) => id === bookingId);
+  const allAction = {
+    label: `All ${itinerary.length}`,
+    'aria-label': 'All bookings',
+    onPress: () =>
+      navigation.navigate('TournamentSection', { tournamentId: tournament.id, section: 'travel' }),
+  };
+  return (
+    <Section title="Travel" action={allAction}>
+      <RowGroup>
+        {booking ? (
+          <BookingRow booking={booking} />
+        ) : (
+          <ListRow icon="bag-suitcase-outline" tone="neutral" title="No more bookings ahead" />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,22 @@
+import { ChecklistSection } from '../../checklist/components/ChecklistSection';
+import { MatchesSection } from '../../matches/components/MatchesSection';
+import { TournamentReminders } from '../../reminders/components/TournamentReminders';
+import { TravelSection } from '../../travel/components/TravelSection';
+import { DeadlineCards } from './DeadlineCards';
+import { NextBookingSection } from './NextBookingSection';
+import { OutcomeCard } from './OutcomeCard';
+
+const SECTIONS = {
+  checklist: ChecklistSection,
+  deadlines: DeadlineCards,
+  matches: MatchesSection,
+  nextBooking: NextBookingSection,
+  outcome: OutcomeCard,
+  reminders: TournamentReminders,
+  travel: TravelSection,
+};
+
+export function OpenSection({ name, tournament }) {
+  const SectionContent = SECTIONS[name];
+  return <SectionContent tournament={tournament} />;
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Avatar, Badge, BadgeRow, WaitingToSync } from '../../../components';
+import { selectRecord } from '../../../store';
+import { ChaperoneSheet } from '../../tournaments/components/ChaperoneSheet';
+import { OverlapBadge } from '../../tournaments/components/OverlapBadge';
+import { StatusBadge } from '../../tournaments/components/StatusBadge';
+import { formatLevel } from '../../tournaments/tournamentLabels';
+import { BadgeButton } from '../../travel/components/BadgeButton';
+
+function ChaperoneChip({ tournament, hasFullAccess }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { chaperoneName } = tournament;
+  const label = chaperoneName ? `With ${chaperoneName}` : 'Who’s going?';
+  if (!hasFullAccess) {
+    return chaperoneName ? <Badge icon="account-outline" label={label} /> : null;
+  }
+  return (
+    <>
+      <BadgeButton
+        icon={chaperoneName ? 'account-outline' : 'account-plus-outline'}
+        tone={chaperoneName ? 'neutral' : 'accent'}
+        label={label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen ? <ChaperoneSheet tournament={tournament} onClose={() => setIsOpen(false)} /> : null}
+    </>
+  );
+}
+
+export function TournamentChips({ tournament, hasFullAccess }) {
+  const player = useSelector((state) => selectRecord(state, 'players', tournament.playerId));
+  const level = formatLevel(tournament);
+  return (
+    <BadgeRow style={[styles.chips, !hasFullAccess && styles.withoutButton]}>
+      <PlayerChip player={player} />
+      {hasFullAccess ? null : <StatusBadge tournament={tournament} />}
+      {level ? <Badge label={level} /> : null}
+      {tournament.division ? <Badge label={tournament.division} /> : null}
+      <ChaperoneChip tournament={tournament} hasFullAccess={hasFullAccess} />
+      <OverlapBadge tournament={tournament} />
+      <WaitingToSync id={tournament.id} style={styles.syncBadge} />
+    </BadgeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { alignItems: 'center', rowGap: 2 },
+  withoutButton: { marginVertical: spacing.xs },
+  syncBadge: { alignSelf: 'center' },
+});

@@ -1,0 +1,36 @@
+/** @typedef {'matches' | 'deadlines' | 'travel' | 'checklist' | 'expenses' | 'reminders'} SectionName */
+
+const LAYOUTS = {
+  before: {
+    open: ['deadlines', 'travel', 'checklist'],
+    folded: ['matches', 'expenses', 'reminders'],
+  },
+  during: {
+    open: ['matches', 'nextBooking'],
+    folded: ['expenses', 'checklist', 'deadlines', 'reminders'],
+  },
+  after: {
+    open: ['outcome', 'matches'],
+    folded: ['expenses', 'travel', 'checklist', 'deadlines', 'reminders'],
+  },
+};
+
+const CALENDAR_SECTIONS = ['outcome', 'matches', 'deadlines', 'reminders'];
+
+/**
+ * The sections that a tournament's screen shows in full, and those that fold into one row each.
+ *
+ * @param {'before' | 'during' | 'after'} phase
+ * @param {{hasFullAccess: boolean, hasMatches: boolean}} context
+ * @returns {{open: string[], folded: SectionName[]}}
+ */
+export function getLayout(phase, { hasFullAccess, hasMatches }) {
+  const isVisible = (name) => hasFullAccess || CALENDAR_SECTIONS.includes(name);
+  const { open, folded } = LAYOUTS[phase];
+  // Once the draw is out, the first match matters as much as the trip.
+  const openNames = hasMatches && phase === 'before' ? ['matches', ...open] : open;
+  return {
+    open: openNames.filter(isVisible),
+    folded: folded.filter((name) => isVisible(name) && !openNames.includes(name)),
+  };
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { formatRound } from '../../../../server/src/domain/matchText.js';
+import { Text } from '../../../components';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatResult, getMatchLocation } from '../../matches/matchLabels';
+import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { formatTournamentDay } from '../../tournaments/phase';
+import { formatMatchStart } from '../../tournaments/scheduleText';
+import { useCardActions } from '../hooks/useCardActions';
+import { MomentCard } from './MomentCard';
+
+/** The match of a later day, or else the latest result. */
+function describeProgress({ nextMatch, lastResult }, dayFormat) {
+  if (nextMatch) {
+    return joinDetails([formatRound(nextMatch), formatMatchStart(nextMatch, dayFormat)]);
+  }
+  return lastResult
+    ? joinDetails([formatRound(lastResult), formatResult(lastResult.result)])
+    : 'No match times yet';
+}
+
+/** The tournament being played, when no match of today is left. */
+export function CurrentTournamentCard({ tournament }) {
+  const navigation = useNavigation();
+  const dayFormat = useDayFormat();
+  const { id: tournamentId, name, venueName, city, chaperoneName } = tournament;
+  const matches = useSelector((state) => selectTournamentMatches(state, tournamentId));
+  const nextMatch = matches.find(({ date, result }) => !result && date > dayFormat.today);
+  const lastResult = matches.findLast(({ result }) => result);
+  const location = nextMatch ? getMatchLocation(nextMatch, tournament) : tournament;
+  const { directions, expense } = useCardActions(tournament, location);
+  const addMatch = {
+    label: 'Add match',
+    onPress: () => navigation.navigate('MatchForm', { tournamentId }),
+  };
+  const details = joinDetails([
+    nextMatch?.siteName || venueName || city,
+    chaperoneName && `with ${chaperoneName}`,
+  ]);
+  return (
+    <MomentCard
+      tournament={tournament}
+      overline={joinDetails(['Now playing', name])}
+      actions={[directions, addMatch, expense]}
+    >
+      <Text variant="display" color="accentText">
+        {formatTournamentDay(tournament, dayFormat.today)}
+      </Text>
+      <Text variant="bodyStrong">{describeProgress({ nextMatch, lastResult }, dayFormat)}</Text>
+      {details ? (
+        <Text variant="secondary" color="textMuted">
+          {details}
+        </Text>
+      ) : null}
+    </MomentCard>
+  );
+}

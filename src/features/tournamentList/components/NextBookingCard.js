@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Icon, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { useNow } from '../../../utils/clock';
+import { getCountdown } from '../../../utils/countdown';
+import { formatTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
+import { getZoneAbbreviation } from '../../../utils/timezones';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { selectChecklistItems } from '../../checklist/selectors';
+import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
+import { listPendingBookings } from '../../tournaments/nextItem';
+import { formatRelativeDay, getBookingStart } from '../../tournaments/scheduleText';
+import { formatBookingDates, getBookingTitle } from '../../travel/bookingText';
+import { useCopyConfirmation } from '../../travel/hooks/useCopyConfirmation';
+import { useItinerary } from '../../travel/hooks/useItinerary';
+import { getHotelLocation } from '../../travel/hotelLocation';
+import { useCardActions } from '../hooks/useCardActions';
+import { MomentCard } from './MomentCard';
+
+const PACKED_CATEGORIES = ['equipment', 'documents'];
+
+function Endpoint({ label, instant, timezone, color, align }) {
+  const { is24Hour } = useTimeFormat();
+  return (
+    <View style={styles.endpoint}>
+      <Text variant="title" color={color} align={align}>
+        {formatTime(instant, { timezone, is24Hour })}
+      </Text>
+      <Text variant="label" align={align}>
+        {joinDetails([label, getZoneAbbreviation(timezone, instant)])}
+      </Text>
+    </View>
+  );
+}
+
+function FlightHeadline({ booking }) {
+  return (
+    <View style={styles.flight}>
+      <Endpoint
+        label={booking.departAirport}
+        instant={booking.departAt}
+        timezone={booking.departTimezone}
+        color="accentText"
+      />
+      <Icon name="airplane" size={24} style={styles.airplane} />
+      <Endpoint
+        label={booking.arriveAirport}
+        instant={booking.arriveAt}
+        timezone={booking.arriveTimezone}
+        align="right"
+      />
+    </View>
+  );
+}
+
+function CarHeadline({ booking: { pickupAt, pickupTimezone } }) {
+  return (
+    <Endpoint label="Car pick-up" instant={pickupAt} timezone={pickupTimezone} color="accentText" />
+  );
+}
+
+function HotelHeadline({ booking }) {
+  return (
+    <>
+      <Text variant="title" color="accentText">
+        {booking.name}
+      </Text>
+      <Text variant="label">{joinDetails(['Check-in', formatBookingDates(booking)])}</Text>
+    </>
+  );
+}
+
+const HEADLINES_BY_TYPE = { flight: FlightHeadline, car: CarHeadline, hotel: HotelHeadline };
+
+/** The button that opens the checklist, or false when nothing is left or the trip has begun. */
+function usePackingAction({ id: tournamentId }, isFirstBooking) {
+  const navigation = useNavigation();
+  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
+  const itemCount = items.filter(
+    ({ done, category }) => !done && PACKED_CATEGORIES.includes(category),
+  ).length;
+  const onPress = () => navigation.navigate('Checklist', { tournamentId });
+  return isFirstBooking && itemCount > 0 && { label: `${itemCount} left to pack`, onPress };
+}
+
+export function NextBookingCard({ booking, tournament }) {
+  const now = useNow();
+  const { today } = useDayFormat();
+  const itinerary = useItinerary(tournament);
+  const [, following] = listPendingBookings(itinerary, { tournament, now });
+  const isHotel = booking.type === 'hotel';
+  const location = isHotel ? getHotelLocation(booking, tournament) : { address: '' };
+  const { directions, expense } = useCardActions(tournament, location);
+  const packing = usePackingAction(tournament, itinerary[0].id === booking.id);
+  const copyProps = useCopyConfirmation(booking.confirmation);
+  const countdown = isHotel ? null : getCountdown(booking.departAt ?? booking.pickupAt, now);
+  const { date } = getBookingStart(booking);
+  const isFollowingSameDay = following && getBookingStart(following.booking).date === date;
+  const Headline = HEADLINES_BY_TYPE[booking.type];
+  const details = joinDetails([
+    isHotel ? booking.address : getBookingTitle(booking),
+    isFollowingSameDay && `then ${getBookingTitle(following.booking)}`,
+  ]);
+  return (
+    <MomentCard
+      tournament={tournament}
+      overline={joinDetails([formatRelativeDay(date, today), tournament.name])}
+      tag={countdown && !countdown.isClosed ? `In ${countdown.text}` : null}
+      actions={[directions, booking.confirmation && copyProps, packing || expense]}
+    >
+      <Headline booking={booking} />
+      {details ? (
+        <Text variant="secondary" color="textMuted" style={styles.details}>
+          {details}
+        </Text>
+      ) : null}
+    </MomentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  flight: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  endpoint: { flexShrink: 1, marginTop: spacing.xs },
+  // The glyph points up and to the right.
+  airplane: { transform: [{ rotate: '45deg' }] },
+  details: { marginTop: spacing.xs },
+});
