@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 const LABEL_COLORS = {
   primary: 'onAccent',
   secondary: 'text',
+  tonal: 'text',
   danger: 'danger',
   text: 'accentText',
 };
@@ -71,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  tonal: { backgroundColor: colors.track },
   danger: { backgroundColor: colors.dangerSurface },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: 0, gap: spacing.xs },
   disabled: { backgroundColor: colors.surfaceMuted },

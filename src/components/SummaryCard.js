@@ -3,11 +3,11 @@ import { Card } from './Card';
 import { CourtLines } from './CourtLines';
 
 /** The card is dark in both themes, so its children get the dark theme. */
-export function SummaryCard({ style, children, ...cardProps }) {
+export function SummaryCard({ hasCourtLines = true, style, children, ...cardProps }) {
   const styles = useStyles();
   return (
     <Card style={[styles.card, style]} {...cardProps}>
-      <CourtLines size={260} style={styles.court} />
+      {hasCourtLines ? <CourtLines size={260} style={styles.court} /> : null}
       <ThemeProvider mode="dark">{children}</ThemeProvider>
     </Card>
   );

@@ -1,4 +1,4 @@
-export { AddButton } from './AddButton';
+export { AddButton, useAddButtonSlide } from './AddButton';
 export { Avatar } from './Avatar';
 export { Badge, BadgeRow } from './Badge';
 export { BallLogo } from './BallLogo';
@@ -48,5 +48,6 @@ export { Field, FieldError, FieldRow } from './fields/Field';
 export { SelectField } from './fields/SelectField';
 export { SwitchField } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
+export { TimeField } from './fields/TimeField';
 export { TimezoneField } from './fields/TimezoneField';
 export { TimezoneSheet } from './fields/TimezoneSheet';

@@ -7,6 +7,7 @@ const FIELD_ERROR_MESSAGES = {
   in_past: 'This has already passed',
   before_start: 'This can’t be before the start',
   after_end: 'This can’t be after the end date',
+  outside_tournament: 'This is more than a week from the tournament’s dates',
   exceeds_amount: 'This can’t be more than the amount',
   same_payer: 'This must differ between the two payers',
   not_member: 'This person is no longer in the family',

@@ -14,6 +14,8 @@ import { FamilyScreen } from '../features/family/screens/FamilyScreen';
 import { InviteFormScreen } from '../features/family/screens/InviteFormScreen';
 import { InviteOfferScreen } from '../features/family/screens/InviteOfferScreen';
 import { JoinFamilyScreen } from '../features/family/screens/JoinFamilyScreen';
+import { MatchFormScreen } from '../features/matches/screens/MatchFormScreen';
+import { MatchScoreScreen } from '../features/matches/screens/MatchScoreScreen';
 import { MealsScreen } from '../features/meals/screens/MealsScreen';
 import { PlayerFormScreen } from '../features/players/screens/PlayerFormScreen';
 import { PlayersScreen } from '../features/players/screens/PlayersScreen';
@@ -28,6 +30,7 @@ import { ImportScreen } from '../features/spreadsheets/screens/ImportScreen';
 import { PaywallScreen } from '../features/subscription/screens/PaywallScreen';
 import { RejectedWritesScreen } from '../features/sync/screens/RejectedWritesScreen';
 import { TournamentDetailScreen } from '../features/tournamentDetail/screens/TournamentDetailScreen';
+import { TournamentSectionScreen } from '../features/tournamentDetail/screens/TournamentSectionScreen';
 import { TournamentFormScreen } from '../features/tournamentForm/screens/TournamentFormScreen';
 import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
 
@@ -56,6 +59,8 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {{email?: string}} InviteForm
  * @property {{invite: import('../api/types').ReceivedInvite}} InviteOffer
  * @property {{code?: string}} JoinFamily
+ * @property {FormParams & {tournamentId: string, matchId?: string, event?: 'singles' | 'doubles'}} MatchForm
+ * @property {{matchId: string}} MatchScore
  * @property {{playerId?: string, timing?: import('../api/types').MealSuggestion['timing']} | undefined} Meals
  * @property {undefined} More
  * @property {{isFirstPlayer: true}} Onboarding
@@ -76,6 +81,7 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {{tournamentId: string}} TournamentDetail
  * @property {FormParams & {tournamentId?: string, draft?: object, notice?: string}} TournamentForm
  * @property {undefined} Tournaments
+ * @property {{tournamentId: string, section: import('../features/tournamentDetail/sections').SectionName}} TournamentSection
  * @property {FormParams & {tournamentId: string, travelItemId?: string, draft?: object}} TravelForm
  */
 
@@ -98,6 +104,8 @@ export const ROUTES = [
   { name: 'InviteForm', component: InviteFormScreen },
   { name: 'InviteOffer', component: InviteOfferScreen },
   { name: 'JoinFamily', component: JoinFamilyScreen },
+  { name: 'MatchForm', component: MatchFormScreen },
+  { name: 'MatchScore', component: MatchScoreScreen, options: SHEET_SCREEN_OPTIONS },
   { name: 'Meals', component: MealsScreen },
   { name: 'Paywall', component: PaywallScreen },
   { name: 'PlayerForm', component: PlayerFormScreen },
@@ -111,5 +119,6 @@ export const ROUTES = [
   { name: 'Settings', component: SettingsScreen },
   { name: 'TournamentDetail', component: TournamentDetailScreen },
   { name: 'TournamentForm', component: TournamentFormScreen },
+  { name: 'TournamentSection', component: TournamentSectionScreen },
   { name: 'TravelForm', component: TravelFormScreen },
 ];

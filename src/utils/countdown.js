@@ -3,7 +3,8 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const SOON_MINUTES = 72 * MINUTES_PER_HOUR;
 
-function formatMinutes(totalMinutes) {
+/** `3h 5m`, or `4d 8h` from a day on. */
+export function formatMinutes(totalMinutes) {
   const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
   const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
   return days > 0 ? `${days}d ${hours}h` : `${hours}h ${totalMinutes % MINUTES_PER_HOUR}m`;

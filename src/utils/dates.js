@@ -32,9 +32,12 @@ export function formatFullDate(date) {
   return `${monthName} ${day}, ${year}`;
 }
 
+/** `Sat`. */
+export const getWeekdayName = (date) => WEEKDAY_NAMES[new Date(date).getUTCDay()];
+
 /** `Sat, Jan 23`. */
 export function formatWeekdayDate(date) {
-  return `${WEEKDAY_NAMES[new Date(date).getUTCDay()]}, ${formatDate(date)}`;
+  return `${getWeekdayName(date)}, ${formatDate(date)}`;
 }
 
 /** `Jan 23–25`, `Jan 30 – Feb 2` or `Dec 28, 2026 – Jan 2, 2027`. */

@@ -1,7 +1,6 @@
 import { MATCH_DEFAULTS, validateMatch } from '../../../server/src/domain/match.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
-import { formatDateRange } from '../../utils/dates';
 
 /** @import { Match, Tournament } from '../../api/types' */
 
@@ -28,18 +27,9 @@ export const toMatchFields = (values) => ({
   notes: values.notes.trim(),
 });
 
-/** @param {Tournament} tournament */
-export function describeMatchError({ field, code }, { startDate, endDate }) {
-  const message =
-    code === 'outside_tournament'
-      ? `This is more than a week from the tournament (${formatDateRange(startDate, endDate)})`
-      : describeFieldErrorCode(code);
-  return { name: field, message };
-}
-
 /** @param {{tournament: Tournament, previous?: Match}} context */
 export const buildMatchSchema = (context) =>
   buildRecordSchema(
     (values) => validateMatch(toMatchFields(values), context),
-    (error) => describeMatchError(error, context.tournament),
+    ({ field, code }) => ({ name: field, message: describeFieldErrorCode(code) }),
   );

@@ -5,10 +5,8 @@ import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 4;
 
-const normalizeName = (name) => normalizeSearchText(name.replaceAll('.', ' '));
-
 /**
- * Groups one player's results by opponent, whatever the case, accents and full stops of the name.
+ * Groups one player's results by opponent, whatever the case, accents and punctuation of the name.
  *
  * @param {Match[]} matches By start.
  * @returns {Map<string, Match[]>} Each list has the latest result first.
@@ -16,7 +14,7 @@ const normalizeName = (name) => normalizeSearchText(name.replaceAll('.', ' '));
 export function groupResultsByOpponent(matches) {
   const groups = new Map();
   for (const match of matches.filter(({ result, opponentName }) => result && opponentName)) {
-    const key = normalizeName(match.opponentName);
+    const key = normalizeSearchText(match.opponentName);
     groups.set(key, [match, ...(groups.get(key) ?? [])]);
   }
   return groups;
@@ -24,11 +22,11 @@ export function groupResultsByOpponent(matches) {
 
 /** @returns {Match[]} */
 export const listMeetings = (resultsByOpponent, name) =>
-  resultsByOpponent.get(normalizeName(name)) ?? [];
+  resultsByOpponent.get(normalizeSearchText(name)) ?? [];
 
 /** The earlier opponents whose names contain `text`. */
 export function suggestOpponents(resultsByOpponent, text) {
-  const query = normalizeName(text);
+  const query = normalizeSearchText(text);
   if (query.length < MIN_QUERY_LENGTH) {
     return [];
   }

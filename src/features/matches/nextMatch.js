@@ -1,6 +1,7 @@
 import { addDays } from '../../../server/src/domain/dates.js';
 import { MAX_MATCHES_PER_TOURNAMENT } from '../../../server/src/domain/match.js';
 import { formatRound } from '../../../server/src/domain/matchText.js';
+import { compareRounds } from '../tournaments/matchSelectors';
 
 /** @import { Match, Tournament } from '../../api/types' */
 /** @typedef {Pick<Match, 'event' | 'round' | 'isConsolation' | 'partnerName'>} MatchDraft */
@@ -16,6 +17,13 @@ const KNOCKOUT_ROUNDS = [
 ];
 const LAST_ROUNDS = ['final', 'playoff'];
 const USUAL_MATCHES_PER_DAY = 2;
+
+// Within a day the rounds decide, because a match may have been played without a time.
+const findLastMatch = (matches, event) =>
+  matches
+    .filter((match) => match.event === event)
+    .sort((first, second) => first.date.localeCompare(second.date) || compareRounds(first, second))
+    .at(-1);
 
 /**
  * The next round after a win, and the consolation draw after a loss.
@@ -50,7 +58,7 @@ export const canAddMatch = (matches) => matches.length < MAX_MATCHES_PER_TOURNAM
  */
 export function describeFollowingMatch(match, { isWin, matches }) {
   const following = getFollowingMatch(match, isWin);
-  const isLatest = matches.findLast(({ event }) => event === match.event).id === match.id;
+  const isLatest = findLastMatch(matches, match.event).id === match.id;
   if (!following || !isLatest || !canAddMatch(matches)) {
     return null;
   }
@@ -69,7 +77,7 @@ export function describeFollowingMatch(match, { isWin, matches }) {
  * @returns {MatchDraft}
  */
 export function getNextDraw(matches, event) {
-  const last = matches.findLast((match) => match.event === event);
+  const last = findLastMatch(matches, event);
   const following = last && getFollowingMatch(last, last.result?.isWin ?? true);
   return following ?? { event, round: null, isConsolation: false, partnerName: '' };
 }

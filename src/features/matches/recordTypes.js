@@ -1,15 +1,19 @@
-import { formatScore, ROUND_LABELS } from '../../../server/src/domain/matchText.js';
+import { ROUND_LABELS } from '../../../server/src/domain/matchText.js';
 import { formatYesNo } from '../../forms/recordType';
-import { formatDate } from '../../utils/dates';
+import { formatClockTime, formatDate } from '../../utils/dates';
+import { EVENT_LABELS, formatResult } from './matchLabels';
 
 /** @type {Record<string, import('../../forms/recordType').RecordType>} */
 export const recordTypes = {
   matches: {
     noun: 'match',
     icon: 'tennis-ball',
+    form: { name: 'MatchForm', idParam: 'matchId', fieldParams: ['tournamentId'] },
     fields: {
+      event: { label: 'Event', format: (event) => EVENT_LABELS[event] },
       date: { label: 'Date', format: formatDate },
-      time: { label: 'Time' },
+      time: { label: 'Time', format: (time, { timeFormat }) => formatClockTime(time, timeFormat.is24Hour) },
+      isNotBefore: { label: 'Not before', format: formatYesNo },
       round: { label: 'Round', format: (round) => ROUND_LABELS[round] },
       isConsolation: { label: 'Consolation', format: formatYesNo },
       opponentName: { label: 'Opponent' },
@@ -17,7 +21,7 @@ export const recordTypes = {
       court: { label: 'Court' },
       siteName: { label: 'Site' },
       siteAddress: { label: 'Address' },
-      result: { label: 'Score', format: formatScore },
+      result: { label: 'Score', format: formatResult },
       notes: { label: 'Notes' },
     },
   },

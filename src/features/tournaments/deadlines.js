@@ -34,6 +34,8 @@ function getNextDeadline({ status, entryDeadline, withdrawalDeadline }, now) {
 }
 
 /**
+ * An entry deadline does not count once the player is entered.
+ *
  * @param {Tournament[]} tournaments
  * @returns {{kind: string, closesAt: string, tournament: Tournament} | null}
  */
@@ -41,7 +43,8 @@ export function findEarliestDeadline(tournaments, now) {
   let earliest = null;
   for (const tournament of tournaments) {
     const deadline = getNextDeadline(tournament, now);
-    if (deadline && (!earliest || Date.parse(deadline.closesAt) < Date.parse(earliest.closesAt))) {
+    const isCounted = deadline && !(deadline.kind === 'entry' && tournament.status === 'entered');
+    if (isCounted && (!earliest || Date.parse(deadline.closesAt) < Date.parse(earliest.closesAt))) {
       earliest = { ...deadline, tournament };
     }
   }

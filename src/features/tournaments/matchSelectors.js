@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { ROUND_LABELS } from '../../../server/src/domain/matchText.js';
 import { listRecords, selectCollection } from '../../store';
 
 /** @import { Match } from '../../api/types' */
@@ -8,18 +9,36 @@ const NO_MATCHES = [];
 // A match without a time was played before that day's timed ones if it has a result.
 const getSortKey = ({ date, time, result }) => `${date}T${time ?? (result ? '00:00' : '24:00')}`;
 
-/** Orders matches by their start. */
-export const compareMatches = (first, second) =>
-  Number(getSortKey(first) > getSortKey(second)) - Number(getSortKey(first) < getSortKey(second));
+const ROUNDS = Object.keys(ROUND_LABELS);
+
+/** Orders the matches of one event as its draw does: by round, the consolation draw last. */
+export const compareRounds = (first, second) =>
+  first.isConsolation - second.isConsolation ||
+  ROUNDS.indexOf(first.round) - ROUNDS.indexOf(second.round);
+
+/** Orders matches by their start, and by their round where that does not decide. */
+export function compareMatches(first, second) {
+  const [firstKey, secondKey] = [first, second].map(getSortKey);
+  if (firstKey === secondKey) {
+    return compareRounds(first, second);
+  }
+  return firstKey < secondKey ? -1 : 1;
+}
+
+/** @type {<R extends {tournamentId: string}>(records: Record<string, R>) => Map<string, R[]>} */
+export function groupByTournament(records) {
+  const groups = new Map();
+  for (const record of listRecords(records)) {
+    groups.set(record.tournamentId, [...(groups.get(record.tournamentId) ?? []), record]);
+  }
+  return groups;
+}
 
 /** @type {(state: object) => Map<string, Match[]>} Each tournament's matches, by their start. */
 export const selectMatchesByTournament = createSelector(
   [(state) => selectCollection(state, 'matches')],
   (matches) => {
-    const groups = new Map();
-    for (const match of listRecords(matches)) {
-      groups.set(match.tournamentId, [...(groups.get(match.tournamentId) ?? []), match]);
-    }
+    const groups = groupByTournament(matches);
     groups.forEach((group) => group.sort(compareMatches));
     return groups;
   },

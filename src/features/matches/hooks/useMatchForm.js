@@ -7,7 +7,7 @@ import { buildDelete, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
-import { buildMatchSchema, describeMatchError, toMatchFields, toMatchValues } from '../matchForm';
+import { buildMatchSchema, toMatchFields, toMatchValues } from '../matchForm';
 import { buildMatchDraft, canAddMatch, getNextDraw } from '../nextMatch';
 
 /** `useRecordForm` for a match of `tournament`, plus `changeEvent` and `deleteMatch`. */
@@ -32,7 +32,6 @@ export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
       ...buildVenueTimezoneWrites(tournament, venueTimezone),
       ...writes,
     ],
-    describeFieldError: (error) => describeMatchError(error, tournament),
   });
   const { form, id, isNew, record } = recordForm;
 

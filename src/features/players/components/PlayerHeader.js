@@ -5,7 +5,7 @@ import { Avatar, HeaderBar, Icon, Text, TitleHeader, Touchable } from '../../../
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { selectActivePlayer } from '../../../store';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
-import { useHasSiblingDeadline } from '../hooks/usePlayerDeadlines';
+import { useHasSiblingDeadline } from '../hooks/useHasSiblingDeadline';
 import { formatAge } from '../playerLabels';
 import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
 

@@ -3,30 +3,62 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar, Badge, BadgeRow, OptionRow, Sheet } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
-import { selectAccess, selectActivePlayerId, setActivePlayerId } from '../../../store';
+import { selectAccess, selectActivePlayerId, selectPlayers, setActivePlayerId } from '../../../store';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
-import { getDeadlineBadge } from '../../tournaments/deadlines';
-import { usePlayerDeadlines } from '../hooks/usePlayerDeadlines';
+import { getCountdown } from '../../../utils/countdown';
+import { joinDetails } from '../../../utils/joinDetails';
+import { findEarliestDeadline, getDeadlineBadge } from '../../tournaments/deadlines';
+import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
+import { useNextItem } from '../../tournaments/hooks/useNextItem';
+import { describeNextItem } from '../../tournaments/scheduleText';
+import { selectTournaments } from '../../tournaments/selectors';
 import { formatAge } from '../playerLabels';
 import { AddPlayerButton } from './AddPlayerButton';
 
-function NextDeadlineBadge({ deadline }) {
+function NextItemBadge({ item }) {
   const now = useNow();
-  if (!deadline) {
+  const dayFormat = useDayFormat();
+  if (!item) {
     return <Badge label="No open deadlines" />;
   }
-  return <Badge icon="timer-outline" {...getDeadlineBadge(deadline.tournament, now)} />;
+  return item.kind === 'deadline' ? (
+    <Badge icon="timer-outline" {...getDeadlineBadge(item.tournament, now)} />
+  ) : (
+    <Badge tone="accent" {...describeNextItem(item, dayFormat)} />
+  );
+}
+
+function PlayerOption({ player, ...rowProps }) {
+  const today = useFamilyToday();
+  const now = useNow();
+  const tournaments = useSelector(selectTournaments).filter(({ playerId }) => playerId === player.id);
+  const item = useNextItem(tournaments);
+  // The header's dot stands for this deadline, so it shows even behind a match or a flight.
+  const deadline = item?.kind !== 'deadline' && findEarliestDeadline(tournaments, now);
+  const isDeadlineSoon = deadline && getCountdown(deadline.closesAt, now).isSoon;
+  return (
+    <OptionRow
+      leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
+      title={player.name}
+      subtitle={joinDetails([formatAge(player, today), item?.tournament.name])}
+      {...rowProps}
+    >
+      <BadgeRow style={styles.badges}>
+        <NextItemBadge item={item} />
+        {isDeadlineSoon ? <NextItemBadge item={{ kind: 'deadline', tournament: deadline.tournament }} /> : null}
+      </BadgeRow>
+    </OptionRow>
+  );
 }
 
 /** Mount it only while it is open. */
 export function PlayerSwitcherSheet({ onClose }) {
-  const playerDeadlines = usePlayerDeadlines();
+  const players = useSelector(selectPlayers);
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const activePlayerId = useSelector(selectActivePlayerId);
   const hasFullAccess = useSelector(selectAccess) === 'full';
-  const today = useFamilyToday();
 
   function handleSelect(playerId) {
     onClose();
@@ -46,21 +78,8 @@ export function PlayerSwitcherSheet({ onClose }) {
       footer={hasFullAccess ? <AddPlayerButton variant="secondary" onPress={handleAdd} /> : null}
     >
       <View role="radiogroup" aria-label="Players" style={styles.rows}>
-        {playerDeadlines.map(({ player, deadline }) => (
-          <OptionRow
-            key={player.id}
-            leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
-            title={player.name}
-            subtitle={[formatAge(player, today), deadline?.tournament.name]
-              .filter(Boolean)
-              .join(' · ')}
-            isSelected={player.id === activePlayerId}
-            onPress={() => handleSelect(player.id)}
-          >
-            <BadgeRow style={styles.badges}>
-              <NextDeadlineBadge deadline={deadline} />
-            </BadgeRow>
-          </OptionRow>
+        {players.map((player) => (
+          <PlayerOption key={player.id} player={player} isSelected={player.id === activePlayerId} onPress={() => handleSelect(player.id)} />
         ))}
       </View>
     </Sheet>

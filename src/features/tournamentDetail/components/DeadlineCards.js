@@ -6,6 +6,7 @@ import { getCountdown } from '../../../utils/countdown';
 import { formatInstant } from '../../../utils/dates';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { formatOrganizerTime, isActive } from '../../tournaments/deadlines';
+import { useEditAction } from '../hooks/useEditAction';
 
 const MIN_CARD_WIDTH = 136;
 
@@ -53,9 +54,16 @@ function DeadlineCard({ label, deadline, tournament, onEdit }) {
   );
 }
 
-/** `onEdit` is undefined for a view-only member. */
-export function DeadlineCards({ tournament, onEdit }) {
+export function DeadlineCards({ tournament }) {
+  const onEdit = useEditAction(tournament.id);
   const { entryDeadline, withdrawalDeadline } = tournament;
+  if (entryDeadline && Date.parse(entryDeadline) === Date.parse(withdrawalDeadline)) {
+    return (
+      <View style={styles.row}>
+        <DeadlineCard label="Entry and withdrawal close" deadline={entryDeadline} tournament={tournament} />
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       <DeadlineCard

@@ -3,19 +3,20 @@ import { listAddressLines } from '../../../../server/src/domain/address.js';
 import { ListRow, RowGroup, Section, Text } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
-import { TournamentPageRow } from '../../tournaments/components/TournamentPageRow';
 import { VenueMapCard } from '../../venue/components/VenueMapCard';
 import { getPin } from '../../venue/directions';
 import { useDirections } from '../../venue/hooks/useDirections';
+import { useEditAction } from '../hooks/useEditAction';
 
-/** A view-only member's record has no `sourceUrl` and no `notes`, and `onEdit` is undefined. */
-export function DetailsSection({ tournament, onEdit }) {
-  const { venueName, sourceUrl, notes } = tournament;
+/** A view-only member's record has no `notes`. */
+export function DetailsSection({ tournament }) {
+  const onEdit = useEditAction(tournament.id);
+  const { venueName, notes } = tournament;
   const [venueTitle, ...venueLines] = [venueName, ...listAddressLines(tournament)].filter(Boolean);
   const hasMap = Boolean(useServices().VenueMap && getPin(tournament));
   const { hasDirections } = useDirections(tournament);
   const shouldOfferAddress = Boolean(onEdit) && !hasDirections;
-  if (!hasMap && !shouldOfferAddress && !venueTitle && !sourceUrl && !notes) {
+  if (!hasMap && !shouldOfferAddress && !venueTitle && !notes) {
     return null;
   }
   return (
@@ -35,7 +36,6 @@ export function DetailsSection({ tournament, onEdit }) {
             onPress={onEdit}
           />
         ) : null}
-        {sourceUrl ? <TournamentPageRow sourceUrl={sourceUrl} /> : null}
         {notes ? (
           <View style={styles.notes}>
             <Text variant="overline" color="textMuted">

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Avatar, Badge, BadgeRow, WaitingToSync } from '../../../components';
-import { selectRecord } from '../../../store';
+import { formatLevel } from '../../../../server/src/domain/circuits.js';
+import { Badge, BadgeRow, WaitingToSync } from '../../../components';
+import { spacing } from '../../../theme';
 import { ChaperoneSheet } from '../../tournaments/components/ChaperoneSheet';
 import { OverlapBadge } from '../../tournaments/components/OverlapBadge';
+import { PlayerLabel } from '../../tournaments/components/PlayerLabel';
 import { StatusBadge } from '../../tournaments/components/StatusBadge';
-import { formatLevel } from '../../tournaments/tournamentLabels';
 import { BadgeButton } from '../../travel/components/BadgeButton';
 
 function ChaperoneChip({ tournament, hasFullAccess }) {
@@ -30,11 +30,10 @@ function ChaperoneChip({ tournament, hasFullAccess }) {
 }
 
 export function TournamentChips({ tournament, hasFullAccess }) {
-  const player = useSelector((state) => selectRecord(state, 'players', tournament.playerId));
   const level = formatLevel(tournament);
   return (
     <BadgeRow style={[styles.chips, !hasFullAccess && styles.withoutButton]}>
-      <PlayerChip player={player} />
+      <PlayerLabel playerId={tournament.playerId} />
       {hasFullAccess ? null : <StatusBadge tournament={tournament} />}
       {level ? <Badge label={level} /> : null}
       {tournament.division ? <Badge label={tournament.division} /> : null}

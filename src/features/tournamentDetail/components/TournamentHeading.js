@@ -1,31 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { BadgeRow, Text, WaitingToSync } from '../../../components';
+import { Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
-import { PlayerLabel } from '../../tournaments/components/PlayerLabel';
-import { StatusBadge } from '../../tournaments/components/StatusBadge';
 import { DirectionsButton } from '../../venue/components/DirectionsButton';
 import { StatusButton } from './StatusButton';
+import { TournamentChips } from './TournamentChips';
 
 export function TournamentHeading({ tournament, hasFullAccess }) {
-  const { id, playerId, name, startDate, endDate, division, venueName, city } = tournament;
+  const { name, startDate, endDate, venueName, city } = tournament;
   return (
     <View style={styles.heading}>
-      <PlayerLabel playerId={playerId} />
       <Text role="heading" variant="title">
         {name}
       </Text>
       <Text variant="secondary" color="textMuted">
-        {joinDetails([formatDateRange(startDate, endDate), division, venueName || city])}
+        {joinDetails([formatDateRange(startDate, endDate), venueName, city])}
       </Text>
-      {hasFullAccess ? (
-        <WaitingToSync id={id} />
-      ) : (
-        <BadgeRow>
-          <StatusBadge tournament={tournament} />
-        </BadgeRow>
-      )}
+      <TournamentChips tournament={tournament} hasFullAccess={hasFullAccess} />
       <View style={styles.actions}>
         <DirectionsButton tournament={tournament} style={styles.action} />
         {hasFullAccess ? <StatusButton tournament={tournament} style={styles.action} /> : null}
@@ -36,6 +28,6 @@ export function TournamentHeading({ tournament, hasFullAccess }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 });

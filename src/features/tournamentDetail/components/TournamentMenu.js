@@ -1,24 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { ActionSheet, IconButton, showToast, useConfirm } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
+import { formatCount } from '../../../utils/formatCount';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { ShareTripSheet } from '../../travel/components/ShareTripSheet';
 import { useCopyActions } from '../hooks/useCopyActions';
+
+function describeDeletion(matches) {
+  const resultCount = matches.filter(({ result }) => result).length;
+  return [
+    'Its travel, checklist, matches and reminders go with it, for the whole family.',
+    resultCount > 0 && `${formatCount(resultCount, 'results')} will be lost.`,
+    'Its expenses stay, as expenses with no tournament.',
+  ].filter(Boolean).join(' ');
+}
 
 export function TournamentMenu({ tournament }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
   const copyActions = useCopyActions(tournament);
+  const matches = useSelector((state) => selectTournamentMatches(state, tournament.id));
   const [isOpen, setIsOpen] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
 
   async function deleteTournament() {
     const isConfirmed = await confirm({
       title: `Delete ${tournament.name}?`,
-      message:
-        'Its travel, checklist and reminders go with it, for the whole family. Its expenses stay, as expenses with no tournament.',
+      message: describeDeletion(matches),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

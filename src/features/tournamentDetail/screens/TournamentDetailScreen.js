@@ -1,56 +1,57 @@
 import { useSelector } from 'react-redux';
-import { Banner, ScreenHeader, ScrollScreen } from '../../../components';
+import { Banner, IconButton, ScreenHeader, ScrollScreen, useOpenUrl } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectRecord } from '../../../store';
-import { ChecklistSection } from '../../checklist/components/ChecklistSection';
-import { TournamentExpenses } from '../../expenses/components/TournamentExpenses';
-import { TournamentReminders } from '../../reminders/components/TournamentReminders';
+import { useToday } from '../../../utils/clock';
+import { CompletionOffer } from '../../matches/components/CompletionOffer';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
-import { TravelSection } from '../../travel/components/TravelSection';
-import { DeadlineCards } from '../components/DeadlineCards';
+import { selectTournamentMatches } from '../../tournaments/matchSelectors';
+import { getPhase } from '../../tournaments/phase';
 import { DetailsSection } from '../components/DetailsSection';
+import { FoldedSections } from '../components/FoldedSections';
+import { OpenSection } from '../components/OpenSection';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
+import { getLayout } from '../sections';
 
-function Sections({ tournament, hasFullAccess, onEdit }) {
+function HeaderButtons({ tournament }) {
+  const openUrl = useOpenUrl();
+  const { sourceUrl } = tournament;
   return (
     <>
-      {hasFullAccess ? (
-        <>
-          <TravelSection tournament={tournament} />
-          <ChecklistSection tournament={tournament} />
-        </>
-      ) : (
-        <Banner
-          icon="lock-outline"
-          title="View only"
-          message="You’ll see travel, the checklist and expenses once the family’s owner subscribes."
-        />
-      )}
-      {hasFullAccess ? <TournamentExpenses tournamentId={tournament.id} /> : null}
-      <TournamentReminders tournament={tournament} />
-      <DetailsSection tournament={tournament} onEdit={onEdit} />
+      {sourceUrl ? (
+        <IconButton role="link" icon="open-in-new" label="Tournament page" onPress={() => openUrl(sourceUrl)} />
+      ) : null}
+      <TournamentMenu tournament={tournament} />
     </>
   );
 }
 
-export function TournamentDetailScreen({ navigation, route }) {
+export function TournamentDetailScreen({ route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
+  const hasMatches = useSelector((state) => selectTournamentMatches(state, tournamentId).length > 0);
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const refreshControl = useRefreshControl();
+  const today = useToday();
   if (!tournament) {
     return <MissingTournament />;
   }
 
-  const openForm = () => navigation.navigate('TournamentForm', { tournamentId });
-  const onEdit = hasFullAccess ? openForm : undefined;
-  const menu = hasFullAccess ? <TournamentMenu tournament={tournament} /> : null;
+  const { open, folded } = getLayout(getPhase(tournament, today), { hasFullAccess, hasMatches });
+  const buttons = hasFullAccess ? <HeaderButtons tournament={tournament} /> : null;
   return (
-    <ScrollScreen header={<ScreenHeader right={menu} />} refreshControl={refreshControl}>
+    <ScrollScreen header={<ScreenHeader right={buttons} />} refreshControl={refreshControl}>
       <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
-      <DeadlineCards tournament={tournament} onEdit={onEdit} />
-      <Sections tournament={tournament} hasFullAccess={hasFullAccess} onEdit={onEdit} />
+      {hasFullAccess ? <CompletionOffer tournament={tournament} /> : null}
+      {open.map((name) => (
+        <OpenSection key={name} name={name} tournament={tournament} />
+      ))}
+      <FoldedSections names={folded} tournament={tournament} />
+      <DetailsSection tournament={tournament} />
+      {hasFullAccess ? null : (
+        <Banner icon="lock-outline" title="View only" message="Travel, the checklist and expenses need full access." />
+      )}
     </ScrollScreen>
   );
 }

@@ -95,7 +95,7 @@ export function NextBookingCard({ booking, tournament }) {
   const location = isHotel ? getHotelLocation(booking, tournament) : { address: '' };
   const { directions, expense } = useCardActions(tournament, location);
   const packing = usePackingAction(tournament, itinerary[0].id === booking.id);
-  const copyProps = useCopyConfirmation(booking.confirmation);
+  const { buttonProps: copy } = useCopyConfirmation(booking.confirmation);
   const countdown = isHotel ? null : getCountdown(booking.departAt ?? booking.pickupAt, now);
   const { date } = getBookingStart(booking);
   const isFollowingSameDay = following && getBookingStart(following.booking).date === date;
@@ -109,7 +109,7 @@ export function NextBookingCard({ booking, tournament }) {
       tournament={tournament}
       overline={joinDetails([formatRelativeDay(date, today), tournament.name])}
       tag={countdown && !countdown.isClosed ? `In ${countdown.text}` : null}
-      actions={[directions, booking.confirmation && copyProps, packing || expense]}
+      actions={[directions, booking.confirmation && copy, packing || expense]}
     >
       <Headline booking={booking} />
       {details ? (

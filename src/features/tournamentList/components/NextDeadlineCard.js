@@ -5,19 +5,14 @@ import { getCountdown } from '../../../utils/countdown';
 import { formatInstant } from '../../../utils/dates';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import {
-  findEarliestDeadline,
   formatOrganizerTime,
   getDeadlineLabel,
 } from '../../tournaments/deadlines';
 
-export function NextDeadlineCard({ tournaments }) {
+export function NextDeadlineCard({ deadline }) {
   const navigation = useNavigation();
   const now = useNow();
   const timeFormat = useTimeFormat();
-  const deadline = findEarliestDeadline(tournaments, now);
-  if (!deadline) {
-    return null;
-  }
   const { kind, closesAt, tournament } = deadline;
   const countdown = getCountdown(closesAt, now);
   const organizerTime = formatOrganizerTime(closesAt, tournament.timezone, timeFormat);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { formatLevel } from '../../../../server/src/domain/circuits.js';
 import { Badge, BadgeRow, GroupedRow, Text, Touchable, WaitingToSync } from '../../../components';
 import { spacing } from '../../../theme';
 import { useNow, useToday } from '../../../utils/clock';
@@ -13,7 +14,6 @@ import { StatusBadge } from '../../tournaments/components/StatusBadge';
 import { getDeadlineBadge } from '../../tournaments/deadlines';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { formatTournamentDay, getPhase } from '../../tournaments/phase';
-import { formatLevel } from '../../tournaments/tournamentLabels';
 
 // On a narrower screen the badges need the card's full width.
 const MIN_INDENTED_WIDTH = 360;

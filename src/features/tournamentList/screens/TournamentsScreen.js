@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
 import {
-  AddButton,
   Button,
   EmptyState,
   Screen,
@@ -42,8 +41,14 @@ export function TournamentsScreen({ navigation }) {
         >
           <Button label="Add tournament" icon="plus" onPress={openForm} />
           <Button
-            label="Ask assistant"
+            label="Import a spreadsheet"
             variant="secondary"
+            icon="table-arrow-down"
+            onPress={() => navigation.navigate('Import', { collection: 'tournaments' })}
+          />
+          <Button
+            label="Ask assistant"
+            variant="text"
             icon="message-text-outline"
             onPress={() => navigation.navigate('Assistant')}
           />
@@ -54,8 +59,7 @@ export function TournamentsScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      <TournamentList key={player.id} tournaments={tournaments} refreshControl={refreshControl} />
-      <AddButton label="Add tournament" onPress={openForm} />
+      <TournamentList key={player.id} tournaments={tournaments} refreshControl={refreshControl} onAdd={openForm} />
     </Screen>
   );
 }

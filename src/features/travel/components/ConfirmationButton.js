@@ -3,6 +3,6 @@ import { BadgeButton } from './BadgeButton';
 
 /** The badge itself confirms the copy too, because on Android a sheet covers the toast. */
 export function ConfirmationButton({ confirmation }) {
-  const buttonProps = useCopyConfirmation(confirmation);
-  return confirmation ? <BadgeButton {...buttonProps} /> : null;
+  const { isCopied, buttonProps } = useCopyConfirmation(confirmation);
+  return confirmation ? <BadgeButton {...buttonProps} tone={isCopied ? 'success' : 'neutral'} /> : null;
 }

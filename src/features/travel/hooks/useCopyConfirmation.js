@@ -4,7 +4,7 @@ import { useServices } from '../../../services/ServicesContext';
 
 const COPIED_DURATION_MS = 3000;
 
-/** The props of a button that copies `confirmation`. Its icon is a check for a moment afterwards. */
+/** `buttonProps` make a button copy `confirmation`. `isCopied` is true for a moment afterwards. */
 export function useCopyConfirmation(confirmation) {
   const { clipboard } = useServices();
   const [isCopied, setIsCopied] = useState(false);
@@ -20,11 +20,11 @@ export function useCopyConfirmation(confirmation) {
     showToast('Confirmation number copied');
   }
 
-  return {
+  const buttonProps = {
     label: confirmation,
     'aria-label': `Copy confirmation number ${confirmation}`,
     icon: isCopied ? 'check' : 'content-copy',
-    tone: isCopied ? 'success' : 'neutral',
     onPress: copyConfirmation,
   };
+  return { isCopied, buttonProps };
 }
