@@ -157,7 +157,7 @@ test('a custom reminder is added from its tournament', async ({ page, account })
 
   await addCustomReminder(page, 'Restring');
 
-  await expect(page.getByRole('button', { name: 'Cancel Restring' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Reminders 1 to come/ })).toBeVisible();
   await expect
     .poll(() => account.listRecords('reminders'))
     .toMatchObject([{ tournamentId: tournament.id }]);

@@ -45,6 +45,7 @@ test('acceptance check 2: a deadline 10 days away has its countdown, checklist a
 
   await expect(getVisibleText(page, /^9d 2[23]h$/)).toBeVisible();
   await expect(page.getByText('0 of 11')).toBeVisible();
+  await page.getByRole('button', { name: /^Reminders 1 to come/ }).click();
   await expect(page.getByText('Entry reminder')).toBeVisible();
   await expect(getVisibleText(page, reminderTime.format('ddd, MMM D'))).toBeVisible();
   await expect.poll(() => account.listRecords('checklistItems')).toHaveLength(11);

@@ -139,6 +139,7 @@ test('view-only', async ({ page }) => {
 test('section of a tournament', async ({ page }) => {
   await launchApp(page, { account: await createAccount('dana@example.com') });
   await openTournament(page, 'Desert Winter Open');
+  await page.getByRole('button', { name: /^Reminders \d/ }).click();
   await page.getByText('Free cancellation reminder').scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-tournament-section');
 });

@@ -20,7 +20,7 @@ const launchDemo = async (page) =>
 
 test('tournament list', async ({ page }) => {
   await launchDemo(page);
-  await expect(page.getByText('Next deadline')).toBeVisible();
+  await expect(page.getByText(/^Upcoming/)).toBeVisible();
   await captureScreen(page, 'tournaments');
 
   await page.getByRole('button', { name: 'Search' }).click();

@@ -24,7 +24,10 @@ function formatSharedStart(match, { tournament, is24Hour }) {
   if (!match.time) {
     return `${day}, time to be announced`;
   }
-  const zone = getZoneAbbreviation(getVenueTimezone(tournament), getMatchInstant(match, tournament));
+  const zone = getZoneAbbreviation(
+    getVenueTimezone(tournament),
+    getMatchInstant(match, tournament),
+  );
   const time = formatClockTime(match.time, is24Hour);
   return `${day}, ${match.isNotBefore ? 'not before ' : ''}${time} ${zone}`;
 }

@@ -12,7 +12,10 @@ export const recordTypes = {
     fields: {
       event: { label: 'Event', format: (event) => EVENT_LABELS[event] },
       date: { label: 'Date', format: formatDate },
-      time: { label: 'Time', format: (time, { timeFormat }) => formatClockTime(time, timeFormat.is24Hour) },
+      time: {
+        label: 'Time',
+        format: (time, { timeFormat }) => formatClockTime(time, timeFormat.is24Hour),
+      },
       isNotBefore: { label: 'Not before', format: formatYesNo },
       round: { label: 'Round', format: (round) => ROUND_LABELS[round] },
       isConsolation: { label: 'Consolation', format: formatYesNo },

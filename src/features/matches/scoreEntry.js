@@ -68,7 +68,9 @@ export function typeDigit(entry, digit) {
  * @param {ScoreEntry} entry
  */
 export function eraseCell(entry) {
-  const cellIndex = entry.cells[entry.cellIndex] ? entry.cellIndex : Math.max(entry.cellIndex - 1, 0);
+  const cellIndex = entry.cells[entry.cellIndex]
+    ? entry.cellIndex
+    : Math.max(entry.cellIndex - 1, 0);
   return { ...selectCell(entry, cellIndex), cells: replaceAt(entry.cells, cellIndex, '') };
 }
 

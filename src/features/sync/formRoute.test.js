@@ -4,6 +4,7 @@ import {
   buildChecklistItem,
   buildCoachContact,
   buildExpense,
+  buildMatch,
   buildPlayer,
   buildRating,
   buildReminder,
@@ -43,6 +44,14 @@ it.each([
   ['players', buildPlayer({ name: 'Ana', allergies: ['peanuts'] })],
   ['tournaments', buildTournament({ playerId, entryDeadline: '2027-01-15T14:00:00.000Z' })],
   ['travelItems', buildTravelItem({ tournamentId, confirmation: '88412907' })],
+  [
+    'matches',
+    buildMatch({
+      tournamentId,
+      time: '14:30',
+      result: { isWin: true, ending: 'walkover', sets: [] },
+    }),
+  ],
   ['expenses', buildExpense({ playerId, tournamentId })],
   ['budgets', buildBudget({ id: getBudgetId(playerId, 2027), playerId })],
   ['reminders', buildReminder({ playerId, tournamentId })],

@@ -32,7 +32,8 @@ function getBookingTimes(booking, tournament) {
     return { startMs, endMs, orderMs: endMs };
   }
   const startMs = Date.parse(booking.departAt ?? booking.pickupAt);
-  const endMs = booking.type === 'flight' ? Date.parse(booking.arriveAt) : startMs + PICKUP_GRACE_MS;
+  const endMs =
+    booking.type === 'flight' ? Date.parse(booking.arriveAt) : startMs + PICKUP_GRACE_MS;
   return { startMs, endMs, orderMs: startMs };
 }
 
@@ -66,7 +67,8 @@ function findImminentBooking(bookings, { tournament, now }) {
 }
 
 function findTodaysMatch(matches, { tournament, today }) {
-  const match = isActive(tournament) && matches.find(({ date, result }) => date === today && !result);
+  const match =
+    isActive(tournament) && matches.find(({ date, result }) => date === today && !result);
   if (!match) {
     return null;
   }

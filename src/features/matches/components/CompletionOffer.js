@@ -11,13 +11,17 @@ import { isAwaitingCompletion } from '../../tournaments/phase';
 export function CompletionOffer({ tournament }) {
   const saveWrites = useSaveWrites();
   const today = useToday();
-  const hasMatches = useSelector((state) => selectTournamentMatches(state, tournament.id).length > 0);
+  const hasMatches = useSelector(
+    (state) => selectTournamentMatches(state, tournament.id).length > 0,
+  );
   if (!isAwaitingCompletion(tournament, { today, hasMatches })) {
     return null;
   }
 
   async function markCompleted() {
-    if (await saveWrites([buildUpdate('tournaments', tournament.id, toStatusFields('completed'))])) {
+    if (
+      await saveWrites([buildUpdate('tournaments', tournament.id, toStatusFields('completed'))])
+    ) {
       showToast('Marked completed');
     }
   }

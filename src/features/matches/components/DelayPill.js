@@ -26,7 +26,9 @@ export function DelayPill({ match }) {
     { label: 'To be announced', icon: 'timer-sand', patch: { time: null } },
   ].map(({ patch, ...action }) => ({
     ...action,
-    description: patch.time ? formatMatchStart({ ...match, ...patch }, dayFormat) : 'No new time yet',
+    description: patch.time
+      ? formatMatchStart({ ...match, ...patch }, dayFormat)
+      : 'No new time yet',
     onPress: () => saveStart(patch),
   }));
 

@@ -32,7 +32,12 @@ export function MatchForm(props) {
   const event = useWatch({ control, name: 'event' });
 
   const deleteButton = (
-    <IconButton icon="trash-can-outline" label="Delete match" color="danger" onPress={deleteMatch} />
+    <IconButton
+      icon="trash-can-outline"
+      label="Delete match"
+      color="danger"
+      onPress={deleteMatch}
+    />
   );
 
   return (

@@ -35,7 +35,9 @@ export function MatchesSection({ tournament }) {
 
   const unplayedRows = unplayedMatches.flatMap((match, index) => {
     const minuteCount = getGapMinutes(match, matches);
-    const row = <UnplayedMatchRow key={match.id} match={match} isNext={index === 0} {...rowProps} />;
+    const row = (
+      <UnplayedMatchRow key={match.id} match={match} isNext={index === 0} {...rowProps} />
+    );
     const gapRow = minuteCount && (
       <GapRow key={`${match.id} gap`} minuteCount={minuteCount} {...rowProps} />
     );

@@ -47,7 +47,9 @@ function ResultMenu({ match, tournament, canEdit, onClose }) {
     { label: 'Share result', icon: 'share-variant-outline', onPress: shareMatch },
     ...(canEdit ? editActions : []),
   ];
-  return <ActionSheet isOpen title={formatResult(match.result)} actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet isOpen title={formatResult(match.result)} actions={actions} onClose={onClose} />
+  );
 }
 
 export function ResultRow({ match, tournament, canEdit }) {
@@ -55,7 +57,10 @@ export function ResultRow({ match, tournament, canEdit }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { id, date, opponentName, result } = match;
   const title = opponentName || formatRound(match);
-  const subtitle = joinDetails([opponentName && formatRound(match), formatRelativeDay(date, today)]);
+  const subtitle = joinDetails([
+    opponentName && formatRound(match),
+    formatRelativeDay(date, today),
+  ]);
   return (
     <>
       <ListRow

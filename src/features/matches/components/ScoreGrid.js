@@ -22,7 +22,11 @@ function SetHeading({ setIndex, isTiebreak, onPress }) {
         Set {setIndex + 1}
       </Text>
       <View style={styles.tiebreakMark}>
-        <Icon name={isTiebreak ? 'checkbox-marked' : 'checkbox-blank-outline'} size={14} color={color} />
+        <Icon
+          name={isTiebreak ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={14}
+          color={color}
+        />
         <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           TB
         </Text>
@@ -67,6 +71,7 @@ function WinnerMark({ entry, onChange, name, isPlayer }) {
 export function ScoreGrid({ entry, onChange, names }) {
   const styles = useStyles();
   const isWalkover = entry.ending === 'walkover';
+  const currentIndex = isWalkover ? null : entry.cellIndex;
   return (
     <View style={styles.grid}>
       <View style={styles.row}>
@@ -102,7 +107,7 @@ export function ScoreGrid({ entry, onChange, names }) {
                 key={setIndex}
                 label={`${name}, set ${setIndex + 1}`}
                 text={isWalkover ? '' : entry.cells[cellIndex]}
-                isCurrent={!isWalkover && cellIndex === entry.cellIndex}
+                isCurrent={cellIndex === currentIndex}
                 isDisabled={isWalkover}
                 onPress={() => onChange(selectCell(entry, cellIndex))}
               />

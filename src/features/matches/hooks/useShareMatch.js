@@ -11,5 +11,9 @@ export function useShareMatch(match, tournament) {
   const playerName = useSelector(
     (state) => selectRecord(state, 'players', tournament.playerId)?.name,
   );
-  return () => shareText({ title: tournament.name, message: formatShareLine(match, { tournament, playerName, is24Hour }) });
+  return () =>
+    shareText({
+      title: tournament.name,
+      message: formatShareLine(match, { tournament, playerName, is24Hour }),
+    });
 }

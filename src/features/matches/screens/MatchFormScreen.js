@@ -4,6 +4,8 @@ import { MissingTournament } from '../../tournaments/components/MissingTournamen
 import { MatchForm } from '../components/MatchForm';
 
 export function MatchFormScreen({ route: { params } }) {
-  const tournament = useSelector((state) => selectRecord(state, 'tournaments', params.tournamentId));
+  const tournament = useSelector((state) =>
+    selectRecord(state, 'tournaments', params.tournamentId),
+  );
   return tournament ? <MatchForm tournament={tournament} {...params} /> : <MissingTournament />;
 }

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildAccount, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import {
+  buildAccount,
+  buildMatch,
+  buildPlayer,
+  buildTournament,
+} from '../../../../dev/jest/builders';
 import { renderComponent } from '../../../../dev/jest/render';
 import { PlayerHeader } from './PlayerHeader';
 
@@ -39,6 +44,18 @@ test("lists each player's next countdown", async () => {
 
   expect(screen.getByRole('radio', { name: 'Leo' })).toHaveTextContent(/Entry closes in 4d 6h/);
   expect(screen.getByRole('radio', { name: 'Maya' })).toHaveTextContent(/No open deadlines/);
+});
+
+test("lists a sibling's match of today", async () => {
+  jest.setSystemTime(Date.parse('2027-01-23T20:00:00Z'));
+  const tournament = buildTournament({ playerId: leo.id });
+  const matches = [buildMatch({ tournamentId: tournament.id, time: '14:30', round: 'final' })];
+  const records = { players: [maya, leo], tournaments: [tournament], matches };
+  const { user } = await renderComponent(<PlayerHeader />, { records });
+
+  await user.press(getSwitcher());
+
+  expect(screen.getByRole('radio', { name: 'Leo' })).toHaveTextContent(/Final · Today, 2:30 PM/);
 });
 
 test("carries a dot when another player's deadline is under 72 hours away", async () => {

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar, Badge, BadgeRow, OptionRow, Sheet } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
-import { selectAccess, selectActivePlayerId, selectPlayers, setActivePlayerId } from '../../../store';
+import {
+  selectAccess,
+  selectActivePlayerId,
+  selectPlayers,
+  setActivePlayerId,
+} from '../../../store';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
@@ -32,7 +37,9 @@ function NextItemBadge({ item }) {
 function PlayerOption({ player, ...rowProps }) {
   const today = useFamilyToday();
   const now = useNow();
-  const tournaments = useSelector(selectTournaments).filter(({ playerId }) => playerId === player.id);
+  const tournaments = useSelector(selectTournaments).filter(
+    ({ playerId }) => playerId === player.id,
+  );
   const item = useNextItem(tournaments);
   // The header's dot stands for this deadline, so it shows even behind a match or a flight.
   const deadline = item?.kind !== 'deadline' && findEarliestDeadline(tournaments, now);
@@ -46,7 +53,9 @@ function PlayerOption({ player, ...rowProps }) {
     >
       <BadgeRow style={styles.badges}>
         <NextItemBadge item={item} />
-        {isDeadlineSoon ? <NextItemBadge item={{ kind: 'deadline', tournament: deadline.tournament }} /> : null}
+        {isDeadlineSoon ? (
+          <NextItemBadge item={{ kind: 'deadline', tournament: deadline.tournament }} />
+        ) : null}
       </BadgeRow>
     </OptionRow>
   );
@@ -79,7 +88,12 @@ export function PlayerSwitcherSheet({ onClose }) {
     >
       <View role="radiogroup" aria-label="Players" style={styles.rows}>
         {players.map((player) => (
-          <PlayerOption key={player.id} player={player} isSelected={player.id === activePlayerId} onPress={() => handleSelect(player.id)} />
+          <PlayerOption
+            key={player.id}
+            player={player}
+            isSelected={player.id === activePlayerId}
+            onPress={() => handleSelect(player.id)}
+          />
         ))}
       </View>
     </Sheet>

@@ -60,7 +60,11 @@ export function DeadlineCards({ tournament }) {
   if (entryDeadline && Date.parse(entryDeadline) === Date.parse(withdrawalDeadline)) {
     return (
       <View style={styles.row}>
-        <DeadlineCard label="Entry and withdrawal close" deadline={entryDeadline} tournament={tournament} />
+        <DeadlineCard
+          label="Entry and withdrawal close"
+          deadline={entryDeadline}
+          tournament={tournament}
+        />
       </View>
     );
   }

@@ -16,7 +16,14 @@ import { useItinerary } from '../../travel/hooks/useItinerary';
 /**
  * Opens `route`, or else the screen of `section`. `form` is `{ label, route }` of an add button.
  */
-function FoldedRow({ tournament, section, route = 'TournamentSection', summary, form, ...rowProps }) {
+function FoldedRow({
+  tournament,
+  section,
+  route = 'TournamentSection',
+  summary,
+  form,
+  ...rowProps
+}) {
   const navigation = useNavigation();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const tournamentId = tournament.id;

@@ -15,7 +15,9 @@ function describeDeletion(matches) {
     'Its travel, checklist, matches and reminders go with it, for the whole family.',
     resultCount > 0 && `${formatCount(resultCount, 'results')} will be lost.`,
     'Its expenses stay, as expenses with no tournament.',
-  ].filter(Boolean).join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function TournamentMenu({ tournament }) {

@@ -20,7 +20,12 @@ function HeaderButtons({ tournament }) {
   return (
     <>
       {sourceUrl ? (
-        <IconButton role="link" icon="open-in-new" label="Tournament page" onPress={() => openUrl(sourceUrl)} />
+        <IconButton
+          role="link"
+          icon="open-in-new"
+          label="Tournament page"
+          onPress={() => openUrl(sourceUrl)}
+        />
       ) : null}
       <TournamentMenu tournament={tournament} />
     </>
@@ -30,7 +35,9 @@ function HeaderButtons({ tournament }) {
 export function TournamentDetailScreen({ route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
-  const hasMatches = useSelector((state) => selectTournamentMatches(state, tournamentId).length > 0);
+  const hasMatches = useSelector(
+    (state) => selectTournamentMatches(state, tournamentId).length > 0,
+  );
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const refreshControl = useRefreshControl();
   const today = useToday();
@@ -50,7 +57,11 @@ export function TournamentDetailScreen({ route }) {
       <FoldedSections names={folded} tournament={tournament} />
       <DetailsSection tournament={tournament} />
       {hasFullAccess ? null : (
-        <Banner icon="lock-outline" title="View only" message="Travel, the checklist and expenses need full access." />
+        <Banner
+          icon="lock-outline"
+          title="View only"
+          message="Travel, the checklist and expenses need full access."
+        />
       )}
     </ScrollScreen>
   );

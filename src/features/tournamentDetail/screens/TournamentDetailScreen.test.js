@@ -1,5 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildAccount, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import {
+  buildAccount,
+  buildMatch,
+  buildPlayer,
+  buildTournament,
+} from '../../../../dev/jest/builders';
 import { renderScreen } from '../../../../dev/jest/render';
 import { pullChanges } from '../../../store';
 
@@ -11,6 +16,10 @@ const tournament = buildTournament({
   entryDeadline: '2020-01-14T14:00:00.000Z',
   sourceUrl: 'https://playtennis.usta.com/desert',
 });
+
+const viewOnlyAccount = buildAccount({ access: 'calendar', role: 'member' });
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-10T20:00:00Z') }));
 
 const renderDetail = (options) =>
   renderScreen('TournamentDetail', {
@@ -78,9 +87,57 @@ it('says so when another phone deletes the tournament', async () => {
 });
 
 it('shows a view-only member the deadlines and nothing to edit', async () => {
-  await renderDetail({ account: buildAccount({ access: 'calendar', role: 'member' }) });
+  await renderDetail({ account: viewOnlyAccount });
 
   expect(screen.getByText('Jan 14, 2020, 6:00 AM PST')).toBeOnTheScreen();
   expect(screen.queryByText('Checklist')).toBeNull();
   expect(screen.queryByRole('button', { name: /^(Status,|Tournament options|Add )/ })).toBeNull();
+});
+
+it('shows a view-only member that the player is an alternate', async () => {
+  await renderDetail({ account: viewOnlyAccount });
+
+  expect(screen.getByText('Alternate')).toBeOnTheScreen();
+});
+
+it('gives a view-only member directions to a venue that has only a pin', async () => {
+  const records = { players: [player], tournaments: [{ ...tournament, lat: 32.2, lng: -110.9 }] };
+  const { user, services } = await renderDetail({ account: viewOnlyAccount, records });
+
+  await user.press(screen.getByRole('button', { name: 'Directions' }));
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining('32.200000'));
+});
+
+it('shows equal deadlines as one card', async () => {
+  const tournaments = [{ ...tournament, withdrawalDeadline: tournament.entryDeadline }];
+
+  await renderDetail({ records: { players: [player], tournaments } });
+
+  expect(screen.getByText('Entry and withdrawal close')).toBeOnTheScreen();
+  expect(screen.queryByText('Withdraw by')).toBeNull();
+});
+
+it('counts the results that a deletion would lose', async () => {
+  const result = { isWin: true, ending: 'walkover', sets: [] };
+  const matches = [result, result, null].map((value) =>
+    buildMatch({ tournamentId: tournament.id, result: value }),
+  );
+  const { user } = await renderDetail({
+    records: { players: [player], tournaments: [tournament], matches },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Tournament options' }));
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.getByText(/2 results will be lost/)).toBeOnTheScreen();
+});
+
+it('opens a folded section on a screen of its own', async () => {
+  jest.setSystemTime(Date.parse(`${tournament.startDate}T20:00:00Z`));
+  const { user } = await renderDetail();
+
+  await user.press(screen.getByRole('button', { name: /Deadlines/ }));
+
+  expect(screen.getByText('Jan 14, 2020, 6:00 AM PST')).toBeOnTheScreen();
 });

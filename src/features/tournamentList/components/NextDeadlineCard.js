@@ -4,10 +4,7 @@ import { useNow } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
 import { formatInstant } from '../../../utils/dates';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
-import {
-  formatOrganizerTime,
-  getDeadlineLabel,
-} from '../../tournaments/deadlines';
+import { formatOrganizerTime, getDeadlineLabel } from '../../tournaments/deadlines';
 
 export function NextDeadlineCard({ deadline }) {
   const navigation = useNavigation();

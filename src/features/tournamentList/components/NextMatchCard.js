@@ -50,7 +50,11 @@ export function NextMatchCard({ match, tournament }) {
         {time ? formatClockTime(time, is24Hour) : 'To be announced'}
       </Text>
       <Text variant="bodyStrong">
-        {joinDetails([formatRound(match), formatCourt(court), opponentName && `vs. ${opponentName}`])}
+        {joinDetails([
+          formatRound(match),
+          formatCourt(court),
+          opponentName && `vs. ${opponentName}`,
+        ])}
       </Text>
       <Text variant="secondary" color="textMuted">
         {joinDetails([

@@ -15,7 +15,9 @@ const ROWS_PER_SCREEN = 5;
 // FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
 const LIST_WINDOW_SIZE = 5;
 
-const renderRow = ({ item: { tournament, heading, isLast } }) => <TournamentRow tournament={tournament} heading={heading} isLast={isLast} />;
+const renderRow = ({ item: { tournament, heading, isLast } }) => (
+  <TournamentRow tournament={tournament} heading={heading} isLast={isLast} />
+);
 
 export function TournamentList({ tournaments, refreshControl, onAdd }) {
   const { slideOffset, onScroll } = useAddButtonSlide();
@@ -34,25 +36,31 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
 
   return (
     <>
-    <FlatList
-      data={items}
-      renderItem={renderRow}
-      initialNumToRender={ROWS_PER_SCREEN}
-      windowSize={LIST_WINDOW_SIZE}
-      refreshControl={refreshControl}
-      onScroll={onScroll}
-      contentContainerStyle={contentStyle}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {query === null ? <><TopCard tournaments={tournaments} /><RecentCompletionOffer tournaments={tournaments} /></> : null}
-          <ListFilters {...filterProps} onQueryChange={setQuery} />
-        </View>
-      }
-      ListEmptyComponent={<EmptyPeriod {...filterProps} />}
-    />
-<AddButton label="Add tournament" slideOffset={slideOffset} onPress={onAdd} /></>
+      <FlatList
+        data={items}
+        renderItem={renderRow}
+        initialNumToRender={ROWS_PER_SCREEN}
+        windowSize={LIST_WINDOW_SIZE}
+        refreshControl={refreshControl}
+        onScroll={onScroll}
+        contentContainerStyle={contentStyle}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {query === null ? (
+              <>
+                <TopCard tournaments={tournaments} />
+                <RecentCompletionOffer tournaments={tournaments} />
+              </>
+            ) : null}
+            <ListFilters {...filterProps} onQueryChange={setQuery} />
+          </View>
+        }
+        ListEmptyComponent={<EmptyPeriod {...filterProps} />}
+      />
+      <AddButton label="Add tournament" slideOffset={slideOffset} onPress={onAdd} />
+    </>
   );
 }
 

@@ -1,11 +1,5 @@
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  ScrollScreen,
-  ViewOnlyState,
-} from '../../../components';
+import { Button, EmptyState, Screen, ScrollScreen, ViewOnlyState } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectActivePlayer } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
@@ -59,7 +53,12 @@ export function TournamentsScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      <TournamentList key={player.id} tournaments={tournaments} refreshControl={refreshControl} onAdd={openForm} />
+      <TournamentList
+        key={player.id}
+        tournaments={tournaments}
+        refreshControl={refreshControl}
+        onAdd={openForm}
+      />
     </Screen>
   );
 }

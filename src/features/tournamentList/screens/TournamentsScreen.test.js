@@ -77,3 +77,21 @@ it('shows a view-only member the view-only state', async () => {
   expect(screen.getByText('You have view-only access')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add tournament' })).toBeNull();
 });
+
+it('marks both of a player’s tournaments that share a day, and not a sibling’s', async () => {
+  const overlapping = buildTournamentInDays(30, { name: 'Fullerton Open' });
+
+  await renderList({
+    records: { players: [maya, leo], tournaments: [...tournaments, overlapping] },
+  });
+
+  expect(screen.getAllByText('Overlaps')).toHaveLength(2);
+});
+
+it('offers the import when the player has no tournament', async () => {
+  const { user, navigation } = await renderList({ records: { players: [maya] } });
+
+  await user.press(screen.getByRole('button', { name: 'Import a spreadsheet' }));
+
+  expect(navigation.getCurrentRoute().name).toBe('Import');
+});

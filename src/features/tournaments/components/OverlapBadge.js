@@ -21,6 +21,8 @@ const selectOverlappingIds = createSelector(
 /** Marks a tournament that shares a day with another of the same player, until either is over. */
 export function OverlapBadge({ tournament }) {
   const today = useToday();
-  const isOverlapping = useSelector((state) => selectOverlappingIds(state, today).has(tournament.id));
+  const isOverlapping = useSelector((state) =>
+    selectOverlappingIds(state, today).has(tournament.id),
+  );
   return isOverlapping ? <Badge icon="alert-outline" tone="warning" label="Overlaps" /> : null;
 }
