@@ -124,6 +124,8 @@ paths:
     $ref: './openapi/assistant.yaml#/paths/~1v1~1assistant~1messages'
   /v1/assistant/booking-drafts:
     $ref: './openapi/assistant.yaml#/paths/~1v1~1assistant~1booking-drafts'
+  /v1/assistant/tournament-drafts:
+    $ref: './openapi/assistant.yaml#/paths/~1v1~1assistant~1tournament-drafts'
 components:
   securitySchemes:
     session: { type: http, scheme: bearer }
@@ -190,7 +192,7 @@ components:
       $ref: './openapi/assistant.yaml#/components/schemas/ChatMessage'
     ChatMessageCreate:
       $ref: './openapi/assistant.yaml#/components/schemas/ChatMessageCreate'
-    BookingText:
-      $ref: './openapi/assistant.yaml#/components/schemas/BookingText'
+    PastedText:
+      $ref: './openapi/assistant.yaml#/components/schemas/PastedText'
     BookingDraft:
       $ref: './openapi/assistant.yaml#/components/schemas/BookingDraft'

@@ -35,13 +35,29 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/BookingText' }
+            schema: { $ref: '#/components/schemas/PastedText' }
       responses:
         '200':
           description: The values that the text contains. Without any, a 422 booking_not_found.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/BookingDraft' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
+  /v1/assistant/tournament-drafts:
+    post:
+      operationId: createTournamentDraft
+      description: Reads a tournament's pasted page and stores nothing. Needs hasAiConsent.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PastedText' }
+      responses:
+        '200':
+          description: The values that the text contains. Without a name, a 422 tournament_not_found.
+          content:
+            application/json:
+              schema: { $ref: './tournaments.yaml#/components/schemas/TournamentPatch' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
 components:
   responses:
@@ -141,7 +157,7 @@ components:
         tournamentId: { $ref: './common.yaml#/components/schemas/Uuid' }
         season: { type: integer }
         category: { type: string, description: An expense category. }
-    BookingText:
+    PastedText:
       type: object
       additionalProperties: false
       required: [text]

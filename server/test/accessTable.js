@@ -166,6 +166,7 @@ export const ACCESS_TABLE = {
 
   listChatMessages: defineRow(FULL_RECORD, ({ playerId }) => ({ query: { playerId } })),
   sendChatMessage: defineRow(FULL_RECORD, ({ playerId }) => ({ body: buildChatMessage(playerId) })),
+  createTournamentDraft: defineRow(FULL, () => ({ body: { text: 'Canyon Winter Classic' } })),
   createBookingDraft: defineRow(FULL, () => ({
     body: { text: 'Hotel: Foothills Inn\nCheck-in: January 22, 2027\nCheck-out: January 25, 2027' },
   })),

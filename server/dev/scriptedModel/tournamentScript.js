@@ -21,8 +21,9 @@ export function extractTournament(text, today) {
 }
 
 export function answerTournamentRequest({ text }) {
-  const { pages, today } = JSON.parse(text);
-  const report = { pageIndex: 0, ...extractTournament(pages[0].text, today) };
+  const input = JSON.parse(text);
+  const pageText = input.text ?? input.pages[0].text;
+  const report = { pageIndex: 0, ...extractTournament(pageText, input.today) };
   // An invented deadline, which the server must drop.
   report.entryDeadline ??= 'Entries close March 1 at 5:00 PM ET';
   return buildToolCompletion('report_tournament', report);

@@ -7,9 +7,14 @@ const STATE_CODE_PATTERN = / [a-z]{2}$/;
 export const normalizeCity = (city) =>
   normalizeSearchText(city.split(',')[0]).replace(STATE_CODE_PATTERN, '');
 
-// The city must end a comma-separated part: `12 Tucson Blvd` does not name it.
-const includesCity = (address, city) =>
-  address.split(',').some((part) => ` ${normalizeCity(part)}`.endsWith(` ${normalizeCity(city)}`));
+// The first part is the street, which can be named after its city: `1200 Jackson St`.
+function includesCity(address, city) {
+  const [street, ...laterParts] = address.trim().split(',');
+  const endsInCityAndState = city.includes(',') && street.endsWith(` ${city.replace(',', '')}`);
+  return (
+    endsInCityAndState || laterParts.some((part) => normalizeCity(part) === normalizeCity(city))
+  );
+}
 
 /**
  * The address, then the city unless the address names it or ends in a ZIP code. A map cannot

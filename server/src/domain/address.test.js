@@ -17,3 +17,11 @@ it.each(['12 Main St, tucson az', '12 Main St Tucson AZ', '12 Main St, Oro Valle
 it('lists the city alone without an address', () => {
   expect(listAddressLines({ address: '', city })).toEqual([city]);
 });
+
+it.each([
+  ['1200 Jackson St', 'Jackson, MS'],
+  ['1200 Jackson', 'Jackson'],
+  ['4 Hartford Ct', 'Hartford, CT'],
+])('adds the city to %s, which is named after %s', (address, namesakeCity) => {
+  expect(listAddressLines({ address, city: namesakeCity })).toEqual([address, namesakeCity]);
+});

@@ -6,8 +6,11 @@ import { validateRequired } from './fieldErrors.js';
 /** The default item that a booking of each type checks. */
 export const BOOKING_LABELS = { flight: 'Flight booked', hotel: 'Hotel booked', car: 'Car booked' };
 
+/** The default item that entering a tournament checks. */
+export const ENTRY_LABEL = 'Entry submitted';
+
 const DEFAULT_LABELS = {
-  registration: ['Entry submitted', 'Entry confirmed'],
+  registration: [ENTRY_LABEL, 'Entry confirmed'],
   travel: Object.values(BOOKING_LABELS),
   equipment: ['Racquets strung', 'Shoes', 'Grips', 'Water bottle'],
   documents: ['ID', 'Membership card'],

@@ -1,4 +1,4 @@
-import { applyTournamentPatch, validateTournament } from '../../domain/tournament.js';
+import { applyTournamentPatch, validateStoredTournament } from '../../domain/tournament.js';
 import { createChecklists } from '../checklistItems/createChecklists.js';
 import { defineResource } from '../../records/resource.js';
 import { recordTournamentDeletion, recordTournamentEdits } from '../reminders/changeNotices.js';
@@ -54,7 +54,7 @@ export const tournamentResource = defineResource({
     chaperoneName: '',
   }),
   applyPatch: applyTournamentPatch,
-  validate: validateTournament,
+  validate: validateStoredTournament,
   afterSave: [createChecklists, reconcileTournamentReminders, recordTournamentEdits],
   beforeDelete: [recordTournamentDeletion],
 });

@@ -15,7 +15,7 @@ export function PasteBookingSheet({ onDraft, onClose }) {
   const { clipboard } = useServices();
   const [text, setText] = useState('');
   const [abortController] = useState(() => new AbortController());
-  const isTooLong = text.length > MAX_LENGTHS.BookingText.text;
+  const isTooLong = text.length > MAX_LENGTHS.PastedText.text;
 
   const { startCall, isRunning, isOffline, errorMessage } = useServerCall(
     async () => {

@@ -4,6 +4,7 @@ import { getMaxLengths } from '../../../openapi.js';
 import { findPhrases } from '../time/phrases.js';
 import { MAX_DAYS_WITHOUT_YEAR, resolveParts } from '../time/readings.js';
 import { mergeParts } from '../time/timeParts.js';
+import { findCircuitLevel } from './circuitLevel.js';
 import { createSourceVerifier, omitUndefined } from './sourceText.js';
 
 const MAX_LENGTHS = getMaxLengths('tournaments.yaml', 'Tournament');
@@ -86,6 +87,7 @@ export function buildTournamentDraft({ report, text, sourceUrl, today }) {
   const endDate = report.endDate < startDate ? undefined : verifier.verifyDate(report.endDate);
   return omitUndefined({
     ...textFields,
+    ...findCircuitLevel(`${text}\n${sourceUrl ?? ''}`),
     startDate,
     endDate,
     ...buildDeadlineFields(report, verifier, endDate ?? startDate),

@@ -98,3 +98,27 @@ Total: $412.60`);
     });
   });
 });
+
+describe('POST /v1/assistant/tournament-drafts', () => {
+  async function postPage(text) {
+    const user = await server.signInWithConsent();
+    return (await user.post('/v1/assistant/tournament-drafts', { text })).body;
+  }
+
+  it('reads a page with its circuit and level', async () => {
+    expect(await postPage('Canyon Winter Classic\nFebruary 20-22, 2027\nUSTA Level 4')).toEqual({
+      name: 'Canyon Winter Classic',
+      startDate: '2027-02-20',
+      endDate: '2027-02-22',
+      circuit: 'usta',
+      level: 'L4',
+    });
+  });
+
+  it('rejects a link without the page’s text', async () => {
+    expect(await postPage('https://club.example.com/winter')).toMatchObject({
+      status: 422,
+      code: 'tournament_not_found',
+    });
+  });
+});
