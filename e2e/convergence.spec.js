@@ -41,9 +41,44 @@ function isShownAsRejected({ write, device }) {
   );
 }
 
+const listTargets = ({ fields: { addAllergies = [], removeAllergies = [], ...fields } }) => [
+  ...Object.keys(fields),
+  ...addAllergies,
+  ...removeAllergies,
+];
+
+const listWritesToSameRecord = ({ write, device }, edits) =>
+  edits
+    .filter((edit) => edit.device === device && edit.write.id === write.id)
+    .map((edit) => edit.write);
+
+/** The user's own later edits replaced every value of the update. */
+function isSuperseded(edit, laterEdits) {
+  const laterTargets = listWritesToSameRecord(edit, laterEdits).flatMap(listTargets);
+  return (
+    edit.write.type === 'update' &&
+    listTargets(edit.write).every((target) => laterTargets.includes(target))
+  );
+}
+
+function expectRepairsToKeepNewestNotes({ savedEdits }) {
+  const repairs = savedEdits.filter(({ replacedKey, write }) => replacedKey && write.fields.notes);
+  const getNewestNotes = (repair) =>
+    listWritesToSameRecord(repair, savedEdits.slice(0, savedEdits.indexOf(repair))).findLast(
+      ({ fields }) => fields.notes,
+    ).fields.notes;
+  expect(repairs).not.toEqual([]);
+  expect(repairs.map(({ write }) => write.fields.notes)).toEqual(repairs.map(getNewestNotes));
+}
+
 function expectEveryEditAppliedOrShown({ savedEdits, refusedEdits }, appliedKeys) {
   const isApplied = ({ write }) => appliedKeys.has(write.key);
-  const lostEdits = savedEdits.filter((edit) => !isApplied(edit) && !isShownAsRejected(edit));
+  const lostEdits = savedEdits.filter(
+    (edit, index) =>
+      !isApplied(edit) &&
+      !isShownAsRejected(edit) &&
+      !isSuperseded(edit, savedEdits.slice(index + 1)),
+  );
   expect(
     lostEdits.map(({ write }) => write),
     'writes lost in silence',
@@ -97,6 +132,7 @@ test('three devices converge with the server and lose no write under faults', as
 
   const appliedKeys = new Set(await database.listAppliedKeys());
   expectEveryEditAppliedOrShown(simulation, appliedKeys);
+  expectRepairsToKeepNewestNotes(simulation);
   const { savedEdits, refusedEdits, eventCounts } = simulation;
   const appliedEdits = savedEdits.filter(({ write }) => appliedKeys.has(write.key));
   expect(new Set(appliedEdits.map(({ write }) => write.collection))).toEqual(
@@ -106,6 +142,7 @@ test('three devices converge with the server and lose no write under faults', as
     saved: savedEdits.length,
     applied: appliedKeys.size,
     refused: refusedEdits.length,
+    repaired: savedEdits.filter(({ replacedKey }) => replacedKey).length,
   };
   process.stdout.write(`${JSON.stringify({ seed: SEED, ...editCounts, ...eventCounts })}\n`);
 });

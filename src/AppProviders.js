@@ -2,7 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
-import { ToastHost } from './components';
+import { DoubleTapProvider, ToastHost } from './components';
 import { ServicesContext } from './services/ServicesContext';
 import { selectSessionStatus, selectThemePreference } from './store';
 import { ThemeProvider } from './theme';
@@ -14,7 +14,7 @@ const selectThemeMode = (state) =>
 function ThemedProviders({ children }) {
   return (
     <ThemeProvider mode={useSelector(selectThemeMode)}>
-      {children}
+      <DoubleTapProvider>{children}</DoubleTapProvider>
       <ToastHost />
     </ThemeProvider>
   );

@@ -1,9 +1,12 @@
+const { buildFormWrites } = require('../../src/forms/recordFormRules');
 const {
   buildCreate,
   buildDelete,
   buildUpdate,
   generateId,
   selectCollection,
+  selectRecord,
+  selectRejectedRecord,
 } = require('../../src/store');
 
 const ALLERGIES = ['peanut', 'milk', 'egg', 'soy'];
@@ -36,6 +39,7 @@ function buildPlayerEdits({ random, text, records }) {
 function buildTournamentEdits({ random, text, records }) {
   const player = random.pickItem(records.players);
   const tournament = random.pickItem(records.tournaments);
+  const latestTournament = records.tournaments.at(-1);
   const id = generateId();
   const item = { id: generateId(), tournamentId: id, category: 'travel', label: text, done: false };
   return [
@@ -51,6 +55,12 @@ function buildTournamentEdits({ random, text, records }) {
       }),
     tournament && buildUpdate('tournaments', tournament.id, { name: text }),
     tournament && buildUpdate('tournaments', tournament.id, { notes: text }),
+    // A start after the end is rejected, and later notes compete with the rejected ones.
+    latestTournament &&
+      buildUpdate('tournaments', latestTournament.id, {
+        ...(random.nextBoolean(0.5) && { startDate: '2027-03-13' }),
+        notes: text,
+      }),
     tournament && random.nextBoolean(0.5) && buildDelete('tournaments', tournament.id),
   ];
 }
@@ -91,4 +101,16 @@ function buildRandomEdit(device, random, text) {
   return random.pickItem(edits.filter(Boolean));
 }
 
-module.exports = { EDITED_COLLECTIONS, buildRandomEdit };
+/** Returns what the tournament form saves when the user reopens `write` and corrects its dates. */
+function buildRepairWrites(device, write) {
+  const toValues = ({ name, notes, startDate, endDate }) => ({ name, notes, startDate, endDate });
+  const savedRecord = device.select(selectRecord, 'tournaments', write.id);
+  const values = toValues(device.select(selectRejectedRecord, write.key));
+  return buildFormWrites(
+    { ...values, startDate: '2027-03-10', endDate: '2027-03-12' },
+    { id: write.id, isNew: !savedRecord, savedRecord, rejectedFields: write.fields },
+    { collection: 'tournaments', toValues, toFields: (fields) => fields },
+  );
+}
+
+module.exports = { EDITED_COLLECTIONS, buildRandomEdit, buildRepairWrites };

@@ -7,10 +7,11 @@ const {
   selectAccount,
   selectHasLoaded,
   selectPendingCount,
+  selectRejectedRecord,
   selectRejectedWrites,
 } = require('../../src/store');
 const { createDevice } = require('./device');
-const { buildRandomEdit } = require('./edits');
+const { buildRandomEdit, buildRepairWrites } = require('./edits');
 const { createFaultInjector } = require('./faults');
 const { createRandom } = require('./random');
 
@@ -49,9 +50,31 @@ async function startSimulation({ apiUrl, database, seed }) {
     }
   }
 
+  const canEdit = (device) =>
+    device.select(selectHasLoaded) && device.select(selectAccess) === 'full';
+
+  async function saveEdits(device, writes, replacedKey) {
+    const { id } = device.select(selectAccount).family;
+    const edits = writes.map((write) => ({ write, device, familyId: id, replacedKey }));
+    await device.dispatch(saveWrites(writes, { replacedKey })).then(
+      () => savedEdits.push(...edits),
+      () => refusedEdits.push(...edits),
+    );
+  }
+
+  async function repairRejection(device) {
+    const isRepairable = ({ write }) =>
+      write.collection === 'tournaments' && device.select(selectRejectedRecord, write.key);
+    const rejected = canEdit(device) && device.select(selectRejectedWrites).find(isRepairable);
+    if (rejected) {
+      await saveEdits(device, buildRepairWrites(device, rejected.write), rejected.write.key);
+    }
+  }
+
   const events = [
     { name: 'sync', probability: 0.3, run: (device) => device.dispatch(pullChanges()) },
-    { name: 'discard', probability: 0.2, run: discardRejection },
+    { name: 'repair', probability: 0.15, run: repairRejection },
+    { name: 'discard', probability: 0.1, run: discardRejection },
     { name: 'lateDelivery', probability: 0.05, run: faults.deliverDelayedRequests },
     { name: 'restart', probability: 0.03, run: (device) => device.restart() },
     { name: 'revocation', probability: 0.005, run: ({ email }) => database.revokeSessions(email) },
@@ -64,22 +87,13 @@ async function startSimulation({ apiUrl, database, seed }) {
     { name: 'accessRestored', probability: 0.05, run: restoreAccess },
   ];
 
-  async function makeEdit(device) {
-    const write = buildRandomEdit(device, random, `Edit ${savedEdits.length}`);
-    const edit = { write, device, familyId: device.select(selectAccount).family.id };
-    await device.dispatch(saveWrites([write])).then(
-      () => savedEdits.push(edit),
-      () => refusedEdits.push(edit),
-    );
-  }
-
   async function runStep() {
     const device = random.pickItem(devices);
     if (!device.isSignedIn()) {
       await signIn(device);
     }
-    if (device.select(selectHasLoaded) && device.select(selectAccess) === 'full') {
-      await makeEdit(device);
+    if (canEdit(device)) {
+      await saveEdits(device, [buildRandomEdit(device, random, `Edit ${savedEdits.length}`)]);
     }
     for (const { name, probability, run } of events) {
       if (random.nextBoolean(probability)) {

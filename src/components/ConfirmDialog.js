@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { createThemedStyles, radius, spacing } from '../theme';
 import { Button } from './Button';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -58,6 +59,7 @@ function ConfirmDialog({
             <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
           </View>
         </View>
+        <DoubleTapShield />
       </View>
     </DialogOverlay>
   );

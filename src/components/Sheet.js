@@ -14,6 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durations, radius, spacing } from '../theme';
+import { DoubleTapShield } from './DoubleTapShield';
 import { IconButton } from './IconButton';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
@@ -101,6 +102,7 @@ export function SheetScreen(panelProps) {
       >
         <SheetPanel {...panelProps} />
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </>
   );
 }

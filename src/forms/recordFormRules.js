@@ -3,7 +3,7 @@ import { buildCreate, buildUpdate } from '../store';
 const pickFields = (fields, shouldPick) =>
   Object.fromEntries(Object.entries(fields).filter(([name, value]) => shouldPick(name, value)));
 
-const getChangedFields = (fields, initialFields) =>
+export const getChangedFields = (fields, initialFields) =>
   pickFields(
     fields,
     (name, value) => JSON.stringify(value) !== JSON.stringify(initialFields[name]),

@@ -16,19 +16,24 @@ export function useConfirmDiscard(isDirty) {
     });
 }
 
-/** Asks before the screen is left while `isDirty`. Returns a function that lifts the guard. */
-export function useDiscardGuard(isDirty) {
+/**
+ * Asks before the screen is left while `isDirty`, and calls `onLeave` once it may be. Returns a
+ * function that lifts the guard.
+ */
+export function useDiscardGuard(isDirty, onLeave) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard(isDirty);
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (isLeavingAllowedRef.current || (await confirmDiscard())) {
+      onLeave?.();
       navigation.dispatch(data.action);
     }
   });
 
   return function allowLeaving() {
     isLeavingAllowedRef.current = true;
+    onLeave?.();
   };
 }

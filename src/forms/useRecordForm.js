@@ -7,6 +7,7 @@ import { generateId, selectRecord, selectRejectedRecord, selectRejectedWrite } f
 import { describeFieldErrorCode } from './describeFieldErrorCode';
 import { buildFormWrites } from './recordFormRules';
 import { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';
+import { useFormDraft } from './useFormDraft';
 
 // Read once: a pull must change neither what is being typed nor what counts as changed.
 function readSource(state, { collection, recordId, rejectedWriteKey, describeFieldError }) {
@@ -27,6 +28,11 @@ function readSource(state, { collection, recordId, rejectedWriteKey, describeFie
   };
 }
 
+function getDraftKey({ collection, draftScope, rejectedWriteKey }, { id, isNew }) {
+  const subject = rejectedWriteKey ?? (isNew ? `new/${draftScope}` : id);
+  return draftScope ? `${collection}/${subject}` : null;
+}
+
 /**
  * The state of a form that creates or edits one record, or corrects a rejected write.
  *
@@ -34,6 +40,8 @@ function readSource(state, { collection, recordId, rejectedWriteKey, describeFie
  * @param {string} options.collection
  * @param {string} [options.recordId]
  * @param {string} [options.rejectedWriteKey]
+ * @param {string} [options.draftScope] The ID of a new record's parent. With it, unsaved values
+ *   outlive the process, and the form renders the returned `draftOffer` in a `DraftBanner`.
  * @param {import('react-hook-form').Resolver} options.resolver
  * @param {(record?: object) => object} options.toValues Without a record, returns the defaults.
  * @param {(values: object) => object} options.toFields Returns the API's fields.
@@ -53,11 +61,13 @@ export function useRecordForm(options) {
   const [defaultValues] = useState(() => options.toValues(source.record));
   const form = useForm({ defaultValues, resolver: options.resolver });
   const { setError, formState } = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const { id, isNew, record } = source;
+  const [draftKey] = useState(() => getDraftKey(options, source));
+  const { draftOffer, removeDraft } = useFormDraft(form, { key: draftKey, defaultValues, isNew });
+  const allowLeaving = useDiscardGuard(formState.isDirty, removeDraft);
   const confirmDiscard = useConfirmDiscard(formState.isDirty);
   // Set by the first tap. It stays set after a save, while the form slides away.
   const isLockedRef = useRef(false);
-  const { id, isNew, record } = source;
 
   useEffect(() => {
     source.fieldErrors.forEach(({ name, message }) => setError(name, { message }));
@@ -95,5 +105,6 @@ export function useRecordForm(options) {
     save: () => form.handleSubmit(saveValues)(),
     close,
     confirmDiscard,
+    draftOffer,
   };
 }

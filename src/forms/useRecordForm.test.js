@@ -6,7 +6,7 @@ import { createProblem } from '../../dev/jest/createFakeApi';
 import { renderComponent } from '../../dev/jest/render';
 import { startTestStore } from '../../dev/jest/startTestStore';
 import { FormScreen, TextField } from '../components';
-import { buildCreate, pullChanges, saveWrites, selectRejectedWrites } from '../store';
+import { buildCreate, buildUpdate, pullChanges, saveWrites, selectRejectedWrites } from '../store';
 import { useRecordForm } from './useRecordForm';
 
 const player = buildPlayer();
@@ -116,6 +116,22 @@ describe('a rejected write', () => {
     await stop();
     return { write, ...(await renderComponent(<Form rejectedWriteKey={write.key} />, { device })) };
   }
+
+  it('does not undo a newer edit when it is corrected', async () => {
+    const { api, device, store, stop } = await startTestStore({ records });
+    const write = buildUpdate('tournaments', tournament.id, { name: 'Long', city: 'Mesa' });
+    const newerWrite = buildUpdate('tournaments', tournament.id, { city: 'Tempe' });
+    api.failNext('patch', '/v1/tournaments', createProblem(422, 'validation_failed'));
+    await store.dispatch(saveWrites([write, newerWrite]));
+    await store.dispatch(pullChanges());
+    await stop();
+    await renderComponent(<Form rejectedWriteKey={write.key} />, { device });
+    await enterName('Short');
+
+    await press('Save');
+
+    expect(api.list('tournaments')).toMatchObject([{ name: 'Short', city: 'Tempe' }]);
+  });
 
   it('reopens with its values and field errors', async () => {
     await reopenRejectedCreate();

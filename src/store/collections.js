@@ -13,6 +13,7 @@ const TOURNAMENT_CHILD = { tournamentId: 'tournaments' };
  * - `optionalParents`: the same, but the foreign key reads as null and the record stays.
  * - `labelFields`: the first one with a value names a record in the list of rejected writes.
  * - `applyPatch`: the server's rule for an update that is more than a merge.
+ * - `deltaFields`: an update's fields that list items to add or remove, and replace no value.
  * - `getDefaults`: the fields that the server adds, for a record that it has not received yet.
  */
 export const COLLECTIONS = {
@@ -20,6 +21,7 @@ export const COLLECTIONS = {
     path: '/v1/players',
     labelFields: ['name'],
     applyPatch: applyPlayerPatch,
+    deltaFields: ['addAllergies', 'removeAllergies'],
     getDefaults: ({ createdAt }) => ({ createdAt, nonFoodAllergies: [] }),
   },
   tournaments: {

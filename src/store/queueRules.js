@@ -1,3 +1,4 @@
+import { omitSuperseded } from './supersession';
 import { applyUpdate, generateId } from './writes';
 
 /** @import { Problem } from '../api/types' */
@@ -37,17 +38,16 @@ export function rejectWrite(queue, key, problem) {
   const isEdit = ({ type, id }) => type === 'update' && id === write.id;
   const fields = dependents.filter(isEdit).reduce(applyUpdate, write.fields);
   const movedWrites = new Set([write, ...dependents]);
+  const pending = queue.pending.filter((pendingWrite) => !movedWrites.has(pendingWrite));
+  const rejected = {
+    write: { ...write, fields },
+    problem,
+    dependents: dependents.filter((dependent) => !isEdit(dependent)),
+  };
 
   return {
-    pending: queue.pending.filter((pendingWrite) => !movedWrites.has(pendingWrite)),
-    rejected: [
-      ...queue.rejected,
-      {
-        write: { ...write, fields },
-        problem,
-        dependents: dependents.filter((dependent) => !isEdit(dependent)),
-      },
-    ],
+    pending,
+    rejected: [...queue.rejected, ...omitSuperseded([rejected], pending.slice(index))],
   };
 }
 
@@ -64,7 +64,7 @@ export function appendWrites(queue, writes, replacedKey) {
   const replaced = findRejectedWrite(queue, replacedKey);
   return {
     pending: [...queue.pending, ...writes, ...(replaced?.dependents ?? [])],
-    rejected: replaced ? removeRejectedWrite(queue, replacedKey).rejected : queue.rejected,
+    rejected: omitSuperseded(removeRejectedWrite(queue, replacedKey).rejected, writes),
   };
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CheckRow, IconButton, WaitingToSync } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate } from '../../../store';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -15,6 +16,7 @@ export function StepRow({ step, player, doneKeys, timing }) {
   // The server treats the create of an existing step as an update.
   const saveDone = (done) =>
     saveWrites([buildCreate('collegeSteps', { id, playerId: player.id, stepKey: step.key, done })]);
+  const toggleDone = useDoubleTapGuard(saveDone);
 
   return (
     <>
@@ -22,7 +24,7 @@ export function StepRow({ step, player, doneKeys, timing }) {
         title={step.title}
         subtitle={joinDetails([timing, step === findNextStep(doneKeys) && 'Up next'])}
         isChecked={isDone}
-        onChange={saveDone}
+        onChange={toggleDone}
         action={
           <IconButton
             icon="information-outline"

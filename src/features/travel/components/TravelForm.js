@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { ChoiceField, FormScreen, IconButton, SwitchField, TextField } from '../../../components';
+import { DraftBanner } from '../../../forms/DraftBanner';
 import { VenueTimezoneField } from '../../venue/components/VenueTimezoneField';
 import { BOOKING_TYPES } from '../bookingText';
 import { useTravelForm } from '../hooks/useTravelForm';
@@ -15,7 +16,7 @@ const TYPE_OPTIONS = Object.entries(BOOKING_TYPES).map(([value, type]) => ({ val
 const FIELDS_BY_TYPE = { flight: FlightFields, hotel: HotelFields, car: CarFields };
 
 export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }) {
-  const { form, isNew, save, isSaving, hasOtherFlight, deleteBooking } = useTravelForm({
+  const { form, isNew, save, isSaving, hasOtherFlight, deleteBooking, draftOffer } = useTravelForm({
     tournament,
     travelItemId,
     rejectedWriteKey,
@@ -43,6 +44,7 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
       isSaving={isSaving}
       onSave={save}
     >
+      <DraftBanner offer={draftOffer} />
       {isNew ? (
         <>
           <PasteBooking form={form} initialDraft={draft} />

@@ -71,6 +71,7 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
     collection: 'travelItems',
     recordId: travelItemId,
     rejectedWriteKey,
+    draftScope: tournamentId,
     resolver: yupResolver(schema),
     toValues: (item) => toTravelValues(item, trip),
     toFields: (values) => toTravelFields(applyPrice(values)),

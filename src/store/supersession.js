@@ -1,0 +1,47 @@
+import { COLLECTIONS } from './collections';
+
+/** @import { Write } from './writes' */
+
+/** Returns the part of the update's `fields` that the later update's `laterFields` leaves in force. */
+function omitSupersededFields(collection, fields, laterFields) {
+  const deltaFields = COLLECTIONS[collection]?.deltaFields ?? [];
+  const laterItems = deltaFields.flatMap((name) => laterFields[name] ?? []);
+  const entries = Object.entries(fields).flatMap(([name, value]) => {
+    if (!deltaFields.includes(name)) {
+      return name in laterFields ? [] : [[name, value]];
+    }
+    const items = value.filter((item) => !laterItems.includes(item));
+    return items.length > 0 ? [[name, items]] : [];
+  });
+  return Object.fromEntries(entries);
+}
+
+function supersedeWrite(write, laterWrite) {
+  const isSameTarget = ['type', 'collection', 'id'].every(
+    (name) => write?.[name] === laterWrite[name],
+  );
+  if (!isSameTarget) {
+    return write;
+  }
+  if (write.type !== 'update') {
+    return null;
+  }
+  const fields = omitSupersededFields(write.collection, write.fields, laterWrite.fields);
+  return Object.keys(fields).length > 0 ? { ...write, fields } : null;
+}
+
+/**
+ * Removes from `rejectedWrites` the values that `laterWrites` replace, so that a correction or a
+ * retry cannot bring an older value back. A write with nothing left is removed.
+ *
+ * @param {import('./queueRules').RejectedWrite[]} rejectedWrites
+ * @param {Write[]} laterWrites
+ */
+export const omitSuperseded = (rejectedWrites, laterWrites) =>
+  rejectedWrites.flatMap((rejected) => {
+    const write = laterWrites.reduce(supersedeWrite, rejected.write);
+    if (write === rejected.write) {
+      return [rejected];
+    }
+    return write ? [{ ...rejected, write }] : [];
+  });
