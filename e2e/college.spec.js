@@ -44,7 +44,8 @@ test.describe('a player aged 14', () => {
 
     await step.click();
     await expect.poll(() => account.listRecords('collegeSteps')).toMatchObject([{ done: true }]);
-    await step.click();
+    // A quicker press would be the second half of a double tap.
+    await step.click({ delay: 500 });
 
     await expect.poll(() => account.listRecords('collegeSteps')).toMatchObject([{ done: false }]);
   });

@@ -1,0 +1,51 @@
+const { openCollege } = require('./support/college');
+const { createExpense, launchOnSeason } = require('./support/expenses');
+const { expect, test } = require('./support/fixtures');
+
+// Each press is held this long, so that the screen changes between the two.
+const DOUBLE_TAP = { delay: 60 };
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+test.describe('in a list of expenses', () => {
+  test.beforeEach(async ({ page, account }) => {
+    const player = await account.createPlayer();
+    for (let index = 0; index < 12; index += 1) {
+      await createExpense(account, player, { note: `Lesson ${index}` });
+    }
+    await launchOnSeason(page, account);
+    await page.getByRole('button', { name: /Lesson/ }).first().click();
+  });
+
+  test('a double tap on a confirmation opens nothing beneath it', async ({ page, account }) => {
+    await getButton(page, 'Delete expense').click();
+
+    await getButton(page, 'Delete').dblclick(DOUBLE_TAP);
+
+    await expect.poll(() => account.listRecords('expenses')).toHaveLength(11);
+    await expect(getButton(page, 'Save expense')).toBeHidden();
+    await expect(page.getByRole('tab', { name: 'Season' })).toBeVisible();
+  });
+
+  test('a double tap that opens a dialog does not answer it', async ({ page }) => {
+    await getButton(page, 'Delete expense').dblclick(DOUBLE_TAP);
+
+    await expect(getButton(page, 'Delete')).toBeVisible();
+  });
+
+  test("a double tap on a sheet's Save presses no tab beneath it", async ({ page }) => {
+    await getButton(page, 'Save expense').dblclick(DOUBLE_TAP);
+
+    await expect(page.getByRole('tab', { name: 'Season', selected: true })).toBeVisible();
+  });
+});
+
+test('a double tap on the next college step checks it, and only it', async ({ page, account }) => {
+  await account.createPlayer();
+  await openCollege(page, account);
+
+  await page.getByRole('checkbox', { name: /Up next/ }).dblclick(DOUBLE_TAP);
+
+  await expect.poll(() => account.listRecords('collegeSteps')).toMatchObject([{ done: true }]);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+});
