@@ -14,7 +14,10 @@ test.describe('in a list of expenses', () => {
       await createExpense(account, player, { note: `Lesson ${index}` });
     }
     await launchOnSeason(page, account);
-    await page.getByRole('button', { name: /Lesson/ }).first().click();
+    await page
+      .getByRole('button', { name: /Lesson/ })
+      .first()
+      .click();
   });
 
   test('a double tap on a confirmation opens nothing beneath it', async ({ page, account }) => {

@@ -34,6 +34,7 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {} }
     collection: 'tournaments',
     recordId: tournamentId,
     rejectedWriteKey,
+    draftScope: newPlayerId,
     resolver: yupResolver(tournamentSchema),
     toValues: (tournament) => toTournamentValues(tournament ?? draft, familyTimezone),
     toFields: toTournamentFields,

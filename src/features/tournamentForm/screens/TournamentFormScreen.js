@@ -1,5 +1,6 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Banner, FormScreen, TextField } from '../../../components';
+import { DraftBanner } from '../../../forms/DraftBanner';
 import { PlayerLabel } from '../../tournaments/components/PlayerLabel';
 import { ConflictWarnings } from '../components/ConflictWarnings';
 import { DateFields } from '../components/DateFields';
@@ -9,7 +10,8 @@ import { VenueFields } from '../components/VenueFields';
 import { useTournamentForm } from '../hooks/useTournamentForm';
 
 export function TournamentFormScreen({ route: { params = {} } }) {
-  const { form, id, playerId, isNew, save, isSaving, withdrawalSheet } = useTournamentForm(params);
+  const { form, id, playerId, isNew, save, isSaving, withdrawalSheet, draftOffer } =
+    useTournamentForm(params);
   const { control } = form;
 
   return (
@@ -20,6 +22,7 @@ export function TournamentFormScreen({ route: { params = {} } }) {
       onSave={save}
     >
       <PlayerLabel playerId={playerId} />
+      <DraftBanner offer={draftOffer} />
       {params.notice ? <Banner message={params.notice} /> : null}
       <TextField
         control={control}
