@@ -73,7 +73,7 @@ async function startSimulation({ apiUrl, database, seed }) {
 
   const events = [
     { name: 'sync', probability: 0.3, run: (device) => device.dispatch(pullChanges()) },
-    { name: 'repair', probability: 0.15, run: repairRejection },
+    { name: 'repair', probability: 0.5, run: repairRejection },
     { name: 'discard', probability: 0.1, run: discardRejection },
     { name: 'lateDelivery', probability: 0.05, run: faults.deliverDelayedRequests },
     { name: 'restart', probability: 0.03, run: (device) => device.restart() },
