@@ -1,4 +1,4 @@
-// Writes the license of each font, direct dependency and package in the release bundles, which
+// Writes the license of each font, data set, direct dependency and package in the release bundles, which
 // `npm run bundle` must have built.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -6,9 +6,10 @@ import path from 'node:path';
 const OUTPUT_PATH = 'THIRD_PARTY_LICENSES.txt';
 const SOURCE_MAP_PATHS = ['build/ios/index.bundle.map', 'build/android/index.bundle.map'];
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
-const FONT_LICENSE_PATHS = {
+const ASSET_LICENSE_PATHS = {
   'Outfit (font)': 'assets/OFL-Outfit.txt',
   'Material Design Icons by Pictogrammers (font)': 'assets/Apache-MaterialDesignIcons.txt',
+  'airport-data-js (data)': 'assets/CC-BY-AirportData.txt',
 };
 
 const readText = (filePath) => readFileSync(filePath, 'utf8');
@@ -34,7 +35,7 @@ function readPackageLicense(directory) {
 }
 
 const licenses = new Map([
-  ...Object.entries(FONT_LICENSE_PATHS).map(([name, filePath]) => [name, readText(filePath)]),
+  ...Object.entries(ASSET_LICENSE_PATHS).map(([name, filePath]) => [name, readText(filePath)]),
   ...listPackageDirectories().map(readPackageLicense),
 ]);
 const sections = [...licenses].map(([name, text]) => `===== ${name} =====\n\n${text.trim()}\n`);

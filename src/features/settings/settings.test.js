@@ -67,6 +67,14 @@ it("hides the family's settings from a view-only member", async () => {
   expect(screen.queryByText('Currency')).toBeNull();
 });
 
+it('opens the source of the airport data from its credit', async () => {
+  const { services, user } = await renderSettings();
+
+  await user.press(screen.getByRole('link', { name: /Aashish Vivekanand.*CC BY 4\.0/ }));
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining('airport-data-js'));
+});
+
 describe('deleting the account', () => {
   it('warns that the subscription must be cancelled separately', async () => {
     const { user } = await renderSettings();

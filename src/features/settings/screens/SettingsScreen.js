@@ -12,6 +12,7 @@ import { FamilyRow } from '../../family/components/FamilyRow';
 import { SpreadsheetRows } from '../../spreadsheets/components/SpreadsheetRows';
 import { LegalLinks } from '../../subscription/components/LegalLinks';
 import { AccountActions } from '../components/AccountActions';
+import { DataCredit } from '../components/DataCredit';
 import { FamilySettings } from '../components/FamilySettings';
 import { PrivacySettings } from '../components/PrivacySettings';
 import { ReminderSettings } from '../components/ReminderSettings';
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }) {
       {access === 'full' || user.hasAiConsent ? <PrivacySettings user={user} /> : null}
       <AccountActions account={account} />
       <LegalLinks />
+      <DataCredit />
     </ScrollScreen>
   );
 }
