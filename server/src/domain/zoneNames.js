@@ -30,6 +30,23 @@ export const NAMES_BY_ZONE = {
   'Pacific/Auckland': ['nzt', 'nzst', 'nzdt'],
 };
 
+// The tz database has fixed zones for whole hours only, so any other offset names its region.
+const ZONE_BY_OFFSET = {
+  '-9:30': 'Pacific/Marquesas',
+  '-3:30': 'America/St_Johns',
+  '-2:30': 'America/St_Johns',
+  '+3:30': 'Asia/Tehran',
+  '+4:30': 'Asia/Kabul',
+  '+5:30': 'Asia/Kolkata',
+  '+5:45': 'Asia/Kathmandu',
+  '+6:30': 'Asia/Yangon',
+  '+8:45': 'Australia/Eucla',
+  '+9:30': 'Australia/Darwin',
+  '+10:30': 'Australia/Adelaide',
+  '+12:45': 'Pacific/Chatham',
+  '+13:45': 'Pacific/Chatham',
+};
+
 const ZONE_BY_NAME = new Map(
   Object.entries(NAMES_BY_ZONE).flatMap(([zone, names]) => names.map((name) => [name, zone])),
 );
@@ -60,4 +77,17 @@ export function findZoneByName(text) {
   const region = name.replace(/ (standard|daylight)$/, '');
   const ianaName = isIanaZone(text) ? text : undefined;
   return ZONE_BY_NAME.get(name) ?? ZONE_BY_NAME.get(region) ?? ZONE_BY_CITY.get(name) ?? ianaName;
+}
+
+/**
+ * @param {{sign: '+' | '-', hours: string, minutes?: string}} offset As written after "GMT".
+ * @returns {string | undefined} The IANA name.
+ */
+export function findZoneByOffset({ sign, hours, minutes = '00' }) {
+  if (minutes !== '00') {
+    return ZONE_BY_OFFSET[`${sign}${Number(hours)}:${minutes}`];
+  }
+  // The name of a fixed zone has the opposite sign.
+  const zone = `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`;
+  return isIanaZone(zone) ? zone : undefined;
 }

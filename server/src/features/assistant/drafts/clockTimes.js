@@ -1,26 +1,24 @@
-import { isIanaZone } from '../../../domain/timezones.js';
-import { findZoneByName, ZONE_NAME_SOURCE } from '../../../domain/zoneNames.js';
+import { findZoneByName, findZoneByOffset, ZONE_NAME_SOURCE } from '../../../domain/zoneNames.js';
 
 const CLOCK_TIME = /(?<![\d:.])(\d\d?)(?:[:.h](\d\d)(?::\d\d)?)? ?(?:([ap])\.?(m\.?)?(?![a-z]))?/gi;
 const NAMED_TIME = /\b(?:(noon)|midnight)\b/gi;
 
 const ZONE_NAME = `(?<name>${ZONE_NAME_SOURCE}(?: standard| daylight)?)(?<timeWord> time)?\\b`;
 const LEADING_ZONE_NAME = new RegExp(`^[ ,(]*${ZONE_NAME}(?<nextWord> [a-z])?`, 'i');
-const LEADING_UTC_OFFSET = /^[ ,(]*(?:gmt|utc) ?([+-]) ?(\d\d?):?(\d\d)?/i;
-const ALL_TIMES_NOTE = new RegExp(`\\ball times (?:are |shown |listed |in )*${ZONE_NAME}`, 'i');
+// In "6:00 PM GMT - 8:00 PM", the dash joins a range of times.
+const UTC_OFFSET =
+  '(?<sign>[+-]) ?(?<hours>\\d\\d?)(?::?(?<minutes>\\d\\d))?(?!:?\\d| ?[ap]\\.?m\\b)';
+const LEADING_UTC_OFFSET = new RegExp(`^[ ,(]*(?:gmt|utc) ?${UTC_OFFSET}`, 'i');
+const ALL_TIMES = '\\ball times (?:are |shown |listed |in )*';
+const ALL_TIMES_OFFSET = new RegExp(`${ALL_TIMES}(?:gmt|utc) ?${UTC_OFFSET}`, 'i');
+const ALL_TIMES_NAME = new RegExp(`${ALL_TIMES}${ZONE_NAME}`, 'i');
 const ABBREVIATION = /^[A-Z]{2,4}$/;
 const MAX_ZONE_TEXT_LENGTH = 50;
-
-/** The tz database has fixed zones for whole hours only, and names them with the opposite sign. */
-function findOffsetZone([, sign, hours, minutes = '00']) {
-  const zone = `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`;
-  return minutes === '00' && isIanaZone(zone) ? zone : undefined;
-}
 
 function findLeadingZone(text) {
   const offsetMatch = LEADING_UTC_OFFSET.exec(text);
   if (offsetMatch) {
-    return findOffsetZone(offsetMatch);
+    return findZoneByOffset(offsetMatch.groups);
   }
   const { name, timeWord, nextWord } = LEADING_ZONE_NAME.exec(text)?.groups ?? {};
   // "7:15 AM Alaska Airlines" states no zone.
@@ -65,6 +63,10 @@ export function listClockTimes(text) {
 
 /** The zone of a note such as "All times are in Eastern Time", or undefined. */
 export function findZoneOfAllTimes(text) {
-  const name = ALL_TIMES_NOTE.exec(text)?.groups.name;
+  const offsetMatch = ALL_TIMES_OFFSET.exec(text);
+  if (offsetMatch) {
+    return findZoneByOffset(offsetMatch.groups);
+  }
+  const name = ALL_TIMES_NAME.exec(text)?.groups.name;
   return name && findZoneByName(name);
 }

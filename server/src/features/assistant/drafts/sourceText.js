@@ -39,7 +39,7 @@ const normalizeWords = (text) =>
 
 /** The form of `text` in which dates and times are searched for. */
 export const normalizeSpacing = (text) =>
-  text.replace(/ ?[–—] ?/g, '-').replace(/[^\S\n]+|(?<=-\d\d)T(?=\d\d:)/g, ' ');
+  text.replace(/ ?[–—−] ?/g, '-').replace(/[^\S\n]+|(?<=-\d\d)T(?=\d\d:)/g, ' ');
 
 /** Returns `{ text, year?, month, day }` for each written date and each end of a date range. */
 export function findDates(text) {

@@ -14,7 +14,7 @@ const MATCHERS = Object.values(FORMS).map(([source, parse]) => ({
 const getLength = ({ start, end }) => end - start;
 
 /** @returns {Phrase[]} One for each match of a form, in order. Of two that overlap, the longer. */
-export function findMentions(text) {
+function findMentions(text) {
   const matches = MATCHERS.flatMap(({ pattern, parse }) =>
     [...text.matchAll(pattern)].map((match) => ({
       start: match.index,
