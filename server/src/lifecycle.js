@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-// Longer than a reminder's send timeout, so that a send in flight is recorded.
+// A reminder whose send outlasts this is sent again when its lease expires.
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 // Longer than the usual 60 seconds of a proxy, which would otherwise reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;

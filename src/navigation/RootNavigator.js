@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ConfirmProvider, Screen } from '../components';
@@ -21,20 +20,10 @@ function selectNavigationScope(state) {
   };
 }
 
-function useNavigationTheme() {
-  const { colors, isDark } = useTheme();
-  return useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: isDark,
-      colors: { ...DefaultTheme.colors, background: colors.background },
-    }),
-    [colors, isDark],
-  );
-}
-
 function Navigator({ ref, status, hasLoaded, isOnboarding }) {
-  const theme = useNavigationTheme();
+  const { colors, isDark } = useTheme();
+  const navigationColors = { ...DefaultTheme.colors, background: colors.background };
+  const theme = { ...DefaultTheme, dark: isDark, colors: navigationColors };
   if (status === 'restoring') {
     return <Screen />;
   }

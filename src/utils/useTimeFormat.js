@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useClockValue } from './clock';
 
@@ -7,6 +6,5 @@ export function useTimeFormat() {
   const { locale } = useServices();
   // Nothing reports a change of zone, so it is read again each minute and on foreground.
   const timezone = useClockValue(() => locale.getTimezone());
-  const is24Hour = locale.is24HourClock();
-  return useMemo(() => ({ timezone, is24Hour }), [timezone, is24Hour]);
+  return { timezone, is24Hour: locale.is24HourClock() };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { formatZoneLabel, searchZones } from '../../utils/timezoneNames';
 import { OptionSheet } from '../OptionSheet';
 import { SearchField } from '../SearchField';
@@ -6,15 +6,11 @@ import { Text } from '../Text';
 
 function ZoneSearchSheet({ instant, ...sheetProps }) {
   const [query, setQuery] = useState('');
-  const options = useMemo(
-    () =>
-      searchZones(query).map(({ timezone, region }) => ({
-        value: timezone,
-        label: formatZoneLabel(timezone, instant ?? Date.now()),
-        description: region,
-      })),
-    [query, instant],
-  );
+  const options = searchZones(query).map(({ timezone, region }) => ({
+    value: timezone,
+    label: formatZoneLabel(timezone, instant ?? Date.now()),
+    description: region,
+  }));
   const header = (
     <>
       <SearchField label="Search by city or country" value={query} onChangeText={setQuery} />

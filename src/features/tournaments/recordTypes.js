@@ -1,7 +1,8 @@
+import { CIRCUIT_LABELS } from '../../../server/src/domain/circuits';
 import { createInstantFormatter, formatYesNo } from '../../forms/recordType';
 import { formatDate } from '../../utils/dates';
 import { getZoneName } from '../../utils/timezoneNames';
-import { CIRCUIT_LABELS, STATUS_LABELS } from './tournamentLabels';
+import { STATUS_LABELS } from './tournamentLabels';
 
 /** @type {Record<string, import('../../forms/recordType').RecordType>} */
 export const recordTypes = {

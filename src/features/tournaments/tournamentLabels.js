@@ -4,5 +4,3 @@ export const STATUS_LABELS = {
   withdrawn: 'Withdrawn',
   completed: 'Completed',
 };
-
-export const CIRCUIT_LABELS = { usta: 'USTA', itf: 'ITF', utr: 'UTR', other: 'Other' };

@@ -1,26 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { findListedTournament } from '../../../../server/src/domain/tournamentMatch';
 import { Button, Card, Icon, Text, Touchable, useOpenUrl } from '../../../components';
-import { selectCollection } from '../../../store';
 import { sizes, spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getHost } from '../../../utils/urls';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { selectTournaments } from '../../tournaments/selectors';
 import { listDraftLines } from '../draftText';
-
-function useListedTournament(draft, playerId) {
-  const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
-  const today = useToday();
-  return useMemo(() => {
-    const playerTournaments = Object.values(tournaments).filter(
-      (tournament) => tournament.playerId === playerId,
-    );
-    return findListedTournament(playerTournaments, draft, today);
-  }, [draft, playerId, today, tournaments]);
-}
 
 function SourceLink({ url }) {
   const openUrl = useOpenUrl();
@@ -42,7 +30,8 @@ function SourceLink({ url }) {
 export function DraftCard({ draft, playerId }) {
   const navigation = useNavigation();
   const timeFormat = useTimeFormat();
-  const listed = useListedTournament(draft, playerId);
+  const tournaments = useSelector(selectTournaments).filter((item) => item.playerId === playerId);
+  const listed = findListedTournament(tournaments, draft, useToday());
   return (
     <Card style={styles.card}>
       <Text variant="overline" color="textMuted">

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Banner, Button } from '../../../components';
 import { spacing } from '../../../theme';
@@ -36,15 +36,10 @@ export function MessageList({ history, pendingText, playerName, olderCall }) {
   const listRef = useRef(null);
   const [listHeight, setListHeight] = useState(0);
   const [latestHeight, setLatestHeight] = useState(0);
-  const renderItem = useCallback(
-    ({ item, index }) => (
-      <View
-        onLayout={({ nativeEvent }) => index === 0 && setLatestHeight(nativeEvent.layout.height)}
-      >
-        <ChatMessage message={item} playerName={playerName} isLatest={index === 0} />
-      </View>
-    ),
-    [playerName],
+  const renderItem = ({ item, index }) => (
+    <View onLayout={({ nativeEvent }) => index === 0 && setLatestHeight(nativeEvent.layout.height)}>
+      <ChatMessage message={item} playerName={playerName} isLatest={index === 0} />
+    </View>
   );
 
   useEffect(() => {

@@ -11,14 +11,18 @@ import { selectChecklistItems } from '../selectors';
 
 function TemplateButton({ item }) {
   const { hasTemplate, createTemplate, deleteTemplates } = useChecklistTemplates();
-  const isKept = hasTemplate(item);
-  const toggleTemplate = useDoubleTapGuard(() => (isKept ? deleteTemplates : createTemplate)(item));
+  const isTemplate = hasTemplate(item);
+  const toggleTemplate = useDoubleTapGuard(() =>
+    (isTemplate ? deleteTemplates : createTemplate)(item),
+  );
   return (
     <IconButton
       variant="plain"
-      icon={isKept ? 'pin' : 'pin-outline'}
-      color={isKept ? 'accentText' : 'textMuted'}
-      label={isKept ? `Stop keeping ${item.label}` : `Keep ${item.label} for future tournaments`}
+      icon={isTemplate ? 'pin' : 'pin-outline'}
+      color={isTemplate ? 'accentText' : 'textMuted'}
+      label={
+        isTemplate ? `Stop keeping ${item.label}` : `Keep ${item.label} for future tournaments`
+      }
       onPress={toggleTemplate}
     />
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -40,11 +40,8 @@ export function RemindersScreen({ navigation }) {
   const refreshControl = useRefreshControl();
   const contentStyle = useListContentStyle({ hasAddButton });
 
-  const scheduledRows = useMemo(() => listScheduledRows(records, now), [now, records]);
-  const rows = useMemo(
-    () => (filter === 'scheduled' ? scheduledRows : listSentRows(records)),
-    [filter, records, scheduledRows],
-  );
+  const scheduledRows = listScheduledRows(records, now);
+  const rows = filter === 'scheduled' ? scheduledRows : listSentRows(records);
 
   const listHeader = (
     <View style={styles.listHeader}>

@@ -54,6 +54,6 @@ export function applyAnswer(parts, answer) {
     ...(hasClock(answer) ? CLOCK_KEYS : []),
     ...(answer.meridiem || answer.is24Hour ? ['period'] : []),
   ];
-  const keptEntries = Object.entries(parts).filter(([key]) => !replacedKeys.includes(key));
-  return { ...Object.fromEntries(keptEntries), ...answer };
+  const remainingEntries = Object.entries(parts).filter(([key]) => !replacedKeys.includes(key));
+  return { ...Object.fromEntries(remainingEntries), ...answer };
 }
