@@ -4,24 +4,21 @@ import {
   EMERGENCY_SIGNS,
   EMERGENCY_SIGNS_TITLE,
 } from '../../../../server/src/domain/emergencySigns';
-import { Button, Sheet, showToast, Text } from '../../../components';
+import { Button, Sheet, Text, useOpenUrl } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { getEmergencyNumber } from '../emergencyNumber';
 
 export function EmergencyCallButton(buttonProps) {
-  const { links, locale } = useServices();
+  const { locale } = useServices();
   const number = getEmergencyNumber(locale.getTimezone());
-  const dialNumber = () =>
-    links
-      .openUrl(`tel:${number}`)
-      .catch(() => showToast(`We couldn’t start the call. Dial ${number}.`, { isError: true }));
+  const openUrl = useOpenUrl(`We couldn’t start the call. Dial ${number}.`);
   return (
     <Button
       variant="danger"
       icon="phone"
       label={`Call ${number}`}
-      onPress={dialNumber}
+      onPress={() => openUrl(`tel:${number}`)}
       {...buttonProps}
     />
   );

@@ -206,6 +206,16 @@ describe('emergencies', () => {
     expect(services.links.openUrl).toHaveBeenCalledWith('tel:911');
   });
 
+  it('reports a call that cannot start', async () => {
+    const messages = [buildReferral('emergency', 'Call.')];
+    const { services, user } = await openAssistant({ messages });
+    services.links.openUrl.mockRejectedValueOnce(new Error('No dialer'));
+
+    await user.press(await screen.findByRole('button', { name: 'Call 911' }));
+
+    expect(services.reportError).toHaveBeenCalledWith(new Error('No dialer'));
+  });
+
   it.each([
     [503, 'ai_unavailable'],
     [429, 'rate_limited'],
