@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { Pill, PillRow, showToast } from '../../../components';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
@@ -24,10 +24,18 @@ const TRIP_OPTIONS = [
   },
 ];
 
-function TripPill({ option, checklist }) {
+const selectChecklist = (state, tournamentId) => ({
+  tournamentId,
+  items: selectChecklistItems(state, tournamentId),
+  templates: selectChecklistTemplates(state),
+});
+
+function TripPill({ option, tournamentId }) {
+  const store = useStore();
   const saveWrites = useSaveWrites();
-  const isOn = option.isOn(checklist);
+  const isOn = useSelector((state) => option.isOn(selectChecklist(state, tournamentId)));
   const toggleOption = useDoubleTapGuard(async () => {
+    const checklist = selectChecklist(store.getState(), tournamentId);
     if (await saveWrites(option.buildWrites(checklist, !isOn))) {
       showToast(isOn ? option.offMessage : option.onMessage);
     }
@@ -45,16 +53,10 @@ function TripPill({ option, checklist }) {
 
 /** Fits the checklist to the trip. Whether an option is on follows from the items; nothing stores it. */
 export function TripPills({ tournamentId }) {
-  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
-  const templates = useSelector(selectChecklistTemplates);
   return (
     <PillRow>
       {TRIP_OPTIONS.map((option) => (
-        <TripPill
-          key={option.label}
-          option={option}
-          checklist={{ tournamentId, items, templates }}
-        />
+        <TripPill key={option.label} option={option} tournamentId={tournamentId} />
       ))}
     </PillRow>
   );

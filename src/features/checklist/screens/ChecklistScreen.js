@@ -10,21 +10,18 @@ import { ChecklistProgress } from '../components/ChecklistProgress';
 import { TripPills } from '../components/TripPills';
 import { selectChecklistItems } from '../selectors';
 
-function ChecklistSummary({ tournament: { id, name } }) {
-  const items = useSelector((state) => selectChecklistItems(state, id));
+function ChecklistTotals({ tournamentId, children }) {
+  const items = useSelector((state) => selectChecklistItems(state, tournamentId));
   return (
-    <View style={styles.summary}>
+    <>
       <View style={styles.titleRow}>
-        <Text variant="bodyStrong" style={styles.name}>
-          {name}
-        </Text>
+        {children}
         <Text variant="secondary" color="textMuted" isTabular>
           {countDone(items)} of {items.length} done
         </Text>
       </View>
       <ChecklistProgress items={items} />
-      <TripPills tournamentId={id} />
-    </View>
+    </>
   );
 }
 
@@ -35,12 +32,20 @@ export function ChecklistScreen({ route }) {
     return <MissingTournament />;
   }
 
+  const header = (
+    <View style={styles.summary}>
+      <ChecklistTotals tournamentId={tournamentId}>
+        <Text variant="bodyStrong" style={styles.name}>
+          {tournament.name}
+        </Text>
+      </ChecklistTotals>
+      <TripPills tournamentId={tournamentId} />
+    </View>
+  );
+
   return (
     <Screen header={<ScreenHeader title="Checklist" />}>
-      <ChecklistList
-        tournamentId={tournamentId}
-        header={<ChecklistSummary tournament={tournament} />}
-      />
+      <ChecklistList tournamentId={tournamentId} header={header} />
     </Screen>
   );
 }
