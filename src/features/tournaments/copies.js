@@ -6,13 +6,14 @@ import { getTournamentSeason } from '../../../server/src/domain/season.js';
 const DAYS_IN_52_WEEKS = 364;
 const DAYS_IN_53_WEEKS = 371;
 
-const getVenueFields = ({ venueName, address, city, lat, lng, timezone }) => ({
+const getVenueFields = ({ venueName, address, city, lat, lng, timezone, venueTimezone }) => ({
   venueName,
   address,
   city,
   lat,
   lng,
   timezone,
+  venueTimezone,
 });
 
 /**

@@ -64,3 +64,9 @@ describe('buildNextYearDraft', () => {
     },
   );
 });
+
+it.each([buildSiblingDraft, buildNextYearDraft])('%p keeps the venue’s zone', (buildDraft) => {
+  const draft = buildDraft({ ...tournament, venueTimezone: 'America/Phoenix' });
+
+  expect(draft.venueTimezone).toBe('America/Phoenix');
+});
