@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildPlayer } from '../../../dev/jest/builders';
 import { createProblem } from '../../../dev/jest/createFakeApi';
-import { renderScreen } from '../../../dev/jest/render';
+import { renderComponent, renderScreen } from '../../../dev/jest/render';
 import { selectThemePreference } from '../../store';
+import { ReminderSettings } from './components/ReminderSettings';
 
 const renderSettings = (account) =>
   renderScreen('Settings', { account, records: { players: [buildPlayer()] } });
@@ -22,13 +23,21 @@ it.each([
   ['Schedule changes', 'remindChanges'],
   ['Free cancellation', 'remindCancellation'],
   ['Custom reminders', 'remindCustom'],
-  ['AI features', 'hasAiConsent'],
 ])('switches %s off', async (title, field) => {
-  const { api, user } = await renderSettings(buildAccount({ user: { hasAiConsent: true } }));
+  const account = buildAccount();
+  const { api, user } = await renderComponent(<ReminderSettings account={account} />, { account });
 
   await user.press(screen.getByText(title));
 
   await expectPatch(api, '/v1/me', { [field]: false });
+});
+
+it('switches AI features off', async () => {
+  const { api, user } = await renderSettings(buildAccount({ user: { hasAiConsent: true } }));
+
+  await user.press(screen.getByText('AI features'));
+
+  await expectPatch(api, '/v1/me', { hasAiConsent: false });
 });
 
 it('saves the trimmed name', async () => {

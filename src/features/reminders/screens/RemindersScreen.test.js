@@ -5,8 +5,9 @@ import {
   buildReminder,
   buildTournament,
 } from '../../../../dev/jest/builders';
-import { renderScreen } from '../../../../dev/jest/render';
+import { renderComponent } from '../../../../dev/jest/render';
 import { HOUR_MS } from '../../../../server/src/domain/reminders';
+import { RemindersScreen } from './RemindersScreen';
 
 const player = buildPlayer();
 const getInstant = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
@@ -14,7 +15,7 @@ const buildCustom = (fields) =>
   buildReminder({ playerId: player.id, title: 'Restring', fireAt: getInstant(5), ...fields });
 
 const renderReminders = ({ account, ...records } = {}) =>
-  renderScreen('Reminders', { account, records: { players: [player], ...records } });
+  renderComponent(<RemindersScreen />, { account, records: { players: [player], ...records } });
 
 it('says how to get a reminder when there is none', async () => {
   await renderReminders();
