@@ -7,7 +7,11 @@ function describeDeadline(label, instant, timeFormat) {
     : `${label} deadline not found`;
 }
 
-/** The lines under a draft's name. A missing date or deadline is stated, not left out. */
+/**
+ * The lines under a draft's name. A missing date or deadline is stated, not left out.
+ *
+ * @param {import('../../api/types').Schemas['TournamentDraft']} draft
+ */
 export function listDraftLines(draft, timeFormat) {
   const { startDate, endDate = startDate, city, venueName, notes } = draft;
   const dates = startDate ? formatDateRange(startDate, endDate) : 'Dates not found';

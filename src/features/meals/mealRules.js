@@ -1,5 +1,7 @@
 import { ENUMS } from '../../api/generated/constants';
 
+/** @import { MealSuggestion, Player } from '../../api/types' */
+
 const TIMINGS = ENUMS.MealSuggestion.timing;
 
 export const TIMING_DISPLAYS = {
@@ -23,9 +25,15 @@ export const TIMING_DISPLAYS = {
   },
 };
 
+/** @param {Player} player */
 export const isMarkedNonFood = (player, allergy) => player.nonFoodAllergies.includes(allergy);
 
-/** `player` includes pending edits, so a new allergy hides a meal before the server knows it. */
+/**
+ * `player` includes pending edits, so a new allergy hides a meal before the server knows it.
+ *
+ * @param {MealSuggestion} meal
+ * @param {Player} player
+ */
 export function isMealChecked(meal, player) {
   return player.allergies.every((allergy) =>
     isMarkedNonFood(player, allergy)
@@ -44,7 +52,7 @@ function compareMeals(left, right) {
 /**
  * Returns a list section for each timing that has meals, in match-day order and newest meal first.
  *
- * @param {import('../../api/types').MealSuggestion[]} meals
+ * @param {MealSuggestion[]} meals
  */
 export function groupMealsByTiming(meals) {
   return TIMINGS.map((timing) => ({
@@ -56,6 +64,10 @@ export function groupMealsByTiming(meals) {
 /**
  * The server reports an unresolved allergy by refusing a request with `error`, and by leaving it
  * out of `checkedAllergies` in `syncedMeals`, the meals that it rechecked after the player's edits.
+ *
+ * @param {Player} player
+ * @param {MealSuggestion[]} syncedMeals
+ * @param {import('../../api/ApiError').ApiError | null} error
  */
 export function findUnresolvedAllergies(player, syncedMeals, error) {
   const refusals = error?.code === 'unresolved_allergies' ? error.problem.errors : [];

@@ -3,6 +3,8 @@ import { formatDateRange, formatInstant, formatWeekdayDate } from '../../utils/d
 import { joinDetails } from '../../utils/joinDetails';
 import { getDateInZone } from '../../utils/timezones';
 
+/** @import { TravelItem } from '../../api/types' */
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const BOOKING_TYPES = {
@@ -22,7 +24,11 @@ function formatStay({ checkIn, checkOut }) {
   return joinDetails([formatDateRange(checkIn, checkOut), nightCount > 0 && nights]);
 }
 
-/** The booking's local dates, in one short line. */
+/**
+ * The booking's local dates, in one short line.
+ *
+ * @param {TravelItem} item
+ */
 export function formatBookingDates(item) {
   switch (item.type) {
     case 'flight':
@@ -37,7 +43,11 @@ export function formatBookingDates(item) {
   }
 }
 
-/** Two lines, for the booking's start and end, each in its own local time. */
+/**
+ * Two lines, for the booking's start and end, each in its own local time.
+ *
+ * @param {TravelItem} item
+ */
 export function formatBookingTimes(item, is24Hour) {
   const formatLine = (words, instant, timezone) =>
     `${words.filter(Boolean).join(' ')}: ${formatInstant(instant, { timezone, is24Hour })}`;
@@ -63,6 +73,7 @@ export function formatBookingTimes(item, is24Hour) {
 /**
  * Null when the booking has no cancellation deadline or is cancelled already.
  *
+ * @param {TravelItem} item
  * @returns {{text: string, badge: {label: string, tone: string} | null} | null}
  */
 export function describeFreeCancellation(item, { now, is24Hour }) {

@@ -7,7 +7,12 @@ function getStartTime({ type, departAt, pickupAt, checkIn }, timezone) {
   return Date.parse(instant);
 }
 
-/** The tournament's bookings in time order, the cancelled ones last. */
+/**
+ * The tournament's bookings in time order, the cancelled ones last.
+ *
+ * @param {import('../../api/types').TravelItem[]} travelItems
+ * @param {{id: string, timezone: string}} tournament `timezone` is the venue's.
+ */
 export function buildItinerary(travelItems, { id, timezone }) {
   return travelItems
     .filter((item) => item.tournamentId === id)

@@ -6,6 +6,8 @@ import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingTex
 import { getHotelLocation } from './hotelLocation';
 import { omitCancelled } from './itinerary';
 
+/** @import { Player, Tournament, TravelItem } from '../../api/types' */
+
 function listVenueLines(tournament) {
   const { venueName } = tournament;
   // A pin has no text form. Google's link opens on either platform.
@@ -24,7 +26,11 @@ const listBookingLines = (item, tournament, is24Hour) => [
   item.confirmation && `Confirmation: ${item.confirmation}`,
 ];
 
-/** The trip as plain text. It leaves out cancelled bookings and the tournament's notes. */
+/**
+ * The trip as plain text. It leaves out cancelled bookings and the tournament's notes.
+ *
+ * @param {{tournament: Tournament, player: Player, itinerary: TravelItem[]}} trip
+ */
 export function formatTrip({ tournament, player, itinerary }, { shouldListAllergies, is24Hour }) {
   const { name, startDate, endDate, division } = tournament;
   const paragraphs = [

@@ -3,6 +3,8 @@ import { buildBookingDraft } from './drafts/bookingDraft.js';
 import { findSourceUrl, isOfficialUrl } from './drafts/sources.js';
 import { buildTournamentDraft, TOURNAMENT_TOOL } from './drafts/tournamentDraft.js';
 
+/** @import { Reply, Turn } from './turn.js' */
+
 const MAX_PAGE_COUNT = 5;
 const MAX_PAGE_LENGTH = 2000;
 const PASTE_HINT = 'Paste the text of the tournament’s page or e-mail here, and I’ll read it.';
@@ -42,6 +44,7 @@ async function requestDraft({ ai, signal }, { query, pages, today }) {
   return page && buildTournamentDraft({ report, text: page.text, sourceUrl: page.url, today });
 }
 
+/** @type {(clients: object, turn: Turn, query: string) => Promise<Reply>} */
 export async function composeSearchReply(clients, turn, query) {
   if (!clients.search) {
     return { text: `Tournament search isn’t available. ${PASTE_HINT}` };
@@ -60,6 +63,7 @@ export async function composeSearchReply(clients, turn, query) {
   };
 }
 
+/** @type {(turn: Turn, report: object) => Reply} */
 export function composePasteReply(turn, report) {
   const { text, today } = turn;
   const draft = buildTournamentDraft({ report, text, sourceUrl: findSourceUrl(text), today });
@@ -68,6 +72,7 @@ export function composePasteReply(turn, report) {
     : { text: 'I couldn’t find a tournament in that text. Include its name and dates.' };
 }
 
+/** @type {(turn: Turn, report: object) => Reply} */
 export function composeBookingReply({ text, today }, report) {
   const booking = buildBookingDraft({ report, text, today });
   return booking

@@ -74,7 +74,12 @@ function redactBirthDates(text, players) {
     .reduce((result, date) => result.replaceAll(date.text, '[date]'), normalizeSpacing(text));
 }
 
-/** Removes the names and birth dates of a family's players from text that leaves the server. */
+/**
+ * Removes the names and birth dates of a family's players from text that leaves the server.
+ *
+ * @param {string} text
+ * @param {import('../../domain/types.js').Player[]} players
+ */
 export function redactProfiles(text, players, activePlayerId) {
   return players.reduce(
     (result, { id, name }) =>

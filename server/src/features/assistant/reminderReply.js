@@ -6,6 +6,8 @@ import { isReminderInquiry, parseReminderRequest, parseTimeAnswer } from './remi
 import { resolveParts } from './time/readings.js';
 import { applyAnswer } from './time/timeParts.js';
 
+/** @import { Reply, Turn } from './turn.js' */
+
 const MAX_TITLE_LENGTH = getMaxLengths('reminders.yaml', 'Reminder').title;
 const DEFAULT_TITLE = 'Reminder';
 const ANSWER_PREFIX =
@@ -41,7 +43,11 @@ function fitTitle(title) {
   );
 }
 
-/** Returns null unless the message asks for a reminder or answers the question about its time. */
+/**
+ * Returns null unless the message asks for a reminder or answers the question about its time.
+ *
+ * @type {(turn: Turn) => Reply | null}
+ */
 export function composeReminderReply(turn) {
   const { text, isPasted } = turn;
   const pending = getPendingRequest(turn);
@@ -61,7 +67,11 @@ export function composeReminderReply(turn) {
     : composeReminderQuestion({ ...request, title }, turn);
 }
 
-/** Returns null unless the message asks about reminders or wants one changed. It lists them. */
+/**
+ * Returns null unless the message asks about reminders or wants one changed. It lists them.
+ *
+ * @type {(turn: Turn, db: import('knex').Knex) => Promise<Reply | null>}
+ */
 export async function composeReminderInquiryReply(turn, db) {
   if (turn.isPasted || !isReminderInquiry(turn.text)) {
     return null;

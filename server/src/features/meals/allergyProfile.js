@@ -2,7 +2,13 @@ import { getMealContents, isFreeOf, resolveAllergies } from './allergenFilter.js
 import { findMentionedFoods } from './allergyText.js';
 import { isSuitableForChildren } from './childGuidelines.js';
 
-/** Sorts a player's allergies by how the filter treats them. */
+/** @import { Player, Schemas } from '../../domain/types.js' */
+
+/**
+ * Sorts a player's allergies by how the filter treats them.
+ *
+ * @param {Pick<Player, 'id' | 'allergies' | 'nonFoodAllergies'>} player
+ */
 export function buildAllergyProfile({ id, allergies, nonFoodAllergies }) {
   const markedAllergies = allergies.filter((allergy) => nonFoodAllergies.includes(allergy));
   const foodAllergies = allergies.filter((allergy) => !markedAllergies.includes(allergy));
@@ -24,6 +30,9 @@ export function buildAllergyProfile({ id, allergies, nonFoodAllergies }) {
 /**
  * Returns `meal` with the record of its check, or null unless it suits a child and is safe for its
  * player. An unresolved allergy is left out of `checkedAllergies`, which makes the app hide the meal.
+ *
+ * @param {Pick<Schemas['MealSuggestion'], 'playerId' | 'title' | 'ingredients'>} meal
+ * @param {ReturnType<typeof buildAllergyProfile>[]} familyProfiles
  */
 export function checkMeal(meal, familyProfiles) {
   const profile = familyProfiles.find(({ playerId }) => playerId === meal.playerId);

@@ -48,7 +48,11 @@ function parseAllergy(allergy) {
   ];
 }
 
-/** Returns the base foods to avoid, or null unless every part of `allergy` is understood. */
+/**
+ * Returns the base foods to avoid, or null unless every part of `allergy` is understood.
+ *
+ * @type {(allergy: string) => string[] | null}
+ */
 export function getAvoidedFoods(allergy) {
   const parts = parseAllergy(allergy);
   const isResolved = parts.length > 0 && parts.every((names) => names.length > 0);

@@ -11,7 +11,11 @@ function isSuitableText(text) {
   );
 }
 
-/** Rules out caffeine, energy drinks, alcohol, supplements and talk of calories or weight. */
+/**
+ * Rules out caffeine, energy drinks, alcohol, supplements and talk of calories or weight.
+ *
+ * @param {{title: string, ingredients: string[]}} meal
+ */
 export function isSuitableForChildren({ title, ingredients }) {
   return [title, ...ingredients].every(isSuitableText);
 }

@@ -108,7 +108,11 @@ function hasAdjacentFood(part, { foods, separators }) {
   });
 }
 
-/** Fails closed: an ingredient with an unknown word, or with no food, may contain anything. */
+/**
+ * Fails closed: an ingredient with an unknown word, or with no food, may contain anything.
+ *
+ * @type {(ingredient: string) => Set<string>}
+ */
 export function getPossibleContents(ingredient) {
   const words = splitWords(ingredient);
   const parsedText = parseWords(words);
@@ -138,6 +142,8 @@ function findPrefixContents(word) {
 /**
  * Returns only the base foods that `text` names. An unknown word ("Champion's") is skipped,
  * unless it starts with a food ("Peanutty").
+ *
+ * @type {(text: string) => Set<string>}
  */
 export function getNamedContents(text) {
   const words = splitWords(text);

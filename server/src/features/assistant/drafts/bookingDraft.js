@@ -54,7 +54,12 @@ export const BOOKING_TOOL = {
 
 const hasValues = (values) => Object.keys(values).length > 0;
 
-/** Keeps the values of a model's `report` that `text` contains. Null when none remains. */
+/**
+ * Keeps the values of a model's `report` that `text` contains. Null when none remains.
+ *
+ * @param {{report: object, text: string, today: string}} input
+ * @returns {import('../../../domain/types.js').Schemas['BookingDraft'] | null}
+ */
 export function buildBookingDraft({ report, text, today }) {
   const fields = FIELDS_BY_TYPE[report.type];
   if (!fields) {

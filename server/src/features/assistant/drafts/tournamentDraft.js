@@ -74,7 +74,12 @@ function buildDeadlineFields(report, verifier, endDate) {
   return { ...fields, notes: [...unresolvedQuotes].join('\n') || undefined };
 }
 
-/** Keeps the values of a model's `report` that `text` contains. Null without a name. */
+/**
+ * Keeps the values of a model's `report` that `text` contains. Null without a name.
+ *
+ * @param {{report: object, text: string, sourceUrl?: string, today: string}} input
+ * @returns {import('../../../domain/types.js').Schemas['TournamentDraft'] | null}
+ */
 export function buildTournamentDraft({ report, text, sourceUrl, today }) {
   const verifier = createSourceVerifier(text, today);
   const textFields = Object.fromEntries(
