@@ -17,8 +17,11 @@ export function useAddButtonSlide() {
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const { y } = contentOffset;
+    if (y === scrollStateRef.current.y) {
+      return;
+    }
     const isAtEnd = y + layoutMeasurement.height >= contentSize.height - sizes.addButton;
-    const isHidden = y > 0 && y >= scrollStateRef.current.y && !isAtEnd;
+    const isHidden = y > 0 && y > scrollStateRef.current.y && !isAtEnd;
     if (isHidden !== scrollStateRef.current.isHidden) {
       slideOffset.set(withTiming(isHidden ? SLIDE_DISTANCE : 0, { duration: durations.medium }));
     }

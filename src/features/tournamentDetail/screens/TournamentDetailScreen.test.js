@@ -141,3 +141,15 @@ it('opens a folded section on a screen of its own', async () => {
 
   expect(screen.getByText('Jan 14, 2020, 6:00 AM PST')).toBeOnTheScreen();
 });
+
+it('sets who is going from its chip', async () => {
+  const earlier = buildTournament({ playerId: player.id, chaperoneName: 'Nana' });
+  const { user } = await renderDetail({
+    records: { players: [player], tournaments: [tournament, earlier] },
+  });
+  await user.press(screen.getByRole('button', { name: /Who’s going/ }));
+
+  await user.press(screen.getByText('Nana'));
+
+  expect(await screen.findByRole('button', { name: /With Nana/ })).toBeOnTheScreen();
+});

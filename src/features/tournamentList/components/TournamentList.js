@@ -14,6 +14,7 @@ import { TournamentRow } from './TournamentRow';
 const ROWS_PER_SCREEN = 5;
 // FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
 const LIST_WINDOW_SIZE = 5;
+const SCROLL_THROTTLE_MS = 50;
 
 const renderRow = ({ item: { tournament, heading, isLast } }) => (
   <TournamentRow tournament={tournament} heading={heading} isLast={isLast} />
@@ -43,6 +44,7 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
         windowSize={LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         onScroll={onScroll}
+ scrollEventThrottle={SCROLL_THROTTLE_MS}
         contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
