@@ -9,6 +9,7 @@ const {
   tapButton,
   typeScore,
 } = require('./support/matches');
+const { suggestMeals } = require('./support/meals');
 const {
   dispatchDeviceEvent,
   launchApp,
@@ -77,7 +78,7 @@ test('a three-day event, from the flight through a rain delay to the result', as
     await expectText(page, 'Day 1 of 3');
     const tapCount = await countTaps(page, async () => {
       await tapButton(page, 'Add match');
-      await pickValues(page, 'Time', ['10:00']);
+      await pickValues(page, 'Time at the venue', ['10:00']);
       await page.getByRole('button', { name: /^Round,/ }).click();
       await page.getByRole('radio', { name: 'Quarterfinal' }).click();
       await saveMatch(page);
@@ -109,7 +110,7 @@ test('a three-day event, from the flight through a rain delay to the result', as
   await test.step('the offered semifinal takes two taps besides its time', async () => {
     const tapCount = await countTaps(page, async () => {
       await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
-      await pickValues(page, 'Time', ['09:00']);
+      await pickValues(page, 'Time at the venue', ['09:00']);
       await saveMatch(page);
     });
     expect(tapCount - TIME_TAP_COUNT).toBe(2);
@@ -208,6 +209,7 @@ test('the gap between two matches leads to the meals that suit it', async ({ pag
   await openTournament(page, tournament.name);
 
   await page.getByRole('button', { name: /^3h 30m between starts/ }).click();
+  await suggestMeals(page);
 
   await expect(page.getByRole('radio', { name: /^Between/ })).toBeChecked();
 });

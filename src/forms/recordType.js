@@ -10,6 +10,7 @@ import { formatMoney } from '../utils/money';
  * @property {string} noun Completes "New" and "Change to".
  * @property {string} icon
  * @property {(label: string) => string} [formatLabel] Turns the write's `label` into a title.
+ * @property {(limit: number) => string | null} [describeLimit] For a limit other than the family's.
  * @property {boolean} [isUpsert] A create also changes an existing record.
  * @property {{name: string, idParam?: string, fieldParams?: string[]}} [form] The form's route,
  *   its parameter for the record's ID, and the record's fields that it takes as parameters.

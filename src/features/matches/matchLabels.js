@@ -1,10 +1,12 @@
-import { getMatchInstant } from '../../../server/src/domain/match.js';
+import { getMatchInstant, MAX_MATCHES_PER_TOURNAMENT } from '../../../server/src/domain/match.js';
 import { formatCourt, formatRound, formatScore } from '../../../server/src/domain/matchText.js';
 import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { formatClockTime, formatWeekdayDate } from '../../utils/dates';
 import { getZoneAbbreviation } from '../../utils/timezones';
 
 /** @import { Match, Tournament } from '../../api/types' */
+
+export const MATCH_LIMIT_MESSAGE = `A tournament holds up to ${MAX_MATCHES_PER_TOURNAMENT} matches. Delete one to add another.`;
 
 export const EVENT_LABELS = { singles: 'Singles', doubles: 'Doubles' };
 

@@ -23,7 +23,10 @@ function describeFieldError({ field, code }, collection) {
 
 function describeReason({ code, limit, errors = [] }, collection) {
   if (code === 'limit_exceeded') {
-    return `Your family has reached its limit of ${limit.toLocaleString()}.`;
+    const { describeLimit } = RECORD_TYPES[collection];
+    return (
+      describeLimit?.(limit) || `Your family has reached its limit of ${limit.toLocaleString()}.`
+    );
   }
   const fieldReasons = errors
     .map((error) => describeFieldError(error, collection))

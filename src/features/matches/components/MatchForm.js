@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { MAX_MATCHES_PER_TOURNAMENT } from '../../../../server/src/domain/match.js';
 import { ROUND_LABELS } from '../../../../server/src/domain/matchText.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import {
@@ -14,7 +13,7 @@ import {
 } from '../../../components';
 import { VenueTimezoneField } from '../../venue/components/VenueTimezoneField';
 import { useMatchForm } from '../hooks/useMatchForm';
-import { EVENT_LABELS } from '../matchLabels';
+import { EVENT_LABELS, MATCH_LIMIT_MESSAGE } from '../matchLabels';
 import { OpponentField } from './OpponentField';
 import { SiteFields } from './SiteFields';
 import { StartFields } from './StartFields';
@@ -49,12 +48,7 @@ export function MatchForm(props) {
       isSaveDisabled={isOverLimit}
       onSave={save}
     >
-      {isOverLimit ? (
-        <Banner
-          tone="warning"
-          message={`A tournament holds up to ${MAX_MATCHES_PER_TOURNAMENT} matches. Delete one to add another.`}
-        />
-      ) : null}
+      {isOverLimit ? <Banner tone="warning" message={MATCH_LIMIT_MESSAGE} /> : null}
       <PillGroup label="Event" options={EVENT_OPTIONS} value={event} onChange={changeEvent} />
       <StartFields control={control} tournament={tournament} />
       <VenueTimezoneField control={control} tournament={tournament} />

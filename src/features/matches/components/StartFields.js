@@ -17,7 +17,12 @@ export function StartFields({ control, tournament: { startDate, endDate } }) {
     <View style={styles.fields}>
       <FieldRow>
         <DateField control={control} name="date" label="Date" />
-        <TimeField control={control} name="time" label="Time" placeholder="Not announced" />
+        <TimeField
+          control={control}
+          name="time"
+          label="Time at the venue"
+          placeholder="Not announced"
+        />
       </FieldRow>
       <PillRow>
         {nearDates.map((nearDate) => (

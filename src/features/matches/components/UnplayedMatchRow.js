@@ -45,7 +45,7 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
             {notes}
           </Text>
         ) : null}
-        <WaitingToSync id={matchId} />
+        <WaitingToSync id={matchId} style={styles.badge} />
       </ListRow>
       <PillRow style={styles.actions}>
         {canEdit ? timePill : null}
@@ -64,5 +64,6 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
 }
 
 const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
   actions: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

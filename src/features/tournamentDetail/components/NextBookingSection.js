@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListRow, RowGroup, Section } from '../../../components';
+import { spacing } from '../../../theme';
 import { useClockValue } from '../../../utils/clock';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
@@ -10,19 +12,30 @@ import { ConfirmationButton } from '../../travel/components/ConfirmationButton';
 import { TravelSection } from '../../travel/components/TravelSection';
 import { useItinerary } from '../../travel/hooks/useItinerary';
 
+// With less room than this, the confirmation number moves below the booking.
+const MIN_SUMMARY_WIDTH = 220;
+
 function BookingRow({ booking }) {
+  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
   const navigation = useNavigation();
   const { icon, startText } = describeBookingStart(booking, useDayFormat());
   const { id: travelItemId, tournamentId, departAirport, arriveAirport, confirmation } = booking;
   const airports = departAirport && arriveAirport && `${departAirport} to ${arriveAirport}`;
   return (
-    <ListRow
-      icon={icon}
-      title={startText}
-      subtitle={joinDetails([airports, getBookingTitle(booking)])}
-      action={confirmation ? <ConfirmationButton confirmation={confirmation} /> : null}
-      onPress={() => navigation.navigate('TravelForm', { tournamentId, travelItemId })}
-    />
+    <View style={styles.row}>
+      <View style={[styles.summary, { flexBasis }]}>
+        <ListRow
+          icon={icon}
+          title={startText}
+          subtitle={joinDetails([airports, getBookingTitle(booking)])}
+          hasChevron={false}
+          onPress={() => navigation.navigate('TravelForm', { tournamentId, travelItemId })}
+        />
+      </View>
+      <View style={styles.confirmation}>
+        <ConfirmationButton confirmation={confirmation} />
+      </View>
+    </View>
   );
 }
 
@@ -55,3 +68,9 @@ export function NextBookingSection({ tournament }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  confirmation: { paddingRight: spacing.md },
+});

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md, padding: spacing.lg },
   summary: { gap: spacing.xs / 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  overline: { flexGrow: 1, flexBasis: 150 },
+  overline: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   tag: {
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.xs,
@@ -57,5 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
-  action: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs + 1 },
 }));

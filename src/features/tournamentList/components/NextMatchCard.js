@@ -1,41 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { getMatchInstant } from '../../../../server/src/domain/match.js';
 import { formatCourt, formatRound } from '../../../../server/src/domain/matchText.js';
 import { getVenueTimezone } from '../../../../server/src/domain/tournament.js';
 import { Text } from '../../../components';
-import { useNow } from '../../../utils/clock';
+import { typography } from '../../../theme';
+import { useNow, useToday } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
-import { formatClockTime } from '../../../utils/dates';
+import { formatTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
+import { convertToWallClock, getZoneAbbreviation } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { getMatchLocation } from '../../matches/matchLabels';
-import { formatOrganizerTime } from '../../tournaments/deadlines';
-import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
 import { formatTournamentDay } from '../../tournaments/phase';
 import { useCardActions } from '../hooks/useCardActions';
 import { MomentCard } from './MomentCard';
 
-/** The countdown, and the time with its zone for a phone that is in another one. */
-function describeStart(match, { tournament, now, timeFormat }) {
-  const instant = getMatchInstant(match, tournament);
+function describeWait(instant, now) {
   if (!instant) {
     return 'Waiting for a time';
   }
-  const countdown = getCountdown(instant, now);
-  const venueTime = formatOrganizerTime(instant, getVenueTimezone(tournament), timeFormat);
-  return joinDetails([
-    countdown.isClosed ? 'No score yet' : `In ${countdown.text}`,
-    venueTime && `${venueTime} at the venue`,
-  ]);
+  const { isClosed, text } = getCountdown(instant, now);
+  return isClosed ? 'No score yet' : `In ${text}`;
+}
+
+/** The time at the venue, with its zone when the phone's clock reads differently. */
+function StartTime({ instant, isNotBefore, timezone }) {
+  const { is24Hour, timezone: phoneTimezone } = useTimeFormat();
+  const isPhoneTime =
+    convertToWallClock(instant, timezone) === convertToWallClock(instant, phoneTimezone);
+  return (
+    <>
+      {isNotBefore ? <Text variant="label">Not before</Text> : null}
+      <Text variant="display" color="accentText">
+        {formatTime(instant, { timezone, is24Hour })}
+        {isPhoneTime ? null : (
+          <Text variant="heading" color="textMuted" style={styles.zone}>
+            {` ${getZoneAbbreviation(timezone, instant)}`}
+          </Text>
+        )}
+      </Text>
+    </>
+  );
 }
 
 export function NextMatchCard({ match, tournament }) {
   const navigation = useNavigation();
   const now = useNow();
-  const timeFormat = useTimeFormat();
-  const { today, is24Hour } = useDayFormat();
+  const today = useToday();
+  const instant = getMatchInstant(match, tournament);
   const { directions, expense } = useCardActions(tournament, getMatchLocation(match, tournament));
-  const { id: matchId, time, isNotBefore, court, opponentName, siteName } = match;
+  const { id: matchId, isNotBefore, court, opponentName, siteName } = match;
   const score = { label: 'Score', onPress: () => navigation.navigate('MatchScore', { matchId }) };
   const isOneDay = tournament.startDate === tournament.endDate;
   return (
@@ -45,10 +60,17 @@ export function NextMatchCard({ match, tournament }) {
       tag={isOneDay ? null : formatTournamentDay(tournament, today)}
       actions={[directions, score, expense]}
     >
-      {time && isNotBefore ? <Text variant="label">Not before</Text> : null}
-      <Text variant={time ? 'display' : 'title'} color="accentText">
-        {time ? formatClockTime(time, is24Hour) : 'To be announced'}
-      </Text>
+      {instant ? (
+        <StartTime
+          instant={instant}
+          isNotBefore={isNotBefore}
+          timezone={getVenueTimezone(tournament)}
+        />
+      ) : (
+        <Text variant="title" color="accentText">
+          To be announced
+        </Text>
+      )}
       <Text variant="bodyStrong">
         {joinDetails([
           formatRound(match),
@@ -58,7 +80,7 @@ export function NextMatchCard({ match, tournament }) {
       </Text>
       <Text variant="secondary" color="textMuted">
         {joinDetails([
-          describeStart(match, { tournament, now, timeFormat }),
+          describeWait(instant, now),
           siteName && `at ${siteName}`,
           tournament.chaperoneName && `with ${tournament.chaperoneName}`,
         ])}
@@ -66,3 +88,8 @@ export function NextMatchCard({ match, tournament }) {
     </MomentCard>
   );
 }
+
+// Nested text would inherit the display size's tight spacing, and impose its own line height.
+const styles = StyleSheet.create({
+  zone: { letterSpacing: 0, lineHeight: typography.display.lineHeight },
+});

@@ -44,7 +44,7 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
         windowSize={LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         onScroll={onScroll}
- scrollEventThrottle={SCROLL_THROTTLE_MS}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
         contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
