@@ -68,6 +68,7 @@ const APP_LAYERS = [
   'features/venue',
   'features/tournaments',
   'features/players',
+  'features/entry',
   'features/checklist',
   'features/expenses',
   'features/sharedCosts',

@@ -1,7 +1,7 @@
 const { getDateInDays } = require('./support/api');
 const { grantAiConsent } = require('./support/assistant');
 const { expect, test } = require('./support/fixtures');
-const { confirmPicker } = require('./support/phone');
+const { createTapCounter } = require('./support/tapCounter');
 const {
   buildRoundTripText,
   getInstant,
@@ -14,7 +14,6 @@ const {
 const HOME = 'America/Los_Angeles';
 const TUCSON = 'America/Phoenix';
 const EASTERN_DEADLINES = { tournament: { timezone: 'America/New_York' } };
-const TAPS_PER_PICKER = 2;
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true }).last();
@@ -49,22 +48,7 @@ async function pasteConfirmation(page, text) {
 
 test('a round trip typed by hand takes at most 24 taps', async ({ page, account }) => {
   await launchOnTrip(page, account, EASTERN_DEADLINES);
-  let tapCount = 0;
-  async function tap(locator) {
-    tapCount += 1;
-    await locator.click();
-  }
-  async function typeText(label, text) {
-    await tap(getTextbox(page, label));
-    await page.keyboard.insertText(text);
-  }
-  async function pickValues(label, values) {
-    await tap(getButton(page, new RegExp(`^${label},`)));
-    for (const value of values) {
-      tapCount += TAPS_PER_PICKER;
-      await confirmPicker(page, value);
-    }
-  }
+  const { tap, typeText, pickValues, getTapCount } = createTapCounter(page);
 
   await tap(getButton(page, 'Add travel'));
   await typeText('Airline', 'Southwest');
@@ -82,7 +66,7 @@ test('a round trip typed by hand takes at most 24 taps', async ({ page, account 
   await tap(getButton(page, 'Save 2 flights'));
 
   await expectRoundTrip(account);
-  expect(tapCount).toBeLessThanOrEqual(24);
+  expect(getTapCount()).toBeLessThanOrEqual(24);
 });
 
 test('one paste gives every leg', async ({ page, account }) => {

@@ -1,6 +1,7 @@
 const { getInstantInHours } = require('./support/api');
 const { expect, test } = require('./support/fixtures');
-const { setServerReachable } = require('./support/phone');
+const { createEntryFee } = require('./support/planning');
+const { returnToForeground, setServerReachable } = require('./support/phone');
 const { changeStatus, chooseMenuAction, saveTournament } = require('./support/tournamentForm');
 const {
   buildFlight,
@@ -15,7 +16,9 @@ async function confirmWithdrawal(page) {
 }
 
 test('the form opens the sheet, which warns of a passed deadline', async ({ page, account }) => {
-  await launchOnTrip(page, account, { tournament: { withdrawalDeadline: getInstantInHours(-3) } });
+  await launchOnTrip(page, account, {
+    tournament: { status: 'entered', withdrawalDeadline: getInstantInHours(-3) },
+  });
 
   await chooseMenuAction(page, 'Edit');
   await page.getByRole('radio', { name: 'Withdrawn' }).click();
@@ -32,6 +35,19 @@ test('“Not yet” keeps the status', async ({ page, account }) => {
   await page.getByRole('button', { name: 'Not yet' }).click();
 
   await expect(page.getByRole('button', { name: 'Status, Entered' })).toBeVisible();
+});
+
+test('withdrawing records a partial refund of the entry fee', async ({ page, account }) => {
+  const tournament = await launchOnTrip(page, account, { tournament: { status: 'entered' } });
+  await createEntryFee(account, tournament);
+  await returnToForeground(page);
+
+  await changeStatus(page, 'Withdrawn');
+  await page.getByRole('radio', { name: 'In part' }).click();
+  await page.getByRole('textbox', { name: 'Amount refunded' }).fill('86.40');
+  await confirmWithdrawal(page);
+
+  await expect.poll(() => account.listRecords('expenses')).toMatchObject([{ refundCents: 8640 }]);
 });
 
 test('withdrawing keeps the hotel’s cancellation reminder', async ({ page, account }) => {

@@ -65,7 +65,6 @@ test('tournament copy with a conflict', async ({ page }) => {
   await captureScreen(page, 'tournament-copy');
 
   await fillTournamentForm(page, { city: 'San Diego, CA' });
-  await page.getByRole('radio', { name: 'Entered' }).click();
   await page.getByText('Two cities at once').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tournament-form-conflict');
 });

@@ -1,6 +1,8 @@
 const { getInstantInHours } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { test } = require('../support/fixtures');
+const { returnToForeground } = require('../support/phone');
+const { createEntryFee } = require('../support/planning');
 const { changeStatus } = require('../support/tournamentForm');
 const {
   buildFlight,
@@ -13,6 +15,15 @@ test('without bookings', async ({ page, account }) => {
   await launchOnTrip(page, account);
   await changeStatus(page, 'Withdrawn');
   await captureScreen(page, 'withdrawal-plain');
+});
+
+test('with an entry fee', async ({ page, account }) => {
+  const tournament = await launchOnTrip(page, account, { tournament: { status: 'entered' } });
+  await createEntryFee(account, tournament);
+  await returnToForeground(page);
+  await changeStatus(page, 'Withdrawn');
+  await page.getByRole('radio', { name: 'In part' }).click();
+  await captureScreen(page, 'withdrawal-refund');
 });
 
 test('late, with bookings and a sibling', async ({ page, account }) => {

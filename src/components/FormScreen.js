@@ -8,6 +8,7 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset } from './screenInsets';
 
+/** `spaceBelowFocus` stays visible between the focused input and the keyboard, as for suggestions. */
 export function FormScreen({
   title,
   leading = 'close',
@@ -16,6 +17,7 @@ export function FormScreen({
   onSave,
   isSaving = false,
   isSaveDisabled = false,
+  spaceBelowFocus = spacing.xxl,
   children,
 }) {
   const styles = useStyles();
@@ -34,7 +36,7 @@ export function FormScreen({
     <Screen header={<ScreenHeader title={title} leading={leading} right={right} />}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={footerHeight + spaceBelowFocus}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -46,6 +46,7 @@ export { CurrencySheet } from './fields/CurrencySheet';
 export { DateField, TimeField } from './fields/DateField';
 export { DateTimeField } from './fields/DateTimeField';
 export { Field, FieldError, FieldRow } from './fields/Field';
+export { PickerField } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';
 export { SwitchField } from './fields/SwitchField';
 export { TextField } from './fields/TextField';

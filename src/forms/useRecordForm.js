@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
+import { showToast } from '../components';
 import { useSaveWrites } from '../hooks/useSaveWrites';
 import { generateId, selectRecord, selectRejectedRecord, selectRejectedWrite } from '../store';
 import { describeFieldErrorCode } from './describeFieldErrorCode';
+import { findDeletedParent } from './findDeletedParent';
 import { buildFormWrites } from './recordFormRules';
 import { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';
 import { useFormDraft } from './useFormDraft';
@@ -87,6 +89,13 @@ export function useRecordForm(options) {
     isLockedRef.current = true;
     const fields = options.toFields(values);
     const writes = buildFormWrites(fields, source, options);
+    const newRecord = { ...source.savedRecord, ...writes[0]?.fields };
+    const parentNoun = findDeletedParent(store.getState(), options.collection, newRecord);
+    if (parentNoun) {
+      showToast(`Not saved. This ${parentNoun} has been deleted.`, { isError: true });
+      isLockedRef.current = false;
+      return;
+    }
     const savedWrites = options.toWrites ? await options.toWrites(writes, values) : writes;
     if (savedWrites && (await saveWrites(savedWrites, { replacedKey: options.rejectedWriteKey }))) {
       allowLeaving();

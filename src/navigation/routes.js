@@ -79,7 +79,7 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {{email: string}} SignInCode
  * @property {{screen?: string, params?: object}} Tabs
  * @property {{tournamentId: string}} TournamentDetail
- * @property {FormParams & {tournamentId?: string, draft?: object, notice?: string}} TournamentForm
+ * @property {FormParams & {tournamentId?: string, draft?: object, notice?: string, date?: string}} TournamentForm
  * @property {undefined} Tournaments
  * @property {{tournamentId: string, section: import('../features/tournamentDetail/sections').SectionName}} TournamentSection
  * @property {FormParams & {tournamentId: string, travelItemId?: string, draft?: object}} TravelForm

@@ -11,5 +11,7 @@ export const AI_ERROR_MESSAGES = {
   ai_timeout: 'The assistant took too long to answer. Try again.',
   rate_limited: 'Your family has reached its daily limit for the assistant. Try again tomorrow.',
   search_failed: 'Tournament search isn’t responding. Try again, or paste the page’s text.',
+  tournament_not_found:
+    'We couldn’t find a tournament in that text. Paste the page’s text, not just its link.',
   booking_not_found: 'We couldn’t find a flight, hotel or car booking in that text.',
 };

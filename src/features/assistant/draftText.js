@@ -1,3 +1,4 @@
+import { formatLevel } from '../../../server/src/domain/circuits.js';
 import { formatDateRange, formatInstant } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -16,7 +17,7 @@ export function listDraftLines(draft, timeFormat) {
   const { startDate, endDate = startDate, city, venueName, notes } = draft;
   const dates = startDate ? formatDateRange(startDate, endDate) : 'Dates not found';
   return [
-    joinDetails([dates, city]),
+    joinDetails([dates, formatLevel(draft), city]),
     venueName,
     describeDeadline('Entry', draft.entryDeadline, timeFormat),
     describeDeadline('Withdrawal', draft.withdrawalDeadline, timeFormat),

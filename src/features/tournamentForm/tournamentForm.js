@@ -3,17 +3,34 @@ import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
 
-const TEXT_FIELDS = ['name', 'venueName', 'address', 'city', 'division', 'notes'];
+const TEXT_FIELDS = [
+  'name',
+  'venueName',
+  'address',
+  'city',
+  'level',
+  'division',
+  'chaperoneName',
+  'notes',
+];
+const DEADLINE_FIELDS = ['entryDeadline', 'withdrawalDeadline'];
 const SCHEMELESS_URL_PATTERN = /^[\w-]+(\.[\w-]+)+([/?#]\S*)?$/;
 
 const ERROR_MESSAGES = {
   name: { required: 'Enter the tournament’s name' },
-  startDate: { required: 'Add the start date' },
+  startDate: { required: 'Add the dates' },
   endDate: {
     required: 'Add the end date',
     before_start: 'End date can’t be before the start date',
   },
-  withdrawalDeadline: { after_end: 'Withdrawal deadline can’t be after the end date' },
+  entryDeadline: {
+    after_end: 'Entry deadline can’t be after the end date',
+    time_required: 'Choose the time at which entries close',
+  },
+  withdrawalDeadline: {
+    after_end: 'Withdrawal deadline can’t be after the end date',
+    time_required: 'Choose the time at which withdrawals close',
+  },
   sourceUrl: { invalid: 'Enter a web address, like playtennis.usta.com' },
 };
 
@@ -31,7 +48,7 @@ function normalizeUrl(text) {
 
 /**
  * `tournament` is a record or a draft with any of its fields. Deadlines become wall clocks in
- * `timezone`, and `pin` records the address that the coordinates were set for.
+ * `timezone`, and `pin` records the address and city that the coordinates were set for.
  */
 export function toTournamentValues(tournament, familyTimezone) {
   const { entryDeadline, withdrawalDeadline, lat, lng } = tournament;
@@ -48,25 +65,30 @@ export function toTournamentValues(tournament, familyTimezone) {
       ? convertToWallClock(withdrawalDeadline, timezone)
       : null,
     venueTimezone: tournament.venueTimezone ?? null,
+    circuit: tournament.circuit ?? null,
     status: tournament.status ?? 'planned',
     isAlternate: tournament.isAlternate ?? false,
-    pin: Number.isFinite(lat) ? { lat, lng, address: texts.address } : null,
+    pin: Number.isFinite(lat) ? { lat, lng, address: texts.address, city: texts.city } : null,
   };
 }
 
-/** The form's pin, or null once the address differs from the one that it was set for. */
-export const getCurrentPin = ({ pin, address }) =>
-  pin && pin.address.trim() === address.trim() ? pin : null;
+/** The form's pin, or null once the address or the city differs from those it was set for. */
+export const getCurrentPin = ({ pin, address, city }) =>
+  pin && pin.address.trim() === address.trim() && pin.city.trim() === city.trim() ? pin : null;
+
+/** A deadline's value is a date alone until the user chooses its time. */
+export const hasTime = (deadline) => Boolean(deadline?.includes('T'));
 
 export function toDeadlineFields({ entryDeadline, withdrawalDeadline, timezone }) {
+  const toInstant = (deadline) => (hasTime(deadline) ? convertToInstant(deadline, timezone) : null);
   return {
-    entryDeadline: entryDeadline && convertToInstant(entryDeadline, timezone),
-    withdrawalDeadline: withdrawalDeadline && convertToInstant(withdrawalDeadline, timezone),
+    entryDeadline: toInstant(entryDeadline),
+    withdrawalDeadline: toInstant(withdrawalDeadline),
   };
 }
 
 export function toTournamentFields(values) {
-  const { startDate, endDate, timezone, status } = values;
+  const { startDate, endDate, timezone, circuit, status } = values;
   const pin = getCurrentPin(values);
   return {
     ...mapTextFields((name) => values[name].trim()),
@@ -76,6 +98,7 @@ export function toTournamentFields(values) {
     endDate,
     timezone,
     venueTimezone: values.venueTimezone,
+    circuit,
     status,
     isAlternate: status === 'entered' && values.isAlternate,
     lat: pin?.lat ?? null,
@@ -83,7 +106,21 @@ export function toTournamentFields(values) {
   };
 }
 
-export const tournamentSchema = buildRecordSchema(
-  (values) => validateTournament(toTournamentFields(values)),
-  describeTournamentError,
-);
+/** A new address or city clears the pin on the server, so a pin that stays is sent with it. */
+export function toTournamentPatch(changedFields, { lat, lng }) {
+  const hasNewLocation = 'address' in changedFields || 'city' in changedFields;
+  return hasNewLocation && lat !== null ? { lat, lng, ...changedFields } : changedFields;
+}
+
+/** @param {import('../../api/types').Tournament} [savedTournament] */
+export function buildTournamentSchema(savedTournament) {
+  function listErrors(values) {
+    // Converted like `values`, which drop a deadline's seconds.
+    const previous = savedTournament && toTournamentFields(toTournamentValues(savedTournament));
+    const timeErrors = DEADLINE_FIELDS.filter(
+      (field) => values[field] && !hasTime(values[field]),
+    ).map((field) => ({ field, code: 'time_required' }));
+    return [...validateTournament(toTournamentFields(values), { previous }), ...timeErrors];
+  }
+  return buildRecordSchema(listErrors, describeTournamentError);
+}

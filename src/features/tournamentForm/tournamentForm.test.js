@@ -1,5 +1,10 @@
 import { buildTournament } from '../../../dev/jest/builders';
-import { toTournamentFields, toTournamentValues, tournamentSchema } from './tournamentForm';
+import {
+  buildTournamentSchema,
+  toTournamentFields,
+  toTournamentPatch,
+  toTournamentValues,
+} from './tournamentForm';
 
 const buildValues = (fields, edits) => ({
   ...toTournamentValues(buildTournament(fields), 'America/Los_Angeles'),
@@ -25,6 +30,12 @@ describe('toTournamentFields', () => {
     expect(toTournamentFields(values)).toMatchObject({ lat: 0, lng: 9 });
   });
 
+  it('drops the pin when the city changes', () => {
+    const values = buildValues({ city: 'Tucson', lat: 0, lng: 9 }, { city: 'Mesa' });
+
+    expect(toTournamentFields(values)).toMatchObject({ lat: null, lng: null });
+  });
+
   it('drops the alternate mark when the status is not entered', () => {
     const values = buildValues({ status: 'entered', isAlternate: true }, { status: 'planned' });
 
@@ -32,7 +43,24 @@ describe('toTournamentFields', () => {
   });
 });
 
-describe('tournamentSchema', () => {
+describe('toTournamentPatch', () => {
+  it('sends a pin that stays together with a new city', () => {
+    const patch = toTournamentPatch({ city: 'Mesa' }, { lat: 0, lng: 9 });
+
+    expect(patch).toEqual({ city: 'Mesa', lat: 0, lng: 9 });
+  });
+});
+
+describe('buildTournamentSchema', () => {
+  const tournamentSchema = buildTournamentSchema();
+
+  it('accepts an entry deadline that was stored after the end date', () => {
+    const fields = { entryDeadline: '2027-02-28T20:00:30.000Z' };
+    const schema = buildTournamentSchema(buildTournament(fields));
+
+    expect(schema.isValidSync(buildValues(fields, { notes: 'Court 4' }))).toBe(true);
+  });
+
   it('accepts a withdrawal deadline late on the end date in the tournament’s zone', () => {
     const values = buildValues({}, { withdrawalDeadline: '2027-01-25T23:59' });
 
@@ -41,6 +69,8 @@ describe('tournamentSchema', () => {
 
   it.each([
     [{ withdrawalDeadline: '2027-01-26T00:00' }, 'Withdrawal deadline can’t be after the end date'],
+    [{ entryDeadline: '2027-02-28T12:00' }, 'Entry deadline can’t be after the end date'],
+    [{ entryDeadline: '2027-01-12' }, 'Choose the time at which entries close'],
     [{ sourceUrl: 'ask the coach' }, 'Enter a web address, like playtennis.usta.com'],
     [{ name: '   ' }, 'Enter the tournament’s name'],
   ])('rejects %j', (edits, expectedMessage) => {

@@ -6,15 +6,23 @@ import { getTournamentSeason } from '../../../server/src/domain/season.js';
 const DAYS_IN_52_WEEKS = 364;
 const DAYS_IN_53_WEEKS = 371;
 
-const getVenueFields = ({ venueName, address, city, lat, lng, timezone, venueTimezone }) => ({
+export const NEXT_YEAR_NOTICE =
+  'Same weekdays, a year later. Check the dates and division, and add the deadlines once they’re published.';
+
+/** @param {Tournament} tournament */
+export const getVenueFields = ({ venueName, address, city, lat, lng, venueTimezone }) => ({
   venueName,
   address,
   city,
   lat,
   lng,
-  timezone,
   venueTimezone,
 });
+
+function getEventFields(tournament) {
+  const { circuit, level, timezone } = tournament;
+  return { ...getVenueFields(tournament), circuit, level, timezone };
+}
 
 /**
  * The same event for another player, whose division, status and notes are their own.
@@ -24,7 +32,7 @@ const getVenueFields = ({ venueName, address, city, lat, lng, timezone, venueTim
 export function buildSiblingDraft(tournament, playerId) {
   const { name, startDate, endDate, entryDeadline, withdrawalDeadline, sourceUrl } = tournament;
   return {
-    ...getVenueFields(tournament),
+    ...getEventFields(tournament),
     playerId,
     name,
     startDate,
@@ -47,7 +55,7 @@ export function buildNextYearDraft(tournament) {
   const isSameSeason = addDays(startDate, DAYS_IN_52_WEEKS).startsWith(season);
   const dayCount = isSameSeason ? DAYS_IN_53_WEEKS : DAYS_IN_52_WEEKS;
   return {
-    ...getVenueFields(tournament),
+    ...getEventFields(tournament),
     playerId,
     name: name.replace(new RegExp(`\\b${season}\\b`), season + 1),
     startDate: addDays(startDate, dayCount),

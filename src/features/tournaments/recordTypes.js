@@ -1,4 +1,4 @@
-import { CIRCUIT_LABELS } from '../../../server/src/domain/circuits';
+import { CIRCUIT_LABELS } from '../../../server/src/domain/circuits.js';
 import { createInstantFormatter, formatYesNo } from '../../forms/recordType';
 import { formatDate } from '../../utils/dates';
 import { getZoneName } from '../../utils/timezoneNames';

@@ -31,15 +31,15 @@ export function findSiblingTournaments(tournaments, tournament) {
 }
 
 /**
- * Null while a withdrawal is on time. Without a withdrawal deadline the entry deadline counts,
- * because many organizers end free withdrawal when entries close.
+ * Null without an entry, or while a withdrawal is on time. Without a withdrawal deadline the entry
+ * deadline counts, because many organizers end free withdrawal when entries close.
  *
  * @param {Tournament} tournament
  * @returns {{title: string, message: string} | null}
  */
-export function getPenaltyWarning({ entryDeadline, withdrawalDeadline }, now) {
+export function getPenaltyWarning({ status, entryDeadline, withdrawalDeadline }, now) {
   const deadline = withdrawalDeadline ?? entryDeadline;
-  if (!deadline || Date.parse(deadline) > now) {
+  if (status === 'planned' || !deadline || Date.parse(deadline) > now) {
     return null;
   }
   return {

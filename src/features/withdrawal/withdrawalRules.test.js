@@ -37,7 +37,10 @@ describe('getPenaltyWarning', () => {
   const PAST = '2027-01-09T00:00:00Z';
   const FUTURE = '2027-01-11T00:00:00Z';
   const getWarning = (fields) =>
-    getPenaltyWarning(buildTournament(fields), Date.parse('2027-01-10T00:00:00Z'));
+    getPenaltyWarning(
+      buildTournament({ status: 'entered', ...fields }),
+      Date.parse('2027-01-10T00:00:00Z'),
+    );
 
   it('warns once the withdrawal deadline has passed', () => {
     expect(getWarning({ withdrawalDeadline: PAST }).title).toBe(
@@ -51,6 +54,10 @@ describe('getPenaltyWarning', () => {
 
   it('falls back to the entry deadline', () => {
     expect(getWarning({ entryDeadline: PAST }).title).toBe('Entries have closed');
+  });
+
+  it('does not warn a player who never entered', () => {
+    expect(getWarning({ status: 'planned', withdrawalDeadline: PAST })).toBeNull();
   });
 
   it('does not warn without a deadline', () => {

@@ -1,10 +1,14 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.js';
 import { CheckRow, IconButton, showToast, SwipeToDelete, WaitingToSync } from '../../../components';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate, buildDelete, buildUpdate, generateId, selectRecord } from '../../../store';
+import { spacing } from '../../../theme';
+import { EntryOffer } from '../../entry/components/EntryOffer';
+import { isEntryItem } from '../../entry/entryRules';
 import { isSameItem } from '../checklistRules';
 import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
 import { selectChecklistItems } from '../selectors';
@@ -49,18 +53,27 @@ export const ChecklistRow = memo(function ChecklistRowContent({ id }) {
   }
 
   return (
-    <SwipeToDelete label={`Delete ${label}`} onDelete={deleteItem}>
-      <CheckRow
-        title={label}
-        titleColor={done ? 'textMuted' : 'text'}
-        isChecked={done}
-        onChange={(isChecked) =>
-          saveWrites([buildUpdate('checklistItems', id, { done: isChecked })])
-        }
-        action={isDefaultChecklistItem(item) ? null : <TemplateButton item={item} />}
-      >
-        <WaitingToSync id={id} />
-      </CheckRow>
-    </SwipeToDelete>
+    <>
+      <SwipeToDelete label={`Delete ${label}`} onDelete={deleteItem}>
+        <CheckRow
+          title={label}
+          titleColor={done ? 'textMuted' : 'text'}
+          isChecked={done}
+          onChange={(isChecked) =>
+            saveWrites([buildUpdate('checklistItems', id, { done: isChecked })])
+          }
+          action={isDefaultChecklistItem(item) ? null : <TemplateButton item={item} />}
+        >
+          <WaitingToSync id={id} />
+        </CheckRow>
+      </SwipeToDelete>
+      {done && isEntryItem(item) ? (
+        <EntryOffer tournamentId={item.tournamentId} style={styles.offer} />
+      ) : null}
+    </>
   );
+});
+
+const styles = StyleSheet.create({
+  offer: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, ListRow, Section } from '../../../components';
 import { spacing } from '../../../theme';
+import { EntryOffer } from '../../entry/components/EntryOffer';
+import { isEntryItem } from '../../entry/entryRules';
 import { countDone } from '../checklistRules';
 import { selectChecklistItems } from '../selectors';
 import { ChecklistProgress } from './ChecklistProgress';
@@ -39,6 +41,9 @@ export function ChecklistSection({ tournament: { id: tournamentId } }) {
           </View>
         </View>
       </Card>
+      {items.some((item) => item.done && isEntryItem(item)) ? (
+        <EntryOffer tournamentId={tournamentId} />
+      ) : null}
     </Section>
   );
 }

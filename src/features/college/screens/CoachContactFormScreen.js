@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { ChoiceField, DateField, FormScreen, TextField } from '../../../components';
+import { useFormPlayerId } from '../../../forms/useFormPlayerId';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useToday } from '../../../utils/clock';
 import { DeleteButton } from '../components/DeleteButton';
@@ -12,7 +13,6 @@ import {
   toContactValues,
 } from '../contactForm';
 import { CONTACT_METHODS } from '../contactRules';
-import { useFormPlayerId } from '../hooks/useFormPlayerId';
 
 const METHOD_OPTIONS = Object.entries(CONTACT_METHODS).map(([value, { label, icon }]) => ({
   value,

@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useDispatch, useSelector } from 'react-redux';
 import { DateField, FormScreen } from '../../../components';
+import { useFormPlayerId } from '../../../forms/useFormPlayerId';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { selectCollection } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { DeleteButton } from '../components/DeleteButton';
 import { RatingFields } from '../components/RatingFields';
-import { useFormPlayerId } from '../hooks/useFormPlayerId';
 import {
   buildRatingSchema,
   describeRatingError,

@@ -5,6 +5,8 @@ import { Avatar, HeaderBar, Icon, Text, TitleHeader, Touchable } from '../../../
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { selectActivePlayer } from '../../../store';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
+import { useDivisionLabel } from '../hooks/useDivisionLabel';
 import { useHasSiblingDeadline } from '../hooks/useHasSiblingDeadline';
 import { formatAge } from '../playerLabels';
 import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
@@ -13,6 +15,7 @@ export function PlayerHeader({ right }) {
   const styles = useStyles();
   const activePlayer = useSelector(selectActivePlayer);
   const hasSiblingDeadline = useHasSiblingDeadline(activePlayer?.id);
+  const divisionLabel = useDivisionLabel(activePlayer?.birthDate);
   const today = useFamilyToday();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -21,7 +24,7 @@ export function PlayerHeader({ right }) {
     return <TitleHeader title="Changeover" right={right} />;
   }
 
-  const ageLabel = formatAge(activePlayer, today);
+  const ageLabel = joinDetails([formatAge(activePlayer, today), divisionLabel]);
   const accessibleName = [
     'Switch player',
     activePlayer.name,

@@ -94,3 +94,13 @@ describe('for a view-only member', () => {
     expect(screen.queryByRole('button', { name: 'Add player' })).not.toBeOnTheScreen();
   });
 });
+
+test('shows the age division and its last day in a family that plays USTA events', async () => {
+  jest.setSystemTime(Date.parse('2027-01-10T20:00:00Z'));
+  const players = [{ ...maya, birthDate: '2012-06-18' }];
+  const tournaments = [buildTournament({ playerId: maya.id, circuit: 'usta' })];
+
+  await renderComponent(<PlayerHeader />, { records: { players, tournaments } });
+
+  expect(screen.getByText('Age 14 · 14s through May 31')).toBeOnTheScreen();
+});

@@ -1,13 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import {
   Button,
   ChoiceField,
-  DateField,
   FormScreen,
+  SectionHeader,
   showToast,
-  SummaryCard,
   Text,
   TextField,
   useConfirm,
@@ -16,10 +16,10 @@ import { useRecordForm } from '../../../forms/useRecordForm';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
-import { formatFullDate, getDateParts } from '../../../utils/dates';
 import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
 import { ReceivedInvites } from '../../family/components/ReceivedInvites';
 import { AllergyField } from '../components/AllergyField';
+import { BirthDateField } from '../components/BirthDateField';
 import { ColorField } from '../components/ColorField';
 import { SettingsButton } from '../components/SettingsButton';
 import {
@@ -32,9 +32,6 @@ import {
   toPlayerPatch,
   toPlayerValues,
 } from '../playerForm';
-
-// The birth date picker opens near a junior's birth year, not on today.
-const TYPICAL_AGE = 12;
 
 export function PlayerFormScreen({ navigation, route }) {
   const {
@@ -108,16 +105,14 @@ export function PlayerFormScreen({ navigation, route }) {
       {isFirstPlayer ? (
         <>
           <ReceivedInvites />
-          <SummaryCard>
-            <Text variant="overline" color="accentText">
-              Welcome
+          <View>
+            <Text role="heading" variant="title">
+              Who’s playing?
             </Text>
-            <Text variant="title">Who’s playing?</Text>
-            <Text variant="secondary" color="textMuted">
-              Start with one player. You can add siblings later.
+            <Text color="textMuted">
+              A name and a date of birth are all it takes. You can add siblings later.
             </Text>
-          </SummaryCard>
-          <JoinFamilyButton />
+          </View>
         </>
       ) : null}
       <TextField
@@ -129,14 +124,10 @@ export function PlayerFormScreen({ navigation, route }) {
         autoCorrect={false}
         maxLength={MAX_LENGTHS.Player.name}
       />
-      <DateField
-        control={control}
-        name="birthDate"
-        label="Date of birth"
-        initialDate={`${getDateParts(today).year - TYPICAL_AGE}-01-01`}
-        maximumDate={today}
-        formatValue={formatFullDate}
-      />
+      <BirthDateField control={control} today={today} />
+      {isFirstPlayer ? <JoinFamilyButton /> : null}
+      {isNew ? <SectionHeader title="Now or later" detail="Optional" /> : null}
+      <AllergyField control={control} />
       <ChoiceField
         control={control}
         name="playStyle"
@@ -144,7 +135,6 @@ export function PlayerFormScreen({ navigation, route }) {
         options={PLAY_STYLE_OPTIONS}
       />
       <ChoiceField control={control} name="hand" label="Dominant hand" options={HAND_OPTIONS} />
-      <AllergyField control={control} />
       <ColorField control={control} />
       {record && !isNew ? (
         <Button

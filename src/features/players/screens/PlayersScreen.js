@@ -13,18 +13,21 @@ import {
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { selectAccess, selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
 import { AddPlayerButton } from '../components/AddPlayerButton';
+import { useDivisionLabel } from '../hooks/useDivisionLabel';
 import { PLAY_STYLE_OPTIONS } from '../playerForm';
 import { formatAge } from '../playerLabels';
 
 function PlayerRow({ player, onPress }) {
   const today = useFamilyToday();
+  const divisionLabel = useDivisionLabel(player.birthDate);
   const playStyle = PLAY_STYLE_OPTIONS.find(({ value }) => value === player.playStyle);
   return (
     <ListRow
       leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
       title={player.name}
-      subtitle={`${formatAge(player, today)} · ${playStyle.label}`}
+      subtitle={joinDetails([formatAge(player, today), divisionLabel, playStyle.label])}
       onPress={onPress}
     >
       {player.allergies.length > 0 ? (

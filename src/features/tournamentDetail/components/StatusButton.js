@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, OptionSheet } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
+import { useEntry } from '../../entry/hooks/useEntry';
 import {
   DISPLAY_STATUSES,
   getDisplayStatus,
@@ -17,6 +18,7 @@ const STATUS_OPTIONS = Object.entries(DISPLAY_STATUSES).map(([value, option]) =>
 export function StatusButton({ tournament, style }) {
   const saveWrites = useSaveWrites();
   const { confirmWithdrawal, withdrawalSheet } = useWithdrawal();
+  const { enterTournament } = useEntry();
   const [isOpen, setIsOpen] = useState(false);
   const currentStatus = getDisplayStatus(tournament);
   const { label } = DISPLAY_STATUSES[currentStatus];
@@ -25,7 +27,12 @@ export function StatusButton({ tournament, style }) {
     if (status === currentStatus) {
       return;
     }
-    const statusWrites = [buildUpdate('tournaments', tournament.id, toStatusFields(status))];
+    const fields = toStatusFields(status);
+    if (fields.status === 'entered' && tournament.status !== 'entered') {
+      await enterTournament(tournament.id, fields);
+      return;
+    }
+    const statusWrites = [buildUpdate('tournaments', tournament.id, fields)];
     const writes =
       status === 'withdrawn' ? await confirmWithdrawal(tournament, statusWrites) : statusWrites;
     if (writes) {

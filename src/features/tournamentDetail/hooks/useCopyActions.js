@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectPlayers } from '../../../store';
-import { buildNextYearDraft, buildSiblingDraft } from '../../tournaments/copies';
-
-const NEXT_YEAR_NOTICE =
-  'Same weekdays, a year later. Check the dates and division, and add the deadlines once they’re published.';
+import { buildNextYearDraft, buildSiblingDraft, NEXT_YEAR_NOTICE } from '../../tournaments/copies';
 
 /** The menu entries that open the form with a copy of `tournament`. Nothing is saved until then. */
 export function useCopyActions(tournament) {
@@ -19,7 +16,7 @@ export function useCopyActions(tournament) {
       onPress: () =>
         openCopy(
           buildSiblingDraft(tournament, id),
-          `Same dates, venue and deadlines. Add ${name}’s division, then save.`,
+          `Same dates, venue and deadlines. Check ${name}’s division, then save.`,
         ),
     })),
     {

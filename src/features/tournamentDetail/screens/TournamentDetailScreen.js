@@ -4,7 +4,9 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { CompletionOffer } from '../../matches/components/CompletionOffer';
+import { AgeWarning } from '../../tournaments/components/AgeWarning';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
+import { isActive } from '../../tournaments/deadlines';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { getPhase } from '../../tournaments/phase';
 import { DetailsSection } from '../components/DetailsSection';
@@ -51,6 +53,9 @@ export function TournamentDetailScreen({ route }) {
     <ScrollScreen header={<ScreenHeader right={buttons} />} refreshControl={refreshControl}>
       <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
       {hasFullAccess ? <CompletionOffer tournament={tournament} /> : null}
+      {tournament.endDate >= today && isActive(tournament) ? (
+        <AgeWarning tournament={tournament} />
+      ) : null}
       {open.map((name) => (
         <OpenSection key={name} name={name} tournament={tournament} />
       ))}

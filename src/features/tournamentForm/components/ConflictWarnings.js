@@ -9,9 +9,9 @@ import { selectTournaments } from '../../tournaments/selectors';
 export function ConflictWarnings({ control, id, playerId, kind }) {
   const tournaments = useSelector(selectTournaments);
   const hasPlayer = useSelector((state) => Boolean(selectRecord(state, 'players', playerId)));
-  const [name, startDate, endDate, city, address, status] = useWatch({
+  const [name, startDate, endDate, city, address, chaperoneName, status] = useWatch({
     control,
-    name: ['name', 'startDate', 'endDate', 'city', 'address', 'status'],
+    name: ['name', 'startDate', 'endDate', 'city', 'address', 'chaperoneName', 'status'],
   });
   // Another phone can delete the player while the form is open.
   if (!hasPlayer) {
@@ -25,7 +25,7 @@ export function ConflictWarnings({ control, id, playerId, kind }) {
     endDate,
     city: city.trim(),
     address: address.trim(),
-    chaperoneName: tournaments.find((saved) => saved.id === id)?.chaperoneName,
+    chaperoneName: chaperoneName.trim(),
     status,
   };
   return listTournamentConflicts(tournament, tournaments)

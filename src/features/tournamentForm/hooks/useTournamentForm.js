@@ -1,60 +1,95 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { buildChecklistItems } from '../../../../server/src/domain/checklist.js';
+import { useFormPlayerId } from '../../../forms/useFormPlayerId';
 import { useRecordForm } from '../../../forms/useRecordForm';
-import { generateId, selectAccount, selectActivePlayerId } from '../../../store';
+import { generateId, selectAccount, selectRecord } from '../../../store';
 import { selectChecklistTemplates } from '../../checklist/selectors';
+import { buildEntryItemWrites, isEntryItem } from '../../entry/entryRules';
+import { useEntry } from '../../entry/hooks/useEntry';
+import { selectTournaments } from '../../tournaments/selectors';
 import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
+import { findLastChoices } from '../history';
 import {
+  buildTournamentSchema,
   describeTournamentError,
   toTournamentFields,
+  toTournamentPatch,
   toTournamentValues,
-  tournamentSchema,
 } from '../tournamentForm';
 
-/** `useRecordForm` for a tournament, plus its `playerId` and the `withdrawalSheet` to render. */
-export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {} }) {
+/**
+ * `useRecordForm` for a tournament, plus its `playerId`, the `lastDivision` that a new one starts
+ * with, and the `withdrawalSheet` to render.
+ */
+export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, date }) {
+  const store = useStore();
   const navigation = useNavigation();
   const familyTimezone = useSelector((state) => selectAccount(state).family.timezone);
-  const activePlayerId = useSelector(selectActivePlayerId);
   const templates = useSelector(selectChecklistTemplates);
   const { confirmWithdrawal, withdrawalSheet } = useWithdrawal();
-  const newPlayerId = draft.playerId ?? activePlayerId;
-
-  function handleSaved({ id, isNew }) {
-    if (isNew) {
-      navigation.replace('TournamentDetail', { tournamentId: id });
-    } else {
-      navigation.goBack();
-    }
-  }
+  const { offerFee } = useEntry();
+  const formPlayerId = useFormPlayerId(rejectedWriteKey);
+  const newPlayerId = draft.playerId ?? formPlayerId;
+  const [lastChoices] = useState(() =>
+    findLastChoices(selectTournaments(store.getState()), { ...draft, playerId: newPlayerId }),
+  );
+  const newTournament = { ...lastChoices, startDate: date, endDate: date, ...draft };
 
   const recordForm = useRecordForm({
     collection: 'tournaments',
     recordId: tournamentId,
     rejectedWriteKey,
     draftScope: newPlayerId,
-    resolver: yupResolver(tournamentSchema),
-    toValues: (tournament) => toTournamentValues(tournament ?? draft, familyTimezone),
+    resolver: resolveValues,
+    toValues: (tournament) => toTournamentValues(tournament ?? newTournament, familyTimezone),
     toFields: toTournamentFields,
-    buildCreateFields: (id) => ({
-      playerId: newPlayerId,
-      checklistItems: buildChecklistItems({ tournamentId: id, templates, generateId }),
-    }),
-    toWrites: confirmStatusChange,
+    toPatch: toTournamentPatch,
+    buildCreateFields,
+    toWrites: addStatusWrites,
     describeFieldError: describeTournamentError,
     onSaved: handleSaved,
   });
-  const playerId = recordForm.record?.playerId ?? newPlayerId;
+  const { id, isNew, record, form } = recordForm;
+  const playerId = record?.playerId ?? newPlayerId;
+  const previousStatus = record?.status ?? 'planned';
+  const isEntering = ({ status }) => status === 'entered' && previousStatus !== 'entered';
 
-  function confirmStatusChange(writes, values) {
-    const { id, record } = recordForm;
-    const isWithdrawing = values.status === 'withdrawn' && record?.status !== 'withdrawn';
-    return isWithdrawing
-      ? confirmWithdrawal({ ...toTournamentFields(values), id, playerId }, writes)
-      : writes;
+  function resolveValues(...args) {
+    const savedTournament = selectRecord(store.getState(), 'tournaments', id);
+    return yupResolver(buildTournamentSchema(savedTournament))(...args);
   }
 
-  return { ...recordForm, playerId, withdrawalSheet };
+  function buildCreateFields() {
+    const items = buildChecklistItems({ tournamentId: id, templates, generateId });
+    const isEntered = isEntering(form.getValues());
+    return {
+      playerId,
+      checklistItems: items.map((item) => ({ ...item, done: isEntered && isEntryItem(item) })),
+    };
+  }
+
+  function addStatusWrites(writes, values) {
+    if (values.status === 'withdrawn' && previousStatus !== 'withdrawn') {
+      const tournament = { ...toTournamentFields(values), id, playerId, status: previousStatus };
+      return confirmWithdrawal(tournament, writes);
+    }
+    return isEntering(values) ? [...writes, ...buildEntryItemWrites(store.getState(), id)] : writes;
+  }
+
+  function handleSaved({ fields }) {
+    if (isNew) {
+      navigation.replace('TournamentDetail', { tournamentId: id });
+    } else {
+      navigation.goBack();
+    }
+    if (isEntering(fields)) {
+      offerFee(id);
+    }
+  }
+
+  const lastDivision = record ? undefined : lastChoices.division;
+  return { ...recordForm, playerId, lastDivision, withdrawalSheet };
 }

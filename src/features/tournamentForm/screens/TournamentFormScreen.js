@@ -2,15 +2,21 @@ import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Banner, FormScreen, TextField } from '../../../components';
 import { DraftBanner } from '../../../forms/DraftBanner';
 import { PlayerLabel } from '../../tournaments/components/PlayerLabel';
+import { CircuitFields } from '../components/CircuitFields';
 import { ConflictWarnings } from '../components/ConflictWarnings';
-import { DateFields } from '../components/DateFields';
+import { DatesField } from '../components/DatesField';
 import { DeadlineFields } from '../components/DeadlineFields';
-import { StatusFields } from '../components/StatusFields';
+import { DivisionField } from '../components/DivisionField';
+import { DraftSources } from '../components/DraftSources';
+import { MoreFields } from '../components/MoreFields';
 import { VenueFields } from '../components/VenueFields';
 import { useTournamentForm } from '../hooks/useTournamentForm';
 
+// Two of the venues that are offered below the input.
+const SPACE_BELOW_FOCUS = 140;
+
 export function TournamentFormScreen({ route: { params = {} } }) {
-  const { form, id, playerId, isNew, save, isSaving, withdrawalSheet, draftOffer } =
+  const { form, id, playerId, lastDivision, isNew, save, isSaving, withdrawalSheet, draftOffer } =
     useTournamentForm(params);
   const { control } = form;
 
@@ -19,11 +25,13 @@ export function TournamentFormScreen({ route: { params = {} } }) {
       title={isNew ? 'New tournament' : 'Edit tournament'}
       saveLabel="Save tournament"
       isSaving={isSaving}
+      spaceBelowFocus={SPACE_BELOW_FOCUS}
       onSave={save}
     >
       <PlayerLabel playerId={playerId} />
       <DraftBanner offer={draftOffer} />
       {params.notice ? <Banner message={params.notice} /> : null}
+      {isNew && !params.draft ? <DraftSources form={form} playerId={playerId} /> : null}
       <TextField
         control={control}
         name="name"
@@ -32,38 +40,14 @@ export function TournamentFormScreen({ route: { params = {} } }) {
         autoCapitalize="words"
         maxLength={MAX_LENGTHS.Tournament.name}
       />
-      <DateFields form={form} />
+      <DatesField form={form} />
       <ConflictWarnings control={control} id={id} playerId={playerId} kind="overlap" />
+      <CircuitFields form={form} />
+      <DivisionField control={control} playerId={playerId} lastDivision={lastDivision} />
       <DeadlineFields form={form} id={id} />
-      <StatusFields control={control} />
-      <VenueFields control={control} />
+      <VenueFields form={form} />
       <ConflictWarnings control={control} id={id} playerId={playerId} kind="different_cities" />
-      <TextField
-        control={control}
-        name="division"
-        label="Draw or age division"
-        placeholder="Like Girls 14 singles"
-        maxLength={MAX_LENGTHS.Tournament.division}
-      />
-      <TextField
-        control={control}
-        name="sourceUrl"
-        label="Tournament page"
-        icon="link-variant"
-        placeholder="Paste a link"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={MAX_LENGTHS.Tournament.sourceUrl}
-      />
-      <TextField
-        control={control}
-        name="notes"
-        label="Notes"
-        placeholder="Doubles partner, check-in time, parking"
-        multiline
-        maxLength={MAX_LENGTHS.Tournament.notes}
-      />
+      <MoreFields control={control} isNew={isNew} />
       {withdrawalSheet}
     </FormScreen>
   );

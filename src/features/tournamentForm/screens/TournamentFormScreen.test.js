@@ -6,6 +6,7 @@ import {
 } from '../../../../dev/jest/builders';
 import { pickDate } from '../../../../dev/jest/FakeDatePicker';
 import { renderScreen } from '../../../../dev/jest/render';
+import { pullChanges } from '../../../store';
 
 const player = buildPlayer();
 const draft = { name: 'Desert Winter Open', startDate: '2027-01-23', endDate: '2027-01-25' };
@@ -35,8 +36,7 @@ describe('a new tournament', () => {
     await user.press(getButton('Save tournament'));
 
     expect(screen.getByText('Enter the tournament’s name')).toBeOnTheScreen();
-    expect(screen.getByText('Add the start date')).toBeOnTheScreen();
-    expect(screen.getByText('Add the end date')).toBeOnTheScreen();
+    expect(screen.getByText('Add the dates')).toBeOnTheScreen();
   });
 
   it('clears the end date’s error when the start date is corrected', async () => {
@@ -44,8 +44,8 @@ describe('a new tournament', () => {
     await user.press(getButton('Save tournament'));
     expect(screen.getByText('End date can’t be before the start date')).toBeOnTheScreen();
 
-    await user.press(getButton(/^Starts,/));
-    await pickDate('2027-01-20');
+    await user.press(getButton(/^Dates,/));
+    await user.press(getButton(/^Start on Jan 22/));
 
     await waitFor(() => expect(screen.queryByText(/^End date can’t/)).toBeNull());
   });
@@ -107,10 +107,83 @@ describe('a new tournament', () => {
   it('marks an entered tournament as on the alternate list', async () => {
     const context = await renderNewForm({ draft });
 
+    await context.user.press(getButton(/^More details/));
     await context.user.press(screen.getByRole('radio', { name: 'Entered' }));
     await context.user.press(screen.getByRole('switch', { name: /On the alternate list/ }));
 
     expect(await saveAndGetTournament(context)).toMatchObject({ isAlternate: true });
+  });
+});
+
+describe('a new tournament’s player', () => {
+  it('is not replaced by a sibling when another phone deletes the player', async () => {
+    const players = [player, buildPlayer({ name: 'Leo', createdAt: '2026-12-01T00:00:00.000Z' })];
+    const { user, api, store } = await renderNewForm({ draft }, { players });
+    api.remove('players', player.id);
+    await act(() => store.dispatch(pullChanges()));
+
+    await user.press(getButton('Save tournament'));
+
+    expect(screen.getByText('Not saved. This player has been deleted.')).toBeOnTheScreen();
+    expect(api.list('tournaments')).toEqual([]);
+  });
+
+  it('gets a warning for an age group that ended before the start date', async () => {
+    await renderNewForm(
+      { draft: { startDate: '2027-03-06', circuit: 'usta', division: 'Girls 16' } },
+      { players: [{ ...player, birthDate: '2010-03-18' }] },
+    );
+
+    expect(screen.getByText(/Maya’s last day in the 16s is Feb 28/)).toBeOnTheScreen();
+  });
+});
+
+describe('a new tournament after earlier ones', () => {
+  const earlier = buildTournament({
+    playerId: player.id,
+    name: 'Mesa Cup',
+    startDate: '2026-03-07',
+    endDate: '2026-03-08',
+    circuit: 'usta',
+    timezone: 'America/New_York',
+    entryDeadline: '2026-02-26T16:59:00.000Z',
+  });
+  const renderForm = (params) => renderNewForm(params, { tournaments: [earlier] });
+
+  beforeEach(() => jest.setSystemTime(Date.parse('2027-01-10T20:00:00Z')));
+
+  it('starts on the calendar’s day', async () => {
+    await renderForm({ date: '2027-02-13' });
+
+    expect(getButton('Dates, Sat, Feb 13')).toBeOnTheScreen();
+  });
+
+  it('offers an earlier time without choosing it', async () => {
+    const { user } = await renderForm({ draft });
+
+    await user.press(getButton(/^Entry closes,/));
+    await pickDate('2027-01-14');
+
+    expect(screen.getByRole('radio', { name: '11:59 AM Eastern' })).not.toBeChecked();
+  });
+
+  it('offers no time whose zone would move the other deadline', async () => {
+    const entryDeadline = '2027-01-12T14:00:00.000Z';
+    const { user } = await renderForm({ draft: { ...draft, entryDeadline } });
+
+    await user.press(getButton(/^Withdrawal closes,/));
+    await pickDate('2027-01-14');
+
+    expect(screen.getAllByRole('radio', { name: '11:59 AM Eastern' })).toHaveLength(1);
+  });
+
+  it('is filled in from last year’s edition', async () => {
+    const { user } = await renderForm();
+
+    await user.press(getButton('From last year'));
+    await user.press(screen.getByRole('radio', { name: /^Mesa Cup/ }));
+
+    expect(getButton('Dates, Sat, Mar 6 – Sun, Mar 7')).toBeOnTheScreen();
   });
 });
 

@@ -3,9 +3,18 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Field } from '../../../components';
 import { selectIsOffline } from '../../../store';
+import { PasteSheet } from '../../ai/components/PasteSheet';
 import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { getDraftValues } from '../travelForm';
-import { OFFLINE_MESSAGE, PasteBookingSheet } from './PasteBookingSheet';
+
+const TEXTS = {
+  title: 'Paste a confirmation',
+  label: 'Confirmation e-mail or message',
+  placeholder: 'For a flight, hotel or rental car',
+  hint: 'This text goes to the AI provider. Leave out card numbers.',
+  tooLong: 'That’s too long. Paste only the part with the booking.',
+  offline: 'Reading a confirmation needs a connection.',
+};
 
 /** Fills `form` from a pasted confirmation. Nothing is saved until the user saves the form. */
 export function PasteBooking({ form, initialDraft }) {
@@ -37,12 +46,12 @@ export function PasteBooking({ form, initialDraft }) {
 
   return (
     <>
-      <Field hint={isOffline ? OFFLINE_MESSAGE : undefined}>
+      <Field hint={isOffline ? TEXTS.offline : undefined}>
         <Button
           isCompact
           variant="secondary"
           icon="creation-outline"
-          label="Paste a confirmation"
+          label={TEXTS.title}
           isDisabled={isOffline}
           onPress={openSheet}
         />
@@ -55,7 +64,12 @@ export function PasteBooking({ form, initialDraft }) {
       ) : null}
       {consentSheet}
       {isSheetOpen ? (
-        <PasteBookingSheet onDraft={applyDraft} onClose={() => setIsSheetOpen(false)} />
+        <PasteSheet
+          url="/v1/assistant/booking-drafts"
+          texts={TEXTS}
+          onDraft={applyDraft}
+          onClose={() => setIsSheetOpen(false)}
+        />
       ) : null}
     </>
   );

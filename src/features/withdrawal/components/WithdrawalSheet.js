@@ -6,12 +6,14 @@ import { useNow } from '../../../utils/clock';
 import { selectTournaments } from '../../tournaments/selectors';
 import { useItinerary } from '../../travel/hooks/useItinerary';
 import { omitCancelled } from '../../travel/itinerary';
+import { useRefunds } from '../hooks/useRefunds';
 import { findSiblingTournaments, getPenaltyWarning } from '../withdrawalRules';
 import { BookingCheckRow } from './BookingCheckRow';
 import { MoveBookingsOffer } from './MoveBookingsOffer';
 import { OrganizerQuestion } from './OrganizerQuestion';
+import { RefundQuestion } from './RefundQuestion';
 
-/** `onConfirm` receives the writes that move bookings to a sibling, which can be none. */
+/** `onConfirm` receives the writes of refunds and moved bookings, which can be none. */
 export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
   const itinerary = useItinerary(tournament);
   const activeBookings = omitCancelled(itinerary);
@@ -21,17 +23,19 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
   const siblingTournaments = findSiblingTournaments(useSelector(selectTournaments), tournament);
   const isMoving = siblingTournaments.some(({ id }) => id === targetTournamentId);
   const penaltyWarning = getPenaltyWarning(tournament, useNow());
+  const { refundQuestions, submitRefunds } = useRefunds(tournament.id);
   const listedBookings = listedIds
     .map((id) => itinerary.find((item) => item.id === id))
     .filter(Boolean);
 
   function handleConfirm() {
-    const movedBookings = isMoving ? activeBookings : [];
-    onConfirm(
-      movedBookings.map(({ id }) =>
-        buildUpdate('travelItems', id, { tournamentId: targetTournamentId }),
-      ),
+    const refundWrites = submitRefunds();
+    const moveWrites = (isMoving ? activeBookings : []).map(({ id }) =>
+      buildUpdate('travelItems', id, { tournamentId: targetTournamentId }),
     );
+    if (refundWrites) {
+      onConfirm([...refundWrites, ...moveWrites]);
+    }
   }
 
   const footer = (
@@ -44,7 +48,10 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
   return (
     <Sheet isOpen title="Before you withdraw" footer={footer} onClose={onClose}>
       {penaltyWarning ? <Banner tone="warning" {...penaltyWarning} /> : null}
-      <OrganizerQuestion sourceUrl={tournament.sourceUrl} />
+      <OrganizerQuestion tournament={tournament} />
+      {refundQuestions.map((question) => (
+        <RefundQuestion key={question.fee.id} {...question} />
+      ))}
       {listedBookings.length > 0 ? (
         <Section title={isMoving ? 'Bookings' : 'Still to cancel'}>
           <MoveBookingsOffer

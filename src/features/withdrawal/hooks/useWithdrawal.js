@@ -4,7 +4,7 @@ import { WithdrawalSheet } from '../components/WithdrawalSheet';
 
 /**
  * Every change of status to `withdrawn` goes through `confirmWithdrawal(tournament, writes)`. It
- * resolves with `writes` plus those that move bookings to a sibling, for the caller to save
+ * resolves with `writes` plus those of refunds and moved bookings, for the caller to save
  * together, or with null when the user declines. The caller renders `withdrawalSheet`.
  */
 export function useWithdrawal() {
@@ -12,9 +12,9 @@ export function useWithdrawal() {
 
   async function confirmWithdrawal(tournament, writes) {
     Keyboard.dismiss();
-    const moveWrites = await new Promise((resolve) => setPrompt({ tournament, resolve }));
+    const sheetWrites = await new Promise((resolve) => setPrompt({ tournament, resolve }));
     setPrompt(null);
-    return moveWrites && [...writes, ...moveWrites];
+    return sheetWrites && [...writes, ...sheetWrites];
   }
 
   const withdrawalSheet = prompt ? (

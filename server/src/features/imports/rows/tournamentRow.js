@@ -1,4 +1,4 @@
-import { getDateInZone, isIanaZone } from '../../../domain/timezones.js';
+import { isIanaZone } from '../../../domain/timezones.js';
 import { validateTournament } from '../../../domain/tournament.js';
 import { findZoneByName } from '../../../domain/zoneNames.js';
 import { findAlternateWord, findBooleanWord, findStatus } from '../cells/vocabulary.js';
@@ -73,9 +73,6 @@ export function readTournamentRow(row, context) {
     notes: row.getText('notes'),
     ...readPin(row),
   };
-  if (entry && getDateInZone(entry.instant, tournament.timezone) > endDate) {
-    row.addError('entryDeadline', 'after_end');
-  }
   if (row.errors.length === 0) {
     validateTournament(tournament).forEach(({ field, code }) => row.addError(field, code));
   }

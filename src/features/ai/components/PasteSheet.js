@@ -5,21 +5,24 @@ import { Banner, Button, Field, Input, Pill, PillRow, Sheet } from '../../../com
 import { useServerCall } from '../../../hooks/useServerCall';
 import { useServices } from '../../../services/ServicesContext';
 import { callApi } from '../../../store';
-import { AI_ERROR_MESSAGES } from '../../ai/aiErrorMessages';
+import { AI_ERROR_MESSAGES } from '../aiErrorMessages';
 
-export const OFFLINE_MESSAGE = 'Reading a confirmation needs a connection.';
-const LABEL = 'Confirmation e-mail or message';
-
-export function PasteBookingSheet({ onDraft, onClose }) {
+/**
+ * Posts the user's text to `url` and passes the response to `onDraft`.
+ *
+ * @param {{url: string, initialText?: string, onDraft: (draft: object) => void, onClose: () => void,
+ *   texts: Record<'title' | 'label' | 'placeholder' | 'hint' | 'tooLong' | 'offline', string>}} props
+ */
+export function PasteSheet({ url, texts, initialText = '', onDraft, onClose }) {
   const dispatch = useDispatch();
   const { clipboard } = useServices();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [abortController] = useState(() => new AbortController());
   const isTooLong = text.length > MAX_LENGTHS.PastedText.text;
 
   const { startCall, isRunning, isOffline, errorMessage } = useServerCall(
     async () => {
-      const request = { method: 'post', url: '/v1/assistant/booking-drafts', data: { text } };
+      const request = { method: 'post', url, data: { text } };
       onDraft(await dispatch(callApi({ ...request, signal: abortController.signal })));
     },
     { messages: AI_ERROR_MESSAGES },
@@ -31,7 +34,7 @@ export function PasteBookingSheet({ onDraft, onClose }) {
     onClose();
   }
 
-  const message = isOffline ? OFFLINE_MESSAGE : errorMessage;
+  const message = isOffline ? texts.offline : errorMessage;
   const footer = (
     <>
       {message ? <Banner tone={isOffline ? 'warning' : 'danger'} message={message} /> : null}
@@ -45,16 +48,12 @@ export function PasteBookingSheet({ onDraft, onClose }) {
   );
 
   return (
-    <Sheet isOpen title="Paste a confirmation" footer={footer} onClose={abortAndClose}>
-      <Field
-        label={LABEL}
-        hint="This text goes to the AI provider. Leave out card numbers."
-        error={isTooLong ? 'That’s too long. Paste only the part with the booking.' : undefined}
-      >
+    <Sheet isOpen title={texts.title} footer={footer} onClose={abortAndClose}>
+      <Field label={texts.label} hint={texts.hint} error={isTooLong ? texts.tooLong : undefined}>
         <Input
           multiline
-          aria-label={LABEL}
-          placeholder="For a flight, hotel or rental car"
+          aria-label={texts.label}
+          placeholder={texts.placeholder}
           autoCorrect={false}
           hasError={isTooLong}
           value={text}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectActivePlayerId, selectRejectedRecord } from '../../../store';
+import { selectActivePlayerId, selectRejectedRecord } from '../store';
 
 /** The player of a form's record. A rejected write may belong to one who is not active. */
 export function useFormPlayerId(rejectedWriteKey) {

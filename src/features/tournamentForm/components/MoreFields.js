@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import { ListRow, RowGroup, TextField } from '../../../components';
+import { ChaperoneField } from '../../tournaments/components/ChaperoneField';
+import { PinField } from '../../venue/components/PinField';
+import { getCurrentPin } from '../tournamentForm';
+import { StatusFields } from './StatusFields';
+
+function VenuePinField({ control }) {
+  const [address, city] = useWatch({ control, name: ['address', 'city'] });
+  const { value, onChange } = useController({ control, name: 'pin' }).field;
+  return (
+    <PinField
+      pin={getCurrentPin({ pin: value, address, city })}
+      onChange={(pin) => onChange(pin && { ...pin, address, city })}
+    />
+  );
+}
+
+/** The rarely used fields. They unfold once one of them has a value, so none is saved unseen. */
+export function MoreFields({ control, isNew }) {
+  const [status, ...texts] = useWatch({
+    control,
+    name: ['status', 'chaperoneName', 'sourceUrl', 'notes'],
+  });
+  const [isOpen, setIsOpen] = useState(!isNew);
+  if (!isOpen && (status !== 'planned' || texts.some(Boolean))) {
+    setIsOpen(true);
+  }
+
+  if (!isOpen) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="plus"
+          title="More details"
+          subtitle="Status, going with, map pin, link and notes"
+          aria-expanded={false}
+          hasChevron={false}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <>
+      <VenuePinField control={control} />
+      <StatusFields control={control} />
+      <ChaperoneField control={control} />
+      <TextField
+        control={control}
+        name="sourceUrl"
+        label="Tournament page"
+        icon="link-variant"
+        placeholder="Paste a link"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_LENGTHS.Tournament.sourceUrl}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Doubles partner, check-in time, parking"
+        multiline
+        maxLength={MAX_LENGTHS.Tournament.notes}
+      />
+    </>
+  );
+}
