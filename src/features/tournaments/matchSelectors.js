@@ -18,7 +18,8 @@ export const compareRounds = (first, second) =>
 
 /** Orders matches by their start, and by their round where that does not decide. */
 export function compareMatches(first, second) {
-  const [firstKey, secondKey] = [first, second].map(getSortKey);
+  const firstKey = getSortKey(first);
+  const secondKey = getSortKey(second);
   if (firstKey === secondKey) {
     return compareRounds(first, second);
   }

@@ -37,6 +37,10 @@ function getBookingTimes(booking, tournament) {
   return { startMs, endMs, orderMs: startMs };
 }
 
+// Spares the zone conversions for the hotels of earlier seasons.
+const isPastCheckIn = ({ type, checkIn }, now) =>
+  type === 'hotel' && now - Date.parse(checkIn) > 48 * HOUR_MS;
+
 const compareOrder = (first, second) => first.orderMs - second.orderMs;
 
 /**
@@ -48,7 +52,7 @@ const compareOrder = (first, second) => first.orderMs - second.orderMs;
  */
 export const listPendingBookings = (bookings, { tournament, now }) =>
   bookings
-    .filter((booking) => !booking.isCancelled)
+    .filter((booking) => !booking.isCancelled && !isPastCheckIn(booking, now))
     .map((booking) => ({
       kind: 'booking',
       tournament,
