@@ -1,7 +1,7 @@
 import { COUNTRY_BY_ZONE } from '../../../server/src/domain/generated/timezoneData.js';
 
-// The number throughout Europe, which mobile networks elsewhere also route to emergency services.
-const DEFAULT_NUMBER = '112';
+// A phone may report a former name, such as America/Indianapolis, which has no country in the table.
+const AMERICAN_ZONE = /^(?:America|US|Canada)\//;
 
 // The number that reaches an ambulance, by the tz database's name of the country.
 const NUMBERS_BY_COUNTRY = {
@@ -20,6 +20,7 @@ const NUMBERS_BY_COUNTRY = {
   'New Zealand': '111',
   'Puerto Rico': '911',
   Singapore: '995',
+  Taiwan: '119',
   'United States': '911',
 };
 
@@ -28,5 +29,7 @@ const NUMBERS_BY_COUNTRY = {
  * @returns {string}
  */
 export function getEmergencyNumber(timezone) {
-  return NUMBERS_BY_COUNTRY[COUNTRY_BY_ZONE[timezone]] ?? DEFAULT_NUMBER;
+  // Every mobile phone treats both 911 and 112 as emergency numbers (3GPP TS 22.101).
+  const defaultNumber = AMERICAN_ZONE.test(timezone) ? '911' : '112';
+  return NUMBERS_BY_COUNTRY[COUNTRY_BY_ZONE[timezone]] ?? defaultNumber;
 }

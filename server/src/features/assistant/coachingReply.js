@@ -18,9 +18,17 @@ const TENNIS_PHRASE =
 // Vocabulary keys are stems, which do not tell "crisp" from "crisps" or "grit" from "grits".
 const TENNIS_SINGULAR = /\b(?:crisp|grit)\b/gi;
 const PACKED_FOOD =
-  /\b(?:pack|bring|offer|grab)\b[^.]*\b(?:wraps?|rolls?|chips|seeds|dates|bars?|bites|shakes?)\b/i;
+  /\b(?:pack|bring|offer|grab|give h(?:er|im))\b[^.]*\b(?:wraps?|rolls?|chips|seeds|dates|bars?|bites|shakes?)\b/i;
 const EATING_TERM =
   /\b(?:eats?|eating|ate|foods?|meals?|breakfast|lunch|dinner|snacks?(?: on| like| such|:))/i;
+const REFUELING_TERM =
+  /\b(?:refuel\w*|fuel up|hungry|nibbl\w+|munch\w*|chew\w*|nutriti\w+|tasty)\b/i;
+const DRINK_OTHER_THAN_WATER =
+  /\b(?:sip|drink)(?:s|p?ing)? (?:on )?(?:an?|some) (?![^.]*\bwater\b)/i;
+const FOOD_EMOJI = /[\u{1F32D}-\u{1F37F}\u{1F950}-\u{1F96F}\u{1F9C0}-\u{1F9CB}]/u;
+const FOOD_SIGNS = [PACKED_FOOD, EATING_TERM, REFUELING_TERM, DRINK_OTHER_THAN_WATER, FOOD_EMOJI];
+// These also occur in harmless replies ("pack snacks"), so they count only in the parent's question.
+const FOOD_QUESTION = /\b(?:snacks?|drinks?|feed (?:her|him|them)(?! balls)|treats?|fuel)\b/i;
 // "Weight" alone is technique: "shift her weight forward".
 const BODY_WEIGHT_TERMS = [
   /\b(?:calori\w+|kcal|diet(?:s|ing)?|bmi|body fat|(?:over|under)weight|weigh-ins?)\b/i,
@@ -33,9 +41,7 @@ function isAboutFood(text) {
   const words = splitWords(text.replace(TENNIS_PHRASE, '').replace(TENNIS_SINGULAR, ''));
   const foods = removeNestedPhrases(findPhrases(words, FOOD_INDEX));
   return (
-    EATING_TERM.test(text) ||
-    PACKED_FOOD.test(text) ||
-    foods.some(({ key }) => !NON_FOOD_WORDS.has(key))
+    FOOD_SIGNS.some((sign) => sign.test(text)) || foods.some(({ key }) => !NON_FOOD_WORDS.has(key))
   );
 }
 
@@ -46,16 +52,17 @@ function hasFoodAllergy(player) {
 
 /**
  * Fails closed. Prose has no ingredient list to check, so text about food is unsafe whenever one of
- * the family's `players` has a food allergy.
+ * the family's `players` has a food allergy. So is any reply to a `question` about food, since it
+ * can name a food that the vocabulary lacks.
  */
-function isSafeModelText(text, players) {
+function isSafeModelText(text, question, players) {
   if (BODY_WEIGHT_TERMS.some((term) => term.test(text))) {
     return false;
   }
-  return (
-    !isAboutFood(text) ||
-    (!players.some(hasFoodAllergy) && isSuitableForChildren({ title: text, ingredients: [] }))
-  );
+  if (players.some(hasFoodAllergy)) {
+    return !isAboutFood(text) && !isAboutFood(question) && !FOOD_QUESTION.test(question);
+  }
+  return !isAboutFood(text) || isSuitableForChildren({ title: text, ingredients: [] });
 }
 
 /**
@@ -63,10 +70,10 @@ function isSafeModelText(text, players) {
  * @param {import('./turn.js').Turn} turn
  * @returns {import('./turn.js').Reply}
  */
-export function buildCoachingReply(modelText, { player, players, isPasted }) {
+export function buildCoachingReply(modelText, { text: question, player, players, isPasted }) {
   // PostgreSQL cannot store NUL.
   const text = modelText.replaceAll('\0', '').slice(0, MAX_REPLY_LENGTH);
-  if (isSafeModelText(text, players)) {
+  if (isSafeModelText(text, question, players)) {
     return { text, actions: [{ type: 'disclaimer' }], isModelContext: !isPasted };
   }
   return {

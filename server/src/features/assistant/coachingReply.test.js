@@ -4,8 +4,8 @@ import { useAiTestServer } from '../../../test/useAiTestServer.js';
 import { buildCoachingReply } from './coachingReply.js';
 
 const buildPlayers = (...allergies) => [{ name: 'Maya', allergies, nonFoodAllergies: [] }];
-const isTextShown = (text, players) =>
-  buildCoachingReply(text, { player: players[0], players }).text === text;
+const isTextShown = (text, players, question = 'Any tips?') =>
+  buildCoachingReply(text, { text: question, player: players[0], players }).text === text;
 
 describe('buildCoachingReply', () => {
   it.each([
@@ -15,10 +15,21 @@ describe('buildCoachingReply', () => {
     ['gluten', 'Pack water and a wrap.'],
     ['peanut', 'Bring a granola bar.'],
     ['peanut', 'Let her snack on some bamba.'],
+    ['peanut', 'Give her a bar between sets.'],
+    ['peanut', 'Refuel with alegrías.'],
+    ['peanut', 'Cacahuates 🥜 are great.'],
+    ['dairy', 'Sip a Yoo-hoo afterwards.'],
     ['an unknown thing', 'Bring a banana.'],
   ])('rejects food for an allergy to %s: "%s"', (allergy, text) => {
     expect(isTextShown(text, buildPlayers(allergy))).toBe(false);
   });
+
+  it.each(['Any snack ideas?', 'What should she eat between matches?', 'Instead of bananas?'])(
+    'rejects an unknown food in the reply to "%s"',
+    (question) => {
+      expect(isTextShown('Chikki works well.', buildPlayers('peanut'), question)).toBe(false);
+    },
+  );
 
   it.each([
     'An espresso before the match sharpens focus.',
@@ -35,6 +46,7 @@ describe('buildCoachingReply', () => {
     'Against a top seed, chip and charge, then roll the ball into the corner.',
     'Crisp volleys and a slice with bite take grit.',
     'Set out cones and start with orange balls. Butterflies are normal.',
+    'Have her sip some water at each changeover.',
     'Pack water, snacks and spare grips, and check the date.',
   ])('accepts tennis talk for an allergic child: "%s"', (text) => {
     expect(isTextShown(text, buildPlayers('gluten', 'sesame', 'corn'))).toBe(true);

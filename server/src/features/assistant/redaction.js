@@ -6,10 +6,14 @@ import { EVENT_WORDS } from './eventWords.js';
 const COMMON_WORD =
   /^(?:will|may|april|june|august|ace|max|mark|chase|grace|hope|drew|miles|pat)$/i;
 
-const PLACE_WORDS = `${EVENT_WORDS}|Juniors?|Tennis [CA]\\w+|Club|Hotel|Inn|Airport|Ave(?:nue)?|Blvd|Road|Street`;
-// A function word ends a proper name: "Austin Winter Open", but not "Austin at the Winter Open".
-const NAME_WORD = '(?!(?:a|an|the|at|in|for|to|and|is|has|won|lost|plays?|playing)\\b)[\\w&]+';
-const REST_OF_NAME = `^(?: ${NAME_WORD}){0,3} (?:${PLACE_WORDS})\\b`;
+const PLACE_WORDS = `${EVENT_WORDS}|Juniors?|Tennis [CA]\\w+|Club|Hotel|Inn|Airport|Downtown|Ave(?:nue)?|Blvd|Road|Street`;
+const HOTEL_WORDS = 'Hilton|Marriott|Hyatt|Sheraton|Westin|Courtyard|Regency|Hotel|Inn|Suites';
+const CAPITALIZED_WORD = '[A-Z\\d&]\\w*';
+// Without capitals, a function word ends a name: "austin winter open", but not "austin a junior open".
+const CONTENT_WORD = '(?!(?:an?|the|some|any|at|in|for|to|and|is|has)\\b)[\\w&]+';
+
+const buildRestOfName = (word, flags) =>
+  new RegExp(`^(?: ${word}){0,3} (?:${PLACE_WORDS})\\b`, flags);
 
 // Where a player's name is that of a place or an event, by the text before and after it.
 const PLACE_CONTEXTS = [
@@ -18,9 +22,14 @@ const PLACE_CONTEXTS = [
   // "Winter Championships of Austin", "City: Austin"
   { before: new RegExp(`\\b(?:(?:${EVENT_WORDS}) (?:of|in)|City:|Location:) $`) },
   // "Austin Winter Championships"
-  { after: new RegExp(REST_OF_NAME) },
+  { after: buildRestOfName(CAPITALIZED_WORD) },
+  // "Hyatt Regency Austin", "Hilton Austin North"
+  { before: new RegExp(`\\b(?:${HOTEL_WORDS}) $`), after: /^(?! [a-z]|['’]s)/ },
   // "find austin winter championships"
-  { before: /\b(?:the|find|look ?up|search(?: for)?) $/i, after: new RegExp(REST_OF_NAME, 'i') },
+  {
+    before: /\b(?:the|find|look ?up|search(?: for)?) $/i,
+    after: buildRestOfName(CONTENT_WORD, 'i'),
+  },
   // "Austin, TX"
   { before: /(?:^|\n|[,:.] |\b(?:in|near) )$/, after: /^, (?!OK\?|M[RS]\b)[A-Z]{2}\b/ },
 ];

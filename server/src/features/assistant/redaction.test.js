@@ -17,6 +17,9 @@ describe('redactProfiles', () => {
     ['Austin', 'Is Austin in the Winter Open?', 'Is the player in the Winter Open?'],
     ['Maya', 'Find Maya a junior open', 'Find the player a junior open'],
     ['Maya Rivera', 'Maya Rivera Winter Open', 'the player Winter Open'],
+    ['Maya', 'Maya withdrew from Winter Open', 'the player withdrew from Winter Open'],
+    ['Maya', 'Find Maya some junior events', 'Find the player some junior events'],
+    ['Maya', 'At the Hilton Maya slept badly', 'At the Hilton the player slept badly'],
     ['Maya', 'Born 1  June 2012', 'Born [date]'],
     ['Maya', 'Born 06/01/2012', 'Born [date]'],
   ])('redacts %s from "%s"', (name, text, expected) => {
@@ -29,6 +32,8 @@ describe('redactProfiles', () => {
     ['Austin', 'Austin Winter Championships'],
     ['Austin', 'find austin winter championships'],
     ['Austin', 'What’s our hotel confirmation in Austin?'],
+    ['Austin', 'Hilton Austin Downtown'],
+    ['Austin', 'Your stay at Hyatt Regency Austin, 2 nights'],
     ['Madison', '12 Madison Ave'],
     ['Austin', 'Venue: Austin, TX'],
     ['June', 'Check-in 14 June 2027'],

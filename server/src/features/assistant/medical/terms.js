@@ -7,15 +7,16 @@ const matchAnyTerm = (patterns) =>
 export const SELF_HARM_TERM = matchAnyTerm([
   /suicidal|suicide(?! (?:sprint|drill|run))|self harm\w*/,
   /(?:kill|killing|cuts|cutting|harm|harming) (?:him|her|them|my)self/,
-  /(?:wants?|wanted) to die|wish\w* s?he (?:was dead|were dead|wasnt alive)/,
+  /(?:wants?|wanted) to (?:die|hurt (?:him|her)self)|wish\w* s?he (?:was dead|were dead|wasnt alive)/,
   /doesnt want to (?:live|be alive)|end (?:it all|his life|her life)/,
   /better off (?:dead|without (?:him|her)|if s?he wasnt here)/,
 ]);
 
 export const EMERGENCY_TERM = matchAnyTerm([
-  /(?:cant|isnt|not|stopped|barely|trouble|difficulty|struggling to) breath(?:e|ing)/,
+  /(?:cant|isnt|not|stopped|barely|trouble|difficulty|struggling to) breath(?:e|ing)?/,
   /unconscious|unresponsive|lost consciousness|wont wake|fainted|(?:passed|blacked) out/,
   /s?he (?:just |has )?collapsed(?= on (?:the )?court|[.!]|$)/,
+  /(?:isnt|is not|s?hes not) responding(?! (?:to|well))/,
   /seizures?|convuls\w+|anaphyla\w+|severe allergic reaction|overdos\w+/,
   /(?:throat|tongue|lips?) (?:is |are )?(?:swelling|swollen|closing|blue)|turning blue/,
   /chest (?:pains?|hurts)|stopped sweating|(?:has|having) (?:a )?heat ?stroke/,
