@@ -113,6 +113,13 @@ describe('the time of a reminder request', () => {
     ['an offset from a zone', 'remind me Friday at 14:00 GMT+2 to enter'],
     ['a zone away from its time', 'remind me Friday at 6pm to enter, Eastern time'],
     ['a time in a list of tasks', 'remind me tomorrow:\n- lesson at 4pm\n- pack'],
+    ['the time of a lesson', 'remind me to cancel the lesson on Saturday at 9am'],
+    ['the time of a match', 'remind me about the match Saturday at 9am'],
+    ['the time in a message to pass on', 'remind me to tell coach we arrive Friday 6pm'],
+    ['the time in a condition', 'remind me to ask if she can play Saturday at 9am'],
+    ['a weekday some weeks ahead', 'remind me Friday at 6pm to pay in a couple of weeks'],
+    ['a zone after a comma', 'remind me Friday 6pm, in Tucson time, to pay'],
+    ['a plural weekday', 'remind me Fridays at 6pm to restring'],
     ['a request that is taken back', 'remind me Friday 6pm to restring. Actually never mind'],
   ])('asks about %s', (_description, text) => {
     expect(resolveLocalTime(text)).toBeNull();

@@ -1,103 +1,83 @@
 // Decides which time phrases of a request say when to remind. The rest of the text is the task.
 import { distance } from 'fastest-levenshtein';
+import * as cues from './cueWords.js';
 import { findPhrases } from './phrases.js';
 import { hasClock, hasDay, hasDuration, isComplete, mergeParts } from './timeParts.js';
-import { HOUR, MONTH } from './vocabulary.js';
 
-const ONLY_FILLER = /^(?:[\s,:@-]|\b(?:at|on|the|for|by|around|again|please|pls)\b)*$/i;
-const ENDS_WITH_BREAK = /(?:^|[.!?,\n]|\b(?:and|also|hey|hi|ok))\s*(?:(?:on|at|the) )*$/i;
-
-// The text before a phrase that makes it describe the task: "pack for Saturday", "the 7am court".
-const ENDS_WITH_PREPOSITION =
-  /\b(?:for|about|by|until|till|from|to|of|than|between|is|are)(?: on| the)? $/i;
-const ENDS_WITH_DETERMINER =
-  /(?:\b(?:the|an?|every|each|last|next|other|good|first|second|third)|'s) $/i;
-const STARTS_WITH_PERIOD = /^(?:morning|afternoon|evening|night)/i;
-const TWO_NUMBERS = /^\d \d/;
-const SUBORDINATE_CLAUSE =
-  /\n|\b(?:that|because|since|so|when|before|after|has|was|due|deadline)\b/i;
-const EVENT_VERB = /\b(?:close|start|open|end|begin|leave|land|play)s\b/i;
-
-// The text after a phrase that shows where the phrase ends.
-const BOUNDARY = new RegExp(
-  `^\\)?(?: sharp)?(?: ?[,.:;!?\\n-]|$| (?:to|about|that|for|with|so|because|re|please|pls|thanks)\\b)(?! ?${HOUR}(?:\\b|[ap]m))`,
-  'i',
-);
-const UNREAD_QUALIFIER =
-  /^[ ,]*(?:[\d(+/-]|(?:and|or|of|on|in|to|is|the|we|s?he|during|before|after|next)\b|\w+ (?:to|time)\b)/i;
+const WORD = /[\w']+|\S/g;
+const NUMBER = /^\d/;
+const PERIOD = /^(?:morning|afternoon|evening|night)/i;
 const ENDS_WITH_HOMONYM = / (?:sat|sun|\d+(?:st|nd|rd|th)?)$/i;
-
-// Words elsewhere in the message that can change what the time means.
-const CORRECTION =
-  /\b(?:actually|i mean|never ?mind|no wait|(?:make|scratch|cancel|not) (?:it|this|that))\b/i;
-const ENDS_WITH_ALTERNATIVE = /\b(?:and|or|then|again|no|not|sorry)[ ,]*(?:on |at )?$/i;
-const REPETITION_OR_ZONE =
-  /\b(?:every|each|daily|weekly|monthly|\w+days|[ecmp][sd]t|gmt|utc)\b|, \w+ time\b/i;
-const EVENT_MENTION = /\b(?:about|book|reserve|(?:re)?schedule|cancel|move|confirm|arrange)\b/i;
-const EVENT_CLAUSE =
-  /(?:^|[.!?,] )(?:on|for|before|during|after)\b|\b(?<!ask |check |see )(?:when|once|as soon as)\b/i;
-const CALENDAR_WORD = new RegExp(
-  `\\b(?:\\w*(?:day|night|week|weekend|month|year)s?|eve|next|break|christmas|easter|thanksgiving|${MONTH})\\b`,
-  'i',
-);
-const OTHER_WEEK_OR_MONTH = new RegExp(`\\b(?:week|month|(?:in|of) ${MONTH})\\b`, 'i');
-const TASK_DETAIL = /\b(?:for|about)(?: (?!(?:on|in|at|to)\b)[\w']+){1,3}|\b\w+'s\b/gi;
+const ENDS_WITH_CONNECTOR = /(?:\b(?:at|on|for|by|around) |@ ?)+$/i;
+const ASKING_WHEN = /\b(?:ask|check|see) when\b/i;
 const LONG_DAY_NAMES = ['tuesday', 'wednesday', 'thursday', 'saturday', 'tomorrow'];
+
+const splitWords = (text) => text.replaceAll('\n', ';').toLowerCase().match(WORD) ?? [];
+const hasWord = (text, words) => splitWords(text).some((word) => words.has(word));
+const isFiller = (text) => splitWords(text).every((word) => cues.FILLERS.has(word));
+const isDayTypo = (word) => LONG_DAY_NAMES.some((name) => distance(word, name) <= 2);
+const mergePhrases = (phrases) => mergeParts(phrases.map(({ parts }) => parts));
+const getPreviousWord = ({ start }, text) =>
+  splitWords(text.slice(0, start).replace(/\b(?:on|at) $/i, '')).at(-1) ?? '.';
 
 function removePhrases(text, phrases) {
   return phrases.reduceRight(
-    (result, { start, end }) =>
-      `${result.slice(0, start).replace(/(?:\b(?:at|on|for|by|around) |@ ?)+$/i, '')} ${result.slice(end)}`,
+    (rest, { start, end }) =>
+      `${rest.slice(0, start).replace(ENDS_WITH_CONNECTOR, '')} ${rest.slice(end)}`,
     text,
   );
 }
 
-function isTaskTime({ start, end, parts }, text) {
-  const descriptions = [
-    ENDS_WITH_PREPOSITION,
-    ENDS_WITH_DETERMINER,
-    SUBORDINATE_CLAUSE,
-    EVENT_VERB,
-  ];
-  return (
-    (hasDay(parts) || hasClock(parts) || hasDuration(parts)) &&
-    !descriptions.some((pattern) => pattern.test(text.slice(0, start))) &&
-    // "Finals night at 8pm" and "6 10pm" start before the phrase does.
-    !STARTS_WITH_PERIOD.test(text.slice(start)) &&
-    !TWO_NUMBERS.test(text.slice(start - 2)) &&
-    BOUNDARY.test(text.slice(end))
-  );
+/** In "10 to 11am", the "to" starts a second time and closes nothing. */
+function isClosed({ end }, text) {
+  const words = splitWords(text.slice(end)).filter((word) => word !== ')' && word !== 'sharp');
+  const [next = '.', afterNext = ''] = words;
+  return cues.CLOSERS.has(next) && !NUMBER.test(afterNext);
 }
 
-function hasUnreadDay(text) {
-  const isDayTypo = (word) => LONG_DAY_NAMES.some((name) => distance(word, name) <= 2);
-  return (
-    CALENDAR_WORD.test(text) ||
-    text.toLowerCase().split(/\W+/).some(isDayTypo) ||
-    findPhrases(text).some(({ parts }) => hasDay(parts))
-  );
+/** Whether a phrase inside the task is the reminder's time, as in "to restring Friday 6pm". */
+function isTrailingTime(phrase, text) {
+  const { start, parts } = phrase;
+  const previousWord = getPreviousWord(phrase, text);
+  const isDescription =
+    cues.DESCRIBERS.has(previousWord) ||
+    previousWord.endsWith("'s") ||
+    hasWord(text.slice(0, start), cues.STATEMENT_WORDS);
+  // "Finals night at 8pm" and "6 10pm" start before the phrase does.
+  const isPartial =
+    PERIOD.test(text.slice(start)) || (NUMBER.test(previousWord) && NUMBER.test(text[start]));
+  const isTime = hasDay(parts) || hasClock(parts) || hasDuration(parts);
+  return isTime && !isDescription && !isPartial && isClosed(phrase, text);
 }
 
 /** "Friday 6pm during spring break", "2pm Florida time" and "7am sun cream" say more than is read. */
-function hasUnreadQualifier({ end }, text) {
+function hasUnreadQualifier(phrase, text) {
+  const [next = '', afterNext] = splitWords(text.slice(phrase.end));
   const isQualified =
-    UNREAD_QUALIFIER.test(text.slice(end)) || ENDS_WITH_HOMONYM.test(text.slice(0, end));
-  return isQualified && !BOUNDARY.test(text.slice(end));
+    cues.QUALIFIERS.has(next) ||
+    NUMBER.test(next) ||
+    ['to', 'time'].includes(afterNext) ||
+    ENDS_WITH_HOMONYM.test(text.slice(0, phrase.end));
+  return isQualified && !isClosed(phrase, text);
 }
 
 /** True when `text`, from which `parts` were removed, may change what they mean. */
 function hasUnreadContext(text, parts) {
-  const context = text.replace(TASK_DETAIL, ' ');
-  if (CORRECTION.test(text) || REPETITION_OR_ZONE.test(context)) {
-    return true;
-  }
-  if (hasDay(parts)) {
-    return !('month' in parts || 'dayOffset' in parts) && OTHER_WEEK_OR_MONTH.test(context);
-  }
-  return EVENT_CLAUSE.test(text.trim()) || (hasClock(parts) && hasUnreadDay(context));
+  const task = text.replace(cues.TASK_DETAIL, ' ');
+  const isDateKnown = 'month' in parts || 'dayOffset' in parts || hasDuration(parts);
+  const hasOtherDay =
+    cues.OTHER_DAY.test(task) ||
+    splitWords(task).some(isDayTypo) ||
+    findPhrases(task).some((phrase) => hasDay(phrase.parts));
+  return (
+    cues.CORRECTION.test(text) ||
+    cues.REPETITION.test(task) ||
+    cues.ZONE.test(task) ||
+    (!isDateKnown && cues.OTHER_WEEK.test(task)) ||
+    (!hasDay(parts) && cues.EVENT_CLAUSE.test(text.trim().replace(ASKING_WHEN, ''))) ||
+    (!hasDay(parts) && hasClock(parts) && hasOtherDay)
+  );
 }
-
-const mergePhrases = (phrases) => mergeParts(phrases.map(({ parts }) => parts));
 
 /**
  * The time stands beside the request words ("Friday 6pm, remind me", "remind me Friday 6pm") or
@@ -109,18 +89,16 @@ const mergePhrases = (phrases) => mergeParts(phrases.map(({ parts }) => parts));
  */
 export function extractRequestedTime({ before, after }) {
   const preceding = findPhrases(before).filter(
-    ({ start, end }) =>
-      ENDS_WITH_BREAK.test(before.slice(0, start)) && ONLY_FILLER.test(before.slice(end)),
+    (phrase) =>
+      cues.OPENERS.has(getPreviousWord(phrase, before)) && isFiller(before.slice(phrase.end)),
   );
   const phrases = findPhrases(after);
-  const leading = phrases
-    .slice(0, 1)
-    .filter(({ start }) => ONLY_FILLER.test(after.slice(0, start)));
+  const leading = phrases.slice(0, 1).filter(({ start }) => isFiller(after.slice(0, start)));
   const others = phrases.slice(leading.length);
   const adjacent = [...preceding, ...leading];
   const trailing = isComplete(mergePhrases(adjacent))
     ? []
-    : others.filter((phrase) => isTaskTime(phrase, after));
+    : others.filter((phrase) => isTrailingTime(phrase, after));
   if (adjacent.length + trailing.length === 0 && others.length > 0) {
     return { before, after, parts: { ...others.at(-1).parts, isAmbiguous: true } };
   }
@@ -129,12 +107,10 @@ export function extractRequestedTime({ before, after }) {
     before: removePhrases(before, preceding),
     after: removePhrases(after, [...leading, ...trailing]),
   };
-
   const isAmbiguous =
     leading.some((phrase) => hasUnreadQualifier(phrase, after)) ||
-    others.some(({ start }) => ENDS_WITH_ALTERNATIVE.test(after.slice(0, start))) ||
-    // In "at 5pm to book a court on Saturday", the day may be the court's.
-    (adjacent.length > 0 && trailing.length > 0 && EVENT_MENTION.test(after)) ||
+    others.some((phrase) => cues.ALTERNATIVES.has(getPreviousWord(phrase, after))) ||
+    (adjacent.length > 0 && trailing.length > 0 && hasWord(after, cues.BOOKING_WORDS)) ||
     hasUnreadContext(`${rest.before} ${rest.after}`, parts);
   return { ...rest, parts: isAmbiguous ? { ...parts, isAmbiguous } : parts };
 }
