@@ -14,17 +14,24 @@ import { listRecords } from './listRecords.js';
  */
 
 const BATCH_ROW_COUNT = 500;
-// A page ends with the batch that takes its JSON past this length.
-const PAGE_LENGTH = 2_000_000;
+// A page ends with the batch that takes the text of its values past this length.
+const PAGE_LENGTH = 1_000_000;
 
+const selectRevision = (trx, collection, id) => trx(collection).where({ id }).select('revision');
+
+const getValueLength = (records) =>
+  records.reduce((length, record) => length + Object.values(record).join().length, 0);
+
+/** Records have no `revision` field, so that of the previous batch's last record is looked up. */
 function readBatch(trx, resource, scope, previous) {
   const query = listRecords(trx, resource, scope)
-    .select('revision')
     .orderBy(['revision', 'id'])
     .limit(BATCH_ROW_COUNT);
-  return previous
-    ? query.whereRaw('(revision, id) > (?, ?)', [previous.revision, previous.id])
-    : query;
+  if (!previous) {
+    return query;
+  }
+  const { id, revision = selectRevision(trx, resource.collection, id) } = previous;
+  return query.whereRaw('(revision, id) > (?, ?)', [revision, id]);
 }
 
 /**
@@ -48,21 +55,21 @@ export async function readRecordPage(trx, resources, { family, access }, start) 
   for (const resource of resources.slice(firstIndex)) {
     const { collection } = resource;
     let previous = collection === start.collection ? start : undefined;
-    let rows;
+    let records;
     do {
-      rows = await readBatch(trx, resource, scope, previous);
-      if (rows.length === 0) {
+      records = await readBatch(trx, resource, scope, previous);
+      if (records.length === 0) {
         break;
       }
-      const records = rows.map(({ revision, ...record }) => record);
       (changes[collection] ??= []).push(...records);
-      length += JSON.stringify(records).length;
-      previous = rows.at(-1);
+      length += getValueLength(records);
+      const { id } = records.at(-1);
       if (length > PAGE_LENGTH) {
-        const { revision, id } = previous;
+        const [{ revision }] = await selectRevision(trx, collection, id);
         return { changes, position: { sinceRevision, collection, revision, id } };
       }
-    } while (rows.length === BATCH_ROW_COUNT);
+      previous = { id };
+    } while (records.length === BATCH_ROW_COUNT);
   }
   return { changes };
 }
