@@ -1,32 +1,28 @@
 const moment = require('moment-timezone');
-const { getDateInDays, getInstantInHours, listMail } = require('./support/api');
+const { getDateInDays, getInstantInHours } = require('./support/api');
 const { expect, test } = require('./support/fixtures');
 const {
   confirmPicker,
   dispatchDeviceEvent,
   launchApp,
-  readDeviceState,
   setServerReachable,
 } = require('./support/phone');
+const {
+  WITHOUT_TOKEN,
+  launchWithPushToken,
+  listDisplayed,
+  listScheduled,
+  listSubjects,
+} = require('./support/reminders');
 const { launchOnTournament } = require('./support/tournamentForm');
 const { launchOnTrip, saveHotel } = require('./support/travel');
 
 const HOUR_MS = 3_600_000;
-const WITHOUT_TOKEN = { pushMode: 'none' };
 
-const listDisplayed = async (page) => (await readDeviceState(page, 'displayedNotifications')) ?? [];
-const listScheduled = async (page) => (await readDeviceState(page, 'scheduledNotifications')) ?? [];
-const listSubjects = async ({ email }) => (await listMail(email)).map(({ subject }) => subject);
 const getBell = (page) => page.getByRole('button', { name: 'Reminders', exact: true });
 
 /** Resolves after the app's next pull, which is when it rebuilds its notifications. */
 const waitForPull = (page) => page.waitForResponse(/\/v1\/sync/);
-
-async function launchWithPushToken(page, account) {
-  const registration = page.waitForResponse(/push-token/);
-  await launchApp(page, { account });
-  await registration;
-}
 
 async function addCustomReminder(page, title) {
   await page.getByRole('button', { name: 'Add reminder' }).click();
