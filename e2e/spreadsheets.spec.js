@@ -6,6 +6,7 @@ const { expect, test } = require('./support/fixtures');
 const { launchApp } = require('./support/phone');
 const { fillPlayerForm } = require('./support/players');
 const {
+  answerFeeQuestions,
   answerTournamentQuestions,
   buildExpenseText,
   buildTournamentFile,
@@ -14,6 +15,7 @@ const {
   matchDeadlineColumn,
   openSpreadsheetScreen,
   pasteRows,
+  pasteSheetWithFees,
 } = require('./support/spreadsheets');
 
 const LAST_YEAR = Number(getDateInDays(0).slice(0, 4)) - 1;
@@ -170,4 +172,16 @@ test('another family imports the shared export', async ({ page, account, secondP
 
   await expect(secondPhone.getByRole('heading', { name: '1 expense imported' })).toBeVisible();
   expect(await otherAccount.listRecords('expenses')).toMatchObject([fields]);
+});
+
+test('logs a sheet’s entry fees for the payer that the parent names', async ({ page, account }) => {
+  await pasteSheetWithFees(page, account, LAST_YEAR);
+  await answerFeeQuestions(page);
+
+  await clickButton(page, 'Import 3 tournaments');
+
+  await expect(page.getByRole('heading', { name: '3 tournaments imported' })).toBeVisible();
+  expect(await account.listRecords('expenses')).toMatchObject([
+    { category: 'entry_fee', amountCents: 6550, payer: 'second', firstPayerPercent: 60 },
+  ]);
 });

@@ -3,12 +3,14 @@ const { captureScreen } = require('../support/captureScreen');
 const { expect, test } = require('../support/fixtures');
 const { launchApp } = require('../support/phone');
 const {
+  answerFeeQuestions,
   answerTournamentQuestions,
   buildTournamentFile,
   chooseFile,
   matchDeadlineColumn,
   openSpreadsheetScreen,
   pasteRows,
+  pasteSheetWithFees,
 } = require('../support/spreadsheets');
 
 const SEASON = Number(getDateInDays(0).slice(0, 4));
@@ -92,6 +94,14 @@ test('open deadlines and a tournament listed twice', async ({ page, account }) =
   await page.getByRole('button', { name: 'Preview' }).click();
   await page.getByText('Same as row 2').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-preview-repeated');
+});
+
+test('import with entry fees and a payer', async ({ page, account }) => {
+  await pasteSheetWithFees(page, account, SEASON);
+  await answerFeeQuestions(page);
+  await captureWhenVisible(page, 'in entry fees', 'import-preview-fees');
+  await page.getByRole('button', { name: 'Change answers' }).click();
+  await captureWhenVisible(page, 'Who paid for these?', 'import-questions-fees');
 });
 
 test('export', async ({ page }) => {

@@ -1,5 +1,5 @@
 const moment = require('moment');
-const { confirmPicker } = require('./phone');
+const { confirmPicker, launchApp } = require('./phone');
 const { openFromMore } = require('./family');
 
 const TOURNAMENT_COUNT = 35;
@@ -104,7 +104,32 @@ async function answerTournamentQuestions(page, season) {
   await page.getByRole('button', { name: 'Preview' }).click();
 }
 
+/** For a family that shares costs. Ends on the question about the fees. */
+async function pasteSheetWithFees(page, account, season) {
+  const agreement = { firstPayerName: 'Dana', secondPayerName: 'Sam', firstPayerPercent: 60 };
+  const lines = [
+    'Tournament,Dates,Level,Who takes,Status,Fee,Venue time zone',
+    `Desert Open,Jan 23-25 ${season},Level 4,Grandma,Entered,$65.50,Phoenix`,
+    `Lisbon Cup,Mar 6-12 ${season},J60,Sam,Planned,€40,Lisbon`,
+    `Club Day,Apr 3 ${season},UTR,TBD,Entered,ask the club,`,
+  ];
+  await account.createPlayer();
+  await account.createRecord('/v1/cost-agreements', agreement);
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await pasteRows(page, lines.join('\n'));
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+async function answerFeeQuestions(page) {
+  for (const name of ['Only if entered', 'Sam']) {
+    await page.getByRole('radio', { name }).click();
+    await page.getByRole('button', { name: 'Preview' }).click();
+  }
+}
+
 module.exports = {
+  answerFeeQuestions,
   answerTournamentQuestions,
   buildExpenseText,
   buildTournamentFile,
@@ -113,4 +138,5 @@ module.exports = {
   matchDeadlineColumn,
   openSpreadsheetScreen,
   pasteRows,
+  pasteSheetWithFees,
 };

@@ -95,7 +95,7 @@ components:
         answers:
           description: >-
             By question ID. The answer to player:NAME is a player's id, or "skip". The answer to
-            currency:SYMBOL is one of the question's choices. The answer to timezone:ABBREVIATION is
+            currency:SYMBOL, payer and payer:NAME is one of the question's choices. The answer to timezone:ABBREVIATION is
             an IANA name.
           type: object
           properties:
@@ -105,6 +105,7 @@ components:
             emptyTournament: { type: string, enum: [above, none] }
             negativeAmounts: { type: string, enum: [spending, refunds] }
             dotInAmounts: { type: string, enum: [thousands, decimals] }
+            entryFees: { type: string, enum: [entered, all, none] }
             midnight: { type: string, enum: [start, end] }
             dateTimezone: { $ref: './common.yaml#/components/schemas/Timezone' }
             deadlineTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
@@ -167,6 +168,10 @@ components:
         record:
           type: object
           description: Of a row that can be saved. A tournament or an expense, without an id.
+          additionalProperties: true
+        entryFee:
+          type: object
+          description: Of a tournament. The expense that is saved with it, without an id.
           additionalProperties: true
         summary: { type: string, description: Of a row without a record. The text of its cells. }
         match:

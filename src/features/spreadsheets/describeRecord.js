@@ -1,12 +1,26 @@
+import { formatLevel } from '../../../server/src/domain/circuits';
+import { getPayerName, getPayerPercent } from '../../../server/src/domain/sharedCosts';
 import { formatDate, formatDateRange, formatInstant } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
+import { getZoneName } from '../../utils/timezoneNames';
 import { CATEGORY_LABELS } from '../expenses/expenseLabels';
 import { STATUS_LABELS } from '../tournaments/tournamentLabels';
 import { FIELD_LABELS } from './labels';
 
-function describeTournament(tournament, { is24Hour }) {
-  const { startDate, endDate, timezone, status, lat } = tournament;
+function describePayer(expense, agreement) {
+  const { payer, firstPayerPercent } = expense;
+  if (!payer || !agreement) {
+    return null;
+  }
+  const name = getPayerName(agreement, payer);
+  return firstPayerPercent === null
+    ? `${name} paid · Not shared`
+    : `${name} paid · ${name}’s share is ${getPayerPercent(expense, payer)}%`;
+}
+
+function describeTournament(tournament, { is24Hour, entryFee, agreement }) {
+  const { startDate, endDate, timezone, venueTimezone, chaperoneName, status, lat } = tournament;
   const describeDeadline = (field) =>
     tournament[field] &&
     `${FIELD_LABELS[field]} ${formatInstant(tournament[field], { timezone, is24Hour, isShort: true })}`;
@@ -17,18 +31,30 @@ function describeTournament(tournament, { is24Hour }) {
       joinDetails([
         STATUS_LABELS[status],
         tournament.isAlternate && 'Alternate',
+        formatLevel(tournament),
         tournament.division,
+        chaperoneName && `With ${chaperoneName}`,
       ]),
-      joinDetails([tournament.venueName, tournament.address, lat !== null && 'Map pin']),
+      joinDetails([
+        tournament.venueName,
+        tournament.address,
+        lat !== null && 'Map pin',
+        venueTimezone && getZoneName(venueTimezone),
+      ]),
       describeDeadline('entryDeadline'),
       describeDeadline('withdrawalDeadline'),
+      entryFee &&
+        joinDetails([
+          `Entry fee ${formatMoney(entryFee.amountCents, entryFee.currency)}`,
+          describePayer(entryFee, agreement),
+        ]),
       tournament.notes,
       tournament.sourceUrl,
     ],
   };
 }
 
-function describeExpense(expense, { tournament }) {
+function describeExpense(expense, { tournament, agreement }) {
   const { note, currency, refundCents } = expense;
   return {
     title: joinDetails([
@@ -37,7 +63,13 @@ function describeExpense(expense, { tournament }) {
     ]),
     details: [
       joinDetails([formatDate(expense.date), note]),
-      tournament ? `${tournament.name}, ${formatDate(tournament.startDate)}` : 'No tournament',
+      tournament
+        ? joinDetails([
+            `${tournament.name}, ${formatDate(tournament.startDate)}`,
+            tournament.division,
+          ])
+        : 'No tournament',
+      describePayer(expense, agreement),
       refundCents > 0 && `${formatMoney(refundCents, currency)} refunded`,
     ],
   };

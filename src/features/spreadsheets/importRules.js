@@ -15,8 +15,13 @@ export function hasOpenQuestions({ questions }) {
   return questions.some((question) => question.answer === null);
 }
 
+/** The records of the included rows, and the entry fees that are saved with them. */
 export function listRecordsToSave(rows, selection) {
-  return rows.filter((row) => isRowIncluded(row, selection)).map((row) => row.record);
+  const includedRows = rows.filter((row) => isRowIncluded(row, selection));
+  return {
+    records: includedRows.map((row) => row.record),
+    entryFees: includedRows.flatMap((row) => row.entryFee ?? []),
+  };
 }
 
 export function getRecordSeason(collection, record, tournaments) {

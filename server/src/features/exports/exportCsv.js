@@ -1,7 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
 import { DateTime } from 'luxon';
 import { getZone } from '../../timezones.js';
+import { CIRCUIT_LABELS } from '../../domain/circuits.js';
 import { formatPlainAmount } from '../../domain/money.js';
+import { getPayerName, getPayerPercent } from '../../domain/sharedCosts.js';
 import { escapeFormula } from './formulaEscaping.js';
 
 const WALL_CLOCK_FORMAT = 'yyyy-MM-dd HH:mm';
@@ -32,11 +34,15 @@ function buildTournamentCells(tournament, { playerName, formatNumber }) {
     Venue: tournament.venueName,
     Address: tournament.address,
     Division: tournament.division,
+    Circuit: CIRCUIT_LABELS[tournament.circuit] ?? '',
+    Level: tournament.level,
+    'Going with': tournament.chaperoneName,
     Status: formatKeyword(tournament.status),
     Alternate: tournament.isAlternate ? 'Yes' : '',
     'Entry deadline': formatDeadline(tournament.entryDeadline, tournament.timezone),
     'Withdrawal deadline': formatDeadline(tournament.withdrawalDeadline, tournament.timezone),
     'Time zone': tournament.timezone,
+    'Venue time zone': tournament.venueTimezone ?? '',
     Notes: tournament.notes,
     Link: tournament.sourceUrl,
     Latitude: formatNumber(String(tournament.lat ?? '')),
@@ -44,7 +50,16 @@ function buildTournamentCells(tournament, { playerName, formatNumber }) {
   };
 }
 
-function buildExpenseCells(expense, { playerName, tournament, formatNumber }) {
+function buildSharingCells(expense, agreement) {
+  const { payer, firstPayerPercent } = expense;
+  const share = firstPayerPercent === null ? 'Not shared' : `${getPayerPercent(expense, payer)}%`;
+  return {
+    'Paid by': payer ? getPayerName(agreement, payer) : '',
+    'Payer share': payer ? share : '',
+  };
+}
+
+function buildExpenseCells(expense, { playerName, tournament, agreement, formatNumber }) {
   return {
     Player: playerName,
     Date: expense.date,
@@ -57,6 +72,8 @@ function buildExpenseCells(expense, { playerName, tournament, formatNumber }) {
     Tournament: tournament?.name ?? '',
     'Tournament start': tournament?.startDate ?? '',
     'Tournament division': tournament?.division ?? '',
+    ...(agreement && buildSharingCells(expense, agreement)),
+    'Split ID': expense.splitId ?? '',
   };
 }
 
@@ -77,7 +94,10 @@ function getPlayerNamesById(players) {
  * Returns a function from records to CSV text. The header has a BOM, without which Excel misreads
  * UTF-8. Where the decimal separator is a comma, Excel expects semicolons between fields.
  */
-export function createCsvFormatter({ collection, players, tournaments, hasDecimalComma }) {
+export function createCsvFormatter(
+  { players, tournaments, agreement },
+  { collection, hasDecimalComma },
+) {
   const playerNamesById = getPlayerNamesById(players);
   const tournamentsById = new Map(tournaments.map((tournament) => [tournament.id, tournament]));
   // A number is wrapped so that it is not escaped: "-117.2" is not a formula.
@@ -86,6 +106,7 @@ export function createCsvFormatter({ collection, players, tournaments, hasDecima
     CELL_BUILDERS[collection](record, {
       playerName: playerNamesById.get(record.playerId),
       tournament: tournamentsById.get(record.tournamentId),
+      agreement,
       formatNumber,
     });
   const options = {

@@ -33,7 +33,7 @@ async function* generateCsv(db, { family }, { collection, ids, formatPage }) {
 
 /** @returns {Promise<Readable>} The bytes of the CSV file. */
 export async function exportSeason(dependencies, auth, request) {
-  const { collection, season, hasDecimalComma } = request;
+  const { collection, season } = request;
   const seasonData = await readSnapshot(dependencies, auth, (trx, reader) => {
     assertPermission(reader, 'full');
     return loadSeasonData(trx, reader.family, collection);
@@ -43,7 +43,7 @@ export async function exportSeason(dependencies, auth, request) {
     throw new Problem(404, 'nothing_to_export', `Season ${season} has no ${collection}`);
   }
   const ids = records.map((record) => record.id);
-  const formatPage = createCsvFormatter({ ...seasonData, collection, hasDecimalComma });
+  const formatPage = createCsvFormatter(seasonData, request);
   const pages = generateCsv(dependencies.db, seasonData, { collection, ids, formatPage });
   return Readable.from(pages, { objectMode: false });
 }

@@ -1,6 +1,11 @@
 import { parse } from 'csv-parse/sync';
 import { beforeEach, expect, it } from 'vitest';
-import { buildExpense, buildPlayer, buildTournament } from '../../../test/builders.js';
+import {
+  buildCostAgreement,
+  buildExpense,
+  buildPlayer,
+  buildTournament,
+} from '../../../test/builders.js';
 import { createImporter } from '../../../test/spreadsheets.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 import { addDays } from '../../domain/dates.js';
@@ -80,10 +85,21 @@ it('writes only the requested player’s records', async () => {
   expect(await exportRows({ ...EXPENSES, playerId: leo.id })).toMatchObject([{ Player: 'Leo' }]);
 });
 
+it('writes the payer’s name and that payer’s own share', async () => {
+  await importer.owner.create('/v1/cost-agreements', buildCostAgreement());
+  await createExpense({ payer: 'second', firstPayerPercent: 60 });
+  expect(await exportRows(EXPENSES)).toMatchObject([{ 'Paid by': 'Sam', 'Payer share': '40%' }]);
+});
+
+it('writes no payer column for a family that never shared costs', async () => {
+  await createExpense({});
+  expect((await exportRows(EXPENSES))[0]).not.toHaveProperty('Paid by');
+});
+
 it('writes nothing of another family', async () => {
   await createExpense({});
-  const stranger = await server.signIn();
-  const { body } = await stranger.post('/v1/exports', {
+  const otherOwner = await server.signIn();
+  const { body } = await otherOwner.post('/v1/exports', {
     ...EXPENSES,
     playerId: importer.player.id,
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { buildPlayer } from '../../../test/builders.js';
+import { buildCostAgreement, buildPlayer } from '../../../test/builders.js';
 import { createImporter } from '../../../test/spreadsheets.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 import { addDays } from '../../domain/dates.js';
@@ -12,6 +12,7 @@ const RUN_COUNT = 25;
 const TIMEOUT_MS = 180_000;
 const SEASON = 2027;
 const PLAYER_NAMES = ['Maya', '=Léo; Jr.'];
+const PAYER_NAMES = ['Dana', '@Sam, Sr.'];
 const LINE_FRAGMENTS = [
   ...['Open', 'Total', 'TBD', 'Date', 'São Paulo', '東京', '🎾', '1/2/27', '86,40'],
   ...' ,;"\'=+-@\\',
@@ -55,27 +56,44 @@ const tournament = fc
     entryDeadline: deadline,
     withdrawalDeadline: deadline,
     sourceUrl: fc.constantFrom('', 'https://playtennis.usta.com/t?id=1,2;3'),
+    venueTimezone: fc.constantFrom(null, 'America/Phoenix', 'Europe/Lisbon'),
+    chaperoneName: fc.constantFrom('', 'Sam', '=Zoë, "Gran"'),
+    circuitAndLevel: fc.constantFrom(
+      [null, ''],
+      [null, 'Grade 3'],
+      ['usta', 'L4'],
+      ['usta', ''],
+      ['itf', 'J60'],
+      ['utr', '3-5'],
+      ['other', 'Level 4'],
+    ),
     pin: fc.option(fc.record({ lat: createDegrees(90), lng: createDegrees(180) })),
   })
-  .map(({ dayCount, pin, ...fields }) => ({
+  .map(({ dayCount, pin, circuitAndLevel: [circuit, level], ...fields }) => ({
     ...fields,
     ...pin,
+    circuit,
+    level,
     endDate: addDays(fields.startDate, dayCount),
   }));
 
 const expense = fc
   .record({
     playerIndex,
-    tournamentIndex: fc.option(fc.nat()),
+    tournamentIndex: fc.option(fc.nat(), { freq: 2 }),
     date: seasonDate,
     amountCents: fc.integer({ min: 1, max: MAX_AMOUNT_CENTS }),
     refundShare: fc.constantFrom(0, 0.3, 1),
     currency: fc.constantFrom('USD', 'EUR', 'JPY', 'CAD'),
     category: fc.constantFrom('entry_fee', 'travel', 'equipment', 'coaching', 'food', 'other'),
     note: paragraph,
+    payer: fc.constantFrom(null, 'first', 'second'),
+    firstPayerPercent: fc.option(fc.nat(100)),
+    isSplit: fc.boolean(),
   })
   .map(({ refundShare, ...fields }) => ({
     ...fields,
+    firstPayerPercent: fields.payer && fields.firstPayerPercent,
     refundCents: Math.floor(fields.amountCents * refundShare),
   }));
 
@@ -92,6 +110,9 @@ const season = fc.record({
 async function createEmptyFamily() {
   const family = await createImporter(server, { name: PLAYER_NAMES[0] });
   const sibling = await family.owner.create('/v1/players', buildPlayer({ name: PLAYER_NAMES[1] }));
+  const [firstPayerName, secondPayerName] = PAYER_NAMES;
+  const agreement = buildCostAgreement({ firstPayerName, secondPayerName });
+  await family.owner.create('/v1/cost-agreements', agreement);
   return { ...family, playerIds: [family.player.id, sibling.id] };
 }
 
@@ -99,7 +120,7 @@ async function saveSeason({ owner, playerIds }, { tournaments, expenses }) {
   const createRecord = (path, { playerIndex: index, ...fields }) =>
     owner.create(path, { id: randomUUID(), playerId: playerIds[index], ...fields });
   const saved = await Promise.all(tournaments.map((t) => createRecord('/v1/tournaments', t)));
-  for (const { tournamentIndex, ...fields } of expenses) {
+  for (const { tournamentIndex, isSplit, ...fields } of expenses) {
     const parent = tournamentIndex === null ? null : saved[tournamentIndex % saved.length];
     // Paid a month ahead, which for a January tournament is the year before its season.
     const link = parent && {
@@ -107,19 +128,33 @@ async function saveSeason({ owner, playerIds }, { tournaments, expenses }) {
       playerId: parent.playerId,
       date: addDays(parent.startDate, -30),
     };
-    await createRecord('/v1/expenses', { ...fields, ...link });
+    const splitId = isSplit && !parent ? randomUUID() : null;
+    await createRecord('/v1/expenses', { ...fields, ...link, splitId });
+    if (splitId) {
+      await createRecord('/v1/expenses', {
+        ...fields,
+        playerIndex: 1 - fields.playerIndex,
+        splitId,
+      });
+    }
   }
 }
 
 /** The family's records with IDs replaced by what they refer to, in a fixed order. */
 async function describeFamily({ list, playerIds }) {
-  const describeRecord = ({ id, playerId, tournamentId, ...fields }) =>
+  const describeRecord = ({ id, playerId, tournamentId, splitId, ...fields }) =>
     JSON.stringify({ ...fields, playerIndex: playerIds.indexOf(playerId) });
   const tournaments = new Map(
     (await list('tournaments')).map((record) => [record.id, describeRecord(record)]),
   );
-  const expenses = (await list('expenses')).map(
-    (record) => `${describeRecord(record)} at ${tournaments.get(record.tournamentId)}`,
+  const savedExpenses = await list('expenses');
+  const describeShares = ({ splitId }) =>
+    savedExpenses
+      .filter((share) => splitId && share.splitId === splitId)
+      .map(describeRecord)
+      .sort();
+  const expenses = savedExpenses.map((record) =>
+    [describeRecord(record), tournaments.get(record.tournamentId), describeShares(record)].join(),
   );
   return { tournaments: [...tournaments.values()].sort(), expenses: expenses.sort() };
 }

@@ -1,12 +1,13 @@
 import { COMPARED_NOTE_LENGTH } from '../../domain/spreadsheets.js';
 
-const TABLES = ['players', 'tournaments', 'expenses'];
+const TABLES = ['players', 'tournaments', 'expenses', 'costAgreements'];
 const TOURNAMENT_COLUMNS = ['id', 'playerId', 'name', 'startDate', 'endDate', 'division'];
 const EXPENSE_COLUMNS = ['id', 'playerId', 'tournamentId', 'date', 'amountCents', 'currency'];
 
 /**
  * What an import or an export of `collection` needs to know of a family's records, in a stable
- * order. It omits long text, of which a family can have 100 MB.
+ * order. It omits long text, of which a family can have 100 MB. Tournaments need only the expenses
+ * that are entry fees.
  */
 export async function loadSeasonData(trx, family, collection) {
   const select = (table, ...columns) =>
@@ -14,12 +15,15 @@ export async function loadSeasonData(trx, family, collection) {
       .where({ familyId: family.id })
       .select(...columns);
   const noteStart = trx.raw('left(note, ?) AS note', COMPARED_NOTE_LENGTH);
-  const expenses = select('expenses', ...EXPENSE_COLUMNS, 'category', noteStart);
+  const expenses = select('expenses', ...EXPENSE_COLUMNS, 'category', noteStart).where(
+    collection === 'expenses' ? {} : { category: 'entry_fee' },
+  );
   return {
     family,
     players: await select('players', 'id', 'name').orderBy(['createdAt', 'id']),
     tournaments: await select('tournaments', ...TOURNAMENT_COLUMNS).orderBy(['startDate', 'id']),
-    expenses: collection === 'expenses' ? await expenses.orderBy(['date', 'id']) : [],
+    expenses: await expenses.orderBy(['date', 'id']),
+    agreement: await select('costAgreements', '*').first(),
   };
 }
 

@@ -1,10 +1,15 @@
-import { max } from 'd3-array';
+import { max, pairs } from 'd3-array';
 import { parseAmount } from '../../domain/money.js';
 import { findHeaderCurrencyLabel } from './cells/amounts.js';
 import { getCellText, toMatchKey } from './cells/text.js';
 import { HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from './sheets/limits.js';
 
-const PLAYER_HEADERS = 'player, player name, child, kid, athlete, who';
+const COMMON_HEADERS = {
+  currency: 'currency, currency code, ccy',
+  player: 'player, player name, child, kid, athlete, who',
+  month: 'month',
+  year: 'year',
+};
 
 // Of two headers for one field, the earlier in its list is used. A header that two fields list goes
 // to the earlier field.
@@ -22,19 +27,22 @@ const HEADERS = {
       'withdrawal deadline, withdraw deadline, withdraw by, withdrawal date, withdrawal, ' +
       'withdraw, wd deadline',
     timezone: 'time zone, zone, tz',
+    venueTimezone: 'venue time zone, venue zone, local time zone',
     city: 'city, city/state, town, location, where, place',
     venueName: 'venue, venue name, club, site, facility',
     address: 'address, venue address, street address',
     division: 'division, age division, age group, draw, div, age',
+    circuit: 'circuit, tour',
+    level: 'level, tournament level, grade',
+    chaperoneName: 'going with, who takes, who is taking, who’s taking, taken by, chaperone',
+    fee: 'entry fee, entry fees, fee, fees, entry cost, registration fee',
     status: 'status, entry status, entered, registered, signed up',
     isAlternate: 'alternate',
     notes: 'notes, note, comments, comment, remarks',
     sourceUrl: 'link, url, website, web page, source',
     lat: 'latitude, lat',
     lng: 'longitude, lng, lon',
-    player: PLAYER_HEADERS,
-    month: 'month',
-    year: 'year',
+    ...COMMON_HEADERS,
   },
   expenses: {
     date:
@@ -48,19 +56,20 @@ const HEADERS = {
     note:
       'note, description, item, what, details, expense, memo, notes, comments, comment, vendor, ' +
       'merchant, merchant name, payee',
-    currency: 'currency, currency code, ccy',
     refund: 'refund, refunded, refund amount',
     credit: 'credit, credit amount, money in, paid in, deposits, income',
     direction:
       'transaction type, debit/credit, credit/debit, dr/cr, cr/dr, in/out, direction, type',
     tournamentStart: 'tournament start',
     tournamentDivision: 'tournament division',
-    player: PLAYER_HEADERS,
-    month: 'month',
-    year: 'year',
+    payer: 'paid by, payer, who paid',
+    payerPercent: 'payer share, payer’s share, shared',
+    splitId: 'split id',
+    ...COMMON_HEADERS,
   },
 };
 
+const TOTAL_HEADER = /total|sum/i;
 const REQUIRED_FIELDS = { tournaments: ['name', 'startDate'], expenses: ['date', 'amount'] };
 
 const toFieldKeys = ([field, headers]) => ({ field, keys: headers.split(', ').map(toMatchKey) });
@@ -90,24 +99,26 @@ export function matchColumns(collection, headerCells) {
   return columnIndexes;
 }
 
-/** True when column `totalIndex` grows by the value in column `index` in over two thirds of `rows`. */
+/** True when column `totalIndex` mostly grows, down or up the sheet, by the values of `index`. */
 function isRunningTotal(rows, totalIndex, index) {
   const getCents = (row, column) => parseAmount(getCellText(row.cells[column])).cents;
-  const steps = rows.filter((row, rowIndex) => {
-    const previousTotal = rowIndex > 0 ? getCents(rows[rowIndex - 1], totalIndex) : 0;
-    return getCents(row, totalIndex) - previousTotal === getCents(row, index);
-  });
-  return steps.length > Math.max(1, (rows.length * 2) / 3);
+  const isStep = (from, to) =>
+    getCents(to, totalIndex) - getCents(from, totalIndex) === getCents(to, index);
+  const steps = pairs(rows).filter(
+    ([above, below]) => isStep(above, below) || isStep(below, above),
+  );
+  return steps.length * 2 >= rows.length;
 }
 
 /** As `matchColumns`, but replaces a running total with the column that it adds up. */
 export function matchTableColumns(collection, { headers, rows }) {
   const columnIndexes = matchColumns(collection, headers);
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const isSummed = (_, index) => isRunningTotal(topRows, columnIndexes.amount, index);
-  const amount = headers.findIndex(isSummed);
-  const isUnused = amount >= 0 && !Object.values(columnIndexes).includes(amount);
-  return isUnused ? { ...columnIndexes, amount } : columnIndexes;
+  const amount = TOTAL_HEADER.test(headers[columnIndexes.amount])
+    ? headers.findIndex((_, index) => isRunningTotal(topRows, columnIndexes.amount, index))
+    : -1;
+  const others = Object.entries(columnIndexes).filter(([, index]) => index !== amount);
+  return amount < 0 ? columnIndexes : { ...Object.fromEntries(others), amount };
 }
 
 /** The number of `cells` that name a column, for the collection that they fit best. */

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { assertPermission } from '../../access/policy.js';
 import { isRowIncluded } from '../../domain/spreadsheets.js';
 import { Problem } from '../../problem.js';
@@ -9,6 +8,7 @@ import { readSnapshot } from '../../sync/snapshot.js';
 import { expenseResource } from '../expenses/expenseResource.js';
 import { hasSeasonDataChanged, loadSeasonData } from '../exports/seasonData.js';
 import { tournamentResource } from '../tournaments/tournamentResource.js';
+import { buildRecords } from './buildRecords.js';
 import { buildPreviewInWorker } from './previewPool.js';
 
 const RESOURCES = { tournaments: tournamentResource, expenses: expenseResource };
@@ -35,13 +35,13 @@ async function saveRows(write, { preview, revision }, options) {
     throw new Problem(409, 'preview_outdated', detail);
   }
   const selection = { shouldSaveDuplicates, toggledRowNumbers: new Set(options.toggledRowNumbers) };
-  const inputs = preview.rows
-    .filter((row) => isRowIncluded(row, selection))
-    .map((row) => ({ ...row.record, id: randomUUID() }));
-  for (let index = 0; index < inputs.length; index += BATCH_SIZE) {
-    await createRecords(write, RESOURCES[collection], inputs.slice(index, index + BATCH_SIZE));
+  const rows = preview.rows.filter((row) => isRowIncluded(row, selection));
+  for (const [name, inputs] of Object.entries(buildRecords(collection, rows))) {
+    for (let index = 0; index < inputs.length; index += BATCH_SIZE) {
+      await createRecords(write, RESOURCES[name], inputs.slice(index, index + BATCH_SIZE));
+    }
   }
-  return { savedCount: inputs.length };
+  return { savedCount: rows.length };
 }
 
 /** Saves the previewed rows that the user included, or nothing. Resolves as `writeAsUser` does. */

@@ -143,3 +143,21 @@ describe('confirmation', () => {
     expect(await importer.list('tournaments')).toEqual([]);
   });
 });
+
+it('imports the files that release 1.0.0 exported', async () => {
+  const tournamentLines = [
+    '\ufeffPlayer,Tournament,Start date,End date,City,Venue,Address,Division,Status,Alternate,Entry deadline,Withdrawal deadline,Time zone,Notes,Link,Latitude,Longitude',
+    'Maya,Desert Open,2027-01-23,2027-01-25,Tucson,,,Girls 14,Entered,Yes,2027-01-14 11:59,,America/New_York,,,32.2,-110.9',
+  ];
+  const expenseLines = [
+    '\ufeffPlayer,Date,Category,Amount,Refund,Net cost,Currency,Note,Tournament,Tournament start,Tournament division',
+    'Maya,2026-12-15,Entry fee,86.40,10.00,76.40,USD,,Desert Open,2027-01-23,Girls 14',
+  ];
+  await importer.importRows(Buffer.from(tournamentLines.join('\r\n')), TOURNAMENTS);
+  await importer.importRows(Buffer.from(expenseLines.join('\r\n')), EXPENSES);
+  const [tournament] = await importer.list('tournaments');
+  expect(tournament).toMatchObject({ entryDeadline: '2027-01-14T16:59:00.000Z', circuit: null });
+  expect(await importer.list('expenses')).toMatchObject([
+    { tournamentId: tournament.id, amountCents: 8640, refundCents: 1000, payer: null },
+  ]);
+});

@@ -12,7 +12,7 @@ import { describeColumns, selectTable } from './table.js';
  *
  * @param {Buffer} bytes
  * @param {object} options `ImportOptions` of the OpenAPI file.
- * @param {{family: object, players: object[], tournaments: object[], expenses: object[]}} seasonData
+ * @param {object} seasonData The result of `loadSeasonData`.
  */
 export function buildPreview(bytes, options, seasonData) {
   const { collection } = options;

@@ -175,3 +175,20 @@ describe('duplicates', () => {
     expect(listStatuses(preview)).toEqual([status]);
   });
 });
+
+it.each([
+  ['under a header of notes', 'Expense', ['20,20', '30,50', '60,110'], [2000, 3000, 6000]],
+  ['with an opening balance', 'Outlay', ['20,120', '30,150', '60,210'], [2000, 3000, 6000]],
+  ['listed newest first', 'Paid', ['60,110', '30,50', '20,20'], [6000, 3000, 2000]],
+  ['that are no running total', 'Price', ['20,40', '30,30', '60,120'], [4000, 3000, 12000]],
+])('finds the amounts beside a Total column, %s', async (_, header, cells, expectedAmounts) => {
+  const lines = [`Date,${header},Total`, ...cells.map((text) => `2027-01-23,${text}`)];
+  const { records } = await previewSheet('expenses', lines);
+  expect(records.map((record) => record.amountCents)).toEqual(expectedAmounts);
+});
+
+it('takes a tournament without a division for a repeat of its row with one', async () => {
+  const rowLines = ['', 'G14', 'G16'].map((division) => `Open,2027-01-23,${division}`);
+  const { rows } = await previewSheet('tournaments', ['Name,Start,Division', ...rowLines]);
+  expect(rows.map((row) => row.status)).toEqual(['duplicate', 'new', 'new']);
+});

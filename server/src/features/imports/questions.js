@@ -16,7 +16,8 @@ export function createQuestionLog(answers) {
      */
     ask(id, { impliedAnswer = null, isValid = () => true, ...details }) {
       if (!questionsById.has(id)) {
-        const answer = answers[id] && isValid(answers[id]) ? answers[id] : impliedAnswer;
+        const isOffered = details.choices?.includes(answers[id]) ?? Boolean(answers[id]);
+        const answer = isOffered && isValid(answers[id]) ? answers[id] : impliedAnswer;
         questionsById.set(id, { id, ...details, answer });
       }
       return questionsById.get(id).answer;

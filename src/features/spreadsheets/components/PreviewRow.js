@@ -5,6 +5,7 @@ import { Badge, BadgeRow, CheckRow, GroupedRow, Icon, ListRow, Text } from '../.
 import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { selectCostAgreement } from '../../expenses/selectors';
 import { describeMatch, describeRecord } from '../describeRecord';
 import { describeIssue } from '../messages';
 
@@ -46,12 +47,14 @@ function RowStatus({ row, collection }) {
   );
 }
 
-function RecordRow({ row: { record }, collection, children, ...checkProps }) {
+function RecordRow({ row: { record, entryFee }, collection, children, ...checkProps }) {
   const { is24Hour } = useTimeFormat();
   const tournament = useSelector((state) =>
     selectRecord(state, 'tournaments', record.tournamentId),
   );
-  const { title, details } = describeRecord(collection, record, { tournament, is24Hour });
+  const agreement = useSelector(selectCostAgreement);
+  const context = { tournament, entryFee, agreement, is24Hour };
+  const { title, details } = describeRecord(collection, record, context);
   return (
     <CheckRow title={title} subtitle={details.join('\n')} style={styles.row} {...checkProps}>
       {children}

@@ -25,7 +25,7 @@ export function PreviewStep({ flow }) {
   const [filter, setFilter] = useState('all');
   const { selection, toggleRow, setShouldSaveDuplicates } = useRowSelection(preview.rows);
   const groups = groupRows(preview.rows);
-  const records = listRecordsToSave(preview.rows, selection);
+  const { records, entryFees } = listRecordsToSave(preview.rows, selection);
   const getRows = (value) => groups.find((group) => group.value === value)?.rows ?? [];
   const visibleRows = getRows(filter);
   const problemCount = getRows('invalid').length;
@@ -33,7 +33,12 @@ export function PreviewStep({ flow }) {
 
   const listHeader = (
     <View style={styles.header}>
-      <RecordSummary label="Ready to import" collection={collection} records={records} />
+      <RecordSummary
+        label="Ready to import"
+        collection={collection}
+        records={records}
+        entryFees={entryFees}
+      />
       {problemCount > 0 ? (
         <Banner
           tone="warning"

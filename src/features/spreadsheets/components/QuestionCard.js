@@ -1,7 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Card, PillGroup, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { MonthAnswer, PlayerAnswer, TimeAnswer, YearAnswer, ZoneAnswer } from './answerControls';
+import {
+  MonthAnswer,
+  PayerAnswer,
+  PlayerAnswer,
+  TimeAnswer,
+  YearAnswer,
+  ZoneAnswer,
+} from './answerControls';
 
 const DATE_ORDER_OPTIONS = [
   { value: 'month_first', label: 'Month first' },
@@ -23,6 +30,7 @@ const MIDNIGHT_OPTIONS = [
   { value: 'start', label: 'Start of that day' },
   { value: 'end', label: 'End of that day' },
 ];
+const ENTRY_FEE_LABELS = { entered: 'Only if entered', all: 'All of them', none: 'None' };
 
 const QUESTION_TYPES = {
   dateOrder: ({ example }) => ({
@@ -87,6 +95,17 @@ const QUESTION_TYPES = {
     Control: PillGroup,
     options: NEGATIVE_AMOUNT_OPTIONS,
   }),
+  entryFees: ({ example, choices }) => ({
+    title: 'Log the entry fees as expenses?',
+    description: `The sheet has fees like “${example}”. Any you don’t log go in the tournament’s notes.`,
+    Control: PillGroup,
+    options: choices.map((value) => ({ value, label: ENTRY_FEE_LABELS[value] })),
+  }),
+  payer: ({ example }) => ({
+    title: example ? `Which payer is “${example}”?` : 'Who paid for these?',
+    description: 'What one of you paid counts toward the balance. Choose Neither to keep it out.',
+    Control: PayerAnswer,
+  }),
   player: ({ example }) => ({
     title: `Who is “${example}”?`,
     description: 'Choose the player that these rows belong to.',
@@ -96,7 +115,7 @@ const QUESTION_TYPES = {
 };
 
 export function QuestionCard({ question, value, onChange }) {
-  const [type, subject] = question.id.split(':');
+  const [type, subject] = question.id.split(/:(.*)/);
   const { title, description, Control, ...controlProps } = QUESTION_TYPES[type](question, subject);
   return (
     <Card style={styles.card}>

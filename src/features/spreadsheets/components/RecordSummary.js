@@ -5,10 +5,10 @@ import { selectAccount } from '../../../store';
 import { formatMoney } from '../../../utils/money';
 import { formatCount } from '../../../utils/formatCount';
 
-/** The number of `records` and, for expenses, their totals. */
-export function RecordSummary({ label, collection, records }) {
+/** The number of `records` and the totals of the expenses or `entryFees`. */
+export function RecordSummary({ label, collection, records, entryFees = [] }) {
   const familyCurrency = useSelector(selectAccount).family.currency;
-  const totals = collection === 'expenses' ? sumByCurrency(records, familyCurrency) : [];
+  const totals = sumByCurrency(collection === 'expenses' ? records : entryFees, familyCurrency);
   return (
     <SummaryCard>
       <Text variant="overline" color="textMuted">
@@ -18,6 +18,7 @@ export function RecordSummary({ label, collection, records }) {
       {totals.length > 0 ? (
         <Text variant="subheading" color="accentText" isTabular>
           {totals.map(({ cents, currency }) => formatMoney(cents, currency)).join(' + ')}
+          {entryFees.length > 0 ? ' in entry fees' : null}
         </Text>
       ) : null}
     </SummaryCard>

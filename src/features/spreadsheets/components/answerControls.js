@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import moment from 'moment';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { getPayerName, PAYERS } from '../../../../server/src/domain/sharedCosts';
 import { Button, Pill, PillGroup, PillRow, TimezoneSheet } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { selectPlayers } from '../../../store';
@@ -9,6 +10,7 @@ import { useToday } from '../../../utils/clock';
 import { formatClockTime, getDateParts } from '../../../utils/dates';
 import { getZoneName } from '../../../utils/timezoneNames';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { selectCostAgreement } from '../../expenses/selectors';
 
 const YEAR_OFFSETS = [-3, -2, -1, 0, 1];
 const MONTH_OPTIONS = moment
@@ -26,6 +28,14 @@ export function YearAnswer(props) {
 
 export function MonthAnswer(props) {
   return <PillGroup {...props} options={MONTH_OPTIONS} />;
+}
+
+export function PayerAnswer(props) {
+  const agreement = useSelector(selectCostAgreement);
+  // The agreement is missing until a pull has brought it to this phone.
+  const payers = agreement ? PAYERS : [];
+  const options = payers.map((value) => ({ value, label: getPayerName(agreement, value) }));
+  return <PillGroup {...props} options={[...options, { value: 'none', label: 'Neither' }]} />;
 }
 
 export function PlayerAnswer({ name: initialName, ...props }) {

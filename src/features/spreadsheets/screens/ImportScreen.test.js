@@ -1,5 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildAccount, buildExpense, buildPlayer } from '../../../../dev/jest/builders';
+import {
+  buildAccount,
+  buildCostAgreement,
+  buildExpense,
+  buildPlayer,
+  buildTournament,
+} from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
 import { pickDate } from '../../../../dev/jest/FakeDatePicker';
 import { renderScreen } from '../../../../dev/jest/render';
@@ -40,7 +46,11 @@ async function renderImport(options) {
   const params = { collection: 'expenses' };
   const app = await renderScreen('Import', {
     params,
-    records: { players: [player], expenses: [savedExpense] },
+    records: {
+      players: [player],
+      expenses: [savedExpense],
+      costAgreements: [buildCostAgreement()],
+    },
     ...options,
   });
   const press = async (name, role = 'button') =>
@@ -144,6 +154,9 @@ describe('questions', () => {
     [{ id: 'emptyTournament', example: 'Desert Open' }, 'Same tournament', 'above'],
     [{ id: 'negativeAmounts', example: '-85.00' }, 'Money spent', 'spending'],
     [{ id: 'dotInAmounts', example: '3.000' }, 'Thousands', 'thousands'],
+    [{ id: 'entryFees', example: '$65', choices: ['all', 'none'] }, 'All of them', 'all'],
+    [{ id: 'payer:dad', example: 'Dad' }, 'Sam', 'second'],
+    [{ id: 'payer', example: '' }, 'Neither', 'none'],
     [{ id: 'midnight', example: 'May 31 midnight' }, 'End of that day', 'end'],
   ])('sends the answer to %j', async (question, label, expectedAnswer) => {
     const { press, getLastOptions } = await continuePastColumns({
@@ -242,6 +255,29 @@ describe('preview', () => {
   ])('shows what a duplicate matched', async (match, expectedText) => {
     await continuePastColumns({ rows: [{ ...NEW_ROW, status: 'duplicate', match }] });
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows who paid and that payer’s share', async () => {
+    const sharedRecord = { ...record, payer: 'second', firstPayerPercent: 60 };
+    await continuePastColumns({ rows: [{ ...NEW_ROW, record: sharedRecord }] });
+    expect(await screen.findByText(/Sam paid · Sam’s share is 40%/)).toBeOnTheScreen();
+  });
+
+  it('totals the entry fees of the included tournaments only', async () => {
+    const rows = ['Desert Open', 'Hill Cup'].map((name, index) => ({
+      ...NEW_ROW,
+      rowNumber: index + 2,
+      record: buildTournament({ playerId: player.id, name }),
+      entryFee: record,
+    }));
+    const { api, chooseFile, press } = await renderImport({
+      params: { collection: 'tournaments' },
+    });
+    api.on('post', PREVIEW_URL, () => buildPreview({ rows }));
+    await chooseFile();
+    await press('Continue');
+    await press(/Hill Cup/, 'checkbox');
+    expect(screen.getByText('$86.40 in entry fees')).toBeOnTheScreen();
   });
 
   it('returns to the columns on Back', async () => {

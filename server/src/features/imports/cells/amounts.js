@@ -65,8 +65,8 @@ function resolveHasDotGroups(cells, questions) {
  * @param {import('../sheets/readSheets.js').Cell[]} amountCells
  * @param {import('../questions.js').QuestionLog} questions
  */
-export function createAmountReaders(amountCells, refundCells, questions) {
-  const hasDotGroups = resolveHasDotGroups([...amountCells, ...refundCells], questions);
+export function createAmountReaders(amountCells, unsignedCells, questions) {
+  const hasDotGroups = resolveHasDotGroups([...amountCells, ...unsignedCells], questions);
 
   function getAmountText(cell) {
     const text = getCellText(cell).normalize('NFKC');
@@ -89,12 +89,13 @@ export function createAmountReaders(amountCells, refundCells, questions) {
     return { ...parseAmount(text, { isNegated }), currencyLabel: findCurrencyLabel(text) };
   }
 
-  /** A refund means the same with either sign. */
-  function readRefund(cell) {
+  /** A refund or a fee means the same with either sign. */
+  function readUnsignedAmount(cell) {
     const text = getAmountText(cell);
     const negated = parseAmount(text, { isNegated: true });
-    return negated.cents ? negated : parseAmount(text, { isZeroAllowed: true });
+    const { cents } = negated.cents ? negated : parseAmount(text, { isZeroAllowed: true });
+    return { cents, currencyLabel: findCurrencyLabel(text) };
   }
 
-  return { readAmount, readRefund };
+  return { readAmount, readUnsignedAmount };
 }

@@ -36,7 +36,7 @@ export const findNonSpendingKind = createSynonymLookup({
 
 export const findBooleanWord = createSynonymLookup({
   yes: 'yes, y, true, x, 1, alternate',
-  no: 'no, n, false, 0',
+  no: 'no, n, false, 0, not shared',
 });
 
 export const findAlternateWord = createSynonymLookup({ yes: 'alternate, waitlist, waitlisted' });

@@ -30,7 +30,8 @@ export function readDeadline(row, field, { startDate, rowZone, readDates, questi
       return null;
     }
     const time = dates.time ?? askTime(dates.isMidnight, text, questions);
-    const zone = dates.zone ?? rowZone ?? askZone(dates.unknownZone, text, questions);
+    const unknownZone = dates.unknownZone ?? row.getValue('timezone');
+    const zone = dates.zone ?? rowZone ?? askZone(unknownZone, text, questions);
     const deadline = DateTime.fromISO(dates.startDate, { zone: getZone(zone) }).set(time);
     return { instant: deadline.toUTC().toISO(), zone };
   });

@@ -34,35 +34,68 @@ const RULES = {
   },
 };
 
-const markDuplicate = ({ row }, match) => Object.assign(row, { status: 'duplicate', match });
+const markDuplicate = (row, match) => Object.assign(row, { status: 'duplicate', match });
+
+/** Of rows for one tournament, the first of each division counts. A row without one adds nothing. */
+function markRepeatedTournaments(entries) {
+  for (const listings of group(entries, (entry) => entry.key).values()) {
+    const firstListing = listings.find((entry) => entry.division) ?? listings[0];
+    for (const { row, division } of listings) {
+      const first = division ? listings.find((entry) => entry.division === division) : firstListing;
+      if (first.row !== row) {
+        markDuplicate(row, { rowNumber: first.row.rowNumber });
+      }
+    }
+  }
+}
+
+/** A fee from a tournament sheet has the tournament's name as its note, and an estimated date. */
+function markSavedFees(rows, { tournaments, expenses }) {
+  const namesById = new Map(tournaments.map(({ id, name }) => [id, name]));
+  const matchedIds = new Set(rows.map((row) => row.match?.recordId));
+  const toKey = ({ tournamentId, category, amountCents, currency }) =>
+    [tournamentId, category, amountCents, currency].join();
+  const isUnmatchedFee = ({ id, tournamentId, category, note }) =>
+    category === 'entry_fee' && note === namesById.get(tournamentId) && !matchedIds.has(id);
+  const feesByKey = group(expenses.filter(isUnmatchedFee), toKey);
+  for (const row of rows.filter(({ status }) => status === 'new')) {
+    const fee = feesByKey.get(toKey(row.record))?.pop();
+    if (fee) {
+      markDuplicate(row, { recordId: fee.id });
+    }
+  }
+}
 
 /**
- * Sets `status` and `match` on the new `rows` that repeat a saved record or an earlier row. A saved
+ * Sets `status` and `match` on the new `rows` that repeat a saved record or another row. A saved
  * record accounts for one row only. A row with only the key in common gets a warning.
  */
-export function markDuplicates(collection, rows, savedRecords) {
+export function markDuplicates(collection, rows, seasonData) {
   const { toEntry, tests } = RULES[collection];
   const entries = rows.flatMap((row) => (row.record ? { ...toEntry(row.record), row } : []));
-  const savedEntries = savedRecords.map((record) => ({ ...toEntry(record), id: record.id }));
+  const savedEntries = seasonData[collection].map((record) => ({
+    ...toEntry(record),
+    id: record.id,
+  }));
   const savedByKey = group(savedEntries, (entry) => entry.key);
   const listNewEntries = () => entries.filter(({ row }) => row.status === 'new');
   const hasUnmatchedRecord = ({ key }) => savedByKey.get(key)?.length > 0;
 
   // A tournament is never entered twice, whereas two equal purchases on one day are common.
   if (collection === 'tournaments') {
-    const groups = group(entries, ({ key, division }) => `${key},${division}`);
-    for (const [first, ...repeats] of groups.values()) {
-      repeats.forEach((entry) => markDuplicate(entry, { rowNumber: first.row.rowNumber }));
-    }
+    markRepeatedTournaments(entries);
   }
   for (const isMatch of tests) {
     for (const entry of listNewEntries()) {
       const candidates = savedByKey.get(entry.key) ?? [];
       const index = candidates.findIndex((saved) => isMatch(entry, saved));
       if (index >= 0) {
-        markDuplicate(entry, { recordId: candidates.splice(index, 1)[0].id });
+        markDuplicate(entry.row, { recordId: candidates.splice(index, 1)[0].id });
       }
     }
+  }
+  if (collection === 'expenses') {
+    markSavedFees(rows, seasonData);
   }
   for (const { key, row } of listNewEntries().filter(hasUnmatchedRecord)) {
     row.match = { recordId: savedByKey.get(key)[0].id };

@@ -160,3 +160,75 @@ it.each([
   const row = await previewRow({ ...cells, Note: 'Grips' }, { answers });
   expect(row).toMatchObject({ status: 'invalid', issues: [{ field, code }] });
 });
+
+it.each(['Hotel refund', 'Travel reimbursement'])('skips the category %j', async (category) => {
+  expect(await previewRow({ Amount: '40', Category: category })).toMatchObject({
+    status: 'skipped',
+    issues: [{ code: 'money_in' }],
+  });
+});
+
+it('flags a refund in another currency, and does not subtract it', async () => {
+  expect(await previewRow({ Amount: '$40', Refund: '€10' })).toMatchObject({
+    record: { refundCents: 0, note: 'Refund: €10' },
+    issues: [{ field: 'refund', code: 'unreadable_cell' }],
+  });
+});
+
+describe('payer and share', () => {
+  const agreement = {
+    isEnabled: true,
+    firstPayerName: 'Dana',
+    secondPayerName: 'Sam',
+    firstPayerPercent: 60,
+  };
+  const previewShared = (cells, answers) =>
+    previewRow({ Amount: '40', ...cells }, { answers, seasonData: { agreement } });
+
+  it.each([
+    [{ 'Paid by': 'sam' }, 'second', 60],
+    [{ 'Paid by': 'Dana', 'Payer share': '25%' }, 'first', 25],
+    [{ 'Paid by': 'Sam', 'Payer share': '25%' }, 'second', 75],
+    [{ 'Paid by': 'Sam', 'Payer’s share (%)': '0' }, 'second', 100],
+    [{ 'Paid by': 'Sam', 'Shared?': 'no' }, 'second', null],
+    [{ 'Paid by': '' }, null, null],
+  ])('reads %j as payer %j and firstPayerPercent %j', async (cells, payer, firstPayerPercent) => {
+    expect(await previewShared(cells)).toMatchObject({
+      record: { payer, firstPayerPercent },
+      issues: [],
+    });
+  });
+
+  it.each(['25', '101%', '-5%', '33.3%'])('flags the share %j', async (text) => {
+    expect(await previewShared({ 'Paid by': 'Sam', 'Payer share': text })).toMatchObject({
+      record: { firstPayerPercent: null, note: `Payer share: ${text}` },
+      issues: [{ field: 'payerPercent', code: 'unreadable_cell' }],
+    });
+  });
+
+  it('asks who an unknown payer is', async () => {
+    const { questions } = await previewShared({ 'Paid by': 'Dad' });
+    expect(questions).toMatchObject([{ id: 'payer:dad', example: 'Dad', answer: null }]);
+  });
+
+  it('keeps in the note a name that is neither payer', async () => {
+    const { record } = await previewShared({ 'Paid by': 'Gran' }, { 'payer:gran': 'none' });
+    expect(record).toMatchObject({ payer: null, note: 'Paid by: Gran' });
+  });
+
+  it('takes the answered payer for a sheet without the column', async () => {
+    const { record } = await previewShared({}, { payer: 'second' });
+    expect(record).toMatchObject({ payer: 'second', firstPayerPercent: 60 });
+  });
+
+  it.each([
+    ['never on', undefined],
+    ['turned off', { ...agreement, isEnabled: false }],
+  ])('moves both to the note when shared costs were %s', async (_, savedAgreement) => {
+    const cells = { Amount: '40', 'Paid by': 'Sam', 'Payer share': '25%' };
+    expect(await previewRow(cells, { seasonData: { agreement: savedAgreement } })).toMatchObject({
+      record: { payer: null, note: 'Paid by: Sam · Payer share: 25%' },
+      issues: [{ code: 'shared_costs_off' }],
+    });
+  });
+});

@@ -29,13 +29,19 @@ function matchByName(row, name, date, context) {
   const editions = startDate
     ? candidates.filter((tournament) => tournament.startDate === startDate)
     : listNearest(candidates, date);
-  const [tournament] = preferMatches(
+  const [tournament, ...others] = preferMatches(
     preferMatches(editions, (edition) => edition.division === division),
     (edition) => edition.name === name,
   );
   if (!tournament) {
     const code = candidates.length > 0 ? 'distant_tournament' : 'unknown_tournament';
     row.moveToNotes('tournament', code, name);
+  } else if (others.length > 0) {
+    row.warnings.push({
+      field: 'tournament',
+      code: 'ambiguous_tournament',
+      value: tournament.name,
+    });
   }
   return tournament;
 }

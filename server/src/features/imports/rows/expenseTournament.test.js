@@ -64,3 +64,17 @@ describe('an empty cell', () => {
     expect(listTournamentIds(preview)).toEqual(['desert', null]);
   });
 });
+
+it('flags an expense whose tournament name fits two divisions', async () => {
+  const dates = { startDate: '2027-01-23', endDate: '2027-01-24' };
+  const tournaments = ['G14', 'G16'].map((division) => ({
+    ...dates,
+    id: division,
+    playerId: MAYA.id,
+    name: 'Open',
+    division,
+  }));
+  const lines = ['Date,Amount,Tournament', '2027-01-23,40,Open'];
+  const { rows } = await previewSheet('expenses', lines, { seasonData: { tournaments } });
+  expect(rows[0].issues).toMatchObject([{ code: 'ambiguous_tournament' }]);
+});

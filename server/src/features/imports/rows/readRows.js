@@ -6,6 +6,7 @@ import { getCellText, shortenText, toMatchKey } from '../cells/text.js';
 import { createCountProblem, MAX_ROW_COUNT } from '../sheets/limits.js';
 import { addMonthToDays } from './dayOnlyDates.js';
 import { markDuplicates } from './duplicates.js';
+import { dropSavedFees, readEntryFee } from './entryFee.js';
 import { findSkipReason, readExpenseRow } from './expenseRow.js';
 import { readPlayerId } from './players.js';
 import { createRowReader } from './rowReader.js';
@@ -35,10 +36,11 @@ const ROW_FORMATS = {
 function createCellReaders(rows, { dateField, otherDateFields }, questions) {
   const listValues = (field) => rows.map((row) => row.getValue(field)).filter(Boolean);
   const listCells = (field) => rows.map((row) => row.getCell(field));
+  const unsignedCells = ['refund', 'fee'].flatMap(listCells);
   const otherDateTexts = otherDateFields.flatMap(listValues);
   return {
     readDates: createDateReader({ rowDateTexts: listValues(dateField), otherDateTexts }, questions),
-    ...createAmountReaders(listCells('amount'), listCells('refund'), questions),
+    ...createAmountReaders(listCells('amount'), unsignedCells, questions),
   };
 }
 
@@ -69,6 +71,7 @@ function readRow(row, format, context) {
     return describeUnsavedRow(row, 'skipped', [{ code: 'other_player' }]);
   }
   const record = { playerId, ...format.readRecord(row, { ...context, playerId }) };
+  const entryFee = row.errors.length === 0 ? readEntryFee(row, record, context) : undefined;
   fitTextFields(row, record, format);
   // In CSV, an unquoted "1,234.50" splits into two cells and shifts the rest of the row.
   const headerCount = row.section.headers.length;
@@ -80,7 +83,7 @@ function readRow(row, format, context) {
   }
   const code = format.findSkipReason?.(row);
   const issues = code ? [{ code }] : row.warnings;
-  return { rowNumber: row.rowNumber, status: code ? 'skipped' : 'new', record, issues };
+  return { rowNumber: row.rowNumber, status: code ? 'skipped' : 'new', record, entryFee, issues };
 }
 
 // One year for the whole sheet may be a season's name, with the season running past New Year.
@@ -119,6 +122,7 @@ export function readRows({ table, columnIndexes, options, seasonData, questions 
       ? describeUnsavedRow(row, 'skipped', [{ code: row.skipReason }])
       : readRow(row, format, context),
   );
-  markDuplicates(collection, results, seasonData[collection]);
+  markDuplicates(collection, results, seasonData);
+  dropSavedFees(results, seasonData.expenses);
   return results;
 }

@@ -30,10 +30,15 @@ export function createRowReader(row) {
     getValue: (field) => (isPlaceholder(getText(field)) ? '' : getText(field)),
     addError: (field, code, limit) =>
       errors.push({ field, code, limit, value: quote(getText(field)) }),
-    /** Adds a warning, and appends `text` (by default the header and the cell) to the notes. */
+    /** Appends `text`, by default the header and the cell, to the notes. */
+    keepInNotes(field, text) {
+      const labeledText = [getHeader(field), getText(field)].filter(Boolean).join(': ');
+      extraNotes.push(text ?? (getText(field) && labeledText));
+    },
+    /** As `keepInNotes`, with a warning. */
     moveToNotes(field, code, text) {
       warnings.push({ field, code, value: quote(text ?? getText(field)) });
-      extraNotes.push(text ?? [getHeader(field), getText(field)].filter(Boolean).join(': '));
+      this.keepInNotes(field, text);
     },
     /** Returns `parse(text)` of an optional cell. Text that yields nothing moves to the notes. */
     readOptional(field, parse) {

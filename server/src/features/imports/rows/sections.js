@@ -47,10 +47,18 @@ function isSummaryLabel(text) {
   return words.every((word) => SUMMARY_WORD.test(word) || parseMonthName(word));
 }
 
-/** True for "12/31/26, Total, 5000", but not for a categorized expense whose note is "Total". */
-function isDatedTotal(row, totalLabels) {
-  const category = row.getValue('category');
-  return totalLabels.some(isSummaryLabel) && (!category || TOTAL_LABEL.test(category));
+/**
+ * A row with a date or its placeholder is a total only beside a summary label, as in
+ * "12/31/26, Total, 5000". A categorized expense and a dated tournament never are.
+ */
+function isTotalsRow(row, isDated, { collection, dateField }) {
+  const labels = row.cells.map(getCellText).filter((text) => TOTAL_LABEL.test(text));
+  const hasValue = (field) => row.getText(field) && !TOTAL_LABEL.test(row.getText(field));
+  if (!hasValue(dateField)) {
+    return labels.length > 0;
+  }
+  const isRecord = collection === 'expenses' ? hasValue('category') : isDated;
+  return !isRecord && labels.some(isSummaryLabel);
 }
 
 function isRepeatedHeader({ cells, section: { headers } }) {
@@ -80,12 +88,10 @@ function classifyRow(row, isLastRow, context) {
     const headers = row.cells.map(getCellText);
     return { changes: { headers, columnIndexes }, skipReason: 'repeated_header' };
   }
-  const texts = row.cells.map(getCellText).filter(Boolean);
-  const totalLabels = texts.filter((text) => TOTAL_LABEL.test(text));
-  const isExpense = context.collection === 'expenses';
-  if (isDated ? isExpense && isDatedTotal(row, totalLabels) : totalLabels.length > 0) {
+  if (isTotalsRow(row, isDated, context)) {
     return { changes: NO_TOURNAMENT, skipReason: 'totals_row' };
   }
+  const texts = row.cells.map(getCellText).filter(Boolean);
   if (texts.length > 1) {
     return { changes: readGroupingCells(row) };
   }

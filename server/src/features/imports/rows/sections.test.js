@@ -63,3 +63,10 @@ it('reads a second table by its own header', async () => {
   const { records } = await previewSheet('expenses', lines);
   expect(records[1]).toMatchObject({ amountCents: 3000, currency: 'EUR', note: '12' });
 });
+
+it.each([
+  ['tournaments', ['Name,Start,City', 'Total Tennis Open,TBD,Reno']],
+  ['expenses', ['Date,Amount,Note', '13/45/27,20,Total Wine']],
+])('reports a row of %s with a bad date and "Total" in its name', async (collection, lines) => {
+  expect((await previewSheet(collection, lines)).rows).toMatchObject([{ status: 'invalid' }]);
+});

@@ -3,6 +3,7 @@ import { validateTournament } from '../../../domain/tournament.js';
 import { findZoneByName } from '../../../domain/zoneNames.js';
 import { findAlternateWord, findBooleanWord, findStatus } from '../cells/vocabulary.js';
 import { readDeadline } from './deadline.js';
+import { readLevel } from './level.js';
 
 const WEB_URL = /^https?:\/\/\S+$/i;
 
@@ -41,7 +42,7 @@ function readStatus(row) {
   if (text && !findStatus(text)) {
     row.moveToNotes('status', 'unknown_status', text);
   }
-  const alternateWord = findAlternateWord(text) ?? findBooleanWord(row.getValue('isAlternate'));
+  const alternateWord = findAlternateWord(text) ?? row.readOptional('isAlternate', findBooleanWord);
   return { status: findStatus(text) ?? 'planned', isAlternate: alternateWord === 'yes' };
 }
 
@@ -62,12 +63,15 @@ export function readTournamentRow(row, context) {
     startDate,
     endDate,
     timezone: rowZone ?? deadlineZone ?? context.family.timezone,
+    venueTimezone: row.readOptional('venueTimezone', findZoneByName),
     entryDeadline: entry?.instant ?? null,
     withdrawalDeadline: withdrawal?.instant ?? null,
     city: row.getLine('city'),
     venueName: row.getLine('venueName'),
     address: row.getText('address'),
     division: row.getLine('division'),
+    ...readLevel(row),
+    chaperoneName: row.getValue('chaperoneName') && row.getLine('chaperoneName'),
     ...readStatus(row),
     sourceUrl: row.readOptional('sourceUrl', parseLink) ?? '',
     notes: row.getText('notes'),

@@ -123,6 +123,10 @@ it.each([
   ['End', 'Sunday', 'endDate'],
   ['Deadline', 'see website', 'entryDeadline'],
   ['Time zone', 'Mars', 'timezone'],
+  ['Alternate', '#3', 'isAlternate'],
+  ['Circuit', 'LTA', 'circuit'],
+  ['Venue time zone', 'Mars', 'venueTimezone'],
+  ['Fee', '$65 + doubles', 'fee'],
   ['Latitude', '91', 'lat'],
   ['Link', 'USTA page', 'sourceUrl'],
 ])('keeps the row when its %s cell is %j', async (header, text, field) => {
@@ -146,4 +150,41 @@ it.each([
     status: 'invalid',
     issues: [issue],
   });
+});
+
+it('asks about an unknown Zone cell by its name', async () => {
+  const { questionIds } = await previewRow({ Deadline: '2027-01-14 17:00', Zone: 'IST' });
+  expect(questionIds).toEqual(['timezone:IST']);
+});
+
+it.each([
+  [{ Level: 'L4' }, 'usta', 'L4'],
+  [{ Level: 'level 4' }, 'usta', 'L4'],
+  [{ Level: 'USTA Level 5 Open' }, 'usta', 'L5 Open'],
+  [{ Level: 'j 60' }, 'itf', 'J60'],
+  [{ Level: 'ITF-J300' }, 'itf', 'J300'],
+  [{ Level: 'UTR' }, 'utr', ''],
+  [{ Level: 'UTR L4' }, 'utr', 'L4'],
+  [{ Level: '4' }, null, '4'],
+  [{ Level: 'L45' }, null, 'L45'],
+  [{ Level: 'Grade 3' }, null, 'Grade 3'],
+  [{ Level: 'TBD' }, null, ''],
+  [{ Circuit: 'usta', Level: 'Level 4' }, 'usta', 'L4'],
+  [{ Circuit: 'Other', Level: 'Level 4' }, 'other', 'Level 4'],
+  [{ Circuit: 'LTA', Level: 'Level 4' }, null, 'Level 4'],
+])('reads %j as circuit %j and level %j', async (cells, circuit, level) => {
+  expect((await previewRow(cells)).record).toMatchObject({ circuit, level });
+});
+
+it.each([
+  [{ 'Who takes?': 'Grandma' }, 'Grandma'],
+  [{ 'Going with': 'Sam' }, 'Sam'],
+  [{ 'Going with': 'TBD' }, ''],
+])('reads %j as the chaperone %j', async (cells, chaperoneName) => {
+  expect((await previewRow(cells)).record.chaperoneName).toBe(chaperoneName);
+});
+
+it('keeps the venue’s zone apart from the deadlines’ zone', async () => {
+  const { record } = await previewRow({ 'Time zone': 'Eastern', 'Venue time zone': 'Phoenix' });
+  expect(record).toMatchObject({ timezone: 'America/New_York', venueTimezone: 'America/Phoenix' });
 });

@@ -6,7 +6,7 @@ import { createFieldError } from '../../../domain/fieldErrors.js';
 import { Problem } from '../../../problem.js';
 import { hasDate } from '../cells/dateText.js';
 import { countKnownHeaders } from '../columns.js';
-import { HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from './limits.js';
+import { createCountProblem, HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from './limits.js';
 
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 // A tie goes to the earlier delimiter, which is the rarer in text.
@@ -16,6 +16,7 @@ const CSV_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
+  skip_empty_lines: true,
 };
 
 // Precedes the sample, in which jschardet would take a leading "BMW Open" for a bitmap's signature.
@@ -31,7 +32,7 @@ function decodeText(bytes) {
 // Field counts alone select the comma in a file that has semicolons and decimal commas.
 function scoreDelimiter(text, delimiter) {
   const limits = { to: HEADER_SEARCH_ROW_COUNT, skip_records_with_error: true };
-  const rows = parse(text, { ...CSV_OPTIONS, ...limits, delimiter, skip_empty_lines: true });
+  const rows = parse(text, { ...CSV_OPTIONS, ...limits, delimiter });
   const splitRows = rows.filter((cells) => cells.length > 1);
   const headerCount = Math.max(0, ...splitRows.map(countKnownHeaders));
   return headerCount + splitRows.length + splitRows.filter(hasDate).length;
@@ -40,21 +41,24 @@ function scoreDelimiter(text, delimiter) {
 /** @returns {import('./readSheets.js').Sheet} */
 export function readCsvSheet(bytes) {
   const text = decodeText(bytes);
-  let rowNumber = 0;
+  const delimiter = greatest(DELIMITERS, (candidate) => scoreDelimiter(text, candidate));
+  const rows = [];
+  // The option `to` cannot enforce the limit: it counts rows of empty cells, and ends silently.
+  function addRow(cells, info) {
+    if (rows.length > MAX_READ_ROW_COUNT) {
+      throw createCountProblem('rows');
+    }
+    if (cells.some((cell) => cell.trim())) {
+      rows.push({ rowNumber: info.records + info.empty_lines, cells });
+    }
+  }
   try {
-    const rows = parse(text, {
-      ...CSV_OPTIONS,
-      delimiter: greatest(DELIMITERS, (delimiter) => scoreDelimiter(text, delimiter)),
-      to: MAX_READ_ROW_COUNT + 1,
-      on_record: (cells) => {
-        rowNumber += 1;
-        return cells.some((cell) => cell.trim()) ? { rowNumber, cells } : null;
-      },
-    });
+    parse(text, { ...CSV_OPTIONS, delimiter, on_record: addRow });
     return { name: '', rows };
   } catch (error) {
     if (error instanceof CsvError) {
-      const errors = [createFieldError(`rows.${rowNumber + 1}`, 'invalid', error.message)];
+      const field = `rows.${error.records + error.empty_lines + 1}`;
+      const errors = [createFieldError(field, 'invalid', error.message)];
       throw new Problem(422, 'malformed_csv', error.message, { errors });
     }
     throw error;

@@ -93,6 +93,11 @@ describe('CSV', () => {
     expect(records).toHaveLength(5000);
   });
 
+  it.each(['', ',,'])('reads all 3,000 rows when the line %j follows each', async (line) => {
+    const lines = [HEADER, ...Array(3000).fill(`2027-01-23,5,\n${line}`)];
+    expect((await previewExpenses(lines)).records).toHaveLength(3000);
+  });
+
   it.each([5001, 50_000])('rejects %i rows', async (rowCount) => {
     const lines = [HEADER, ...Array(rowCount).fill('2027-01-23,5,')];
     await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'too_many_rows' });
@@ -247,4 +252,13 @@ it.each([
   ['255044462d312e37', 'unsupported_file'],
 ])('rejects the file signature %s with %s', async (signature, code) => {
   await expect(previewExpenses(Buffer.from(signature, 'hex'))).rejects.toMatchObject({ code });
+});
+
+it('reads a workbook’s percentage as Excel shows it', async () => {
+  const data = [
+    ['Date', 'Amount', 'Payer share'],
+    ['2027-01-23', 5, { value: 0.29, format: '0%' }],
+  ];
+  const { columns } = await previewExpenses(await createWorkbook([{ sheet: 'Costs', data }]));
+  expect(columns[2].sample).toBe('29.00%');
 });

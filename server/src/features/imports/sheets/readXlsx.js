@@ -47,6 +47,9 @@ function convertCell({ t: type, v: value, z: format = '' }, serialOffset) {
     return expandSerialDate(String(value + serialOffset));
   }
   const formatText = format.replace(FORMAT_CURRENCY, ' $1 ').replace(FORMAT_DECORATION, '');
+  if (formatText.includes('%')) {
+    return `${formatRoundedNumber(value * 100)}%`;
+  }
   const label = findCurrencyLabel(formatText.normalize('NFKC'));
   return label && listCurrencies(label).length ? `${label} ${formatRoundedNumber(value)}` : value;
 }
