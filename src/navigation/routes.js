@@ -25,6 +25,9 @@ import { AllPlayersScreen } from '../features/season/screens/AllPlayersScreen';
 import { BudgetFormScreen } from '../features/season/screens/BudgetFormScreen';
 import { DisplayNameScreen } from '../features/settings/screens/DisplayNameScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { CostAgreementFormScreen } from '../features/sharedCosts/screens/CostAgreementFormScreen';
+import { RepaymentFormScreen } from '../features/sharedCosts/screens/RepaymentFormScreen';
+import { SharedCostsScreen } from '../features/sharedCosts/screens/SharedCostsScreen';
 import { ExportScreen } from '../features/spreadsheets/screens/ExportScreen';
 import { ImportScreen } from '../features/spreadsheets/screens/ImportScreen';
 import { PaywallScreen } from '../features/subscription/screens/PaywallScreen';
@@ -50,9 +53,10 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {FormParams & {contactId?: string, draft?: object}} CoachContactForm
  * @property {undefined} College
  * @property {undefined} CollegeSteps
+ * @property {FormParams} CostAgreementForm
  * @property {undefined} DisplayName
- * @property {FormParams & {expenseId?: string, tournamentId?: string, category?: string}} ExpenseForm
- * @property {{playerId?: string, tournamentId?: string, season?: number, category?: string}} Expenses
+ * @property {FormParams & {expenseId?: string, repeatedExpenseId?: string, tournamentId?: string, season?: number, category?: string}} ExpenseForm
+ * @property {{playerId?: string, tournamentId?: string, season?: number, month?: string, category?: string}} Expenses
  * @property {undefined} Export
  * @property {undefined} Family
  * @property {{collection?: 'tournaments' | 'expenses'}} Import
@@ -72,9 +76,11 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {undefined} RejectedWrites
  * @property {FormParams & {reminderId?: string, tournamentId?: string}} ReminderForm
  * @property {undefined} Reminders
+ * @property {FormParams & {repaymentId?: string}} RepaymentForm
  * @property {{schoolKey: string}} School
  * @property {{season?: number}} Season
  * @property {undefined} Settings
+ * @property {undefined} SharedCosts
  * @property {undefined} SignIn
  * @property {{email: string}} SignInCode
  * @property {{screen?: string, params?: object}} Tabs
@@ -95,6 +101,7 @@ export const ROUTES = [
   { name: 'CoachContactForm', component: CoachContactFormScreen },
   { name: 'College', component: CollegeScreen },
   { name: 'CollegeSteps', component: CollegeStepsScreen },
+  { name: 'CostAgreementForm', component: CostAgreementFormScreen },
   { name: 'DisplayName', component: DisplayNameScreen },
   { name: 'ExpenseForm', component: ExpenseFormScreen, options: SHEET_SCREEN_OPTIONS },
   { name: 'Expenses', component: ExpensesScreen },
@@ -115,8 +122,10 @@ export const ROUTES = [
   { name: 'RejectedWrites', component: RejectedWritesScreen },
   { name: 'ReminderForm', component: ReminderFormScreen },
   { name: 'Reminders', component: RemindersScreen },
+  { name: 'RepaymentForm', component: RepaymentFormScreen, options: SHEET_SCREEN_OPTIONS },
   { name: 'School', component: SchoolScreen },
   { name: 'Settings', component: SettingsScreen },
+  { name: 'SharedCosts', component: SharedCostsScreen },
   { name: 'TournamentDetail', component: TournamentDetailScreen },
   { name: 'TournamentForm', component: TournamentFormScreen },
   { name: 'TournamentSection', component: TournamentSectionScreen },

@@ -1,3 +1,5 @@
+import { getSmallestUnitCents } from './currencies';
+
 // Constructing a formatter is slow in Hermes, and list rows call this.
 const formatters = new Map();
 
@@ -16,6 +18,13 @@ function getFormatter(currency, decimalCount) {
 /** `$86.40`; a whole amount has no decimals: `$1,265`, `¥5,000`. */
 export function formatMoney(cents, currency) {
   return getFormatter(currency, cents % 100 === 0 ? 0 : 2).format(cents / 100);
+}
+
+/** `$54.00`, for a column of amounts. A currency without cents stays whole: `¥5,000`. */
+export function formatExactMoney(cents, currency) {
+  return getSmallestUnitCents(currency) === 1
+    ? getFormatter(currency, 2).format(cents / 100)
+    : formatMoney(cents, currency);
 }
 
 /** `$`, `CA$` or `CHF`. Hermes on iOS has no `formatToParts`. */

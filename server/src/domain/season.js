@@ -16,7 +16,7 @@ export function getExpenseSeason(expense, tournament) {
 }
 
 /**
- * Totals net of refunds, one per currency: `familyCurrency` first, the others alphabetically.
+ * Totals net of refunds, one per currency, in the order of `listTotals`.
  *
  * @param {Expense[]} expenses
  * @param {string} familyCurrency
@@ -27,6 +27,14 @@ export function sumByCurrency(expenses, familyCurrency) {
   for (const { currency, amountCents, refundCents } of expenses) {
     centsByCurrency.set(currency, (centsByCurrency.get(currency) ?? 0) + amountCents - refundCents);
   }
+  return listTotals(centsByCurrency, familyCurrency);
+}
+
+/**
+ * @param {Map<string, number>} centsByCurrency
+ * @returns {{currency: string, cents: number}[]} `familyCurrency` first, the others alphabetically.
+ */
+export function listTotals(centsByCurrency, familyCurrency) {
   const getSortKey = ({ currency }) => (currency === familyCurrency ? '' : currency);
   return [...centsByCurrency]
     .map(([currency, cents]) => ({ currency, cents }))

@@ -1,3 +1,4 @@
+import * as yup from 'yup';
 import {
   findCurrencyLabel,
   formatPlainAmount,
@@ -34,3 +35,9 @@ export function findAmountError(text, currency, parseOptions) {
     ? `This isn’t in ${currency}. Change the currency.`
     : undefined;
 }
+
+/** For a form whose only rule is that of its `amount` in its `currency`. */
+export const AMOUNT_SCHEMA = yup.object().test('amount', ({ amount, currency }, context) => {
+  const message = findAmountError(amount, currency);
+  return !message || context.createError({ path: 'amount', message });
+});

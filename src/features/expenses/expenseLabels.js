@@ -68,3 +68,8 @@ export function summarizeNote(note) {
   const title = characters.slice(0, MAX_TITLE_LENGTH).join('');
   return characters.length > MAX_TITLE_LENGTH ? `${title.trimEnd()}…` : title;
 }
+
+export const formatPercent = (percent) => `${percent}%`;
+
+/** For a rejected write, which may outlive the agreement that names its payer. */
+export const formatPayer = (payer) => `The ${payer} payer`;

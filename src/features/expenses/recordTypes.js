@@ -1,6 +1,6 @@
 import { formatAmount } from '../../forms/recordType';
 import { formatDate } from '../../utils/dates';
-import { CATEGORY_LABELS, summarizeNote } from './expenseLabels';
+import { CATEGORY_LABELS, formatPayer, formatPercent, summarizeNote } from './expenseLabels';
 
 /** @type {Record<string, import('../../forms/recordType').RecordType>} */
 export const recordTypes = {
@@ -16,6 +16,8 @@ export const recordTypes = {
       category: { label: 'Category', format: (category) => CATEGORY_LABELS[category] },
       date: { label: 'Date', format: formatDate },
       note: { label: 'Note' },
+      firstPayerPercent: { label: 'First payer’s percentage', format: formatPercent },
+      payer: { label: 'Paid by', format: formatPayer },
     },
   },
 };

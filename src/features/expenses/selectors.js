@@ -1,19 +1,23 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getDefaultSharing } from '../../../server/src/domain/sharedCosts.js';
 import {
+  listRecords,
   selectAccount,
   selectActivePlayerId,
   selectCollection,
-  selectRecord,
   selectRejectedRecord,
 } from '../../store';
-import { findCurrentTournament } from './expenseForm';
+import { buildNewExpense, buildRepeatedExpense } from './newExpense';
+import { listShares } from './purchase';
+import { describeSeasonMove } from './seasonNotes';
+
+export const selectExpensesById = (state) => selectCollection(state, 'expenses');
 
 export const selectTournamentsById = (state) => selectCollection(state, 'tournaments');
 
 /** `{ expenses, tournaments }`, each by ID. */
 export const selectExpenseRecords = createSelector(
-  [(state) => selectCollection(state, 'expenses'), selectTournamentsById],
+  [selectExpensesById, selectTournamentsById],
   (expenses, tournaments) => ({ expenses, tournaments }),
 );
 
@@ -31,24 +35,55 @@ export const selectDefaultSharing = createSelector(
   getDefaultSharing,
 );
 
-/** The expense that the form's route `params` name, or the defaults of a new one. */
-export function selectInitialExpense(state, params, today) {
-  const expense =
-    selectRejectedRecord(state, params.rejectedWriteKey) ??
-    selectRecord(state, 'expenses', params.expenseId);
-  if (expense) {
-    return expense;
+/** A `Map` from each `splitId` to the amount of the whole purchase. */
+export const selectSplitTotals = createSelector([selectExpensesById], (expenses) => {
+  const totals = new Map();
+  for (const { splitId, amountCents } of listRecords(expenses)) {
+    if (splitId) {
+      totals.set(splitId, (totals.get(splitId) ?? 0) + amountCents);
+    }
   }
-  const tournaments = selectTournamentsById(state);
-  const activePlayerId = selectActivePlayerId(state);
-  const tournament =
-    tournaments[params.tournamentId] ?? findCurrentTournament(tournaments, activePlayerId, today);
-  return {
-    playerId: tournament?.playerId ?? activePlayerId,
-    tournamentId: tournament?.id ?? null,
+  return totals;
+});
+
+/** The sentence that the dialog for deleting a tournament adds about its expenses, or null. */
+export const selectSeasonMoveNote = (state, tournamentId) =>
+  describeSeasonMove(selectExpenseRecords(state), tournamentId);
+
+function selectNewShares(state, params, today) {
+  const agreement = selectCostAgreement(state);
+  const context = {
+    tournaments: selectTournamentsById(state),
+    playerId: selectActivePlayerId(state),
     currency: selectFamilyCurrency(state),
-    category: params.category ?? 'other',
-    date: today,
-    note: '',
+    today,
+    // A user who is neither payer is asked who paid, because the expense starts as shared.
+    sharing: {
+      payer: selectDefaultSharing(state).payer,
+      firstPayerPercent: agreement?.isEnabled ? agreement.firstPayerPercent : null,
+    },
+  };
+  const expenses = selectExpensesById(state);
+  const original = expenses[params.repeatedExpenseId];
+  return original
+    ? listShares(expenses, original).map((share) => buildRepeatedExpense(share, context))
+    : [buildNewExpense(params, context)];
+}
+
+/**
+ * The shares that the form starts with for the route's `params`, and those of them that are saved.
+ * A rejected write is corrected by itself, without the other shares of its purchase.
+ */
+export function selectFormShares(state, params, today) {
+  const rejectedExpense = selectRejectedRecord(state, params.rejectedWriteKey);
+  if (rejectedExpense) {
+    return { initialShares: [rejectedExpense], savedShares: [] };
+  }
+  const expenses = selectExpensesById(state);
+  const expense = expenses[params.expenseId];
+  const savedShares = expense ? listShares(expenses, expense) : [];
+  return {
+    initialShares: expense ? savedShares : selectNewShares(state, params, today),
+    savedShares,
   };
 }

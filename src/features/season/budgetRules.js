@@ -1,8 +1,7 @@
 import { v5 as deriveId } from 'uuid';
-import * as yup from 'yup';
 import { parseAmount } from '../../../server/src/domain/money.js';
 import { formatMoney } from '../../utils/money';
-import { findAmountError, toAmountText } from '../expenses/amountRules';
+import { toAmountText } from '../expenses/amountRules';
 import { getCents } from './seasonSummary';
 
 /** @import { Budget } from '../../api/types' */
@@ -20,7 +19,6 @@ export function getBudgetStatus({ amountCents, currency }, totals) {
   const isOverBudget = spentCents > amountCents;
   const difference = formatMoney(Math.abs(amountCents - spentCents), currency);
   return {
-    progress: spentCents / amountCents,
     isOverBudget,
     hasOtherCurrencies: totals.some((total) => total.currency !== currency),
     text: `${difference} ${isOverBudget ? 'over' : 'left of'} ${formatMoney(amountCents, currency)}`,
@@ -37,9 +35,4 @@ export function toBudgetValues(budget, familyCurrency) {
 export const toBudgetFields = ({ amount, currency }) => ({
   amountCents: parseAmount(amount).cents,
   currency,
-});
-
-export const BUDGET_SCHEMA = yup.object().test('budget', ({ amount, currency }, context) => {
-  const message = findAmountError(amount, currency);
-  return !message || context.createError({ path: 'amount', message });
 });

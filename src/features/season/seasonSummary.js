@@ -5,17 +5,23 @@ import {
 } from '../../../server/src/domain/season.js';
 import { ENUMS } from '../../api/generated/constants';
 import { listRecords } from '../../store';
-import { createNewestFirstComparator, filterExpenses } from '../expenses/expenseFilter';
+import { listMonths } from '../../utils/months';
+import {
+  createNewestFirstComparator,
+  filterExpenses,
+  getExpenseMonth,
+} from '../expenses/expenseFilter';
 
 /** @import { Expense, Tournament } from '../../api/types' */
 
-function groupExpenses(expenses, field) {
+function groupExpenses(expenses, getKey) {
   const groups = new Map();
   for (const expense of expenses) {
-    if (!groups.has(expense[field])) {
-      groups.set(expense[field], []);
+    const key = getKey(expense);
+    if (!groups.has(key)) {
+      groups.set(key, []);
     }
-    groups.get(expense[field]).push(expense);
+    groups.get(key).push(expense);
   }
   return groups;
 }
@@ -32,14 +38,18 @@ export function summarizeSeason(records, { season, playerId }, familyCurrency) {
     .filter((tournament) => !playerId || tournament.playerId === playerId)
     .filter((tournament) => getTournamentSeason(tournament) === season)
     .sort(createNewestFirstComparator('startDate'));
-  const byCategory = groupExpenses(expenses, 'category');
-  const byTournament = groupExpenses(expenses, 'tournamentId');
+  const byCategory = groupExpenses(expenses, ({ category }) => category);
+  const byTournament = groupExpenses(expenses, ({ tournamentId }) => tournamentId);
+  const byMonth = groupExpenses(expenses, (expense) =>
+    getExpenseMonth(expense, records.tournaments[expense.tournamentId]),
+  );
   const sumGroup = (group = []) => sumByCurrency(group, familyCurrency);
   const hasExpenses = ({ id }) => byTournament.has(id);
 
   return {
     totals: sumGroup(expenses),
     tournamentCount: tournaments.filter(({ status }) => status !== 'withdrawn').length,
+    months: listMonths(season).map((month) => ({ month, totals: sumGroup(byMonth.get(month)) })),
     categories: ENUMS.Expense.category.map((category) => ({
       category,
       totals: sumGroup(byCategory.get(category)),

@@ -1,10 +1,11 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
-import { findCurrencyLabel } from '../../../../server/src/domain/money.js';
+import { findCurrencyLabel, parseAmount } from '../../../../server/src/domain/money.js';
 import { FieldError, Text } from '../../../components';
 import { spacing, typography, useTheme } from '../../../theme';
-import { getCurrencySymbol } from '../../../utils/money';
+import { formatMoney, getCurrencySymbol } from '../../../utils/money';
+import { findAmountError } from '../amountRules';
 
 const PLACEHOLDER = '0';
 const MAX_TEXT_LENGTH = 16;
@@ -24,15 +25,25 @@ export function AmountField({ control, label, autoFocus = true }) {
   const { colors, isDark } = useTheme();
   const { field, fieldState } = useController({ control, name: 'amount' });
   const currency = useWatch({ control, name: 'currency' });
-  // A pasted amount may bring its own symbol.
-  const symbol = findCurrencyLabel(field.value) ? '' : getCurrencySymbol(currency);
-  const variant = chooseVariant(symbol.length + field.value.length);
+  const [isFocused, setIsFocused] = useState(autoFocus);
+  // Separators are only drawn, never put in the input: deleting a digit of 12,000 would give 12,00.
+  const isFormatted = !isFocused && !findAmountError(field.value, currency);
+  const text = isFormatted ? formatMoney(parseAmount(field.value).cents, currency) : field.value;
+  // A formatted or pasted amount has its own symbol.
+  const symbol = isFormatted || findCurrencyLabel(text) ? '' : getCurrencySymbol(currency);
+  const variant = chooseVariant(symbol.length + text.length);
   const color = fieldState.invalid ? 'danger' : 'text';
   const textProps = { variant, maxFontSizeMultiplier: MAX_FONT_SCALE, 'aria-hidden': true };
   // iOS shifts the text of an input that has a line height.
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
   const inputRef = useRef(null);
   useImperativeHandle(field.ref, () => inputRef.current);
+  const inputColor = isFormatted ? 'transparent' : colors[color];
+
+  function handleBlur() {
+    setIsFocused(false);
+    field.onBlur();
+  }
 
   return (
     <View>
@@ -46,9 +57,14 @@ export function AmountField({ control, label, autoFocus = true }) {
           {symbol}
         </Text>
         <View style={styles.inputSlot}>
-          {/* This invisible copy sizes the input, so that symbol and amount are centered together. */}
-          <Text numberOfLines={1} style={styles.invisible} {...textProps}>
-            {field.value || PLACEHOLDER}
+          {/* This copy sizes the input, so that symbol and amount are centered together. */}
+          <Text
+            numberOfLines={1}
+            color={color}
+            style={!isFormatted && styles.invisible}
+            {...textProps}
+          >
+            {text || PLACEHOLDER}
           </Text>
           <TextInput
             ref={inputRef}
@@ -64,8 +80,9 @@ export function AmountField({ control, label, autoFocus = true }) {
             cursorColor={colors.accentText}
             value={field.value}
             onChangeText={field.onChange}
-            onBlur={field.onBlur}
-            style={[styles.input, { fontFamily, fontSize, letterSpacing, color: colors[color] }]}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            style={[styles.input, { fontFamily, fontSize, letterSpacing, color: inputColor }]}
           />
         </View>
       </Pressable>

@@ -7,14 +7,13 @@ import { CurrencyPill } from './CurrencyPill';
 import { RefundField } from './RefundField';
 import { SplitField } from './SplitField';
 
-/** The rarely needed parts of the expense form: the currency, a split and a refund. */
-export function ExpenseExtras({ form, playerId, isNew }) {
+/** The rarely needed parts of the expense form: the currency, a split, a refund and a repeat. */
+export function ExpenseExtras({ form, savedShares, isNew, canSplit, onRepeat }) {
   const players = useSelector(selectPlayers);
-  const [isSplitShown, setIsSplitShown] = useState(false);
+  const [isSplitShown, setIsSplitShown] = useState(form.getValues('siblingIds').length > 0);
   const [isRefundShown, setIsRefundShown] = useState(form.getValues('refund') !== '');
-  const siblingIds = players.map(({ id }) => id).filter((id) => id !== playerId);
-  // A split divides only the amount, so an expense with a refund cannot be split.
-  const isSplitOffered = isNew && siblingIds.length > 0 && !isSplitShown && !isRefundShown;
+  const siblingIds = players.map(({ id }) => id).filter((id) => id !== form.getValues('playerId'));
+  const isSplitOffered = canSplit && siblingIds.length > 0 && !isSplitShown;
 
   function handleSplit() {
     Keyboard.dismiss();
@@ -24,18 +23,17 @@ export function ExpenseExtras({ form, playerId, isNew }) {
 
   return (
     <>
-      {isSplitShown ? (
-        <SplitField control={form.control} playerId={playerId} players={players} />
-      ) : null}
+      {isSplitShown ? <SplitField form={form} players={players} savedShares={savedShares} /> : null}
       {isRefundShown ? <RefundField form={form} /> : null}
       <PillRow>
         <CurrencyPill control={form.control} />
-        {isSplitOffered ? (
-          <Pill label="Split between players" icon="call-split" onPress={handleSplit} />
-        ) : null}
+        {isNew ? null : <Pill label="Log again" icon="repeat" onPress={onRepeat} />}
         {isNew || isRefundShown ? null : (
           <Pill label="Add a refund" icon="cash-refund" onPress={() => setIsRefundShown(true)} />
         )}
+        {isSplitOffered ? (
+          <Pill label="Split between players" icon="call-split" onPress={handleSplit} />
+        ) : null}
       </PillRow>
     </>
   );

@@ -1,46 +1,51 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { parseAmount } from '../../../../server/src/domain/money.js';
 import { Avatar, CheckRow, Field, ListRow, RowGroup } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { buildShares } from '../expenseSplit';
+import { listShareTargets } from '../expenseSplit';
+import { listShareAmounts } from '../purchase';
 import { selectTournamentsById } from '../selectors';
+import { SiblingTournamentButton } from './SiblingTournamentButton';
 
-/** Chooses the siblings who share the expense of `playerId`, and shows each share. */
-export function SplitField({ control, playerId, players }) {
+/** Chooses the siblings who share the expense and their tournaments, and shows each share. */
+export function SplitField({ form, players, savedShares }) {
   const tournaments = useSelector(selectTournamentsById);
-  const { field } = useController({ control, name: 'siblingIds' });
-  const [amount, currency, tournamentId] = useWatch({
-    control,
-    name: ['amount', 'currency', 'tournamentId'],
-  });
-  const amountCents = parseAmount(amount).cents ?? 0;
-  const shares = buildShares(
-    { playerId, tournamentId, amountCents, currency },
-    field.value,
-    tournaments,
-  );
+  const values = useWatch({ control: form.control });
+  const { playerId, currency, siblingIds, siblingTournamentIds } = values;
+  const targets = listShareTargets(values, tournaments);
+  const amountCents = parseAmount(values.amount).cents ?? 0;
+  const amounts = listShareAmounts({ amountCents, currency }, { targets, savedShares });
+  const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
-  function renderPlayer({ id, name, colorIndex }) {
-    const share = shares.find((candidate) => candidate.playerId === id);
+  function renderPlayer(player) {
+    const { id, name, colorIndex } = player;
+    const index = targets.findIndex((target) => target.playerId === id);
+    const target = targets[index];
     const rowProps = {
-      title: name,
-      subtitle:
-        share && tournamentId ? (tournaments[share.tournamentId]?.name ?? 'No tournament') : null,
-      value: share && formatMoney(share.amountCents, currency),
+      title: target ? `${name} · ${formatMoney(amounts[index], currency)}` : name,
+      subtitle: target && (tournaments[target.tournamentId]?.name ?? 'No tournament'),
     };
-    const otherIds = field.value.filter((siblingId) => siblingId !== id);
-    return id === playerId ? (
-      <ListRow
-        key={id}
-        leading={<Avatar name={name} colorIndex={colorIndex} size={26} />}
-        {...rowProps}
+    if (id === playerId) {
+      const avatar = <Avatar name={name} colorIndex={colorIndex} size={28} />;
+      return <ListRow key={id} leading={avatar} {...rowProps} />;
+    }
+    const otherIds = siblingIds.filter((siblingId) => siblingId !== id);
+    const tournamentButton = target && (
+      <SiblingTournamentButton
+        player={player}
+        value={target.tournamentId}
+        onChange={(tournamentId) =>
+          setValue('siblingTournamentIds', { ...siblingTournamentIds, [id]: tournamentId })
+        }
       />
-    ) : (
+    );
+    return (
       <CheckRow
         key={id}
-        isChecked={Boolean(share)}
-        onChange={(isChecked) => field.onChange(isChecked ? [...otherIds, id] : otherIds)}
+        isChecked={Boolean(target)}
+        onChange={(isChecked) => setValue('siblingIds', isChecked ? [...otherIds, id] : otherIds)}
+        action={tournamentButton}
         {...rowProps}
       />
     );

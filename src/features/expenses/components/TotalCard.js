@@ -3,15 +3,14 @@ import { useSelector } from 'react-redux';
 import { SummaryCard, Text } from '../../../components';
 import { formatTotals } from '../expenseLabels';
 import { selectFamilyCurrency } from '../selectors';
-
-const MAX_DISPLAY_LENGTH = 9;
+import { HeadlineAmount } from './HeadlineAmount';
 
 /** The first of `totals` in large type, and the other currencies below it. */
 export function TotalCard({ label, totals, children }) {
   const familyCurrency = useSelector(selectFamilyCurrency);
   const mainText = formatTotals(totals.slice(0, 1), familyCurrency);
   return (
-    <SummaryCard>
+    <SummaryCard hasCourtLines={false}>
       <View
         accessible
         role="heading"
@@ -20,9 +19,7 @@ export function TotalCard({ label, totals, children }) {
         <Text variant="overline" color="textMuted">
           {label}
         </Text>
-        <Text variant={mainText.length > MAX_DISPLAY_LENGTH ? 'hero' : 'display'} isTabular>
-          {mainText}
-        </Text>
+        <HeadlineAmount text={mainText} />
         {totals.length > 1 ? (
           <Text variant="headline" color="accentText" isTabular>
             {`+ ${formatTotals(totals.slice(1), familyCurrency)}`}

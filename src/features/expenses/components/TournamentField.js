@@ -1,26 +1,8 @@
-import { useMemo } from 'react';
 import { SelectField } from '../../../components';
-import { createNewestFirstComparator } from '../expenseFilter';
-import { describeTournament } from '../expenseLabels';
+import { useTournamentOptions } from '../hooks/useTournamentOptions';
 
-const NO_TOURNAMENT_OPTION = {
-  value: null,
-  label: 'None',
-  description: 'Lessons, gear and other season costs',
-};
-
-export function TournamentField({ control, tournaments }) {
-  const options = useMemo(
-    () => [
-      NO_TOURNAMENT_OPTION,
-      ...[...tournaments].sort(createNewestFirstComparator('startDate')).map((tournament) => ({
-        value: tournament.id,
-        label: tournament.name,
-        description: describeTournament(tournament),
-      })),
-    ],
-    [tournaments],
-  );
+export function TournamentField({ control, playerId }) {
+  const options = useTournamentOptions(playerId);
   return (
     <SelectField
       control={control}

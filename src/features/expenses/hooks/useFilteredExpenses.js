@@ -5,11 +5,11 @@ import { filterExpenses } from '../expenseFilter';
 import { selectExpenseRecords, selectFamilyCurrency } from '../selectors';
 
 /** Returns the matching `expenses`, newest first, and their `totals` per currency. */
-export function useFilteredExpenses({ playerId, tournamentId, season, category }) {
+export function useFilteredExpenses({ playerId, tournamentId, season, month, category }) {
   const records = useSelector(selectExpenseRecords);
   const familyCurrency = useSelector(selectFamilyCurrency);
   return useMemo(() => {
-    const expenses = filterExpenses(records, { playerId, tournamentId, season, category });
+    const expenses = filterExpenses(records, { playerId, tournamentId, season, month, category });
     return { expenses, totals: sumByCurrency(expenses, familyCurrency), familyCurrency };
-  }, [records, familyCurrency, playerId, tournamentId, season, category]);
+  }, [records, familyCurrency, playerId, tournamentId, season, month, category]);
 }

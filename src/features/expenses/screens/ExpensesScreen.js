@@ -12,20 +12,23 @@ import {
 import { selectCollection } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
+import { formatMonth } from '../../../utils/months';
 import { ExpenseRow } from '../components/ExpenseRow';
+import { MonthSwitcher } from '../components/MonthSwitcher';
 import { TotalCard } from '../components/TotalCard';
 import { CATEGORY_ICONS, CATEGORY_LABELS } from '../expenseLabels';
 import { useFilteredExpenses } from '../hooks/useFilteredExpenses';
 import { selectTournamentsById } from '../selectors';
 
-/** Lists a tournament's expenses, or a season's in one category: one player's, or everyone's. */
+/** Lists a tournament's expenses, or a season's in one category or month: one player's, or everyone's. */
 export function ExpensesScreen({ navigation, route }) {
-  const { playerId, tournamentId, season, category } = route.params;
+  const { playerId, tournamentId, season, month, category } = route.params;
   const { expenses, totals } = useFilteredExpenses(route.params);
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
   const isAllPlayers = !playerId && !tournamentId;
   const contentStyle = useListContentStyle({ hasAddButton: !isAllPlayers });
+  const title = month ? formatMonth(month) : (CATEGORY_LABELS[category] ?? 'Expenses');
   const scope = tournamentId
     ? tournaments[tournamentId]?.name
     : `${players[playerId]?.name ?? 'All players'} · ${season}`;
@@ -46,7 +49,13 @@ export function ExpensesScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={<ScreenHeader title={CATEGORY_LABELS[category] ?? 'Expenses'} />}>
+    <Screen header={<ScreenHeader title={title} />}>
+      {month ? (
+        <MonthSwitcher
+          month={month}
+          onChange={(target) => navigation.setParams({ month: target })}
+        />
+      ) : null}
       <FlatList
         data={expenses}
         contentContainerStyle={contentStyle}
@@ -68,7 +77,7 @@ export function ExpensesScreen({ navigation, route }) {
       {isAllPlayers ? null : (
         <AddButton
           label="Add expense"
-          onPress={() => navigation.navigate('ExpenseForm', { tournamentId, category })}
+          onPress={() => navigation.navigate('ExpenseForm', { tournamentId, season, category })}
         />
       )}
     </Screen>

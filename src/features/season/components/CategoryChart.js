@@ -3,8 +3,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, PillGroup, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/money';
+import { CATEGORY_LABELS } from '../../expenses/expenseLabels';
 import { getCents } from '../seasonSummary';
 import { CategoryBar } from './CategoryBar';
+
+const formatRounded = (cents, currency) => formatMoney(Math.round(cents / 100) * 100, currency);
 
 /** Charts one currency of a `summary` that has expenses. A bar opens its expenses within `filter`. */
 export function CategoryChart({ summary, filter }) {
@@ -12,11 +16,11 @@ export function CategoryChart({ summary, filter }) {
   const [chosenCurrency, setChosenCurrency] = useState(null);
   const currencies = summary.totals.map((total) => total.currency);
   const currency = currencies.includes(chosenCurrency) ? chosenCurrency : currencies[0];
-  const bars = summary.categories.map(({ category, totals }) => ({
-    category,
-    cents: getCents(totals, currency),
-  }));
-  const maxCents = Math.max(1, ...bars.map(({ cents }) => cents));
+  const bars = summary.categories
+    .filter(({ totals }) => totals.some((total) => total.currency === currency))
+    .map(({ category, totals }) => ({ category, cents: getCents(totals, currency) }))
+    .sort((first, second) => second.cents - first.cents);
+  const maxCents = bars[0].cents;
 
   return (
     <Card style={styles.card}>
@@ -34,37 +38,30 @@ export function CategoryChart({ summary, filter }) {
           />
         ) : null}
       </View>
-      <View style={styles.bars}>
-        {bars.map(({ category, cents }) => (
-          <CategoryBar
-            key={category}
-            category={category}
-            cents={cents}
-            currency={currency}
-            ratio={cents / maxCents}
-            onPress={() => navigation.navigate('Expenses', { ...filter, category })}
-          />
-        ))}
-      </View>
+      {bars.map(({ category, cents }) => (
+        <CategoryBar
+          key={category}
+          aria-label={`${CATEGORY_LABELS[category]}, ${formatMoney(cents, currency)}`}
+          label={CATEGORY_LABELS[category]}
+          longestLabel={CATEGORY_LABELS.equipment}
+          amount={formatRounded(cents, currency)}
+          longestAmount={formatRounded(maxCents, currency)}
+          ratio={cents / Math.max(maxCents, 1)}
+          onPress={() => navigation.navigate('Expenses', { ...filter, category })}
+        />
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingHorizontal: 0 },
+  card: { gap: 0, paddingBottom: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    paddingHorizontal: spacing.lg,
   },
   currencies: { flexShrink: 1 },
-  bars: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.lg,
-    paddingHorizontal: spacing.xs,
-  },
 });

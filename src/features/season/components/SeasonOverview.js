@@ -6,7 +6,8 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
 import { formatRowTotals, formatTotals } from '../../expenses/expenseLabels';
-import { selectFamilyCurrency } from '../../expenses/selectors';
+import { selectCostAgreement, selectFamilyCurrency } from '../../expenses/selectors';
+import { SharedCostsRow } from '../../sharedCosts/components/SharedCostsRow';
 import { useSeasonSummary } from '../hooks/useSeasonSummary';
 import { selectBudget } from '../selectors';
 import { AllPlayersRow } from './AllPlayersRow';
@@ -22,6 +23,7 @@ export function SeasonOverview({ player, season }) {
   const filter = { playerId: player.id, season };
   const budget = useSelector((state) => selectBudget(state, player.id, season));
   const familyCurrency = useSelector(selectFamilyCurrency);
+  const isSharing = useSelector((state) => selectCostAgreement(state)?.isEnabled);
   const refreshControl = useRefreshControl();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasExpenses = summary.totals.length > 0;
@@ -32,7 +34,10 @@ export function SeasonOverview({ player, season }) {
     return (
       <ScrollView contentContainerStyle={contentStyle} refreshControl={refreshControl}>
         <EmptySeason player={player} season={season} />
-        <AllPlayersRow season={season} />
+        <View style={styles.cards}>
+          <SharedCostsRow />
+          <AllPlayersRow season={season} />
+        </View>
       </ScrollView>
     );
   }
@@ -67,10 +72,12 @@ export function SeasonOverview({ player, season }) {
   ].filter(({ data }) => data.length > 0);
 
   const header = (
-    <View style={styles.header}>
+    <View style={styles.cards}>
       <SeasonTotalCard summary={summary} budget={budget} filter={filter} />
+      {isSharing ? <SharedCostsRow /> : null}
       {hasExpenses ? <CategoryChart summary={summary} filter={filter} /> : null}
       <AllPlayersRow season={season} />
+      {isSharing ? null : <SharedCostsRow />}
     </View>
   );
 
@@ -94,6 +101,6 @@ export function SeasonOverview({ player, season }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  cards: { gap: spacing.md },
   sectionHeader: { marginTop: spacing.sm },
 });

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ProgressBar, Text, Touchable, WaitingToSync } from '../../../components';
+import { Icon, Text, Touchable, WaitingToSync } from '../../../components';
 import { sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { TotalCard } from '../../expenses/components/TotalCard';
 import { getBudgetStatus } from '../budgetRules';
+import { MonthChart } from './MonthChart';
 
 export function SeasonTotalCard({ summary, budget, filter }) {
   const navigation = useNavigation();
@@ -14,54 +15,42 @@ export function SeasonTotalCard({ summary, budget, filter }) {
 
   return (
     <TotalCard label="Season total" totals={summary.totals}>
-      {status ? (
-        <ProgressBar
-          label="Budget used"
-          progress={status.progress}
-          color={status.isOverBudget ? 'danger' : 'accentText'}
-          style={styles.progress}
-        />
-      ) : null}
-      <View style={styles.footer}>
-        <Text variant="secondary" color="textMuted" style={styles.footerText}>
-          {formatCount(summary.tournamentCount, 'tournaments')}
-        </Text>
+      <View style={styles.details}>
         <Touchable
           aria-label={status ? `Edit budget, ${status.text}` : 'Set a budget'}
           onPress={() => navigation.navigate('BudgetForm', filter)}
           style={styles.budgetButton}
         >
-          <Text
-            variant={status ? 'secondary' : 'label'}
-            color={buttonColor}
-            isTabular
-            style={styles.footerText}
-          >
+          <Text variant={status ? 'secondary' : 'label'} color={buttonColor} style={styles.text}>
             {status?.text ?? 'Set a budget'}
           </Text>
           <Icon name={status ? 'pencil-outline' : 'chevron-right'} size={16} color={buttonColor} />
         </Touchable>
+        <Text variant="secondary" color="textMuted" style={styles.text}>
+          {formatCount(summary.tournamentCount, 'tournaments')}
+        </Text>
       </View>
       {status?.hasOtherCurrencies ? (
         <Text variant="caption" color="textMuted" style={styles.note}>
           {`The budget counts spending in ${budget.currency} only.`}
         </Text>
       ) : null}
-      {budget ? <WaitingToSync id={budget.id} style={styles.badge} /> : null}
+      {budget ? <WaitingToSync id={budget.id} style={styles.note} /> : null}
+      {summary.totals.length > 0 ? <MonthChart summary={summary} filter={filter} /> : null}
     </TotalCard>
   );
 }
 
+// The button's touch target extends beyond its line of text.
+const TARGET_OVERHANG = spacing.md;
+
 const styles = StyleSheet.create({
-  progress: { marginTop: spacing.xs },
-  // The button's touch target provides the card's bottom padding.
-  footer: {
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    marginBottom: -spacing.md,
   },
   budgetButton: {
     flexShrink: 1,
@@ -69,8 +58,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    marginVertical: -TARGET_OVERHANG,
+    paddingVertical: TARGET_OVERHANG,
   },
-  footerText: { flexShrink: 1, paddingVertical: spacing.sm },
-  note: { marginTop: spacing.xs },
-  badge: { marginTop: spacing.sm },
+  text: { flexShrink: 1 },
+  note: { marginTop: spacing.sm },
 });

@@ -7,7 +7,6 @@ export const TournamentTotalRow = memo(function TournamentTotalRow({ tournament,
   const navigation = useNavigation();
   return (
     <ListRow
-      icon="trophy-outline"
       title={tournament.name}
       subtitle={describeTournament(tournament)}
       value={totalText}

@@ -15,6 +15,7 @@ import { formatRowTotals } from '../../expenses/expenseLabels';
 import { selectFamilyCurrency } from '../../expenses/selectors';
 import { getBudgetStatus } from '../budgetRules';
 import { CategoryChart } from '../components/CategoryChart';
+import { MonthChart } from '../components/MonthChart';
 import { useSeasonSummary } from '../hooks/useSeasonSummary';
 import { selectBudget } from '../selectors';
 
@@ -46,6 +47,7 @@ export function AllPlayersScreen({ route }) {
         <Text variant="secondary" color="textMuted">
           {`${formatCount(players.length, 'players')} · ${formatCount(summary.tournamentCount, 'tournaments')}`}
         </Text>
+        {summary.totals.length > 0 ? <MonthChart summary={summary} filter={{ season }} /> : null}
       </TotalCard>
       {summary.totals.length > 0 ? <CategoryChart summary={summary} filter={{ season }} /> : null}
       <Section title="By player">

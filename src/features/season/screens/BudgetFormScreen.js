@@ -5,10 +5,11 @@ import { Button, Pill, PillRow, SheetScreen, showToast, Text } from '../../../co
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectRecord } from '../../../store';
+import { AMOUNT_SCHEMA } from '../../expenses/amountRules';
 import { AmountField } from '../../expenses/components/AmountField';
 import { CurrencyPill } from '../../expenses/components/CurrencyPill';
 import { selectFamilyCurrency } from '../../expenses/selectors';
-import { BUDGET_SCHEMA, getBudgetId, toBudgetFields, toBudgetValues } from '../budgetRules';
+import { getBudgetId, toBudgetFields, toBudgetValues } from '../budgetRules';
 import { selectBudget } from '../selectors';
 
 export function BudgetFormScreen({ navigation, route }) {
@@ -21,7 +22,7 @@ export function BudgetFormScreen({ navigation, route }) {
     collection: 'budgets',
     recordId: savedId ?? getBudgetId(playerId, season),
     rejectedWriteKey,
-    resolver: yupResolver(BUDGET_SCHEMA),
+    resolver: yupResolver(AMOUNT_SCHEMA),
     toValues: (budget) => toBudgetValues(budget, familyCurrency),
     toFields: toBudgetFields,
     buildCreateFields: () => ({ playerId, season }),
@@ -40,7 +41,7 @@ export function BudgetFormScreen({ navigation, route }) {
       footer={<Button label="Save budget" isLoading={isSaving} onPress={save} />}
       onClose={() => navigation.goBack()}
     >
-      <AmountField control={form.control} label="Budget" />
+      <AmountField control={form.control} label="Budget" autoFocus={isNew} />
       <Text variant="secondary" color="textMuted" align="center">
         {`What you plan to spend on ${playerName ?? 'this player'}’s season.`}
       </Text>

@@ -1,5 +1,5 @@
 import { buildTournament } from '../../../dev/jest/builders';
-import { findCurrentTournament } from './expenseForm';
+import { findCurrentTournament } from './newExpense';
 
 const tournament = buildTournament({
   playerId: 'maya',

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getPayerName, PAYERS } from '../../../../server/src/domain/sharedCosts.js';
+import { ChoiceField, Field, Pill, PillGroup, PillRow } from '../../../components';
+import { parsePercent } from '../percentRules';
+import { selectCostAgreement } from '../selectors';
+import { PercentField } from './PercentField';
+
+const SHARED_OPTIONS = [
+  { value: true, label: 'Shared' },
+  { value: false, label: 'Not shared' },
+];
+
+function describeSharing(isShared, percentText) {
+  const percent = parsePercent(percentText);
+  return isShared ? `Shared ${percent}/${100 - percent}` : 'Not shared';
+}
+
+/** Asks who paid while shared costs are on, and for an expense that already has a payer. */
+export function PayerField({ form: { control, setValue, getValues } }) {
+  const agreement = useSelector(selectCostAgreement);
+  const { field, fieldState } = useController({ control, name: 'payer' });
+  const [isShared, percentText] = useWatch({ control, name: ['isShared', 'firstPayerPercent'] });
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!agreement || !(agreement.isEnabled || field.value)) {
+    return null;
+  }
+
+  function handlePayerChange(payer) {
+    // Naming the payer of an earlier expense shares it, unless the user has chosen otherwise.
+    if (!field.value && !isExpanded) {
+      setValue('isShared', true);
+      setValue(
+        'firstPayerPercent',
+        getValues('firstPayerPercent') || String(agreement.firstPayerPercent),
+      );
+    }
+    field.onChange(payer);
+  }
+
+  return (
+    <>
+      <Field ref={field.ref} label="Paid by" error={fieldState.error?.message}>
+        <PillRow style={styles.row}>
+          <PillGroup
+            label="Paid by"
+            options={PAYERS.map((payer) => ({
+              value: payer,
+              label: getPayerName(agreement, payer),
+            }))}
+            value={field.value}
+            onChange={handlePayerChange}
+            style={styles.payers}
+          />
+          {isExpanded ? null : (
+            <Pill
+              label={describeSharing(isShared, percentText)}
+              trailingIcon="pencil-outline"
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </PillRow>
+      </Field>
+      {isExpanded ? (
+        <ChoiceField
+          control={control}
+          name="isShared"
+          label="This expense is"
+          options={SHARED_OPTIONS}
+        />
+      ) : null}
+      {isExpanded && isShared ? (
+        <PercentField
+          control={control}
+          firstName={agreement.firstPayerName}
+          secondName={agreement.secondPayerName}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
+  payers: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import { useWatch } from 'react-hook-form';
+import { TextField } from '../../../components';
+import { parsePercent } from '../percentRules';
+
+/** Edits the form's `firstPayerPercent`, and shows what that leaves for the second payer. */
+export function PercentField({ control, firstName, secondName }) {
+  const percent = parsePercent(useWatch({ control, name: 'firstPayerPercent' }));
+  return (
+    <TextField
+      control={control}
+      name="firstPayerPercent"
+      label={`${firstName}’s percentage`}
+      hint={
+        percent === null
+          ? undefined
+          : `${firstName} pays ${percent}% and ${secondName} ${100 - percent}%.`
+      }
+      icon="percent-outline"
+      inputMode="numeric"
+      selectTextOnFocus
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Text, Touchable, useTimedValue } from '../../../components';
+import { durations, spacing, useTheme } from '../../../theme';
+import { useToday } from '../../../utils/clock';
+import { getMonth, getMonthParts } from '../../../utils/months';
+import { formatTotals } from '../../expenses/expenseLabels';
+import { getCents } from '../seasonSummary';
+
+const MIN_BAR_HEIGHT = 3;
+const MAX_BAR_HEIGHT = 48;
+
+function MonthBar({ monthName, totalText, ratio, isHighlighted, onPress }) {
+  const { colors } = useTheme();
+  const targetHeight = MIN_BAR_HEIGHT + ratio * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
+  const height = useTimedValue(targetHeight, durations.long, MIN_BAR_HEIGHT);
+  const growStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  const backgroundColor = isHighlighted ? colors.accent : colors.chartMuted;
+  return (
+    <Touchable aria-label={`${monthName}, ${totalText}`} onPress={onPress} style={styles.column}>
+      <View style={styles.track}>
+        <Animated.View style={[styles.bar, { backgroundColor }, growStyle]} />
+      </View>
+      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+        {monthName[0]}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * Charts `summary`'s first currency by month. A bar opens the month's expenses within `filter`.
+ * The current month stands out, or in another year the highest.
+ */
+export function MonthChart({ summary: { totals, months }, filter }) {
+  const navigation = useNavigation();
+  const currentMonth = getMonth(useToday());
+  const { currency } = totals[0];
+  const amounts = months.map((entry) => getCents(entry.totals, currency));
+  const maxCents = Math.max(1, ...amounts);
+  const currentIndex = months.findIndex(({ month }) => month === currentMonth);
+  const highlightedIndex = currentIndex === -1 ? amounts.indexOf(maxCents) : currentIndex;
+
+  return (
+    <View style={styles.chart}>
+      {months.map(({ month, totals: monthTotals }, index) => (
+        <MonthBar
+          key={month}
+          monthName={getMonthParts(month).monthName}
+          totalText={formatTotals(monthTotals, currency)}
+          ratio={amounts[index] / maxCents}
+          isHighlighted={index === highlightedIndex}
+          onPress={() => navigation.navigate('Expenses', { ...filter, month })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const BAR_INSET = 3;
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', marginTop: spacing.md, marginHorizontal: -BAR_INSET },
+  column: { flex: 1, gap: spacing.xs },
+  track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end', paddingHorizontal: BAR_INSET },
+  bar: { borderRadius: 6 },
+});

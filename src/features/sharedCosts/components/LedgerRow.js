@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { getPayerName, getPayerPercent } from '../../../../server/src/domain/sharedCosts.js';
+import { Avatar, IconSquare, ListRow, Text, WaitingToSync } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
+import { getBalanceChange } from '../ledger';
+import {
+  describePayment,
+  describeRepayment,
+  formatBalanceChange,
+  formatPlayerNames,
+  getPurchaseTitle,
+} from '../ledgerText';
+
+const LEADING_SIZE = 32;
+// Lilac and peach, which a family's first two players do not start with.
+const PAYER_COLOR_INDEXES = { first: 4, second: 2 };
+
+function describePurchaseRow({ purchase, payer, date }, viewpoint, players) {
+  const { agreement } = viewpoint;
+  const percent = getPayerPercent(purchase, viewpoint.payer);
+  const hasOwnPercent = purchase.firstPayerPercent !== agreement.firstPayerPercent;
+  const name = getPayerName(agreement, payer);
+  return {
+    leading: <Avatar name={name} colorIndex={PAYER_COLOR_INDEXES[payer]} size={LEADING_SIZE} />,
+    title: getPurchaseTitle(purchase),
+    subtitle: joinDetails([
+      describePayment(viewpoint, purchase),
+      hasOwnPercent && `${percent}/${100 - percent}`,
+      formatPlayerNames(players, purchase),
+      formatDate(date),
+    ]),
+  };
+}
+
+function describeRepaymentRow({ repayment, payer, date, isSettled }, viewpoint) {
+  return {
+    leading: <IconSquare icon="check" size={LEADING_SIZE} />,
+    title: describeRepayment(viewpoint, payer),
+    subtitle: joinDetails([formatDate(date), repayment.note, isSettled && 'settled up']),
+  };
+}
+
+export const LedgerRow = memo(function LedgerRow({ entry, viewpoint, players }) {
+  const navigation = useNavigation();
+  const { id, currency, purchase } = entry;
+  const cents = getBalanceChange(entry, viewpoint.payer);
+  const describeRow = purchase ? describePurchaseRow : describeRepaymentRow;
+  const route = purchase
+    ? ['ExpenseForm', { expenseId: id }]
+    : ['RepaymentForm', { repaymentId: id }];
+  return (
+    <ListRow
+      {...describeRow(entry, viewpoint, players)}
+      trailing={
+        <Text variant="bodyStrong" weight="bold" color={cents > 0 ? 'success' : 'text'} isTabular>
+          {formatBalanceChange(cents, currency)}
+        </Text>
+      }
+      onPress={() => navigation.navigate(...route)}
+    >
+      <WaitingToSync id={id} style={styles.badge} />
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

@@ -1,0 +1,117 @@
+import { listTotals } from '../../../server/src/domain/season.js';
+import { getOtherPayer, getPayerPercent } from '../../../server/src/domain/sharedCosts.js';
+import { listRecords } from '../../store';
+import { getMonth } from '../../utils/months';
+import { getUnitCents } from '../expenses/expenseSplit';
+import { mergeShares } from '../expenses/purchase';
+
+/** @import { Expense, Payer, Repayment } from '../../api/types' */
+
+/**
+ * A shared purchase or a repayment: either way, `payer` is owed `owedCents` more by the other.
+ *
+ * @typedef {object} LedgerEntry
+ * @property {string} id
+ * @property {string} date
+ * @property {string} currency
+ * @property {Payer} payer
+ * @property {number} owedCents
+ * @property {Expense & {playerIds: string[]}} [purchase]
+ * @property {Repayment} [repayment]
+ *
+ * @typedef {{currency: string, cents: number}} Balance Positive when the payer is owed money.
+ */
+
+/** The other payer's part of what is left after the refund. It is rounded down. */
+function getOwedCents(purchase) {
+  const netCents = purchase.amountCents - purchase.refundCents;
+  const unitCents = getUnitCents([netCents], purchase.currency);
+  const percent = getPayerPercent(purchase, getOtherPayer(purchase.payer));
+  return Math.floor(((netCents / unitCents) * percent) / 100) * unitCents;
+}
+
+// Shares are rounded together, so that a split between players never changes the balance.
+function groupByPurchase(expenses) {
+  const groups = new Map();
+  for (const expense of expenses) {
+    const { id, splitId, payer, firstPayerPercent, currency } = expense;
+    const key = splitId ? `${splitId} ${payer} ${firstPayerPercent} ${currency}` : id;
+    groups.set(key, [...(groups.get(key) ?? []), expense]);
+  }
+  return [...groups.values()];
+}
+
+function toPurchaseEntry(shares) {
+  const purchase = { ...mergeShares(shares), playerIds: shares.map(({ playerId }) => playerId) };
+  const { id, date, currency, payer } = purchase;
+  return { id, date, currency, payer, owedCents: getOwedCents(purchase), purchase };
+}
+
+function toRepaymentEntry(repayment) {
+  const { id, date, currency, fromPayer, amountCents } = repayment;
+  return { id, date, currency, payer: fromPayer, owedCents: amountCents, repayment };
+}
+
+/**
+ * Everything that the balance is made of, in no particular order.
+ *
+ * @param {Record<string, Expense>} expenses
+ * @param {Record<string, Repayment>} repayments
+ * @returns {LedgerEntry[]}
+ */
+export function listLedgerEntries(expenses, repayments) {
+  const sharedExpenses = listRecords(expenses).filter(
+    ({ firstPayerPercent }) => firstPayerPercent !== null,
+  );
+  return [
+    ...groupByPurchase(sharedExpenses).map(toPurchaseEntry),
+    ...listRecords(repayments).map(toRepaymentEntry),
+  ];
+}
+
+/** @type {(entry: LedgerEntry, payer: Payer) => number} */
+export const getBalanceChange = (entry, payer) =>
+  entry.payer === payer ? entry.owedCents : -entry.owedCents;
+
+/**
+ * The balances of `payer` that are not zero, `familyCurrency` first.
+ *
+ * @param {LedgerEntry[]} entries
+ * @param {Payer} payer
+ * @returns {Balance[]}
+ */
+export function listBalances(entries, payer, familyCurrency) {
+  const centsByCurrency = new Map();
+  for (const entry of entries) {
+    const previousCents = centsByCurrency.get(entry.currency) ?? 0;
+    centsByCurrency.set(entry.currency, previousCents + getBalanceChange(entry, payer));
+  }
+  return listTotals(centsByCurrency, familyCurrency).filter(({ cents }) => cents !== 0);
+}
+
+// A day's repayments follow its purchases, which they usually settle.
+const getSortKey = ({ date, repayment, id }) => `${date} ${repayment ? 1 : 0} ${id}`;
+
+/**
+ * Groups `entries` by month, the months and their entries newest first. An entry gains
+ * `isSettled`, which is true when it leaves its currency's balance at zero.
+ *
+ * @param {LedgerEntry[]} entries
+ * @returns {{month: string, entries: (LedgerEntry & {isSettled: boolean})[]}[]}
+ */
+export function groupByMonth(entries) {
+  const oldestFirst = entries
+    .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+  const centsByCurrency = {};
+  const groups = [];
+  for (const { entry } of oldestFirst) {
+    const { currency, date } = entry;
+    centsByCurrency[currency] = (centsByCurrency[currency] ?? 0) + getBalanceChange(entry, 'first');
+    if (groups.at(-1)?.month !== getMonth(date)) {
+      groups.push({ month: getMonth(date), entries: [] });
+    }
+    groups.at(-1).entries.push({ ...entry, isSettled: centsByCurrency[currency] === 0 });
+  }
+  return groups.map((group) => ({ ...group, entries: group.entries.reverse() })).reverse();
+}

@@ -1,0 +1,74 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { FormScreen, SwitchField, Text } from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { selectAccount } from '../../../store';
+import { PercentField } from '../../expenses/components/PercentField';
+import { selectCostAgreement } from '../../expenses/selectors';
+import {
+  AGREEMENT_SCHEMA,
+  buildDefaultAgreement,
+  getAgreementId,
+  toAgreementFields,
+  toAgreementValues,
+} from '../agreementForm';
+import { PayerFields } from '../components/PayerFields';
+
+export function CostAgreementFormScreen({ route }) {
+  const account = useSelector(selectAccount);
+  const savedId = useSelector((state) => selectCostAgreement(state)?.id);
+  const { form, isNew, save, isSaving } = useRecordForm({
+    collection: 'costAgreements',
+    recordId: savedId ?? getAgreementId(account.family.id),
+    rejectedWriteKey: route.params?.rejectedWriteKey,
+    resolver: yupResolver(AGREEMENT_SCHEMA),
+    toValues: (agreement) => toAgreementValues(agreement ?? buildDefaultAgreement(account)),
+    toFields: toAgreementFields,
+  });
+  const { control } = form;
+  const [firstName, secondName, firstUserId, secondUserId] = useWatch({
+    control,
+    name: ['firstPayerName', 'secondPayerName', 'firstPayerUserId', 'secondPayerUserId'],
+  });
+  const listMembersExcept = (otherId) => account.members.filter(({ userId }) => userId !== otherId);
+
+  return (
+    <FormScreen
+      title="Who shares the costs?"
+      saveLabel={isNew ? 'Turn on shared costs' : 'Save changes'}
+      isSaving={isSaving}
+      onSave={save}
+    >
+      <PayerFields
+        form={form}
+        payer="first"
+        label="First payer"
+        // A new agreement's first payer is the owner: see buildDefaultAgreement.
+        members={isNew ? [] : listMembersExcept(secondUserId)}
+      />
+      <PayerFields
+        form={form}
+        payer="second"
+        label="Second payer"
+        members={listMembersExcept(firstUserId)}
+      />
+      <PercentField
+        control={control}
+        firstName={firstName.trim() || 'First payer'}
+        secondName={secondName.trim() || 'the second payer'}
+      />
+      <Text variant="secondary" color="textMuted">
+        The percentage applies to expenses logged from now on. Earlier ones stay as they are.
+      </Text>
+      {isNew ? null : (
+        <SwitchField
+          control={control}
+          name="isEnabled"
+          label="Ask who paid"
+          hint="When this is off, new expenses aren’t shared. The balance stays."
+        />
+      )}
+    </FormScreen>
+  );
+}

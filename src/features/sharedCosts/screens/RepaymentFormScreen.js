@@ -1,0 +1,111 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useSelector } from 'react-redux';
+import { PAYERS } from '../../../../server/src/domain/sharedCosts.js';
+import { MAX_LENGTHS } from '../../../api/generated/constants';
+import {
+  Button,
+  ChoiceField,
+  PillRow,
+  SheetScreen,
+  showToast,
+  TextField,
+  useConfirm,
+} from '../../../components';
+import { useRecordForm } from '../../../forms/useRecordForm';
+import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { buildDelete } from '../../../store';
+import { useToday } from '../../../utils/clock';
+import { AMOUNT_SCHEMA } from '../../expenses/amountRules';
+import { AmountField } from '../../expenses/components/AmountField';
+import { CurrencyPill } from '../../expenses/components/CurrencyPill';
+import { PaymentDateField } from '../../expenses/components/PaymentDateField';
+import { describeExpenseError } from '../../expenses/expenseForm';
+import { selectFamilyCurrency } from '../../expenses/selectors';
+import { describeRepayment } from '../ledgerText';
+import { buildDefaultRepayment, toRepaymentFields, toRepaymentValues } from '../repaymentForm';
+import { selectBalances, selectViewpoint } from '../selectors';
+import { SharedCostsScreen } from './SharedCostsScreen';
+
+function RepaymentForm({ navigation, params, viewpoint }) {
+  const confirm = useConfirm();
+  const saveWrites = useSaveWrites();
+  const today = useToday();
+  const balances = useSelector(selectBalances);
+  const familyCurrency = useSelector(selectFamilyCurrency);
+  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+    collection: 'repayments',
+    recordId: params.repaymentId,
+    rejectedWriteKey: params.rejectedWriteKey,
+    resolver: yupResolver(AMOUNT_SCHEMA),
+    toValues: (repayment) =>
+      toRepaymentValues(
+        repayment ?? buildDefaultRepayment(viewpoint, balances, { familyCurrency, today }),
+      ),
+    toFields: toRepaymentFields,
+    describeFieldError: describeExpenseError,
+  });
+  const { control } = form;
+
+  async function handleDelete() {
+    const isConfirmed = await confirm({
+      title: 'Delete this repayment?',
+      message: 'It’s taken out of the balance for both payers.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await saveWrites([buildDelete('repayments', id)]))) {
+      showToast('Repayment deleted');
+      close();
+    }
+  }
+
+  return (
+    <SheetScreen
+      title={isNew ? 'Record a repayment' : 'Edit repayment'}
+      footer={<Button label="Save repayment" isLoading={isSaving} onPress={save} />}
+      onClose={() => navigation.goBack()}
+    >
+      <AmountField control={control} label="Amount" autoFocus={form.getValues('amount') === ''} />
+      <ChoiceField
+        control={control}
+        name="fromPayer"
+        label="Who repaid"
+        hint="Changeover only keeps the record. It moves no money."
+        options={PAYERS.map((payer) => ({
+          value: payer,
+          label: describeRepayment(viewpoint, payer),
+        }))}
+      />
+      <PaymentDateField control={control} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Bank transfer, cash…"
+        maxLength={MAX_LENGTHS.Repayment.note}
+      />
+      <PillRow>
+        <CurrencyPill control={control} />
+      </PillRow>
+      {isNew ? null : (
+        <Button
+          label="Delete repayment"
+          variant="danger"
+          icon="trash-can-outline"
+          isCompact
+          onPress={handleDelete}
+        />
+      )}
+    </SheetScreen>
+  );
+}
+
+/** A rejected repayment can be reopened in a family without payers, which must name them first. */
+export function RepaymentFormScreen({ navigation, route: { params = {} } }) {
+  const viewpoint = useSelector(selectViewpoint);
+  return viewpoint ? (
+    <RepaymentForm navigation={navigation} params={params} viewpoint={viewpoint} />
+  ) : (
+    <SharedCostsScreen navigation={navigation} />
+  );
+}

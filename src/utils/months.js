@@ -1,0 +1,23 @@
+// A month is a `YYYY-MM` string. Arithmetic is in UTC, so no date shifts with the phone's zone.
+import moment from 'moment';
+
+const MONTH_NAMES = moment.months();
+
+export const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
+
+export const addMonths = (month, monthCount) =>
+  moment.utc(month, 'YYYY-MM').add(monthCount, 'months').format('YYYY-MM');
+
+export function getMonthParts(month) {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return { year, monthName: MONTH_NAMES[monthNumber - 1] };
+}
+
+/** `January 2027`. */
+export function formatMonth(month) {
+  const { year, monthName } = getMonthParts(month);
+  return `${monthName} ${year}`;
+}
+
+export const listMonths = (year) =>
+  MONTH_NAMES.map((_name, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
