@@ -29,7 +29,7 @@ test('acceptance check 4: totals the tournament and the season', async ({ page, 
   await createTournamentToday(account, player, { name: 'Harbor Cup' });
   await launchApp(page, { account });
 
-  await getButton(page, /Desert Open/).click();
+  await getButton(page, /^Desert Open/).click();
   await addExpense(page, { amount: '50', category: 'Entry fee' });
   await addExpense(page, { amount: '30', category: 'Food' });
   await expect(getVisibleText(page, /^\$80$/)).toBeVisible();
@@ -37,8 +37,8 @@ test('acceptance check 4: totals the tournament and the season', async ({ page, 
   await openSeason(page);
   await addExpense(page, { amount: '20', category: 'Equipment', tournament: 'None' });
 
-  await expect(getButton(page, /Desert Open/)).toContainText('$80');
-  await expect(getButton(page, /Harbor Cup/)).toContainText('$0');
+  await expect(getButton(page, /^Desert Open/)).toContainText('$80');
+  await expect(getButton(page, /^Harbor Cup/)).toContainText('$0');
   await expectSeasonTotal(page, '$100');
 });
 
@@ -48,19 +48,19 @@ test('acceptance check 11: shows each player only their own tournaments and tota
 }) => {
   await createSiblingSeasons(account);
   await launchApp(page, { account });
-  await expect(getButton(page, /Desert Open/)).toBeVisible();
-  await expect(getButton(page, /Harbor Cup/)).toBeHidden();
+  await expect(getButton(page, /^Desert Open/)).toBeVisible();
+  await expect(getButton(page, /^Harbor Cup/)).toBeHidden();
   await openSeason(page);
   await expectSeasonTotal(page, '$120');
-  await expect(getButton(page, /Harbor Cup/)).toBeHidden();
+  await expect(getButton(page, /^Harbor Cup/)).toBeHidden();
 
   await switchPlayer(page, 'Leo');
 
   await expectSeasonTotal(page, '$45.50');
-  await expect(getButton(page, /Desert Open/)).toBeHidden();
+  await expect(getButton(page, /^Desert Open/)).toBeHidden();
   await page.getByRole('tab', { name: 'Tournaments' }).click();
-  await expect(getButton(page, /Harbor Cup/)).toBeVisible();
-  await expect(getButton(page, /Desert Open/)).toBeHidden();
+  await expect(getButton(page, /^Harbor Cup/)).toBeVisible();
+  await expect(getButton(page, /^Desert Open/)).toBeHidden();
 });
 
 test('adds the siblings up in the all-players total', async ({ page, account }) => {

@@ -17,6 +17,7 @@ test('new expense', async ({ page }) => {
   await captureScreen(page, 'expense-form');
 
   await page.getByRole('button', { name: 'Split between players' }).click();
+  await page.getByRole('button', { name: /^Choose Leo/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'expense-split');
 
   await fillExpenseForm(page, { amount: '1,000,000.01' });
@@ -45,7 +46,10 @@ test('list and refund', async ({ page, context, account }) => {
     note: 'Foothills Inn, two queen beds, late checkout requested because of the consolation draw',
   });
   await launchOnSeason(page, account);
-  await page.getByRole('button', { name: /^Food,/ }).click();
+  await page
+    .getByRole('button', { name: /^[A-Z][a-z]+, \$0$/ })
+    .first()
+    .click();
   await captureScreen(page, 'expense-list-empty');
 
   await page.getByRole('button', { name: 'Back' }).click();

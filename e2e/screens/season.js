@@ -12,6 +12,10 @@ test('filled', async ({ page }) => {
   await captureScreen(page, 'season-budget');
 
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: /^January,/ }).click();
+  await captureScreen(page, 'season-month');
+
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /All players/ }).click();
   await captureScreen(page, 'season-all-players');
 });

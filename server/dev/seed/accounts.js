@@ -2,8 +2,8 @@ import { createFamily } from '../../src/features/account/accountService.js';
 
 export const DEMO_TIMEZONE = 'America/Los_Angeles';
 
-const OWNER = { email: 'dana@example.com', displayName: 'Dana' };
-const MEMBER = { email: 'sam@example.com', displayName: 'Sam' };
+export const OWNER = { email: 'dana@example.com', displayName: 'Dana' };
+export const MEMBER = { email: 'sam@example.com', displayName: 'Sam' };
 const COACH = { email: 'rivera@example.com', displayName: 'Coach Rivera' };
 const USERS = [OWNER, MEMBER, COACH];
 export const INVITEE_EMAIL = 'nana@example.com';

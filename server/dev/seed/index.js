@@ -10,6 +10,7 @@ import { seedMatches } from './matches.js';
 import { seedMeals } from './meals.js';
 import { seedPlayers } from './players.js';
 import { seedReminders } from './reminders.js';
+import { seedSharedCosts } from './sharedCosts.js';
 import { seedTournaments } from './tournaments.js';
 import { seedTravelItems } from './travelItems.js';
 
@@ -21,6 +22,7 @@ async function seedFeatures(write) {
   await seedTravelItems(write, demo);
   await seedMatches(write, demo);
   await seedReminders(write, demo);
+  demo.agreement = await seedSharedCosts(write, demo);
   await seedExpenses(write, demo);
   await seedBudgets(write, demo);
   await seedCollege(write, demo);

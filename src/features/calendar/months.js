@@ -1,31 +1,14 @@
-// A month is a `YYYY-MM` string. Arithmetic is in UTC, so no date shifts with the phone's zone.
 import moment from 'moment';
 import { addDays } from '../../../server/src/domain/dates.js';
 import { formatDate, getDateParts } from '../../utils/dates';
+import { getMonth, getMonthParts } from '../../utils/months';
 
-const MONTH_NAMES = moment.months();
 const WEEKDAY_NAMES = moment.weekdays();
 const WEEK_LENGTH = 7;
 // Every month has six rows, so that the list below the grid stays in place.
 const WEEK_COUNT = 6;
 
 const getWeekday = (date) => new Date(date).getUTCDay();
-
-export const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
-
-export const addMonths = (month, monthCount) =>
-  moment.utc(month, 'YYYY-MM').add(monthCount, 'months').format('YYYY-MM');
-
-export function getMonthParts(month) {
-  const [year, monthNumber] = month.split('-').map(Number);
-  return { year, monthName: MONTH_NAMES[monthNumber - 1] };
-}
-
-/** `January 2027`. */
-export function formatMonth(month) {
-  const { year, monthName } = getMonthParts(month);
-  return `${monthName} ${year}`;
-}
 
 /** `Saturday, Jan 23`. */
 export const formatDayTitle = (date) => `${WEEKDAY_NAMES[getWeekday(date)]}, ${formatDate(date)}`;

@@ -1,4 +1,4 @@
-import { addMonths, listWeekdayNames, listWeeks } from './months';
+import { listWeekdayNames, listWeeks } from './months';
 
 it.each([
   ['Sunday', 0, '2026-12-27'],
@@ -23,11 +23,4 @@ it.each([
   const dates = listWeeks(month, 0).flat();
 
   expect(dates.filter((date) => date.startsWith(month))).toHaveLength(dayCount);
-});
-
-it.each([
-  ['2026-12', 1, '2027-01'],
-  ['2027-01', -1, '2026-12'],
-])('moves from %s by %d to %s', (month, monthCount, expected) => {
-  expect(addMonths(month, monthCount)).toBe(expected);
 });

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { buildTournament } from '../../../dev/jest/builders';
 import { MAX_AMOUNT_CENTS } from '../../../server/src/domain/money.js';
-import { buildShares, splitCents } from './expenseSplit';
+import { listShareTargets, splitCents, splitRefund } from './expenseSplit';
 
 const SEED = 20270110;
+
+const sumCents = (amounts) => amounts.reduce((sum, cents) => sum + cents);
 
 function assertForEverySplit(check) {
   const amounts = fc.integer({ min: 1, max: MAX_AMOUNT_CENTS });
@@ -26,7 +28,7 @@ describe('splitCents', () => {
   });
 
   it('returns shares that add up to the amount', () => {
-    assertForEverySplit((shares, cents) => shares.reduce((sum, share) => sum + share) === cents);
+    assertForEverySplit((shares, cents) => sumCents(shares) === cents);
   });
 
   it('returns shares that differ by at most one cent', () => {
@@ -34,28 +36,62 @@ describe('splitCents', () => {
   });
 });
 
-describe('buildShares', () => {
+describe('splitRefund', () => {
+  const cases = fc
+    .tuple(
+      fc.array(fc.integer({ min: 1, max: 8_000_000 }), { minLength: 1, maxLength: 12 }),
+      fc.nat(),
+    )
+    .map(([amounts, seed]) => ({ amounts, refund: seed % (sumCents(amounts) + 1) }));
+
+  function assertForEveryRefund(check) {
+    fc.assert(
+      fc.property(cases, fc.constantFrom('USD', 'JPY'), ({ amounts, refund }, currency) =>
+        check(splitRefund(refund, amounts, currency), { amounts, refund }),
+      ),
+      { seed: SEED },
+    );
+  }
+
+  it('returns parts that add up to the refund', () => {
+    assertForEveryRefund((parts, { refund }) => sumCents(parts) === refund);
+  });
+
+  it('refunds no share more than its amount', () => {
+    assertForEveryRefund((parts, { amounts }) =>
+      parts.every((cents, index) => cents >= 0 && cents <= amounts[index]),
+    );
+  });
+});
+
+describe('listShareTargets', () => {
   const tournament = buildTournament({ playerId: 'maya' });
 
-  function getSiblingShare(siblingTournament) {
-    const expense = { playerId: 'maya', tournamentId: tournament.id, amountCents: 5000 };
-    const tournaments = { [tournament.id]: tournament, [siblingTournament.id]: siblingTournament };
-    return buildShares(expense, ['leo'], tournaments)[1];
+  function getSiblingTarget(entry, siblingTournamentIds = {}) {
+    const values = {
+      playerId: 'maya',
+      tournamentId: tournament.id,
+      siblingIds: ['leo'],
+      siblingTournamentIds,
+    };
+    return listShareTargets(values, { [tournament.id]: tournament, [entry.id]: entry })[1];
   }
 
   it("puts a sibling's share on their own entry in the same tournament", () => {
     const entry = buildTournament({ playerId: 'leo' });
 
-    expect(getSiblingShare(entry)).toEqual({
-      playerId: 'leo',
-      tournamentId: entry.id,
-      amountCents: 2500,
-    });
+    expect(getSiblingTarget(entry)).toEqual({ playerId: 'leo', tournamentId: entry.id });
   });
 
   it("leaves a sibling's share without a tournament when they play elsewhere", () => {
     const entry = buildTournament({ playerId: 'leo', name: 'Harbor Cup' });
 
-    expect(getSiblingShare(entry).tournamentId).toBeNull();
+    expect(getSiblingTarget(entry).tournamentId).toBeNull();
+  });
+
+  it('keeps the choice of no tournament for a sibling', () => {
+    const entry = buildTournament({ playerId: 'leo' });
+
+    expect(getSiblingTarget(entry, { leo: null }).tournamentId).toBeNull();
   });
 });

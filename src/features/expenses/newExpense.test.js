@@ -1,5 +1,5 @@
-import { buildTournament } from '../../../dev/jest/builders';
-import { findCurrentTournament } from './newExpense';
+import { buildExpense, buildTournament } from '../../../dev/jest/builders';
+import { buildNewExpense, buildRepeatedExpense, findCurrentTournament } from './newExpense';
 
 const tournament = buildTournament({
   playerId: 'maya',
@@ -24,5 +24,46 @@ describe('findCurrentTournament', () => {
     const withdrawn = { ...tournament, status: 'withdrawn' };
 
     expect(findCurrentTournament({ withdrawn }, 'maya', '2027-06-12')).toBeUndefined();
+  });
+});
+
+const buildContext = (today) => ({
+  tournaments: { [tournament.id]: tournament },
+  playerId: 'maya',
+  currency: 'USD',
+  today,
+  sharing: { payer: 'second', firstPayerPercent: 70 },
+});
+
+describe('buildNewExpense', () => {
+  it('is food at the tournament that is being played', () => {
+    expect(buildNewExpense({}, buildContext('2027-06-12'))).toMatchObject({
+      tournamentId: tournament.id,
+      category: 'food',
+    });
+  });
+
+  it('is not food for a tournament that has yet to start', () => {
+    const params = { tournamentId: tournament.id };
+
+    expect(buildNewExpense(params, buildContext('2027-06-01')).category).toBe('other');
+  });
+});
+
+describe('buildRepeatedExpense', () => {
+  const repeatExpense = (fields) =>
+    buildRepeatedExpense(buildExpense(fields), buildContext('2027-07-01'));
+
+  it.each([
+    ['drops the refund', { refundCents: 100 }, { refundCents: 0 }],
+    ['drops a tournament that is over', { tournamentId: tournament.id }, { tournamentId: null }],
+    [
+      "takes today's payer and percentage",
+      { payer: 'first', firstPayerPercent: 50 },
+      { payer: 'second', firstPayerPercent: 70 },
+    ],
+    ['keeps "not shared"', { payer: 'first' }, { firstPayerPercent: null }],
+  ])('%s', (_title, fields, expected) => {
+    expect(repeatExpense(fields)).toMatchObject(expected);
   });
 });

@@ -3,11 +3,13 @@ import {
   buildBudget,
   buildChecklistItem,
   buildCoachContact,
+  buildCostAgreement,
   buildExpense,
   buildMatch,
   buildPlayer,
   buildRating,
   buildReminder,
+  buildRepayment,
   buildTournament,
   buildTravelItem,
 } from '../../../dev/jest/builders';
@@ -22,7 +24,12 @@ const player = buildPlayer({ name: 'Maya' });
 const playerId = player.id;
 const tournament = buildTournament({ playerId });
 const tournamentId = tournament.id;
-const records = { players: [activePlayer, player], tournaments: [tournament] };
+const agreement = buildCostAgreement();
+const records = {
+  players: [activePlayer, player],
+  tournaments: [tournament],
+  costAgreements: [agreement],
+};
 
 async function reopenRejectedWrite(write) {
   const context = await renderScreen('RejectedWrites', { records });
@@ -52,8 +59,10 @@ it.each([
       result: { isWin: true, ending: 'walkover', sets: [] },
     }),
   ],
-  ['expenses', buildExpense({ playerId, tournamentId })],
+  ['expenses', buildExpense({ playerId, tournamentId, payer: 'second', firstPayerPercent: 30 })],
   ['budgets', buildBudget({ id: getBudgetId(playerId, 2027), playerId })],
+  ['costAgreements', { ...agreement, firstPayerPercent: 25 }],
+  ['repayments', buildRepayment()],
   ['reminders', buildReminder({ playerId, tournamentId })],
   ['ratings', buildRating({ playerId })],
   ['coachContacts', buildCoachContact({ playerId })],

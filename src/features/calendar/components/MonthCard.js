@@ -5,9 +5,10 @@ import { useSelector } from 'react-redux';
 import { Card, Text } from '../../../components';
 import { selectCollection } from '../../../store';
 import { spacing } from '../../../theme';
+import { getMonth } from '../../../utils/months';
 import { useConflictDismissals } from '../../tournaments/hooks/useConflictDismissals';
 import { useMonthSwipe } from '../hooks/useMonthSwipe';
-import { getMonth, listWeekdayNames } from '../months';
+import { listWeekdayNames } from '../months';
 import { DayCell } from './DayCell';
 import { Legend } from './Legend';
 

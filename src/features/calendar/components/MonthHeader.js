@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeaderBar, IconButton, Text } from '../../../components';
-import { getMonthParts } from '../months';
+import { getMonthParts } from '../../../utils/months';
 
 // On a narrower screen "September 2027" does not fit beside the buttons at the title size.
 const MIN_TITLE_SCREEN_WIDTH = 360;

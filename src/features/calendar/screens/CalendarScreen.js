@@ -4,12 +4,13 @@ import { ScrollScreen, Section } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useServices } from '../../../services/ServicesContext';
 import { useToday } from '../../../utils/clock';
+import { addMonths, formatMonth, getMonth } from '../../../utils/months';
 import { DayEvents } from '../components/DayEvents';
 import { EmptyDay } from '../components/EmptyDay';
 import { MonthCard } from '../components/MonthCard';
 import { MonthHeader } from '../components/MonthHeader';
 import { useMonthGrid } from '../hooks/useMonthGrid';
-import { addMonths, formatDayTitle, formatMonth, getMonth } from '../months';
+import { formatDayTitle } from '../months';
 
 export function CalendarScreen() {
   const firstWeekday = useServices().locale.getFirstWeekday();

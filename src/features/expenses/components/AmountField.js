@@ -61,7 +61,7 @@ export function AmountField({ control, label, autoFocus = true }) {
           <Text
             numberOfLines={1}
             color={color}
-            style={!isFormatted && styles.invisible}
+            style={isFormatted ? null : styles.invisible}
             {...textProps}
           >
             {text || PLACEHOLDER}

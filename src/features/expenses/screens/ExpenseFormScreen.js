@@ -13,6 +13,7 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
   const { form, id, isNew, playerId, savedShares, save, isSaving, deletePurchase } =
     useExpenseForm(params);
   const { control } = form;
+  const shouldFocusAmount = isNew && !params.repeatedExpenseId;
 
   return (
     <SheetScreen
@@ -20,11 +21,7 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
       footer={<Button label="Save expense" isLoading={isSaving} onPress={save} />}
       onClose={() => navigation.goBack()}
     >
-      <AmountField
-        control={control}
-        label="Amount"
-        autoFocus={isNew && !params.repeatedExpenseId}
-      />
+      <AmountField control={control} label="Amount" autoFocus={shouldFocusAmount} />
       <SeasonNote control={control} shownSeason={params.season} />
       <CategoryField control={control} />
       <FieldRow>

@@ -82,6 +82,18 @@ describe('a new expense', () => {
     await expectSaved(api, [{ amountCents: 5000 }]);
   });
 
+  it('says where it counts when Season showed another year', async () => {
+    await renderForm({ tournamentId: desert.id, season: 2019 });
+
+    expect(screen.getByText(/^This counts in the 2020 season/)).toBeOnTheScreen();
+  });
+
+  it('does not ask who paid while shared costs are off', async () => {
+    await renderForm();
+
+    expect(screen.queryByText('Paid by')).toBeNull();
+  });
+
   it('is saved in the chosen currency', async () => {
     const { api, user } = await renderForm();
 
@@ -151,6 +163,27 @@ describe('a split', () => {
     await expectSaved(api, [{ amountCents: 5001 }, { amountCents: 5000 }]);
   });
 
+  it("puts a sibling's share on the tournament that is chosen for it", async () => {
+    const { api, user } = await renderForm({ tournamentId: desert.id });
+
+    await user.press(getButton('Split between players'));
+    await user.press(getButton('Choose Leo’s tournament'));
+    await user.press(screen.getByRole('radio', { name: /Harbor Cup/ }));
+    await saveAmount(user, '100');
+
+    await expectSaved(api, [{ tournamentId: desert.id }, { tournamentId: harbor.id }]);
+  });
+
+  it('says when its shares count in different seasons', async () => {
+    const { user } = await renderForm({ tournamentId: desert.id });
+
+    await user.press(getButton('Split between players'));
+
+    expect(
+      screen.getByText(/Maya’s share counts in the 2020 season, and Leo’s in/),
+    ).toBeOnTheScreen();
+  });
+
   it('leaves out a sibling who is unchecked', async () => {
     const { api, user } = await renderForm();
 
@@ -171,7 +204,50 @@ describe('a split', () => {
   });
 });
 
+describe('a saved split', () => {
+  const shares = [
+    { ...hotel, splitId: hotel.id, amountCents: 61_729 },
+    buildExpense({ playerId: leo.id, splitId: hotel.id, amountCents: 61_728, note: 'Hotel' }),
+  ];
+  const renderSplitForm = () => renderForm({ expenseId: shares[1].id }, shares);
+
+  it('opens from any share with the whole amount', async () => {
+    await renderSplitForm();
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1234.57');
+  });
+
+  it('is refunded in every share', async () => {
+    const { api, user } = await renderSplitForm();
+
+    await user.press(getButton('Add a refund'));
+    await user.press(getButton('Full refund'));
+    await user.press(getButton('Save expense'));
+
+    await expectSaved(api, [{ refundCents: 61_729 }, { refundCents: 61_728 }]);
+  });
+
+  it('is deleted with every share', async () => {
+    const { api, user } = await renderSplitForm();
+
+    await user.press(getButton('Delete expense'));
+    await user.press(getButton('Delete'));
+
+    await expectSaved(api, []);
+  });
+});
+
 describe('a saved expense', () => {
+  it("is logged again with today's date", async () => {
+    jest.setSystemTime(Date.parse('2027-03-04T20:00:00Z'));
+    const { api, user } = await renderHotelForm();
+
+    await user.press(getButton('Log again'));
+    await user.press(getButton('Save expense'));
+
+    await expectSaved(api, [hotel, { amountCents: 46_800, note: 'Hotel', date: '2027-03-04' }]);
+  });
+
   it('sends only the field that changed', async () => {
     const { api, user } = await renderHotelForm();
 

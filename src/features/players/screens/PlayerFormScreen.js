@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import {
   Button,
@@ -18,6 +18,7 @@ import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
 import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
 import { ReceivedInvites } from '../../family/components/ReceivedInvites';
+import { selectBalanceChangeNote } from '../../sharedCosts/selectors';
 import { AllergyField } from '../components/AllergyField';
 import { BirthDateField } from '../components/BirthDateField';
 import { ColorField } from '../components/ColorField';
@@ -42,6 +43,7 @@ export function PlayerFormScreen({ navigation, route }) {
     shouldGoBack = false,
   } = route.params ?? {};
   const dispatch = useDispatch();
+  const store = useStore();
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
   const players = useSelector(selectPlayers);
@@ -82,8 +84,13 @@ export function PlayerFormScreen({ navigation, route }) {
   async function handleDelete() {
     const isConfirmed = await confirm({
       title: `Delete ${record.name}?`,
-      message:
-        'Their tournaments, travel, expenses and all their other records are deleted for the whole family. This can’t be undone.',
+      message: [
+        'Their tournaments, travel, expenses and all their other records are deleted for the whole family.',
+        selectBalanceChangeNote(store.getState(), record.id),
+        'This can’t be undone.',
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

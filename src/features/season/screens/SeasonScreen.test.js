@@ -79,6 +79,29 @@ it('opens the expenses of a bar', async () => {
   expect(screen.queryByRole('button', { name: /Singles/ })).toBeNull();
 });
 
+it('opens the expenses of a month', async () => {
+  const { user } = await renderSeason({
+    expenses: [
+      buildMayaExpense({ date: `${YEAR}-03-02`, note: 'Lunch' }),
+      buildMayaExpense({ note: 'Singles' }),
+    ],
+  });
+
+  await user.press(getButton('March, $50'));
+
+  expect(getButton(/Lunch/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Singles/ })).toBeNull();
+});
+
+it('charts a December fee in the month of its tournament', async () => {
+  const tournament = buildMayaTournament();
+  const fee = buildMayaExpense({ tournamentId: tournament.id, date: `${YEAR - 1}-12-20` });
+
+  await renderSeason({ tournaments: [tournament], expenses: [fee] });
+
+  expect(getButton('June, $50')).toBeOnTheScreen();
+});
+
 it('shows another year through the year picker', async () => {
   const { user } = await renderSeason({
     expenses: [buildMayaExpense({ date: `${YEAR - 2}-05-01` })],
@@ -165,6 +188,14 @@ describe('budget', () => {
     await waitFor(() =>
       expect(api.list('budgets')).toEqual([{ ...otherBudget, amountCents: 600_000 }]),
     );
+  });
+
+  it('reopens with its thousands separated', async () => {
+    const { user } = await renderSeason({ budgets: [budget] });
+
+    await user.press(getButton(/^Edit budget/));
+
+    expect(screen.getByText('$5,000', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('can be removed', async () => {

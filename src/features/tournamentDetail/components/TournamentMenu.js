@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { ActionSheet, IconButton, showToast, useConfirm } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
 import { formatCount } from '../../../utils/formatCount';
+import { selectSeasonMoveNote } from '../../expenses/selectors';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { ShareTripSheet } from '../../travel/components/ShareTripSheet';
 import { useCopyActions } from '../hooks/useCopyActions';
@@ -22,6 +23,7 @@ function describeDeletion(matches) {
 
 export function TournamentMenu({ tournament }) {
   const navigation = useNavigation();
+  const store = useStore();
   const confirm = useConfirm();
   const saveWrites = useSaveWrites();
   const copyActions = useCopyActions(tournament);
@@ -30,9 +32,10 @@ export function TournamentMenu({ tournament }) {
   const [isSharing, setIsSharing] = useState(false);
 
   async function deleteTournament() {
+    const seasonNote = selectSeasonMoveNote(store.getState(), tournament.id);
     const isConfirmed = await confirm({
       title: `Delete ${tournament.name}?`,
-      message: describeDeletion(matches),
+      message: [describeDeletion(matches), seasonNote].filter(Boolean).join(' '),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
