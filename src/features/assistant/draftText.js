@@ -11,7 +11,7 @@ function describeDeadline(label, instant, timeFormat) {
 /**
  * The lines under a draft's name. A missing date or deadline is stated, not left out.
  *
- * @param {import('../../api/types').Schemas['TournamentDraft']} draft
+ * @param {import('../../api/types').Schemas['ChatAction']['draft']} draft
  */
 export function listDraftLines(draft, timeFormat) {
   const { startDate, endDate = startDate, city, venueName, notes } = draft;

@@ -78,7 +78,7 @@ function buildDeadlineFields(report, verifier, endDate) {
  * Keeps the values of a model's `report` that `text` contains. Null without a name.
  *
  * @param {{report: object, text: string, sourceUrl?: string, today: string}} input
- * @returns {import('../../../domain/types.js').Schemas['TournamentDraft'] | null}
+ * @returns {import('../../../domain/types.js').Schemas['ChatAction']['draft'] | null}
  */
 export function buildTournamentDraft({ report, text, sourceUrl, today }) {
   const verifier = createSourceVerifier(text, today);
