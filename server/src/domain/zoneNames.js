@@ -79,15 +79,29 @@ export function findZoneByName(text) {
   return ZONE_BY_NAME.get(name) ?? ZONE_BY_NAME.get(region) ?? ZONE_BY_CITY.get(name) ?? ianaName;
 }
 
+const OFFSET = '(?:gmt|utc) ?([+−–-]) ?(\\d\\d?)(?::?(\\d\\d))?';
+// The dashes in "GMT - 8:00 PM" and "GMT - 11 May" are not signs.
+const NO_TIME_OR_DATE =
+  '(?!:?\\d| ?[ap]\\.?m\\b| (?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec))';
+const REGION_LABEL = `(?:\\) (${ZONE_NAME_SOURCE}(?: standard| daylight)?) time)?`;
+
+/** A regular expression source for "GMT+5:30". Its groups are the arguments of `findZoneByOffset`. */
+export const UTC_OFFSET_SOURCE = OFFSET + NO_TIME_OR_DATE + REGION_LABEL;
+
 /**
- * @param {{sign: '+' | '-', hours: string, minutes?: string}} offset As written after "GMT".
- * @returns {string | undefined} The IANA name.
+ * `region` outranks the offset, because "(GMT-05:00) Eastern Time" is written in summer too.
+ *
+ * @type {(sign: string, hours: string, minutes?: string, region?: string) => string | undefined}
  */
-export function findZoneByOffset({ sign, hours, minutes = '00' }) {
+export function findZoneByOffset(sign, hours, minutes = '00', region) {
+  if (region) {
+    return findZoneByName(region);
+  }
+  const isEast = sign === '+';
   if (minutes !== '00') {
-    return ZONE_BY_OFFSET[`${sign}${Number(hours)}:${minutes}`];
+    return ZONE_BY_OFFSET[`${isEast ? '+' : '-'}${Number(hours)}:${minutes}`];
   }
   // The name of a fixed zone has the opposite sign.
-  const zone = `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`;
+  const zone = `Etc/GMT${isEast ? '-' : '+'}${Number(hours)}`;
   return isIanaZone(zone) ? zone : undefined;
 }

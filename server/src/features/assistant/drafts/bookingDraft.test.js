@@ -41,6 +41,8 @@ describe('a stated zone', () => {
     ['18:00 GMT+5:30', 'Asia/Kolkata'],
     ['18:00 (UTC+0545)', 'Asia/Kathmandu'],
     ['18:00 UTC−5', 'Etc/GMT+5'],
+    ['18:00 GMT – 11 May', 'UTC'],
+    ['18:00 (GMT-05:00) Eastern Time', 'America/New_York'],
     ['6:00 PM GMT – 8:00 PM', 'UTC'],
     ['6:00 PM\nAll times are GMT+5:30.', 'Asia/Kolkata'],
     ['6:00 PM\nAll times in UTC-7', 'Etc/GMT+7'],

@@ -1,16 +1,18 @@
-import { findZoneByName, findZoneByOffset, ZONE_NAME_SOURCE } from '../../../domain/zoneNames.js';
+import {
+  findZoneByName,
+  findZoneByOffset,
+  UTC_OFFSET_SOURCE,
+  ZONE_NAME_SOURCE,
+} from '../../../domain/zoneNames.js';
 
 const CLOCK_TIME = /(?<![\d:.])(\d\d?)(?:[:.h](\d\d)(?::\d\d)?)? ?(?:([ap])\.?(m\.?)?(?![a-z]))?/gi;
 const NAMED_TIME = /\b(?:(noon)|midnight)\b/gi;
 
 const ZONE_NAME = `(?<name>${ZONE_NAME_SOURCE}(?: standard| daylight)?)(?<timeWord> time)?\\b`;
 const LEADING_ZONE_NAME = new RegExp(`^[ ,(]*${ZONE_NAME}(?<nextWord> [a-z])?`, 'i');
-// In "6:00 PM GMT - 8:00 PM", the dash joins a range of times.
-const UTC_OFFSET =
-  '(?<sign>[+-]) ?(?<hours>\\d\\d?)(?::?(?<minutes>\\d\\d))?(?!:?\\d| ?[ap]\\.?m\\b)';
-const LEADING_UTC_OFFSET = new RegExp(`^[ ,(]*(?:gmt|utc) ?${UTC_OFFSET}`, 'i');
+const LEADING_UTC_OFFSET = new RegExp(`^[ ,(]*${UTC_OFFSET_SOURCE}`, 'i');
 const ALL_TIMES = '\\ball times (?:are |shown |listed |in )*';
-const ALL_TIMES_OFFSET = new RegExp(`${ALL_TIMES}(?:gmt|utc) ?${UTC_OFFSET}`, 'i');
+const ALL_TIMES_OFFSET = new RegExp(`${ALL_TIMES}${UTC_OFFSET_SOURCE}`, 'i');
 const ALL_TIMES_NAME = new RegExp(`${ALL_TIMES}${ZONE_NAME}`, 'i');
 const ABBREVIATION = /^[A-Z]{2,4}$/;
 const MAX_ZONE_TEXT_LENGTH = 50;
@@ -18,7 +20,7 @@ const MAX_ZONE_TEXT_LENGTH = 50;
 function findLeadingZone(text) {
   const offsetMatch = LEADING_UTC_OFFSET.exec(text);
   if (offsetMatch) {
-    return findZoneByOffset(offsetMatch.groups);
+    return findZoneByOffset(...offsetMatch.slice(1));
   }
   const { name, timeWord, nextWord } = LEADING_ZONE_NAME.exec(text)?.groups ?? {};
   // "7:15 AM Alaska Airlines" states no zone.
@@ -65,7 +67,7 @@ export function listClockTimes(text) {
 export function findZoneOfAllTimes(text) {
   const offsetMatch = ALL_TIMES_OFFSET.exec(text);
   if (offsetMatch) {
-    return findZoneByOffset(offsetMatch.groups);
+    return findZoneByOffset(...offsetMatch.slice(1));
   }
   const name = ALL_TIMES_NAME.exec(text)?.groups.name;
   return name && findZoneByName(name);

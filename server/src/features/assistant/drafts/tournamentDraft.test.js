@@ -64,20 +64,24 @@ describe('buildTournamentDraft', () => {
     ['Entry deadline: Tue 11th May 2027 by 14:00GMT', '2027-05-11T14:00:00.000Z'],
     ['Entries close May 27 at 11:59 a.m. Eastern', '2027-05-27T15:59:00.000Z'],
     ['Entries closed Jan 5, 2027 11:59 PM (PST)', '2027-01-06T07:59:00.000Z'],
+    ['Entries close May 27, 2027 11:59 PM UTC−5', '2027-05-28T04:59:00.000Z'],
+    ['Entries close May 27, 2027 11:59 PM GMT+5:30', '2027-05-27T18:29:00.000Z'],
+    ['Entries close May 27, 2027 11:59 PM (GMT-05:00) Eastern Time', '2027-05-28T03:59:00.000Z'],
   ])('resolves "%s"', (quote, expected) => {
     expect(buildDeadlineDraft(quote).entryDeadline).toBe(expected);
   });
 
-  it.each(['Entries close May 27, 2027', 'Entries close May 27, 2027 at 5:00 PM'])(
-    'puts the incomplete deadline "%s" into the notes',
-    (quote) => {
-      expect(buildDeadlineDraft(quote)).toEqual({
-        name: 'Valley Open',
-        startDate: '2027-06-07',
-        notes: quote,
-      });
-    },
-  );
+  it.each([
+    'Entries close May 27, 2027',
+    'Entries close May 27, 2027 at 5:00 PM',
+    'Entries close May 27, 2027 14:00 GMT - 2 days before the draw',
+  ])('puts the incomplete deadline "%s" into the notes', (quote) => {
+    expect(buildDeadlineDraft(quote)).toEqual({
+      name: 'Valley Open',
+      startDate: '2027-06-07',
+      notes: quote,
+    });
+  });
 
   it('does not take another labelled time for the entry deadline', () => {
     expect(buildDeadlineDraft('Check-in June 6, 2027 at 5:00 PM ET')).not.toHaveProperty(

@@ -1,4 +1,9 @@
-import { findZoneByName, ZONE_NAME_SOURCE } from '../../../domain/zoneNames.js';
+import {
+  findZoneByName,
+  findZoneByOffset,
+  UTC_OFFSET_SOURCE,
+  ZONE_NAME_SOURCE,
+} from '../../../domain/zoneNames.js';
 import {
   COUNT,
   HOUR,
@@ -21,7 +26,9 @@ const HOURS = `(${COUNT})${FRACTION} ?(?:hours?|hrs?|h)${FRACTION}`;
 const MINUTES = `(${COUNT}) ?(?:minutes?|mins?|m)`;
 const DURATION = `(?:(?:a )?(half) (?:an )?hour|${HOURS}(?:(?:,| and)? ?${MINUTES})?|${MINUTES})`;
 const BEFORE_DAY_OR_TASK = `(?=$| (?:to|on|in the|this|today|tonight|${TOMORROW}|${WEEKDAY})\\b)`;
-const NO_OFFSET = '(?! ?[+-] ?\\d)';
+const NO_OFFSET = '(?! ?[+−–-] ?\\d)';
+// "GMT - 2" may be an offset or the start of a remark.
+const NO_SPACED_DASH = '(?!\\w+ [−–-] )';
 
 function buildClock(hourText, minuteText, longMeridiem, shortMeridiem) {
   const hour = parseNumber(hourText);
@@ -48,6 +55,11 @@ function buildDuration(halfHour, hours, ...otherMinutes) {
 
 function buildZone(name) {
   const zone = findZoneByName(name);
+  return zone && { zone };
+}
+
+function buildOffsetZone(...groups) {
+  const zone = findZoneByOffset(...groups);
   return zone && { zone };
 }
 
@@ -127,5 +139,6 @@ export const FORMS = {
   durationFromNow: [`${DURATION} from now`, buildDuration],
 
   zoneName: [`(${ZONE_NAME_SOURCE}(?: standard| daylight)?)(?: time)?${NO_OFFSET}`, buildZone],
+  utcOffset: [NO_SPACED_DASH + UTC_OFFSET_SOURCE, buildOffsetZone],
   zoneOfCity: ['((?:new |los )?[a-z]+) time', buildZone],
 };
