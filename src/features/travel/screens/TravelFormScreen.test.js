@@ -131,15 +131,25 @@ describe('pasting a confirmation', () => {
     expect(screen.queryByLabelText('Confirmation e-mail or message')).toBeNull();
   });
 
-  it('fills the form with what was found and saves nothing', async () => {
-    const { user, api } = await renderForm();
-    api.on('post', DRAFT_URL, () => draft);
+  async function pasteHotel() {
+    const context = await renderForm();
+    context.api.on('post', DRAFT_URL, () => draft);
+    await enterText(context.user);
+    await context.user.press(getButton('Fill in the form'));
+    await screen.findByLabelText('Hotel name');
+    return context;
+  }
 
-    await enterText(user);
-    await user.press(getButton('Fill in the form'));
+  it('fills the form with only what was found', async () => {
+    await pasteHotel();
 
-    expect(await screen.findByLabelText('Hotel name')).toHaveDisplayValue('Foothills Inn');
+    expect(screen.getByLabelText('Hotel name')).toHaveDisplayValue('Foothills Inn');
     expect(getButton('Check-out, Add date')).toBeOnTheScreen();
+  });
+
+  it('saves nothing by itself', async () => {
+    const { api } = await pasteHotel();
+
     expect(api.list('travelItems')).toEqual([]);
   });
 
