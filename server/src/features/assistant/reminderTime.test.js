@@ -110,7 +110,7 @@ describe('the time of a reminder request', () => {
     ['a month away from its day', 'In March, remind me on the 20th at 5pm to pay'],
     ['a week away from its weekday', 'remind me Friday week at 6pm to pay'],
     ['a counted weekday', 'remind me to pay the first Monday at 9am'],
-    ['an offset from a named zone', 'remind me Friday at 14:00 CET+2 to enter'],
+    ['a dash that may be an offset', 'remind me Friday at 14:00 GMT - 2 to enter'],
     ['a zone away from its time', 'remind me Friday at 6pm to enter, Eastern time'],
     ['a time in a list of tasks', 'remind me tomorrow:\n- lesson at 4pm\n- pack'],
     ['the time of a lesson', 'remind me to cancel the lesson on Saturday at 9am'],
