@@ -4,7 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-const BlockTouchesContext = createContext(null);
+const BlockTouchesContext = createContext(() => {});
 
 /** Returns true from the mount until a double tap's second tap can no longer follow. */
 function useIsBlocking() {
