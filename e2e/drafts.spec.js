@@ -1,14 +1,9 @@
 const { expect, test } = require('./support/fixtures');
-const { launchApp } = require('./support/phone');
+const { launchApp, relaunchOnceStored } = require('./support/phone');
 const { openTournament, openTournamentForm } = require('./support/tournamentForm');
 const { launchOnTrip, openTravelForm } = require('./support/travel');
 
 const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-async function relaunchOnceStored(page, text) {
-  await page.waitForFunction((value) => Object.values(localStorage).join().includes(value), text);
-  await page.reload();
-}
 
 test('restores an unsaved booking after a relaunch', async ({ page, account }) => {
   const tournament = await launchOnTrip(page, account);

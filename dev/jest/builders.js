@@ -9,7 +9,12 @@ const createBuilder = (defaults) => (overrides) => ({
   ...overrides,
 });
 
-export function buildAccount({ user: userFields, family: familyFields, ...overrides } = {}) {
+export function buildAccount({
+  user: userFields,
+  family: familyFields,
+  isScheduleOnly = false,
+  ...overrides
+} = {}) {
   const role = overrides.role ?? 'owner';
   const user = {
     id: generateId(),
@@ -36,8 +41,19 @@ export function buildAccount({ user: userFields, family: familyFields, ...overri
     subscriptionExpiresAt: null,
     ...familyFields,
   };
-  const self = { userId: user.id, displayName: user.displayName, role, email: user.email };
-  const owner = { userId: family.ownerUserId, displayName: 'Pat', role: 'owner' };
+  const self = {
+    userId: user.id,
+    displayName: user.displayName,
+    role,
+    isScheduleOnly,
+    email: user.email,
+  };
+  const owner = {
+    userId: family.ownerUserId,
+    displayName: 'Pat',
+    role: 'owner',
+    isScheduleOnly: false,
+  };
   return {
     user,
     family,

@@ -2,7 +2,7 @@ const { createAccount } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { addMember, createInvite, openFromMore, subscribe } = require('../support/family');
 const { expect, test } = require('../support/fixtures');
-const { launchApp, setServerReachable } = require('../support/phone');
+const { launchApp, returnToForeground, setServerReachable } = require('../support/phone');
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -13,6 +13,10 @@ test('owner', async ({ page }) => {
 
   await page.getByRole('button', { name: /^nana@example.com/ }).click();
   await captureScreen(page, 'family-invite-actions');
+
+  await pressButton(page, 'Close');
+  await page.getByRole('button', { name: /sam@example.com/ }).click();
+  await captureScreen(page, 'family-member-actions');
 });
 
 test('view-only member', async ({ page }) => {
@@ -22,6 +26,23 @@ test('view-only member', async ({ page }) => {
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'more-view-only');
+});
+
+test('schedule-only member', async ({ page }) => {
+  await launchApp(page, { account: await createAccount('rivera@example.com') });
+  await openFromMore(page, 'Family');
+  await captureScreen(page, 'family-schedule-only');
+});
+
+test('former member', async ({ page, account }) => {
+  await account.request('PATCH', '/v1/me', { displayName: 'Dana' });
+  const member = await addMember(account);
+  await launchApp(page, { account: member });
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+  await member.request('DELETE', '/v1/me/membership');
+  await returnToForeground(page);
+  await expect(page.getByText(/no longer in Dana’s family/)).toBeVisible();
+  await captureScreen(page, 'family-former-member');
 });
 
 test('subscribed, long text and offline', async ({ page, account }) => {
@@ -47,7 +68,11 @@ test('invite form', async ({ page, account }) => {
   await expect(page.getByText('Enter their e-mail address')).toBeVisible();
   await captureScreen(page, 'invite-form-errors');
 
-  await page.getByLabel('Their e-mail').fill('grandpa@example.com');
+  await page.getByLabel('Your name').fill('Dana');
+  await page.getByLabel('Their e-mail').fill('coach@example.com');
+  await page.getByRole('switch', { name: /Schedule only/ }).click();
+  await captureScreen(page, 'invite-form-schedule-only');
+
   await pressButton(page, 'Send invite');
   await expect(page.getByText('Invite sent')).toBeVisible();
   await captureScreen(page, 'invite-sent');

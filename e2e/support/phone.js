@@ -1,3 +1,5 @@
+const { expect } = require('@playwright/test');
+
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /**
@@ -25,6 +27,14 @@ async function launchApp(page, { account, settings = {}, url } = {}) {
     { settings, sessionToken: account?.token ?? null },
   );
   await page.goto(url ? `/app.html?${new URLSearchParams({ url })}` : '/app.html');
+}
+
+/** Everything that the app has stored, as one string. */
+const readStorage = (page) => page.context().storageState({ indexedDB: true }).then(JSON.stringify);
+
+async function relaunchOnceStored(page, text) {
+  await expect.poll(() => readStorage(page)).toContain(text);
+  await page.reload();
 }
 
 function readDeviceState(page, name) {
@@ -75,6 +85,8 @@ module.exports = {
   launchApp,
   movePhoneToZone,
   readDeviceState,
+  readStorage,
+  relaunchOnceStored,
   returnToForeground,
   setServerReachable,
   writeDeviceState,

@@ -113,11 +113,12 @@ components:
     Member:
       type: object
       additionalProperties: false
-      required: [userId, displayName, role]
+      required: [userId, displayName, role, isScheduleOnly]
       properties:
         userId: { $ref: './common.yaml#/components/schemas/Uuid' }
         displayName: { type: string }
         role: { type: string, enum: [owner, member] }
+        isScheduleOnly: { type: boolean, description: View-only whatever the subscription. }
         email: { type: string, description: Only with full access. }
     Account:
       type: object
@@ -136,6 +137,7 @@ components:
           type: array
           items: { $ref: './family.yaml#/components/schemas/Invite' }
         receivedInvites:
+          description: Empty for a member.
           type: array
           items: { $ref: './family.yaml#/components/schemas/ReceivedInvite' }
         calendarFeeds:

@@ -3,8 +3,8 @@ paths:
     post:
       operationId: createInvite
       description: >-
-        Owner only. E-mails the invite. An address with an open invite gets that one again. Problems:
-        already_member, limit_exceeded, rate_limited.
+        Owner only. E-mails the invite. An address with an open invite gets that one again, with a
+        new expiry. Problems: already_member, limit_exceeded, rate_limited.
       requestBody:
         required: true
         content:
@@ -15,6 +15,9 @@ paths:
               required: [email]
               properties:
                 email: { type: string, minLength: 1, maxLength: 320 }
+                isScheduleOnly:
+                  type: boolean
+                  description: By default, that of the address's previous invite, or false.
       responses:
         '201':
           description: The invite.
@@ -52,6 +55,24 @@ paths:
         '204': { $ref: './common.yaml#/components/responses/NoContent' }
         default: { $ref: './common.yaml#/components/responses/Problem' }
   /v1/members/{id}:
+    patch:
+      operationId: updateMember
+      description: Owner only. `id` is the member's userId. The owner's own gets owner_has_full_access.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [isScheduleOnly]
+              properties:
+                isScheduleOnly: { type: boolean }
+      responses:
+        '204': { $ref: './common.yaml#/components/responses/NoContent' }
+        default: { $ref: './common.yaml#/components/responses/Problem' }
     delete:
       operationId: removeMember
       description: Owner only. `id` is the member's userId. The member gets a new empty family.
@@ -95,7 +116,7 @@ components:
     Invite:
       type: object
       additionalProperties: false
-      required: [id, email, code, url, status, expiresAt]
+      required: [id, email, code, url, status, expiresAt, isScheduleOnly]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Uuid' }
         email: { type: string }
@@ -103,6 +124,7 @@ components:
         url: { type: string }
         status: { type: string, enum: [pending, accepted, revoked, expired] }
         expiresAt: { $ref: './common.yaml#/components/schemas/Instant' }
+        isScheduleOnly: { type: boolean }
         isMailSent: { type: boolean, description: Only in the response of createInvite. }
     ReceivedInvite:
       type: object

@@ -9,6 +9,7 @@ export const CALLERS = [
   'otherFamily',
   'removedMember',
   'viewOnlyMember',
+  'scheduleOnlyMember',
   'fullMember',
   'owner',
 ];
@@ -18,17 +19,17 @@ export const OK = 'ok';
 
 // The status of each caller, in the order of CALLERS. A rule ending in RECORD is for a request
 // that names one of the family's records; without one, a non-member acts on their own family.
-const PUBLIC = [OK, OK, OK, OK, OK, OK];
-const SIGNED_IN = [401, OK, OK, OK, OK, OK];
-const FULL = [401, OK, OK, 403, OK, OK];
-const FULL_RECORD = [401, 404, 404, 403, OK, OK];
-const FULL_UPSERT_RECORD = [401, 409, 409, 403, OK, OK];
-const FULL_WITH_PAYERS = [401, 422, 422, 403, OK, OK];
-const OWNER = [401, OK, OK, 403, 403, OK];
-const OWNER_RECORD = [401, 404, 404, 403, 403, OK];
-const OWNERS_OWN_RECORD = [401, 404, 404, 404, 404, OK];
-const MEMBER = [401, 409, 409, OK, OK, 409];
-const INVITEE = [401, 403, 403, 403, 403, 403];
+const PUBLIC = [OK, OK, OK, OK, OK, OK, OK];
+const SIGNED_IN = [401, OK, OK, OK, OK, OK, OK];
+const FULL = [401, OK, OK, 403, 403, OK, OK];
+const FULL_RECORD = [401, 404, 404, 403, 403, OK, OK];
+const FULL_UPSERT_RECORD = [401, 409, 409, 403, 403, OK, OK];
+const FULL_WITH_PAYERS = [401, 422, 422, 403, 403, OK, OK];
+const OWNER = [401, OK, OK, 403, 403, 403, OK];
+const OWNER_RECORD = [401, 404, 404, 403, 403, 403, OK];
+const OWNERS_OWN_RECORD = [401, 404, 404, 404, 404, 404, OK];
+const MEMBER = [401, 409, 409, OK, OK, OK, 409];
+const INVITEE = [401, 403, 403, 403, 403, 403, 403];
 
 const generateEmail = () => `${randomUUID()}@example.com`;
 
@@ -91,6 +92,10 @@ export const ACCESS_TABLE = {
   createInvite: defineRow(OWNER, () => ({ body: { email: generateEmail() } })),
   revokeInvite: defineRow(OWNER_RECORD, ({ invite }) => ({ params: { id: invite.id } })),
   acceptInvite: defineRow(INVITEE, ({ invite }) => ({ body: { code: invite.code } })),
+  updateMember: defineRow(OWNER_RECORD, ({ member }) => ({
+    params: { id: member.userId },
+    body: { isScheduleOnly: false },
+  })),
   removeMember: defineRow(OWNER_RECORD, ({ member }) => ({ params: { id: member.userId } })),
   leaveFamily: defineRow(MEMBER),
   submitReceipt: defineRow(OWNER, () => ({ body: { receipt: `dev-receipt-${randomUUID()}` } })),

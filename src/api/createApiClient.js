@@ -62,7 +62,7 @@ export function createApiClient({ baseUrl, getToken, onReachabilityChange, onUna
       onReachabilityChange?.(!isConnectionError(error));
     }
     if (error.status === 401 && getToken()) {
-      onUnauthorized?.();
+      onUnauthorized?.(error);
     }
     throw error;
   }

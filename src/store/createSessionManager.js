@@ -3,6 +3,7 @@ import { createSerialRunner } from './createSerialRunner';
 import { createSessionRevoker } from './createSessionRevoker';
 import { createSynchronizer } from './createSynchronizer';
 import { createWriteQueue } from './createWriteQueue';
+import { countWritesInStorage, removeQueuesFromStorage } from './keptQueues';
 import { sessionEnded, sessionRestoreFailed, sessionStarted } from './sessionSlice';
 import { reachabilityChanged } from './syncSlice';
 
@@ -23,7 +24,8 @@ export function createSessionManager({ store, services, persistence }) {
     baseUrl: services.apiBaseUrl,
     getToken: () => session?.token ?? null,
     onReachabilityChange: (isReachable) => store.dispatch(reachabilityChanged(isReachable)),
-    onUnauthorized: () => endSession({ isExpired: true }),
+    onUnauthorized: ({ code }) =>
+      endSession(code === 'account_deleted' ? 'accountDeleted' : 'expired'),
   });
 
   const synchronize = async () => (session ? session.synchronizer.synchronize() : false);
@@ -57,9 +59,9 @@ export function createSessionManager({ store, services, persistence }) {
   }
 
   /** The one teardown. An expired session keeps its queue for the same user's next sign-in. */
-  function endSession({ isExpired }) {
-    const queueClosed = closeSession({ shouldRemoveQueue: !isExpired });
-    store.dispatch(sessionEnded({ isExpired }));
+  function endSession(reason = null) {
+    const queueClosed = closeSession({ shouldRemoveQueue: reason !== 'expired' });
+    store.dispatch(sessionEnded({ reason }));
     const cleanupTasks = [
       queueClosed,
       keychain.clearToken(),
@@ -75,7 +77,7 @@ export function createSessionManager({ store, services, persistence }) {
     if (session) {
       await revoker.addToken(session.token);
     }
-    await endSession({ isExpired: false });
+    await endSession();
     await revoker.revokeSessions();
   }
 
@@ -89,7 +91,7 @@ export function createSessionManager({ store, services, persistence }) {
       store.dispatch(sessionRestoreFailed());
       return;
     }
-    await (token ? openSession(token) : endSession({ isExpired: false }));
+    await (token ? openSession(token) : endSession());
   }
 
   const beginSession = (token) =>
@@ -125,6 +127,9 @@ export function createSessionManager({ store, services, persistence }) {
     beginSession,
     endSession,
     signOut,
+    // Serial, so that the queue of the session that is ending has been closed first.
+    countKeptWrites: () => runSerially(() => countWritesInStorage(services)),
+    discardKeptWrites: () => runSerially(() => removeQueuesFromStorage(services)),
 
     async updateQueue(transform) {
       if (!session) {

@@ -17,7 +17,7 @@ export {
 export { selectRejectedRecord } from './selectRejectedRecord';
 export * from './selectors';
 export {
-  selectIsSessionExpired,
+  selectSessionEndReason,
   selectSessionStatus,
   sessionEnded,
   sessionStarted,

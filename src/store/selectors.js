@@ -100,6 +100,11 @@ export const selectAccount = createSelector(
 /** @returns {Account['access'] | null} */
 export const selectAccess = (state) => selectCachedAccount(state)?.access ?? null;
 
+export function selectIsScheduleOnly(state) {
+  const { members = [], user } = selectCachedAccount(state) ?? {};
+  return members.some(({ userId, isScheduleOnly }) => isScheduleOnly && userId === user.id);
+}
+
 export const selectHasLoaded = (state) =>
   selectCachedAccount(state) !== null && state.queue.status !== 'unread';
 

@@ -5,15 +5,16 @@ export const sessionSlice = createSlice({
   initialState: {
     /** @type {'restoring' | 'restoreFailed' | 'signedOut' | 'signedIn'} */
     status: 'restoring',
-    isExpired: false,
+    /** @type {'expired' | 'accountDeleted' | null} Null unless the server ended the session. */
+    endReason: null,
   },
   reducers: {
-    sessionStarted: () => ({ status: 'signedIn', isExpired: false }),
-    sessionEnded: (_state, { payload }) => ({ status: 'signedOut', isExpired: payload.isExpired }),
-    sessionRestoreFailed: () => ({ status: 'restoreFailed', isExpired: false }),
+    sessionStarted: () => ({ status: 'signedIn', endReason: null }),
+    sessionEnded: (_state, { payload }) => ({ status: 'signedOut', endReason: payload.reason }),
+    sessionRestoreFailed: () => ({ status: 'restoreFailed', endReason: null }),
   },
 });
 
 export const { sessionStarted, sessionEnded, sessionRestoreFailed } = sessionSlice.actions;
 export const selectSessionStatus = (state) => state.session.status;
-export const selectIsSessionExpired = (state) => state.session.isExpired;
+export const selectSessionEndReason = (state) => state.session.endReason;

@@ -89,7 +89,18 @@ export const signIn =
 export const clearSession =
   () =>
   (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.endSession({ isExpired: false });
+    sessionManager.endSession();
+
+/** Resolves with the number of unsent writes that expired sessions left on this phone. */
+export const countKeptWrites =
+  () =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.countKeptWrites();
+
+export const discardKeptWrites =
+  () =>
+  (_dispatch, _getState, { sessionManager }) =>
+    sessionManager.discardKeptWrites();
 
 export const signOut =
   () =>

@@ -11,6 +11,7 @@ export const INVITEE_EMAIL = 'nana@example.com';
 export const DEMO_LOGINS = [
   { email: OWNER.email, label: 'Dana (owner)' },
   { email: MEMBER.email, label: 'Sam (member)' },
+  { email: COACH.email, label: 'Coach Rivera (schedule only)' },
   { email: INVITEE_EMAIL, label: 'Nana (invited)' },
 ];
 
@@ -20,12 +21,19 @@ export async function hasDemoAccounts(trx) {
 }
 
 export async function seedAccounts(trx) {
-  const [owner, ...members] = await trx('users').insert(USERS, ['id']);
+  const [owner, ...members] = await trx('users').insert(USERS, ['id', 'email']);
   const familyId = await createFamily(trx, owner.id, { timezone: DEMO_TIMEZONE });
   for (const member of members) {
     // Members are listed in joining order, and now() is constant within a transaction.
     const createdAt = trx.raw('clock_timestamp()');
-    await trx('memberships').insert({ familyId, userId: member.id, role: 'member', createdAt });
+    const isScheduleOnly = member.email === COACH.email;
+    await trx('memberships').insert({
+      familyId,
+      userId: member.id,
+      role: 'member',
+      isScheduleOnly,
+      createdAt,
+    });
   }
   return familyId;
 }

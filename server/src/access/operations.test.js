@@ -32,6 +32,7 @@ const CALLER_FACTORIES = {
     return member;
   },
   viewOnlyMember: ({ member }) => member,
+  scheduleOnlyMember: ({ member }) => member,
   fullMember: ({ member }) => member,
   owner: ({ owner }) => owner,
 };
@@ -44,6 +45,10 @@ async function callOperation(operation, caller, family) {
   // A subscription must not authorize non-members, so every caller but viewOnlyMember has one.
   const expiresAt = caller === 'viewOnlyMember' ? null : '2027-06-01T00:00:00Z';
   await server.setSubscription(family.owner, expiresAt);
+  await server
+    .db('memberships')
+    .where({ userId: family.member.userId })
+    .update({ isScheduleOnly: caller === 'scheduleOnlyMember' });
   const request = await ACCESS_TABLE[operation.operationId].buildRequest(family, server);
   const revision = await getRevision(family);
 

@@ -5,9 +5,14 @@ export function isSubscriptionActive({ subscriptionExpiresAt }, now) {
 }
 
 /** @returns {'full' | 'calendar'} */
-export function getAccess({ role, family, now }) {
-  return role === 'owner' || isSubscriptionActive(family, now) ? 'full' : 'calendar';
+export function getAccess({ role, isScheduleOnly, family, now }) {
+  const isUnlocked = !isScheduleOnly && isSubscriptionActive(family, now);
+  return role === 'owner' || isUnlocked ? 'full' : 'calendar';
 }
+
+/** The only 401 after which the app discards the writes that it has not sent. */
+export const createAccountDeletedProblem = () =>
+  new Problem(401, 'account_deleted', "The session's account has been deleted");
 
 const PERMISSION_CHECKS = {
   calendar: () => true,

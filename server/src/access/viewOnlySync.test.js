@@ -60,7 +60,12 @@ it('holds only deadline reminders', async () => {
 it("holds no member's address", async () => {
   const { account } = await member.pull();
 
-  expect(listFields(account.members[0])).toEqual(['displayName', 'role', 'userId']);
+  expect(listFields(account.members[0])).toEqual([
+    'displayName',
+    'isScheduleOnly',
+    'role',
+    'userId',
+  ]);
 });
 
 it("holds none of the owner's invites", async () => {

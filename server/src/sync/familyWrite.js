@@ -1,7 +1,7 @@
 import { quoteColumns } from '../database/identifiers.js';
 import { runStatement } from '../database/preparedStatement.js';
 import { Problem } from '../problem.js';
-import { assertPermission, getAccess } from '../access/policy.js';
+import { assertPermission, createAccountDeletedProblem, getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from './familyFields.js';
 import { runWriteTransaction } from './familyTransactions.js';
 
@@ -20,13 +20,14 @@ const READ_MEMBERSHIP_AND_RECORD_KEY = {
   name: 'read_membership_and_record_key',
   sql: `
     WITH membership AS (
-      SELECT user_id, family_id, role FROM memberships WHERE user_id = :userId
+      SELECT user_id, family_id, role, is_schedule_only FROM memberships WHERE user_id = :userId
     ), new_key AS (
       INSERT INTO idempotency_keys (user_id, key)
       SELECT user_id, :key::text FROM membership WHERE :key::text IS NOT NULL
       ON CONFLICT DO NOTHING RETURNING key
     )
-    SELECT family_id, role, EXISTS (SELECT FROM new_key) AS is_key_new FROM membership`,
+    SELECT family_id, role, is_schedule_only, EXISTS (SELECT FROM new_key) AS is_key_new
+    FROM membership`,
 };
 
 /** Thrown to roll back the revision increment of a repeated write. */
@@ -69,7 +70,7 @@ export async function writeAsUser({ db, clock }, auth, options, applyWrite) {
       key: idempotencyKey || null,
     });
     if (!membership) {
-      throw new Problem(401, 'unauthorized', 'The user no longer exists');
+      throw createAccountDeletedProblem();
     }
     if (idempotencyKey && !membership.isKeyNew) {
       throw new RepeatedWriteError();
@@ -78,8 +79,8 @@ export async function writeAsUser({ db, clock }, auth, options, applyWrite) {
       throw new Problem(409, 'family_changed', `The user is not a member of family ${familyId}`);
     }
     const now = clock.now();
-    const { role } = membership;
-    const actor = { userId, role, access: getAccess({ role, family, now }) };
+    const { role, isScheduleOnly } = membership;
+    const actor = { userId, role, access: getAccess({ role, isScheduleOnly, family, now }) };
     assertPermission(actor, permission);
     return applyWrite({ trx, family, now, actor });
   }

@@ -1,5 +1,4 @@
-import { Problem } from '../problem.js';
-import { getAccess } from '../access/policy.js';
+import { createAccountDeletedProblem, getAccess } from '../access/policy.js';
 import { FAMILY_FIELDS } from './familyFields.js';
 import { runReadTransaction } from './familyTransactions.js';
 
@@ -18,13 +17,13 @@ export function readSnapshot({ db, clock }, auth, read) {
     const row = await trx('memberships')
       .join('families', 'families.id', 'memberships.familyId')
       .where({ userId })
-      .first('role', ...FAMILY_FIELDS);
+      .first('role', 'isScheduleOnly', ...FAMILY_FIELDS);
     if (!row) {
-      throw new Problem(401, 'unauthorized', 'The user no longer exists');
+      throw createAccountDeletedProblem();
     }
-    const { role, ...family } = row;
+    const { role, isScheduleOnly, ...family } = row;
     const now = clock.now();
-    const access = getAccess({ role, family, now });
+    const access = getAccess({ role, isScheduleOnly, family, now });
     return read(trx, { userId, epoch, role, access, family }, now);
   }
 

@@ -13,6 +13,7 @@ const sentInvite = {
   code: CODE,
   url: `https://api.test/invites/${CODE}`,
   status: 'pending',
+  isScheduleOnly: false,
   expiresAt,
 };
 const receivedInvite = {
@@ -49,6 +50,19 @@ describe('the Family screen', () => {
     await expectRequest(api, { method: 'delete', url: '/v1/invites/invite' });
   });
 
+  it('makes a member schedule-only after asking', async () => {
+    const account = buildAccount();
+    account.members.push({ userId: 'coach', displayName: 'Rivera', role: 'member' });
+    const { api, user } = await renderScreen('Family', { records, account });
+    api.on('patch', '/v1/members/coach', () => null);
+
+    await user.press(screen.getByText('Rivera'));
+    await user.press(getButton(/^Make schedule only/));
+    await user.press(getButton('Share only the schedule'));
+
+    await expectRequest(api, { url: '/v1/members/coach', data: { isScheduleOnly: true } });
+  });
+
   it('disables inviting while offline', async () => {
     const { services } = await renderScreen('Family', { records });
 
@@ -70,8 +84,8 @@ describe('the Family screen', () => {
 });
 
 describe('the invite form', () => {
-  async function submitInvite(respond) {
-    const context = await renderScreen('InviteForm', { records });
+  async function submitInvite(respond, account) {
+    const context = await renderScreen('InviteForm', { records, account });
     context.api.on('post', '/v1/invites', respond);
     await context.user.paste(screen.getByLabelText('Their e-mail'), 'nana@example.com');
     await context.user.press(getButton('Send invite'));
@@ -86,6 +100,29 @@ describe('the invite form', () => {
     expect(services.share.shareText.mock.calls[0][0].message).toContain(sentInvite.url);
   });
 
+  it('keeps schedule-only for an address that is invited again', async () => {
+    const account = buildAccount({ invites: [{ ...sentInvite, isScheduleOnly: true }] });
+
+    const { api } = await submitInvite(() => sentInvite, account);
+
+    await expectRequest(api, { data: { email: sentInvite.email, isScheduleOnly: true } });
+  });
+
+  it("saves the owner's name before the first invite", async () => {
+    const account = buildAccount({
+      user: { email: 'jsmith82@example.com', displayName: 'jsmith82' },
+    });
+    const { api, user } = await submitInvite(() => sentInvite, account);
+
+    await user.paste(screen.getByLabelText('Your name'), 'Jo Smith');
+    await user.press(getButton('Send invite'));
+
+    expect(api.requests.filter(({ method }) => method !== 'get')).toMatchObject([
+      { url: '/v1/me', data: { displayName: 'Jo Smith' } },
+      { url: '/v1/invites' },
+    ]);
+  });
+
   it('says when the mail was not sent', async () => {
     await submitInvite(() => ({ ...sentInvite, isMailSent: false }));
 
@@ -97,6 +134,30 @@ describe('the invite form', () => {
 
     expect(await screen.findByText('They’re already in your family.')).toBeOnTheScreen();
   });
+});
+
+it.each(['Tournaments', 'Season', 'Assistant', 'More', 'Family', 'Reminders'])(
+  'offers a schedule-only member no subscription on %s',
+  async (screenName) => {
+    const account = buildAccount({ role: 'member', access: 'calendar', isScheduleOnly: true });
+
+    await renderScreen(screenName, { records, account });
+
+    expect(screen.queryByText(/subscri/i)).toBeNull();
+  },
+);
+
+it('tells a removed member why the app is empty, also after a relaunch', async () => {
+  const account = buildAccount({ role: 'member' });
+  const { api, device, stop, store } = await renderApp({ account });
+  api.setAccount(buildAccount({ user: account.user }));
+  await act(() => store.dispatch(pullChanges()));
+  await stop();
+  screen.unmount();
+
+  await renderApp({ device });
+
+  expect(screen.getByText(/You’re no longer in Pat’s family/)).toBeOnTheScreen();
 });
 
 describe('joining', () => {

@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { getDefaultDisplayName } from '../../../server/src/domain/email.js';
 import {
   formatInviteCode,
   INVITE_CODE_LENGTH,
@@ -6,7 +7,7 @@ import {
   parseInviteCode,
 } from '../../../server/src/domain/invites.js';
 
-/** @import { Account, Invite, Member } from '../../api/types' */
+/** @import { Account, Invite, Member, User } from '../../api/types' */
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -29,10 +30,23 @@ export const getOwnerName = ({ members }) =>
 export const listOpenInvites = ({ receivedInvites }, now) =>
   receivedInvites.filter((invite) => !isInviteExpired(invite, now));
 
+/** @param {User} user */
+export const hasDefaultName = ({ displayName, email }) =>
+  displayName === getDefaultDisplayName(email);
+
+/** @param {Account} account */
+export const describeSubscribedAccess = ({ members }) =>
+  members.some(({ isScheduleOnly }) => isScheduleOnly)
+    ? 'Your family is unlocked'
+    : 'Everyone has full access';
+
 /** @param {Member} member */
 export function getRoleBadge(member, family) {
   if (member.role === 'owner') {
     return { label: 'Owner', tone: 'accent' };
+  }
+  if (member.isScheduleOnly) {
+    return { label: 'Schedule only', tone: 'info' };
   }
   return family.subscriptionActive
     ? { label: 'Full access', tone: 'success' }
@@ -67,12 +81,14 @@ export const buildShareContent = ({ url, email, code }) => ({
  */
 export function describeAccountChange(previous, current) {
   if (previous.family.id !== current.family.id) {
-    return current.role === 'member'
-      ? `You joined ${getOwnerName(current)}’s family`
-      : `You’re no longer in ${getOwnerName(previous)}’s family`;
+    return current.role === 'member' ? `You joined ${getOwnerName(current)}’s family` : null;
   }
   if (previous.access === current.access) {
     return null;
+  }
+  if (previous.family.subscriptionActive && current.family.subscriptionActive) {
+    const access = current.access === 'full' ? 'full' : 'schedule-only';
+    return `${getOwnerName(current)} gave you ${access} access.`;
   }
   return current.access === 'full'
     ? `${getOwnerName(current)} subscribed. You have full access.`

@@ -1,4 +1,4 @@
-import { callAndPull, pullChanges } from '../../store';
+import { callAndPull, callApi, pullChanges } from '../../store';
 
 /** @import { Invite, Thunk } from '../../api/types' */
 
@@ -8,11 +8,25 @@ const changeFamily = (request) => async (dispatch) => {
   await dispatch(callAndPull(request));
 };
 
-/** @returns {Thunk<Invite>} */
-export const createInvite = (email) =>
-  callAndPull({ method: 'post', url: '/v1/invites', data: { email } });
+/**
+ * `displayName`, when given, is saved first, because the invite is signed with it.
+ *
+ * @returns {Thunk<Invite>}
+ */
+export const createInvite =
+  ({ email, isScheduleOnly, displayName }) =>
+  async (dispatch) => {
+    if (displayName) {
+      await dispatch(callApi({ method: 'patch', url: '/v1/me', data: { displayName } }));
+    }
+    const data = { email, isScheduleOnly };
+    return dispatch(callAndPull({ method: 'post', url: '/v1/invites', data }));
+  };
 
 export const revokeInvite = (id) => callAndPull({ method: 'delete', url: `/v1/invites/${id}` });
+
+export const updateMember = (userId, data) =>
+  callAndPull({ method: 'patch', url: `/v1/members/${userId}`, data });
 
 export const removeMember = (userId) =>
   callAndPull({ method: 'delete', url: `/v1/members/${userId}` });

@@ -1,7 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { reportUnlessApiError } from '../../api/ApiError';
 import { selectAccount, sessionEnded, sessionStarted, syncFinished } from '../../store';
-import { isReceiptRejected, receiptUnconfirmed, submitReceipt } from './requests';
+import { confirmReceipt, selectPurchase, updatePurchase } from './purchase';
+import { REJECTION_OUTCOMES } from './purchaseNotices';
+import { receiptUnconfirmed, submitReceipt } from './requests';
 
 const RETRY_DELAY_MS = 60_000;
 
@@ -9,7 +11,11 @@ const isOwnerSynced = (action, state) =>
   syncFinished.match(action) && !action.payload.hasFailed && selectAccount(state)?.role === 'owner';
 
 /** Resolves with whether the outcome is final. */
-async function resendReceipt({ dispatch, extra, pause, signal }) {
+async function resendReceipt({ dispatch, extra, getState, pause, signal }) {
+  const keptReceipt = selectPurchase(getState()).receipt;
+  if (keptReceipt) {
+    return dispatch(confirmReceipt(keptReceipt));
+  }
   try {
     const { receipt } = await pause(extra.services.billing.getStatus());
     if (receipt) {
@@ -21,7 +27,7 @@ async function resendReceipt({ dispatch, extra, pause, signal }) {
     if (!signal.aborted) {
       reportUnlessApiError(error, extra.services.reportError);
     }
-    return isReceiptRejected(error);
+    return error.code in REJECTION_OUTCOMES;
   }
 }
 
@@ -33,6 +39,10 @@ export function addSubscriptionListeners(startListening) {
       listenerApi.cancelActiveListeners();
       if (sessionEnded.match(action)) {
         return;
+      }
+      if (sessionStarted.match(action) && selectPurchase(listenerApi.getState()).operation) {
+        // The process that was waiting for the store has ended.
+        listenerApi.dispatch(updatePurchase({ operation: undefined, outcome: undefined }));
       }
       await listenerApi.take(isOwnerSynced);
       while (!(await resendReceipt(listenerApi))) {

@@ -1,5 +1,5 @@
 /** The banner of each outcome of a purchase or a restore. */
-export const PURCHASE_NOTICES = {
+const PURCHASE_NOTICES = {
   slow: {
     tone: 'info',
     title: 'The store is taking a while',
@@ -40,10 +40,19 @@ export const PURCHASE_NOTICES = {
   },
 };
 
-const OUTCOMES_BY_ERROR_CODE = {
+/** The outcomes, by problem code, after which sending the same receipt again cannot succeed. */
+export const REJECTION_OUTCOMES = {
   receipt_in_use: 'receiptInUse',
   receipt_invalid: 'receiptInvalid',
   receipt_expired: 'nothingToRestore',
 };
 
-export const getSubmissionOutcome = (error) => OUTCOMES_BY_ERROR_CODE[error.code] ?? 'unconfirmed';
+/**
+ * A success is shown only while the subscription is active, and anything else only while it is not.
+ *
+ * @param {import('./purchase').Purchase} purchase
+ */
+export function getPurchaseNotice({ operation, outcome, receipt }, isActive) {
+  const notice = PURCHASE_NOTICES[receipt && !operation ? 'unconfirmed' : outcome];
+  return notice && (notice.tone === 'success') === isActive ? notice : null;
+}

@@ -1,12 +1,17 @@
 import { createAction } from '@reduxjs/toolkit';
-import { callAndPull } from '../../store';
+import { callApi, pullChanges } from '../../store';
 
 /** The store issued a receipt that the server has neither accepted nor rejected. */
 export const receiptUnconfirmed = createAction('subscription/receiptUnconfirmed');
 
-export const submitReceipt = (receipt) =>
-  callAndPull({ method: 'put', url: '/v1/subscription', data: { receipt } });
-
-/** True when sending the same receipt again cannot succeed. */
-export const isReceiptRejected = (error) =>
-  ['receipt_invalid', 'receipt_expired', 'receipt_in_use'].includes(error.code);
+/** Resolves with whether the phone has pulled the subscription that `receipt` pays for. */
+export const submitReceipt = (receipt) => async (dispatch) => {
+  try {
+    await dispatch(callApi({ method: 'put', url: '/v1/subscription', data: { receipt } }));
+  } catch (error) {
+    // A retry follows the next successful pull.
+    dispatch(pullChanges());
+    throw error;
+  }
+  return dispatch(pullChanges());
+};

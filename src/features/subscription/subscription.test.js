@@ -26,6 +26,14 @@ const pressSubscribe = (user) => user.press(screen.getByRole('button', { name: /
 const pressRestore = (user) => user.press(screen.getByRole('button', { name: 'Restore purchase' }));
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
+const failSubmissions = (api) =>
+  api.on('put', '/v1/subscription', () => Promise.reject(createProblem(503, 'store_unavailable')));
+
+async function reopenPaywall(navigation) {
+  await act(async () => navigation.goBack());
+  await act(async () => navigation.navigate('Paywall'));
+}
+
 describe('the offer', () => {
   it('is a skeleton while it loads', async () => {
     await renderPaywall({ billing: { getOffer: () => new Promise(() => {}) } });
@@ -89,13 +97,63 @@ describe('a purchase', () => {
   });
 
   it('cannot be repeated while it is unconfirmed', async () => {
-    const { api, user } = await renderPaywall();
-    api.failNext('put', '/v1/subscription', createProblem(503, 'store_unavailable'));
-
+    const { api, navigation, user } = await renderPaywall();
+    failSubmissions(api);
     await pressSubscribe(user);
+
+    await reopenPaywall(navigation);
 
     await expectText(/Don’t buy it again/);
     expect(screen.getByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
+  });
+
+  it('cannot be repeated after a relaunch while it is unconfirmed', async () => {
+    const { api, device, stop, store, user } = await renderPaywall();
+    failSubmissions(api);
+    await pressSubscribe(user);
+    await act(() => store.dispatch(pullChanges()));
+    await stop();
+    screen.unmount();
+
+    await renderScreen('Paywall', { device });
+
+    expect(await screen.findByRole('button', { name: /^Subscribe for/ })).toBeDisabled();
+  });
+
+  it('cannot be repeated while the store is slow', async () => {
+    const purchase = jest.fn(() => new Promise(() => {}));
+    const { navigation, user } = await renderPaywall({ billing: { purchase } });
+    await pressSubscribe(user);
+    await reopenPaywall(navigation);
+
+    await pressSubscribe(user);
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  it('can be repeated when the app was killed before the store answered', async () => {
+    const billing = { purchase: () => new Promise(() => {}) };
+    const { device, stop, store, user } = await renderPaywall({ billing });
+    await pressSubscribe(user);
+    await act(() => store.dispatch(pullChanges()));
+    await stop();
+    screen.unmount();
+
+    await renderScreen('Paywall', { device });
+
+    expect(await screen.findByRole('button', { name: /^Subscribe for/ })).toBeEnabled();
+  });
+
+  it('is no longer thanked for after a lapse', async () => {
+    const account = buildAccount();
+    const { api, store, user } = await renderPaywall({ account });
+    await pressSubscribe(user);
+    await expectText(/Thank you/);
+
+    api.setAccount(account);
+    await act(() => store.dispatch(pullChanges()));
+
+    expect(screen.queryByText(/Thank you/)).toBeNull();
   });
 
   it('is submitted again without a restart when its confirmation failed', async () => {

@@ -1,6 +1,6 @@
 import { formatDate } from '../../utils/dates';
 import { getDateInZone } from '../../utils/timezones';
-import { getOwnerName } from '../family/familyRules';
+import { describeSubscribedAccess, getOwnerName } from '../family/familyRules';
 
 /** @import { Account, Family } from '../../api/types' */
 
@@ -20,12 +20,12 @@ export function describeSubscription(account) {
   if (family.subscriptionActive) {
     const note = role === 'owner' ? 'It renews unless you cancel in the store.' : memberNote;
     return {
-      title: 'Everyone has full access',
+      title: describeSubscribedAccess(account),
       message: `${summarizeSubscription(family)}. ${note}`,
     };
   }
   const ownerNote = family.subscriptionExpiresAt
     ? `Your subscription ended on ${formatExpiryDate(family)}. Nothing was deleted.`
-    : 'One subscription covers the parents, coaches and grandparents you invite.';
+    : 'One subscription covers everyone you invite. A coach can stay schedule-only.';
   return { title: 'Share the season’s work', message: role === 'owner' ? ownerNote : memberNote };
 }

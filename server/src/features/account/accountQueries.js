@@ -31,5 +31,11 @@ export function listMembers(trx, familyId, access) {
     .join('users', 'users.id', 'memberships.userId')
     .where({ familyId })
     .orderBy(['memberships.createdAt', 'userId'])
-    .select('userId', 'displayName', 'role', ...(access === 'full' ? ['email'] : []));
+    .select(
+      'userId',
+      'displayName',
+      'role',
+      'isScheduleOnly',
+      ...(access === 'full' ? ['email'] : []),
+    );
 }

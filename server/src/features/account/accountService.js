@@ -1,10 +1,9 @@
+import { getDefaultDisplayName } from '../../domain/email.js';
 import { validateRequired } from '../../domain/fieldErrors.js';
 import { assertValid } from '../../problem.js';
 import { FAMILY_FIELDS } from '../../sync/familyFields.js';
 import { markAccountChanged } from '../../sync/familyWrite.js';
 import { getUser, serializeFamily } from './accountQueries.js';
-
-const MAX_DISPLAY_NAME_LENGTH = 40;
 
 /** Creates an empty family for each of `ownerUserIds`, and returns the families' ids. */
 export async function createFamilies(trx, ownerUserIds, { timezone = 'UTC', currency = 'USD' }) {
@@ -22,7 +21,7 @@ export async function createFamily(trx, ownerUserId, settings) {
 }
 
 export async function findOrCreateUser(trx, { email, timezone, currency }) {
-  const displayName = email.split('@')[0].slice(0, MAX_DISPLAY_NAME_LENGTH);
+  const displayName = getDefaultDisplayName(email);
   const [created] = await trx('users')
     .insert({ email, displayName }, ['id'])
     .onConflict('email')

@@ -18,7 +18,8 @@ export async function getAccount(trx, { userId, role, access, family }, { public
     access,
     members: await listMembers(trx, family.id, access),
     invites: invites.map((invite) => serializeInvite(invite, { publicUrl, now })),
-    receivedInvites: await listReceivedInvites(trx, user.email, now),
+    // A member cannot accept an invite before leaving the family.
+    receivedInvites: role === 'owner' ? await listReceivedInvites(trx, user.email, now) : [],
     calendarFeeds: feeds.map((feed) => serializeFeed(feed, publicUrl)),
   };
 }

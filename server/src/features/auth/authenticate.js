@@ -1,4 +1,5 @@
-import { authenticateSession } from './sessionService.js';
+import { createAccountDeletedProblem } from '../../access/policy.js';
+import { authenticateSession, isDeletedAccountToken } from './sessionService.js';
 import { Problem } from '../../problem.js';
 
 const PUBLIC_PATHS = new Set(['/auth/codes', '/auth/sessions']);
@@ -13,6 +14,9 @@ export function createAuthenticator(dependencies) {
     req.auth = token && (await authenticateSession(dependencies, token));
     if (!req.auth) {
       res.set('WWW-Authenticate', 'Bearer');
+      if (token && (await isDeletedAccountToken(dependencies, token))) {
+        throw createAccountDeletedProblem();
+      }
       throw new Problem(401, 'unauthorized', 'Authorization must hold a valid session token');
     }
     next();

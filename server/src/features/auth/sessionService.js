@@ -12,7 +12,7 @@ const FIND_SESSION = {
   name: 'find_session',
   sql: `
     SELECT sessions.id AS session_id, sessions.expires_at, sessions.user_id, has_ai_consent, role,
-      (SELECT epoch FROM database_epoch LIMIT 1), ${quoteColumns(FAMILY_FIELDS)}
+      is_schedule_only, (SELECT epoch FROM database_epoch LIMIT 1), ${quoteColumns(FAMILY_FIELDS)}
     FROM sessions
     JOIN users ON users.id = sessions.user_id
     JOIN memberships ON memberships.user_id = sessions.user_id
@@ -42,14 +42,15 @@ export async function authenticateSession({ db, clock }, token) {
   if (!row) {
     return undefined;
   }
-  const { sessionId, expiresAt, userId, hasAiConsent, role, epoch, ...family } = row;
+  const { sessionId, expiresAt, userId, hasAiConsent, role, isScheduleOnly, epoch, ...family } =
+    row;
   // Extending at most once a day avoids an UPDATE in nearly every request.
   if (getExpiry(now) - new Date(expiresAt) >= DAY_MS) {
     await db('sessions')
       .where({ id: sessionId })
       .update({ expiresAt: getExpiry(now) });
   }
-  const access = getAccess({ role, family, now });
+  const access = getAccess({ role, isScheduleOnly, family, now });
   return { sessionId, userId, hasAiConsent, role, access, family, epoch };
 }
 
@@ -65,4 +66,21 @@ export async function setPushToken({ db }, sessionId, pushToken) {
 
 export async function revokeSession({ db }, sessionId) {
   await db('sessions').where({ id: sessionId }).delete();
+}
+
+/** Keeps the hashes of the user's tokens, linked to no one, so that their phones can be told. */
+export async function recordDeletedAccountTokens(trx, userId, now) {
+  await trx('deletedAccountTokens').where('expiresAt', '<=', now).delete();
+  const tokens = await trx('sessions').where({ userId }).select('tokenHash', 'expiresAt');
+  if (tokens.length > 0) {
+    await trx('deletedAccountTokens').insert(tokens);
+  }
+}
+
+export async function isDeletedAccountToken({ db }, token) {
+  return Boolean(
+    await db('deletedAccountTokens')
+      .where({ tokenHash: hashToken(token) })
+      .first(),
+  );
 }

@@ -68,6 +68,7 @@ async function moveUser(write, code) {
     familyId: invite.familyId,
     userId: actor.userId,
     role: 'member',
+    isScheduleOnly: invite.isScheduleOnly,
   });
   await setInviteStatus(trx, invite.id, 'accepted');
   return deletedInvites;

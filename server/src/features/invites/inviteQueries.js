@@ -1,6 +1,6 @@
 import { isInviteExpired } from '../../domain/invites.js';
 
-export const INVITE_FIELDS = ['id', 'email', 'code', 'status', 'expiresAt'];
+export const INVITE_FIELDS = ['id', 'email', 'code', 'status', 'expiresAt', 'isScheduleOnly'];
 
 /** An invite expires without a write, so its stored status can be outdated. */
 export function getInviteStatus(invite, now) {
@@ -8,9 +8,17 @@ export function getInviteStatus(invite, now) {
 }
 
 export function serializeInvite(invite, { publicUrl, now }) {
-  const { id, email, code, expiresAt } = invite;
+  const { id, email, code, expiresAt, isScheduleOnly } = invite;
   const status = getInviteStatus(invite, now);
-  return { id, email, code, url: `${publicUrl}/invites/${code}`, status, expiresAt };
+  return {
+    id,
+    email,
+    code,
+    url: `${publicUrl}/invites/${code}`,
+    status,
+    expiresAt,
+    isScheduleOnly,
+  };
 }
 
 function joinOwner(trx) {

@@ -30,8 +30,11 @@ function generateCode() {
   return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('');
 }
 
-/** Returns the open invite of `email` when there is one, so that a retry creates no second. */
-export async function findOrCreateInvite(write, email) {
+/**
+ * Renews the open invite of `email` when there is one, so that a retry creates no second. An omitted
+ * `isScheduleOnly` keeps the previous invite's value.
+ */
+export async function saveInvite(write, { email, isScheduleOnly }) {
   const { trx, family, now } = write;
   const members = await listMembers(trx, family.id, 'full');
   if (members.some((member) => member.email === email)) {
@@ -39,8 +42,14 @@ export async function findOrCreateInvite(write, email) {
   }
   const invites = await listPendingInvites(trx, family.id);
   const previous = invites.find((invite) => invite.email === email);
+  const terms = {
+    expiresAt: new Date(now.getTime() + INVITE_LIFETIME_MS),
+    isScheduleOnly: isScheduleOnly ?? previous?.isScheduleOnly ?? false,
+  };
+  await markAccountChanged(write);
   if (previous && !isInviteExpired(previous, now)) {
-    return previous;
+    const [invite] = await trx('invites').where({ id: previous.id }).update(terms, INVITE_FIELDS);
+    return invite;
   }
   // Open invites count as members, so accepting one never exceeds the limit.
   const openInvites = invites.filter((invite) => !isInviteExpired(invite, now));
@@ -51,12 +60,10 @@ export async function findOrCreateInvite(write, email) {
   if (previous) {
     await setInviteStatus(trx, previous.id, 'expired');
   }
-  const expiresAt = new Date(now.getTime() + INVITE_LIFETIME_MS);
   const [invite] = await trx('invites').insert(
-    { familyId: family.id, email, code: generateCode(), status: 'pending', expiresAt },
+    { familyId: family.id, email, code: generateCode(), status: 'pending', ...terms },
     INVITE_FIELDS,
   );
-  await markAccountChanged(write);
   return invite;
 }
 
@@ -95,7 +102,7 @@ export function createInviteService(dependencies) {
     const owner = await getUser(db, auth.userId);
     await limiter.consumeInvite(owner.email);
     const { result } = await writeAsUser(dependencies, auth, AS_OWNER, (write) =>
-      findOrCreateInvite(write, email),
+      saveInvite(write, { ...input, email }),
     );
     await refreshInvitees(dependencies, [result]);
     const invite = serializeInvite(result, { publicUrl: config.publicUrl, now: clock.now() });

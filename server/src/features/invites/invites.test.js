@@ -46,6 +46,13 @@ describe('creating', () => {
     expect((await createInvite()).code).toBe(code);
   });
 
+  it('gives an invite that is sent again 7 more days', async () => {
+    await createInvite();
+    server.clock.set('2027-01-16T12:00:00Z');
+
+    expect((await createInvite()).expiresAt).toBe('2027-01-23T12:00:00.000Z');
+  });
+
   it('replaces an expired invite', async () => {
     await createInvite();
     server.clock.advance(WEEK_MS);
@@ -67,6 +74,14 @@ describe('creating', () => {
 });
 
 describe("the invitee's next pull", () => {
+  it('holds no second invite after joining', async () => {
+    await createInvite(invitee.email, await server.signIn());
+
+    await acceptInvite(await createInvite()).expect(204);
+
+    expect((await getAccount(invitee)).receivedInvites).toEqual([]);
+  });
+
   it('holds a new invite', async () => {
     const { cursor } = await invitee.pull();
 

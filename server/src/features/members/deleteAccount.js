@@ -1,5 +1,6 @@
 import { getUser } from '../account/accountQueries.js';
 import { createFamilies } from '../account/accountService.js';
+import { recordDeletedAccountTokens } from '../auth/sessionService.js';
 import { listPendingInvites } from '../invites/inviteQueries.js';
 import { refreshInvitees } from '../invites/refreshInvitees.js';
 import { markAccountChanged, writeAsUser } from '../../sync/familyWrite.js';
@@ -16,13 +17,14 @@ async function removeAllMembers({ trx, family }) {
 
 /** Deleting an owner cascades to the family. Returns the pending invites deleted with it. */
 async function deleteUser(write) {
-  const { trx, family, actor } = write;
+  const { trx, family, actor, now } = write;
   const isOwner = actor.role === 'owner';
   const deletedInvites = isOwner ? await listPendingInvites(trx, family.id) : [];
   await (isOwner ? removeAllMembers(write) : markAccountChanged(write));
   const { email } = await getUser(trx, actor.userId);
   // A pending invite is retained: its sender still lists it, and a new account can accept it.
   await trx('invites').where({ email }).whereNot({ status: 'pending' }).delete();
+  await recordDeletedAccountTokens(trx, actor.userId, now);
   await trx('users').where({ id: actor.userId }).delete();
   return deletedInvites;
 }

@@ -7,6 +7,7 @@ import { dispatchDueReminders } from '../reminders/dispatch.js';
 // Rows that belong to no family: bookkeeping, and keyed hashes that expire by themselves.
 const SHARED_TABLES = [
   'database_epoch',
+  'deleted_account_tokens',
   'knex_migrations',
   'knex_migrations_lock',
   'rate_limits',
@@ -59,8 +60,10 @@ describe('deleting the owner', () => {
     expect(await listTablesContaining(family.owner[field])).toEqual([]);
   });
 
-  it("ends the owner's session", async () => {
-    await family.owner.get('/v1/sync').expect(401);
+  it("tells the owner's phones that the account was deleted", async () => {
+    const { body } = await family.owner.get('/v1/sync').expect(401);
+
+    expect(body.code).toBe('account_deleted');
   });
 
   it('gives the member a new empty family', async () => {
@@ -68,6 +71,12 @@ describe('deleting the owner', () => {
 
     expect([account.role, changes]).toEqual(['owner', {}]);
   });
+});
+
+it('does not report a revoked session as a deleted account', async () => {
+  await family.owner.delete('/v1/auth/sessions/current').expect(204);
+
+  expect((await family.owner.get('/v1/sync')).body.code).toBe('unauthorized');
 });
 
 describe('deleting a member', () => {

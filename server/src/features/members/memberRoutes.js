@@ -1,10 +1,17 @@
 import { Router } from 'express';
 import { createWriteHandler } from '../../sync/familyWrite.js';
 import { deleteAccount } from './deleteAccount.js';
-import { removeMember } from './memberService.js';
+import { removeMember, updateMember } from './memberService.js';
 
 export function createMemberRouter(dependencies) {
   const router = Router();
+
+  router.patch(
+    '/v1/members/:id',
+    createWriteHandler(dependencies, { permission: 'owner' }, (write, req) =>
+      updateMember(write, req.params.id, req.body),
+    ),
+  );
 
   router.delete(
     '/v1/members/:id',

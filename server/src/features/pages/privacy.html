@@ -15,9 +15,10 @@
 </ul>
 <h2>Who in your family sees it</h2>
 <p>
-  Without a subscription, members see only names and the calendar: tournaments, venues and
-  deadlines. With one, they see and can change all of the family’s records. Anyone who has a
-  calendar link that a member created can read that calendar.
+  Without a subscription, members see only names and the calendar: tournaments, venues, deadlines
+  and matches. With one, they see and can change all of the family’s records, unless the owner has
+  made them schedule-only. Anyone who has a calendar link that a member created can read that
+  calendar.
 </p>
 <h2>Who else receives it</h2>
 <ul>

@@ -10,9 +10,9 @@
 </p>
 <h2>Subscription</h2>
 <p>
-  The subscription gives every member of your family full access. The app shows its price and period
-  before you buy. The App Store or Google Play charges you, and renews it automatically until you
-  cancel it there. Refunds follow the store’s rules.
+  The subscription gives full access to every member of your family who is not schedule-only. The
+  app shows its price and period before you buy. The App Store or Google Play charges you, and
+  renews it automatically until you cancel it there. Refunds follow the store’s rules.
 </p>
 <p>
   When it ends, members go back to viewing the calendar and nothing is deleted. Deleting your

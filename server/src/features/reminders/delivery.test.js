@@ -111,6 +111,19 @@ describe('recipients', () => {
     expect(listSubjects(member)).toEqual(['Entry closes in 48h · Maya · Desert Open']);
   });
 
+  it('sends only deadline reminders to a schedule-only member of a subscribed family', async () => {
+    const { owner, tournament, buildCustom, createHotel } = await arrangeDueReminder();
+    const member = await server.addMember(owner);
+    await server.setSubscription(owner, getInstant(1000));
+    await owner.patch(`/v1/members/${member.userId}`, { isScheduleOnly: true }).expect(204);
+    await createHotel(tournament, { freeCancelUntil: getInstant(20) });
+    await owner.create('/v1/reminders', buildCustom({ fireAt: getInstant(0) }));
+
+    await deliver();
+
+    expect(listSubjects(member)).toEqual(['Entry closes in 48h · Maya · Desert Open']);
+  });
+
   it('sends a cancellation reminder to a member with full access', async () => {
     const { owner, tournament, createHotel } = await arrangeDueReminder({ entryDeadline: null });
     const member = await server.addMember(owner);

@@ -47,11 +47,11 @@ const formatInZone = (instant, zone) =>
 
 /** Null when the delivery is no longer due or permitted. */
 export function composeMessage(delivery, now) {
-  const { role, family, user } = delivery;
+  const { membership, family, user } = delivery;
   const sendTime = now.getTime();
-  const plan = role && findCurrentPlan(delivery, sendTime);
+  const plan = membership && findCurrentPlan(delivery, sendTime);
   const permittedPlan =
-    plan && applyPreferences(plan, { user, access: getAccess({ role, family, now }) });
+    plan && applyPreferences(plan, { user, access: getAccess({ ...membership, family, now }) });
   if (!permittedPlan) {
     return null;
   }

@@ -47,9 +47,9 @@ const CLAIM_DELIVERIES = `
       where user_id = claimed.user_id and push_token = claimed.push_token and expires_at > :now
     ) as "pushToken",
     (
-      select role from memberships
+      select json_build_object('role', role, 'isScheduleOnly', is_schedule_only) from memberships
       where user_id = claimed.user_id and family_id = reminders.family_id
-    ) as role,
+    ) as membership,
     json_build_object(
       'id', reminders.id, 'key', key, 'kind', kind, 'title', title, 'fireAt', fire_at,
       'deadlineAt', deadline_at, 'status', status, 'sentAt', sent_at,
@@ -105,7 +105,7 @@ const CLAIM_DELIVERIES = `
 export const insertDeliveries = (trx, batch) => trx.raw(INSERT_DELIVERIES, batch);
 
 /**
- * `role` is null when the recipient has left the family, `pushToken` when its session has ended.
+ * `membership` is null when the recipient has left the family, `pushToken` when its session ended.
  *
  * @param {{channelName: string, batchSize: number, now: Date, leaseEnd: Date}} claim
  */

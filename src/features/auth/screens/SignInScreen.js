@@ -4,11 +4,12 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
-import { BallLogo, Banner, Button, CourtLines, Text, TextField } from '../../../components';
+import { useDispatch } from 'react-redux';
+import { BallLogo, Button, CourtLines, Text, TextField } from '../../../components';
 import { useServerCall } from '../../../hooks/useServerCall';
-import { requestSignInCode, selectIsSessionExpired } from '../../../store';
+import { requestSignInCode } from '../../../store';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
+import { SessionEndBanner } from '../components/SessionEndBanner';
 import { SignInBanner } from '../components/SignInBanner';
 import { buildEmailSchema, SIGN_IN_MESSAGES } from '../signInRules';
 
@@ -20,7 +21,6 @@ export function SignInScreen({ navigation }) {
   const { top, bottom } = useSafeAreaInsets();
   const [logoAreaHeight, setLogoAreaHeight] = useState(0);
   const dispatch = useDispatch();
-  const isSessionExpired = useSelector(selectIsSessionExpired);
   const { control, handleSubmit } = useForm({
     defaultValues: { email: '' },
     resolver: yupResolver(emailSchema),
@@ -61,9 +61,7 @@ export function SignInScreen({ navigation }) {
         <Text color="textMuted" style={styles.introduction}>
           Deadlines, travel and costs for your junior player, shared with the whole family.
         </Text>
-        {isSessionExpired ? (
-          <Banner message="You were signed out. Sign in with the same address, and anything that was waiting will sync." />
-        ) : null}
+        <SessionEndBanner />
         <SignInBanner errorMessage={errorMessage} />
         <TextField
           control={control}

@@ -1,42 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, SummaryCard, Text } from '../../../components';
+import { useSelector } from 'react-redux';
+import { Banner, Button, Card, ListRow } from '../../../components';
+import { selectIsScheduleOnly } from '../../../store';
 import { spacing } from '../../../theme';
-import { getOwnerName } from '../familyRules';
+import { describeSubscribedAccess, getOwnerName } from '../familyRules';
+
+const CALENDAR_ACCESS = 'You see tournaments, matches and deadlines, and get their reminders.';
 
 export function AccessCard({ account }) {
   const navigation = useNavigation();
+  if (useSelector(selectIsScheduleOnly)) {
+    return <Banner icon="calendar-month-outline" title="Schedule only" message={CALENDAR_ACCESS} />;
+  }
   if (account.family.subscriptionActive) {
-    return <Banner tone="success" title="Subscribed" message="Everyone has full access" />;
+    return <Banner tone="success" title="Subscribed" message={describeSubscribedAccess(account)} />;
+  }
+  if (account.role === 'member') {
+    return (
+      <Banner
+        icon="eye-outline"
+        title="You have view-only access"
+        message={`${CALENDAR_ACCESS} The rest opens when ${getOwnerName(account)} subscribes.`}
+      />
+    );
   }
   return (
-    <SummaryCard>
-      {account.role === 'owner' ? (
-        <>
-          <Text variant="heading" style={styles.title}>
-            Members have view-only access until you subscribe
-          </Text>
-          <Button
-            label="Subscribe"
-            isCompact
-            onPress={() => navigation.navigate('Paywall')}
-            style={styles.button}
-          />
-        </>
-      ) : (
-        <>
-          <Text variant="heading">You have view-only access</Text>
-          <Text variant="secondary" color="textMuted">
-            You see the calendar and get deadline reminders. The rest opens when{' '}
-            {getOwnerName(account)} subscribes.
-          </Text>
-        </>
-      )}
-    </SummaryCard>
+    <Card style={styles.card}>
+      <ListRow
+        icon="star-four-points-outline"
+        title="Members have view-only access until you subscribe"
+        style={styles.row}
+      />
+      <Button
+        label="Subscribe"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: 280 },
-  button: { alignSelf: 'flex-start', minWidth: 140, marginTop: spacing.sm + 2 },
+  card: { gap: spacing.md },
+  row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });

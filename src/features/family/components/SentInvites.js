@@ -4,6 +4,7 @@ import { isInviteExpired } from '../../../../server/src/domain/invites.js';
 import { ActionSheet, IconButton, ListRow, RowGroup, Section } from '../../../components';
 import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { useNow } from '../../../utils/clock';
+import { joinDetails } from '../../../utils/joinDetails';
 import { formatExpiry } from '../familyRules';
 import { useShareInvite } from '../hooks/useShareInvite';
 import { INVITE_MESSAGES } from '../messages';
@@ -39,7 +40,10 @@ export function SentInvites({ invites }) {
         icon="email-fast-outline"
         tone={isExpired ? 'neutral' : 'accent'}
         title={invite.email}
-        subtitle={formatExpiry(invite, now)}
+        subtitle={joinDetails([
+          invite.isScheduleOnly && 'Schedule only',
+          formatExpiry(invite, now),
+        ])}
         onPress={isOffline || isRunning ? undefined : () => setSelectedInvite(invite)}
         action={<IconButton {...action} variant="plain" onPress={() => action.onPress(invite)} />}
       />
@@ -54,7 +58,12 @@ export function SentInvites({ invites }) {
         onClose={() => setSelectedInvite(null)}
         title={selectedInvite?.email}
         actions={[
-          { label: 'Send again', icon: 'email-outline', onPress: () => openForm(selectedInvite) },
+          {
+            label: 'Send again',
+            description: 'You can change what they’ll see',
+            icon: 'email-outline',
+            onPress: () => openForm(selectedInvite),
+          },
           {
             label: 'Revoke invite',
             icon: 'close-circle-outline',

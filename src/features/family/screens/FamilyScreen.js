@@ -4,6 +4,7 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccount, selectIsOffline } from '../../../store';
 import { AccessCard } from '../components/AccessCard';
 import { CalendarFeedRow } from '../components/CalendarFeedRow';
+import { FormerFamilyNotice } from '../components/FormerFamilyNotice';
 import { JoinFamilyButton } from '../components/JoinFamilyButton';
 import { LeaveFamilyButton } from '../components/LeaveFamilyButton';
 import { MemberList } from '../components/MemberList';
@@ -40,6 +41,7 @@ export function FamilyScreen({ navigation }) {
       }
       refreshControl={refreshControl}
     >
+      <FormerFamilyNotice />
       <ReceivedInvites />
       <AccessCard account={account} />
       <MemberList account={account} />

@@ -1,6 +1,11 @@
 import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, ScrollScreen, Section } from '../../../components';
-import { selectAccount, selectActivePlayer, selectPlayers } from '../../../store';
+import {
+  selectAccount,
+  selectActivePlayer,
+  selectIsScheduleOnly,
+  selectPlayers,
+} from '../../../store';
 import { CollegeRow } from '../../college/components/CollegeRow';
 import { FamilyRow } from '../../family/components/FamilyRow';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
@@ -27,6 +32,7 @@ function PlayerSection({ onOpenMeals }) {
 export function MoreScreen({ navigation }) {
   const players = useSelector(selectPlayers);
   const { family } = useSelector(selectAccount);
+  const isScheduleOnly = useSelector(selectIsScheduleOnly);
   return (
     <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
       <PlayerSection onOpenMeals={() => navigation.navigate('Meals')} />
@@ -43,12 +49,14 @@ export function MoreScreen({ navigation }) {
       </Section>
       <Section title="Account">
         <RowGroup>
-          <ListRow
-            icon="star-four-points-outline"
-            title="Subscription"
-            subtitle={summarizeSubscription(family)}
-            onPress={() => navigation.navigate('Paywall')}
-          />
+          {isScheduleOnly ? null : (
+            <ListRow
+              icon="star-four-points-outline"
+              title="Subscription"
+              subtitle={summarizeSubscription(family)}
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          )}
           <ListRow
             icon="cog-outline"
             title="Settings"

@@ -16,6 +16,7 @@ import { useRecordForm } from '../../../forms/useRecordForm';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
+import { FormerFamilyNotice } from '../../family/components/FormerFamilyNotice';
 import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
 import { ReceivedInvites } from '../../family/components/ReceivedInvites';
 import { selectBalanceChangeNote } from '../../sharedCosts/selectors';
@@ -111,6 +112,7 @@ export function PlayerFormScreen({ navigation, route }) {
     >
       {isFirstPlayer ? (
         <>
+          <FormerFamilyNotice />
           <ReceivedInvites />
           <View>
             <Text role="heading" variant="title">

@@ -10,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
   useListContentStyle,
+  useViewOnlyMessage,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectActivePlayerId } from '../../../store';
@@ -42,6 +43,7 @@ export function RemindersScreen({ navigation }) {
 
   const scheduledRows = listScheduledRows(records, now);
   const rows = filter === 'scheduled' ? scheduledRows : listSentRows(records);
+  const viewOnlyMessage = useViewOnlyMessage('the others');
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -51,7 +53,7 @@ export function RemindersScreen({ navigation }) {
           tone="info"
           icon="eye-outline"
           title="View only"
-          message="You get deadline and match reminders. You can add your own once the family’s owner subscribes."
+          message={`You get deadline and match reminders. ${viewOnlyMessage}`}
         />
       ) : null}
       <PillGroup

@@ -3,7 +3,7 @@ import { Card, Icon, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 
 const BENEFITS = [
-  { label: 'Calendar and deadline reminders', isFree: true },
+  { label: 'Calendar, matches and reminders', isFree: true },
   { label: 'Add and edit tournaments' },
   { label: 'Travel and checklists' },
   { label: 'Expenses and season totals' },

@@ -1,33 +1,39 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar, BallLogo, SummaryCard, Text } from '../../../components';
+import { Avatar, BallLogo, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
 const MAX_AVATAR_COUNT = 5;
-const AVATAR_SIZE = 40;
+const AVATAR_SIZE = 48;
 
 export function PaywallHero({ members, title, message }) {
   return (
-    <SummaryCard style={styles.card}>
+    <View style={styles.hero}>
       <View style={styles.avatars}>
         <BallLogo size={AVATAR_SIZE} />
         {members.slice(1, MAX_AVATAR_COUNT).map(({ userId, displayName }, index) => (
           <Avatar key={userId} name={displayName} colorIndex={index + 1} size={AVATAR_SIZE} />
         ))}
       </View>
-      <Text variant="overline" color="accentText">
+      <Text variant="overline" color="accentText" align="center">
         Changeover Family
       </Text>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text variant="secondary" color="textMuted">
+      <Text color="textMuted" align="center">
         {message}
       </Text>
-    </SummaryCard>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs + 2, padding: spacing.xl },
-  avatars: { flexDirection: 'row', gap: spacing.xs + 2, marginBottom: spacing.md },
+  hero: { gap: spacing.xs + 2, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  avatars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xs + 2,
+    marginBottom: spacing.md,
+  },
 });

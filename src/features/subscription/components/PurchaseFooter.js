@@ -1,7 +1,12 @@
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner, Button, OfflineNote } from '../../../components';
+import { selectIsOffline } from '../../../store';
+import { startPurchase } from '../purchase';
 
 export function PurchaseFooter({ offerState: { status, offer, reload }, purchase }) {
-  const { start, operation, outcome, isOffline } = purchase;
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
+  const { operation, receipt } = purchase;
   return (
     <>
       <OfflineNote action="subscribe or restore" />
@@ -21,8 +26,8 @@ export function PurchaseFooter({ offerState: { status, offer, reload }, purchase
       <Button
         label={offer ? `Subscribe for ${offer.price} a ${offer.period}` : 'Subscribe'}
         isLoading={operation === 'purchase'}
-        isDisabled={!offer || isOffline || operation === 'restore' || outcome === 'unconfirmed'}
-        onPress={() => start('purchase')}
+        isDisabled={!offer || isOffline || operation === 'restore' || Boolean(receipt)}
+        onPress={() => dispatch(startPurchase('purchase'))}
       />
       <Button
         label="Restore purchase"
@@ -30,7 +35,7 @@ export function PurchaseFooter({ offerState: { status, offer, reload }, purchase
         isCompact
         isLoading={operation === 'restore'}
         isDisabled={isOffline || operation === 'purchase'}
-        onPress={() => start('restore')}
+        onPress={() => dispatch(startPurchase('restore'))}
       />
     </>
   );

@@ -1,4 +1,5 @@
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner, ScreenHeader, ScrollScreen, Skeleton } from '../../../components';
 import { selectAccount } from '../../../store';
 import { BenefitTable } from '../components/BenefitTable';
@@ -8,24 +9,25 @@ import { OfferCard } from '../components/OfferCard';
 import { PaywallHero } from '../components/PaywallHero';
 import { PurchaseFooter } from '../components/PurchaseFooter';
 import { useOffer } from '../hooks/useOffer';
-import { usePurchase } from '../hooks/usePurchase';
-import { PURCHASE_NOTICES } from '../purchaseNotices';
+import { clearPurchaseOutcome, selectPurchase } from '../purchase';
+import { getPurchaseNotice } from '../purchaseNotices';
 import { describeSubscription } from '../subscriptionText';
 
 export function PaywallScreen() {
+  const dispatch = useDispatch();
   const account = useSelector(selectAccount);
   const offerState = useOffer();
-  const purchase = usePurchase();
+  const purchase = useSelector(selectPurchase);
   const isOwner = account.role === 'owner';
   const isActive = account.family.subscriptionActive;
   const isOfferShown = isOwner && !isActive;
-  const notice = PURCHASE_NOTICES[purchase.outcome];
-  // A pull can activate the subscription after its confirmation seemed to fail.
-  const hasNotice = notice && (!isActive || notice.tone === 'success');
+  const notice = getPurchaseNotice(purchase, isActive);
+
+  useEffect(() => () => dispatch(clearPurchaseOutcome()), [dispatch]);
 
   const ownerFooter = (
     <>
-      {hasNotice ? <Banner {...notice} /> : null}
+      {notice ? <Banner {...notice} /> : null}
       {isActive ? <ManageButton /> : <PurchaseFooter offerState={offerState} purchase={purchase} />}
     </>
   );
