@@ -17,7 +17,8 @@ async function connectDatabase(databaseUrl) {
 
   async function moveMember(email, familyId, role) {
     await client.query(
-      `UPDATE memberships SET family_id = $2, role = $3 WHERE user_id = ${USER_ID}`,
+      `UPDATE memberships SET family_id = $2, role = $3, is_schedule_only = false
+       WHERE user_id = ${USER_ID}`,
       [email, familyId, role],
     );
     await markAccountChanged(familyId);
@@ -34,6 +35,14 @@ async function connectDatabase(databaseUrl) {
     removeMember: async (email) => moveMember(email, await getOwnFamilyId(email), 'owner'),
     revokeSessions: (email) =>
       client.query(`DELETE FROM sessions WHERE user_id = ${USER_ID}`, [email]),
+
+    async makeScheduleOnly(email, familyId) {
+      await client.query(
+        `UPDATE memberships SET is_schedule_only = (role = 'member') WHERE user_id = ${USER_ID}`,
+        [email],
+      );
+      await markAccountChanged(familyId);
+    },
 
     async setSubscription(familyId, isActive) {
       await client.query(

@@ -84,6 +84,11 @@ async function startSimulation({ apiUrl, database, seed }) {
       probability: 0.005,
       run: () => database.removeMember(random.pickItem(members).email),
     },
+    {
+      name: 'scheduleOnly',
+      probability: 0.005,
+      run: ({ email }) => database.makeScheduleOnly(email, familyId),
+    },
     { name: 'accessRestored', probability: 0.05, run: restoreAccess },
   ];
 
