@@ -4,14 +4,8 @@ import { IconButton, Text, Touchable } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { getDateParts } from '../../../utils/dates';
-import {
-  addMonths,
-  formatDayInFull,
-  formatMonth,
-  getMonth,
-  listWeekdayNames,
-  listWeeks,
-} from '../../calendar/months';
+import { addMonths, formatMonth, getMonth } from '../../../utils/months';
+import { formatDayInFull, listWeekdayNames, listWeeks } from '../../calendar/months';
 
 // Seven columns leave no room for larger digits.
 const MAX_DAY_FONT_SCALE = 1.4;
