@@ -77,6 +77,7 @@ const APP_LAYERS = [
   'features/withdrawal',
   'features/reminders',
   'features/college',
+  'features/results',
   'features/meals',
   'features/calendar',
   'features/assistant',

@@ -60,6 +60,57 @@ test('busy calendar', async ({ page, account }) => {
   await captureScreen(page, 'calendar-deadlines');
 });
 
+test('calendar on a tournament weekend', async ({ page, account }) => {
+  const dates = { startDate: '2027-02-13', endDate: '2027-02-15', status: 'entered' };
+  const { id: tournamentId } = await account.createTournament(await account.createPlayer(), {
+    ...dates,
+    name: 'Coastal Junior Classic',
+    city: 'Tucson, AZ',
+    chaperoneName: 'Dana',
+    venueTimezone: 'America/Phoenix',
+  });
+  const leo = await account.createPlayer({ name: 'Leo', colorIndex: 1 });
+  await account.createTournament(leo, {
+    ...dates,
+    name: 'Irvine 12s Open',
+    city: 'Irvine, CA',
+    endDate: '2027-02-14',
+  });
+  await account.createRecord('/v1/matches', {
+    tournamentId,
+    event: 'singles',
+    date: '2027-02-13',
+    time: '09:00',
+    round: 'round_of_32',
+  });
+  for (const booking of [
+    { type: 'hotel', name: 'Foothills Inn', checkIn: '2027-02-12', checkOut: '2027-02-15' },
+    {
+      type: 'flight',
+      carrier: 'Southwest',
+      flightNumber: 'WN 1482',
+      departAirport: 'SAN',
+      departAt: '2027-02-13T00:10:00Z',
+      departTimezone: 'America/Los_Angeles',
+      arriveAt: '2027-02-13T01:25:00Z',
+      arriveTimezone: 'America/Phoenix',
+    },
+  ]) {
+    await account.createRecord('/v1/travel-items', { tournamentId, ...booking });
+  }
+  await launchOnCalendar(page, account, '2027-02-12');
+  await captureScreen(page, 'calendar-travel-day');
+
+  await getDayCell(page, '2027-02-13').click();
+  await captureScreen(page, 'calendar-weekend');
+
+  await page.getByText(/Two cities at once/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-two-cities');
+
+  await pressButton(page, 'Who’s going?');
+  await captureScreen(page, 'calendar-who-is-going');
+});
+
 test('calendar of a view-only member, offline', async ({ page, account, context }) => {
   await addBusyMonth(account);
   await launchOnCalendar(page, await addMember(account), '2027-09-02');

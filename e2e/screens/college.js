@@ -9,6 +9,10 @@ test('filled, with its ratings and a school', async ({ page }) => {
   await openCollege(page, await createAccount('dana@example.com'));
   await captureScreen(page, 'college-filled');
 
+  await pressButton(page, /^Profile for a coach/);
+  await captureScreen(page, 'college-coach-profile');
+
+  await pressButton(page, /^Close$/);
   await pressButton(page, /^Lakeside University/);
   await captureScreen(page, 'college-school');
 

@@ -3,9 +3,11 @@ import { radius, spacing, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'neutral', icon, style }) {
+const FILLED_COLORS = { foreground: 'onAccent', background: 'accent' };
+
+export function Badge({ label, tone = 'neutral', isFilled = false, icon, style }) {
   const { colors } = useTheme();
-  const { foreground, background } = TONES[tone];
+  const { foreground, background } = isFilled ? FILLED_COLORS : TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon ? <Icon name={icon} size={14} color={foreground} /> : null}

@@ -3,12 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, PLAYER_PALETTE } from './colors';
 
 function buildTheme(colors, isDark) {
-  const playerColors = PLAYER_PALETTE.map(({ name, fill, deepShade }) => ({
-    name,
-    fill,
-    mark: isDark ? fill : deepShade,
-  }));
-  return { isDark, colors, playerColors };
+  return { isDark, colors, playerColors: PLAYER_PALETTE };
 }
 
 const THEMES = { light: buildTheme(lightColors, false), dark: buildTheme(darkColors, true) };

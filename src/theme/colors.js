@@ -57,12 +57,12 @@ export const darkColors = {
 
 // Players store an index into this array, so its order is fixed.
 export const PLAYER_PALETTE = [
-  { name: 'Yellow', fill: BALL_YELLOW, deepShade: '#4F5C00' },
-  { name: 'Blue', fill: '#9CCBFF', deepShade: '#0B5FB0' },
-  { name: 'Peach', fill: '#FFC9A8', deepShade: '#B4490B' },
-  { name: 'Mint', fill: '#9FE8C5', deepShade: '#0B7A5B' },
-  { name: 'Lilac', fill: '#CDB9FF', deepShade: '#6B3FC9' },
-  { name: 'Pink', fill: '#FFB3D4', deepShade: '#B5246B' },
+  { name: 'Yellow', fill: BALL_YELLOW },
+  { name: 'Blue', fill: '#9CCBFF' },
+  { name: 'Peach', fill: '#FFC9A8' },
+  { name: 'Mint', fill: '#9FE8C5' },
+  { name: 'Lilac', fill: '#CDB9FF' },
+  { name: 'Pink', fill: '#FFB3D4' },
 ];
 
 /** The color tokens of each `tone` that badges, banners and icon squares accept. */

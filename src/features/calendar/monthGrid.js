@@ -1,92 +1,91 @@
 import { isWithdrawn, listCalendarDeadlines } from '../../../server/src/domain/calendar.js';
+import { addDays } from '../../../server/src/domain/dates.js';
 import { getDateInZone } from '../../utils/timezones';
 import { listConflicts } from '../tournaments/conflicts';
 import { listWeeks } from './months';
+import { getApproximateRange, listTravelEvents } from './travelEvents';
+import { assignLanes, countBars } from './weekBars';
 
-/** @import { Tournament } from '../../api/types' */
+/** @import { Tournament, TravelItem } from '../../api/types' */
 
 /**
  * @typedef {object} Day
  * @property {string} date
- * @property {Tournament[]} tournaments Withdrawn ones included.
- * @property {(Tournament | null)[]} lanes The tournament in each lane. Null keeps a lane empty, so that
- *   a span stays level for its whole week.
+ * @property {Tournament[]} tournaments Without the withdrawn ones.
+ * @property {number} barCount How many of `tournaments` have a bar.
  * @property {{kind: string, label: string, closesAt: string, tournament: Tournament}[]} deadlines
+ * @property {import('./travelEvents').TravelEvent[]} travelEvents
  * @property {import('../tournaments/conflicts').Conflict[]} conflicts
  */
 
-const overlapsRange = ({ startDate, endDate }, firstDate, lastDate) =>
-  startDate <= lastDate && endDate >= firstDate;
+// A date in one time zone is at most this far from the same instant's date in another.
+const ZONE_MARGIN_DAYS = 2;
 
-/**
- * @param {Tournament[]} tournaments
- * @returns {Map<string, Day['deadlines']>} By the date in `timezone`, each list in time order.
- */
-export function groupDeadlinesByDate(tournaments, timezone) {
+const filterByRange = (ranges, firstDate, lastDate) =>
+  ranges.filter(({ startDate, endDate }) => startDate <= lastDate && endDate >= firstDate);
+
+/** Converting an instant is the costly step, so only those near the grid are converted. */
+function listTimedEvents({ tournaments, bookings, timezone }, firstDate, lastDate) {
+  const minDate = addDays(firstDate, -ZONE_MARGIN_DAYS);
+  const maxDate = addDays(lastDate, ZONE_MARGIN_DAYS);
+  const isNear = (instant) => instant >= minDate && instant <= maxDate;
   const deadlines = tournaments
+    .filter(
+      ({ entryDeadline, withdrawalDeadline }) =>
+        isNear(entryDeadline) || isNear(withdrawalDeadline),
+    )
     .flatMap((tournament) =>
-      listCalendarDeadlines(tournament).map((deadline) => ({ ...deadline, tournament })),
+      listCalendarDeadlines(tournament).map((deadline) => ({
+        ...deadline,
+        tournament,
+        date: getDateInZone(deadline.closesAt, timezone),
+      })),
     )
     .sort((first, second) => Date.parse(first.closesAt) - Date.parse(second.closesAt));
-  const deadlinesByDate = new Map();
-  for (const deadline of deadlines) {
-    const date = getDateInZone(deadline.closesAt, timezone);
-    deadlinesByDate.set(date, [...(deadlinesByDate.get(date) ?? []), deadline]);
-  }
-  return deadlinesByDate;
+  const travelEvents = bookings
+    .filter((booking) => {
+      const { startDate, endDate } = getApproximateRange(booking);
+      return isNear(startDate) || isNear(endDate);
+    })
+    .flatMap(listTravelEvents)
+    .sort((first, second) => first.sortKey.localeCompare(second.sortKey));
+  return { deadlines, travelEvents };
 }
 
-/** Puts each tournament in the first lane that is free on its start date. */
-function assignLanes(tournaments) {
-  const lanes = [];
-  for (const tournament of tournaments) {
-    const availableLane = lanes.find(
-      (lane) => lane[lane.length - 1].endDate < tournament.startDate,
-    );
-    if (availableLane) {
-      availableLane.push(tournament);
-    } else {
-      lanes.push([tournament]);
-    }
-  }
-  return lanes;
-}
-
-function buildWeek(dates, tournaments, deadlinesByDate) {
-  const weekTournaments = tournaments.filter((tournament) =>
-    overlapsRange(tournament, dates[0], dates[dates.length - 1]),
-  );
-  const lanes = assignLanes(weekTournaments.filter((tournament) => !isWithdrawn(tournament)));
-  const conflicts = listConflicts(weekTournaments);
-  return dates.map((date) => {
-    const includesDate = (range) => overlapsRange(range, date, date);
-    return {
-      date,
-      tournaments: weekTournaments.filter(includesDate),
-      lanes: lanes.map((lane) => lane.find(includesDate) ?? null),
-      deadlines: deadlinesByDate.get(date) ?? [],
-      conflicts: conflicts.filter(includesDate),
-    };
-  });
+function buildWeek(dates, { tournaments, conflicts, deadlines, travelEvents }) {
+  const weekTournaments = filterByRange(tournaments, dates[0], dates.at(-1));
+  const weekConflicts = filterByRange(conflicts, dates[0], dates.at(-1));
+  const lanes = assignLanes(dates, weekTournaments);
+  const days = dates.map((date, column) => ({
+    date,
+    tournaments: filterByRange(weekTournaments, date, date),
+    barCount: countBars(lanes, column),
+    deadlines: deadlines.filter((deadline) => deadline.date === date),
+    travelEvents: travelEvents.filter((event) => event.date === date),
+    conflicts: filterByRange(weekConflicts, date, date),
+  }));
+  return { days, lanes };
 }
 
 /**
- * `tournaments` must be sorted by `startDate`.
- *
- * @returns {Day[][]}
+ * @param {object} options
+ * @param {string} options.month
+ * @param {number} options.firstWeekday
+ * @param {Tournament[]} options.tournaments Sorted by start date.
+ * @param {TravelItem[]} options.bookings
+ * @param {string} options.timezone The zone whose dates the deadlines fall on.
+ * @returns {{days: Day[], lanes: import('./weekBars').Bar[][]}[]} The weeks.
  */
-export function buildMonthGrid({ month, firstWeekday, tournaments, deadlinesByDate }) {
-  return listWeeks(month, firstWeekday).map((dates) =>
-    buildWeek(dates, tournaments, deadlinesByDate),
+export function buildMonthGrid({ month, firstWeekday, ...records }) {
+  const weeks = listWeeks(month, firstWeekday);
+  const [firstDate, lastDate] = [weeks[0][0], weeks.at(-1).at(-1)];
+  const tournaments = filterByRange(records.tournaments, firstDate, lastDate).filter(
+    (tournament) => !isWithdrawn(tournament),
   );
+  const events = {
+    tournaments,
+    conflicts: listConflicts(tournaments),
+    ...listTimedEvents(records, firstDate, lastDate),
+  };
+  return weeks.map((dates) => buildWeek(dates, events));
 }
-
-/**
- * The first `count` tournaments that start after `date`.
- *
- * @param {Tournament[]} tournaments
- */
-export const listNextTournaments = (tournaments, date, count) =>
-  tournaments
-    .filter((tournament) => tournament.startDate > date && !isWithdrawn(tournament))
-    .slice(0, count);

@@ -5,8 +5,6 @@ import { getMonth, getMonthParts } from '../../utils/months';
 
 const WEEKDAY_NAMES = moment.weekdays();
 const WEEK_LENGTH = 7;
-// Every month has six rows, so that the list below the grid stays in place.
-const WEEK_COUNT = 6;
 
 const getWeekday = (date) => new Date(date).getUTCDay();
 
@@ -29,7 +27,8 @@ export const listWeekdayNames = (firstWeekday) => [
 export function listWeeks(month, firstWeekday) {
   const firstDate = `${month}-01`;
   const leadingDayCount = (getWeekday(firstDate) - firstWeekday + WEEK_LENGTH) % WEEK_LENGTH;
-  return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
+  const dayCount = leadingDayCount + moment.utc(firstDate).daysInMonth();
+  return Array.from({ length: Math.ceil(dayCount / WEEK_LENGTH) }, (_week, weekIndex) =>
     Array.from({ length: WEEK_LENGTH }, (_day, dayIndex) =>
       addDays(firstDate, weekIndex * WEEK_LENGTH + dayIndex - leadingDayCount),
     ),

@@ -29,3 +29,7 @@ export function formatRatingValue({ system, value }) {
   }
   return RATING_SYSTEMS[system].decimalCount === 0 ? `#${Number(value).toLocaleString()}` : value;
 }
+
+/** `UTR 6.42` or `USTA ranking #1,204`. */
+export const formatRating = (rating) =>
+  `${SYSTEM_LABELS[rating.system]} ${formatRatingValue(rating)}`;

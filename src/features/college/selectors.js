@@ -49,6 +49,18 @@ export const selectRatingHistory = createSelector(
   },
 );
 
+/** The active player's latest rating in each system. */
+export const selectLatestRatings = createSelector(
+  [createPlayerRecordsSelector('ratings')],
+  (ratings) =>
+    ENUMS.Rating.system.flatMap((system) =>
+      ratings
+        .filter((rating) => rating.system === system)
+        .sort(compareOldestFirst)
+        .slice(-1),
+    ),
+);
+
 export const selectSchools = createSelector(
   [createPlayerRecordsSelector('coachContacts')],
   groupBySchool,

@@ -6,8 +6,7 @@ import { STEPS } from './stepCatalog';
 const FINAL_GRADE = 12;
 const LOWEST_OFFERED_GRADE = 6;
 const SCHOOL_YEAR_START = '08-01';
-const PREVIEW_STEP_COUNT = 4;
-const PREVIEW_DONE_COUNT = 2;
+const NEXT_STEP_COUNT = 3;
 
 export const GRADES = [...new Set(STEPS.map(({ grade }) => grade))];
 
@@ -16,19 +15,23 @@ export const getStepId = (playerId, stepKey) => deriveId(stepKey, playerId);
 
 export const getStepTitle = (stepKey) => STEPS.find(({ key }) => key === stepKey)?.title;
 
-export const findNextStep = (doneKeys) => STEPS.find(({ key }) => !doneKeys.includes(key));
-
 export const formatStepProgress = (doneKeys) => `${doneKeys.length} of ${STEPS.length}`;
 
-/** The consecutive steps around the first one that is not done. */
-export function listPreviewSteps(doneKeys) {
-  const nextStep = findNextStep(doneKeys);
-  const nextIndex = nextStep ? STEPS.indexOf(nextStep) : STEPS.length;
-  const startIndex = Math.min(
-    Math.max(nextIndex - PREVIEW_DONE_COUNT, 0),
-    STEPS.length - PREVIEW_STEP_COUNT,
-  );
-  return STEPS.slice(startIndex, startIndex + PREVIEW_STEP_COUNT);
+/** The year in which the school year of `today` ends, and its seniors graduate. */
+const getSeniorYear = (today) =>
+  getDateParts(today).year + (today.slice(5) >= SCHOOL_YEAR_START ? 1 : 0);
+
+/**
+ * The next steps that are not done: those of the player's grade, then earlier ones to catch up on,
+ * then later ones. Without a `graduationYear` the grade is unknown, and they are in catalog order.
+ */
+export function listNextSteps(doneKeys, { graduationYear, today }) {
+  const grade = graduationYear && FINAL_GRADE - (graduationYear - getSeniorYear(today));
+  const openSteps = STEPS.filter(({ key }) => !doneKeys.includes(key));
+  return [
+    ...openSteps.filter((step) => step.grade === grade),
+    ...openSteps.filter((step) => step.grade !== grade),
+  ].slice(0, NEXT_STEP_COUNT);
 }
 
 const getGradeEndYear = (grade, graduationYear) => graduationYear - (FINAL_GRADE - grade);
@@ -64,7 +67,7 @@ export function formatStepTiming(step, graduationYear) {
 
 /** One option for each grade that the player can be in on `today`, seniors first. */
 export function listGraduationYearOptions(today) {
-  const seniorYear = getDateParts(today).year + (today.slice(5) >= SCHOOL_YEAR_START ? 1 : 0);
+  const seniorYear = getSeniorYear(today);
   return Array.from({ length: FINAL_GRADE - LOWEST_OFFERED_GRADE + 1 }, (_, index) => ({
     value: seniorYear + index,
     label: `Class of ${seniorYear + index}`,

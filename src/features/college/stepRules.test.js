@@ -1,6 +1,6 @@
 import { getHost } from '../../utils/urls';
 import { STEPS } from './stepCatalog';
-import { formatStepTiming, listGraduationYearOptions, listPreviewSteps } from './stepRules';
+import { formatStepTiming, listGraduationYearOptions, listNextSteps } from './stepRules';
 
 const ALL_KEYS = STEPS.map(({ key }) => key);
 
@@ -41,15 +41,28 @@ describe('formatStepTiming', () => {
   });
 });
 
-describe('listPreviewSteps', () => {
-  it.each([
-    [0, 0],
-    [5, 3],
-    [14, 10],
-  ])('with %i steps done, lists four from index %i', (doneCount, startIndex) => {
-    expect(listPreviewSteps(ALL_KEYS.slice(0, doneCount))).toEqual(
-      STEPS.slice(startIndex, startIndex + 4),
-    );
+describe('listNextSteps', () => {
+  const getNextKey = (doneKeys, graduationYear, today = '2027-01-10') =>
+    listNextSteps(doneKeys, { graduationYear, today })[0]?.key;
+
+  it('starts with a step of the player’s grade', () => {
+    expect(getNextKey([], 2028)).toBe('visit_campuses');
+  });
+
+  it('moves up a grade on August 1', () => {
+    expect(getNextKey([], 2028, '2027-08-01')).toBe('register_naia');
+  });
+
+  it('catches up on earlier grades before a later one', () => {
+    expect(getNextKey(['plan_core_courses', 'create_ncaa_profile'], 2030)).toBe('track_rating');
+  });
+
+  it('follows the catalog without a graduation year', () => {
+    expect(getNextKey(['track_rating'], null)).toBe('plan_core_courses');
+  });
+
+  it('is empty once every step is done', () => {
+    expect(getNextKey(ALL_KEYS, 2030)).toBeUndefined();
   });
 });
 

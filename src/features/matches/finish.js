@@ -26,3 +26,7 @@ export function getFinish(matches, event) {
   const isChampion = results.some((match) => match.round === 'final' && match.result.isWin);
   return isChampion ? { label: 'Champion', rank: rank + 1 } : { label: 'Finalist', rank };
 }
+
+/** "Semifinal" or "Doubles semifinal", from a finish's `label`. */
+export const formatFinish = (label, event) =>
+  event === 'doubles' ? `Doubles ${label.toLowerCase()}` : label;

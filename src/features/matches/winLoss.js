@@ -22,3 +22,14 @@ export function formatWinLoss(matches, event) {
   const winCount = startedMatches.filter(({ result }) => result.isWin).length;
   return startedMatches.length === 0 ? null : `${winCount}–${startedMatches.length - winCount}`;
 }
+
+/**
+ * @param {Match[]} matches
+ * @returns {string} Such as "17–8 in singles, 5–4 in doubles". Empty without a started match.
+ */
+export const describeWinLoss = (matches) =>
+  ['singles', 'doubles']
+    .map((event) => ({ event, winLoss: formatWinLoss(matches, event) }))
+    .filter(({ winLoss }) => winLoss)
+    .map(({ event, winLoss }) => `${winLoss} in ${event}`)
+    .join(', ');

@@ -7,6 +7,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const countDays = (firstDate, lastDate) =>
   (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
 
+/** "Day 2 of 3", for a `date` within the tournament's dates. */
+export const formatDayNumber = ({ startDate, endDate }, date) =>
+  `Day ${countDays(startDate, date)} of ${countDays(startDate, endDate)}`;
+
 /**
  * A withdrawn tournament stays `before`, because its bookings are what is left to deal with.
  *
@@ -32,10 +36,7 @@ export function formatTournamentDay(tournament, today) {
   if (getPhase(tournament, today) !== 'during') {
     return null;
   }
-  const { startDate, endDate } = tournament;
-  return startDate === endDate
-    ? 'Today'
-    : `Day ${countDays(startDate, today)} of ${countDays(startDate, endDate)}`;
+  return tournament.startDate === tournament.endDate ? 'Today' : formatDayNumber(tournament, today);
 }
 
 /**

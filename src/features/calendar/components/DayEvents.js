@@ -1,49 +1,69 @@
-import { RowGroup } from '../../../components';
-import { formatTime } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/joinDetails';
-import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ListRow, RowGroup } from '../../../components';
 import { ConflictBanner } from '../../tournaments/components/ConflictBanner';
-import { formatOrganizerTime } from '../../tournaments/deadlines';
 import { useConflictDismissals } from '../../tournaments/hooks/useConflictDismissals';
-import { formatDayNumber } from '../dayLabels';
-import { EventRow } from './EventRow';
+import { selectMatchesByTournament } from '../../tournaments/matchSelectors';
+import { selectTournaments } from '../../tournaments/selectors';
+import { listDayTournaments } from '../dayList';
+import { DeadlineRow, TournamentRow, TravelRow } from './dayRows';
+import { EmptyDay } from './EmptyDay';
 
-// Conflicts are pairs, so a busy day has many. Dismissing one shows the next.
+// Dismissing a banner shows the next.
 const MAX_BANNER_COUNT = 2;
+const PAGE_SIZE = 12;
 
-function formatDeadline({ label, closesAt, tournament }, timeFormat) {
-  const text = `${label} at ${formatTime(closesAt, timeFormat)}`;
-  const organizerTime = formatOrganizerTime(closesAt, tournament.timezone, timeFormat);
-  return organizerTime ? `${text} (${organizerTime})` : text;
-}
+const listSeparatedIds = (conflicts) =>
+  conflicts
+    .filter(({ kind }) => kind === 'different_cities')
+    .flatMap(({ first, second }) => [first.id, second.id]);
 
-export function DayEvents({ day: { date, tournaments, deadlines, conflicts } }) {
-  const timeFormat = useTimeFormat();
+/** @param {{day: import('../monthGrid').Day}} props */
+export function DayEvents({ day: { date, deadlines, travelEvents, conflicts } }) {
+  const tournaments = useSelector(selectTournaments);
+  const matchesByTournament = useSelector(selectMatchesByTournament);
   const { isDismissed } = useConflictDismissals();
-  const visibleConflicts = conflicts
-    .filter((conflict) => !isDismissed(conflict))
-    .slice(0, MAX_BANNER_COUNT);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const openConflicts = conflicts.filter((conflict) => !isDismissed(conflict));
+  const separatedIds = new Set(listSeparatedIds(openConflicts));
+
+  const rows = [
+    ...deadlines.map((deadline) => (
+      <DeadlineRow key={`${deadline.tournament.id} ${deadline.kind}`} deadline={deadline} />
+    )),
+    ...listDayTournaments(tournaments, matchesByTournament, date).map(({ tournament, matches }) => (
+      <TournamentRow
+        key={tournament.id}
+        tournament={tournament}
+        matches={matches}
+        date={date}
+        needsChaperone={separatedIds.has(tournament.id)}
+      />
+    )),
+    ...travelEvents.map((event) => (
+      <TravelRow key={`${event.booking.id} ${event.label}`} event={event} />
+    )),
+  ];
+  if (rows.length === 0) {
+    return <EmptyDay date={date} />;
+  }
+
   return (
     <>
-      {visibleConflicts.map((conflict) => (
+      <RowGroup>
+        {rows.slice(0, visibleCount)}
+        {rows.length > visibleCount ? (
+          <ListRow
+            title={`Show more (${rows.length - visibleCount})`}
+            titleColor="accentText"
+            hasChevron={false}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        ) : null}
+      </RowGroup>
+      {openConflicts.slice(0, MAX_BANNER_COUNT).map((conflict) => (
         <ConflictBanner key={conflict.key} conflict={conflict} />
       ))}
-      <RowGroup>
-        {deadlines.map((deadline) => (
-          <EventRow
-            key={`${deadline.tournament.id} ${deadline.kind}`}
-            tournament={deadline.tournament}
-            subtitle={formatDeadline(deadline, timeFormat)}
-          />
-        ))}
-        {tournaments.map((tournament) => (
-          <EventRow
-            key={tournament.id}
-            tournament={tournament}
-            subtitle={joinDetails([formatDayNumber(tournament, date), tournament.city])}
-          />
-        ))}
-      </RowGroup>
     </>
   );
 }

@@ -1,49 +1,37 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components';
-import { DeadlineDot, MARK_SIZE, SpanSegment } from './marks';
+import { View } from 'react-native';
+import { Icon, Text } from '../../../components';
+import { createThemedStyles, radius, spacing } from '../../../theme';
+import { BOOKING_TYPES } from '../../travel/bookingText';
 
-const MAX_LANE_COUNT = 4;
-const MAX_DOT_COUNT = 4;
-const MARK_GAP = 2;
+export const MARKS_HEIGHT = 16;
 
-function DeadlineDots({ deadlines, players }) {
-  return (
-    <View style={styles.dots}>
-      {deadlines.slice(0, MAX_DOT_COUNT).map(({ kind, tournament }) => (
-        <DeadlineDot key={`${tournament.id} ${kind}`} player={players[tournament.playerId]} />
-      ))}
-    </View>
-  );
+const countHidden = ({ tournaments, barCount }) => tournaments.length - barCount;
+
+/** @param {import('../monthGrid').Day} day */
+export const hasMarks = (day) =>
+  day.deadlines.length > 0 || day.travelEvents.length > 0 || countHidden(day) > 0;
+
+function getTravelIcon(travelEvents) {
+  const hasFlight = travelEvents.some(({ booking }) => booking.type === 'flight');
+  return BOOKING_TYPES[hasFlight ? 'flight' : travelEvents[0].booking.type].icon;
 }
 
-/** A day's bars, with its dots in the first empty lane or else below the bars. */
-export function DayMarks({ day: { date, lanes, deadlines }, players }) {
-  const visibleLanes = lanes.slice(0, MAX_LANE_COUNT);
-  const hiddenCount = lanes.slice(MAX_LANE_COUNT).filter(Boolean).length;
-  const hasExtraRow = deadlines.length > 0 && !visibleLanes.includes(null);
-  const rows = hasExtraRow ? [...visibleLanes, null] : visibleLanes;
-  const dotRowIndex = rows.indexOf(null);
+export function DeadlineDot() {
+  return <View style={useStyles().dot} />;
+}
 
+/** What a day has besides its bars: travel, a deadline, and the tournaments that found no lane. */
+export function DayMarks({ day }) {
+  const styles = useStyles();
+  const hiddenCount = countHidden(day);
   return (
     <View style={styles.marks}>
-      {rows.map((tournament, rowIndex) =>
-        tournament ? (
-          <SpanSegment
-            key={rowIndex}
-            player={players[tournament.playerId]}
-            isStart={date === tournament.startDate}
-            isEnd={date === tournament.endDate}
-          />
-        ) : (
-          <DeadlineDots
-            key={rowIndex}
-            deadlines={rowIndex === dotRowIndex ? deadlines : []}
-            players={players}
-          />
-        ),
-      )}
+      {day.travelEvents.length > 0 ? (
+        <Icon name={getTravelIcon(day.travelEvents)} size={14} />
+      ) : null}
+      {day.deadlines.length > 0 ? <DeadlineDot /> : null}
       {hiddenCount > 0 ? (
-        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" weight="semiBold" color="textMuted" maxFontSizeMultiplier={1.2}>
           +{hiddenCount}
         </Text>
       ) : null}
@@ -51,7 +39,13 @@ export function DayMarks({ day: { date, lanes, deadlines }, players }) {
   );
 }
 
-const styles = StyleSheet.create({
-  marks: { gap: MARK_GAP, paddingVertical: MARK_GAP },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: MARK_GAP, height: MARK_SIZE },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  marks: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs / 2,
+    height: MARKS_HEIGHT,
+  },
+  dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.textMuted },
+}));

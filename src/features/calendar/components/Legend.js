@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Text } from '../../../components';
+import { Avatar, Text } from '../../../components';
 import { selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
-import { DeadlineDot, SpanSegment } from './marks';
+import { DeadlineDot } from './DayMarks';
 
 function LegendItem({ label, children }) {
   return (
@@ -23,9 +23,7 @@ export function Legend() {
     <View aria-hidden style={styles.legend}>
       {players.map((player) => (
         <LegendItem key={player.id} label={player.name}>
-          <View style={styles.swatch}>
-            <SpanSegment player={player} isStart isEnd />
-          </View>
+          <Avatar name={player.name} colorIndex={player.colorIndex} size={22} />
         </LegendItem>
       ))}
       <LegendItem label="Deadline">
@@ -43,9 +41,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-  swatch: { width: spacing.xl, marginHorizontal: -spacing.xs },
   label: { flexShrink: 1 },
 });

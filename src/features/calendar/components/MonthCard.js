@@ -11,6 +11,7 @@ import { useMonthSwipe } from '../hooks/useMonthSwipe';
 import { listWeekdayNames } from '../months';
 import { DayCell } from './DayCell';
 import { Legend } from './Legend';
+import { WeekRow } from './WeekRow';
 
 // Below this height, tighter rows keep the top of the day's list on the screen.
 const MIN_TALL_SCREEN_HEIGHT = 760;
@@ -31,7 +32,7 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
   const players = useSelector((state) => selectCollection(state, 'players'));
   const { isDismissed } = useConflictDismissals();
   const month = getMonth(selectedDate);
-  const minHeight = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT ? 46 : 56;
+  const minHeight = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT ? 51 : 60;
   const { gesture, offsetStyle, isSliding } = useMonthSwipe(month, onStep);
   // The grid moves with the pointer, so the release that ends a swipe lands on the pressed day.
   function selectDate(date) {
@@ -40,15 +41,15 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
     }
   }
 
-  // Keyed by position, so that a change of month updates the 42 cells and mounts none.
+  // Keyed by position, so that a change of month updates the cells instead of mounting them.
   return (
     <Card style={styles.card}>
       <WeekdayInitials firstWeekday={firstWeekday} />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={offsetStyle}>
-          {weeks.map((days, weekIndex) => (
-            <View key={weekIndex} style={[styles.row, { minHeight }]}>
-              {days.map((day, dayIndex) => (
+          {weeks.map((week, weekIndex) => (
+            <WeekRow key={weekIndex} week={week} players={players} minHeight={minHeight}>
+              {week.days.map((day, dayIndex) => (
                 <DayCell
                   key={dayIndex}
                   day={day}
@@ -60,7 +61,7 @@ export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, 
                   onSelect={selectDate}
                 />
               ))}
-            </View>
+            </WeekRow>
           ))}
         </Animated.View>
       </GestureDetector>

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { ScrollScreen, Section } from '../../../components';
+import { useSelector } from 'react-redux';
+import { Button, ScrollScreen, Section } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { useServices } from '../../../services/ServicesContext';
+import { selectAccess } from '../../../store';
 import { useToday } from '../../../utils/clock';
+import { formatDate } from '../../../utils/dates';
 import { addMonths, formatMonth, getMonth } from '../../../utils/months';
 import { DayEvents } from '../components/DayEvents';
-import { EmptyDay } from '../components/EmptyDay';
 import { MonthCard } from '../components/MonthCard';
 import { MonthHeader } from '../components/MonthHeader';
 import { useMonthGrid } from '../hooks/useMonthGrid';
 import { formatDayTitle } from '../months';
 
-export function CalendarScreen() {
+export function CalendarScreen({ navigation }) {
+  const hasFullAccess = useSelector(selectAccess) === 'full';
   const firstWeekday = useServices().locale.getFirstWeekday();
   const refreshControl = useRefreshControl();
   const today = useToday();
@@ -21,8 +24,7 @@ export function CalendarScreen() {
   const selectedDate = chosenDate ?? today;
   const month = getMonth(selectedDate);
   const weeks = useMonthGrid(month, firstWeekday);
-  const day = weeks.flat().find(({ date }) => date === selectedDate);
-  const hasEvents = day.tournaments.length > 0 || day.deadlines.length > 0;
+  const day = weeks.flatMap(({ days }) => days).find(({ date }) => date === selectedDate);
   const todayAction = { label: 'Today', onPress: () => setChosenDate(null) };
 
   function stepMonth(monthCount) {
@@ -48,7 +50,15 @@ export function CalendarScreen() {
         title={formatDayTitle(selectedDate)}
         action={selectedDate === today ? null : todayAction}
       >
-        {hasEvents ? <DayEvents day={day} /> : <EmptyDay date={selectedDate} />}
+        <DayEvents key={selectedDate} day={day} />
+        {hasFullAccess ? (
+          <Button
+            label={`Add tournament on ${formatDate(selectedDate)}`}
+            variant="secondary"
+            icon="plus"
+            onPress={() => navigation.navigate('TournamentForm', { date: selectedDate })}
+          />
+        ) : null}
       </Section>
     </ScrollScreen>
   );

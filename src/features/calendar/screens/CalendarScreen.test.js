@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { buildAccount, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import {
+  buildAccount,
+  buildFlight,
+  buildMatch,
+  buildPlayer,
+  buildTournament,
+} from '../../../../dev/jest/builders';
 import { renderApp, renderScreen } from '../../../../dev/jest/render';
 
 const maya = buildPlayer({ name: 'Maya' });
@@ -9,8 +15,11 @@ const desertOpen = buildTournament({ playerId: maya.id, name: 'Desert Open', cit
 const harborCup = buildTournament({ playerId: leo.id, name: 'Harbor Cup', city: 'Carlsbad, CA' });
 const viewOnlyAccount = buildAccount({ role: 'member', access: 'calendar' });
 
-const renderCalendar = (tournaments, options) =>
-  renderScreen('Calendar', { records: { players: [maya, leo], tournaments }, ...options });
+const renderCalendar = (tournaments, { records, ...options } = {}) =>
+  renderScreen('Calendar', {
+    records: { players: [maya, leo], tournaments, ...records },
+    ...options,
+  });
 const getButton = (name) => screen.getByRole('button', { name });
 
 // In Los Angeles it is still January 10.
@@ -40,7 +49,7 @@ it('lists the tournament of the pressed day', async () => {
 
   await user.press(getButton(/^Sunday, January 24/));
 
-  expect(screen.getByText('Day 2 of 3 · Tucson, AZ')).toBeVisible();
+  expect(screen.getByText('Maya · Day 2 of 3 · Tucson, AZ')).toBeVisible();
 });
 
 it("lists a deadline in the phone's zone and the tournament's", async () => {
@@ -49,7 +58,7 @@ it("lists a deadline in the phone's zone and the tournament's", async () => {
 
   await user.press(getButton('Thursday, January 14. Entry closes for Maya: Desert Open'));
 
-  expect(screen.getByText('Entry closes at 8:59 AM (11:59 AM EST)')).toBeVisible();
+  expect(screen.getByText('Maya · Entry closes at 8:59 AM (11:59 AM EST)')).toBeVisible();
 });
 
 it('lists a withdrawn tournament with its status', async () => {
@@ -69,7 +78,7 @@ it('lists the next tournaments on an empty day', async () => {
 it('does not offer a view-only member to add a tournament', async () => {
   await renderCalendar([], { account: viewOnlyAccount });
 
-  expect(screen.queryByRole('button', { name: 'Add tournament' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Add tournament/ })).toBeNull();
 });
 
 it('announces the next month to a screen reader', async () => {
@@ -109,10 +118,71 @@ it('unmarks every day of a dismissed conflict', async () => {
 it('ends a conflict once each sibling has a different adult', async () => {
   const { user } = await renderCalendar([{ ...desertOpen, chaperoneName: 'Dana' }, harborCup]);
   await user.press(getButton(/^Saturday, January 23/));
-  await user.press(getButton('Who’s going?'));
+  await user.press(getButton('Who’s going to Harbor Cup?'));
 
   await user.type(screen.getByLabelText('With Leo at Harbor Cup'), 'Grandpa');
   await user.press(getButton('Save'));
 
   expect(screen.queryAllByRole('button', { name: /Schedule conflict/ })).toEqual([]);
+});
+
+it('saves an offered adult with one tap', async () => {
+  const { api, user } = await renderCalendar([{ ...desertOpen, chaperoneName: 'Nana' }, harborCup]);
+  await user.press(getButton(/^Saturday, January 23/));
+  await user.press(getButton('Who’s going to Harbor Cup?'));
+
+  await user.press(screen.getByRole('radio', { name: 'Nana' }));
+
+  expect(api.list('tournaments')).toContainEqual({ ...harborCup, chaperoneName: 'Nana' });
+});
+
+it('tells a view-only member who is going, without asking', async () => {
+  const tournaments = [{ ...desertOpen, chaperoneName: 'Nana' }, harborCup];
+  const { user } = await renderCalendar(tournaments, { account: viewOnlyAccount });
+
+  await user.press(getButton(/^Saturday, January 23/));
+
+  expect(screen.getByText(/With Nana$/)).toBeVisible();
+  expect(screen.queryByText('Who’s going?')).toBeNull();
+});
+
+it("lists a day's match under its tournament", async () => {
+  const match = buildMatch({
+    tournamentId: desertOpen.id,
+    time: '09:00',
+    round: 'round_of_32',
+    court: '4',
+  });
+  const { user } = await renderCalendar([desertOpen], { records: { matches: [match] } });
+
+  await user.press(getButton(/^Saturday, January 23/));
+
+  expect(screen.getByText('9:00 AM, Round of 32 · Court 4')).toBeVisible();
+});
+
+describe('a flight', () => {
+  const flight = buildFlight({ tournamentId: desertOpen.id });
+
+  it('is listed on its travel day', async () => {
+    const { user } = await renderCalendar([desertOpen], { records: { travelItems: [flight] } });
+
+    await user.press(getButton('Friday, January 22. Travel day'));
+
+    expect(getButton('Maya: Southwest WN 1482, Departs SAN at 4:10 PM')).toBeVisible();
+  });
+
+  it.each([
+    ['for a view-only member', { account: viewOnlyAccount }],
+    ['once cancelled', { isCancelled: true }],
+    ['after a withdrawal', { status: 'withdrawn' }],
+  ])(
+    'marks no day %s',
+    async (_description, { account, isCancelled = false, status = 'entered' }) => {
+      const records = { travelItems: [{ ...flight, isCancelled }] };
+
+      await renderCalendar([{ ...desertOpen, status }], { account, records });
+
+      expect(getButton('Friday, January 22')).toBeVisible();
+    },
+  );
 });

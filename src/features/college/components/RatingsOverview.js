@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, SummaryCard, Text } from '../../../components';
+import { Button, ListRow, RowGroup } from '../../../components';
 import { spacing } from '../../../theme';
 import { selectRatingHistory } from '../selectors';
 import { RatingCard } from './RatingCard';
@@ -13,15 +13,22 @@ export function RatingsOverview({ player }) {
 
   if (history.ratings.length === 0) {
     return (
-      <SummaryCard>
-        <Text role="heading" variant="headline">
-          No ratings yet
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {`Add ${player.name}’s UTR, WTN or ranking and watch the trend.`}
-        </Text>
-        <Button label="Add rating" icon="plus" isCompact onPress={openForm} style={styles.add} />
-      </SummaryCard>
+      <RowGroup>
+        <ListRow
+          icon="trending-up"
+          title="No ratings yet"
+          subtitle={`Add ${player.name}’s UTR, WTN or ranking and watch the trend.`}
+          action={
+            <Button
+              label="Add"
+              aria-label="Add rating"
+              variant="text"
+              isCompact
+              onPress={openForm}
+            />
+          }
+        />
+      </RowGroup>
     );
   }
 
@@ -43,7 +50,6 @@ export function RatingsOverview({ player }) {
 }
 
 const styles = StyleSheet.create({
-  add: { alignSelf: 'flex-start', marginTop: spacing.md },
   // The buttons' touch targets already provide the space around them.
   actions: {
     flexDirection: 'row',

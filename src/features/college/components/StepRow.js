@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { CheckRow, IconButton, WaitingToSync } from '../../../components';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate } from '../../../store';
 import { joinDetails } from '../../../utils/joinDetails';
-import { findNextStep, getStepId } from '../stepRules';
+import { getStepId, listNextSteps } from '../stepRules';
 import { StepSheet } from './StepSheet';
 
 export function StepRow({ step, player, doneKeys, timing }) {
   const saveWrites = useSaveWrites();
+  const today = useFamilyToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const id = getStepId(player.id, step.key);
   const isDone = doneKeys.includes(step.key);
+  const [nextStep] = listNextSteps(doneKeys, { graduationYear: player.graduationYear, today });
 
   // The server treats the create of an existing step as an update.
   const saveDone = (done) =>
@@ -22,7 +25,7 @@ export function StepRow({ step, player, doneKeys, timing }) {
     <>
       <CheckRow
         title={step.title}
-        subtitle={joinDetails([timing, step === findNextStep(doneKeys) && 'Up next'])}
+        subtitle={joinDetails([timing, step === nextStep && 'Up next'])}
         isChecked={isDone}
         onChange={toggleDone}
         action={

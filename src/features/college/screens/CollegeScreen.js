@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, Screen, ScreenHeader, SectionHeader } from '../../../components';
 import { selectActivePlayer } from '../../../store';
 import { spacing } from '../../../theme';
+import { CoachProfileSheet } from '../components/CoachProfileSheet';
 import { CollegeGate } from '../components/CollegeGate';
 import { GroupedList } from '../components/GroupedList';
 import { RatingsOverview } from '../components/RatingsOverview';
@@ -15,6 +17,7 @@ function CollegeOverview() {
   const navigation = useNavigation();
   const player = useSelector(selectActivePlayer);
   const schools = useSelector(selectSchools);
+  const [isProfileOpen, setIsProfileOpen] = useState(false);
   const openContactForm = () => navigation.navigate('CoachContactForm');
   return (
     <Screen header={<ScreenHeader title="College path" />}>
@@ -24,6 +27,14 @@ function CollegeOverview() {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <RatingsOverview player={player} />
+            <RowGroup>
+              <ListRow
+                icon="share-variant-outline"
+                title="Profile for a coach"
+                subtitle="Ratings, results and schedule"
+                onPress={() => setIsProfileOpen(true)}
+              />
+            </RowGroup>
             <StepsOverview player={player} />
             <SectionHeader
               title="Coach contacts"
@@ -44,6 +55,9 @@ function CollegeOverview() {
           </RowGroup>
         }
       />
+      {isProfileOpen ? (
+        <CoachProfileSheet player={player} onClose={() => setIsProfileOpen(false)} />
+      ) : null}
     </Screen>
   );
 }

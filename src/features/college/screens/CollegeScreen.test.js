@@ -74,9 +74,9 @@ describe('steps', () => {
   it('marks the following step as next once one is checked', async () => {
     const { user } = await renderCollege();
 
-    await user.press(getCheckbox(/Start tracking a rating/));
+    await user.press(getCheckbox(/Plan your core courses/));
 
-    expect(getCheckbox(/Plan your core courses/)).toHaveTextContent(/Up next/);
+    expect(getCheckbox(/Create an NCAA profile/)).toHaveTextContent(/Up next/);
   });
 
   it('keeps the same rows while steps are checked', async () => {
@@ -86,6 +86,15 @@ describe('steps', () => {
     const { user } = await renderCollege({ collegeSteps });
 
     await user.press(getCheckbox(/Create an NCAA profile/));
+
+    expect(getCheckbox(/Create an NCAA profile/)).toBeChecked();
+  });
+
+  it('folds a finished grade until it is pressed', async () => {
+    const collegeSteps = [buildCollegeStep({ playerId: maya.id, stepKey: 'track_rating' })];
+    const { user } = await renderCollege({ collegeSteps }, 'CollegeSteps');
+
+    await user.press(getButton(/^Grade 8.*All done/));
 
     expect(getCheckbox(/Start tracking a rating/)).toBeChecked();
   });

@@ -8,6 +8,8 @@ import { useToday } from '../../../utils/clock';
 import { getDateParts } from '../../../utils/dates';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
+import { SeasonResults } from '../../results/components/SeasonResults';
+import { ShareResultsButton } from '../../results/components/ShareResultsButton';
 import { AddExpenseButton } from '../components/AddExpenseButton';
 import { SeasonOverview } from '../components/SeasonOverview';
 import { SeasonPicker } from '../components/SeasonPicker';
@@ -15,6 +17,7 @@ import { SeasonPicker } from '../components/SeasonPicker';
 // `Content` and `Action`, the button at the end of the toolbar, both take `player` and `season`.
 const VIEWS = [
   { value: 'costs', label: 'Costs', Content: SeasonOverview, Action: AddExpenseButton },
+  { value: 'results', label: 'Results', Content: SeasonResults, Action: ShareResultsButton },
 ];
 
 export function SeasonScreen({ navigation, route }) {
@@ -44,9 +47,7 @@ export function SeasonScreen({ navigation, route }) {
   return (
     <Screen header={header}>
       <View style={styles.toolbar}>
-        {VIEWS.length > 1 ? (
-          <PillGroup label="View" options={VIEWS} value={viewValue} onChange={setViewValue} />
-        ) : null}
+        <PillGroup label="View" options={VIEWS} value={viewValue} onChange={setViewValue} />
         <View style={styles.controls}>
           <SeasonPicker
             season={season}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components';
+import { spacing, useTheme } from '../../../theme';
+import { getInitial } from '../../../utils/getInitial';
+
+const toWidth = (columnCount) => `${(100 * columnCount) / 7}%`;
+
+/** @param {{bars: import('../weekBars').Bar[]}} props */
+export function BarLane({ bars, players }) {
+  const { playerColors } = useTheme();
+  return (
+    <View style={styles.lane}>
+      {bars.map(({ tournament, firstColumn, lastColumn }, index) => {
+        const { name, colorIndex } = players[tournament.playerId];
+        const previousColumn = bars[index - 1]?.lastColumn ?? -1;
+        const position = {
+          marginLeft: toWidth(firstColumn - previousColumn - 1),
+          width: toWidth(lastColumn - firstColumn + 1),
+        };
+        const backgroundColor = playerColors[colorIndex % playerColors.length].fill;
+        return (
+          <View key={index} style={[styles.slot, position]}>
+            <View style={[styles.bar, { backgroundColor }]}>
+              <Text
+                variant="caption"
+                weight="semiBold"
+                color="onAccent"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {`${getInitial(name)} ${tournament.name}`}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { flexDirection: 'row', paddingBottom: 2 },
+  slot: { paddingHorizontal: 1 },
+  bar: { paddingLeft: spacing.xs, borderRadius: 5 },
+});

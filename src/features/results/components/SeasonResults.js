@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, EmptyState, SectionHeader } from '../../../components';
+import { spacing } from '../../../theme';
+import { GroupedList } from '../../college/components/GroupedList';
+import { listMatches } from '../seasonResults';
+import { selectSeasonResults } from '../selectors';
+import { SeasonRatingRow } from './SeasonRatingRow';
+import { TournamentResultRow } from './TournamentResultRow';
+import { WinLossCard } from './WinLossCard';
+
+/** The Results view of the Season tab. */
+export function SeasonResults({ player, season }) {
+  const navigation = useNavigation();
+  const results = useSelector((state) => selectSeasonResults(state, season));
+  const hasResults = results.length > 0;
+  return (
+    <GroupedList
+      data={results}
+      keyExtractor={({ tournament }) => tournament.id}
+      RowComponent={TournamentResultRow}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {hasResults ? <WinLossCard matches={listMatches(results)} /> : null}
+          <SeasonRatingRow player={player} season={season} />
+          {hasResults ? <SectionHeader title="By tournament" style={styles.listTitle} /> : null}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          title={`No results in ${season}`}
+          message={`Add a match and its score to a tournament, and ${player.name}’s record starts here.`}
+        >
+          <Button label="Open tournaments" onPress={() => navigation.navigate('Tournaments')} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  listTitle: { marginTop: -spacing.sm },
+});
