@@ -79,6 +79,29 @@ test("a view-only member opens a tournament from a day's list", async ({ page, a
   await expect(getHeading(page, 'Mesa Open')).toBeVisible();
 });
 
+test('adding from a day saves the tournament on that day', async ({ page, account }) => {
+  await account.createPlayer();
+  await launchOnCalendar(page, account, TODAY);
+  await getDayCell(page, '2027-06-19').click();
+
+  await page.getByRole('button', { name: 'Add tournament on Jun 19' }).click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Mesa Open');
+  await pressButton(page, 'Save tournament');
+
+  await expect
+    .poll(() => account.listRecords('tournaments'))
+    .toMatchObject([{ startDate: '2027-06-19', endDate: '2027-06-19' }]);
+});
+
+test('a tap on a bar selects the day under it', async ({ page, account }) => {
+  await account.createTournament(await account.createPlayer(), MESA_OPEN);
+  await launchOnCalendar(page, account, TODAY);
+
+  await getDayCell(page, '2027-06-12').click({ position: { x: 20, y: 40 } });
+
+  await expect(getHeading(page, 'Saturday, Jun 12')).toBeVisible();
+});
+
 test('a warning about two cities can be dismissed', async ({ page, account }) => {
   await addSiblings(account, {
     maya: { ...MESA_OPEN, city: 'Mesa, AZ' },

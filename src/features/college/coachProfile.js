@@ -17,16 +17,16 @@ const SCHEDULE_COUNT = 5;
 
 const joinParts = (parts) => parts.filter(Boolean).join(', ');
 
-/** The finishes of the events in which the player won a match, best first, then newest first. */
+/** The finishes of the events in which the player won a match, by round, then singles first. */
 function listBestFinishes(results, today) {
   const hasWin = ({ matches }, event) =>
     matches.some((match) => match.event === event && wasStarted(match) && match.result.isWin);
-  return [...results]
-    .reverse()
-    .flatMap((result) =>
-      ['singles', 'doubles']
-        .filter((event) => hasWin(result, event))
-        .map((event) => ({ ...result, event, finish: getDecidedFinish(result, event, today) })),
+  const newestFirst = [...results].reverse();
+  return ['singles', 'doubles']
+    .flatMap((event) =>
+      newestFirst
+        .filter((result) => hasWin(result, event))
+        .map((result) => ({ ...result, event, finish: getDecidedFinish(result, event, today) })),
     )
     .filter(({ finish }) => finish)
     .sort((first, second) => second.finish.rank - first.finish.rank)

@@ -8,6 +8,7 @@ import { spacing } from '../../../theme';
 import { useNow, useToday } from '../../../utils/clock';
 import { formatDateRange, getDateParts, getWeekdayName } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
+import { FinishBadge } from '../../matches/components/FinishBadge';
 import { getFinish } from '../../matches/finish';
 import { OverlapBadge } from '../../tournaments/components/OverlapBadge';
 import { StatusBadge } from '../../tournaments/components/StatusBadge';
@@ -36,18 +37,18 @@ function DeadlineBadge({ tournament }) {
   return badge ? <Badge icon="timer-outline" {...badge} /> : null;
 }
 
-function FinishBadge({ tournament }) {
+function SinglesFinishBadge({ tournament }) {
   const finish = useSelector(
     (state) => getFinish(selectTournamentMatches(state, tournament.id), 'singles')?.label,
   );
-  return finish ? <Badge icon="trophy-outline" tone="accent" label={finish} /> : null;
+  return finish ? <FinishBadge label={finish} /> : null;
 }
 
 function DayBadge({ tournament }) {
   return <Badge icon="tennis" tone="accent" label={formatTournamentDay(tournament, useToday())} />;
 }
 
-const BADGES_BY_PHASE = { before: DeadlineBadge, during: DayBadge, after: FinishBadge };
+const BADGES_BY_PHASE = { before: DeadlineBadge, during: DayBadge, after: SinglesFinishBadge };
 
 function Badges({ tournament }) {
   const PhaseBadge = BADGES_BY_PHASE[getPhase(tournament, useToday())];
