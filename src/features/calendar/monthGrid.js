@@ -1,5 +1,6 @@
 import { isWithdrawn, listCalendarDeadlines } from '../../../server/src/domain/calendar.js';
 import { addDays } from '../../../server/src/domain/dates.js';
+import { getMonth } from '../../utils/months';
 import { getDateInZone } from '../../utils/timezones';
 import { listConflicts } from '../tournaments/conflicts';
 import { listWeeks } from './months';
@@ -77,7 +78,7 @@ function buildWeek(dates, { tournaments, conflicts, deadlines, travelEvents }) {
  * @returns {{days: Day[], lanes: import('./weekBars').Bar[][]}[]} The weeks.
  */
 export function buildMonthGrid({ month, firstWeekday, ...records }) {
-  const weeks = listWeeks(month, firstWeekday);
+  const weeks = listWeeks(month, firstWeekday).filter(([date]) => getMonth(date) <= month);
   const [firstDate, lastDate] = [weeks[0][0], weeks.at(-1).at(-1)];
   const tournaments = filterByRange(records.tournaments, firstDate, lastDate).filter(
     (tournament) => !isWithdrawn(tournament),

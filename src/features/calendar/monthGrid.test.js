@@ -37,6 +37,10 @@ it('shows the visible part of a span that starts in an earlier month', () => {
   expect(listDates(days, hasBar)).toEqual(['2027-05-30', '2027-05-31', '2027-06-01']);
 });
 
+it('ends with the week of the month’s last day', () => {
+  expect(listDays().at(-1).date).toBe('2027-07-03');
+});
+
 it('puts overlapping spans in separate lanes', () => {
   expect(getLanes([buildSpan('06-07', '06-09'), buildSpan('06-09', '06-11')])).toMatchObject([
     [{ firstColumn: 1, lastColumn: 3 }],

@@ -5,6 +5,8 @@ import { getMonth, getMonthParts } from '../../utils/months';
 
 const WEEKDAY_NAMES = moment.weekdays();
 const WEEK_LENGTH = 7;
+// Every month has six rows, so that a date picker keeps its height.
+const WEEK_COUNT = 6;
 
 const getWeekday = (date) => new Date(date).getUTCDay();
 
@@ -27,8 +29,7 @@ export const listWeekdayNames = (firstWeekday) => [
 export function listWeeks(month, firstWeekday) {
   const firstDate = `${month}-01`;
   const leadingDayCount = (getWeekday(firstDate) - firstWeekday + WEEK_LENGTH) % WEEK_LENGTH;
-  const dayCount = leadingDayCount + moment.utc(firstDate).daysInMonth();
-  return Array.from({ length: Math.ceil(dayCount / WEEK_LENGTH) }, (_week, weekIndex) =>
+  return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
     Array.from({ length: WEEK_LENGTH }, (_day, dayIndex) =>
       addDays(firstDate, weekIndex * WEEK_LENGTH + dayIndex - leadingDayCount),
     ),
