@@ -9,7 +9,11 @@ import { hasMessage, insertMessages, listMessages } from './chatQueries.js';
 import { classifyMedicalMessage } from './medical/classifyMessage.js';
 import { composeModelReply, composeReferral } from './modelReply.js';
 import { buildReferral } from './referral.js';
-import { composeReminderInquiryReply, composeReminderReply } from './reminderReply.js';
+import {
+  addUnreadNote,
+  composeReminderInquiryReply,
+  composeReminderReply,
+} from './reminderReply.js';
 import { loadTurn } from './turn.js';
 
 // Bounds the storage of messages that need no model and so escape the AI quota.
@@ -47,7 +51,7 @@ export function createChatService(dependencies) {
     const reminderReply =
       composeReminderReply(turn) ?? (await composeReminderInquiryReply(turn, db));
     if (reminderReply) {
-      return level ? buildReferral(level, reminderReply) : reminderReply;
+      return level ? buildReferral(level, reminderReply) : addUnreadNote(reminderReply, turn);
     }
     const context = {
       logger,

@@ -2,7 +2,12 @@ import { getDateInZone } from '../../domain/timezones.js';
 import { getMaxLengths } from '../../openapi.js';
 import { remindersAnswer } from './answers/reminders.js';
 import { composeReminderQuestion } from './reminderQuestion.js';
-import { isReminderInquiry, parseReminderRequest, parseTimeAnswer } from './reminderRequest.js';
+import {
+  hasUnreadStatement,
+  isReminderInquiry,
+  parseReminderRequest,
+  parseTimeAnswer,
+} from './reminderRequest.js';
 import { resolveParts } from './time/readings.js';
 import { applyAnswer } from './time/timeParts.js';
 
@@ -10,6 +15,8 @@ import { applyAnswer } from './time/timeParts.js';
 
 const MAX_TITLE_LENGTH = getMaxLengths('reminders.yaml', 'Reminder').title;
 const DEFAULT_TITLE = 'Reminder';
+const UNREAD_STATEMENT_NOTE =
+  'I only read the reminder in that message. If the rest needs an answer, send it on its own.';
 const ANSWER_PREFIX =
   /^(?:(?:ok(?:ay)?|yes|yeah|sure|oh|um+|hmm+|no|sorry|actually|maybe|(?:how|what) about|let['’]?s (?:say|do)|say|make it|i meant?|try)\b[\s,.!]*)+/i;
 const ANSWER_SUFFIX =
@@ -78,4 +85,11 @@ export async function composeReminderInquiryReply(turn, db) {
   }
   const reply = await remindersAnswer.composeReply(turn, {}, db);
   return { ...reply, text: `I haven’t set or changed anything. ${reply.text}` };
+}
+
+/** A request never goes to the model, so a question or a symptom before it has not been read. */
+export function addUnreadNote(reply, { text, isPasted }) {
+  return !isPasted && hasUnreadStatement(text)
+    ? { ...reply, text: [UNREAD_STATEMENT_NOTE, reply.text].filter(Boolean).join('\n\n') }
+    : reply;
 }

@@ -58,6 +58,20 @@ describe('a reminder request', () => {
 });
 
 describe('a message with more than a request', () => {
+  it('says that the rest of it was not read', async () => {
+    const chat = await startChat();
+
+    const reply = await chat.requestReply(`She seems confused. ${REQUEST}`);
+
+    expect(reply.text).toMatch(/^I only read the reminder/);
+  });
+
+  it('adds no note for a greeting', async () => {
+    const chat = await startChat();
+
+    expect((await chat.requestReply(`Good morning, ${REQUEST}`)).text).toBe('');
+  });
+
   it('sets the reminder of a request that lines of tasks follow', async () => {
     const chat = await startChat();
 

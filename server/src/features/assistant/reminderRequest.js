@@ -28,6 +28,8 @@ const CANCELLATION =
 const REMINDER_WORD = /\bremind(?:ers?| me| us|ing me)\b/i;
 const REMINDER_LIST = /\b(?:what|which|any|my|our|list|show)(?: \w+)? reminders\b/i;
 
+const MIN_STATEMENT_WORD_COUNT = 3;
+
 const TITLE_START =
   /^(?:[\s,.:;)•*-]|(?:please|pls|hey|hi|sharp|to|that|about|of|for|re(?!-))\b)+/i;
 const TITLE_END = /(?:[\s,.:;!?-]|\b(?:please|pls|thanks|thank you|thx))+$/i;
@@ -63,7 +65,8 @@ function isRecall(text) {
  * Returns null unless the message asks for a reminder. Only request words that open a clause are
  * sure to ask for one. When in doubt, the time is marked ambiguous, so that the parent confirms it.
  *
- * @returns {{ parts: import('./time/timeParts.js').TimeParts, title: string } | null}
+ * @returns {{ parts: import('./time/timeParts.js').TimeParts, title: string, unreadText: string } | null}
+ *   `unreadText` precedes the request and is in neither its time nor its title.
  */
 export function parseReminderRequest(message) {
   const text = normalizeText(message);
@@ -88,8 +91,15 @@ export function parseReminderRequest(message) {
   const hasSecondRequest = REMINDER_WORD.test(after);
   return {
     title: cleanTitle(after) || cleanTitle(before),
+    unreadText: cleanTitle(after) && cleanTitle(before),
     parts: isCommand && !isLabel && !hasSecondRequest ? parts : { ...parts, isAmbiguous: true },
   };
+}
+
+/** True when more than a greeting precedes a request, and the reminder takes none of it. */
+export function hasUnreadStatement(message) {
+  const unreadText = parseReminderRequest(message)?.unreadText ?? '';
+  return unreadText.split(' ').length >= MIN_STATEMENT_WORD_COUNT;
 }
 
 export const isReminderRequest = (message) => parseReminderRequest(message) !== null;
