@@ -1,5 +1,3 @@
-import { runStatement } from '../../database/preparedStatement.js';
-
 // A delivery's turn is its position among its own family's, and the lowest turn is claimed first.
 // A family's first delivery is therefore sent before another family's second.
 const INSERT_DELIVERIES = `
@@ -109,8 +107,11 @@ export const insertDeliveries = (trx, batch) => trx.raw(INSERT_DELIVERIES, batch
  *
  * @param {{channelName: string, batchSize: number, now: Date, leaseEnd: Date}} claim
  */
-export const claimDeliveries = (db, claim) =>
-  runStatement(db, { name: 'claim_deliveries', sql: CLAIM_DELIVERIES }, claim);
+export async function claimDeliveries(db, claim) {
+  // Not prepared: a plan that was cached while the queue was empty would scan it once it is full.
+  const { rows } = await db.raw(CLAIM_DELIVERIES, claim);
+  return rows;
+}
 
 export const deleteDelivery = (db, id) => db('reminderDeliveries').where({ id }).delete();
 
