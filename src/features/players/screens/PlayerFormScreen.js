@@ -135,7 +135,7 @@ export function PlayerFormScreen({ navigation, route }) {
       />
       <BirthDateField control={control} today={today} />
       {isFirstPlayer ? <JoinFamilyButton /> : null}
-      {isNew ? <SectionHeader title="Now or later" detail="Optional" /> : null}
+      {isNew ? <SectionHeader title="Optional, now or later" /> : null}
       <AllergyField control={control} />
       <ChoiceField
         control={control}

@@ -11,7 +11,7 @@ import { setFormValues } from '../draftValues';
 // Only where the picker opens. The deadline has no time until the user confirms one.
 const INITIAL_PICKER_TIME = '12:00';
 
-function TimePills({ current, offers, onSelect, onOpenPicker }) {
+function TimePills({ label, current, offers, onSelect, onOpenPicker }) {
   const { is24Hour } = useTimeFormat();
   const isCurrent = ({ time, timezone }) => time === current.time && timezone === current.timezone;
   const choices = current.time && !offers.some(isCurrent) ? [...offers, current] : offers;
@@ -22,7 +22,7 @@ function TimePills({ current, offers, onSelect, onOpenPicker }) {
   }
 
   return (
-    <PillRow>
+    <PillRow role="group" aria-label={`${label} at`}>
       {choices.map((choice) => (
         <Pill
           key={`${choice.time} ${choice.timezone}`}
@@ -83,6 +83,7 @@ export function DeadlineField({ form, name, label, timezone, offers, initialDate
     >
       {date ? (
         <TimePills
+          label={label}
           current={{ time, timezone }}
           offers={offers}
           onSelect={selectTime}

@@ -12,7 +12,6 @@ import { getDraftValues, setFormValues } from '../draftValues';
 import { LastYearSheet } from './LastYearSheet';
 
 const MIN_BUTTON_WIDTH = 160;
-const PASTE_NOTICE = 'Filled in from your text. Check it before you save, the deadlines above all.';
 const PASTE_TEXTS = {
   title: 'Paste its page',
   label: 'Text of the tournament’s page or e-mail',
@@ -21,6 +20,11 @@ const PASTE_TEXTS = {
   tooLong: 'That’s too long. Paste only the part with the dates and deadlines.',
   offline: 'Reading a page needs a connection.',
 };
+
+const describePaste = ({ entryDeadline }) =>
+  entryDeadline
+    ? 'Filled in from your text. Check it before you save, the deadlines above all.'
+    : 'Filled in from your text. We found no entry deadline with a date, time and zone, so add it below.';
 
 /** Fills `form` from a pasted page or last year's edition. Nothing is saved until the form is. */
 export function DraftSources({ form, playerId }) {
@@ -88,7 +92,7 @@ export function DraftSources({ form, playerId }) {
           url="/v1/assistant/tournament-drafts"
           texts={PASTE_TEXTS}
           initialText={copiedText}
-          onDraft={(draft) => applyDraft(draft, PASTE_NOTICE)}
+          onDraft={(draft) => applyDraft(draft, describePaste(draft))}
           onClose={() => setCopiedText(null)}
         />
       )}

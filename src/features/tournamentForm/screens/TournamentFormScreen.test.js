@@ -177,6 +177,21 @@ describe('a new tournament after earlier ones', () => {
     expect(screen.getAllByRole('radio', { name: '11:59 AM Eastern' })).toHaveLength(1);
   });
 
+  it('offers earlier names under “Going with”', async () => {
+    const tournaments = [{ ...earlier, chaperoneName: 'Grandpa Joe' }];
+    const { user, api } = await renderNewForm({ draft }, { tournaments });
+
+    await user.press(getButton(/^More details/));
+    await user.press(screen.getByRole('radio', { name: 'Grandpa Joe' }));
+    await user.press(getButton('Save tournament'));
+
+    await waitFor(() =>
+      expect(api.list('tournaments')).toContainEqual(
+        expect.objectContaining({ name: draft.name, chaperoneName: 'Grandpa Joe' }),
+      ),
+    );
+  });
+
   it('is filled in from last year’s edition', async () => {
     const { user } = await renderForm();
 
