@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton, ListRow, RowGroup, Text } from '../../../components';
 import { selectAccess } from '../../../store';
@@ -44,6 +45,7 @@ function FoldedRow({
   return (
     <ListRow
       {...rowProps}
+      textsStyle={styles.title}
       trailing={summaryText}
       action={addButton}
       hasChevron={!addButton}
@@ -154,3 +156,6 @@ export function FoldedSections({ names, tournament }) {
     </RowGroup>
   );
 }
+
+// The title is one word, so the summary wraps below it before the word would break.
+const styles = StyleSheet.create({ title: { flexBasis: 'auto' } });
