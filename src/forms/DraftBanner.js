@@ -6,7 +6,7 @@ export function DraftBanner({ offer }) {
     <Banner
       tone="accent"
       icon="history"
-      message="You didn’t save this last time."
+      message="You have an unsaved draft."
       action={{ label: 'Restore', onPress: offer.restore }}
       onDismiss={offer.dismiss}
     />

@@ -11,7 +11,7 @@ export function FormerFamilyNotice() {
       tone="warning"
       icon="account-off-outline"
       title={`You’re no longer in ${ownerName}’s family`}
-      message={`Their season is off this phone, and its reminders and calendar links have stopped. To go back, ask ${ownerName} for a new invite.`}
+      message={`Its reminders have stopped. To go back, ask ${ownerName} for a new invite.`}
       onDismiss={() => dispatch(setFormerOwnerName(null))}
     />
   ) : null;

@@ -3,7 +3,7 @@ import { Card, Icon, Text } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 
 const BENEFITS = [
-  { label: 'Calendar, matches and reminders', isFree: true },
+  { label: 'Calendar, matches and reminders', isAlwaysIncluded: true },
   { label: 'Add and edit tournaments' },
   { label: 'Travel and checklists' },
   { label: 'Expenses and season totals' },
@@ -28,19 +28,19 @@ export function BenefitTable() {
           Paid
         </Text>
       </View>
-      {BENEFITS.map(({ label, isFree }) => (
+      {BENEFITS.map(({ label, isAlwaysIncluded }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${isFree ? 'always free' : 'with the subscription'}`}
+          aria-label={`${label}: ${isAlwaysIncluded ? 'always free' : 'with the subscription'}`}
           style={styles.row}
         >
           <Text variant="secondary" style={styles.label}>
             {label}
           </Text>
           <View style={styles.cell}>
-            <Icon name={isFree ? 'check' : 'minus'} color="textMuted" />
+            <Icon name={isAlwaysIncluded ? 'check' : 'minus'} color="textMuted" />
           </View>
           <View style={styles.cell}>
             <Icon name="check-circle" size={22} color="accentText" />
