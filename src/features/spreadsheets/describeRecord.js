@@ -39,7 +39,7 @@ function describeTournament(tournament, { is24Hour, entryFee, agreement }) {
         tournament.venueName,
         tournament.address,
         lat !== null && 'Map pin',
-        venueTimezone && getZoneName(venueTimezone),
+        venueTimezone && `${getZoneName(venueTimezone)} time`,
       ]),
       describeDeadline('entryDeadline'),
       describeDeadline('withdrawalDeadline'),

@@ -97,11 +97,16 @@ const expense = fc
     refundCents: Math.floor(fields.amountCents * refundShare),
   }));
 
+const isSameEntry = (first, second) =>
+  first.name === second.name &&
+  first.startDate === second.startDate &&
+  (first.division === second.division || !first.division || !second.division);
+
 const season = fc.record({
   tournaments: fc.uniqueArray(tournament, {
     minLength: 1,
     maxLength: 6,
-    selector: ({ name, startDate, division }) => JSON.stringify([name, startDate, division]),
+    comparator: isSameEntry,
   }),
   expenses: fc.array(expense, { minLength: 1, maxLength: 10 }),
   hasDecimalComma: fc.boolean(),

@@ -6,8 +6,8 @@ import { group } from 'd3-array';
  * one split ID, different players, and agree on what a purchase's shares have in common.
  */
 function linkShares(expenses) {
-  const toKey = ({ splitId, date, currency, category, payer, firstPayerPercent }) =>
-    splitId && [splitId, date, currency, category, payer, firstPayerPercent].join();
+  const toKey = ({ splitId, date, currency, category, note, payer, firstPayerPercent }) =>
+    splitId && [splitId, date, currency, category, note, payer, firstPayerPercent].join();
   return [...group(expenses, toKey)].flatMap(([key, shares]) => {
     const playerCount = new Set(shares.map((share) => share.playerId)).size;
     const splitId = key && playerCount > 1 && playerCount === shares.length ? randomUUID() : null;

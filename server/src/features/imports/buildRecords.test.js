@@ -18,6 +18,7 @@ it('links the shares of one purchase under a new ID', () => {
 it.each([
   ['a share that is alone', [MAYA_SHARE]],
   ['two rows of one player', [MAYA_SHARE, MAYA_SHARE]],
+  ['rows with different notes', [MAYA_SHARE, { ...LEO_SHARE, note: 'Cot' }]],
   ['rows in different currencies', [MAYA_SHARE, { ...LEO_SHARE, currency: 'EUR' }]],
 ])('does not link %s', (_, records) => {
   expect(listSplitIds(records)).toEqual(records.map(() => null));

@@ -40,8 +40,9 @@ const markDuplicate = (row, match) => Object.assign(row, { status: 'duplicate', 
 function markRepeatedTournaments(entries) {
   for (const listings of group(entries, (entry) => entry.key).values()) {
     const firstListing = listings.find((entry) => entry.division) ?? listings[0];
+    const listingsByDivision = group(listings, (entry) => entry.division);
     for (const { row, division } of listings) {
-      const first = division ? listings.find((entry) => entry.division === division) : firstListing;
+      const first = division ? listingsByDivision.get(division)[0] : firstListing;
       if (first.row !== row) {
         markDuplicate(row, { rowNumber: first.row.rowNumber });
       }

@@ -11,6 +11,8 @@ import { createCountProblem, HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT } from 
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 // A tie goes to the earlier delimiter, which is the rarer in text.
 const DELIMITERS = ['\t', ';', ','];
+// csv-parse builds an error for each row, even an empty one, whose length differs from the first.
+const MAX_UNEVEN_ROW_COUNT = 4 * MAX_READ_ROW_COUNT;
 const CSV_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -45,7 +47,7 @@ export function readCsvSheet(bytes) {
   const rows = [];
   // The option `to` cannot enforce the limit: it counts rows of empty cells, and ends silently.
   function addRow(cells, info) {
-    if (rows.length > MAX_READ_ROW_COUNT) {
+    if (rows.length > MAX_READ_ROW_COUNT || info.invalid_field_length > MAX_UNEVEN_ROW_COUNT) {
       throw createCountProblem('rows');
     }
     if (cells.some((cell) => cell.trim())) {

@@ -98,6 +98,11 @@ describe('CSV', () => {
     expect((await previewExpenses(lines)).records).toHaveLength(3000);
   });
 
+  it('rejects a million empty rows that are shorter than the header', async () => {
+    const lines = [HEADER, '2027-01-23,5,', ',\n'.repeat(1_000_000)];
+    await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'too_many_rows' });
+  });
+
   it.each([5001, 50_000])('rejects %i rows', async (rowCount) => {
     const lines = [HEADER, ...Array(rowCount).fill('2027-01-23,5,')];
     await expect(previewExpenses(lines)).rejects.toMatchObject({ code: 'too_many_rows' });
