@@ -43,6 +43,14 @@ it("gives a removed sibling's share back to the others", () => {
   ]);
 });
 
+it('leaves a refund of one share with that share', () => {
+  const shares = [{ ...savedShares[0], refundCents: 5000 }, savedShares[1]];
+
+  expect(listWrites({ refundCents: 5000 }, { targets: [maya, leo], savedShares: shares })).toEqual(
+    [],
+  );
+});
+
 it('links the shares when a saved expense is split', () => {
   expect(listWrites({}, { targets: [maya, leo], savedShares: [expense] })).toMatchObject([
     ['update', { splitId: expense.id, amountCents: 5001 }],

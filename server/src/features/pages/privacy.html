@@ -7,8 +7,8 @@
   <li>Your e-mail address, name and preferences, and your phone’s notification token.</li>
   <li>Your players’ names, birth dates, playing details and allergies.</li>
   <li>
-    The tournaments, bookings, checklists, expenses, reminders, meals, college records and assistant
-    messages that your family adds.
+    The tournaments, bookings, checklists, expenses, repayments, reminders, meals, college records
+    and assistant messages that your family adds.
   </li>
   <li>The addresses that you invite.</li>
   <li>The store’s receipt for your subscription. We never see your card.</li>
