@@ -1,15 +1,12 @@
-import moment from 'moment';
+import { formatMonth, getMonth, getMonthParts } from '../../utils/months';
 
 /** @import { Tournament } from '../../api/types' */
 
-const MONTH_NAMES = moment.months();
+const getStartMonth = (tournament) => tournament && getMonth(tournament.startDate);
 
-const getMonth = (tournament) => tournament?.startDate.slice(0, 7);
-
-function formatMonth(month, today) {
-  const [year, monthNumber] = month.split('-');
-  const name = MONTH_NAMES[Number(monthNumber) - 1];
-  return today.startsWith(year) ? name : `${name} ${year}`;
+function formatHeading(month, today) {
+  const { year, monthName } = getMonthParts(month);
+  return today.startsWith(year) ? monthName : formatMonth(month);
 }
 
 /**
@@ -20,11 +17,11 @@ function formatMonth(month, today) {
  */
 export const buildListItems = (tournaments, today) =>
   tournaments.map((tournament, index) => {
-    const month = getMonth(tournament);
+    const month = getStartMonth(tournament);
     return {
       key: tournament.id,
       tournament,
-      heading: month === getMonth(tournaments[index - 1]) ? null : formatMonth(month, today),
-      isLast: month !== getMonth(tournaments[index + 1]),
+      heading: month === getStartMonth(tournaments[index - 1]) ? null : formatHeading(month, today),
+      isLast: month !== getStartMonth(tournaments[index + 1]),
     };
   });

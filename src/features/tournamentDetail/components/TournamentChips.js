@@ -2,18 +2,19 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatLevel } from '../../../../server/src/domain/circuits.js';
 import { Badge, BadgeRow, WaitingToSync } from '../../../components';
-import { spacing } from '../../../theme';
+import { sizes } from '../../../theme';
 import { ChaperoneSheet } from '../../tournaments/components/ChaperoneSheet';
 import { OverlapBadge } from '../../tournaments/components/OverlapBadge';
 import { PlayerLabel } from '../../tournaments/components/PlayerLabel';
 import { StatusBadge } from '../../tournaments/components/StatusBadge';
+import { isActive } from '../../tournaments/deadlines';
 import { BadgeButton } from '../../travel/components/BadgeButton';
 
 function ChaperoneChip({ tournament, hasFullAccess }) {
   const [isOpen, setIsOpen] = useState(false);
   const { chaperoneName } = tournament;
   const label = chaperoneName ? `With ${chaperoneName}` : 'Who’s going?';
-  if (!hasFullAccess) {
+  if (!hasFullAccess || !isActive(tournament)) {
     return chaperoneName ? <Badge icon="account-outline" label={label} /> : null;
   }
   return (
@@ -34,7 +35,7 @@ function ChaperoneChip({ tournament, hasFullAccess }) {
 export function TournamentChips({ tournament, hasFullAccess }) {
   const level = formatLevel(tournament);
   return (
-    <BadgeRow style={[styles.chips, !hasFullAccess && styles.withoutButton]}>
+    <BadgeRow style={styles.chips}>
       <PlayerLabel playerId={tournament.playerId} />
       {hasFullAccess ? null : <StatusBadge tournament={tournament} />}
       {level ? <Badge label={level} /> : null}
@@ -47,7 +48,6 @@ export function TournamentChips({ tournament, hasFullAccess }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { alignItems: 'center', rowGap: 2 },
-  withoutButton: { marginVertical: spacing.xs },
+  chips: { alignItems: 'center', alignContent: 'center', minHeight: sizes.touchTarget },
   syncBadge: { alignSelf: 'center' },
 });

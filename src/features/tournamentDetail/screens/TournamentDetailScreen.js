@@ -1,5 +1,12 @@
 import { useSelector } from 'react-redux';
-import { Banner, IconButton, ScreenHeader, ScrollScreen, useOpenUrl } from '../../../components';
+import {
+  Banner,
+  IconButton,
+  ScreenHeader,
+  ScrollScreen,
+  useOpenUrl,
+  useViewOnlyMessage,
+} from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
@@ -42,6 +49,7 @@ export function TournamentDetailScreen({ route }) {
   );
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const refreshControl = useRefreshControl();
+  const viewOnlyMessage = useViewOnlyMessage('travel, the checklist and expenses');
   const today = useToday();
   if (!tournament) {
     return <MissingTournament />;
@@ -62,11 +70,7 @@ export function TournamentDetailScreen({ route }) {
       <FoldedSections names={folded} tournament={tournament} />
       <DetailsSection tournament={tournament} />
       {hasFullAccess ? null : (
-        <Banner
-          icon="lock-outline"
-          title="View only"
-          message="Travel, the checklist and expenses need full access."
-        />
+        <Banner icon="lock-outline" title="View only" message={viewOnlyMessage} />
       )}
     </ScrollScreen>
   );
