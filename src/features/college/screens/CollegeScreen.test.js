@@ -94,7 +94,7 @@ describe('steps', () => {
     const collegeSteps = [buildCollegeStep({ playerId: maya.id, stepKey: 'track_rating' })];
     const { user } = await renderCollege({ collegeSteps }, 'CollegeSteps');
 
-    await user.press(getButton(/Grade 8.*All done/));
+    await user.press(getButton('2025–26 · All done'));
 
     expect(getCheckbox(/Start tracking a rating/)).toBeChecked();
   });
