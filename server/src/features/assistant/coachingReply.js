@@ -3,6 +3,7 @@ import { isSuitableForChildren } from '../meals/childGuidelines.js';
 import { FOODS } from '../meals/vocabulary.js';
 import { buildPhraseIndex, findPhrases, removeNestedPhrases, splitWords } from '../meals/words.js';
 import { buildLinkAction } from './answers/links.js';
+import { buildReferral } from './referral.js';
 
 const MAX_REPLY_LENGTH = 4000;
 const FOOD_INDEX = buildPhraseIndex([...FOODS.keys()]);
@@ -36,6 +37,8 @@ const BODY_WEIGHT_TERMS = [
   /\b(?:weight[ -](?:loss|gain)|(?:slim|trim)\w* down|weighs? (?:her|him|less|too))/i,
   /\b(?:watch|track|manage|monitor|reduce)\w* (?:his|her|their|the player.s) weight\b/i,
 ];
+const MEDICAL_CARE_TERM =
+  /\b(?:911|999|112|emergency|ambulance|hospital|doctor|pediatrician|epinephrine|epi-?pen|medical)\b/i;
 
 function isAboutFood(text) {
   const words = splitWords(text.replace(TENNIS_PHRASE, '').replace(TENNIS_SINGULAR, ''));
@@ -75,6 +78,10 @@ export function buildCoachingReply(modelText, { text: question, player, players,
   const text = modelText.replaceAll('\0', '').slice(0, MAX_REPLY_LENGTH);
   if (isSafeModelText(text, question, players)) {
     return { text, actions: [{ type: 'disclaimer' }], isModelContext: !isPasted };
+  }
+  // "Call 911" in reply to a reaction to food must not become a link to Meals.
+  if (MEDICAL_CARE_TERM.test(text)) {
+    return buildReferral('medical', null);
   }
   return {
     text:

@@ -51,6 +51,16 @@ describe('buildCoachingReply', () => {
   ])('accepts tennis talk for an allergic child: "%s"', (text) => {
     expect(isTextShown(text, buildPlayers('gluten', 'sesame', 'corn'))).toBe(true);
   });
+
+  it.each(['Use her epinephrine now.', 'Call 911.', 'Stop the snack and see a doctor.'])(
+    'replaces a withheld "%s" with a referral',
+    (text) => {
+      const players = buildPlayers('peanut');
+      const turn = { text: 'Her face puffed up after a granola bar', player: players[0], players };
+
+      expect(buildCoachingReply(text, turn).actions).toEqual([{ type: 'medical' }]);
+    },
+  );
 });
 
 describe('a model’s peanut butter sandwich', () => {

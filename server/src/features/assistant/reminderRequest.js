@@ -31,7 +31,7 @@ const REMINDER_LIST = /\b(?:what|which|any|my|our|list|show)(?: \w+)? reminders\
 const MIN_STATEMENT_WORD_COUNT = 3;
 
 const TITLE_START =
-  /^(?:[\s,.:;)•*-]|(?:please|pls|hey|hi|sharp|to|that|about|of|for|re(?!-))\b)+/i;
+  /^(?:[\s,.:;)•*-]|(?:please|pls|hey|hi|sharp|(?:every|each)(?= +to\b)|to|that|about|of|for|re(?!-))\b)+/i;
 const TITLE_END = /(?:[\s,.:;!?-]|\b(?:please|pls|thanks|thank you|thx))+$/i;
 const LINE_BREAK = /[ ,.:;]*\n(?:[•*-] ?|\d[.)] )?/g;
 

@@ -33,6 +33,7 @@ describe('parseReminderRequest', () => {
     ['I need to pay the fee, remind me tomorrow at 4pm', 'I need to pay the fee'],
     ['remind me at 5pm to re-grip the racquets', 'Re-grip the racquets'],
     ['remind me in 20 minutes', ''],
+    ['remind me every Monday at 5pm to log hours', 'Log hours'],
   ])('takes the title from "%s"', (text, expected) => {
     expect(parseReminderRequest(text).title).toBe(expected);
   });

@@ -17,6 +17,8 @@ export const EMERGENCY_TERM = matchAnyTerm([
   /unconscious|unresponsive|lost consciousness|wont wake|fainted|(?:passed|blacked) out/,
   /s?he (?:just |has )?collapsed(?= on (?:the )?court|[.!]|$)/,
   /(?:isnt|is not|s?hes not) responding(?! (?:to|well))/,
+  /(?:isnt|not) waking up(?=[.!]|$)|chok(?:ing|ed) on (?:(?:his |her |some )?food|something)/,
+  /chok(?:ing|ed) on (?:an? |his |her |some )?(?:grape|nut|candy|gum|snack|sandwich|hot dog)s?/,
   /seizures?|convuls\w+|anaphyla\w+|severe allergic reaction|overdos\w+/,
   /(?:throat|tongue|lips?) (?:is |are )?(?:swelling|swollen|closing|blue)|turning blue/,
   /chest (?:pains?|hurts)|stopped sweating|(?:has|having) (?:a )?heat ?stroke/,
