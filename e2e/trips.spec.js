@@ -79,7 +79,7 @@ test('one paste gives every leg', async ({ page, account }) => {
   await expectRoundTrip(account);
 });
 
-test('a confirmation’s price makes one expense, also when it is pasted again', async ({
+test('a confirmation that is pasted again adds no flight and no expense', async ({
   page,
   account,
 }) => {
@@ -89,14 +89,12 @@ test('a confirmation’s price makes one expense, also when it is pasted again',
   await getButton(page, 'Save 2 flights').click();
 
   await pasteConfirmation(page, buildRoundTripText());
-  await expect(page.getByText('Already in Expenses')).toBeVisible();
-  await getButton(page, 'Remove return flight').click();
-  await getButton(page, 'Save flight').click();
 
-  await expect.poll(() => account.listRecords('travelItems')).toHaveLength(3);
-  expect(await account.listRecords('expenses')).toMatchObject([
-    { amountCents: 41260, category: 'travel', tournamentId: tournament.id },
-  ]);
+  await expect(page.getByText('Already on this trip')).toBeVisible();
+  await expect(getTextbox(page, 'Flight number')).toHaveValue('');
+  await expect
+    .poll(() => account.listRecords('expenses'))
+    .toMatchObject([{ amountCents: 41260, category: 'travel', tournamentId: tournament.id }]);
 });
 
 test('a zone in pasted text wins over the venue’s', async ({ page, account }) => {

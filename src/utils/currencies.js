@@ -1,7 +1,7 @@
 import ISO_CURRENCIES from 'currency-codes/data';
 import { normalizeSearchText } from '../../server/src/domain/searchText.js';
 
-const COMMON_CODES = ['USD', 'CAD', 'EUR', 'GBP', 'AUD', 'MXN'];
+export const COMMON_CODES = ['USD', 'CAD', 'EUR', 'GBP', 'AUD', 'MXN'];
 
 // ISO 4217 files metals and test codes under pseudo-countries that start with "Zz".
 const CURRENCIES = ISO_CURRENCIES.filter(({ countries }) => !countries[0].startsWith('Zz')).map(

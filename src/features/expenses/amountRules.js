@@ -5,6 +5,7 @@ import {
   MAX_AMOUNT_CENTS,
   parseAmount,
 } from '../../../server/src/domain/money.js';
+import { COMMON_CODES, searchCurrencies } from '../../utils/currencies';
 import { formatMoney, getCurrencySymbol } from '../../utils/money';
 
 /** The text that a stored amount starts as in a field: `86.40` or `50`. */
@@ -15,6 +16,23 @@ function hasOtherCurrency(text, currency) {
   const label = findCurrencyLabel(text);
   const symbol = getCurrencySymbol(currency).toUpperCase();
   return label !== null && label !== currency && !symbol.endsWith(label);
+}
+
+/**
+ * The currency that the amount `text` names by its code or a common symbol. `currency` is the
+ * result when it fits the text, as CAD does "$30", and when no other does.
+ *
+ * @param {string} text
+ * @param {string} currency
+ */
+export function findAmountCurrency(text, currency) {
+  const label = findCurrencyLabel(text);
+  const namedCode = label && searchCurrencies(label).find(({ code }) => code === label)?.code;
+  return (
+    [currency, ...COMMON_CODES].find((code) => !hasOtherCurrency(text, code)) ??
+    namedCode ??
+    currency
+  );
 }
 
 /** Returns the user's words for what is wrong with a typed amount, or undefined. */

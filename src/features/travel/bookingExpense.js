@@ -6,7 +6,7 @@ import { toTravelFields } from './travelForm';
 /** @import { Expense, Tournament, TravelItem } from '../../api/types' */
 /** @import { TravelValues } from './travelForm' */
 
-const normalizeConfirmation = (text) => text.replace(/[\s#-]/g, '').toUpperCase();
+export const normalizeConfirmation = (text) => text.replace(/[\s#-]/g, '').toUpperCase();
 
 /**
  * The expense that already holds a booking's price: its own, or that of any booking of the family

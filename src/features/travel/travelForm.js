@@ -7,7 +7,7 @@ import {
 import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
 import { findAmountError } from '../expenses/amountRules';
-import { EMPTY_LEG, getLegFieldName, listLegs } from './flightLegs';
+import { getLegFieldName, listLegs } from './flightLegs';
 
 /** @import { TravelItem } from '../../api/types' */
 
@@ -51,7 +51,7 @@ export function describeTravelError({ field, code }) {
  * @property {string} currency Of the price.
  */
 
-const EMPTY_VALUES = { type: 'flight', ...TRAVEL_DEFAULTS, laterLegs: [], price: '' };
+export const EMPTY_VALUES = { type: 'flight', ...TRAVEL_DEFAULTS, laterLegs: [], price: '' };
 
 /**
  * @param {TravelItem | undefined} item Undefined for a new booking.
@@ -106,22 +106,4 @@ export function listTravelErrors(values) {
   );
   const priceMessage = values.price.trim() && findAmountError(values.price, values.currency);
   return priceMessage ? [...recordErrors, { name: 'price', message: priceMessage }] : recordErrors;
-}
-
-/** The values that a pasted `draft` sets. Those of `previousDraft` go, so that two never mix. */
-export function getDraftValues(draft, previousDraft) {
-  // A zone that was picked for what the form held before must not outrank the pasted airports.
-  const clearedNames = [
-    ...Object.keys(previousDraft ?? {}),
-    ...Object.values(TIMEZONE_FIELDS_BY_INSTANT),
-  ];
-  return {
-    ...Object.fromEntries(clearedNames.map((name) => [name, EMPTY_VALUES[name]])),
-    ...draft,
-    laterLegs: (draft.laterLegs ?? []).map((leg) => ({
-      ...EMPTY_LEG,
-      carrier: draft.carrier ?? '',
-      ...leg,
-    })),
-  };
 }

@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Field } from '../../../components';
-import { selectIsOffline } from '../../../store';
+import { selectAccount, selectIsOffline } from '../../../store';
 import { PasteSheet } from '../../ai/components/PasteSheet';
 import { useAiConsent } from '../../ai/hooks/useAiConsent';
-import { getDraftValues } from '../travelForm';
+import { useItinerary } from '../hooks/useItinerary';
+import { omitCancelled } from '../itinerary';
+import { getDraftValues, omitSavedBookings } from '../pastedBooking';
 
 const TEXTS = {
   title: 'Paste a confirmation',
@@ -17,24 +19,33 @@ const TEXTS = {
 };
 
 /** Fills `form` from a pasted confirmation. Nothing is saved until the user saves the form. */
-export function PasteBooking({ form, initialDraft }) {
+export function PasteBooking({ form, tournament, initialDraft }) {
+  const savedItems = omitCancelled(useItinerary(tournament));
+  const familyCurrency = useSelector((state) => selectAccount(state).family.currency);
   const isOffline = useSelector(selectIsOffline);
   const { requestConsent, consentSheet } = useAiConsent();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [appliedDraft, setAppliedDraft] = useState(null);
+  const [isAlreadySaved, setIsAlreadySaved] = useState(false);
 
   async function openSheet() {
     Keyboard.dismiss();
     setIsSheetOpen(await requestConsent());
   }
 
-  function applyDraft(draft) {
-    for (const [name, value] of Object.entries(getDraftValues(draft, appliedDraft))) {
+  function applyDraft(pastedDraft) {
+    const draft = omitSavedBookings(pastedDraft, savedItems);
+    setIsSheetOpen(false);
+    setIsAlreadySaved(!draft);
+    if (!draft) {
+      return;
+    }
+    const values = getDraftValues(draft, { previousDraft: appliedDraft, familyCurrency });
+    for (const [name, value] of Object.entries(values)) {
       form.setValue(name, value, { shouldDirty: true });
     }
     form.clearErrors();
     setAppliedDraft(draft);
-    setIsSheetOpen(false);
   }
 
   const applyInitialDraft = useEffectEvent(applyDraft);
@@ -56,7 +67,10 @@ export function PasteBooking({ form, initialDraft }) {
           onPress={openSheet}
         />
       </Field>
-      {appliedDraft ? (
+      {isAlreadySaved ? (
+        <Banner title="Already on this trip" message="To change it, open it under Travel." />
+      ) : null}
+      {appliedDraft && !isAlreadySaved ? (
         <Banner
           title="Filled in from your text"
           message="Check it before you save, time zones too."

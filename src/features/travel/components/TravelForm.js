@@ -47,7 +47,7 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
       <DraftBanner offer={draftOffer} />
       {isNew ? (
         <>
-          <PasteBooking form={form} initialDraft={draft} />
+          <PasteBooking form={form} tournament={tournament} initialDraft={draft} />
           <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         </>
       ) : null}
