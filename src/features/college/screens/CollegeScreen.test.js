@@ -71,6 +71,16 @@ describe('access', () => {
 });
 
 describe('steps', () => {
+  it('checks the next step, and only it, on a double tap', async () => {
+    const { user } = await renderCollege();
+    const step = getCheckbox(/Up next/);
+
+    await user.press(step);
+    await user.press(step);
+
+    expect(screen.getByText('1 of 14')).toBeOnTheScreen();
+  });
+
   it('marks the following step as next once one is checked', async () => {
     const { user } = await renderCollege();
 
