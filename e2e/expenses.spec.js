@@ -11,16 +11,19 @@ const {
   saveExpense,
 } = require('./support/expenses');
 const { expect, test } = require('./support/fixtures');
-const { setServerReachable } = require('./support/phone');
+const { launchApp, setServerReachable } = require('./support/phone');
 const { switchPlayer } = require('./support/players');
 
 const pollExpenses = (account) => expect.poll(() => account.listRecords('expenses'));
 
-test('logs lunch at the courts with add, amount and save', async ({ page, account }) => {
+test('logs lunch at the courts with the top card, the amount and Save', async ({
+  page,
+  account,
+}) => {
   const tournament = await createTournamentToday(account, await account.createPlayer());
-  await launchOnSeason(page, account);
+  await launchApp(page, { account });
 
-  await openExpenseForm(page);
+  await page.getByRole('button', { name: 'Expense', exact: true }).click();
   await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
   await page.keyboard.type('86,40');
   await saveExpense(page);

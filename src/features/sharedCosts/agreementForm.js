@@ -16,6 +16,10 @@ const ERROR_MESSAGES = {
 /** Derived, so that two phones that turn shared costs on offline write one record. */
 export const getAgreementId = (familyId) => deriveId('cost-agreement', familyId);
 
+/** A schedule-only member, such as a coach, never logs an expense. */
+export const listLinkableMembers = ({ members }) =>
+  members.filter(({ isScheduleOnly }) => !isScheduleOnly);
+
 /**
  * The first payer is the owner on every phone. Two parents who each turn shared costs on offline
  * therefore mean the same person by each payer, and their expenses keep their meaning.
@@ -23,7 +27,9 @@ export const getAgreementId = (familyId) => deriveId('cost-agreement', familyId)
  * @param {Account} account
  * @returns {Omit<CostAgreement, 'id'>}
  */
-export function buildDefaultAgreement({ user, family, members }) {
+export function buildDefaultAgreement(account) {
+  const { user, family } = account;
+  const members = listLinkableMembers(account);
   const owner = members.find(({ userId }) => userId === family.ownerUserId);
   const others = members.filter((member) => member !== owner);
   const second = others.length === 1 ? others[0] : others.find(({ userId }) => userId === user.id);

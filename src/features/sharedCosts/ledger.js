@@ -16,7 +16,8 @@ import { mergeShares } from '../expenses/purchase';
  * @property {string} currency
  * @property {Payer} payer
  * @property {number} owedCents
- * @property {Expense & {playerIds: string[]}} [purchase]
+ * @property {Expense} [purchase] With the amount and the refund of all its `shares`.
+ * @property {Expense[]} [shares]
  * @property {Repayment} [repayment]
  *
  * @typedef {{currency: string, cents: number}} Balance Positive when the payer is owed money.
@@ -32,19 +33,21 @@ function getOwedCents(purchase) {
 
 // Shares are rounded together, so that a split between players never changes the balance.
 function groupByPurchase(expenses) {
-  const groups = new Map();
-  for (const expense of expenses) {
-    const { id, splitId, payer, firstPayerPercent, currency } = expense;
-    const key = splitId ? `${splitId} ${payer} ${firstPayerPercent} ${currency}` : id;
-    groups.set(key, [...(groups.get(key) ?? []), expense]);
+  const splits = new Map();
+  for (const share of expenses.filter(({ splitId }) => splitId)) {
+    const key = `${share.splitId} ${share.payer} ${share.firstPayerPercent} ${share.currency}`;
+    splits.set(key, [...(splits.get(key) ?? []), share]);
   }
-  return [...groups.values()];
+  return [
+    ...expenses.filter(({ splitId }) => !splitId).map((expense) => [expense]),
+    ...splits.values(),
+  ];
 }
 
 function toPurchaseEntry(shares) {
-  const purchase = { ...mergeShares(shares), playerIds: shares.map(({ playerId }) => playerId) };
+  const purchase = shares.length > 1 ? mergeShares(shares) : shares[0];
   const { id, date, currency, payer } = purchase;
-  return { id, date, currency, payer, owedCents: getOwedCents(purchase), purchase };
+  return { id, date, currency, payer, owedCents: getOwedCents(purchase), purchase, shares };
 }
 
 function toRepaymentEntry(repayment) {

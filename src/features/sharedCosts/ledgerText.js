@@ -67,9 +67,9 @@ export function describePayment(viewpoint, { payer, amountCents, refundCents, cu
   return refundCents > 0 ? `${payment}, ${formatMoney(refundCents, currency)} refunded` : payment;
 }
 
-export const formatPlayerNames = (players, { playerIds }) =>
-  playerIds
-    .map((id) => players[id].name)
+export const formatPlayerNames = (players, shares) =>
+  shares
+    .map(({ playerId }) => players[playerId].name)
     .sort()
     .join(' and ');
 

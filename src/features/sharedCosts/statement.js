@@ -23,7 +23,7 @@ function formatDay(date) {
 }
 
 function describeEntry(
-  { date, currency, payer, owedCents, purchase, repayment },
+  { date, currency, payer, owedCents, purchase, shares, repayment },
   viewpoint,
   players,
 ) {
@@ -35,7 +35,7 @@ function describeEntry(
   const debtor = getOtherPayer(payer);
   const debtorName = getPayerName(viewpoint.agreement, debtor);
   return [
-    `${formatDay(date)}: ${getPurchaseTitle(purchase)} (${formatPlayerNames(players, purchase)})`,
+    `${formatDay(date)}: ${getPurchaseTitle(purchase)} (${formatPlayerNames(players, shares)})`,
     `${describePayment(viewpoint, purchase)}. ${debtorName}’s ${getPayerPercent(purchase, debtor)}% is ${owedText}.`,
   ].join('\n');
 }

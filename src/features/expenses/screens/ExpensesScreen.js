@@ -1,7 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  AddButton,
   EmptyState,
   GroupedRow,
   Screen,
@@ -13,6 +12,7 @@ import { selectCollection } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { formatMonth } from '../../../utils/months';
+import { AddExpenseButton } from '../components/AddExpenseButton';
 import { ExpenseRow } from '../components/ExpenseRow';
 import { MonthSwitcher } from '../components/MonthSwitcher';
 import { TotalCard } from '../components/TotalCard';
@@ -27,7 +27,7 @@ export function ExpensesScreen({ navigation, route }) {
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
   const isAllPlayers = !playerId && !tournamentId;
-  const contentStyle = useListContentStyle({ hasAddButton: !isAllPlayers });
+  const contentStyle = useListContentStyle();
   const title = month ? formatMonth(month) : (CATEGORY_LABELS[category] ?? 'Expenses');
   const scope = tournamentId
     ? tournaments[tournamentId]?.name
@@ -40,6 +40,9 @@ export function ExpensesScreen({ navigation, route }) {
     return tournamentId ? null : tournaments[expense.tournamentId]?.name;
   }
 
+  const addButton = isAllPlayers ? null : (
+    <AddExpenseButton season={season} tournamentId={tournamentId} category={category} />
+  );
   const totalCard = (
     <TotalCard label="Total" totals={totals}>
       <Text variant="secondary" color="textMuted">
@@ -49,7 +52,7 @@ export function ExpensesScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen header={<ScreenHeader title={title} right={addButton} />}>
       {month ? (
         <MonthSwitcher
           month={month}
@@ -74,12 +77,6 @@ export function ExpensesScreen({ navigation, route }) {
           </GroupedRow>
         )}
       />
-      {isAllPlayers ? null : (
-        <AddButton
-          label="Add expense"
-          onPress={() => navigation.navigate('ExpenseForm', { tournamentId, season, category })}
-        />
-      )}
     </Screen>
   );
 }

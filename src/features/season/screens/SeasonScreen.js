@@ -6,11 +6,11 @@ import { selectAccess, selectActivePlayer } from '../../../store';
 import { spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getDateParts } from '../../../utils/dates';
+import { AddExpenseButton } from '../../expenses/components/AddExpenseButton';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { SeasonResults } from '../../results/components/SeasonResults';
 import { ShareResultsButton } from '../../results/components/ShareResultsButton';
-import { AddExpenseButton } from '../components/AddExpenseButton';
 import { SeasonOverview } from '../components/SeasonOverview';
 import { SeasonPicker } from '../components/SeasonPicker';
 

@@ -19,7 +19,7 @@ const LEADING_SIZE = 32;
 // Lilac and peach, which a family's first two players do not start with.
 const PAYER_COLOR_INDEXES = { first: 4, second: 2 };
 
-function describePurchaseRow({ purchase, payer, date }, viewpoint, players) {
+function describePurchaseRow({ purchase, shares, payer, date }, viewpoint, players) {
   const { agreement } = viewpoint;
   const percent = getPayerPercent(purchase, viewpoint.payer);
   const hasOwnPercent = purchase.firstPayerPercent !== agreement.firstPayerPercent;
@@ -30,7 +30,7 @@ function describePurchaseRow({ purchase, payer, date }, viewpoint, players) {
     subtitle: joinDetails([
       describePayment(viewpoint, purchase),
       hasOwnPercent && `${percent}/${100 - percent}`,
-      formatPlayerNames(players, purchase),
+      formatPlayerNames(players, shares),
       formatDate(date),
     ]),
   };

@@ -10,6 +10,7 @@ import {
   AGREEMENT_SCHEMA,
   buildDefaultAgreement,
   getAgreementId,
+  listLinkableMembers,
   toAgreementFields,
   toAgreementValues,
 } from '../agreementForm';
@@ -31,7 +32,8 @@ export function CostAgreementFormScreen({ route }) {
     control,
     name: ['firstPayerName', 'secondPayerName', 'firstPayerUserId', 'secondPayerUserId'],
   });
-  const listMembersExcept = (otherId) => account.members.filter(({ userId }) => userId !== otherId);
+  const listMembersExcept = (otherId) =>
+    listLinkableMembers(account).filter(({ userId }) => userId !== otherId);
 
   return (
     <FormScreen
