@@ -36,6 +36,8 @@ describe('a stated zone', () => {
     ['6 p.m. (Central Time) on that day', 'America/Chicago'],
     ['6:00 PM MST or you pay one night', 'America/Phoenix'],
     ['6pm Pacific.', 'America/Los_Angeles'],
+    ['18:00 [CET]', 'Europe/Paris'],
+    ['6:00pm (America/Denver)', 'America/Denver'],
     ['18:00 AEST', 'Australia/Brisbane'],
     ['18:00 (GMT-05:00)', 'Etc/GMT+5'],
     ['18:00 GMT+5:30', 'Asia/Kolkata'],
@@ -58,6 +60,18 @@ describe('a stated zone', () => {
 
     expect(findZone(text)).toBeUndefined();
   });
+});
+
+it.each([
+  ['6:20 AM +1', '2027-01-30T06:20'],
+  ['6:20am (next day)', '2027-01-30T06:20'],
+  ['6:20 AM, call +1 800 555 0100', undefined],
+  ['6:20 AM', undefined],
+])('reads an overnight arrival at "%s" as %s', (timeText, expected) => {
+  const report = { type: 'flight', departAt: '2027-01-29T22:50', arriveAt: '2027-01-30T06:20' };
+  const text = `Fri, Jan 29\nLAX 10:50 PM to JFK ${timeText}`;
+
+  expect(buildBookingDraft({ report, text, today: '2027-01-10' }).arriveAt).toBe(expected);
 });
 
 it('drops a later leg that the text does not contain', () => {

@@ -1,3 +1,4 @@
+import { isIanaZone } from '../../../domain/timezones.js';
 import {
   findZoneByName,
   findZoneByOffset,
@@ -9,8 +10,9 @@ const CLOCK_TIME = /(?<![\d:.])(\d\d?)(?:[:.h](\d\d)(?::\d\d)?)? ?(?:([ap])\.?(m
 const NAMED_TIME = /\b(?:(noon)|midnight)\b/gi;
 
 const ZONE_NAME = `(?<name>${ZONE_NAME_SOURCE}(?: standard| daylight)?)(?<timeWord> time)?\\b`;
-const LEADING_ZONE_NAME = new RegExp(`^[ ,(]*${ZONE_NAME}(?<nextWord> [a-z])?`, 'i');
-const LEADING_UTC_OFFSET = new RegExp(`^[ ,(]*${UTC_OFFSET_SOURCE}`, 'i');
+const LEADING_ZONE_NAME = new RegExp(`^[ ,([]*${ZONE_NAME}(?<nextWord> [a-z])?`, 'i');
+const LEADING_UTC_OFFSET = new RegExp(`^[ ,([]*${UTC_OFFSET_SOURCE}`, 'i');
+const LEADING_IANA_NAME = /^[ ,([]*([A-Z][a-z]+(?:\/[A-Z][\w-]+)+)/;
 const ALL_TIMES = '\\ball times (?:are |shown |listed |in )*';
 const ALL_TIMES_OFFSET = new RegExp(`${ALL_TIMES}${UTC_OFFSET_SOURCE}`, 'i');
 const ALL_TIMES_NAME = new RegExp(`${ALL_TIMES}${ZONE_NAME}`, 'i');
@@ -21,6 +23,10 @@ function findLeadingZone(text) {
   const offsetMatch = LEADING_UTC_OFFSET.exec(text);
   if (offsetMatch) {
     return findZoneByOffset(...offsetMatch.slice(1));
+  }
+  const ianaName = LEADING_IANA_NAME.exec(text)?.[1];
+  if (ianaName && isIanaZone(ianaName)) {
+    return ianaName;
   }
   const { name, timeWord, nextWord } = LEADING_ZONE_NAME.exec(text)?.groups ?? {};
   // "7:15 AM Alaska Airlines" states no zone.

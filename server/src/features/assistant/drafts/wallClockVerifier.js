@@ -1,7 +1,10 @@
+import { addDays, isCalendarDate } from '../../../domain/dates.js';
 import { findZoneOfAllTimes, listClockTimes } from './clockTimes.js';
 import { findDates, normalizeSpacing } from './sourceText.js';
 
 const WALL_CLOCK = /^(.{10})T((?:[01]\d|2[0-3]):[0-5]\d)/;
+// Airlines mark an overnight arrival instead of writing its date.
+const NEXT_DAY_MARK = /\bnext day\b|\+ ?1\b(?![ (.-]*\d)/i;
 
 /**
  * Returns a function that checks a model's `YYYY-MM-DDTHH:mm` against `text`. It gives
@@ -36,10 +39,15 @@ export function createWallClockVerifier(text, verifyDate) {
     return zones.length === 1 ? zones[0] : undefined;
   }
 
+  const isMarkedNextDay = (mentions, date) =>
+    mentions.some(({ line }) => NEXT_DAY_MARK.test(line)) &&
+    isCalendarDate(date) &&
+    verifyDate(addDays(date, -1));
+
   return function verifyWallClock(value) {
     const [, date, time] = WALL_CLOCK.exec(value ?? '') ?? [];
     const mentions = clockTimes.filter((mention) => mention.time === time);
-    if (mentions.length === 0 || !verifyDate(date)) {
+    if (mentions.length === 0 || !(verifyDate(date) || isMarkedNextDay(mentions, date))) {
       return {};
     }
     return { wallClock: `${date}T${time}`, zone: findStatedZone(mentions, date) ?? zoneOfAllTimes };
