@@ -56,7 +56,7 @@ test('unresolved allergy, then long text', async ({ page, account }) => {
 
   await page.getByRole('button', { name: /^Not a food/ }).click();
   await suggestMeals(page);
-  await expect(page.getByText('Avoids milk').first()).toBeVisible();
+  await expect(page.getByText('Avoids all 4 allergens').first()).toBeVisible();
   await captureScreen(page, 'meals-long-text');
 });
 

@@ -83,10 +83,18 @@ export function findUnresolvedAllergies(player, syncedMeals, error) {
 export const formatAllergy = (allergy) => allergy.replace(/_/g, ' ');
 
 /** Shortens "peanut allergy (severe)" to "Avoids peanut". */
-export function formatAvoidance(allergy) {
+function formatAvoidance(allergy) {
   const name = allergy.replace(/\s+(allergy\b|\(.*?\))/gi, '');
   return `Avoids ${formatAllergy(name)}`;
 }
+
+const MAX_AVOIDANCE_LABEL_COUNT = 2;
+
+/** A meal's badges. More allergies than fit on a line share one, since the screen lists them. */
+export const listAvoidanceLabels = (allergies) =>
+  allergies.length > MAX_AVOIDANCE_LABEL_COUNT
+    ? [`Avoids all ${allergies.length} allergens`]
+    : [...new Set(allergies.map(formatAvoidance))];
 
 export function formatIngredients(ingredients) {
   const text = ingredients.join(', ');

@@ -5,7 +5,7 @@ import { Badge, BadgeRow, ListRow, showToast, SwipeToDelete } from '../../../com
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
-import { formatAvoidance, formatIngredients, TIMING_DISPLAYS } from '../mealRules';
+import { formatIngredients, listAvoidanceLabels, TIMING_DISPLAYS } from '../mealRules';
 
 export const MealRow = memo(function MealRow({ meal }) {
   const saveWrites = useSaveWrites();
@@ -30,8 +30,8 @@ export const MealRow = memo(function MealRow({ meal }) {
       >
         {meal.avoidedAllergens.length + siblings.length > 0 ? (
           <BadgeRow style={styles.badges}>
-            {meal.avoidedAllergens.map((allergy) => (
-              <Badge key={allergy} label={formatAvoidance(allergy)} tone="success" icon="check" />
+            {listAvoidanceLabels(meal.avoidedAllergens).map((label) => (
+              <Badge key={label} label={label} tone="success" icon="check" />
             ))}
             {siblings.map(({ id, name }) => (
               <Badge
