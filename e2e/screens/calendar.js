@@ -104,9 +104,6 @@ test('calendar on a tournament weekend', async ({ page, account }) => {
   await getDayCell(page, '2027-02-13').click();
   await captureScreen(page, 'calendar-weekend');
 
-  await page.getByText(/Two cities at once/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'calendar-two-cities');
-
   await pressButton(page, 'Who’s going?');
   await captureScreen(page, 'calendar-who-is-going');
 });

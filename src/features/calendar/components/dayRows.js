@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isWithdrawn } from '../../../../server/src/domain/calendar.js';
 import { selectAccess, selectRecord } from '../../../store';
@@ -12,6 +13,9 @@ import {
 } from '../dayLabels';
 import { ChaperoneButton } from './ChaperoneButton';
 import { EventRow } from './EventRow';
+
+// With larger text the button would squeeze the row, so the subtitle names the adult instead.
+const MIN_SCALED_BUTTON_WIDTH = 280;
 
 export function DeadlineRow({ deadline }) {
   const subtitle = formatDeadline(deadline, useTimeFormat());
@@ -41,7 +45,9 @@ export function TournamentRow({ tournament, matches, date, needsChaperone }) {
   const { is24Hour } = useTimeFormat();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const chaperoneName = isWithdrawn(tournament) ? '' : tournament.chaperoneName;
-  const hasButton = hasFullAccess && (chaperoneName !== '' || needsChaperone);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= MIN_SCALED_BUTTON_WIDTH;
+  const hasButton = hasFullAccess && hasRoom && (chaperoneName !== '' || needsChaperone);
   return (
     <EventRow
       tournament={tournament}
