@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAccount,
+  buildExpense,
   buildMatch,
   buildPlayer,
   buildTournament,
@@ -116,6 +117,22 @@ it('shows equal deadlines as one card', async () => {
 
   expect(screen.getByText('Entry and withdrawal close')).toBeOnTheScreen();
   expect(screen.queryByText('Withdraw by')).toBeNull();
+});
+
+it('says when a deletion would move expenses to another season', async () => {
+  const fee = buildExpense({
+    playerId: player.id,
+    tournamentId: tournament.id,
+    date: '2015-12-20',
+  });
+  const { user } = await renderDetail({
+    records: { players: [player], tournaments: [tournament], expenses: [fee] },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Tournament options' }));
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.getByText(/1 expense paid in 2015 will move/)).toBeOnTheScreen();
 });
 
 it('counts the results that a deletion would lose', async () => {
