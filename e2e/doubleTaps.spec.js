@@ -1,5 +1,6 @@
 const { createExpense, launchOnSeason } = require('./support/expenses');
 const { expect, test } = require('./support/fixtures');
+const { buildFlight, launchOnTrip } = require('./support/travel');
 
 // Each press is held this long, so that the screen changes between the two.
 const DOUBLE_TAP = { delay: 60 };
@@ -40,4 +41,21 @@ test.describe('in a list of expenses', () => {
 
     await expect(page.getByRole('tab', { name: 'Season', selected: true })).toBeVisible();
   });
+});
+
+test("a double tap on a form's Save opens no booking beneath it", async ({ page, account }) => {
+  const bookings = Array.from({ length: 6 }, () => buildFlight());
+  await launchOnTrip(page, account, { bookings });
+  await page
+    .getByRole('button', { name: /^Southwest/ })
+    .first()
+    .click();
+  await page.getByRole('textbox', { name: 'Airline' }).fill('Delta');
+
+  await getButton(page, 'Save flight').dblclick(DOUBLE_TAP);
+
+  await expect
+    .poll(() => account.listRecords('travelItems'))
+    .toContainEqual(expect.objectContaining({ carrier: 'Delta' }));
+  await expect(getButton(page, 'Tournament options')).toBeVisible();
 });

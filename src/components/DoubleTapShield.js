@@ -45,12 +45,15 @@ export function DoubleTapProvider({ children }) {
   );
 }
 
+/** Returns a function that absorbs the second tap of a double tap, anywhere in the window. */
+export const useBlockTouches = () => useContext(BlockTouchesContext);
+
 /**
  * The last child of a dialog or a sheet. It absorbs the second tap of a double tap that opens or
  * closes the overlay, which would otherwise press whatever has appeared under the finger.
  */
 export function DoubleTapShield() {
-  const blockTouches = useContext(BlockTouchesContext);
+  const blockTouches = useBlockTouches();
   useEffect(() => () => blockTouches(), [blockTouches]);
   return useIsBlocking() ? <TouchBlocker /> : null;
 }

@@ -8,7 +8,7 @@ export { Card } from './Card';
 export { CheckRow } from './CheckRow';
 export { ConfirmProvider, useConfirm } from './ConfirmDialog';
 export { CourtLines } from './CourtLines';
-export { DoubleTapProvider } from './DoubleTapShield';
+export { DoubleTapProvider, useBlockTouches } from './DoubleTapShield';
 export { EmptyState } from './EmptyState';
 export { FormScreen } from './FormScreen';
 export { Icon } from './Icon';

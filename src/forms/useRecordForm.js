@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
-import { showToast } from '../components';
+import { showToast, useBlockTouches } from '../components';
 import { useSaveWrites } from '../hooks/useSaveWrites';
 import { generateId, selectRecord, selectRejectedRecord, selectRejectedWrite } from '../store';
 import { describeFieldErrorCode } from './describeFieldErrorCode';
@@ -58,6 +58,7 @@ function getDraftKey({ collection, draftScope, rejectedWriteKey }, { id, isNew }
 export function useRecordForm(options) {
   const store = useStore();
   const navigation = useNavigation();
+  const blockTouches = useBlockTouches();
   const saveWrites = useSaveWrites();
   const [source] = useState(() => readSource(store.getState(), options));
   const [defaultValues] = useState(() => options.toValues(source.record));
@@ -99,6 +100,7 @@ export function useRecordForm(options) {
     const savedWrites = options.toWrites ? await options.toWrites(writes, values) : writes;
     if (savedWrites && (await saveWrites(savedWrites, { replacedKey: options.rejectedWriteKey }))) {
       allowLeaving();
+      blockTouches();
       (options.onSaved ?? close)({ id, isNew, fields });
     } else {
       isLockedRef.current = false;
