@@ -84,7 +84,7 @@ test('a three-day event, from the flight through a rain delay to the result', as
       await saveMatch(page);
     });
     expect(tapCount - TIME_TAP_COUNT).toBe(4);
-    await expectText(page, /^In 2h 0m/);
+    await expectText(page, 'Aim to check in by 9:45 AM, in 1h 45m');
   });
 
   await test.step('a view-only member sees the match and cannot change it', async () => {

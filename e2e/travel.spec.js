@@ -97,8 +97,9 @@ test('Directions leads to a dropped pin', async ({ page, account }) => {
   await getButton(page, 'Use this pin').click();
   await saveTournament(page);
 
-  await expect(getButton(page, 'Open in maps')).toBeVisible();
   expect(await openDirections(page)).toMatch(/^32\.\d+,-110\.\d+$/);
+  await page.getByRole('button', { name: /^Details/ }).click();
+  await expect(getButton(page, 'Open in maps')).toBeVisible();
 });
 
 test('a pasted confirmation fills the form after consent', async ({ page, account }) => {

@@ -5,6 +5,7 @@ const {
   createEvent,
   createMatch,
   getEventDate,
+  getEventInstant,
   saveMatch,
   setEventTime,
   tapButton,
@@ -67,13 +68,25 @@ test('match form and results', async ({ page }) => {
 });
 
 test('travel day to completion', async ({ page, account }) => {
-  await createEvent(account);
+  const tournament = await createEvent(account);
+  await account.createRecord('/v1/travel-items', {
+    tournamentId: tournament.id,
+    type: 'car',
+    company: 'Alamo',
+    pickupAt: getEventInstant(0, '19:00'),
+    dropoffAt: getEventInstant(3, '17:00'),
+    confirmation: '1748820391',
+  });
   await setEventTime(page, 0, '14:05');
   await launchApp(page, { account });
   await expect(page.getByText('In 3h 5m')).toBeVisible();
   await captureScreen(page, 'day-top-flight');
 
-  await setEventTime(page, 0, '19:00');
+  await setEventTime(page, 0, '18:40');
+  await expect(page.getByText(/^Car pick-up/)).toBeVisible();
+  await captureScreen(page, 'day-top-car');
+
+  await setEventTime(page, 0, '21:30');
   await captureScreen(page, 'day-top-hotel');
 
   await setEventTime(page, 1, '08:00');
@@ -114,6 +127,23 @@ test('match with long text, offline', async ({ page, account }) => {
   await page.getByRole('checkbox', { name: 'Today' }).click();
   await saveMatch(page);
   await captureScreen(page, 'day-detail-long');
+});
+
+test('meals between matches, offline', async ({ page, account }) => {
+  const tournament = await createEvent(account, {
+    notes: 'Park behind the pool, and bring cash for the ball fee.',
+  });
+  await createMatch(account, tournament, { time: '09:00' });
+  await createMatch(account, tournament, { time: '12:30', event: 'doubles' });
+  await setEventTime(page, 1, '10:45');
+  await launchApp(page, { account });
+  await openTournament(page, tournament.name);
+  await setServerReachable(page, false);
+  await page.getByRole('button', { name: /^Details/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'day-detail-gap');
+
+  await page.getByRole('button', { name: /between starts/ }).click();
+  await captureScreen(page, 'day-gap-meals');
 });
 
 test('match day of a view-only member', async ({ page }) => {

@@ -85,9 +85,10 @@ test('tournament with long text, offline', async ({ page, context, account }) =>
   await changeStatus(page, 'Alternate');
   await captureScreen(page, 'tournament-detail-long');
 
-  await page.getByText('Park behind the pool').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Details/ }).click();
   await captureScreen(page, 'tournament-details-section');
 
+  await page.getByRole('button', { name: 'Back' }).last().click();
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'tournaments-long');
 });

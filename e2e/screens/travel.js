@@ -120,9 +120,10 @@ test('a checklist for a drive abroad', async ({ page, account }) => {
 
 test('venue map and pin', async ({ page, account }) => {
   await launchOnTrip(page, account, { tournament: { lat: 32.2226, lng: -110.9747 } });
-  await scrollToHeading(page, 'Details');
+  await getButton(page, /^Details/).click();
   await captureScreen(page, 'venue-map');
 
+  await getButton(page, 'Back').last().click();
   await chooseMenuAction(page, 'Edit');
   await getButton(page, /^Move pin/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'venue-pin-field');

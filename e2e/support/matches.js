@@ -81,6 +81,7 @@ module.exports = {
   createEvent,
   createMatch,
   getEventDate,
+  getEventInstant,
   saveMatch,
   setEventTime,
   tapButton,

@@ -16,7 +16,7 @@ export const toMatchFields = (values) => ({
   event: values.event,
   date: values.date,
   time: values.time,
-  isNotBefore: Boolean(values.time) && values.isNotBefore,
+  isNotBefore: values.isNotBefore,
   round: values.round,
   isConsolation: values.isConsolation,
   court: values.court.trim(),

@@ -1,8 +1,10 @@
 import { getMatchInstant, MAX_MATCHES_PER_TOURNAMENT } from '../../../server/src/domain/match.js';
 import { formatCourt, formatRound, formatScore } from '../../../server/src/domain/matchText.js';
 import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
-import { formatClockTime, formatWeekdayDate } from '../../utils/dates';
+import { formatWeekdayDate } from '../../utils/dates';
 import { getZoneAbbreviation } from '../../utils/timezones';
+import { formatMatchTime } from '../tournaments/scheduleText';
+import { getAddressLocation } from '../venue/addressLocation';
 
 /** @import { Match, Tournament } from '../../api/types' */
 
@@ -22,16 +24,9 @@ export const formatResult = (result) =>
   `${result.isWin ? 'Won' : 'Lost'} ${formatScore(result)}`.trim();
 
 function formatSharedStart(match, { tournament, is24Hour }) {
-  const day = formatWeekdayDate(match.date);
-  if (!match.time) {
-    return `${day}, time to be announced`;
-  }
-  const zone = getZoneAbbreviation(
-    getVenueTimezone(tournament),
-    getMatchInstant(match, tournament),
-  );
-  const time = formatClockTime(match.time, is24Hour);
-  return `${day}, ${match.isNotBefore ? 'not before ' : ''}${time} ${zone}`;
+  const start = `${formatWeekdayDate(match.date)}, ${formatMatchTime(match, is24Hour)}`;
+  const instant = getMatchInstant(match, tournament);
+  return instant ? `${start} ${getZoneAbbreviation(getVenueTimezone(tournament), instant)}` : start;
 }
 
 /**
@@ -64,5 +59,5 @@ export function formatShareLine(match, context) {
  */
 export function getMatchLocation({ siteName, siteAddress }, tournament) {
   const address = siteAddress || siteName;
-  return address ? { address, city: tournament.city } : tournament;
+  return address ? getAddressLocation({ address }, tournament) : tournament;
 }

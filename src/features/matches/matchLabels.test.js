@@ -34,3 +34,12 @@ it('leads to a match’s own site instead of the venue’s pin', () => {
     city: 'Tucson, AZ',
   });
 });
+
+it('does not add the tournament’s city to a site in another town', () => {
+  const siteAddress = '12 Main St, Oro Valley';
+
+  expect(getMatchLocation(buildMatch({ siteAddress }), tournament)).toEqual({
+    address: siteAddress,
+    city: '',
+  });
+});

@@ -1,4 +1,5 @@
 import { convertToWallClock } from '../../utils/timezones';
+import { wasStarted } from './winLoss';
 
 /** @import { Match } from '../../api/types' */
 
@@ -18,18 +19,19 @@ export function buildDelayPatch(match, minuteCount) {
 }
 
 /**
- * The minutes from the start of the same day's previous match to the start of `match`.
+ * The time from the start of the same day's previous match to the start of `match`.
  *
  * @param {Match} match
  * @param {Match[]} matches The matches of its tournament, by start.
- * @returns {number | null} Null unless both have a time.
+ * @returns {{times: [string, string], minuteCount: number} | null} Null unless both have a time.
  */
-export function getGapMinutes(match, matches) {
-  const previous = matches.findLast(
-    ({ date, time, result }) =>
-      date === match.date && time && time < match.time && result?.ending !== 'walkover',
-  );
-  return match.time && previous
-    ? (getWallClockMs(match) - getWallClockMs(previous)) / MINUTE_MS
-    : null;
+export function getGap(match, matches) {
+  const previous = matches
+    .filter((other) => !other.result || wasStarted(other))
+    .findLast(({ date, time }) => date === match.date && time && time < match.time);
+  if (!match.time || !previous) {
+    return null;
+  }
+  const minuteCount = (getWallClockMs(match) - getWallClockMs(previous)) / MINUTE_MS;
+  return { times: [previous.time, match.time], minuteCount };
 }

@@ -31,7 +31,7 @@ const findLastMatch = (matches, event) =>
  * @param {Match} match
  * @returns {MatchDraft | null} Null when the player's event ends with `match`.
  */
-export function getFollowingMatch({ event, round, isConsolation, partnerName }, isWin) {
+function getFollowingMatch({ event, round, isConsolation, partnerName }, isWin) {
   const draft = { event, round, isConsolation, partnerName };
   if (round === 'round_robin') {
     return draft;
@@ -76,7 +76,7 @@ export function describeFollowingMatch(match, { isWin, matches }) {
  * @param {Match[]} matches The matches of one tournament, by start.
  * @returns {MatchDraft}
  */
-export function getNextDraw(matches, event) {
+function getNextDraw(matches, event) {
   const last = findLastMatch(matches, event);
   const following = last && getFollowingMatch(last, last.result?.isWin ?? true);
   return following ?? { event, round: null, isConsolation: false, partnerName: '' };

@@ -8,6 +8,7 @@ import { getIsWinBySets } from '../../../server/src/domain/match.js';
  * @typedef {object} ScoreEntry
  * @property {string[]} cells The typed digits: for each set, the player's and then the opponent's.
  * @property {number} cellIndex The cell that takes the next digit; `cells.length` after the last.
+ * @property {boolean} isTwoDigit Whether the user chose two digits for that cell.
  * @property {boolean} isAppending Whether the next digit is that cell's second.
  * @property {boolean[]} tiebreaks Whether each set is a match tiebreak.
  * @property {MatchResult['ending']} ending
@@ -16,8 +17,8 @@ import { getIsWinBySets } from '../../../server/src/domain/match.js';
 
 export const SET_INDEXES = [0, 1, 2];
 
-// A tiebreak does not reach 30 points, so any other first digit is the whole score.
-const TENS_DIGITS = ['1', '2'];
+// In a match tiebreak, a score of 2 is more common than one in the twenties.
+const TIEBREAK_TENS_DIGIT = '1';
 
 const getSetIndex = (cellIndex) => Math.floor(cellIndex / 2);
 const replaceAt = (values, index, value) => values.map((old, i) => (i === index ? value : old));
@@ -36,6 +37,7 @@ export function createScoreEntry(result, playerMatches) {
       sets[index] ? [`${sets[index].playerScore}`, `${sets[index].opponentScore}`] : ['', ''],
     ),
     cellIndex: sets.length * 2,
+    isTwoDigit: false,
     isAppending: false,
     tiebreaks: SET_INDEXES.map((index) => sets[index]?.isMatchTiebreak ?? defaultTiebreaks[index]),
     ending: result?.ending ?? 'played_out',
@@ -44,22 +46,37 @@ export function createScoreEntry(result, playerMatches) {
 }
 
 /** @param {ScoreEntry} entry */
-export const selectCell = (entry, cellIndex) => ({ ...entry, cellIndex, isAppending: false });
+export const selectCell = (entry, cellIndex) => ({
+  ...entry,
+  cellIndex,
+  isTwoDigit: false,
+  isAppending: false,
+});
+
+/**
+ * Makes the current cell take two digits, as in a set of 10–8, or undoes that.
+ *
+ * @param {ScoreEntry} entry
+ */
+export const toggleTwoDigit = (entry) => ({
+  ...entry,
+  isTwoDigit: !entry.isTwoDigit,
+  isAppending: false,
+});
 
 /** @param {ScoreEntry} entry */
 export function typeDigit(entry, digit) {
-  const { cells, cellIndex, isAppending, tiebreaks } = entry;
+  const { cells, cellIndex, isTwoDigit, isAppending, tiebreaks } = entry;
   if (cellIndex === cells.length) {
     return entry;
   }
   const text = isAppending ? cells[cellIndex] + digit : digit;
-  const needsSecondDigit = tiebreaks[getSetIndex(cellIndex)] && TENS_DIGITS.includes(text);
-  return {
-    ...entry,
-    cells: replaceAt(cells, cellIndex, text),
-    cellIndex: needsSecondDigit ? cellIndex : cellIndex + 1,
-    isAppending: needsSecondDigit,
-  };
+  const typedEntry = { ...entry, cells: replaceAt(cells, cellIndex, text) };
+  const isTensDigit =
+    isTwoDigit || (tiebreaks[getSetIndex(cellIndex)] && digit === TIEBREAK_TENS_DIGIT);
+  return isTensDigit && !isAppending
+    ? { ...typedEntry, isAppending: true }
+    : selectCell(typedEntry, cellIndex + 1);
 }
 
 /**

@@ -4,7 +4,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatFinish } from '../matches/finish';
 import { getDecidedFinish } from '../matches/tournamentResults';
 import { describeWinLoss, formatWinLoss, wasStarted } from '../matches/winLoss';
-import { compareMatches } from '../tournaments/matchSelectors';
+import { sortMatches } from '../tournaments/matchSelectors';
 
 /** @import { Match } from '../../api/types' */
 /** @import { TournamentResult } from '../matches/tournamentResults' */
@@ -27,9 +27,7 @@ export const getMainEvent = (matches) =>
  * @returns {boolean[]} Whether each of the last started matches of `event` was won, oldest first.
  */
 export const listRecentForm = (matches, event) =>
-  matches
-    .filter((match) => match.event === event && wasStarted(match))
-    .sort(compareMatches)
+  sortMatches(matches.filter((match) => match.event === event && wasStarted(match)))
     .slice(-RECENT_MATCH_COUNT)
     .map(({ result }) => result.isWin);
 

@@ -1,21 +1,21 @@
-/** @typedef {'matches' | 'deadlines' | 'travel' | 'checklist' | 'expenses' | 'reminders'} SectionName */
+/** @typedef {'matches' | 'deadlines' | 'travel' | 'checklist' | 'expenses' | 'reminders' | 'details'} SectionName */
 
 const LAYOUTS = {
   before: {
     open: ['deadlines', 'travel', 'checklist'],
-    folded: ['matches', 'expenses', 'reminders'],
+    folded: ['matches', 'expenses', 'reminders', 'details'],
   },
   during: {
     open: ['matches', 'nextBooking'],
-    folded: ['expenses', 'checklist', 'deadlines', 'reminders'],
+    folded: ['expenses', 'checklist', 'deadlines', 'reminders', 'details'],
   },
   after: {
     open: ['outcome', 'matches'],
-    folded: ['expenses', 'travel', 'checklist', 'deadlines', 'reminders'],
+    folded: ['expenses', 'travel', 'checklist', 'deadlines', 'reminders', 'details'],
   },
 };
 
-const CALENDAR_SECTIONS = ['outcome', 'matches', 'deadlines', 'reminders'];
+const CALENDAR_SECTIONS = ['outcome', 'matches', 'deadlines', 'reminders', 'details'];
 
 /**
  * The sections that a tournament's screen shows in full, and those that fold into one row each.

@@ -6,9 +6,6 @@ import { listRecords, selectCollection } from '../../store';
 
 const NO_MATCHES = [];
 
-// A match without a time was played before that day's timed ones if it has a result.
-const getSortKey = ({ date, time, result }) => `${date}T${time ?? (result ? '00:00' : '24:00')}`;
-
 const ROUNDS = Object.keys(ROUND_LABELS);
 
 /** Orders the matches of one event as its draw does: by round, the consolation draw last. */
@@ -16,15 +13,35 @@ export const compareRounds = (first, second) =>
   first.isConsolation - second.isConsolation ||
   ROUNDS.indexOf(first.round) - ROUNDS.indexOf(second.round);
 
-/** Orders matches by their start, and by their round where that does not decide. */
-export function compareMatches(first, second) {
-  const firstKey = getSortKey(first);
-  const secondKey = getSortKey(second);
-  if (firstKey === secondKey) {
-    return compareRounds(first, second);
+/**
+ * A match that is to be announced comes last in its day. One that was played without a time follows
+ * that day's earlier rounds of its event.
+ */
+function getSortTime(match, matches) {
+  if (match.time || !match.result) {
+    return match.time ?? '24:00';
   }
-  return firstKey < secondKey ? -1 : 1;
+  const earlierRoundTimes = matches
+    .filter(({ event, date, time }) => time && event === match.event && date === match.date)
+    .filter((other) => compareRounds(other, match) < 0)
+    .map(({ time }) => time);
+  return earlierRoundTimes.sort().at(-1) ?? '00:00';
 }
+
+/**
+ * @param {Match[]} matches Of one player.
+ * @returns {Match[]} By their start, and by their round where that does not decide.
+ */
+export const sortMatches = (matches) =>
+  matches
+    .map((match) => ({ match, sortKey: `${match.date}T${getSortTime(match, matches)}` }))
+    .sort((first, second) => {
+      if (first.sortKey === second.sortKey) {
+        return compareRounds(first.match, second.match);
+      }
+      return first.sortKey < second.sortKey ? -1 : 1;
+    })
+    .map(({ match }) => match);
 
 /** @type {<R extends {tournamentId: string}>(records: Record<string, R>) => Map<string, R[]>} */
 export function groupByTournament(records) {
@@ -38,11 +55,8 @@ export function groupByTournament(records) {
 /** @type {(state: object) => Map<string, Match[]>} Each tournament's matches, by their start. */
 export const selectMatchesByTournament = createSelector(
   [(state) => selectCollection(state, 'matches')],
-  (matches) => {
-    const groups = groupByTournament(matches);
-    groups.forEach((group) => group.sort(compareMatches));
-    return groups;
-  },
+  (matches) =>
+    new Map([...groupByTournament(matches)].map(([id, group]) => [id, sortMatches(group)])),
 );
 
 /** @type {(state: object, tournamentId: string) => Match[]} */

@@ -22,11 +22,14 @@ const PICKUP_GRACE_MS = 2 * HOUR_MS;
 const USUAL_CHECK_IN_TIME = '15:00';
 // Only orders a match that is to be announced among that day's bookings.
 const ASSUMED_MATCH_TIME = '12:00';
+// After this long, a match without a score has probably been played.
+const USUAL_MATCH_DURATION_MS = 3 * HOUR_MS;
+const END_OF_DAY_TIME = '23:59';
 
 /** Epoch milliseconds. A hotel has no time, so it is ordered after the rest of its first day. */
 function getBookingTimes(booking, tournament) {
   if (booking.type === 'hotel') {
-    const [startMs, endMs] = [USUAL_CHECK_IN_TIME, '23:59'].map((time) =>
+    const [startMs, endMs] = [USUAL_CHECK_IN_TIME, END_OF_DAY_TIME].map((time) =>
       Date.parse(convertToInstant(`${booking.checkIn}T${time}`, getVenueTimezone(tournament))),
     );
     return { startMs, endMs, orderMs: endMs };
@@ -70,14 +73,25 @@ function findImminentBooking(bookings, { tournament, now }) {
   return item && item.startMs - now <= BOOKING_LEAD_MS ? item : null;
 }
 
-function findTodaysMatch(matches, { tournament, today }) {
-  const match =
-    isActive(tournament) && matches.find(({ date, result }) => date === today && !result);
-  if (!match) {
+/** A match whose score is overdue is ordered last in its day, so that it hides nothing to come. */
+function findTodaysMatch(matches, { tournament, today, now }) {
+  const unplayedMatches = matches.filter(({ date, result }) => date === today && !result);
+  if (unplayedMatches.length === 0 || !isActive(tournament)) {
     return null;
   }
-  const instant = getMatchInstant({ ...match, time: match.time ?? ASSUMED_MATCH_TIME }, tournament);
-  return { kind: 'match', tournament, match, orderMs: Date.parse(instant) };
+  const convertToMs = (time) => Date.parse(getMatchInstant({ date: today, time }, tournament));
+  const getStartMs = ({ time }) => convertToMs(time ?? ASSUMED_MATCH_TIME);
+  const match = unplayedMatches.find(
+    (candidate) => getStartMs(candidate) + USUAL_MATCH_DURATION_MS > now,
+  );
+  return match
+    ? { kind: 'match', tournament, match, orderMs: getStartMs(match) }
+    : {
+        kind: 'match',
+        tournament,
+        match: unplayedMatches.at(-1),
+        orderMs: convertToMs(END_OF_DAY_TIME),
+      };
 }
 
 function findCurrentTournament(tournaments, today) {
@@ -107,7 +121,7 @@ export function findNextItem(tournaments, context) {
   const { matchesByTournament, bookingsByTournament, now, today } = context;
   const [scheduledItem] = tournaments
     .flatMap((tournament) => [
-      findTodaysMatch(matchesByTournament.get(tournament.id) ?? [], { tournament, today }),
+      findTodaysMatch(matchesByTournament.get(tournament.id) ?? [], { tournament, today, now }),
       findImminentBooking(bookingsByTournament.get(tournament.id) ?? [], { tournament, now }),
     ])
     .filter(Boolean)

@@ -59,6 +59,24 @@ it.each(['14:30', null])('puts today’s match at %s before the evening’s flig
   expect(findAt('25T10:00', { matches: [match] }).match).toBe(match);
 });
 
+describe('a morning match whose score nobody entered', () => {
+  const morningMatch = buildMatch({ date: '2027-01-25', time: '09:00' });
+
+  it('does not hide the afternoon’s match', () => {
+    const match = buildMatch({ date: '2027-01-25', time: '14:30' });
+
+    expect(findAt('25T13:00', { matches: [morningMatch, match] }).match).toBe(match);
+  });
+
+  it('does not hide the evening’s flight', () => {
+    expect(findAt('25T17:00', { matches: [morningMatch] }).booking).toBe(returnFlight);
+  });
+
+  it('stays when nothing else is left that day', () => {
+    expect(findAt('25T17:00', { matches: [morningMatch], bookings: [] }).match).toBe(morningMatch);
+  });
+});
+
 it('skips a result and the matches of other days', () => {
   const matches = [
     buildMatch({ result: { isWin: true, ending: 'walkover', sets: [] } }),

@@ -1,6 +1,6 @@
 import { isActive } from './deadlines';
 
-/** @import { Tournament } from '../../api/types' */
+/** @import { Match, Tournament } from '../../api/types' */
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -40,12 +40,15 @@ export function formatTournamentDay(tournament, today) {
 }
 
 /**
- * Whether `tournament` is over, was played, and is not marked completed yet.
+ * Whether `tournament` is over, was played, and is not marked completed yet. Rain can move a match
+ * past the last day.
  *
  * @param {Tournament} tournament
- * @param {{today: string, hasMatches: boolean}} context
+ * @param {{today: string, matches: Match[]}} context
  */
-export function isAwaitingCompletion(tournament, { today, hasMatches }) {
+export function isAwaitingCompletion(tournament, { today, matches }) {
   const isInDraw = tournament.status === 'entered' && !tournament.isAlternate;
-  return isActive(tournament) && today > tournament.endDate && (isInDraw || hasMatches);
+  const isOver =
+    today > tournament.endDate && matches.every(({ date, result }) => result || date < today);
+  return isActive(tournament) && isOver && (isInDraw || matches.length > 0);
 }

@@ -1,4 +1,4 @@
-import { buildTournament } from '../../../dev/jest/builders';
+import { buildMatch, buildTournament } from '../../../dev/jest/builders';
 import { formatTournamentDay, getPhase, isAwaitingCompletion } from './phase';
 
 const buildEvent = (fields) =>
@@ -27,5 +27,13 @@ it.each([
   [{ isAlternate: true }, '2027-01-26', false, false],
   [{ status: 'completed' }, '2027-01-26', true, false],
 ])('%j on %s, with matches: %s, awaits completion: %s', (fields, today, hasMatches, expected) => {
-  expect(isAwaitingCompletion(buildEvent(fields), { today, hasMatches })).toBe(expected);
+  const matches = hasMatches ? [buildMatch()] : [];
+
+  expect(isAwaitingCompletion(buildEvent(fields), { today, matches })).toBe(expected);
+});
+
+it('does not await completion while rain has moved a match past the last day', () => {
+  const matches = [buildMatch({ date: '2027-01-26' })];
+
+  expect(isAwaitingCompletion(buildEvent(), { today: '2027-01-26', matches })).toBe(false);
 });

@@ -24,16 +24,22 @@ export function formatRelativeDay(date, today) {
 }
 
 /**
- * "Today, 2:30 PM", "Today, not before 2:30 PM" or "Today, time to be announced".
+ * "2:30 PM", "not before 2:30 PM" or "time to be announced".
  *
  * @param {Match} match
  */
-export function formatMatchStart({ date, time, isNotBefore }, { today, is24Hour }) {
-  const timeText = time
+export const formatMatchTime = ({ time, isNotBefore }, is24Hour) =>
+  time
     ? `${isNotBefore ? 'not before ' : ''}${formatClockTime(time, is24Hour)}`
     : 'time to be announced';
-  return `${formatRelativeDay(date, today)}, ${timeText}`;
-}
+
+/**
+ * Such as "Today, 2:30 PM".
+ *
+ * @param {Match} match
+ */
+export const formatMatchStart = (match, { today, is24Hour }) =>
+  `${formatRelativeDay(match.date, today)}, ${formatMatchTime(match, is24Hour)}`;
 
 /**
  * The local date and time at which `booking` starts. A hotel has no time.

@@ -3,7 +3,7 @@ import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { buildDirectionsUrl, getPin } from '../venue/directions';
 import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
-import { getHotelLocation } from './hotelLocation';
+import { getAddressLocation } from '../venue/addressLocation';
 import { omitCancelled } from './itinerary';
 
 /** @import { Player, Tournament, TravelItem } from '../../api/types' */
@@ -21,7 +21,7 @@ function listVenueLines(tournament) {
 
 const listBookingLines = (item, tournament, is24Hour) => [
   `${BOOKING_TYPES[item.type].label}: ${getBookingTitle(item)}`,
-  listAddressLines(getHotelLocation(item, tournament)).join(', '),
+  listAddressLines(getAddressLocation(item, tournament)).join(', '),
   ...formatBookingTimes(item, is24Hour),
   item.confirmation && `Confirmation: ${item.confirmation}`,
 ];

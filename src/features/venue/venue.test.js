@@ -34,7 +34,9 @@ describe('the detail screen', () => {
   });
 
   it('shows the map when there is a pin', async () => {
-    await renderTournament('TournamentDetail', pin);
+    const { user } = await renderTournament('TournamentDetail', pin);
+
+    await user.press(getButton(/^Details/));
 
     expect(getButton('Open in maps')).toBeOnTheScreen();
   });
@@ -43,7 +45,9 @@ describe('the detail screen', () => {
     ['a pin', { address: '12 Main' }, undefined],
     ['a Maps key', pin, { VenueMap: null }],
   ])('shows no map without %s', async (_missing, fields, services) => {
-    await renderTournament('TournamentDetail', fields, services);
+    const { user } = await renderTournament('TournamentDetail', fields, services);
+
+    await user.press(getButton(/^Details/));
 
     expect(screen.queryByLabelText('Map')).toBeNull();
   });

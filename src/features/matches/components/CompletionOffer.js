@@ -11,10 +11,8 @@ import { isAwaitingCompletion } from '../../tournaments/phase';
 export function CompletionOffer({ tournament }) {
   const saveWrites = useSaveWrites();
   const today = useToday();
-  const hasMatches = useSelector(
-    (state) => selectTournamentMatches(state, tournament.id).length > 0,
-  );
-  if (!isAwaitingCompletion(tournament, { today, hasMatches })) {
+  const matches = useSelector((state) => selectTournamentMatches(state, tournament.id));
+  if (!isAwaitingCompletion(tournament, { today, matches })) {
     return null;
   }
 

@@ -3,20 +3,25 @@ import { useSelector } from 'react-redux';
 import { ListRow, RowGroup, Section } from '../../../components';
 import { selectAccess } from '../../../store';
 import { formatMinutes } from '../../../utils/countdown';
+import { formatClockTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
+import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
-import { getGapMinutes } from '../matchTimes';
+import { getGap } from '../matchTimes';
 import { ResultRow } from './ResultRow';
 import { UnplayedMatchRow } from './UnplayedMatchRow';
 
-function GapRow({ minuteCount, tournament: { playerId }, canEdit }) {
+function GapRow({ gap: { times, minuteCount }, tournament: { playerId }, canEdit }) {
   const navigation = useNavigation();
+  const { is24Hour } = useTimeFormat();
+  const timeRange = times.map((time) => formatClockTime(time, is24Hour)).join(' to ');
   const openMeals = () => navigation.navigate('Meals', { playerId, timing: 'between_matches' });
   return (
     <ListRow
       icon="food-apple-outline"
       tone="neutral"
       title={`${formatMinutes(minuteCount)} between starts`}
-      subtitle={canEdit ? 'What to eat between matches' : null}
+      subtitle={joinDetails([timeRange, canEdit && 'What to eat'])}
       onPress={canEdit ? openMeals : undefined}
     />
   );
@@ -34,13 +39,11 @@ export function MatchesSection({ tournament }) {
   const rowProps = { tournament, canEdit };
 
   const unplayedRows = unplayedMatches.flatMap((match, index) => {
-    const minuteCount = getGapMinutes(match, matches);
+    const gap = getGap(match, matches);
     const row = (
       <UnplayedMatchRow key={match.id} match={match} isNext={index === 0} {...rowProps} />
     );
-    const gapRow = minuteCount && (
-      <GapRow key={`${match.id} gap`} minuteCount={minuteCount} {...rowProps} />
-    );
+    const gapRow = gap && <GapRow key={`${match.id} gap`} gap={gap} {...rowProps} />;
     // The match before the first unplayed one is a result, and results are listed below.
     return index === 0 ? [row, gapRow] : [gapRow, row];
   });

@@ -1,7 +1,14 @@
 import { View } from 'react-native';
 import { Badge, Icon, IconButton, Pill, Text, Touchable } from '../../../components';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
-import { eraseCell, getWinner, selectCell, SET_INDEXES, toggleTiebreak } from '../scoreEntry';
+import {
+  eraseCell,
+  getWinner,
+  selectCell,
+  SET_INDEXES,
+  toggleTiebreak,
+  toggleTwoDigit,
+} from '../scoreEntry';
 
 const CELL_SIZE = 50;
 // The cells have a fixed width, so that three sets fit beside a name.
@@ -31,6 +38,27 @@ function SetHeading({ setIndex, isTiebreak, onPress }) {
           TB
         </Text>
       </View>
+    </Touchable>
+  );
+}
+
+function TwoDigitKey({ isChecked, ...touchableProps }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label="10+, a score with two digits"
+      aria-checked={isChecked}
+      style={[
+        styles.key,
+        isChecked && styles.currentCell,
+        touchableProps.isDisabled && styles.disabled,
+      ]}
+      {...touchableProps}
+    >
+      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        10+
+      </Text>
     </Touchable>
   );
 }
@@ -82,6 +110,11 @@ export function ScoreGrid({ entry, onChange, names }) {
             isDisabled={isWalkover}
             onPress={() => onChange(eraseCell(entry))}
           />
+          <TwoDigitKey
+            isChecked={entry.isTwoDigit}
+            isDisabled={isWalkover}
+            onPress={() => onChange(toggleTwoDigit(entry))}
+          />
         </View>
         {SET_INDEXES.map((setIndex) => (
           <SetHeading
@@ -131,6 +164,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   tiebreakMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
+  key: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  disabled: { opacity: 0.4 },
   cell: {
     width: CELL_SIZE,
     minHeight: CELL_SIZE,

@@ -13,6 +13,13 @@ import { ScoreGrid } from './ScoreGrid';
 
 const ENDING_OPTIONS = Object.entries(ENDING_LABELS).map(([value, label]) => ({ value, label }));
 
+function getKeypadHint({ isAppending, isTwoDigit }) {
+  if (isAppending) {
+    return 'Type the second digit, or tap the next box.';
+  }
+  return isTwoDigit ? 'This box takes two digits.' : null;
+}
+
 // One row in both forms, so that the keys do not move when a set decides the winner.
 function SaveButtons({ followingMatch, save, saveAndAdd }) {
   if (!followingMatch) {
@@ -39,7 +46,7 @@ export function ScoreSheet({ match }) {
       footer={<SaveButtons {...saveProps} />}
     >
       <Text variant="secondary" color="textMuted">
-        {entry.isAppending ? 'Type the second digit, or tap the next box.' : tournament.name}
+        {getKeypadHint(entry) ?? tournament.name}
       </Text>
       {error ? <Banner tone="danger" message={error} /> : null}
       <ScoreGrid

@@ -8,7 +8,7 @@ import { useToday } from '../../../utils/clock';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
 import { buildMatchSchema, toMatchFields, toMatchValues } from '../matchForm';
-import { buildMatchDraft, canAddMatch, getNextDraw } from '../nextMatch';
+import { buildMatchDraft, canAddMatch } from '../nextMatch';
 
 /** `useRecordForm` for a match of `tournament`, plus `changeEvent` and `deleteMatch`. */
 export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
@@ -19,13 +19,15 @@ export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
   const previous = useSelector((state) => selectRecord(state, 'matches', matchId));
   const { timezone } = useSelector((state) => selectVenueTimezone(state, tournament));
 
+  const buildDraft = (draftEvent) =>
+    buildMatchDraft(matches, { tournament, today, event: draftEvent });
+
   const recordForm = useRecordForm({
     collection: 'matches',
     recordId: matchId,
     rejectedWriteKey,
     resolver: yupResolver(buildMatchSchema({ tournament, previous })),
-    toValues: (match) =>
-      toMatchValues(match ?? buildMatchDraft(matches, { tournament, today, event }), timezone),
+    toValues: (match) => toMatchValues(match ?? buildDraft(event), timezone),
     toFields: toMatchFields,
     buildCreateFields: () => ({ tournamentId: tournament.id }),
     toWrites: (writes, { venueTimezone }) => [
@@ -35,9 +37,16 @@ export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
   });
   const { form, id, isNew, record } = recordForm;
 
-  // A new match follows the chosen event's own draw.
+  // A new match follows the chosen event's own draw, and its day unless the user has picked one.
   function changeEvent(newEvent) {
-    const values = record ? { event: newEvent } : getNextDraw(matches, newEvent);
+    const { event: oldEvent, date } = form.getValues();
+    if (newEvent === oldEvent) {
+      return;
+    }
+    const isDatePicked = date !== buildDraft(oldEvent).date;
+    const values = record
+      ? { event: newEvent }
+      : { ...buildDraft(newEvent), ...(isDatePicked && { date }) };
     for (const [name, value] of Object.entries(values)) {
       form.setValue(name, value, { shouldDirty: true });
     }

@@ -93,3 +93,33 @@ it('sends only the field that was changed', async () => {
     expect(api.requests.find(({ url }) => url.includes(match.id))?.data).toEqual({ court: '7' }),
   );
 });
+
+it('dates a doubles match by the doubles draw, not after a full day of singles', async () => {
+  const { user, api } = await renderForm([
+    buildMatch({ tournamentId }),
+    buildMatch({ tournamentId }),
+  ]);
+  await user.press(screen.getByRole('radio', { name: 'Doubles' }));
+
+  await user.press(getSaveButton());
+
+  await waitFor(() =>
+    expect(api.list('matches')).toContainEqual(
+      expect.objectContaining({ event: 'doubles', date: tournament.startDate }),
+    ),
+  );
+});
+
+it('clears “not before” when a match that was to be announced gets a fixed time', async () => {
+  const match = buildMatch({ tournamentId, time: null, isNotBefore: true });
+  const { user, api } = await renderForm([match], { matchId: match.id });
+  await user.press(screen.getByRole('button', { name: /^Time at the venue/ }));
+  await pickDate('15:00');
+  await user.press(screen.getByRole('checkbox', { name: 'Not before' }));
+
+  await user.press(getSaveButton());
+
+  await waitFor(() =>
+    expect(api.list('matches')).toMatchObject([{ time: '15:00', isNotBefore: false }]),
+  );
+});

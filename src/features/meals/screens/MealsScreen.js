@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import {
   Banner,
   Button,
-  EmptyState,
   PillGroup,
   Screen,
   ScreenHeader,
@@ -16,6 +15,7 @@ import { selectAccess, selectActivePlayerId, selectRecord } from '../../../store
 import { spacing } from '../../../theme';
 import { AllergySummary } from '../components/AllergySummary';
 import { MealList } from '../components/MealList';
+import { NoMeals } from '../components/NoMeals';
 import { SuggestFooter } from '../components/SuggestFooter';
 import { useMealRequest } from '../hooks/useMealRequest';
 import { groupMealsByTiming, TIMING_DISPLAYS } from '../mealRules';
@@ -27,21 +27,6 @@ const TIMING_OPTIONS = [
   { value: ALL_TIMINGS, label: 'All' },
   ...Object.entries(TIMING_DISPLAYS).map(([value, { label }]) => ({ value, label })),
 ];
-
-function NoMeals({ player, hasHiddenMeals }) {
-  return hasHiddenMeals ? (
-    <EmptyState
-      icon="shield-search"
-      title="Saved meals are hidden"
-      message={`The safe ones come back once they’re checked against ${player.name}’s new allergies.`}
-    />
-  ) : (
-    <EmptyState
-      title="No meals yet"
-      message={`Get ideas for before, between and after ${player.name}’s matches.`}
-    />
-  );
-}
 
 function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
   const [timing, setTiming] = useState(initialTiming);
@@ -79,7 +64,11 @@ function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
     />
   );
   const emptyState = (
-    <NoMeals player={player} hasHiddenMeals={checkedMeals.length < savedMeals.length} />
+    <NoMeals
+      player={player}
+      timing={timing}
+      hasHiddenMeals={checkedMeals.length < savedMeals.length}
+    />
   );
 
   return (

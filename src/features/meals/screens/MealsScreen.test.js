@@ -46,6 +46,12 @@ describe('saved meals', () => {
     expect(screen.getByText('No meals yet')).toBeOnTheScreen();
   });
 
+  it('advises on the gap between matches when no meal is saved', async () => {
+    await renderMeals({ params: { timing: 'between_matches' } });
+
+    expect(screen.getByText('Water and a small snack.')).toBeOnTheScreen();
+  });
+
   it('names the sibling for whom a meal may be unsafe', async () => {
     await renderMeals({ meals: [buildMeal({ unsafeSiblingIds: [leo.id] })] });
 

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { listAddressLines } from '../../../../server/src/domain/address.js';
 import { ListRow, RowGroup, Section, Text } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { VenueMapCard } from '../../venue/components/VenueMapCard';
-import { getPin } from '../../venue/directions';
 import { useDirections } from '../../venue/hooks/useDirections';
 import { useEditAction } from '../hooks/useEditAction';
 
@@ -13,12 +11,19 @@ export function DetailsSection({ tournament }) {
   const onEdit = useEditAction(tournament.id);
   const { venueName, notes } = tournament;
   const [venueTitle, ...venueLines] = [venueName, ...listAddressLines(tournament)].filter(Boolean);
-  const hasMap = Boolean(useServices().VenueMap && getPin(tournament));
   const { hasDirections } = useDirections(tournament);
-  const shouldOfferAddress = Boolean(onEdit) && !hasDirections;
-  if (!hasMap && !shouldOfferAddress && !venueTitle && !notes) {
-    return null;
-  }
+  const addressRow = onEdit ? (
+    <ListRow
+      icon="plus"
+      title="Add the address"
+      titleColor="accentText"
+      hasChevron={false}
+      subtitle="For directions on the day"
+      onPress={onEdit}
+    />
+  ) : (
+    <ListRow icon="map-marker-outline" tone="neutral" title="No address yet" />
+  );
   return (
     <Section title="Details">
       <VenueMapCard tournament={tournament} />
@@ -26,16 +31,7 @@ export function DetailsSection({ tournament }) {
         {venueTitle ? (
           <ListRow icon="map-marker-outline" title={venueTitle} subtitle={venueLines.join('\n')} />
         ) : null}
-        {shouldOfferAddress ? (
-          <ListRow
-            icon="plus"
-            title="Add the address"
-            titleColor="accentText"
-            hasChevron={false}
-            subtitle="For directions on the day"
-            onPress={onEdit}
-          />
-        ) : null}
+        {hasDirections ? null : addressRow}
         {notes ? (
           <View style={styles.notes}>
             <Text variant="overline" color="textMuted">

@@ -13,6 +13,7 @@ import { listScheduledRows } from '../../reminders/reminderRows';
 import { selectTournamentReminderRecords } from '../../reminders/selectors';
 import { getDeadlineBadge } from '../../tournaments/deadlines';
 import { useItinerary } from '../../travel/hooks/useItinerary';
+import { useDirections } from '../../venue/hooks/useDirections';
 
 /**
  * Opens `route`, or else the screen of `section`. `form` is `{ label, route }` of an add button.
@@ -44,8 +45,8 @@ function FoldedRow({
   );
   return (
     <ListRow
-      {...rowProps}
       textsStyle={styles.title}
+      {...rowProps}
       trailing={summaryText}
       action={addButton}
       hasChevron={!addButton}
@@ -136,9 +137,31 @@ function RemindersRow({ tournament }) {
   );
 }
 
+/** The first line of the notes shows here, because they often say where to park or check in. */
+function DetailsRow({ tournament }) {
+  const { hasDirections } = useDirections(tournament);
+  return (
+    <FoldedRow
+      tournament={tournament}
+      section="details"
+      icon="map-marker-outline"
+      title="Details"
+      summary={hasDirections ? null : 'No address'}
+      textsStyle={null}
+    >
+      {tournament.notes ? (
+        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          {tournament.notes}
+        </Text>
+      ) : null}
+    </FoldedRow>
+  );
+}
+
 const ROWS = {
   checklist: ChecklistRow,
   deadlines: DeadlinesRow,
+  details: DetailsRow,
   expenses: ExpensesRow,
   matches: MatchesRow,
   reminders: RemindersRow,

@@ -3,12 +3,14 @@ import { MatchesSection } from '../../matches/components/MatchesSection';
 import { TournamentReminders } from '../../reminders/components/TournamentReminders';
 import { TravelSection } from '../../travel/components/TravelSection';
 import { DeadlineCards } from './DeadlineCards';
+import { DetailsSection } from './DetailsSection';
 import { NextBookingSection } from './NextBookingSection';
 import { OutcomeCard } from './OutcomeCard';
 
 const SECTIONS = {
   checklist: ChecklistSection,
   deadlines: DeadlineCards,
+  details: DetailsSection,
   matches: MatchesSection,
   nextBooking: NextBookingSection,
   outcome: OutcomeCard,

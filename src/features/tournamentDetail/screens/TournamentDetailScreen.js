@@ -16,7 +16,6 @@ import { MissingTournament } from '../../tournaments/components/MissingTournamen
 import { isActive } from '../../tournaments/deadlines';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { getPhase } from '../../tournaments/phase';
-import { DetailsSection } from '../components/DetailsSection';
 import { FoldedSections } from '../components/FoldedSections';
 import { OpenSection } from '../components/OpenSection';
 import { TournamentHeading } from '../components/TournamentHeading';
@@ -68,7 +67,6 @@ export function TournamentDetailScreen({ route }) {
         <OpenSection key={name} name={name} tournament={tournament} />
       ))}
       <FoldedSections names={folded} tournament={tournament} />
-      <DetailsSection tournament={tournament} />
       {hasFullAccess ? null : (
         <Banner icon="lock-outline" title="View only" message={viewOnlyMessage} />
       )}

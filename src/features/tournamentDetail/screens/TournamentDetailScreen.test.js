@@ -73,6 +73,7 @@ it('opens the form from a deadline that is not set', async () => {
 it('opens the form to add the address that Directions needs', async () => {
   const { user } = await renderDetail();
 
+  await user.press(screen.getByRole('button', { name: /^Details/ }));
   await user.press(screen.getByRole('button', { name: /^Add the address/ }));
 
   expect(await screen.findByDisplayValue(tournament.name)).toBeOnTheScreen();

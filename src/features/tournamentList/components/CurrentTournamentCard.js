@@ -11,10 +11,16 @@ import { formatMatchStart } from '../../tournaments/scheduleText';
 import { useCardActions } from '../hooks/useCardActions';
 import { MomentCard } from './MomentCard';
 
-/** The match of a later day, or else the latest result. */
-function describeProgress({ nextMatch, lastResult }, dayFormat) {
-  if (nextMatch) {
-    return joinDetails([formatRound(nextMatch), formatMatchStart(nextMatch, dayFormat)]);
+/** The first match of a later day, or else the last match while it has no score. */
+function findOpenMatch(matches, today) {
+  const lastMatch = matches.at(-1);
+  const laterMatch = matches.find(({ date, result }) => !result && date > today);
+  return laterMatch ?? (lastMatch?.result ? undefined : lastMatch);
+}
+
+function describeProgress({ openMatch, lastResult }, dayFormat) {
+  if (openMatch) {
+    return joinDetails([formatRound(openMatch), formatMatchStart(openMatch, dayFormat)]);
   }
   return lastResult
     ? joinDetails([formatRound(lastResult), formatResult(lastResult.result)])
@@ -27,28 +33,33 @@ export function CurrentTournamentCard({ tournament }) {
   const dayFormat = useDayFormat();
   const { id: tournamentId, name, venueName, city, chaperoneName } = tournament;
   const matches = useSelector((state) => selectTournamentMatches(state, tournamentId));
-  const nextMatch = matches.find(({ date, result }) => !result && date > dayFormat.today);
+  const openMatch = findOpenMatch(matches, dayFormat.today);
   const lastResult = matches.findLast(({ result }) => result);
-  const location = nextMatch ? getMatchLocation(nextMatch, tournament) : tournament;
+  const location = openMatch ? getMatchLocation(openMatch, tournament) : tournament;
   const { directions, expense } = useCardActions(tournament, location);
   const addMatch = {
     label: 'Add match',
     onPress: () => navigation.navigate('MatchForm', { tournamentId }),
   };
+  const score = openMatch &&
+    openMatch.date < dayFormat.today && {
+      label: 'Score',
+      onPress: () => navigation.navigate('MatchScore', { matchId: openMatch.id }),
+    };
   const details = joinDetails([
-    nextMatch?.siteName || venueName || city,
+    openMatch?.siteName || venueName || city,
     chaperoneName && `with ${chaperoneName}`,
   ]);
   return (
     <MomentCard
       tournament={tournament}
       overline={joinDetails(['Now playing', name])}
-      actions={[directions, addMatch, expense]}
+      actions={[directions, score || addMatch, expense]}
     >
       <Text variant="display" color="accentText">
         {formatTournamentDay(tournament, dayFormat.today)}
       </Text>
-      <Text variant="bodyStrong">{describeProgress({ nextMatch, lastResult }, dayFormat)}</Text>
+      <Text variant="bodyStrong">{describeProgress({ openMatch, lastResult }, dayFormat)}</Text>
       {details ? (
         <Text variant="secondary" color="textMuted">
           {details}

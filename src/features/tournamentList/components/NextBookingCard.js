@@ -16,7 +16,7 @@ import { formatRelativeDay, getBookingStart } from '../../tournaments/scheduleTe
 import { formatBookingDates, getBookingTitle } from '../../travel/bookingText';
 import { useCopyConfirmation } from '../../travel/hooks/useCopyConfirmation';
 import { useItinerary } from '../../travel/hooks/useItinerary';
-import { getHotelLocation } from '../../travel/hotelLocation';
+import { getAddressLocation } from '../../venue/addressLocation';
 import { useCardActions } from '../hooks/useCardActions';
 import { MomentCard } from './MomentCard';
 
@@ -91,10 +91,11 @@ export function NextBookingCard({ booking, tournament }) {
   const { today } = useDayFormat();
   const itinerary = useItinerary(tournament);
   const [, following] = listPendingBookings(itinerary, { tournament, now });
+  const firstBooking = itinerary.find(({ isCancelled }) => !isCancelled);
   const isHotel = booking.type === 'hotel';
-  const location = isHotel ? getHotelLocation(booking, tournament) : { address: '' };
+  const location = isHotel ? getAddressLocation(booking, tournament) : { address: '' };
   const { directions, expense } = useCardActions(tournament, location);
-  const packing = usePackingAction(tournament, itinerary[0].id === booking.id);
+  const packing = usePackingAction(tournament, firstBooking.id === booking.id);
   const { buttonProps: copy } = useCopyConfirmation(booking.confirmation);
   const countdown = isHotel ? null : getCountdown(booking.departAt ?? booking.pickupAt, now);
   const { date } = getBookingStart(booking);

@@ -16,12 +16,20 @@ import { formatTournamentDay } from '../../tournaments/phase';
 import { useCardActions } from '../hooks/useCardActions';
 import { MomentCard } from './MomentCard';
 
-function describeWait(instant, now) {
+// Events differ, so the card words this as a suggestion.
+const CHECK_IN_LEAD_MS = 15 * 60_000;
+
+function describeWait(instant, { now, ...timeFormat }) {
   if (!instant) {
     return 'Waiting for a time';
   }
-  const { isClosed, text } = getCountdown(instant, now);
-  return isClosed ? 'No score yet' : `In ${text}`;
+  const checkInAt = new Date(Date.parse(instant) - CHECK_IN_LEAD_MS).toISOString();
+  const checkIn = getCountdown(checkInAt, now);
+  if (!checkIn.isClosed) {
+    return `Aim to check in by ${formatTime(checkInAt, timeFormat)}, in ${checkIn.text}`;
+  }
+  const start = getCountdown(instant, now);
+  return start.isClosed ? 'No score yet' : `Starts in ${start.text}`;
 }
 
 /** The time at the venue, with its zone when the phone's clock reads differently. */
@@ -48,6 +56,8 @@ export function NextMatchCard({ match, tournament }) {
   const navigation = useNavigation();
   const now = useNow();
   const today = useToday();
+  const { is24Hour } = useTimeFormat();
+  const timezone = getVenueTimezone(tournament);
   const instant = getMatchInstant(match, tournament);
   const { directions, expense } = useCardActions(tournament, getMatchLocation(match, tournament));
   const { id: matchId, isNotBefore, court, opponentName, siteName } = match;
@@ -61,11 +71,7 @@ export function NextMatchCard({ match, tournament }) {
       actions={[directions, score, expense]}
     >
       {instant ? (
-        <StartTime
-          instant={instant}
-          isNotBefore={isNotBefore}
-          timezone={getVenueTimezone(tournament)}
-        />
+        <StartTime instant={instant} isNotBefore={isNotBefore} timezone={timezone} />
       ) : (
         <Text variant="title" color="accentText">
           To be announced
@@ -80,7 +86,7 @@ export function NextMatchCard({ match, tournament }) {
       </Text>
       <Text variant="secondary" color="textMuted">
         {joinDetails([
-          describeWait(instant, now),
+          describeWait(instant, { now, timezone, is24Hour }),
           siteName && `at ${siteName}`,
           tournament.chaperoneName && `with ${tournament.chaperoneName}`,
         ])}

@@ -3,14 +3,14 @@ import { Card, ListRow } from '../../../components';
 import { createThemedStyles, spacing } from '../../../theme';
 import { useDirections } from '../../venue/hooks/useDirections';
 import { BOOKING_TYPES, formatBookingDates } from '../bookingText';
-import { getHotelLocation } from '../hotelLocation';
+import { getAddressLocation } from '../../venue/addressLocation';
 import { BadgeButton } from './BadgeButton';
 import { BookingStatus } from './BookingStatus';
 import { ConfirmationButton } from './ConfirmationButton';
 
 export function HotelCard({ item, tournament, onPress }) {
   const styles = useStyles();
-  const { hasDirections, openDirections } = useDirections(getHotelLocation(item, tournament));
+  const { hasDirections, openDirections } = useDirections(getAddressLocation(item, tournament));
   const { name, confirmation, isCancelled } = item;
   const shouldOfferDirections = hasDirections && !isCancelled;
   return (

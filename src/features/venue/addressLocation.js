@@ -2,11 +2,12 @@
 const TOWN_AFTER_COMMA = /,[^,\d]*[a-z][^,\d]*(,|$)/i;
 
 /**
- * A hotel's address for directions and sharing. A street alone is in the tournament's city.
+ * The address of a hotel or a match's site, for directions and sharing. A street alone is in the
+ * tournament's city.
  *
- * @param {import('../../api/types').TravelItem} hotel
+ * @param {{address: string}} location
  * @param {import('../../api/types').Tournament} tournament
  */
-export function getHotelLocation({ address }, { city }) {
+export function getAddressLocation({ address }, { city }) {
   return { address, city: address === '' || TOWN_AFTER_COMMA.test(address) ? '' : city };
 }

@@ -1,5 +1,5 @@
 import { listAddressLines } from '../../../server/src/domain/address.js';
-import { getHotelLocation } from './hotelLocation';
+import { getAddressLocation } from './addressLocation';
 
 test.each([
   ['5151 E Grant Rd', '5151 E Grant Rd, Tucson, AZ'],
@@ -8,7 +8,7 @@ test.each([
   ['10 N Oracle Rd, Oro Valley AZ 85737', '10 N Oracle Rd, Oro Valley AZ 85737'],
   ['', ''],
 ])('locates "%s" at "%s"', (address, expectedAddress) => {
-  const location = getHotelLocation({ address }, { city: 'Tucson, AZ' });
+  const location = getAddressLocation({ address }, { city: 'Tucson, AZ' });
 
   expect(listAddressLines(location).join(', ')).toBe(expectedAddress);
 });
