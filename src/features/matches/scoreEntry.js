@@ -21,6 +21,7 @@ export const SET_INDEXES = [0, 1, 2];
 const TIEBREAK_TENS_DIGIT = '1';
 
 const getSetIndex = (cellIndex) => Math.floor(cellIndex / 2);
+const getSetCells = ({ cells }, setIndex) => cells.slice(setIndex * 2, setIndex * 2 + 2);
 const replaceAt = (values, index, value) => values.map((old, i) => (i === index ? value : old));
 
 /**
@@ -64,11 +65,38 @@ export const toggleTwoDigit = (entry) => ({
   isAppending: false,
 });
 
-/** @param {ScoreEntry} entry */
+/** Whether an ordinary set holds single digits that a match tiebreak would read differently. */
+function isMistypedTiebreak(entry, setIndex) {
+  const setCells = getSetCells(entry, setIndex);
+  return (
+    !entry.tiebreaks[setIndex] &&
+    setCells.includes(TIEBREAK_TENS_DIGIT) &&
+    setCells.every((text) => text.length <= 1)
+  );
+}
+
+/** Reads the set's digits again as a match tiebreak: 1 and 0 become 10. */
+function retypeAsTiebreak(entry, setIndex) {
+  const emptiedEntry = {
+    ...selectCell(entry, setIndex * 2),
+    cells: entry.cells.map((text, index) => (getSetIndex(index) === setIndex ? '' : text)),
+    tiebreaks: replaceAt(entry.tiebreaks, setIndex, true),
+  };
+  return [...getSetCells(entry, setIndex).join('')].reduce(typeDigit, emptiedEntry);
+}
+
+/**
+ * A digit after the last cell shows that the third set is a match tiebreak, as in 8, 1, 0.
+ *
+ * @param {ScoreEntry} entry
+ */
 export function typeDigit(entry, digit) {
   const { cells, cellIndex, isTwoDigit, isAppending, tiebreaks } = entry;
   if (cellIndex === cells.length) {
-    return entry;
+    const setIndex = SET_INDEXES.at(-1);
+    return isMistypedTiebreak(entry, setIndex)
+      ? typeDigit(retypeAsTiebreak(entry, setIndex), digit)
+      : entry;
   }
   const text = isAppending ? cells[cellIndex] + digit : digit;
   const typedEntry = { ...entry, cells: replaceAt(cells, cellIndex, text) };
@@ -92,13 +120,14 @@ export function eraseCell(entry) {
 }
 
 /** @param {ScoreEntry} entry */
-export const toggleTiebreak = (entry, setIndex) => ({
-  ...entry,
-  isAppending: false,
-  tiebreaks: replaceAt(entry.tiebreaks, setIndex, !entry.tiebreaks[setIndex]),
-});
-
-const getSetCells = ({ cells }, setIndex) => cells.slice(setIndex * 2, setIndex * 2 + 2);
+export function toggleTiebreak(entry, setIndex) {
+  const isLastTyped = getSetIndex(entry.cellIndex - 1) === setIndex;
+  if (isLastTyped && isMistypedTiebreak(entry, setIndex)) {
+    return retypeAsTiebreak(entry, setIndex);
+  }
+  const tiebreaks = replaceAt(entry.tiebreaks, setIndex, !entry.tiebreaks[setIndex]);
+  return { ...entry, isAppending: false, tiebreaks };
+}
 
 /** The sets that have both scores. A walkover has none. */
 function listSets(entry) {

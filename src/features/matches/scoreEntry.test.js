@@ -23,6 +23,10 @@ it.each([
   ['1626', '1–6 2–6', false],
   ['85', '8–5', true],
   ['4663759', '4–6 6–3 7–5', true],
+  ['466361', '4–6 6–3 6–1', true],
+  ['6446810', '6–4 4–6 [8–10]', false],
+  ['6446107', '6–4 4–6 [10–7]', true],
+  ['64461210', '6–4 4–6 [12–10]', true],
 ])('reads the keys %s as %s', (digits, score, isWin) => {
   const entry = typeDigits(digits);
 
@@ -62,6 +66,16 @@ it.each([
   );
 
   expect(createScoreEntry(null, matches).tiebreaks).toEqual([false, false, isTiebreak]);
+});
+
+it('rereads a 1 and a 0 as 10 when the set is marked a match tiebreak afterwards', () => {
+  const entry = typeDigits('7', toggleTiebreak(typeDigits('644610'), 2));
+
+  expect(getScore(entry)).toBe('6–4 4–6 [10–7]');
+});
+
+it('keeps an earlier set’s digits when its heading is tapped', () => {
+  expect(toggleTiebreak(typeDigits('1663'), 0).cells.join()).toBe('1,6,6,3,,');
 });
 
 it('replaces an erased digit', () => {

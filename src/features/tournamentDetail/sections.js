@@ -21,14 +21,14 @@ const CALENDAR_SECTIONS = ['outcome', 'matches', 'deadlines', 'reminders', 'deta
  * The sections that a tournament's screen shows in full, and those that fold into one row each.
  *
  * @param {'before' | 'during' | 'after'} phase
- * @param {{hasFullAccess: boolean, hasMatches: boolean}} context
+ * @param {{hasFullAccess: boolean, isDrawOut: boolean}} context
  * @returns {{open: string[], folded: SectionName[]}}
  */
-export function getLayout(phase, { hasFullAccess, hasMatches }) {
+export function getLayout(phase, { hasFullAccess, isDrawOut }) {
   const isVisible = (name) => hasFullAccess || CALENDAR_SECTIONS.includes(name);
   const { open, folded } = LAYOUTS[phase];
   // Once the draw is out, the first match matters as much as the trip.
-  const openNames = hasMatches && phase === 'before' ? ['matches', ...open] : open;
+  const openNames = isDrawOut && phase === 'before' ? ['matches', ...open] : open;
   return {
     open: openNames.filter(isVisible),
     folded: folded.filter((name) => isVisible(name) && !openNames.includes(name)),

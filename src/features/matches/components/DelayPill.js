@@ -6,8 +6,8 @@ import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
 import { formatMatchStart } from '../../tournaments/scheduleText';
 import { buildDelayPatch } from '../matchTimes';
 
-/** @param {{match: import('../../../api/types').Match}} props A timed match. */
-export function DelayPill({ match }) {
+/** @param {{match: import('../../../api/types').Match, onPickTime: () => void}} props A timed match. */
+export function DelayPill({ match, onPickTime }) {
   const saveWrites = useSaveWrites();
   const dayFormat = useDayFormat();
   const [isOpen, setIsOpen] = useState(false);
@@ -20,7 +20,7 @@ export function DelayPill({ match }) {
     }
   }
 
-  const actions = [
+  const delayActions = [
     { label: '30 minutes', icon: 'clock-plus-outline', patch: buildDelayPatch(match, 30) },
     { label: '60 minutes', icon: 'clock-plus-outline', patch: buildDelayPatch(match, 60) },
     { label: 'To be announced', icon: 'timer-sand', patch: { time: null } },
@@ -31,6 +31,7 @@ export function DelayPill({ match }) {
       : 'No new time yet',
     onPress: () => saveStart(patch),
   }));
+  const pickAction = { label: 'Another time', icon: 'clock-edit-outline', onPress: onPickTime };
 
   return (
     <>
@@ -38,7 +39,7 @@ export function DelayPill({ match }) {
       <ActionSheet
         title="Delay the match"
         isOpen={isOpen}
-        actions={actions}
+        actions={[...delayActions, pickAction]}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -44,8 +44,8 @@ export function MatchesSection({ tournament }) {
       <UnplayedMatchRow key={match.id} match={match} isNext={index === 0} {...rowProps} />
     );
     const gapRow = gap && <GapRow key={`${match.id} gap`} gap={gap} {...rowProps} />;
-    // The match before the first unplayed one is a result, and results are listed below.
-    return index === 0 ? [row, gapRow] : [gapRow, row];
+    // The match before the only unplayed one is a result, and results are listed below.
+    return unplayedMatches.length === 1 ? [row, gapRow] : [gapRow, row];
   });
 
   return (

@@ -21,7 +21,7 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
   const site = match.siteName || match.siteAddress;
   const openForm = () => navigation.navigate('MatchForm', { tournamentId, matchId });
   const timePill = match.time ? (
-    <DelayPill match={match} />
+    <DelayPill match={match} onPickTime={openForm} />
   ) : (
     <Pill icon="clock-outline" label="Set time" onPress={openForm} />
   );

@@ -1,26 +1,30 @@
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, ListRow, RowGroup, Section, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { TIMING_DISPLAYS } from '../mealRules';
 
 // These name no food, so they hold for any allergy without the server's filter.
 const GAP_ADVICE_ROWS = [
-  { title: 'Under an hour', subtitle: 'Water is enough.', icon: 'cup-water' },
+  { title: 'Under an hour', subtitle: 'Drinks only, mainly water.', icon: 'cup-water' },
   { title: '1 to 2 hours', subtitle: 'Water and a small snack.', icon: 'food-apple-outline' },
   { title: 'Over 2 hours', subtitle: 'Water and a larger snack.', icon: 'silverware-fork-knife' },
 ];
 
 function GapAdvice({ player }) {
   return (
-    <Section title={TIMING_DISPLAYS.between_matches.title}>
-      <RowGroup>
-        {GAP_ADVICE_ROWS.map((row) => (
-          <ListRow key={row.title} {...row} />
-        ))}
-      </RowGroup>
-      <Text variant="secondary" color="textMuted">
-        Count from the end of the last match, and keep to foods that {player.name} has eaten safely
-        before. Meals that you get with a connection stay here for the courts.
-      </Text>
-    </Section>
+    <View style={styles.advice}>
+      <Section title={TIMING_DISPLAYS.between_matches.title}>
+        <RowGroup>
+          {GAP_ADVICE_ROWS.map((row) => (
+            <ListRow key={row.title} {...row} />
+          ))}
+        </RowGroup>
+        <Text variant="secondary" color="textMuted">
+          Count from the end of the last match, and keep to foods that {player.name} has eaten
+          safely before. Meals that you get with a connection stay here for the courts.
+        </Text>
+      </Section>
+    </View>
   );
 }
 
@@ -44,3 +48,5 @@ export function NoMeals({ player, timing, hasHiddenMeals }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ advice: { marginTop: spacing.lg } });

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { addDays } from '../../../../server/src/domain/dates.js';
 import {
   Banner,
   IconButton,
@@ -54,7 +55,9 @@ export function TournamentDetailScreen({ route }) {
     return <MissingTournament />;
   }
 
-  const { open, folded } = getLayout(getPhase(tournament, today), { hasFullAccess, hasMatches });
+  const isDrawOut =
+    hasMatches || (isActive(tournament) && tournament.startDate === addDays(today, 1));
+  const { open, folded } = getLayout(getPhase(tournament, today), { hasFullAccess, isDrawOut });
   const buttons = hasFullAccess ? <HeaderButtons tournament={tournament} /> : null;
   return (
     <ScrollScreen header={<ScreenHeader right={buttons} />} refreshControl={refreshControl}>

@@ -160,6 +160,14 @@ it('opens a folded section on a screen of its own', async () => {
   expect(screen.getByText('Jan 14, 2020, 6:00 AM PST')).toBeOnTheScreen();
 });
 
+it('opens the matches on the day before the tournament', async () => {
+  jest.setSystemTime(Date.parse('2027-01-22T20:00:00Z'));
+
+  await renderDetail();
+
+  expect(screen.getByText('No matches yet')).toBeOnTheScreen();
+});
+
 it('sets who is going from its chip', async () => {
   const earlier = buildTournament({ playerId: player.id, chaperoneName: 'Nana' });
   const { user } = await renderDetail({

@@ -76,14 +76,14 @@ function HotelHeadline({ booking }) {
 const HEADLINES_BY_TYPE = { flight: FlightHeadline, car: CarHeadline, hotel: HotelHeadline };
 
 /** The button that opens the checklist, or false when nothing is left or the trip has begun. */
-function usePackingAction({ id: tournamentId }, isFirstBooking) {
+function usePackingAction({ id: tournamentId }, isBeforeTrip) {
   const navigation = useNavigation();
   const items = useSelector((state) => selectChecklistItems(state, tournamentId));
   const itemCount = items.filter(
     ({ done, category }) => !done && PACKED_CATEGORIES.includes(category),
   ).length;
   const onPress = () => navigation.navigate('Checklist', { tournamentId });
-  return isFirstBooking && itemCount > 0 && { label: `${itemCount} left to pack`, onPress };
+  return isBeforeTrip && itemCount > 0 && { label: `${itemCount} left to pack`, onPress };
 }
 
 export function NextBookingCard({ booking, tournament }) {
@@ -95,9 +95,10 @@ export function NextBookingCard({ booking, tournament }) {
   const isHotel = booking.type === 'hotel';
   const location = isHotel ? getAddressLocation(booking, tournament) : { address: '' };
   const { directions, expense } = useCardActions(tournament, location);
-  const packing = usePackingAction(tournament, firstBooking.id === booking.id);
   const { buttonProps: copy } = useCopyConfirmation(booking.confirmation);
   const countdown = isHotel ? null : getCountdown(booking.departAt ?? booking.pickupAt, now);
+  const isBeforeTrip = firstBooking.id === booking.id && !countdown?.isClosed;
+  const packing = usePackingAction(tournament, isBeforeTrip);
   const { date } = getBookingStart(booking);
   const isFollowingSameDay = following && getBookingStart(following.booking).date === date;
   const Headline = HEADLINES_BY_TYPE[booking.type];

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildMatch, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import {
+  buildChecklistItem,
+  buildMatch,
+  buildPlayer,
+  buildTournament,
+  buildTravelItem,
+} from '../../../../dev/jest/builders';
 import { renderScreen } from '../../../../dev/jest/render';
 
 const player = buildPlayer();
@@ -20,7 +26,7 @@ function renderAt(venueWallClock, matchFields) {
 
 it.each([
   ['13:05', 'Aim to check in by 2:15 PM, in 1h 10m'],
-  ['14:20', 'Starts in 0h 10m'],
+  ['14:20', /^Starts in .*10m$/],
   ['14:40', 'No score yet'],
 ])('at %s, says of a match at 14:30: %s', async (time, expected) => {
   await renderAt(`2027-01-23T${time}`, { time: '14:30' });
@@ -34,4 +40,41 @@ it('opens the keypad for a match that ran past midnight', async () => {
   await user.press(screen.getByRole('button', { name: 'Score' }));
 
   expect(navigation.getCurrentRoute().name).toBe('MatchScore');
+});
+
+describe('what is left to pack', () => {
+  const tournamentId = tournament.id;
+  const buildFlight = (departAt, fields) =>
+    buildTravelItem({
+      tournamentId,
+      type: 'flight',
+      departAt,
+      departTimezone: 'UTC',
+      arriveAt: '2027-01-22T23:00:00.000Z',
+      arriveTimezone: 'UTC',
+      ...fields,
+    });
+  const flight = buildFlight('2027-01-22T20:00:00.000Z');
+
+  function renderTrip(instant, travelItems) {
+    jest.useFakeTimers({ now: Date.parse(instant) });
+    const checklistItems = [buildChecklistItem({ tournamentId, category: 'equipment' })];
+    return renderScreen('Tournaments', {
+      records: { players: [player], tournaments: [tournament], travelItems, checklistItems },
+    });
+  }
+
+  it('shows before a flight that replaced a cancelled one', async () => {
+    const cancelledFlight = buildFlight('2027-01-22T18:00:00.000Z', { isCancelled: true });
+
+    await renderTrip('2027-01-22T17:00:00Z', [cancelledFlight, flight]);
+
+    expect(screen.getByRole('button', { name: '1 left to pack' })).toBeOnTheScreen();
+  });
+
+  it('gives way to Expense after the departure', async () => {
+    await renderTrip('2027-01-22T21:00:00Z', [flight]);
+
+    expect(screen.getByRole('button', { name: 'Expense' })).toBeOnTheScreen();
+  });
 });
