@@ -26,6 +26,17 @@ test('with an entry fee', async ({ page, account }) => {
   await captureScreen(page, 'withdrawal-refund');
 });
 
+test('with a fee that is split with a sibling', async ({ page, account }) => {
+  const siblingTournament = await createSiblingTournament(account);
+  const tournament = await launchOnTrip(page, account, { tournament: { status: 'entered' } });
+  await createEntryFee(account, tournament, { splitId: tournament.id });
+  await createEntryFee(account, siblingTournament, { splitId: tournament.id });
+  await returnToForeground(page);
+  await changeStatus(page, 'Withdrawn');
+  await page.getByText(/didn’t withdraw/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'withdrawal-split-fee');
+});
+
 test('late, with bookings and a sibling', async ({ page, account }) => {
   await createSiblingTournament(account);
   await launchOnTrip(page, account, {

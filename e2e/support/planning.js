@@ -28,7 +28,7 @@ async function launchAfterLastSeason(page, account) {
   await launchApp(page, { account });
 }
 
-const createEntryFee = (account, { id, playerId }) =>
+const createEntryFee = (account, { id, playerId }, fields) =>
   account.createRecord('/v1/expenses', {
     playerId,
     tournamentId: id,
@@ -36,6 +36,7 @@ const createEntryFee = (account, { id, playerId }) =>
     currency: 'USD',
     category: 'entry_fee',
     date: getDateInDays(0),
+    ...fields,
   });
 
 module.exports = { KNOWN_VENUE, createEntryFee, launchAfterLastSeason };

@@ -2,6 +2,8 @@ import { parseAmount } from '../../../server/src/domain/money.js';
 import { buildUpdate } from '../../store';
 import { formatMoney } from '../../utils/money';
 import { findAmountError } from '../expenses/amountRules';
+import { splitRefund } from '../expenses/expenseSplit';
+import { mergeShares } from '../expenses/purchase';
 
 /** @import { Expense } from '../../api/types' */
 
@@ -13,13 +15,14 @@ export const NO_REFUND = { choice: 'none', text: '' };
 /**
  * The user's words for what is wrong with `answer`, or undefined.
  *
- * @param {Expense} fee
+ * @param {Expense[]} shares
  * @param {RefundAnswer} answer
  */
-export function findRefundError({ amountCents, currency }, { choice, text }) {
+export function findRefundError(shares, { choice, text }) {
   if (choice !== 'part') {
     return undefined;
   }
+  const { amountCents, currency } = mergeShares(shares);
   if (parseAmount(text).cents > amountCents) {
     return `Enter ${formatMoney(amountCents, currency)} or less`;
   }
@@ -27,13 +30,17 @@ export function findRefundError({ amountCents, currency }, { choice, text }) {
 }
 
 /**
- * @param {Expense} fee
+ * @param {Expense[]} shares
  * @param {RefundAnswer} answer One without an error.
  */
-export function buildRefundWrites(fee, { choice, text }) {
+export function buildRefundWrites(shares, { choice, text }) {
   if (choice === 'none') {
     return [];
   }
-  const refundCents = choice === 'full' ? fee.amountCents : parseAmount(text).cents;
-  return [buildUpdate('expenses', fee.id, { refundCents })];
+  const { amountCents, currency } = mergeShares(shares);
+  const refundCents = choice === 'full' ? amountCents : parseAmount(text).cents;
+  const amounts = shares.map((share) => share.amountCents);
+  return splitRefund(refundCents, amounts, currency).map((cents, index) =>
+    buildUpdate('expenses', shares[index].id, { refundCents: cents }),
+  );
 }

@@ -1,5 +1,6 @@
 import { Field, Input, PillGroup } from '../../../components';
 import { formatMoney } from '../../../utils/money';
+import { mergeShares } from '../../expenses/purchase';
 
 const OPTIONS = [
   { value: 'none', label: 'No' },
@@ -8,14 +9,16 @@ const OPTIONS = [
 ];
 
 /**
- * @param {{fee: import('../../../api/types').Expense, error?: string,
+ * @param {import('../refundableFee').RefundableFee & {error?: string,
  *   answer: import('../refundRules').RefundAnswer, onChange: (answer: object) => void}} props
  */
-export function RefundQuestion({ fee, answer, error, onChange }) {
+export function RefundQuestion({ shares, note, answer, error, onChange }) {
+  const fee = mergeShares(shares);
   const label = `Was the ${formatMoney(fee.amountCents, fee.currency)} entry fee refunded?`;
-  const hint = answer.choice === 'none' ? 'You can add a refund to the expense later.' : undefined;
+  const laterHint =
+    answer.choice === 'none' ? 'You can add a refund to the expense later.' : undefined;
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={note ?? laterHint} error={error}>
       <PillGroup
         label={label}
         options={OPTIONS}

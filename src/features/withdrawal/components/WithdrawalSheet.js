@@ -50,7 +50,7 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
       {penaltyWarning ? <Banner tone="warning" {...penaltyWarning} /> : null}
       <OrganizerQuestion tournament={tournament} />
       {refundQuestions.map((question) => (
-        <RefundQuestion key={question.fee.id} {...question} />
+        <RefundQuestion key={question.shares[0].id} {...question} />
       ))}
       {listedBookings.length > 0 ? (
         <Section title={isMoving ? 'Bookings' : 'Still to cancel'}>

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
+import { selectCollection } from '../../../store';
 import { listEntryFees } from '../../entry/entryRules';
+import { selectExpenseRecords } from '../../expenses/selectors';
+import { getRefundableFee } from '../refundableFee';
 import { buildRefundWrites, findRefundError, NO_REFUND } from '../refundRules';
 
 /**
@@ -8,26 +11,32 @@ import { buildRefundWrites, findRefundError, NO_REFUND } from '../refundRules';
  * answers' writes, or shows their errors and returns null.
  */
 export function useRefunds(tournamentId) {
+  const records = useSelector(selectExpenseRecords);
+  const players = useSelector((state) => selectCollection(state, 'players'));
   const fees = useSelector(
     (state) => listEntryFees(state, tournamentId).filter(({ refundCents }) => refundCents === 0),
     shallowEqual,
   );
   const [answers, setAnswers] = useState({});
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const getAnswer = (fee) => answers[fee.id] ?? NO_REFUND;
 
-  const refundQuestions = fees.map((fee) => ({
-    fee,
-    answer: getAnswer(fee),
-    error: isSubmitted ? findRefundError(fee, getAnswer(fee)) : undefined,
-    onChange: (answer) => setAnswers({ ...answers, [fee.id]: answer }),
-  }));
+  const refundQuestions = fees.map((fee) => {
+    const { shares, note } = getRefundableFee(fee, { ...records, players });
+    const answer = answers[fee.id] ?? NO_REFUND;
+    return {
+      shares,
+      note,
+      answer,
+      error: isSubmitted ? findRefundError(shares, answer) : undefined,
+      onChange: (newAnswer) => setAnswers({ ...answers, [fee.id]: newAnswer }),
+    };
+  });
 
   function submitRefunds() {
     setIsSubmitted(true);
-    return fees.some((fee) => findRefundError(fee, getAnswer(fee)))
+    return refundQuestions.some(({ shares, answer }) => findRefundError(shares, answer))
       ? null
-      : fees.flatMap((fee) => buildRefundWrites(fee, getAnswer(fee)));
+      : refundQuestions.flatMap(({ shares, answer }) => buildRefundWrites(shares, answer));
   }
 
   return { refundQuestions, submitRefunds };
