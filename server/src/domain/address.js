@@ -4,7 +4,7 @@ const ZIP_CODE_PATTERN = /\b\d{5}(-\d{4})?\s*$/;
 const STATE_CODE_PATTERN = / [a-z]{2}$/;
 
 /** `Tucson`, `Tucson AZ` and `Tucson, Arizona` are one city. */
-export const normalizeCity = (city) =>
+const normalizeCity = (city) =>
   normalizeSearchText(city.split(',')[0]).replace(STATE_CODE_PATTERN, '');
 
 // The first part is the street, which can be named after its city: `1200 Jackson St`.
@@ -16,13 +16,24 @@ function includesCity(address, city) {
   );
 }
 
+/** `12 Main St, Portland` lacks the state of `Portland, ME`, so the city replaces its last part. */
+function omitCityName(address, city) {
+  const parts = address.split(',');
+  const endsInCityName =
+    parts.length > 1 &&
+    city.includes(',') &&
+    normalizeSearchText(parts.at(-1)) === normalizeCity(city);
+  return endsInCityName ? parts.slice(0, -1).join(',') : address;
+}
+
 /**
  * The address, then the city unless the address names it or ends in a ZIP code. A map cannot
  * locate a street without its city.
  *
  * @param {{address: string, city?: string}} location
  */
-export function listAddressLines({ address, city = '' }) {
+export function listAddressLines({ address: typedAddress, city = '' }) {
+  const address = omitCityName(typedAddress, city);
   const isComplete = ZIP_CODE_PATTERN.test(address) || includesCity(address, city);
   return [address.trim(), !isComplete && city].filter(Boolean);
 }

@@ -25,3 +25,10 @@ it.each([
 ])('adds the city to %s, which is named after %s', (address, namesakeCity) => {
   expect(listAddressLines({ address, city: namesakeCity })).toEqual([address, namesakeCity]);
 });
+
+it('keeps the state when the address ends in the name of the city', () => {
+  expect(listAddressLines({ address: '12 Main St, Portland', city: 'Portland, ME' })).toEqual([
+    '12 Main St',
+    'Portland, ME',
+  ]);
+});

@@ -1,12 +1,12 @@
-import { normalizeCity } from '../../../server/src/domain/address.js';
 import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { isActive } from '../tournaments/deadlines';
+import { isSameCity } from '../venue/cityTimezone';
 
 /** @import { Tournament } from '../../api/types' */
 
 function isSameLocation(a, b) {
   if (a.city && b.city) {
-    return normalizeCity(a.city) === normalizeCity(b.city);
+    return isSameCity(a.city, b.city);
   }
   return ['venueName', 'address', 'name'].some(
     (field) => a[field] && normalizeSearchText(a[field]) === normalizeSearchText(b[field]),

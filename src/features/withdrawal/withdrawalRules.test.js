@@ -24,6 +24,7 @@ describe('findSiblingTournaments', () => {
   it.each([
     ['the same player', { playerId: 'maya' }],
     ['the same name in another city', { city: 'Irvine', name: tournament.name }],
+    ['a city of the same name in another state', { city: 'Tucson, NM' }],
     ['an unknown location', { city: '' }],
     ['later dates', { startDate: '2027-01-26', endDate: '2027-01-27' }],
     ['earlier dates', { startDate: '2027-01-20', endDate: '2027-01-22' }],
