@@ -54,6 +54,16 @@ it('does not offer a fee that is already logged', async () => {
   expect(screen.queryByRole('button', { name: 'Log the fee' })).toBeNull();
 });
 
+it('offers the fee again after the first one was refunded in full', async () => {
+  const fee = { category: 'entry_fee', amountCents: 8000, refundCents: 8000 };
+  const expenses = [buildExpense({ playerId: player.id, tournamentId, ...fee })];
+  const { user } = await renderRoute('TournamentDetail', { expenses });
+
+  await chooseEntered(user);
+
+  expect(await screen.findByRole('button', { name: 'Log the fee' })).toBeOnTheScreen();
+});
+
 it('offers the status once “Entry submitted” is checked', async () => {
   const { user, api } = await renderRoute('Checklist');
 

@@ -25,6 +25,17 @@ export function getDraftValues(draft, familyTimezone) {
   return Object.fromEntries(names.map((name) => [name, values[name]]));
 }
 
+/**
+ * A draft's zone alone would clear the deadlines that the form has, so it gives way to them.
+ *
+ * @param {Partial<Tournament>} draft
+ */
+export function omitConflictingTimezone(draft, formValues) {
+  const hasDeadline = ({ entryDeadline, withdrawalDeadline }) =>
+    entryDeadline || withdrawalDeadline;
+  return hasDeadline(formValues) && !hasDeadline(draft) ? { ...draft, timezone: undefined } : draft;
+}
+
 /** Changes `values` as the user would: the form counts as edited, and stale errors go. */
 export function setFormValues(form, values) {
   for (const [name, value] of Object.entries(values)) {

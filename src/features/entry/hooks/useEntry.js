@@ -15,7 +15,9 @@ export function useEntry() {
   const saveWrites = useSaveWrites();
 
   function offerFee(tournamentId) {
-    const hasFee = listEntryFees(store.getState(), tournamentId).length > 0;
+    const hasFee = listEntryFees(store.getState(), tournamentId).some(
+      ({ amountCents, refundCents }) => refundCents < amountCents,
+    );
     const openForm = () =>
       navigation.navigate('ExpenseForm', { tournamentId, category: 'entry_fee' });
     showToast('Marked as entered', {

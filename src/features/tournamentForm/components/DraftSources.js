@@ -8,7 +8,7 @@ import { spacing } from '../../../theme';
 import { PasteSheet } from '../../ai/components/PasteSheet';
 import { useAiConsent } from '../../ai/hooks/useAiConsent';
 import { NEXT_YEAR_NOTICE } from '../../tournaments/copies';
-import { getDraftValues, setFormValues } from '../draftValues';
+import { getDraftValues, omitConflictingTimezone, setFormValues } from '../draftValues';
 import { LastYearSheet } from './LastYearSheet';
 
 const MIN_BUTTON_WIDTH = 160;
@@ -52,7 +52,7 @@ export function DraftSources({ form, playerId }) {
   // An earlier draft is undone first, so that its deadlines do not stay under this one's name.
   function applyDraft(draft, notice) {
     setFormValues(form, applied?.replacedValues ?? {});
-    const values = getDraftValues(draft, familyTimezone);
+    const values = getDraftValues(omitConflictingTimezone(draft, form.getValues()), familyTimezone);
     const replacedValues = Object.fromEntries(
       Object.keys(values).map((name) => [name, form.getValues(name)]),
     );
