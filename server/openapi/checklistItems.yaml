@@ -13,6 +13,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
     post:
       operationId: createChecklistItem
+      description: Creating an existing id returns the stored record.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'

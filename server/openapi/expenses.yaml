@@ -13,6 +13,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
     post:
       operationId: createExpense
+      description: Creating an existing id returns the stored record, or with a splitId updates it.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'

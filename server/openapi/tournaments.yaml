@@ -13,7 +13,9 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Problem' }
     post:
       operationId: createTournament
-      description: Without checklistItems, the tournament gets the default checklist.
+      description: >-
+        Without checklistItems, the tournament gets the default checklist. withdrawalDeadline must
+        not be after endDate in timezone. entryDeadline may be, because app 1.0.0 could queue that.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'

@@ -21,12 +21,14 @@ export const isDefaultChecklistItem = ({ category, label }) =>
   DEFAULT_LABELS[category].includes(label);
 
 /**
- * The default items, each category followed by the family's `templates`, without duplicates.
+ * The default items, each category followed by the family's `templates`, without duplicates. The
+ * entry item is checked when `status` is `entered`.
  *
- * @param {{tournamentId: string, templates?: ChecklistTemplate[], generateId: () => string}} options
+ * @param {{tournamentId: string, status?: string, templates?: ChecklistTemplate[],
+ *   generateId: () => string}} options
  * @returns {ChecklistItem[]}
  */
-export function buildChecklistItems({ tournamentId, templates = [], generateId }) {
+export function buildChecklistItems({ tournamentId, status, templates = [], generateId }) {
   const items = Object.entries(DEFAULT_LABELS).flatMap(([category, defaultLabels]) => {
     const templateLabels = templates
       .filter((template) => template.category === category)
@@ -39,7 +41,7 @@ export function buildChecklistItems({ tournamentId, templates = [], generateId }
     id: generateId(),
     tournamentId,
     ...item,
-    done: false,
+    done: status === 'entered' && item.label === ENTRY_LABEL,
     sortOrder,
   }));
 }

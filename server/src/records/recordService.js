@@ -83,7 +83,7 @@ export async function createRecords(write, resource, inputs) {
  */
 export async function createRecord(write, resource, input) {
   if (resource.isUpsert && (await findRecord(write.trx, resource, write.family.id, input.id))) {
-    return updateRecord(write, resource, input.id, input);
+    return updateRecord(write, resource, input.id, resource.toUpsertPatch(input));
   }
   const [record] = await createRecords(write, resource, [input]);
   return record;

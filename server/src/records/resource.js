@@ -16,6 +16,7 @@
  * @property {(query: Knex.QueryBuilder) => void} [filter] Restricts the rows that are listed and synced.
  * @property {(query: Knex.QueryBuilder) => void} [calendarFilter] Restricts the rows for calendar access.
  * @property {boolean} [isUpsert] Ids derive from a natural key: creating one again updates it.
+ * @property {(input: object) => object} [toUpsertPatch] The fields that such a create updates; all by default.
  * @property {(write: Write) => Partial<SyncedRecord>} [getDefaults] Values of the fields that a create omits.
  * @property {(previous: SyncedRecord, patch: object) => SyncedRecord} [applyPatch]
  * @property {(record: SyncedRecord, context: { write, parents, previous }) => SyncedRecord} [normalize]
@@ -37,6 +38,7 @@ export function defineResource(declaration) {
     parents: {},
     immutableFields: [],
     isUpsert: false,
+    toUpsertPatch: (input) => input,
     filter: () => {},
     calendarFilter: () => {},
     getDefaults: () => ({}),

@@ -1,5 +1,6 @@
+import { v5 as deriveId } from 'uuid';
 import { BOOKING_LABELS } from '../../../server/src/domain/checklist.js';
-import { buildCreate, buildDelete, buildUpdate, generateId } from '../../store';
+import { buildCreate, buildDelete, buildUpdate } from '../../store';
 import { getNextSortOrder, isSameItem } from './checklistRules';
 
 /** @import { ChecklistItem, ChecklistTemplate, TravelItem } from '../../api/types' */
@@ -30,7 +31,8 @@ function buildAdditions({ tournamentId, items }, newItems) {
     .map((item, index) =>
       buildCreate('checklistItems', {
         ...item,
-        id: generateId(),
+        // Derived, so that two phones that choose the same option add each item once.
+        id: deriveId(item.label, tournamentId),
         tournamentId,
         done: false,
         sortOrder: firstSortOrder + index,

@@ -54,6 +54,13 @@ it('does not add a passport to a list that has one', () => {
   expect(writes.map(({ fields }) => fields.label)).not.toContain('Passport');
 });
 
+it('gives an item for abroad the same ID on two phones', () => {
+  const checklist = buildChecklist();
+  const listIds = () => buildAbroadWrites(checklist, true).map(({ id }) => id);
+
+  expect(listIds()).toEqual(listIds());
+});
+
 it('checks only the item of the booking’s type', () => {
   const { items } = buildChecklist();
   const { id } = items.find(({ label }) => label === 'Hotel booked');

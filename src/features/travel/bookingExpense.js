@@ -1,3 +1,4 @@
+import { v5 as deriveId } from 'uuid';
 import { parseAmount } from '../../../server/src/domain/money.js';
 import { buildCreate, listRecords } from '../../store';
 import { joinDetails } from '../../utils/joinDetails';
@@ -9,21 +10,36 @@ import { toTravelFields } from './travelForm';
 export const normalizeConfirmation = (text) => text.replace(/[\s#-]/g, '').toUpperCase();
 
 /**
+ * The ID of the expense that a booking's price creates. It derives from the confirmation number, or
+ * else from the booking's ID, so that two offline phones create one expense.
+ *
+ * @param {Pick<TravelItem, 'id' | 'type' | 'confirmation'>} booking
+ */
+export function deriveExpenseId({ id, type, confirmation }, familyId) {
+  return deriveId(`${type} ${normalizeConfirmation(confirmation) || id}`, familyId);
+}
+
+/**
  * The expense that already holds a booking's price: its own, or that of any booking of the family
- * with the same type and confirmation number.
+ * with the same type and confirmation number, even a deleted one.
  *
  * @param {Pick<TravelItem, 'type' | 'confirmation' | 'expenseId'>} booking
- * @param {{travelItems: Record<string, TravelItem>, expenses: Record<string, Expense>}} collections
+ * @param {{travelItems: Record<string, TravelItem>, expenses: Record<string, Expense>,
+ *   familyId: string}} records
  * @returns {Expense | undefined}
  */
-export function findBookingExpense({ type, confirmation, expenseId }, { travelItems, expenses }) {
+export function findBookingExpense(booking, { travelItems, expenses, familyId }) {
+  const { type, confirmation, expenseId } = booking;
   const number = normalizeConfirmation(confirmation);
+  if (expenses[expenseId] || number === '') {
+    return expenses[expenseId];
+  }
   const isSameConfirmation = (item) =>
-    number !== '' && item.type === type && normalizeConfirmation(item.confirmation) === number;
+    item.type === type && normalizeConfirmation(item.confirmation) === number;
   const pricedItem = listRecords(travelItems).find(
     (item) => expenses[item.expenseId] && isSameConfirmation(item),
   );
-  return expenses[expenseId] ?? expenses[pricedItem?.expenseId];
+  return expenses[pricedItem?.expenseId ?? deriveExpenseId(booking, familyId)];
 }
 
 /**

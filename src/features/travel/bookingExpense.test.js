@@ -1,11 +1,14 @@
 import { buildExpense, buildFlight } from '../../../dev/jest/builders';
-import { findBookingExpense } from './bookingExpense';
+import { generateId } from '../../store';
+import { deriveExpenseId, findBookingExpense } from './bookingExpense';
 
+const familyId = generateId();
 const expense = buildExpense();
 
 function findExpense(savedFields, booking) {
   const flight = buildFlight({ expenseId: expense.id, ...savedFields });
   return findBookingExpense(buildFlight(booking), {
+    familyId,
     travelItems: { [flight.id]: flight },
     expenses: { [expense.id]: expense },
   });
@@ -27,4 +30,24 @@ it('finds none after the expense was deleted', () => {
   const fields = { confirmation: 'K7Q2PD', expenseId: buildExpense().id };
 
   expect(findExpense(fields, fields)).toBeUndefined();
+});
+
+it('finds the expense that a deleted booking of the confirmation left', () => {
+  const flight = buildFlight({ confirmation: 'K7Q2PD' });
+  const expenses = { [deriveExpenseId(flight, familyId)]: expense };
+
+  expect(findBookingExpense(flight, { familyId, travelItems: {}, expenses })).toBe(expense);
+});
+
+describe('the ID of a new expense', () => {
+  const deriveForNewFlight = (confirmation) =>
+    deriveExpenseId(buildFlight({ confirmation }), familyId);
+
+  it('is the same on two phones that each add the confirmation', () => {
+    expect(deriveForNewFlight('K7Q2PD')).toBe(deriveForNewFlight('#k7q 2pd'));
+  });
+
+  it('differs between two bookings without a confirmation number', () => {
+    expect(deriveForNewFlight('')).not.toBe(deriveForNewFlight(''));
+  });
 });

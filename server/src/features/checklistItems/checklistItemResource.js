@@ -8,6 +8,9 @@ export const checklistItemResource = defineResource({
   fields: ['id', 'tournamentId', 'category', 'label', 'done', 'sortOrder'],
   parents: { tournamentId: 'tournaments' },
   immutableFields: ['tournamentId'],
+  // Two phones can add one trip item. The first stays, because it may since have been checked.
+  isUpsert: true,
+  toUpsertPatch: () => ({}),
   getDefaults: () => ({ done: false, sortOrder: 0 }),
   validate: validateChecklistItem,
 });

@@ -13,10 +13,10 @@ export async function createChecklists(write, tournamentChanges) {
   }
   const scope = { familyId: write.family.id, access: 'full' };
   const templates = await listRecords(write.trx, checklistTemplateResource, scope);
-  const items = creations.flatMap(({ record: { id: tournamentId }, input }) =>
+  const items = creations.flatMap(({ record: { id: tournamentId, status }, input }) =>
     input.checklistItems
       ? input.checklistItems.map((item) => ({ ...item, tournamentId }))
-      : buildChecklistItems({ tournamentId, templates, generateId: randomUUID }),
+      : buildChecklistItems({ tournamentId, status, templates, generateId: randomUUID }),
   );
   await createRecords(write, checklistItemResource, items);
 }

@@ -21,6 +21,10 @@ export const expenseResource = defineResource({
     'firstPayerPercent',
   ],
   parents: { playerId: 'players', tournamentId: 'tournaments' },
+  // Two phones can log one fee or booking. The first stays, because it may since have been split or
+  // refunded. A share of a split is replaced, so that it agrees with the shares sent with it.
+  isUpsert: true,
+  toUpsertPatch: (input) => (input.splitId ? input : {}),
   getDefaults: ({ family }) => ({
     tournamentId: null,
     refundCents: 0,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 import { buildExpense, buildPlayer, buildTournament } from '../../../test/builders.js';
 import { useTestServer } from '../../../test/useTestServer.js';
@@ -38,6 +39,23 @@ it("rejects another player's tournament on its field", async () => {
   const { body } = await postExpense({ playerId: sibling.id });
 
   expect(body.errors).toMatchObject([{ field: 'tournamentId', code: 'other_player' }]);
+});
+
+it('keeps the first create of an id, with its later refund', async () => {
+  const { body: expense } = await postExpense({ amountCents: 5000 });
+  await owner.patch(`/v1/expenses/${expense.id}`, { refundCents: 2000 }).expect(200);
+
+  await postExpense({ id: expense.id, amountCents: 5000, refundCents: 0 }).expect(201);
+
+  expect((await owner.get('/v1/expenses')).body).toEqual([{ ...expense, refundCents: 2000 }]);
+});
+
+it('replaces a share of a split that is created again', async () => {
+  const { body: share } = await postExpense({ amountCents: 5000, splitId: randomUUID() });
+
+  await postExpense({ ...share, amountCents: 6000 }).expect(201);
+
+  expect((await owner.get('/v1/expenses')).body).toEqual([{ ...share, amountCents: 6000 }]);
 });
 
 it('is pulled without a tournament after its tournament is deleted', async () => {

@@ -57,6 +57,28 @@ describe('creating a tournament', () => {
     expect(await listChecklistItems()).toHaveLength(11);
   });
 
+  it('checks "Entry submitted" in the default list of an entered tournament', async () => {
+    await createTournament({ status: 'entered' });
+
+    const doneItems = (await listChecklistItems()).filter(({ done }) => done);
+    expect(doneItems).toMatchObject([{ label: 'Entry submitted' }]);
+  });
+
+  it('keeps a checked item that a second phone creates again', async () => {
+    const item = buildChecklistItem({ done: true });
+    const { id: tournamentId } = await createTournament({ checklistItems: [item] });
+
+    await owner.create('/v1/checklist-items', { ...item, tournamentId, done: false });
+
+    expect(await listChecklistItems()).toMatchObject([item]);
+  });
+
+  it('accepts an entry deadline after the end date, which release 1.0.0 could queue', async () => {
+    const entryDeadline = '2030-02-28T20:00:00.000Z';
+
+    expect(await createTournament({ entryDeadline })).toMatchObject({ entryDeadline });
+  });
+
   it('stores the carried checklist items instead of the default ones', async () => {
     const item = buildChecklistItem();
 

@@ -5,8 +5,9 @@ import { getExpenseSeason } from '../../../../server/src/domain/season.js';
 import { showToast, useConfirm } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildDelete, selectCollection } from '../../../store';
+import { buildCreate, buildDelete, selectCollection } from '../../../store';
 import { useToday } from '../../../utils/clock';
+import { deriveEntryFeeId } from '../entryFeeId';
 import {
   buildExpenseSchema,
   describeExpenseError,
@@ -15,7 +16,12 @@ import {
 } from '../expenseForm';
 import { listShareTargets } from '../expenseSplit';
 import { buildPurchaseWrites, buildShareDeletions } from '../purchase';
-import { selectCostAgreement, selectFormShares, selectTournamentsById } from '../selectors';
+import {
+  selectCostAgreement,
+  selectExpensesById,
+  selectFormShares,
+  selectTournamentsById,
+} from '../selectors';
 
 /** `useRecordForm` for a purchase, plus its `savedShares` and `deletePurchase`, which asks first. */
 export function useExpenseForm(params) {
@@ -36,11 +42,23 @@ export function useExpenseForm(params) {
   const toFields = (values) =>
     toExpenseFields({ ...values, tournamentId: tournaments[values.tournamentId]?.id ?? null });
 
+  // A rejected write keeps its ID, which the writes that wait for it refer to.
+  const findFeeId = (fields, siblingIds) =>
+    recordForm.isNew && !params.rejectedWriteKey
+      ? deriveEntryFeeId(fields, { siblingIds, expenses: selectExpensesById(store.getState()) })
+      : undefined;
+
   function toWrites(writes, values) {
+    const fields = toFields(values);
+    const feeId = findFeeId(fields, values.siblingIds);
     const targets = listShareTargets(values, tournaments);
-    return targets.length > 1 || savedShares.length > 1
-      ? buildPurchaseWrites({ ...toFields(values), id: recordForm.id }, { targets, savedShares })
-      : writes;
+    if (targets.length > 1 || savedShares.length > 1) {
+      return buildPurchaseWrites(
+        { ...fields, id: feeId ?? recordForm.id },
+        { targets, savedShares },
+      );
+    }
+    return feeId ? [buildCreate('expenses', { ...fields, playerId, id: feeId })] : writes;
   }
 
   function handleSaved({ fields }) {

@@ -3,6 +3,7 @@ import { buildExpense, buildPlayer, buildTournament } from '../../../../dev/jest
 import { createProblem } from '../../../../dev/jest/createFakeApi';
 import { renderScreen } from '../../../../dev/jest/render';
 import { pullChanges, selectPendingCount, selectRejectedWrites } from '../../../store';
+import { deriveEntryFeeId } from '../entryFeeId';
 
 const PAST_DATES = { startDate: '2020-01-23', endDate: '2020-01-25' };
 const maya = buildPlayer();
@@ -44,6 +45,16 @@ describe('a new expense', () => {
     await saveAmount(user, '50');
 
     await expectSaved(api, [{ playerId: leo.id, tournamentId: harbor.id }]);
+  });
+
+  it('has the ID that another phone gives the same entry fee', async () => {
+    const { api, user } = await renderForm({ tournamentId: desert.id, category: 'entry_fee' });
+
+    await saveAmount(user, '80');
+
+    await expectSaved(api, [{ amountCents: 8000 }]);
+    const [fee] = api.list('expenses');
+    expect(fee.id).toBe(deriveEntryFeeId(fee, { siblingIds: [], expenses: {} }));
   });
 
   it("does not offer another player's tournament", async () => {

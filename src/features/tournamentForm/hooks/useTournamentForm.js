@@ -7,7 +7,7 @@ import { useFormPlayerId } from '../../../forms/useFormPlayerId';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { generateId, selectAccount, selectRecord } from '../../../store';
 import { selectChecklistTemplates } from '../../checklist/selectors';
-import { buildEntryItemWrites, isEntryItem } from '../../entry/entryRules';
+import { buildEntryItemWrites } from '../../entry/entryRules';
 import { useEntry } from '../../entry/hooks/useEntry';
 import { selectTournaments } from '../../tournaments/selectors';
 import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
@@ -63,11 +63,10 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
   }
 
   function buildCreateFields() {
-    const items = buildChecklistItems({ tournamentId: id, templates, generateId });
-    const isEntered = isEntering(form.getValues());
+    const status = form.getValues('status');
     return {
       playerId,
-      checklistItems: items.map((item) => ({ ...item, done: isEntered && isEntryItem(item) })),
+      checklistItems: buildChecklistItems({ tournamentId: id, status, templates, generateId }),
     };
   }
 

@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { showToast, useConfirm } from '../../../components';
 import { buildRecordSchema } from '../../../forms/buildRecordSchema';
@@ -11,7 +10,7 @@ import { selectChecklistItems } from '../../checklist/selectors';
 import { buildBookedWrites } from '../../checklist/tripRules';
 import { selectDefaultSharing } from '../../expenses/selectors';
 import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
-import { buildExpenseWrites, linkExpense } from '../bookingExpense';
+import { buildExpenseWrites, deriveExpenseId, linkExpense } from '../bookingExpense';
 import { getBookingTitle } from '../bookingText';
 import { omitCancelled } from '../itinerary';
 import {
@@ -31,7 +30,6 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
   const saveWrites = useSaveWrites();
   const today = useToday();
   const findExpense = useExpenseLookup();
-  const [newExpenseId] = useState(generateId);
   const family = useSelector((state) => selectAccount(state).family);
   const sharing = useSelector(selectDefaultSharing);
   const venue = useSelector((state) => selectVenueTimezone(state, tournament));
@@ -46,8 +44,10 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
     currency: family.currency,
   };
 
-  const applyPrice = (values) =>
-    linkExpense(values, { expense: findExpense(values), newExpenseId });
+  function applyPrice(values) {
+    const newExpenseId = deriveExpenseId({ ...values, id: recordForm.id }, family.id);
+    return linkExpense(values, { expense: findExpense(values), newExpenseId });
+  }
 
   function addRelatedWrites(bookingWrites, formValues) {
     const values = applyPrice(formValues);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAccount,
+  buildCostAgreement,
   buildFlight,
   buildPlayer,
   buildTournament,
@@ -34,6 +35,29 @@ async function pickValues(user, name, values) {
 }
 
 describe('an existing booking', () => {
+  it('logs its price as paid by the user’s payer, at the family’s percentage', async () => {
+    const account = buildAccount();
+    const { user, api } = await renderScreen('TravelForm', {
+      params: { tournamentId: tournament.id, travelItemId: hotel.id },
+      account,
+      records: {
+        players: [player],
+        tournaments: [tournament],
+        travelItems: [hotel],
+        costAgreements: [buildCostAgreement({ secondPayerUserId: account.user.id })],
+      },
+    });
+
+    await user.paste(screen.getByLabelText('Total price'), '468');
+    await user.press(getButton('Save hotel'));
+
+    await waitFor(() =>
+      expect(api.list('expenses')).toMatchObject([
+        { amountCents: 46_800, payer: 'second', firstPayerPercent: 60 },
+      ]),
+    );
+  });
+
   it('sends only the cancellation deadline, in the venue’s zone', async () => {
     const { user, api } = await renderForm({ item: hotel });
 

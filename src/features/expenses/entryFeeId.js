@@ -1,0 +1,21 @@
+import { v5 as deriveId } from 'uuid';
+
+/** @import { Expense } from '../../api/types' */
+
+/**
+ * The ID for a new entry fee, which is the same on two offline phones that log the same fee. Fees
+ * that differ, as for singles and doubles, stay apart. Undefined for any other expense, and for a
+ * fee that is logged again although `expenses` has it.
+ *
+ * @param {Pick<Expense, 'tournamentId' | 'category' | 'amountCents' | 'currency' | 'note'>} purchase
+ * @param {{siblingIds: string[], expenses: Record<string, Expense>}} context
+ */
+export function deriveEntryFeeId(purchase, { siblingIds, expenses }) {
+  const { tournamentId, category, amountCents, currency, note } = purchase;
+  if (category !== 'entry_fee' || !tournamentId) {
+    return undefined;
+  }
+  const key = JSON.stringify([amountCents, currency, note, [...siblingIds].sort()]);
+  const id = deriveId(key, tournamentId);
+  return expenses[id] ? undefined : id;
+}
