@@ -6,10 +6,11 @@ import { useBottomInset } from './screenInsets';
 import { Touchable } from './Touchable';
 
 const SLIDE_DISTANCE = sizes.addButton + 2 * spacing.lg;
+const SCROLL_THROTTLE_MS = 50;
 
 /**
  * Slides the add button away while a list scrolls down, and back when it scrolls up or ends. Give
- * `onScroll` to the list and `slideOffset` to the button.
+ * `scrollProps` to the list and `slideOffset` to the button.
  */
 export function useAddButtonSlide() {
   const slideOffset = useSharedValue(0);
@@ -28,14 +29,14 @@ export function useAddButtonSlide() {
     scrollStateRef.current = { y, isHidden };
   }
 
-  return { slideOffset, onScroll };
+  return { slideOffset, scrollProps: { onScroll, scrollEventThrottle: SCROLL_THROTTLE_MS } };
 }
 
 export function AddButton({ label, slideOffset, onPress }) {
   const styles = useStyles();
   const bottom = useBottomInset() + spacing.lg;
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: slideOffset?.get() ?? 0 }],
+    transform: [{ translateY: slideOffset.get() }],
   }));
   return (
     <Animated.View style={[styles.position, { bottom }, slideStyle]}>

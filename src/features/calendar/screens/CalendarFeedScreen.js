@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { OfflineNote, ScreenHeader, ScrollScreen, SummaryCard, Text } from '../../../components';
+import { OfflineNote, ScreenHeader, ScrollScreen, Text } from '../../../components';
 import { selectAccount } from '../../../store';
 import { spacing } from '../../../theme';
 import { FamilyFeed } from '../components/FamilyFeed';
@@ -10,7 +10,7 @@ export function CalendarFeedScreen() {
   const { role } = useSelector(selectAccount);
   return (
     <ScrollScreen header={<ScreenHeader title="Calendar links" />}>
-      <SummaryCard style={styles.summary}>
+      <View style={styles.introduction}>
         <Text role="heading" variant="headline">
           Tennis, next to the rest of your week
         </Text>
@@ -18,7 +18,7 @@ export function CalendarFeedScreen() {
           See every tournament and deadline in the calendar you already use. Notes, bookings and
           costs stay in Changeover.
         </Text>
-      </SummaryCard>
+      </View>
       <OfflineNote action="create or turn off a link" />
       <FamilyFeed />
       {role === 'owner' ? <PlayerFeeds /> : null}
@@ -26,4 +26,4 @@ export function CalendarFeedScreen() {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.sm } });
+const styles = StyleSheet.create({ introduction: { gap: spacing.xs } });

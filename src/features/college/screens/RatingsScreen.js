@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AddButton, EmptyState, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import { EmptyState, IconButton, Screen, ScreenHeader, SectionHeader } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { CollegeGate } from '../components/CollegeGate';
@@ -12,13 +12,20 @@ import { selectRatingHistory } from '../selectors';
 export function RatingsScreen({ navigation }) {
   const history = useSelector(selectRatingHistory);
   const ratings = [...history.ratings].reverse();
+  const addButton = (
+    <IconButton
+      icon="plus"
+      label="Add rating"
+      variant="accent"
+      onPress={() => navigation.navigate('RatingForm')}
+    />
+  );
   return (
     <CollegeGate>
-      <Screen header={<ScreenHeader title="Ratings" />}>
+      <Screen header={<ScreenHeader title="Ratings" right={addButton} />}>
         <GroupedList
           data={ratings}
           RowComponent={RatingRow}
-          hasAddButton
           ListHeaderComponent={
             ratings.length > 0 ? (
               <>
@@ -35,7 +42,6 @@ export function RatingsScreen({ navigation }) {
             <EmptyState title="No ratings yet" message="Add one to start the trend." />
           }
         />
-        <AddButton label="Add rating" onPress={() => navigation.navigate('RatingForm')} />
       </Screen>
     </CollegeGate>
   );

@@ -2,7 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AddButton, Screen, ScreenHeader, SectionHeader, Text } from '../../../components';
+import {
+  AddButton,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Text,
+  useAddButtonSlide,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { CollegeGate } from '../components/CollegeGate';
@@ -13,6 +20,7 @@ import { selectSchools } from '../selectors';
 export function SchoolScreen({ navigation, route }) {
   const school = useSelector(selectSchools).find(({ key }) => key === route.params.schoolKey);
   const isFocused = useIsFocused();
+  const { slideOffset, scrollProps } = useAddButtonSlide();
 
   // A school exists only through its contacts: deleting or renaming the last one removes it.
   useEffect(() => {
@@ -37,6 +45,7 @@ export function SchoolScreen({ navigation, route }) {
           data={school.contacts}
           RowComponent={ContactRow}
           hasAddButton
+          {...scrollProps}
           ListHeaderComponent={
             <>
               <Text role="heading" variant="title">
@@ -50,7 +59,7 @@ export function SchoolScreen({ navigation, route }) {
             </>
           }
         />
-        <AddButton label="Add contact" onPress={openContactForm} />
+        <AddButton label="Add contact" slideOffset={slideOffset} onPress={openContactForm} />
       </Screen>
     </CollegeGate>
   );

@@ -10,7 +10,7 @@ export function TotalCard({ label, totals, children }) {
   const familyCurrency = useSelector(selectFamilyCurrency);
   const mainText = formatTotals(totals.slice(0, 1), familyCurrency);
   return (
-    <SummaryCard hasCourtLines={false}>
+    <SummaryCard>
       <View
         accessible
         role="heading"

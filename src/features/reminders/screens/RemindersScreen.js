@@ -9,6 +9,7 @@ import {
   PillGroup,
   Screen,
   ScreenHeader,
+  useAddButtonSlide,
   useListContentStyle,
   useViewOnlyMessage,
 } from '../../../components';
@@ -39,6 +40,7 @@ export function RemindersScreen({ navigation }) {
   const hasAddButton = hasPlayer && !isViewOnly;
   const now = useNow();
   const refreshControl = useRefreshControl();
+  const { slideOffset, scrollProps } = useAddButtonSlide();
   const contentStyle = useListContentStyle({ hasAddButton });
 
   const scheduledRows = listScheduledRows(records, now);
@@ -84,9 +86,14 @@ export function RemindersScreen({ navigation }) {
         ListEmptyComponent={<EmptyState {...EMPTY_TEXT[filter]} />}
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
+        {...scrollProps}
       />
       {hasAddButton ? (
-        <AddButton label="Add reminder" onPress={() => navigation.navigate('ReminderForm')} />
+        <AddButton
+          label="Add reminder"
+          slideOffset={slideOffset}
+          onPress={() => navigation.navigate('ReminderForm')}
+        />
       ) : null}
     </Screen>
   );

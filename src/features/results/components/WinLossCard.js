@@ -24,7 +24,7 @@ export function WinLossCard({ matches }) {
   const doubles = event === 'singles' && formatWinLoss(matches, 'doubles');
   const form = listRecentForm(matches, event);
   return (
-    <SummaryCard hasCourtLines={false}>
+    <SummaryCard>
       <View style={styles.figures}>
         <WinLoss
           event={event}

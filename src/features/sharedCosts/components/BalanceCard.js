@@ -18,7 +18,7 @@ export function BalanceCard({ viewpoint }) {
   const terms = isEnabled ? describePercentages(viewpoint) : 'Off for new expenses';
 
   return (
-    <SummaryCard hasCourtLines={false}>
+    <SummaryCard>
       <View accessible role="heading" aria-label={describeBalances(viewpoint, balances)}>
         <Text variant="overline" color="textMuted">
           {balance ? describeDebt(viewpoint, balance) : 'Settled up'}

@@ -1,14 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  ListRow,
-  RowGroup,
-  ScreenHeader,
-  ScrollScreen,
-  SummaryCard,
-  Text,
-} from '../../../components';
+import { Button, ListRow, RowGroup, ScreenHeader, ScrollScreen, Text } from '../../../components';
 import { selectPlayers } from '../../../store';
+import { spacing } from '../../../theme';
 import { COLLECTION_OPTIONS } from '../labels';
 import { LabeledPills } from './LabeledPills';
 import { StepFooter } from './StepFooter';
@@ -45,12 +39,12 @@ export function SourceStep({ flow }) {
   );
   return (
     <ScrollScreen header={<ScreenHeader title="Import" />} footer={footer}>
-      <SummaryCard>
-        <Text role="heading" variant="headline" weight="extraBold">
+      <View style={styles.introduction}>
+        <Text role="heading" variant="headline">
           Bring your season in
         </Text>
         <Text color="textMuted">You’ll see every row before anything is saved.</Text>
-      </SummaryCard>
+      </View>
       <LabeledPills
         label="What’s in the sheet?"
         options={COLLECTION_OPTIONS}
@@ -75,3 +69,5 @@ export function SourceStep({ flow }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { gap: spacing.xs } });

@@ -19,7 +19,7 @@ export function OutcomeCard({ tournament }) {
     return null;
   }
   return (
-    <SummaryCard accessible hasCourtLines={false}>
+    <SummaryCard accessible>
       <Text variant="overline" color="textMuted">
         {headline.label}
       </Text>

@@ -11,7 +11,7 @@ export function MomentCard({ tournament, overline, tag, actions, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <SummaryCard hasCourtLines={false} style={styles.card}>
+    <SummaryCard style={styles.card}>
       <Touchable
         style={styles.summary}
         onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}

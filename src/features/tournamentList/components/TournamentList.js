@@ -14,14 +14,13 @@ import { TournamentRow } from './TournamentRow';
 const ROWS_PER_SCREEN = 5;
 // FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
 const LIST_WINDOW_SIZE = 5;
-const SCROLL_THROTTLE_MS = 50;
 
 const renderRow = ({ item: { tournament, heading, isLast } }) => (
   <TournamentRow tournament={tournament} heading={heading} isLast={isLast} />
 );
 
 export function TournamentList({ tournaments, refreshControl, onAdd }) {
-  const { slideOffset, onScroll } = useAddButtonSlide();
+  const { slideOffset, scrollProps } = useAddButtonSlide();
   const today = useFamilyToday();
   const contentStyle = useListContentStyle({ hasAddButton: true });
   const [period, setPeriod] = useState('upcoming');
@@ -43,8 +42,7 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
         initialNumToRender={ROWS_PER_SCREEN}
         windowSize={LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
-        onScroll={onScroll}
-        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        {...scrollProps}
         contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
