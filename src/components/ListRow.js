@@ -27,26 +27,29 @@ export function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
-  return (
-    <View style={styles.row}>
-      <Container
-        onPress={onPress}
-        style={[styles.main, action && styles.mainBeforeAction, style]}
-        {...containerProps}
-      >
-        {leading}
+  const texts = (
+    <View style={[styles.texts, textsStyle]}>
+      <Text variant="bodyStrong" color={titleColor}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="secondary" color="textMuted">
+          {subtitle}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+  const main = (
+    <Container
+      onPress={onPress}
+      style={[styles.main, action && styles.mainBeforeAction, style]}
+      {...containerProps}
+    >
+      {leading}
+      {value || trailing ? (
         <View style={styles.columns}>
-          <View style={[styles.texts, textsStyle]}>
-            <Text variant="bodyStrong" color={titleColor}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="secondary" color="textMuted">
-                {subtitle}
-              </Text>
-            ) : null}
-            {children}
-          </View>
+          {texts}
           {value ? (
             <Text variant="bodyStrong" weight="bold" isTabular>
               {value}
@@ -54,9 +57,19 @@ export function ListRow({
           ) : null}
           {trailing}
         </View>
-        {hasChevron ? <Icon name="chevron-right" color="textMuted" /> : null}
-      </Container>
-      {action ? <View style={styles.action}>{action}</View> : null}
+      ) : (
+        texts
+      )}
+      {hasChevron ? <Icon name="chevron-right" color="textMuted" /> : null}
+    </Container>
+  );
+  if (!action) {
+    return main;
+  }
+  return (
+    <View style={styles.row}>
+      {main}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -64,7 +77,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -72,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md - 1,
   },
-  mainBeforeAction: { paddingRight: spacing.xs },
+  mainBeforeAction: { flex: 1, paddingRight: spacing.xs },
   // A wide value wraps below the title when the title would get less than its `flexBasis`.
   columns: {
     flex: 1,

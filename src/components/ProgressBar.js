@@ -8,7 +8,7 @@ export function ProgressBar({ progress, label, color = 'accentText', style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
-  const animatedPercent = useTimedValue(percent, durations.long, 0);
+  const animatedPercent = useTimedValue(percent, durations.long);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
   return (
     <View

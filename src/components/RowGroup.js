@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../theme';
 
@@ -15,15 +15,20 @@ export function GroupedRow({ isFirst, isLast, children }) {
 
 /** A card with a divider between its children. */
 export function RowGroup({ children }) {
+  const styles = useStyles();
   const rows = Children.toArray(children);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
-    <View>
+    <GroupedRow isFirst isLast>
       {rows.map((row, index) => (
-        <GroupedRow key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+        <Fragment key={row.key}>
+          {index === 0 ? null : <View style={styles.divider} />}
           {row}
-        </GroupedRow>
+        </Fragment>
       ))}
-    </View>
+    </GroupedRow>
   );
 }
 

@@ -40,7 +40,6 @@ export { WaitingToSync } from './WaitingToSync';
 export { useListContentStyle } from './screenInsets';
 export { useOpenUrl } from './useOpenUrl';
 export { useShareText } from './useShareText';
-export { useTimedValue } from './useTimedValue';
 export { ChoiceField } from './fields/ChoiceField';
 export { CurrencySheet } from './fields/CurrencySheet';
 export { DateField, TimeField } from './fields/DateField';

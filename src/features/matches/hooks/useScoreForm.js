@@ -30,8 +30,11 @@ export function useScoreForm(match, playerId) {
   const { isWin } = getWinner(entry);
 
   async function saveResult(closeSheet) {
-    setIsSubmitted(true);
-    if (missingInput || isLockedRef.current) {
+    if (missingInput) {
+      setIsSubmitted(true);
+      return;
+    }
+    if (isLockedRef.current) {
       return;
     }
     isLockedRef.current = true;

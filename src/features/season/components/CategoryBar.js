@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { Text, Touchable, useTimedValue } from '../../../components';
-import { durations, sizes, spacing, useTheme } from '../../../theme';
+import { Text, Touchable } from '../../../components';
+import { sizes, spacing, useTheme } from '../../../theme';
 
 /** An invisible copy of the column's `longestText` gives every row's cell the same width. */
 function Cell({ text, longestText, ...textProps }) {
@@ -27,15 +26,13 @@ export function CategoryBar({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const percent = useTimedValue(ratio * 100, durations.long, 0);
-  const growStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   const backgroundColor = ratio === 1 ? colors.accentText : colors.chartMuted;
 
   return (
     <Touchable style={styles.row} {...touchableProps}>
       <Cell text={label} longestText={longestLabel} />
       <View style={styles.track}>
-        <Animated.View style={[styles.bar, { backgroundColor }, growStyle]} />
+        <View style={[styles.bar, { backgroundColor, width: `${ratio * 100}%` }]} />
       </View>
       <Cell text={amount} longestText={longestAmount} weight="bold" align="right" isTabular />
     </Touchable>

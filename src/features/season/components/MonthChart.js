@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { Text, Touchable, useTimedValue } from '../../../components';
-import { durations, spacing, useTheme } from '../../../theme';
+import { Text, Touchable } from '../../../components';
+import { spacing, useTheme } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getMonth, getMonthParts } from '../../../utils/months';
 import { formatTotals } from '../../expenses/expenseLabels';
@@ -13,14 +12,12 @@ const MAX_BAR_HEIGHT = 48;
 
 function MonthBar({ monthName, totalText, ratio, isHighlighted, onPress }) {
   const { colors } = useTheme();
-  const targetHeight = MIN_BAR_HEIGHT + ratio * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
-  const height = useTimedValue(targetHeight, durations.long, MIN_BAR_HEIGHT);
-  const growStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  const height = MIN_BAR_HEIGHT + ratio * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
   const backgroundColor = isHighlighted ? colors.accent : colors.chartMuted;
   return (
     <Touchable aria-label={`${monthName}, ${totalText}`} onPress={onPress} style={styles.column}>
       <View style={styles.track}>
-        <Animated.View style={[styles.bar, { backgroundColor }, growStyle]} />
+        <View style={[styles.bar, { backgroundColor, height }]} />
       </View>
       <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
         {monthName[0]}

@@ -17,6 +17,8 @@ import { SeasonTotalCard } from './SeasonTotalCard';
 import { TournamentTotalRow } from './TournamentTotalRow';
 
 const COLLAPSED_TOURNAMENT_COUNT = 4;
+// The charts fill a phone's screen, so the first section's title and rows are more than enough.
+const INITIAL_CELL_COUNT = 1 + COLLAPSED_TOURNAMENT_COUNT;
 
 export function SeasonOverview({ player, season }) {
   const summary = useSeasonSummary({ playerId: player.id, season });
@@ -84,6 +86,7 @@ export function SeasonOverview({ player, season }) {
   return (
     <SectionList
       sections={sections}
+      initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}

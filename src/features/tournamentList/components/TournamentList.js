@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AddButton, useAddButtonSlide, useListContentStyle } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
@@ -25,8 +25,7 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
   const contentStyle = useListContentStyle({ hasAddButton: true });
   const [period, setPeriod] = useState('upcoming');
   const [query, setQuery] = useState(null);
-  // A typed letter shows at once, and the results follow.
-  const searchText = useDeferredValue(query ?? '');
+  const searchText = query ?? '';
   const groups = useMemo(
     () => groupByPeriod(searchTournaments(tournaments, searchText), today),
     [searchText, today, tournaments],
