@@ -111,8 +111,9 @@ export function groupByMonth(entries) {
   for (const { entry } of oldestFirst) {
     const { currency, date } = entry;
     centsByCurrency[currency] = (centsByCurrency[currency] ?? 0) + getBalanceChange(entry, 'first');
-    if (groups.at(-1)?.month !== getMonth(date)) {
-      groups.push({ month: getMonth(date), entries: [] });
+    const month = getMonth(date);
+    if (groups.at(-1)?.month !== month) {
+      groups.push({ month, entries: [] });
     }
     groups.at(-1).entries.push({ ...entry, isSettled: centsByCurrency[currency] === 0 });
   }

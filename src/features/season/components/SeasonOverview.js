@@ -17,8 +17,8 @@ import { SeasonTotalCard } from './SeasonTotalCard';
 import { TournamentTotalRow } from './TournamentTotalRow';
 
 const COLLAPSED_TOURNAMENT_COUNT = 4;
-// The charts fill a phone's screen, so the first section's title and rows are more than enough.
-const INITIAL_CELL_COUNT = 1 + COLLAPSED_TOURNAMENT_COUNT;
+// The charts fill a phone's screen, so the first section is enough: its rows, header and footer.
+const INITIAL_CELL_COUNT = COLLAPSED_TOURNAMENT_COUNT + 2;
 
 export function SeasonOverview({ player, season }) {
   const summary = useSeasonSummary({ playerId: player.id, season });
