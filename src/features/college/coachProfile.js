@@ -17,10 +17,13 @@ const SCHEDULE_COUNT = 5;
 
 const joinParts = (parts) => parts.filter(Boolean).join(', ');
 
-/** The finishes of the events in which the player won a match, by round, then singles first. */
+/** The finishes of the events in which the player won a main-draw match, by round, then singles first. */
 function listBestFinishes(results, today) {
   const hasWin = ({ matches }, event) =>
-    matches.some((match) => match.event === event && wasStarted(match) && match.result.isWin);
+    matches.some(
+      (match) =>
+        match.event === event && !match.isConsolation && wasStarted(match) && match.result.isWin,
+    );
   const newestFirst = [...results].reverse();
   return ['singles', 'doubles']
     .flatMap((event) =>

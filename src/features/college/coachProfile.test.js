@@ -54,6 +54,16 @@ it('does not call a first-round loss a best finish', () => {
   expect(formatProfile({ results })).not.toContain('Best finishes');
 });
 
+it('does not call a first-round loss a best finish after a consolation win', () => {
+  const matches = [
+    buildPlayed('round_of_32', false),
+    { ...buildPlayed(null, true), isConsolation: true },
+  ];
+  const results = [buildResult('Mesa Open', '2027-03-06', matches)];
+
+  expect(formatProfile({ results })).not.toContain('Best finishes');
+});
+
 it('omits results older than a year', () => {
   const results = [buildResult('Mesa Open', '2026-05-30', [buildPlayed('final', true)])];
 
