@@ -3,11 +3,18 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const SOON_MINUTES = 72 * MINUTES_PER_HOUR;
 
-/** `3h 5m`, or `4d 8h` from a day on. */
+/** `25m`, `3h`, `3h 5m`, or `4d 8h` from a day on. */
 export function formatMinutes(totalMinutes) {
   const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
   const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
-  return days > 0 ? `${days}d ${hours}h` : `${hours}h ${totalMinutes % MINUTES_PER_HOUR}m`;
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  if (days > 0) {
+    return `${days}d ${hours}h`;
+  }
+  if (hours === 0) {
+    return `${minutes}m`;
+  }
+  return minutes === 0 ? `${hours}h` : `${hours}h ${minutes}m`;
 }
 
 /**

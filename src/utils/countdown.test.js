@@ -11,7 +11,9 @@ test.each([
   [102 * HOUR_MS + 59 * MINUTE_MS, '4d 6h'],
   [24 * HOUR_MS, '1d 0h'],
   [24 * HOUR_MS - 1, '23h 59m'],
-  [1, '0h 0m'],
+  [4 * HOUR_MS, '4h'],
+  [25 * MINUTE_MS, '25m'],
+  [1, '0m'],
 ])('rounds %i ms down to %s', (remainingMs, expectedText) => {
   expect(getCountdownWith(remainingMs).text).toBe(expectedText);
 });

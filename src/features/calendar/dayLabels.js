@@ -4,6 +4,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatResult } from '../matches/matchLabels';
 import { formatOrganizerTime } from '../tournaments/deadlines';
 import { formatDayNumber } from '../tournaments/phase';
+import { formatMatchTime } from '../tournaments/scheduleText';
 import { formatDayInFull } from './months';
 
 const MAX_SPOKEN_COUNT = 5;
@@ -22,7 +23,7 @@ export function formatTournamentSpan(tournament, date) {
  *
  * @param {import('../../api/types').Match} match
  */
-export function formatMatchLine(match, is24Hour) {
+export function formatMatchLine(match, tournament, timeFormat) {
   const round = formatRound(match);
   if (match.result) {
     return joinDetails([round, formatResult(match.result)]);
@@ -30,7 +31,7 @@ export function formatMatchLine(match, is24Hour) {
   if (!match.time) {
     return joinDetails([round, 'Time to be announced']);
   }
-  const time = `${match.isNotBefore ? 'Not before ' : ''}${formatClockTime(match.time, is24Hour)}`;
+  const time = `${match.isNotBefore ? 'Not before ' : ''}${formatMatchTime(match, tournament, timeFormat)}`;
   return joinDetails([`${time}, ${round}`, formatCourt(match.court), match.siteName]);
 }
 

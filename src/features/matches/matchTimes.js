@@ -1,21 +1,54 @@
+import { addDays } from '../../../server/src/domain/dates.js';
+import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { convertToWallClock } from '../../utils/timezones';
 import { wasStarted } from './winLoss';
 
-/** @import { Match } from '../../api/types' */
+/** @import { Match, Tournament } from '../../api/types' */
 
 const MINUTE_MS = 60_000;
+const DELAY_MINUTES = [30, 60];
+const ROUNDING_MS = 5 * MINUTE_MS;
 
 // Reads the venue's wall clock as UTC, which has no daylight saving to skip or repeat an hour.
 const getWallClockMs = ({ date, time }) => Date.parse(`${date}T${time}Z`);
 
-/**
- * @param {Match} match A timed match.
- * @returns {{time: string, date?: string}} The changed fields; `date` only past midnight.
- */
-export function buildDelayPatch(match, minuteCount) {
-  const delayedMs = getWallClockMs(match) + minuteCount * MINUTE_MS;
-  const [date, time] = convertToWallClock(delayedMs, 'UTC').split('T');
+function buildStartPatch(match, wallClockMs) {
+  const [date, time] = convertToWallClock(wallClockMs, 'UTC').split('T');
   return date === match.date ? { time } : { date, time };
+}
+
+/**
+ * The delays to offer. They count from now when the shortest would still start in the past.
+ *
+ * @param {Match} match A timed match.
+ * @param {{tournament: Tournament, now: number}} context `now` is in epoch milliseconds.
+ * @returns {{minuteCount: number, isFromNow: boolean, patch: Partial<Match>}[]}
+ */
+export function listDelays(match, { tournament, now }) {
+  const startMs = getWallClockMs(match);
+  const nowMs = Date.parse(`${convertToWallClock(now, getVenueTimezone(tournament))}Z`);
+  const isFromNow = startMs + DELAY_MINUTES[0] * MINUTE_MS <= nowMs;
+  const baseMs = isFromNow ? Math.floor(nowMs / ROUNDING_MS) * ROUNDING_MS : startMs;
+  return DELAY_MINUTES.map((minuteCount) => ({
+    minuteCount,
+    isFromNow,
+    patch: buildStartPatch(match, baseMs + minuteCount * MINUTE_MS),
+  }));
+}
+
+/**
+ * The first day on which `match` can still be played, and the day after it while the tournament
+ * lasts. Empty once both the match's date and the tournament are past.
+ *
+ * @param {Match} match
+ * @param {Tournament} tournament
+ * @param {string} today The phone's date.
+ */
+export function listRescheduleDates(match, { endDate }, today) {
+  const firstDate = match.date > today ? match.date : today;
+  return [firstDate, addDays(firstDate, 1)].filter(
+    (date) => date === match.date || date <= endDate,
+  );
 }
 
 /**

@@ -1,11 +1,13 @@
 import { addDays } from '../../../server/src/domain/dates.js';
+import { getMatchInstant } from '../../../server/src/domain/match.js';
 import { formatRound } from '../../../server/src/domain/matchText.js';
+import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { formatClockTime, formatWeekdayDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
-import { convertToWallClock } from '../../utils/timezones';
+import { convertToWallClock, getZoneAbbreviation } from '../../utils/timezones';
 import { formatTournamentDay } from './phase';
 
-/** @import { Match, TravelItem } from '../../api/types' */
+/** @import { Match, Tournament, TravelItem } from '../../api/types' */
 
 const BOOKING_LABELS = {
   flight: { label: 'Flight', icon: 'airplane-takeoff' },
@@ -24,22 +26,46 @@ export function formatRelativeDay(date, today) {
 }
 
 /**
- * "2:30 PM", "not before 2:30 PM" or "time to be announced".
+ * The abbreviation of the venue's zone, or null when the phone's clock shows the venue's time.
  *
- * @param {Match} match
+ * @param {Match} match A timed match.
+ * @param {Tournament} tournament
+ * @param {string} phoneTimezone
  */
-export const formatMatchTime = ({ time, isNotBefore }, is24Hour) =>
-  time
-    ? `${isNotBefore ? 'not before ' : ''}${formatClockTime(time, is24Hour)}`
-    : 'time to be announced';
+export function getMatchZoneLabel(match, tournament, phoneTimezone) {
+  const instant = getMatchInstant(match, tournament);
+  const venueTimezone = getVenueTimezone(tournament);
+  const isPhoneTime =
+    convertToWallClock(instant, venueTimezone) === convertToWallClock(instant, phoneTimezone);
+  return isPhoneTime ? null : getZoneAbbreviation(venueTimezone, instant);
+}
 
 /**
- * Such as "Today, 2:30 PM".
+ * "2:30 PM" at the venue, and "2:30 PM MST" on a phone in another zone.
+ *
+ * @param {Match} match A timed match.
+ * @param {Tournament} tournament
+ */
+export function formatMatchTime(match, tournament, { timezone, is24Hour }) {
+  const zoneLabel = getMatchZoneLabel(match, tournament, timezone);
+  const time = formatClockTime(match.time, is24Hour);
+  return zoneLabel ? `${time} ${zoneLabel}` : time;
+}
+
+/**
+ * "Today, 2:30 PM", "Today, not before 2:30 PM" or "Today, time to be announced".
  *
  * @param {Match} match
+ * @param {Tournament} tournament
  */
-export const formatMatchStart = (match, { today, is24Hour }) =>
-  `${formatRelativeDay(match.date, today)}, ${formatMatchTime(match, is24Hour)}`;
+export function formatMatchStart(match, tournament, dayFormat) {
+  const day = formatRelativeDay(match.date, dayFormat.today);
+  if (!match.time) {
+    return `${day}, time to be announced`;
+  }
+  const time = formatMatchTime(match, tournament, dayFormat);
+  return `${day}, ${match.isNotBefore ? 'not before ' : ''}${time}`;
+}
 
 /**
  * The local date and time at which `booking` starts. A hotel has no time.
@@ -74,12 +100,12 @@ export function describeBookingStart(booking, { today, is24Hour }) {
  * One line for a next item that is not a deadline.
  *
  * @param {import('./nextItem').NextItem} item
- * @param {{today: string, is24Hour: boolean}} dayFormat
+ * @param {{today: string, timezone: string, is24Hour: boolean}} dayFormat
  * @returns {{label: string, icon: string}}
  */
 export function describeNextItem({ match, booking, tournament }, dayFormat) {
   if (match) {
-    const label = joinDetails([formatRound(match), formatMatchStart(match, dayFormat)]);
+    const label = joinDetails([formatRound(match), formatMatchStart(match, tournament, dayFormat)]);
     return { label, icon: 'tennis-ball' };
   }
   if (booking) {

@@ -42,7 +42,7 @@ export function TravelRow({ event }) {
 
 /** `needsChaperone` is true while a sibling plays elsewhere and the two lack an adult each. */
 export function TournamentRow({ tournament, matches, date, needsChaperone }) {
-  const { is24Hour } = useTimeFormat();
+  const timeFormat = useTimeFormat();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const chaperoneName = isWithdrawn(tournament) ? '' : tournament.chaperoneName;
   const { width, fontScale } = useWindowDimensions();
@@ -56,7 +56,7 @@ export function TournamentRow({ tournament, matches, date, needsChaperone }) {
         tournament.city,
         !hasButton && chaperoneName && `With ${chaperoneName}`,
       ])}
-      lines={matches.map((match) => formatMatchLine(match, is24Hour))}
+      lines={matches.map((match) => formatMatchLine(match, tournament, timeFormat))}
       action={hasButton ? <ChaperoneButton tournament={tournament} /> : null}
     />
   );

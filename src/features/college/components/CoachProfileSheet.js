@@ -31,7 +31,7 @@ export function CoachProfileSheet({ player, onClose }) {
         <Text>{message}</Text>
       </Card>
       <RowGroup>
-        <GraduationYearRow player={player} />
+        <GraduationYearRow player={player} hint="Add it, because coaches recruit by class" />
       </RowGroup>
     </Sheet>
   );

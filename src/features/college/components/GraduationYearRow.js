@@ -7,7 +7,8 @@ import { listGraduationYearOptions } from '../stepRules';
 
 const UNSET_OPTION = { value: null, label: 'Not sure yet' };
 
-export function GraduationYearRow({ player }) {
+/** `hint` says what the year is for, while it is not set. */
+export function GraduationYearRow({ player, hint }) {
   const saveWrites = useSaveWrites();
   const today = useFamilyToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -17,7 +18,7 @@ export function GraduationYearRow({ player }) {
       <ListRow
         icon="school-outline"
         title="Graduation year"
-        subtitle={graduationYear ? `Class of ${graduationYear}` : 'Add it to see real dates'}
+        subtitle={graduationYear ? `Class of ${graduationYear}` : hint}
         onPress={() => setIsOpen(true)}
       >
         <WaitingToSync id={id} />

@@ -28,7 +28,7 @@ function CollegeSteps() {
             style={styles.progress}
           />
         </ListRow>
-        <GraduationYearRow player={player} />
+        <GraduationYearRow player={player} hint="Add it to see real dates" />
       </RowGroup>
       {GRADES.map((grade) => (
         <GradeSection key={grade} grade={grade} player={player} doneKeys={doneKeys} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCourt, formatRound } from '../../../../server/src/domain/matchText.js';
 import { ListRow, Pill, PillRow, Text, WaitingToSync } from '../../../components';
@@ -9,7 +10,8 @@ import { formatMatchStart } from '../../tournaments/scheduleText';
 import { useDirections } from '../../venue/hooks/useDirections';
 import { useShareMatch } from '../hooks/useShareMatch';
 import { getMatchLocation } from '../matchLabels';
-import { DelayPill } from './DelayPill';
+import { listRescheduleDates } from '../matchTimes';
+import { RescheduleSheet } from './RescheduleSheet';
 
 /** `isNext` marks the one match whose score is expected first. */
 export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
@@ -20,17 +22,15 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
   const { id: matchId, tournamentId, court, opponentName, partnerName, notes } = match;
   const site = match.siteName || match.siteAddress;
   const openForm = () => navigation.navigate('MatchForm', { tournamentId, matchId });
-  const timePill = match.time ? (
-    <DelayPill match={match} onPickTime={openForm} />
-  ) : (
-    <Pill icon="clock-outline" label="Set time" onPress={openForm} />
-  );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const canReschedule =
+    canEdit && listRescheduleDates(match, tournament, dayFormat.today).length > 0;
 
   return (
     <View>
       <ListRow
         icon="tennis-ball"
-        title={joinDetails([formatMatchStart(match, dayFormat), formatCourt(court)])}
+        title={joinDetails([formatMatchStart(match, tournament, dayFormat), formatCourt(court)])}
         subtitle={joinDetails([
           formatRound(match),
           opponentName,
@@ -48,7 +48,13 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
         <WaitingToSync id={matchId} style={styles.badge} />
       </ListRow>
       <PillRow style={styles.actions}>
-        {canEdit ? timePill : null}
+        {canReschedule ? (
+          <Pill
+            icon={match.time ? 'weather-rainy' : 'clock-outline'}
+            label={match.time ? 'Delay' : 'Set time'}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        ) : null}
         <Pill icon="share-variant-outline" label="Share" onPress={shareMatch} />
         {site ? <Pill icon="near-me" label="Directions to site" onPress={openDirections} /> : null}
         {canEdit ? (
@@ -59,6 +65,12 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
           />
         ) : null}
       </PillRow>
+      <RescheduleSheet
+        match={match}
+        tournament={tournament}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </View>
   );
 }

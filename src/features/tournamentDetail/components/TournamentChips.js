@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatLevel } from '../../../../server/src/domain/circuits.js';
 import { Badge, BadgeRow, WaitingToSync } from '../../../components';
-import { sizes } from '../../../theme';
+import { spacing } from '../../../theme';
 import { ChaperoneSheet } from '../../tournaments/components/ChaperoneSheet';
 import { OverlapBadge } from '../../tournaments/components/OverlapBadge';
 import { PlayerLabel } from '../../tournaments/components/PlayerLabel';
@@ -19,12 +19,14 @@ function ChaperoneChip({ tournament, hasFullAccess }) {
   }
   return (
     <>
-      <BadgeButton
-        icon={chaperoneName ? 'account-outline' : 'account-plus-outline'}
-        tone={chaperoneName ? 'neutral' : 'accent'}
-        label={label}
-        onPress={() => setIsOpen(true)}
-      />
+      <View style={styles.button}>
+        <BadgeButton
+          icon={chaperoneName ? 'account-outline' : 'account-plus-outline'}
+          tone={chaperoneName ? 'neutral' : 'accent'}
+          label={label}
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
       {isOpen ? (
         <ChaperoneSheet tournaments={[tournament]} onClose={() => setIsOpen(false)} />
       ) : null}
@@ -48,6 +50,8 @@ export function TournamentChips({ tournament, hasFullAccess }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { alignItems: 'center', alignContent: 'center', minHeight: sizes.touchTarget },
+  chips: { alignItems: 'center', paddingVertical: spacing.sm },
+  // The touch target reaches into the padding, so that wrapped rows are evenly spaced.
+  button: { maxWidth: '100%', marginVertical: -spacing.sm },
   syncBadge: { alignSelf: 'center' },
 });

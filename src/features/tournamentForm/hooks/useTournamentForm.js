@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useSelector, useStore } from 'react-redux';
 import { buildChecklistItems } from '../../../../server/src/domain/checklist.js';
 import { useFormPlayerId } from '../../../forms/useFormPlayerId';
@@ -11,6 +12,7 @@ import { buildEntryItemWrites } from '../../entry/entryRules';
 import { useEntry } from '../../entry/hooks/useEntry';
 import { selectTournaments } from '../../tournaments/selectors';
 import { useWithdrawal } from '../../withdrawal/hooks/useWithdrawal';
+import { setFormValues } from '../draftValues';
 import { findLastChoices } from '../history';
 import {
   buildTournamentSchema,
@@ -21,8 +23,8 @@ import {
 } from '../tournamentForm';
 
 /**
- * `useRecordForm` for a tournament, plus its `playerId`, the `lastDivision` that a new one starts
- * with, and the `withdrawalSheet` to render.
+ * `useRecordForm` for a tournament, plus its `playerId`, `changePlayer` and the `lastDivision` of a
+ * new one, and the `withdrawalSheet` to render.
  */
 export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, date }) {
   const store = useStore();
@@ -33,9 +35,9 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
   const { offerFee } = useEntry();
   const formPlayerId = useFormPlayerId(rejectedWriteKey);
   const newPlayerId = draft.playerId ?? formPlayerId;
-  const [lastChoices] = useState(() =>
-    findLastChoices(selectTournaments(store.getState()), { ...draft, playerId: newPlayerId }),
-  );
+  const findChoices = (playerId) =>
+    findLastChoices(selectTournaments(store.getState()), { ...draft, playerId });
+  const [lastChoices, setLastChoices] = useState(() => findChoices(newPlayerId));
   const newTournament = { ...lastChoices, startDate: date, endDate: date, ...draft };
 
   const recordForm = useRecordForm({
@@ -44,7 +46,10 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
     rejectedWriteKey,
     draftScope: newPlayerId,
     resolver: resolveValues,
-    toValues: (tournament) => toTournamentValues(tournament ?? newTournament, familyTimezone),
+    toValues: (tournament) => ({
+      ...toTournamentValues(tournament ?? newTournament, familyTimezone),
+      playerId: tournament?.playerId ?? newPlayerId,
+    }),
     toFields: toTournamentFields,
     toPatch: toTournamentPatch,
     buildCreateFields,
@@ -53,13 +58,25 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
     onSaved: handleSaved,
   });
   const { id, isNew, record, form } = recordForm;
-  const playerId = record?.playerId ?? newPlayerId;
+  const playerId = useWatch({ control: form.control, name: 'playerId' });
   const previousStatus = record?.status ?? 'planned';
   const isEntering = ({ status }) => status === 'entered' && previousStatus !== 'entered';
 
   function resolveValues(...args) {
     const savedTournament = selectRecord(store.getState(), 'tournaments', id);
     return yupResolver(buildTournamentSchema(savedTournament))(...args);
+  }
+
+  // The defaults follow the player, unless the user has replaced them or chosen a level.
+  function changePlayer(chosenPlayerId) {
+    const choices = findChoices(chosenPlayerId);
+    const { circuit, level, division } = form.getValues();
+    setFormValues(form, {
+      playerId: chosenPlayerId,
+      circuit: circuit === lastChoices.circuit && !level ? choices.circuit : circuit,
+      division: division === lastChoices.division ? choices.division : division,
+    });
+    setLastChoices(choices);
   }
 
   function buildCreateFields() {
@@ -90,5 +107,5 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
   }
 
   const lastDivision = record ? undefined : lastChoices.division;
-  return { ...recordForm, playerId, lastDivision, withdrawalSheet };
+  return { ...recordForm, playerId, changePlayer, lastDivision, withdrawalSheet };
 }

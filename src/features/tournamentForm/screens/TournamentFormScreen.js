@@ -9,6 +9,7 @@ import { DeadlineFields } from '../components/DeadlineFields';
 import { DivisionField } from '../components/DivisionField';
 import { DraftSources } from '../components/DraftSources';
 import { MoreFields } from '../components/MoreFields';
+import { PlayerField } from '../components/PlayerField';
 import { VenueFields } from '../components/VenueFields';
 import { useTournamentForm } from '../hooks/useTournamentForm';
 
@@ -16,9 +17,20 @@ import { useTournamentForm } from '../hooks/useTournamentForm';
 const SPACE_BELOW_FOCUS = 140;
 
 export function TournamentFormScreen({ route: { params = {} } }) {
-  const { form, id, playerId, lastDivision, isNew, save, isSaving, withdrawalSheet, draftOffer } =
-    useTournamentForm(params);
+  const {
+    form,
+    id,
+    playerId,
+    changePlayer,
+    lastDivision,
+    isNew,
+    save,
+    isSaving,
+    withdrawalSheet,
+    draftOffer,
+  } = useTournamentForm(params);
   const { control } = form;
+  const isBlank = isNew && !params.draft;
 
   return (
     <FormScreen
@@ -28,10 +40,14 @@ export function TournamentFormScreen({ route: { params = {} } }) {
       spaceBelowFocus={SPACE_BELOW_FOCUS}
       onSave={save}
     >
-      <PlayerLabel playerId={playerId} />
+      {isBlank ? (
+        <PlayerField playerId={playerId} onChange={changePlayer} />
+      ) : (
+        <PlayerLabel playerId={playerId} />
+      )}
       <DraftBanner offer={draftOffer} />
       {params.notice ? <Banner message={params.notice} /> : null}
-      {isNew && !params.draft ? <DraftSources form={form} playerId={playerId} /> : null}
+      {isBlank ? <DraftSources form={form} playerId={playerId} /> : null}
       <TextField
         control={control}
         name="name"

@@ -29,6 +29,41 @@ async function saveAndGetTournament({ user, api }) {
   return api.list('tournaments')[0];
 }
 
+describe('choosing a sibling', () => {
+  const sibling = buildPlayer({ name: 'Leo' });
+  const records = {
+    players: [player, sibling],
+    tournaments: [
+      buildTournament({ playerId: player.id, circuit: 'usta', division: 'Girls 14' }),
+      buildTournament({ playerId: sibling.id, circuit: 'utr', division: 'Boys 10' }),
+    ],
+  };
+
+  it('saves the tournament for the sibling, with the sibling’s defaults', async () => {
+    const { user, api } = await renderNewForm({ date: '2027-03-06' }, records);
+    await user.paste(screen.getByLabelText('Name'), 'Mesa Cup');
+
+    await user.press(screen.getByRole('radio', { name: 'Leo' }));
+    await user.press(getButton('Save tournament'));
+
+    const expected = { playerId: sibling.id, circuit: 'utr', division: 'Boys 10' };
+    await waitFor(() =>
+      expect(api.list('tournaments').find(({ name }) => name === 'Mesa Cup')).toMatchObject(
+        expected,
+      ),
+    );
+  });
+
+  it('keeps a division that was typed', async () => {
+    const { user } = await renderNewForm({}, records);
+    await user.paste(screen.getByLabelText('Division'), 'Boys 12');
+
+    await user.press(screen.getByRole('radio', { name: 'Leo' }));
+
+    expect(screen.getByLabelText('Division')).toHaveDisplayValue('Boys 12');
+  });
+});
+
 describe('a new tournament', () => {
   it('names each missing required field', async () => {
     const { user } = await renderNewForm();

@@ -18,9 +18,12 @@ function findOpenMatch(matches, today) {
   return laterMatch ?? (lastMatch?.result ? undefined : lastMatch);
 }
 
-function describeProgress({ openMatch, lastResult }, dayFormat) {
+function describeProgress({ tournament, openMatch, lastResult }, dayFormat) {
   if (openMatch) {
-    return joinDetails([formatRound(openMatch), formatMatchStart(openMatch, dayFormat)]);
+    return joinDetails([
+      formatRound(openMatch),
+      formatMatchStart(openMatch, tournament, dayFormat),
+    ]);
   }
   return lastResult
     ? joinDetails([formatRound(lastResult), formatResult(lastResult.result)])
@@ -36,11 +39,7 @@ export function CurrentTournamentCard({ tournament }) {
   const openMatch = findOpenMatch(matches, dayFormat.today);
   const lastResult = matches.findLast(({ result }) => result);
   const location = openMatch ? getMatchLocation(openMatch, tournament) : tournament;
-  const { directions, expense } = useCardActions(tournament, location);
-  const addMatch = {
-    label: 'Add match',
-    onPress: () => navigation.navigate('MatchForm', { tournamentId }),
-  };
+  const { directions, addMatch, expense } = useCardActions(tournament, location);
   const score = openMatch &&
     openMatch.date < dayFormat.today && {
       label: 'Score',
@@ -59,7 +58,9 @@ export function CurrentTournamentCard({ tournament }) {
       <Text variant="display" color="accentText">
         {formatTournamentDay(tournament, dayFormat.today)}
       </Text>
-      <Text variant="bodyStrong">{describeProgress({ openMatch, lastResult }, dayFormat)}</Text>
+      <Text variant="bodyStrong">
+        {describeProgress({ tournament, openMatch, lastResult }, dayFormat)}
+      </Text>
       {details ? (
         <Text variant="secondary" color="textMuted">
           {details}

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { Button, SummaryCard, Text, Touchable } from '../../../components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 
+const MAX_ACTION_COUNT = 3;
+
 /**
  * The top card of a tournament day. Its text opens the tournament. `actions` are the props of its
- * buttons, or false for one that does not apply; the first is the primary one.
+ * buttons, or false for one that does not apply. The first three are shown, the first as primary.
  */
 export function MomentCard({ tournament, overline, tag, actions, children }) {
   const styles = useStyles();
@@ -31,15 +33,18 @@ export function MomentCard({ tournament, overline, tag, actions, children }) {
         {children}
       </Touchable>
       <View style={styles.actions}>
-        {actions.filter(Boolean).map((action, index) => (
-          <Button
-            key={action.label}
-            isCompact
-            variant={index === 0 ? 'primary' : 'tonal'}
-            style={styles.action}
-            {...action}
-          />
-        ))}
+        {actions
+          .filter(Boolean)
+          .slice(0, MAX_ACTION_COUNT)
+          .map((action, index) => (
+            <Button
+              key={action.label}
+              isCompact
+              variant={index === 0 ? 'primary' : 'tonal'}
+              style={styles.action}
+              {...action}
+            />
+          ))}
       </View>
     </SummaryCard>
   );

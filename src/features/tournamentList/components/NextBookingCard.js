@@ -12,6 +12,7 @@ import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { selectChecklistItems } from '../../checklist/selectors';
 import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
 import { listPendingBookings } from '../../tournaments/nextItem';
+import { getPhase } from '../../tournaments/phase';
 import { formatRelativeDay, getBookingStart } from '../../tournaments/scheduleText';
 import { formatBookingDates, getBookingTitle } from '../../travel/bookingText';
 import { useCopyConfirmation } from '../../travel/hooks/useCopyConfirmation';
@@ -94,11 +95,19 @@ export function NextBookingCard({ booking, tournament }) {
   const firstBooking = itinerary.find(({ isCancelled }) => !isCancelled);
   const isHotel = booking.type === 'hotel';
   const location = isHotel ? getAddressLocation(booking, tournament) : { address: '' };
-  const { directions, expense } = useCardActions(tournament, location);
+  const { directions, addMatch, expense } = useCardActions(tournament, location);
   const { buttonProps: copy } = useCopyConfirmation(booking.confirmation);
   const countdown = isHotel ? null : getCountdown(booking.departAt ?? booking.pickupAt, now);
-  const isBeforeTrip = firstBooking.id === booking.id && !countdown?.isClosed;
-  const packing = usePackingAction(tournament, isBeforeTrip);
+  const hasStarted = countdown?.isClosed ?? false;
+  const packing = usePackingAction(tournament, firstBooking.id === booking.id && !hasStarted);
+  const isPlaying = getPhase(tournament, today) === 'during';
+  const actions = [
+    directions,
+    booking.confirmation && copy,
+    packing,
+    isPlaying && addMatch,
+    !packing && expense,
+  ];
   const { date } = getBookingStart(booking);
   const isFollowingSameDay = following && getBookingStart(following.booking).date === date;
   const Headline = HEADLINES_BY_TYPE[booking.type];
@@ -110,8 +119,8 @@ export function NextBookingCard({ booking, tournament }) {
     <MomentCard
       tournament={tournament}
       overline={joinDetails([formatRelativeDay(date, today), tournament.name])}
-      tag={countdown && !countdown.isClosed ? `In ${countdown.text}` : null}
-      actions={[directions, booking.confirmation && copy, packing || expense]}
+      tag={countdown && !hasStarted ? `In ${countdown.text}` : null}
+      actions={actions}
     >
       <Headline booking={booking} />
       {details ? (

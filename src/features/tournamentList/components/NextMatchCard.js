@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getMatchInstant } from '../../../../server/src/domain/match.js';
 import { formatCourt, formatRound } from '../../../../server/src/domain/matchText.js';
@@ -7,12 +8,13 @@ import { Text } from '../../../components';
 import { typography } from '../../../theme';
 import { useNow, useToday } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
-import { formatTime } from '../../../utils/dates';
+import { formatClockTime, formatTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
-import { convertToWallClock, getZoneAbbreviation } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { RescheduleSheet } from '../../matches/components/RescheduleSheet';
 import { getMatchLocation } from '../../matches/matchLabels';
 import { formatTournamentDay } from '../../tournaments/phase';
+import { getMatchZoneLabel } from '../../tournaments/scheduleText';
 import { useCardActions } from '../hooks/useCardActions';
 import { MomentCard } from './MomentCard';
 
@@ -33,20 +35,19 @@ function describeWait(instant, { now, ...timeFormat }) {
 }
 
 /** The time at the venue, with its zone when the phone's clock reads differently. */
-function StartTime({ instant, isNotBefore, timezone }) {
-  const { is24Hour, timezone: phoneTimezone } = useTimeFormat();
-  const isPhoneTime =
-    convertToWallClock(instant, timezone) === convertToWallClock(instant, phoneTimezone);
+function StartTime({ match, tournament }) {
+  const { is24Hour, timezone } = useTimeFormat();
+  const zoneLabel = getMatchZoneLabel(match, tournament, timezone);
   return (
     <>
-      {isNotBefore ? <Text variant="label">Not before</Text> : null}
+      {match.isNotBefore ? <Text variant="label">Not before</Text> : null}
       <Text variant="display" color="accentText">
-        {formatTime(instant, { timezone, is24Hour })}
-        {isPhoneTime ? null : (
+        {formatClockTime(match.time, is24Hour)}
+        {zoneLabel ? (
           <Text variant="heading" color="textMuted" style={styles.zone}>
-            {` ${getZoneAbbreviation(timezone, instant)}`}
+            {` ${zoneLabel}`}
           </Text>
-        )}
+        ) : null}
       </Text>
     </>
   );
@@ -60,38 +61,48 @@ export function NextMatchCard({ match, tournament }) {
   const timezone = getVenueTimezone(tournament);
   const instant = getMatchInstant(match, tournament);
   const { directions, expense } = useCardActions(tournament, getMatchLocation(match, tournament));
-  const { id: matchId, isNotBefore, court, opponentName, siteName } = match;
+  const { id: matchId, court, opponentName, siteName } = match;
   const score = { label: 'Score', onPress: () => navigation.navigate('MatchScore', { matchId }) };
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const setTime = !match.time && { label: 'Set time', onPress: () => setIsSheetOpen(true) };
   const isOneDay = tournament.startDate === tournament.endDate;
   return (
-    <MomentCard
-      tournament={tournament}
-      overline={joinDetails(['Today', tournament.name])}
-      tag={isOneDay ? null : formatTournamentDay(tournament, today)}
-      actions={[directions, score, expense]}
-    >
-      {instant ? (
-        <StartTime instant={instant} isNotBefore={isNotBefore} timezone={timezone} />
-      ) : (
-        <Text variant="title" color="accentText">
-          To be announced
+    <>
+      <MomentCard
+        tournament={tournament}
+        overline={joinDetails(['Today', tournament.name])}
+        tag={isOneDay ? null : formatTournamentDay(tournament, today)}
+        actions={[directions, setTime, score, expense]}
+      >
+        {instant ? (
+          <StartTime match={match} tournament={tournament} />
+        ) : (
+          <Text variant="title" color="accentText">
+            To be announced
+          </Text>
+        )}
+        <Text variant="bodyStrong">
+          {joinDetails([
+            formatRound(match),
+            formatCourt(court),
+            opponentName && `vs. ${opponentName}`,
+          ])}
         </Text>
-      )}
-      <Text variant="bodyStrong">
-        {joinDetails([
-          formatRound(match),
-          formatCourt(court),
-          opponentName && `vs. ${opponentName}`,
-        ])}
-      </Text>
-      <Text variant="secondary" color="textMuted">
-        {joinDetails([
-          describeWait(instant, { now, timezone, is24Hour }),
-          siteName && `at ${siteName}`,
-          tournament.chaperoneName && `with ${tournament.chaperoneName}`,
-        ])}
-      </Text>
-    </MomentCard>
+        <Text variant="secondary" color="textMuted">
+          {joinDetails([
+            describeWait(instant, { now, timezone, is24Hour }),
+            siteName && `at ${siteName}`,
+            tournament.chaperoneName && `with ${tournament.chaperoneName}`,
+          ])}
+        </Text>
+      </MomentCard>
+      <RescheduleSheet
+        match={match}
+        tournament={tournament}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildChecklistItem,
   buildMatch,
@@ -6,6 +6,7 @@ import {
   buildTournament,
   buildTravelItem,
 } from '../../../../dev/jest/builders';
+import { pickDate } from '../../../../dev/jest/FakeDatePicker';
 import { renderScreen } from '../../../../dev/jest/render';
 
 const player = buildPlayer();
@@ -26,7 +27,7 @@ function renderAt(venueWallClock, matchFields) {
 
 it.each([
   ['13:05', 'Aim to check in by 2:15 PM, in 1h 10m'],
-  ['14:20', /^Starts in .*10m$/],
+  ['14:20', 'Starts in 10m'],
   ['14:40', 'No score yet'],
 ])('at %s, says of a match at 14:30: %s', async (time, expected) => {
   await renderAt(`2027-01-23T${time}`, { time: '14:30' });
@@ -42,7 +43,19 @@ it('opens the keypad for a match that ran past midnight', async () => {
   expect(navigation.getCurrentRoute().name).toBe('MatchScore');
 });
 
-describe('what is left to pack', () => {
+it('moves a match that is to be announced to a time tomorrow', async () => {
+  const { user, api } = await renderAt('2027-01-23T18:00', { time: null });
+
+  await user.press(screen.getByRole('button', { name: 'Set time' }));
+  await user.press(screen.getByRole('button', { name: /^Tomorrow/ }));
+  await pickDate('09:00');
+
+  await waitFor(() =>
+    expect(api.list('matches')).toMatchObject([{ date: '2027-01-24', time: '09:00' }]),
+  );
+});
+
+describe('a flight’s card', () => {
   const tournamentId = tournament.id;
   const buildFlight = (departAt, fields) =>
     buildTravelItem({
@@ -64,7 +77,7 @@ describe('what is left to pack', () => {
     });
   }
 
-  it('shows before a flight that replaced a cancelled one', async () => {
+  it('shows what is left to pack before a flight that replaced a cancelled one', async () => {
     const cancelledFlight = buildFlight('2027-01-22T18:00:00.000Z', { isCancelled: true });
 
     await renderTrip('2027-01-22T17:00:00Z', [cancelledFlight, flight]);
@@ -72,7 +85,18 @@ describe('what is left to pack', () => {
     expect(screen.getByRole('button', { name: '1 left to pack' })).toBeOnTheScreen();
   });
 
-  it('gives way to Expense after the departure', async () => {
+  it('offers to add a match on the last day', async () => {
+    const arriveAt = '2027-01-26T04:00:00.000Z';
+
+    await renderTrip('2027-01-25T16:00:00Z', [
+      buildFlight('2027-01-26T02:00:00.000Z', { arriveAt }),
+    ]);
+
+    expect(screen.getByText('In 10h')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add match' })).toBeOnTheScreen();
+  });
+
+  it('replaces packing with Expense after the departure', async () => {
     await renderTrip('2027-01-22T21:00:00Z', [flight]);
 
     expect(screen.getByRole('button', { name: 'Expense' })).toBeOnTheScreen();

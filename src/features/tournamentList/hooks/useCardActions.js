@@ -7,6 +7,10 @@ export function useCardActions(tournament, location) {
   const { hasDirections, openDirections } = useDirections(location);
   return {
     directions: hasDirections && { label: 'Directions', icon: 'near-me', onPress: openDirections },
+    addMatch: {
+      label: 'Add match',
+      onPress: () => navigation.navigate('MatchForm', { tournamentId: tournament.id }),
+    },
     expense: {
       label: 'Expense',
       onPress: () => navigation.navigate('ExpenseForm', { tournamentId: tournament.id }),
