@@ -48,7 +48,7 @@ export function TopCard({ tournaments }) {
   const ItemCard = CARDS_BY_KIND[item.kind];
   return (
     <>
-      <ItemCard {...item} />
+      <ItemCard key={item.match?.id} {...item} />
       {item.kind === 'deadline' ? null : <NextDeadlineRow tournaments={tournaments} />}
     </>
   );
