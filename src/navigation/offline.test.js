@@ -8,7 +8,13 @@ import { TABS } from './tabs';
 const player = buildPlayer();
 const tournament = buildTournament({ playerId: player.id });
 const invite = { code: 'K7Q2PD', ownerName: 'Pat', ownerEmail: 'pat@example.com' };
-const params = { playerId: player.id, tournamentId: tournament.id, season: 2027, invite };
+const params = {
+  playerId: player.id,
+  tournamentId: tournament.id,
+  season: 2027,
+  section: 'travel',
+  invite,
+};
 
 // A sheet leaves the banner of the screen below it in view.
 const SCREEN_NAMES = [...TABS, ...ROUTES].filter(({ options }) => !options).map(({ name }) => name);

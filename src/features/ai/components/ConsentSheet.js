@@ -23,8 +23,8 @@ export function ConsentSheet({ onAllow, onDecline }) {
   return (
     <Sheet isOpen title="Allow AI features?" onClose={onDecline} footer={footer}>
       <Text color="textMuted">
-        The assistant, meal ideas and pasted bookings use outside services. You can turn this off in
-        Settings.
+        The assistant, extra meal ideas and pasted pages and bookings use outside services. You can
+        turn this off in Settings.
       </Text>
       <RowGroup>
         <ListRow
@@ -41,7 +41,7 @@ export function ConsentSheet({ onAllow, onDecline }) {
           icon="shield-check-outline"
           tone="success"
           title="Never sent"
-          subtitle="The name and birth date on your player’s profile"
+          subtitle="The name and birth date on your player’s profile, or your saved expenses, bookings and scores"
         />
       </RowGroup>
     </Sheet>
