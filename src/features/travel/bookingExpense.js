@@ -7,7 +7,13 @@ import { toTravelFields } from './travelForm';
 /** @import { Expense, Tournament, TravelItem } from '../../api/types' */
 /** @import { TravelValues } from './travelForm' */
 
-export const normalizeConfirmation = (text) => text.replace(/[\s#-]/g, '').toUpperCase();
+const PLACEHOLDERS = ['TBD', 'TBA', 'TBC', 'NA', 'NONE', 'PENDING', 'UNKNOWN'];
+
+/** @type {(text: string) => string} Empty for a placeholder, which identifies no booking. */
+export function normalizeConfirmation(text) {
+  const number = text.replace(/[\s#/?.-]/g, '').toUpperCase();
+  return PLACEHOLDERS.includes(number) ? '' : number;
+}
 
 /**
  * The ID of the expense that a booking's price creates. It derives from the confirmation number, or

@@ -22,8 +22,8 @@ it('keeps a booking’s expense when its confirmation number is edited', () => {
   expect(findExpense({}, { confirmation: 'OTHER', expenseId: expense.id })).toBe(expense);
 });
 
-it('does not join two bookings without a confirmation number', () => {
-  expect(findExpense({ confirmation: '' }, { confirmation: '' })).toBeUndefined();
+it.each(['', 'tbd', 'N/A', '?'])('does not join two bookings confirmed as "%s"', (confirmation) => {
+  expect(findExpense({ confirmation }, { confirmation })).toBeUndefined();
 });
 
 it('finds none after the expense was deleted', () => {
