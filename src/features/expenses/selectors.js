@@ -1,5 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getDefaultSharing } from '../../../server/src/domain/sharedCosts.js';
+import {
+  findUserPayer,
+  getDefaultSharing,
+  PAYERS,
+} from '../../../server/src/domain/sharedCosts.js';
 import {
   listRecords,
   selectAccount,
@@ -34,6 +38,15 @@ export const selectDefaultSharing = createSelector(
   [selectCostAgreement, selectUserId],
   getDefaultSharing,
 );
+
+/** The payer that has no member, while shared costs are on and the user is neither payer. */
+export function selectLinkablePayer(state) {
+  const agreement = selectCostAgreement(state);
+  if (!agreement?.isEnabled || findUserPayer(agreement, selectUserId(state))) {
+    return null;
+  }
+  return PAYERS.findLast((payer) => agreement[`${payer}PayerUserId`] === null) ?? null;
+}
 
 /** A `Map` from each `splitId` to the amount of the whole purchase. */
 export const selectSplitTotals = createSelector([selectExpensesById], (expenses) => {

@@ -58,8 +58,10 @@ export function describePercentages(viewpoint) {
 export const describeRepayment = (viewpoint, fromPayer) =>
   `${formatSubject(viewpoint, fromPayer)} repaid ${formatObject(viewpoint, getOtherPayer(fromPayer))}`;
 
-export const getPurchaseTitle = ({ note, category }) =>
-  summarizeNote(note) || CATEGORY_LABELS[category];
+/** The note, or else `Food, Mesa Open`. */
+export const getPurchaseTitle = ({ note, category, tournamentId }, tournaments) =>
+  summarizeNote(note) ||
+  [CATEGORY_LABELS[category], tournaments[tournamentId]?.name].filter(Boolean).join(', ');
 
 /** `You paid $468`, or `You paid $468, $100 refunded`. */
 export function describePayment(viewpoint, { payer, amountCents, refundCents, currency }) {

@@ -1,6 +1,7 @@
 import { parseAmount } from '../../../server/src/domain/money.js';
 import { getOtherPayer } from '../../../server/src/domain/sharedCosts.js';
 import { toAmountText } from '../expenses/amountRules';
+import { listBalances } from './ledger';
 import { getDebtor } from './ledgerText';
 
 /**
@@ -27,6 +28,16 @@ export const toRepaymentValues = ({ fromPayer, amountCents, currency, date, note
   date,
   note,
 });
+
+/**
+ * The balances of `payer` once the form's `values` are saved, the repayment's currency first.
+ *
+ * @param {import('./ledger').LedgerEntry[]} entries Without the repayment that the form edits.
+ */
+export function listBalancesAfter({ fromPayer, amount, currency }, entries, payer) {
+  const entry = { payer: fromPayer, currency, owedCents: parseAmount(amount).cents ?? 0 };
+  return listBalances([...entries, entry], payer, currency);
+}
 
 /** The form asks only who paid, so that a repayment to oneself cannot be entered. */
 export const toRepaymentFields = ({ fromPayer, amount, currency, date, note }) => ({

@@ -4,9 +4,9 @@ import {
   getPayerPercent,
 } from '../../../server/src/domain/sharedCosts.js';
 import { getDateParts } from '../../utils/dates';
-import { formatExactMoney } from '../../utils/money';
+import { formatExactMoney, formatMoney } from '../../utils/money';
 import { formatMonth, getMonth, getMonthParts } from '../../utils/months';
-import { groupByMonth, listBalances } from './ledger';
+import { getBalanceChange, groupByMonth, listBalances } from './ledger';
 import {
   describeBalances,
   describePayment,
@@ -15,7 +15,10 @@ import {
   getPurchaseTitle,
 } from './ledgerText';
 
-const ROUNDING_NOTE = 'Shares are rounded down, so an odd cent falls to whoever paid.';
+const NOTES = [
+  'Shares are rounded down, so an odd cent falls to whoever paid.',
+  'A refund or a correction counts in the month of its expense, so it can change the balance of an earlier statement.',
+].join(' ');
 
 function formatDay(date) {
   const { monthName, day } = getDateParts(date);
@@ -25,7 +28,7 @@ function formatDay(date) {
 function describeEntry(
   { date, currency, payer, owedCents, purchase, shares, repayment },
   viewpoint,
-  players,
+  { players, tournaments },
 ) {
   const owedText = formatExactMoney(owedCents, currency);
   if (repayment) {
@@ -34,10 +37,28 @@ function describeEntry(
   }
   const debtor = getOtherPayer(payer);
   const debtorName = getPayerName(viewpoint.agreement, debtor);
+  const netText = formatMoney(purchase.amountCents - purchase.refundCents, currency);
+  const percentText = `${getPayerPercent(purchase, debtor)}%`;
+  const shareText = purchase.refundCents > 0 ? `${percentText} of ${netText}` : percentText;
   return [
-    `${formatDay(date)}: ${getPurchaseTitle(purchase)} (${formatPlayerNames(players, shares)})`,
-    `${describePayment(viewpoint, purchase)}. ${debtorName}’s ${getPayerPercent(purchase, debtor)}% is ${owedText}.`,
+    `${formatDay(date)}: ${getPurchaseTitle(purchase, tournaments)} (${formatPlayerNames(players, shares)})`,
+    `${describePayment(viewpoint, purchase)}. ${debtorName}’s ${shareText} is ${owedText}.`,
   ].join('\n');
+}
+
+/** Describes each of `entries` with the balance that it leaves in its currency. */
+function describeSteps(entries, openingBalances, viewpoint, records) {
+  const centsByCurrency = new Map(openingBalances.map(({ currency, cents }) => [currency, cents]));
+  return entries.map((entry) => {
+    const { currency } = entry;
+    const cents = (centsByCurrency.get(currency) ?? 0) + getBalanceChange(entry, viewpoint.payer);
+    centsByCurrency.set(currency, cents);
+    const balanceText =
+      cents === 0
+        ? `Settled up in ${currency}`
+        : describeBalances(viewpoint, [{ currency, cents }]);
+    return `${describeEntry(entry, viewpoint, records)}\n→ ${balanceText}`;
+  });
 }
 
 /**
@@ -45,14 +66,17 @@ function describeEntry(
  * balance to the closing one, so that it can be checked without the app.
  *
  * @param {import('./ledger').LedgerEntry[]} entries Those of every month.
- * @param {{month: string, agreement: object, players: object, familyCurrency: string}} options
+ * @param {{month: string, agreement: object, players: object, tournaments: object, familyCurrency: string}} options
  * @returns {{title: string, message: string}}
  */
-export function buildStatement(entries, { month, agreement, players, familyCurrency }) {
+export function buildStatement(
+  entries,
+  { month, agreement, players, tournaments, familyCurrency },
+) {
   const viewpoint = { agreement, payer: 'first', isUser: false };
-  const describeTotal = (included) =>
-    describeBalances(viewpoint, listBalances(included, viewpoint.payer, familyCurrency));
-  const earlierEntries = entries.filter(({ date }) => getMonth(date) < month);
+  const sumEntries = (included) => listBalances(included, viewpoint.payer, familyCurrency);
+  const openingBalances = sumEntries(entries.filter(({ date }) => getMonth(date) < month));
+  const closingBalances = sumEntries(entries.filter(({ date }) => getMonth(date) <= month));
   const monthEntries = groupByMonth(entries.filter(({ date }) => getMonth(date) === month))
     .flatMap((group) => group.entries)
     .reverse();
@@ -60,10 +84,10 @@ export function buildStatement(entries, { month, agreement, players, familyCurre
   const title = `Shared tennis costs, ${formatMonth(month)}`;
   const paragraphs = [
     title,
-    `Before ${monthName}: ${describeTotal(earlierEntries)}`,
-    ...monthEntries.map((entry) => describeEntry(entry, viewpoint, players)),
-    `Including ${monthName}: ${describeTotal([...earlierEntries, ...monthEntries])}`,
-    ROUNDING_NOTE,
+    `Before ${monthName}: ${describeBalances(viewpoint, openingBalances)}`,
+    ...describeSteps(monthEntries, openingBalances, viewpoint, { players, tournaments }),
+    `Including ${monthName}: ${describeBalances(viewpoint, closingBalances)}`,
+    NOTES,
   ];
   return { title, message: paragraphs.join('\n\n') };
 }

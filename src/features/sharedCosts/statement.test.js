@@ -20,6 +20,7 @@ it("leads from the earlier balance through the month's entries to the closing ba
         amountCents: 9000,
         payer: 'second',
         category: 'coaching',
+        tournamentId: 'mesa',
       }),
       later: buildShared({ date: '2027-07-01' }),
     },
@@ -30,16 +31,42 @@ it("leads from the earlier balance through the month's entries to the closing ba
     month: '2027-06',
     agreement: buildCostAgreement(),
     players: { maya: { name: 'Maya' } },
+    tournaments: { mesa: { name: 'Mesa Open' } },
     familyCurrency: 'USD',
   });
 
   expect(message.split('\n\n')).toEqual([
     'Shared tennis costs, June 2027',
     'Before June: Sam owes Dana $46',
-    'Jun 1: Sam repaid Dana $46.00 (Cash)',
-    'Jun 9: Coaching (Maya)\nSam paid $90. Dana’s 60% is $54.00.',
-    'Jun 12: Foothills Inn (Maya)\nDana paid $568, $100 refunded. Sam’s 40% is $187.20.',
+    'Jun 1: Sam repaid Dana $46.00 (Cash)\n→ Settled up in USD',
+    'Jun 9: Coaching, Mesa Open (Maya)\nSam paid $90. Dana’s 60% is $54.00.\n→ Dana owes Sam $54',
+    'Jun 12: Foothills Inn (Maya)\nDana paid $568, $100 refunded. Sam’s 40% of $468 is $187.20.\n→ Sam owes Dana $133.20',
     'Including June: Sam owes Dana $133.20',
-    'Shares are rounded down, so an odd cent falls to whoever paid.',
+    expect.stringContaining('Shares are rounded down'),
+  ]);
+});
+
+it('keeps a running balance for each currency', () => {
+  const entries = listLedgerEntries(
+    {
+      fee: buildShared({ date: '2027-06-01', amountCents: 10_000 }),
+      strings: buildShared({ date: '2027-06-02', amountCents: 5000, currency: 'EUR' }),
+      lunch: buildShared({ date: '2027-06-03', amountCents: 2000 }),
+    },
+    {},
+  );
+
+  const { message } = buildStatement(entries, {
+    month: '2027-06',
+    agreement: buildCostAgreement(),
+    players: { maya: { name: 'Maya' } },
+    tournaments: {},
+    familyCurrency: 'USD',
+  });
+
+  expect(message.match(/→ .*/g)).toEqual([
+    '→ Sam owes Dana $40',
+    '→ Sam owes Dana €20',
+    '→ Sam owes Dana $48',
   ]);
 });

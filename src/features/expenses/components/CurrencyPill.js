@@ -3,14 +3,19 @@ import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { CurrencySheet, Pill } from '../../../components';
 
-/** Shows and changes the form's `currency`. */
-export function CurrencyPill({ control }) {
+/** Shows and changes the form's `currency`. `onChange` is called after a change. */
+export function CurrencyPill({ control, onChange }) {
   const { field } = useController({ control, name: 'currency' });
   const [isOpen, setIsOpen] = useState(false);
 
   function handleOpen() {
     Keyboard.dismiss();
     setIsOpen(true);
+  }
+
+  function handleSelect(currency) {
+    field.onChange(currency);
+    onChange?.(currency);
   }
 
   return (
@@ -24,7 +29,7 @@ export function CurrencyPill({ control }) {
       <CurrencySheet
         isOpen={isOpen}
         value={field.value}
-        onSelect={field.onChange}
+        onSelect={handleSelect}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -5,7 +5,8 @@ import { useSelector } from 'react-redux';
 import { getPayerName, PAYERS } from '../../../../server/src/domain/sharedCosts.js';
 import { ChoiceField, Field, Pill, PillGroup, PillRow } from '../../../components';
 import { parsePercent } from '../percentRules';
-import { selectCostAgreement } from '../selectors';
+import { selectCostAgreement, selectLinkablePayer } from '../selectors';
+import { PayerLinkOffer } from './PayerLinkOffer';
 import { PercentField } from './PercentField';
 
 const SHARED_OPTIONS = [
@@ -21,6 +22,7 @@ function describeSharing(isShared, percentText) {
 /** Asks who paid while shared costs are on, and for an expense that already has a payer. */
 export function PayerField({ form: { control, setValue, getValues } }) {
   const agreement = useSelector(selectCostAgreement);
+  const linkablePayer = useSelector(selectLinkablePayer);
   const { field, fieldState } = useController({ control, name: 'payer' });
   const [isShared, percentText] = useWatch({ control, name: ['isShared', 'firstPayerPercent'] });
   const [isExpanded, setIsExpanded] = useState(false);
@@ -63,6 +65,7 @@ export function PayerField({ form: { control, setValue, getValues } }) {
           )}
         </PillRow>
       </Field>
+      {field.value === linkablePayer ? <PayerLinkOffer /> : null}
       {isExpanded ? (
         <ChoiceField
           control={control}

@@ -1,15 +1,17 @@
 import { DateField } from '../../../components';
 import { useToday } from '../../../utils/clock';
-import { formatWeekdayDate } from '../../../utils/dates';
+import { formatDate, formatWeekdayDate } from '../../../utils/dates';
 
 export function PaymentDateField({ control }) {
   const today = useToday();
-  return (
-    <DateField
-      control={control}
-      name="date"
-      label="Date"
-      formatValue={(date) => (date === today ? 'Today' : formatWeekdayDate(date))}
-    />
-  );
+
+  // The field is half a row wide, which fits the weekday or the year but not both.
+  function formatValue(date) {
+    if (date === today) {
+      return 'Today';
+    }
+    return date.slice(0, 4) === today.slice(0, 4) ? formatWeekdayDate(date) : formatDate(date);
+  }
+
+  return <DateField control={control} name="date" label="Date" formatValue={formatValue} />;
 }

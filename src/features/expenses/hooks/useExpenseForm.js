@@ -66,7 +66,7 @@ export function useExpenseForm(params) {
     const shareCount = recordForm.form.getValues('siblingIds').length + 1;
     showToast(
       shareCount > 1
-        ? `Split between ${shareCount} players`
+        ? `${savedShares.length > 1 ? 'Saved for' : 'Split between'} ${shareCount} players`
         : `Saved to ${players[playerId]?.name}’s ${season} season`,
     );
     recordForm.close();

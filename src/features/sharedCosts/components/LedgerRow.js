@@ -19,19 +19,25 @@ const LEADING_SIZE = 32;
 // Lilac and peach, which a family's first two players do not start with.
 const PAYER_COLOR_INDEXES = { first: 4, second: 2 };
 
-function describePurchaseRow({ purchase, shares, payer, date }, viewpoint, players) {
+const formatUnbreakableDate = (date) => formatDate(date).replaceAll(' ', '\u00a0');
+
+function describePurchaseRow(
+  { purchase, shares, payer, date },
+  viewpoint,
+  { players, tournaments },
+) {
   const { agreement } = viewpoint;
   const percent = getPayerPercent(purchase, viewpoint.payer);
   const hasOwnPercent = purchase.firstPayerPercent !== agreement.firstPayerPercent;
   const name = getPayerName(agreement, payer);
   return {
     leading: <Avatar name={name} colorIndex={PAYER_COLOR_INDEXES[payer]} size={LEADING_SIZE} />,
-    title: getPurchaseTitle(purchase),
+    title: getPurchaseTitle(purchase, tournaments),
     subtitle: joinDetails([
       describePayment(viewpoint, purchase),
       hasOwnPercent && `${percent}/${100 - percent}`,
       formatPlayerNames(players, shares),
-      formatDate(date),
+      formatUnbreakableDate(date),
     ]),
   };
 }
@@ -44,7 +50,7 @@ function describeRepaymentRow({ repayment, payer, date, isSettled }, viewpoint) 
   };
 }
 
-export const LedgerRow = memo(function LedgerRow({ entry, viewpoint, players }) {
+export const LedgerRow = memo(function LedgerRow({ entry, viewpoint, players, tournaments }) {
   const navigation = useNavigation();
   const { id, currency, purchase } = entry;
   const cents = getBalanceChange(entry, viewpoint.payer);
@@ -54,7 +60,7 @@ export const LedgerRow = memo(function LedgerRow({ entry, viewpoint, players }) 
     : ['RepaymentForm', { repaymentId: id }];
   return (
     <ListRow
-      {...describeRow(entry, viewpoint, players)}
+      {...describeRow(entry, viewpoint, { players, tournaments })}
       trailing={
         <Text variant="bodyStrong" weight="bold" color={cents > 0 ? 'success' : 'text'} isTabular>
           {formatBalanceChange(cents, currency)}

@@ -5,7 +5,7 @@ import { Field, PillGroup, TextField } from '../../../components';
 const NO_MEMBER_OPTION = { value: null, label: 'No one' };
 
 /** A payer's name and, when there are `members`, the member whose expenses default to that payer. */
-export function PayerFields({ form, payer, label, members }) {
+export function PayerFields({ form, payer, label, hint, members }) {
   const nameField = `${payer}PayerName`;
   const { field, fieldState } = useController({
     control: form.control,
@@ -31,6 +31,7 @@ export function PayerFields({ form, payer, label, members }) {
         control={form.control}
         name={nameField}
         label={label}
+        hint={hint}
         placeholder="Name"
         autoCapitalize="words"
         autoCorrect={false}
@@ -40,7 +41,7 @@ export function PayerFields({ form, payer, label, members }) {
         <Field
           ref={field.ref}
           label="Linked to"
-          hint="Expenses that this member logs start as paid by this payer."
+          hint="The linked member isn’t asked who paid."
           error={fieldState.error?.message}
         >
           <PillGroup

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { IconButton, OptionSheet, useShareText } from '../../../components';
 import { selectCollection } from '../../../store';
 import { formatMonth } from '../../../utils/months';
-import { selectFamilyCurrency } from '../../expenses/selectors';
+import { selectFamilyCurrency, selectTournamentsById } from '../../expenses/selectors';
 import { selectLedgerEntries, selectLedgerMonths } from '../selectors';
 import { buildStatement } from '../statement';
 
@@ -13,11 +13,12 @@ export function StatementButton({ agreement }) {
   const entries = useSelector(selectLedgerEntries);
   const months = useSelector(selectLedgerMonths).map(({ month }) => month);
   const players = useSelector((state) => selectCollection(state, 'players'));
+  const tournaments = useSelector(selectTournamentsById);
   const familyCurrency = useSelector(selectFamilyCurrency);
   const [isOpen, setIsOpen] = useState(false);
 
   const shareStatement = (month) =>
-    shareText(buildStatement(entries, { month, agreement, players, familyCurrency }));
+    shareText(buildStatement(entries, { month, agreement, players, tournaments, familyCurrency }));
 
   return (
     <>

@@ -32,6 +32,8 @@ export function CostAgreementFormScreen({ route }) {
     control,
     name: ['firstPayerName', 'secondPayerName', 'firstPayerUserId', 'secondPayerUserId'],
   });
+  const ownerHint =
+    firstUserId === account.user.id ? 'This is you.' : 'This is the family’s owner.';
   const listMembersExcept = (otherId) =>
     listLinkableMembers(account).filter(({ userId }) => userId !== otherId);
 
@@ -46,6 +48,7 @@ export function CostAgreementFormScreen({ route }) {
         form={form}
         payer="first"
         label="First payer"
+        hint={isNew ? ownerHint : undefined}
         // A new agreement's first payer is the owner: see buildDefaultAgreement.
         members={isNew ? [] : listMembersExcept(secondUserId)}
       />

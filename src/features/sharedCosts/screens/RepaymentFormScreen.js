@@ -15,12 +15,13 @@ import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
 import { useToday } from '../../../utils/clock';
-import { AMOUNT_SCHEMA } from '../../expenses/amountRules';
+import { AMOUNT_SCHEMA, toAmountText } from '../../expenses/amountRules';
 import { AmountField } from '../../expenses/components/AmountField';
 import { CurrencyPill } from '../../expenses/components/CurrencyPill';
 import { PaymentDateField } from '../../expenses/components/PaymentDateField';
 import { describeExpenseError } from '../../expenses/expenseForm';
 import { selectFamilyCurrency } from '../../expenses/selectors';
+import { RepaymentOutcome } from '../components/RepaymentOutcome';
 import { describeRepayment } from '../ledgerText';
 import { buildDefaultRepayment, toRepaymentFields, toRepaymentValues } from '../repaymentForm';
 import { selectBalances, selectViewpoint } from '../selectors';
@@ -46,6 +47,22 @@ function RepaymentForm({ navigation, params, viewpoint }) {
   });
   const { control } = form;
 
+  // The suggested amount and direction belong to one currency. A typed amount stays.
+  function handleCurrencyChange(currency) {
+    const suggestedAmounts = balances.map(({ cents }) => toAmountText(Math.abs(cents)));
+    if (isNew && ['', ...suggestedAmounts].includes(form.getValues('amount'))) {
+      const { amount, fromPayer } = toRepaymentValues(
+        buildDefaultRepayment(
+          viewpoint,
+          balances.filter((balance) => balance.currency === currency),
+          { familyCurrency, today },
+        ),
+      );
+      form.setValue('amount', amount);
+      form.setValue('fromPayer', fromPayer);
+    }
+  }
+
   async function handleDelete() {
     const isConfirmed = await confirm({
       title: 'Delete this repayment?',
@@ -66,6 +83,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
       onClose={() => navigation.goBack()}
     >
       <AmountField control={control} label="Amount" autoFocus={form.getValues('amount') === ''} />
+      <RepaymentOutcome control={control} repaymentId={id} viewpoint={viewpoint} />
       <ChoiceField
         control={control}
         name="fromPayer"
@@ -85,7 +103,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
         maxLength={MAX_LENGTHS.Repayment.note}
       />
       <PillRow>
-        <CurrencyPill control={control} />
+        <CurrencyPill control={control} onChange={handleCurrencyChange} />
       </PillRow>
       {isNew ? null : (
         <Button

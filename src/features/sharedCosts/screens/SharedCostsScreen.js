@@ -14,6 +14,8 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectCollection } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatMonth } from '../../../utils/months';
+import { PayerLinkOffer } from '../../expenses/components/PayerLinkOffer';
+import { selectTournamentsById } from '../../expenses/selectors';
 import { BalanceCard } from '../components/BalanceCard';
 import { LedgerRow } from '../components/LedgerRow';
 import { StatementButton } from '../components/StatementButton';
@@ -25,6 +27,7 @@ export function SharedCostsScreen({ navigation }) {
   const viewpoint = useSelector(selectViewpoint);
   const months = useSelector(selectLedgerMonths);
   const players = useSelector((state) => selectCollection(state, 'players'));
+  const tournaments = useSelector(selectTournamentsById);
   const refreshControl = useRefreshControl();
   const contentStyle = useListContentStyle();
 
@@ -54,7 +57,12 @@ export function SharedCostsScreen({ navigation }) {
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={<BalanceCard viewpoint={viewpoint} />}
+        ListHeaderComponent={
+          <>
+            <PayerLinkOffer style={styles.offer} />
+            <BalanceCard viewpoint={viewpoint} />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="receipt-text-outline"
@@ -73,7 +81,12 @@ export function SharedCostsScreen({ navigation }) {
         )}
         renderItem={({ item, index, section }) => (
           <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <LedgerRow entry={item} viewpoint={viewpoint} players={players} />
+            <LedgerRow
+              entry={item}
+              viewpoint={viewpoint}
+              players={players}
+              tournaments={tournaments}
+            />
           </GroupedRow>
         )}
       />
@@ -81,4 +94,7 @@ export function SharedCostsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ sectionHeader: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  offer: { marginBottom: spacing.md },
+  sectionHeader: { marginTop: spacing.sm },
+});

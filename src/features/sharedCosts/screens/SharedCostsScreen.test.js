@@ -124,7 +124,79 @@ describe('an expense', () => {
   });
 });
 
+describe('a member who joined after the set-up', () => {
+  const costAgreements = [buildCostAgreement({ firstPayerUserId: 'owner' })];
+  const expectedAgreements = [{ secondPayerUserId: account.user.id }];
+
+  it('links to the free payer from the balance', async () => {
+    const { api, user } = await renderRoute('SharedCosts', { costAgreements, expenses: [hotel] });
+
+    await user.press(getButton('That’s me'));
+
+    await expectSaved(api, 'costAgreements', expectedAgreements);
+    expect(screen.getByRole('heading', { name: 'You owe Dana $187.20' })).toBeOnTheScreen();
+  });
+
+  it('links to the free payer after naming it on an expense', async () => {
+    const { api, user } = await renderRoute('ExpenseForm', { costAgreements });
+
+    await user.press(screen.getByRole('radio', { name: 'Sam' }));
+    await user.press(getButton('That’s me'));
+
+    await expectSaved(api, 'costAgreements', expectedAgreements);
+  });
+});
+
+it('offers no link to a user who is already a payer', async () => {
+  await renderRoute('SharedCosts');
+
+  expect(screen.queryByRole('button', { name: 'That’s me' })).toBeNull();
+});
+
 describe('a repayment', () => {
+  const strings = {
+    ...hotel,
+    id: 'strings',
+    amountCents: 10_000,
+    currency: 'EUR',
+    payer: 'second',
+  };
+
+  async function saveInEuros(user) {
+    await user.press(getButton('Currency, USD'));
+    await user.press(screen.getByRole('radio', { name: /EUR|Euro/ }));
+    await user.press(getButton('Save repayment'));
+  }
+
+  it('settles the balance of the chosen currency', async () => {
+    const { api, user } = await renderRoute('RepaymentForm', { expenses: [hotel, strings] });
+
+    await saveInEuros(user);
+
+    await expectSaved(api, 'repayments', [
+      { fromPayer: 'first', amountCents: 6000, currency: 'EUR' },
+    ]);
+  });
+
+  it('keeps a typed amount when the currency changes', async () => {
+    const { api, user } = await renderRoute('RepaymentForm', { expenses: [hotel, strings] });
+
+    await user.paste(screen.getByLabelText('Amount'), '25');
+    await saveInEuros(user);
+
+    await expectSaved(api, 'repayments', [{ amountCents: 2500, currency: 'EUR' }]);
+  });
+
+  it('shows the balance that it leaves, counting an edited one once', async () => {
+    const repayment = buildRepayment({ amountCents: 5000 });
+    const records = { expenses: [hotel], repayments: [repayment] };
+    const { user } = await renderRoute('RepaymentForm', records, { repaymentId: repayment.id });
+
+    await user.paste(screen.getByLabelText('Amount'), '100');
+
+    expect(screen.getByText('After this: Sam owes you $87.20')).toBeOnTheScreen();
+  });
+
   it('starts as the one that settles the balance', async () => {
     const { api, user } = await renderRoute('RepaymentForm', { expenses: [hotel] });
 
