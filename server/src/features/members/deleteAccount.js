@@ -3,6 +3,7 @@ import { createFamilies } from '../account/accountService.js';
 import { recordDeletedAccountTokens } from '../auth/sessionService.js';
 import { listPendingInvites } from '../invites/inviteQueries.js';
 import { refreshInvitees } from '../invites/refreshInvitees.js';
+import { unlinkChangeNotices } from '../reminders/changeNotices.js';
 import { markAccountChanged, writeAsUser } from '../../sync/familyWrite.js';
 
 async function removeAllMembers({ trx, family }) {
@@ -20,7 +21,12 @@ async function deleteUser(write) {
   const { trx, family, actor, now } = write;
   const isOwner = actor.role === 'owner';
   const deletedInvites = isOwner ? await listPendingInvites(trx, family.id) : [];
-  await (isOwner ? removeAllMembers(write) : markAccountChanged(write));
+  if (isOwner) {
+    await removeAllMembers(write);
+  } else {
+    await unlinkChangeNotices(write, actor.userId);
+    await markAccountChanged(write);
+  }
   const { email } = await getUser(trx, actor.userId);
   // A pending invite is retained: its sender still lists it, and a new account can accept it.
   await trx('invites').where({ email }).whereNot({ status: 'pending' }).delete();

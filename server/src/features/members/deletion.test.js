@@ -89,6 +89,20 @@ describe('deleting a member', () => {
     expect(await listTablesContaining(member[field])).toEqual([]);
   });
 
+  it.each([
+    ['a member', () => {}],
+    ['a former member', ({ member }) => member.delete('/v1/me/membership').expect(204)],
+  ])('leaves the userId of %s in no change notice or cost agreement', async (_title, prepare) => {
+    const { owner, member, tournamentId } = family;
+    await server.setSubscription(owner, '2027-06-01T00:00:00Z');
+    await member.patch(`/v1/tournaments/${tournamentId}`, { status: 'withdrawn' }).expect(200);
+    await prepare(family);
+
+    await member.delete('/v1/me').expect(204);
+
+    expect(await listTablesContaining(member.userId)).toEqual([]);
+  });
+
   it("changes only the owner's member list", async () => {
     const { cursor } = await family.owner.pull();
 

@@ -1,5 +1,6 @@
 import { Problem } from '../../problem.js';
 import { createFamily } from '../account/accountService.js';
+import { unlinkChangeNotices } from '../reminders/changeNotices.js';
 import { markAccountChanged } from '../../sync/familyWrite.js';
 
 const createMemberNotFoundProblem = (userId) =>
@@ -15,6 +16,7 @@ export async function removeMember(write, userId) {
   if (deletedCount === 0) {
     throw createMemberNotFoundProblem(userId);
   }
+  await unlinkChangeNotices(write, userId);
   await createFamily(trx, userId, family);
   await markAccountChanged(write);
 }

@@ -89,3 +89,15 @@ export function recordTournamentDeletion(write, tournament) {
   const before = getScheduleState(tournament);
   return recordChange(write, tournament, before, { ...before, isDeleted: true });
 }
+
+/** Removes the ID of a user whose membership ends from the family's notices, which remain. */
+export async function unlinkChangeNotices({ trx, family }, userId) {
+  const quotedId = JSON.stringify(userId);
+  await trx('reminders')
+    .where({ familyId: family.id, kind: 'tournament_change' })
+    .whereRaw('strpos(change::text, ?) > 0', [quotedId])
+    .update({
+      changedByUserId: trx.raw('nullif(changed_by_user_id, ?)', [userId]),
+      change: trx.raw("replace(change::text, ?, 'null')::jsonb", [quotedId]),
+    });
+}
