@@ -91,7 +91,10 @@ components:
         date: { $ref: './common.yaml#/components/schemas/Date' }
         note: { type: string, maxLength: 5000 }
         splitId:
-          description: The same on each player's share of one purchase.
+          description: >-
+            The same on each player's share of one purchase. The shares have one currency, category,
+            date, note, payer and percentage: a new share takes them from the others, and an update
+            changes them on all. An update to null deletes the other shares.
           type: string
           format: uuid
           nullable: true

@@ -3,6 +3,16 @@ import { createFieldError, validateRequired } from './fieldErrors.js';
 /** @import { FieldError } from './fieldErrors.js' */
 /** @import { Expense, Tournament } from './types.js' */
 
+/** The fields that are the same on every share of a split. */
+export const PURCHASE_FIELDS = [
+  'currency',
+  'category',
+  'date',
+  'note',
+  'payer',
+  'firstPayerPercent',
+];
+
 /**
  * @param {Expense} expense
  * @param {Tournament} [tournament] The record that `expense.tournamentId` references.

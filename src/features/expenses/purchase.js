@@ -105,5 +105,14 @@ export function buildPurchaseWrites(purchase, split) {
   ];
 }
 
+/**
+ * The patch for the `changedFields` of an expense that is not split. Its amount is that of the whole
+ * purchase, so a new one also undoes a split that another phone made in the meantime.
+ *
+ * @param {Partial<Expense>} changedFields
+ */
+export const toUnsplitPatch = (changedFields) =>
+  'amountCents' in changedFields ? { ...changedFields, splitId: null } : changedFields;
+
 /** @param {Expense[]} shares */
 export const buildShareDeletions = (shares) => shares.map(({ id }) => buildDelete('expenses', id));

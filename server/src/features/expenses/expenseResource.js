@@ -1,6 +1,7 @@
 import { validateExpense } from '../../domain/expense.js';
 import { defineResource } from '../../records/resource.js';
 import { createPayerCheck } from '../sharedCosts/payerChecks.js';
+import { inheritPurchaseFields, mergeUndoneSplit, propagatePurchaseFields } from './splitShares.js';
 
 export const expenseResource = defineResource({
   collection: 'expenses',
@@ -36,4 +37,5 @@ export const expenseResource = defineResource({
   }),
   validate: (expense, { parents }) => validateExpense(expense, parents.tournamentId),
   beforeSave: [createPayerCheck('payer')],
+  afterSave: [inheritPurchaseFields, propagatePurchaseFields, mergeUndoneSplit],
 });

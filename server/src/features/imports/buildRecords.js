@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { group } from 'd3-array';
+import { PURCHASE_FIELDS } from '../../domain/expense.js';
 
 /**
  * Replaces the sheet's split IDs with new ones. Rows are the shares of one purchase when they have
  * one split ID, different players, and agree on what a purchase's shares have in common.
  */
 function linkShares(expenses) {
-  const toKey = ({ splitId, date, currency, category, note, payer, firstPayerPercent }) =>
-    splitId && [splitId, date, currency, category, note, payer, firstPayerPercent].join();
+  const toKey = (expense) =>
+    expense.splitId && ['splitId', ...PURCHASE_FIELDS].map((field) => expense[field]).join();
   return [...group(expenses, toKey)].flatMap(([key, shares]) => {
     const playerCount = new Set(shares.map((share) => share.playerId)).size;
     const splitId = key && playerCount > 1 && playerCount === shares.length ? randomUUID() : null;

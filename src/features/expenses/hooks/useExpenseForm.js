@@ -15,7 +15,7 @@ import {
   toExpenseValues,
 } from '../expenseForm';
 import { listShareTargets } from '../expenseSplit';
-import { buildPurchaseWrites, buildShareDeletions } from '../purchase';
+import { buildPurchaseWrites, buildShareDeletions, toUnsplitPatch } from '../purchase';
 import {
   selectCostAgreement,
   selectExpensesById,
@@ -80,6 +80,8 @@ export function useExpenseForm(params) {
     toValues: (expense) => toExpenseValues([expense ?? firstShare, ...otherShares], agreement),
     toFields,
     buildCreateFields: () => ({ playerId }),
+    // A rejected write has no `savedShares`, and its amount may be that of one share.
+    toPatch: savedShares.length === 1 ? toUnsplitPatch : undefined,
     toWrites,
     describeFieldError: describeExpenseError,
     onSaved: handleSaved,

@@ -262,12 +262,19 @@ describe('a saved expense', () => {
   it('sends only the field that changed', async () => {
     const { api, user } = await renderHotelForm();
 
+    await saveAmount(user, 'Inn', 'Note');
+
+    await expectSaved(api, [{ note: 'Inn' }]);
+    expect(api.requests.find(({ method }) => method === 'patch').data).toEqual({ note: 'Inn' });
+  });
+
+  it('undoes a split that it has not seen when its amount changes', async () => {
+    const { api, user } = await renderHotelForm();
+    api.put('expenses', { ...hotel, amountCents: 23_400, splitId: hotel.id });
+
     await saveAmount(user, '500');
 
-    await expectSaved(api, [{ amountCents: 50_000 }]);
-    expect(api.requests.find(({ method }) => method === 'patch').data).toEqual({
-      amountCents: 50_000,
-    });
+    await expectSaved(api, [{ amountCents: 50_000, splitId: null }]);
   });
 
   it('records a full refund', async () => {
