@@ -14,7 +14,7 @@ const { replayWrites } = require('./convergence/replayWrites');
 const { startSimulation } = require('./convergence/simulation');
 const { startApi } = require('./support/stack');
 
-const ROUND_COUNT = process.env.SOAK ? 100 : 4;
+const ROUND_COUNT = process.env.SOAK ? 100 : 6;
 const EDITS_PER_ROUND = 100;
 const SEED = Number(process.env.SEED ?? 20_270_110);
 
@@ -52,13 +52,14 @@ const listWritesToSameRecord = ({ write, device }, edits) =>
     .filter((edit) => edit.device === device && edit.write.id === write.id)
     .map((edit) => edit.write);
 
-/** The user's own later edits replaced every value of the update. */
+/** The user's own later edits replaced every value of an update, or repeated another write. */
 function isSuperseded(edit, laterEdits) {
-  const laterTargets = listWritesToSameRecord(edit, laterEdits).flatMap(listTargets);
-  return (
-    edit.write.type === 'update' &&
-    listTargets(edit.write).every((target) => laterTargets.includes(target))
-  );
+  const { write } = edit;
+  const laterWrites = listWritesToSameRecord(edit, laterEdits);
+  const laterTargets = laterWrites.flatMap(listTargets);
+  return write.type === 'update'
+    ? listTargets(write).every((target) => laterTargets.includes(target))
+    : laterWrites.some(({ type }) => type === write.type);
 }
 
 function expectRepairsToKeepNewestNotes({ savedEdits }) {

@@ -3,13 +3,15 @@ const axios = require('axios');
 const { listReleases } = require('../dev/releases');
 const {
   pullChanges,
+  saveWrites,
   selectAccount,
   selectCollection,
   selectPendingCount,
   selectRejectedWrites,
 } = require('../src/store');
 const { COLLECTION_NAMES } = require('../src/store/collections');
-const { startPhone } = require('./releases/phone');
+const { findDemoRecords, startPhone } = require('./releases/phone');
+const { buildMatchAndCostWrites } = require('./releases/writes');
 const { startApi } = require('./support/stack');
 
 // The server changes its reminders whenever a deadline passes, and adds the pending writes' own.
@@ -59,6 +61,15 @@ for (const { version, databaseDump, storedValues, pull } of listReleases()) {
     });
 
     test('shows offline what the server holds once the queue is sent', async () => {
+      const offlineData = readShownData(phone);
+
+      await reconnect();
+
+      expect(offlineData).toEqual(readShownData(phone));
+    });
+
+    test('adds a match, shared costs and a split to its records before its first pull', async () => {
+      await phone.dispatch(saveWrites(buildMatchAndCostWrites(findDemoRecords(phone), 'Tolls')));
       const offlineData = readShownData(phone);
 
       await reconnect();

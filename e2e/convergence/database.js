@@ -31,18 +31,11 @@ async function connectDatabase(databaseUrl) {
 
   return {
     getOwnFamilyId,
+    getUserId: async (email) => (await client.query(`SELECT ${USER_ID} AS id`, [email])).rows[0].id,
     addMember: (email, familyId) => moveMember(email, familyId, 'member'),
     removeMember: async (email) => moveMember(email, await getOwnFamilyId(email), 'owner'),
     revokeSessions: (email) =>
       client.query(`DELETE FROM sessions WHERE user_id = ${USER_ID}`, [email]),
-
-    async makeScheduleOnly(email, familyId) {
-      await client.query(
-        `UPDATE memberships SET is_schedule_only = (role = 'member') WHERE user_id = ${USER_ID}`,
-        [email],
-      );
-      await markAccountChanged(familyId);
-    },
 
     async setSubscription(familyId, isActive) {
       await client.query(

@@ -4,10 +4,12 @@ const {
   buildDelete,
   buildUpdate,
   generateId,
+  selectAccount,
   selectCollection,
   selectRecord,
   selectRejectedRecord,
 } = require('../../src/store');
+const { buildExpenseEdits, buildSharedCostEdits } = require('./moneyEdits');
 
 const ALLERGIES = ['peanut', 'milk', 'egg', 'soy'];
 const MAX_PLAYER_COUNT = 4;
@@ -68,37 +70,54 @@ function buildTournamentEdits({ random, text, records }) {
 function buildChildEdits({ random, text, records }) {
   const tournament = records.tournaments.at(-1);
   const item = random.pickItem(records.checklistItems);
-  const expense = random.pickItem(records.expenses);
-  const amountCents = 1 + random.nextInteger(100_000);
+  const match = random.pickItem(records.matches);
+  const sets = [{ playerScore: 6, opponentScore: random.nextInteger(5), isMatchTiebreak: false }];
+  // A loss contradicts the set, and is rejected.
+  const result = { isWin: random.nextBoolean(0.9), ending: 'played_out', sets };
   return [
     tournament &&
-      buildCreate('expenses', {
+      buildCreate('matches', {
         id: generateId(),
-        playerId: tournament.playerId,
         tournamentId: tournament.id,
-        amountCents,
-        currency: 'USD',
-        category: 'food',
+        event: 'singles',
         date: '2027-03-10',
+        time: '09:00',
       }),
-    expense && buildUpdate('expenses', expense.id, { amountCents }),
-    expense && buildUpdate('expenses', expense.id, { note: text }),
-    expense && random.nextBoolean(0.5) && buildDelete('expenses', expense.id),
+    match && buildUpdate('matches', match.id, random.pickItem([{ result }, { notes: text }])),
+    match && random.nextBoolean(0.5) && buildDelete('matches', match.id),
     item && buildUpdate('checklistItems', item.id, { done: !item.done }),
   ];
 }
 
-const EDITED_COLLECTIONS = ['players', 'tournaments', 'checklistItems', 'expenses'];
+const EDIT_BUILDERS = [
+  buildPlayerEdits,
+  buildTournamentEdits,
+  buildChildEdits,
+  buildExpenseEdits,
+  buildSharedCostEdits,
+];
 
-/** Returns a random write to the records that `device` shows. `text` is unique to the edit. */
-function buildRandomEdit(device, random, text) {
-  const records = Object.fromEntries(
-    EDITED_COLLECTIONS.map((name) => [name, Object.values(device.select(selectCollection, name))]),
+const EDITED_COLLECTIONS = [
+  'players',
+  'tournaments',
+  'checklistItems',
+  'matches',
+  'expenses',
+  'costAgreements',
+  'repayments',
+];
+
+/** Returns the writes of a random edit of what `device` shows. `text` is unique to the edit. */
+function buildRandomWrites(device, random, text) {
+  const mapCollections = (getValue) =>
+    Object.fromEntries(EDITED_COLLECTIONS.map((name) => [name, getValue(name)]));
+  const collections = mapCollections((name) => device.select(selectCollection, name));
+  const records = mapCollections((name) => Object.values(collections[name]));
+  const familyId = device.select(selectAccount).family.id;
+  const edits = EDIT_BUILDERS.flatMap((buildEdits) =>
+    buildEdits({ random, text, collections, records, familyId }),
   );
-  const edits = [buildPlayerEdits, buildTournamentEdits, buildChildEdits].flatMap((buildEdits) =>
-    buildEdits({ random, text, records }),
-  );
-  return random.pickItem(edits.filter(Boolean));
+  return [random.pickItem(edits.filter(Boolean))].flat();
 }
 
 /** Returns what the tournament form saves when the user reopens `write` and corrects its dates. */
@@ -113,4 +132,4 @@ function buildRepairWrites(device, write) {
   );
 }
 
-module.exports = { EDITED_COLLECTIONS, buildRandomEdit, buildRepairWrites };
+module.exports = { EDITED_COLLECTIONS, buildRandomWrites, buildRepairWrites };

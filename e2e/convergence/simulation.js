@@ -11,7 +11,7 @@ const {
   selectRejectedWrites,
 } = require('../../src/store');
 const { createDevice } = require('./device');
-const { buildRandomEdit, buildRepairWrites } = require('./edits');
+const { buildRandomWrites, buildRepairWrites } = require('./edits');
 const { createFaultInjector } = require('./faults');
 const { createRandom } = require('./random');
 
@@ -71,6 +71,21 @@ async function startSimulation({ apiUrl, database, seed }) {
     }
   }
 
+  async function makeScheduleOnly() {
+    const api = axios.create({ baseURL: apiUrl, adapter: 'http' });
+    const { data } = await api.post('/dev/sessions', { email: EMAILS[0] });
+    const userId = await database.getUserId(random.pickItem(members).email);
+    await api.patch(
+      `/v1/members/${userId}`,
+      { isScheduleOnly: true },
+      {
+        headers: { Authorization: `Bearer ${data.token}` },
+        // The member may have been removed.
+        validateStatus: (status) => status < 300 || status === 404,
+      },
+    );
+  }
+
   const events = [
     { name: 'sync', probability: 0.3, run: (device) => device.dispatch(pullChanges()) },
     { name: 'repair', probability: 0.5, run: repairRejection },
@@ -84,11 +99,7 @@ async function startSimulation({ apiUrl, database, seed }) {
       probability: 0.005,
       run: () => database.removeMember(random.pickItem(members).email),
     },
-    {
-      name: 'scheduleOnly',
-      probability: 0.005,
-      run: ({ email }) => database.makeScheduleOnly(email, familyId),
-    },
+    { name: 'scheduleOnly', probability: 0.01, run: makeScheduleOnly },
     { name: 'accessRestored', probability: 0.05, run: restoreAccess },
   ];
 
@@ -98,7 +109,7 @@ async function startSimulation({ apiUrl, database, seed }) {
       await signIn(device);
     }
     if (canEdit(device)) {
-      await saveEdits(device, [buildRandomEdit(device, random, `Edit ${savedEdits.length}`)]);
+      await saveEdits(device, buildRandomWrites(device, random, `Edit ${savedEdits.length}`));
     }
     for (const { name, probability, run } of events) {
       if (random.nextBoolean(probability)) {

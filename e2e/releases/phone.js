@@ -1,7 +1,7 @@
 const { createMemoryKeychain, createMemoryStorage } = require('../../dev/jest/createMemoryStorage');
 const { addAssistantListeners } = require('../../src/features/assistant/listeners');
 const { addReminderListeners } = require('../../src/features/reminders/listeners');
-const { createStore } = require('../../src/store');
+const { createStore, selectAccount, selectCollection } = require('../../src/store');
 const { FAMILY_TIMEZONE } = require('../support/api');
 
 const subscribeToNothing = () => () => {};
@@ -43,4 +43,19 @@ async function startPhone({ apiUrl, token, storedValues }) {
   };
 }
 
-module.exports = { startPhone };
+function findDemoRecords(phone) {
+  const list = (collection) => Object.values(phone.select(selectCollection, collection));
+  const findNamed = (collection, name) => list(collection).find((record) => record.name === name);
+  return {
+    ...phone.select(selectAccount),
+    maya: findNamed('players', 'Maya'),
+    leo: findNamed('players', 'Leo'),
+    desert: findNamed('tournaments', 'Desert Winter Open'),
+    coastal: findNamed('tournaments', 'Coastal Junior Classic'),
+    checklistItem: list('checklistItems')[0],
+    expense: list('expenses')[0],
+    rating: list('ratings')[0],
+  };
+}
+
+module.exports = { findDemoRecords, startPhone };

@@ -10,30 +10,16 @@ const store = require('../../src/store');
 const { toRequest } = require('../../src/store/writes');
 const { getInstantInHours } = require('../support/api');
 const { startApi } = require('../support/stack');
-const { startPhone } = require('./phone');
+const { findDemoRecords, startPhone } = require('./phone');
 const { buildPendingWrites, buildRejectedWrites, buildSyncedWrites } = require('./writes');
 
 const OWNER_EMAIL = 'dana@example.com';
 // These commands are psql's own, and the tests load the dump through a plain connection.
 const PSQL_COMMAND = /^\\(un)?restrict .*\n/gm;
 
-function findDemoRecords(phone) {
-  const list = (collection) => Object.values(phone.select(store.selectCollection, collection));
-  const findNamed = (collection, name) => list(collection).find((record) => record.name === name);
-  return {
-    ...phone.select(store.selectAccount),
-    maya: findNamed('players', 'Maya'),
-    leo: findNamed('players', 'Leo'),
-    desert: findNamed('tournaments', 'Desert Winter Open'),
-    coastal: findNamed('tournaments', 'Coastal Junior Classic'),
-    checklistItem: list('checklistItems')[0],
-    expense: list('expenses')[0],
-    rating: list('ratings')[0],
-  };
-}
-
 async function useOnlineFeatures(phone, client, { maya }) {
   await client.put('/v1/subscription', { receipt: 'dev-receipt-release' });
+  await client.post('/v1/invites', { email: 'trainer@example.com', isScheduleOnly: true });
   await client.post('/v1/calendar-feeds');
   await client.post(`/v1/players/${maya.id}/calendar-feed`);
   await client.post('/v1/auth/codes', { email: 'sam@example.com' });
@@ -43,6 +29,11 @@ async function useOnlineFeatures(phone, client, { maya }) {
   await expect
     .poll(async () => (await client.get('/v1/reminders')).data.map(({ status }) => status))
     .toContain('sent');
+}
+
+async function deleteOtherAccount(apiUrl) {
+  const { data } = await axios.post(`${apiUrl}/dev/sessions`, { email: 'former@example.com' });
+  await axios.delete(`${apiUrl}/v1/me`, { headers: { Authorization: `Bearer ${data.token}` } });
 }
 
 /** Leaves a delivery unsent, by dispatching a reminder ahead of the running server's clock. */
@@ -78,6 +69,7 @@ test(`records what release ${version} stores`, async () => {
     await phone.dispatch(store.pullChanges());
     expect(phone.select(store.selectRejectedWrites)).toEqual([]);
     await useOnlineFeatures(phone, client, records);
+    await deleteOtherAccount(api.url);
     await queueDelivery(api.databaseUrl, client, records);
     await phone.dispatch(store.saveWrites(buildRejectedWrites(records)));
     phone.dispatch(store.setActivePlayerId(records.maya.id));

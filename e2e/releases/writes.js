@@ -1,5 +1,7 @@
 const { buildChecklistItems } = require('../../server/src/domain/checklist');
 const builders = require('../../dev/jest/builders');
+const { buildPurchaseWrites } = require('../../src/features/expenses/purchase');
+const { getAgreementId } = require('../../src/features/sharedCosts/agreementForm');
 const { buildCreate, buildDelete, buildUpdate, generateId } = require('../../src/store');
 const { getDateInDays, getInstantInHours } = require('../support/api');
 
@@ -16,11 +18,40 @@ function buildNewTournament(fields) {
 }
 
 function buildSplitExpense({ maya, leo }, note) {
-  const fields = { category: 'travel', date: getDateInDays(-1), note };
+  const purchase = builders.buildExpense({
+    amountCents: 12_101,
+    category: 'travel',
+    date: getDateInDays(-1),
+    note,
+    payer: 'second',
+    firstPayerPercent: 60,
+  });
+  const targets = [maya, leo].map(({ id }) => ({ playerId: id, tournamentId: null }));
+  return buildPurchaseWrites(purchase, { targets, savedShares: [] });
+}
+
+/** A match with a result, shared costs and a split: the records that release 1.0.0 did not have. */
+function buildMatchAndCostWrites(records, note) {
+  const { desert, family } = records;
+  const match = builders.buildMatch({
+    tournamentId: desert.id,
+    date: desert.startDate,
+    time: '09:30',
+    opponentName: 'R. Okafor',
+  });
+  const sets = [{ playerScore: 10, opponentScore: 7, isMatchTiebreak: true }];
+  const agreement = builders.buildCostAgreement({
+    id: getAgreementId(family.id),
+    firstPayerUserId: family.ownerUserId,
+  });
   return [
-    builders.buildExpense({ ...fields, playerId: maya.id, amountCents: 6_051 }),
-    builders.buildExpense({ ...fields, playerId: leo.id, amountCents: 6_050 }),
-  ].map((share) => buildCreate('expenses', share));
+    buildCreate('matches', match),
+    buildUpdate('matches', match.id, { result: { isWin: true, ending: 'played_out', sets } }),
+    buildCreate('costAgreements', agreement),
+    buildUpdate('costAgreements', agreement.id, { firstPayerPercent: 55 }),
+    buildCreate('repayments', builders.buildRepayment({ date: getDateInDays(-1), note })),
+    ...buildSplitExpense(records, note),
+  ];
 }
 
 /** Writes that the server accepts before the database is dumped. */
@@ -43,8 +74,10 @@ function buildSyncedWrites(records) {
   });
   return [
     buildCreate('tournaments', dueTournament),
+    // Moving it leaves a change notice for the other members.
+    buildUpdate('tournaments', dueTournament.id, { endDate: getDateInDays(33) }),
     buildCreate('expenses', refundedExpense),
-    ...buildSplitExpense(records, 'Fuel for both'),
+    ...buildMatchAndCostWrites(records, 'Fuel for both'),
     buildCreate('checklistTemplates', builders.buildChecklistTemplate({ label: 'Ice towel' })),
     buildDelete('checklistItems', checklistItem.id),
     buildUpdate('user', user.id, { hasAiConsent: true }),
@@ -64,6 +97,7 @@ function buildRejectedWrites({ maya, coastal, expense }) {
     buildCreate('travelItems', hotel),
     buildUpdate('tournaments', coastal.id, { endDate: getDateInDays(-1) }),
     buildUpdate('expenses', expense.id, { refundCents: expense.amountCents + 1 }),
+    buildCreate('repayments', builders.buildRepayment({ toPayer: 'second' })),
   ];
 }
 
@@ -90,7 +124,7 @@ function buildPendingWrites(records) {
     buildCreate('travelItems', builders.buildFlight(ofTournament)),
     buildCreate('travelItems', builders.buildCar(ofTournament)),
     buildCreate('reminders', { ...reminder, ...ofMaya, tournamentId: null }),
-    ...buildSplitExpense(records, 'Parking for both'),
+    ...buildMatchAndCostWrites(records, 'Parking for both'),
     buildUpdate('expenses', expense.id, { note: 'Paid in cash' }),
     buildCreate('budgets', builders.buildBudget({ ...ofMaya, season: 2040 })),
     buildCreate('collegeSteps', builders.buildCollegeStep({ ...ofMaya, stepKey: 'register_naia' })),
@@ -102,4 +136,9 @@ function buildPendingWrites(records) {
   ];
 }
 
-module.exports = { buildPendingWrites, buildRejectedWrites, buildSyncedWrites };
+module.exports = {
+  buildMatchAndCostWrites,
+  buildPendingWrites,
+  buildRejectedWrites,
+  buildSyncedWrites,
+};

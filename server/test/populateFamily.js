@@ -14,6 +14,9 @@ import {
   buildTournament,
 } from './builders.js';
 
+// Each expense of `buildRecords` is a share of one shared purchase.
+const SHARE_FIELDS = { splitId: randomUUID(), payer: 'first', firstPayerPercent: 60 };
+
 const buildReminder = (fields) => ({
   id: randomUUID(),
   title: 'Restring',
@@ -28,7 +31,7 @@ export function buildRecords({ playerId, tournamentId }, { season = 2027 } = {})
     '/v1/checklist-templates': buildChecklistItem({ label: `Towel ${season}` }),
     '/v1/travel-items': buildHotel({ tournamentId }),
     '/v1/matches': buildMatch({ tournamentId }),
-    '/v1/expenses': buildExpense({ playerId, tournamentId }),
+    '/v1/expenses': buildExpense({ playerId, tournamentId, ...SHARE_FIELDS }),
     '/v1/budgets': buildBudget({ playerId, season }),
     '/v1/repayments': buildRepayment(),
     '/v1/reminders': buildReminder({ playerId }),

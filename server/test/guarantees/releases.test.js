@@ -69,6 +69,27 @@ describe.each(listReleases())('the migrated database of release $version', (rele
     });
   });
 
+  it('gives each member the access that they had', async () => {
+    const { members } = (await owner.pull()).account;
+
+    expect(members.map(({ isScheduleOnly }) => isScheduleOnly)).toEqual(
+      account.members.map(({ isScheduleOnly = false }) => isScheduleOnly),
+    );
+  });
+
+  it('shares and links no expense that was not shared or linked', async () => {
+    const toSharing = ({ id, splitId = null, payer = null, firstPayerPercent = null }) => ({
+      id,
+      splitId,
+      payer,
+      firstPayerPercent,
+    });
+
+    const { expenses } = (await owner.pull()).changes;
+
+    expect(indexById(expenses)).toMatchObject(indexById(changes.expenses.map(toSharing)));
+  });
+
   it('returns the chat history', async () => {
     const maya = changes.players.find(({ name }) => name === 'Maya');
 
