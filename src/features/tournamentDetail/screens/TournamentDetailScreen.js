@@ -19,6 +19,7 @@ import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { getPhase } from '../../tournaments/phase';
 import { FoldedSections } from '../components/FoldedSections';
 import { OpenSection } from '../components/OpenSection';
+import { OverlapWarnings } from '../components/OverlapWarnings';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
 import { getLayout } from '../sections';
@@ -64,7 +65,10 @@ export function TournamentDetailScreen({ route }) {
       <TournamentHeading tournament={tournament} hasFullAccess={hasFullAccess} />
       {hasFullAccess ? <CompletionOffer tournament={tournament} /> : null}
       {tournament.endDate >= today && isActive(tournament) ? (
-        <AgeWarning tournament={tournament} />
+        <>
+          <AgeWarning tournament={tournament} />
+          <OverlapWarnings tournament={tournament} />
+        </>
       ) : null}
       {open.map((name) => (
         <OpenSection key={name} name={name} tournament={tournament} />

@@ -34,6 +34,14 @@ async function chooseStatus(user, name) {
   await user.press(screen.getByRole('radio', { name }));
 }
 
+it('names the tournament that overlaps', async () => {
+  const other = buildTournament({ playerId: player.id, name: 'Mesa Cup' });
+
+  await renderDetail({ records: { players: [player], tournaments: [tournament, other] } });
+
+  expect(screen.getByText(/has both .*Mesa Cup/)).toBeOnTheScreen();
+});
+
 it('clears the alternate mark when the player gets into the draw', async () => {
   const { user, api } = await renderDetail();
 

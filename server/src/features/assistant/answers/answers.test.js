@@ -123,8 +123,12 @@ describe('the schedule', () => {
     expect(reply.actions).toMatchObject([{ link: { tournamentId: chat.tournament.id } }]);
   });
 
-  it('lists an unplayed match at the venue’s time', async () => {
-    const chat = await startChat({ startDate: '2027-01-09', endDate: '2027-01-11' });
+  it('lists an unplayed match at the venue’s time, with its zone', async () => {
+    const chat = await startChat({
+      startDate: '2027-01-09',
+      endDate: '2027-01-11',
+      venueTimezone: 'America/Chicago',
+    });
     const fields = { date: '2027-01-10', time: '14:30', round: 'semifinal' };
     await chat.user.create(
       '/v1/matches',
@@ -133,7 +137,7 @@ describe('the schedule', () => {
 
     const reply = await chat.requestReply('What’s this weekend?');
 
-    expect(reply.text).toContain('Semifinal: Sun, Jan 10 at 2:30 PM');
+    expect(reply.text).toContain('Semifinal: Sun, Jan 10 at 2:30 PM CST');
   });
 
   it('lists a deadline in the period', async () => {

@@ -1,7 +1,9 @@
 import { isWithdrawn, listCalendarDeadlines } from '../../../domain/calendar.js';
 import { addDays } from '../../../domain/dates.js';
+import { getMatchInstant } from '../../../domain/match.js';
 import { formatRound } from '../../../domain/matchText.js';
-import { getDateInZone } from '../../../domain/timezones.js';
+import { getDateInZone, getZoneAbbreviation } from '../../../domain/timezones.js';
+import { getVenueTimezone } from '../../../domain/tournament.js';
 import { formatDate, formatInstant, formatTime, joinLines } from './format.js';
 import { buildLinkAction, buildTournamentLink } from './links.js';
 
@@ -43,12 +45,19 @@ function listDeadlineLines(tournament, { startDate, endDate }, { timezone, now }
     .map(({ label, closesAt }) => `${label} ${formatInstant(closesAt, timezone)}`);
 }
 
+function formatMatchTime(match, tournament) {
+  const zone = getZoneAbbreviation(
+    getVenueTimezone(tournament),
+    getMatchInstant(match, tournament),
+  );
+  return `${match.isNotBefore ? 'not before' : 'at'} ${formatTime(match.time)} ${zone}`;
+}
+
 function listMatchLines(tournament, _range, { matches }) {
   return matches
     .filter(({ tournamentId }) => tournamentId === tournament.id)
     .map((match) => {
-      const time =
-        match.time && `${match.isNotBefore ? 'not before' : 'at'} ${formatTime(match.time)}`;
+      const time = match.time && formatMatchTime(match, tournament);
       return [`${formatRound(match)}:`, formatDate(match.date), time].filter(Boolean).join(' ');
     });
 }
