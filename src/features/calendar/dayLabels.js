@@ -4,7 +4,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatResult } from '../matches/matchLabels';
 import { formatOrganizerTime } from '../tournaments/deadlines';
 import { formatDayNumber } from '../tournaments/phase';
-import { formatMatchTime } from '../tournaments/scheduleText';
+import { getMatchZoneLabel } from '../tournaments/scheduleText';
 import { formatDayInFull } from './months';
 
 const MAX_SPOKEN_COUNT = 5;
@@ -23,7 +23,7 @@ export function formatTournamentSpan(tournament, date) {
  *
  * @param {import('../../api/types').Match} match
  */
-export function formatMatchLine(match, tournament, timeFormat) {
+export function formatMatchLine(match, tournament, { timezone, is24Hour }) {
   const round = formatRound(match);
   if (match.result) {
     return joinDetails([round, formatResult(match.result)]);
@@ -31,7 +31,13 @@ export function formatMatchLine(match, tournament, timeFormat) {
   if (!match.time) {
     return joinDetails([round, 'Time to be announced']);
   }
-  const time = `${match.isNotBefore ? 'Not before ' : ''}${formatMatchTime(match, tournament, timeFormat)}`;
+  const time = [
+    match.isNotBefore && 'Not before',
+    formatClockTime(match.time, is24Hour),
+    getMatchZoneLabel(match, tournament, timezone),
+  ]
+    .filter(Boolean)
+    .join(' ');
   return joinDetails([`${time}, ${round}`, formatCourt(match.court), match.siteName]);
 }
 

@@ -41,30 +41,25 @@ export function getMatchZoneLabel(match, tournament, phoneTimezone) {
 }
 
 /**
- * "2:30 PM" at the venue, and "2:30 PM MST" on a phone in another zone.
+ * "2:30 PM", "not before 2:30 PM" or "time to be announced".
  *
- * @param {Match} match A timed match.
- * @param {Tournament} tournament
+ * @param {Match} match
  */
-export function formatMatchTime(match, tournament, { timezone, is24Hour }) {
-  const zoneLabel = getMatchZoneLabel(match, tournament, timezone);
-  const time = formatClockTime(match.time, is24Hour);
-  return zoneLabel ? `${time} ${zoneLabel}` : time;
-}
+export const formatMatchTime = ({ time, isNotBefore }, is24Hour) =>
+  time
+    ? `${isNotBefore ? 'not before ' : ''}${formatClockTime(time, is24Hour)}`
+    : 'time to be announced';
 
 /**
- * "Today, 2:30 PM", "Today, not before 2:30 PM" or "Today, time to be announced".
+ * "Today, 2:30 PM" at the venue, and "Today, 2:30 PM MST" on a phone in another zone.
  *
  * @param {Match} match
  * @param {Tournament} tournament
  */
-export function formatMatchStart(match, tournament, dayFormat) {
-  const day = formatRelativeDay(match.date, dayFormat.today);
-  if (!match.time) {
-    return `${day}, time to be announced`;
-  }
-  const time = formatMatchTime(match, tournament, dayFormat);
-  return `${day}, ${match.isNotBefore ? 'not before ' : ''}${time}`;
+export function formatMatchStart(match, tournament, { today, timezone, is24Hour }) {
+  const start = `${formatRelativeDay(match.date, today)}, ${formatMatchTime(match, is24Hour)}`;
+  const zoneLabel = match.time && getMatchZoneLabel(match, tournament, timezone);
+  return zoneLabel ? `${start} ${zoneLabel}` : start;
 }
 
 /**
