@@ -123,10 +123,25 @@ components:
     ImportPreview:
       type: object
       required:
-        [sheetName, sheetNames, columns, fields, columnIndexes, questions, rows, previewHash]
+        [
+          sheetName,
+          sheetNames,
+          suggestedCollection,
+          columns,
+          fields,
+          columnIndexes,
+          questions,
+          rows,
+          previewHash,
+        ]
       properties:
         sheetName: { type: string, description: Empty for CSV. }
         sheetNames: { type: array, items: { type: string } }
+        suggestedCollection:
+          description: The other collection, when the headers fit it better than the requested one.
+          type: string
+          nullable: true
+          enum: [tournaments, expenses, null]
         columns:
           type: array
           items:

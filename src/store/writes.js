@@ -1,4 +1,5 @@
-import { v4 as generateId } from 'uuid';
+// Version 7 IDs sort by creation time, which orders the records of one day.
+import { v7 as generateId } from 'uuid';
 import { COLLECTIONS, SETTINGS_PATHS } from './collections';
 
 /** @import { CollectionName, RecordOf } from '../api/types' */

@@ -13,7 +13,7 @@ export function describeSeasons(shares, shownSeason) {
   const [{ name, season }, ...others] = shares;
   if (others.some((other) => other.season !== season)) {
     const otherTexts = others.map((other) => `${other.name}’s in ${other.season}`);
-    return `${name}’s share counts in the ${season} season, and ${otherTexts.join(', ')}.`;
+    return `${name}’s share counts in the ${season} season, and ${otherTexts.join(', ')}. To move a share, choose its tournament.`;
   }
   return shownSeason && shownSeason !== season
     ? `This counts in the ${season} season. To add it to ${shownSeason}, change its date or tournament.`

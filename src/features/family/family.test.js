@@ -147,6 +147,14 @@ it.each(['Tournaments', 'Season', 'Assistant', 'More', 'Family', 'Reminders'])(
   },
 );
 
+it('lists no meals or college path for a schedule-only member', async () => {
+  const account = buildAccount({ role: 'member', access: 'calendar', isScheduleOnly: true });
+
+  await renderScreen('More', { records, account });
+
+  expect(screen.queryByText(/^(Meals|College)$/)).toBeNull();
+});
+
 it('tells a removed member why the app is empty, also after a relaunch', async () => {
   const account = buildAccount({ role: 'member' });
   const { api, device, stop, store } = await renderApp({ account });

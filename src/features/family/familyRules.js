@@ -35,8 +35,8 @@ export const hasDefaultName = ({ displayName, email }) =>
   displayName === getDefaultDisplayName(email);
 
 /** @param {Account} account */
-export const describeSubscribedAccess = ({ members }) =>
-  members.some(({ isScheduleOnly }) => isScheduleOnly)
+export const describeSubscribedAccess = ({ members, invites }) =>
+  [...members, ...invites].some(({ isScheduleOnly }) => isScheduleOnly)
     ? 'Your family is unlocked'
     : 'Everyone has full access';
 

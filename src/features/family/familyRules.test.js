@@ -1,4 +1,4 @@
-import { formatExpiry } from './familyRules';
+import { describeSubscribedAccess, formatExpiry } from './familyRules';
 
 const invite = { expiresAt: '2027-01-17T12:00:00.000Z' };
 
@@ -9,4 +9,10 @@ it.each([
   ['2027-01-17T12:00:00Z', 'Expired'],
 ])('at %s an invite reads "%s"', (now, expected) => {
   expect(formatExpiry(invite, Date.parse(now))).toBe(expected);
+});
+
+it('does not say that everyone has full access while a schedule-only invite is pending', () => {
+  const account = { members: [], invites: [{ isScheduleOnly: true }] };
+
+  expect(describeSubscribedAccess(account)).toBe('Your family is unlocked');
 });

@@ -7,6 +7,7 @@ import {
   selectFamilyCurrency,
   selectUserId,
 } from '../expenses/selectors';
+import { findDuplicateRepaymentIds } from './duplicateRepayments';
 import { groupByMonth, listBalances, listLedgerEntries } from './ledger';
 import { describeBalances } from './ledgerText';
 
@@ -34,6 +35,10 @@ export const selectLedgerEntries = createSelector(
 );
 
 export const selectLedgerMonths = createSelector([selectLedgerEntries], groupByMonth);
+
+export const selectDuplicateRepaymentIds = createSelector([selectRepaymentsById], (repayments) =>
+  findDuplicateRepaymentIds(listRecords(repayments)),
+);
 
 /** The balances of the viewpoint's payer. */
 export const selectBalances = createSelector(

@@ -121,9 +121,19 @@ export function matchTableColumns(collection, { headers, rows }) {
   return amount < 0 ? columnIndexes : { ...Object.fromEntries(others), amount };
 }
 
+const countMatches = (collection, cells) => Object.keys(matchColumns(collection, cells)).length;
+
 /** The number of `cells` that name a column, for the collection that they fit best. */
 export function countKnownHeaders(cells) {
-  return max(Object.keys(HEADERS), (name) => Object.keys(matchColumns(name, cells)).length);
+  return max(Object.keys(HEADERS), (name) => countMatches(name, cells));
+}
+
+/** The collection that `headers` fit better than they fit `collection`, or null. */
+export function findBetterCollection(collection, headers) {
+  const isBetter = (other) =>
+    hasRequiredColumns(other, matchColumns(other, headers)) &&
+    countMatches(other, headers) > countMatches(collection, headers);
+  return Object.keys(HEADERS).find(isBetter) ?? null;
 }
 
 export function listFields(collection) {

@@ -1,6 +1,11 @@
 import { createHash } from 'node:crypto';
 import { Problem } from '../../problem.js';
-import { hasRequiredColumns, listFields, matchTableColumns } from './columns.js';
+import {
+  findBetterCollection,
+  hasRequiredColumns,
+  listFields,
+  matchTableColumns,
+} from './columns.js';
 import { createQuestionLog } from './questions.js';
 import { readRows } from './rows/readRows.js';
 import { readSheets } from './sheets/readSheets.js';
@@ -28,6 +33,7 @@ export function buildPreview(bytes, options, seasonData) {
   return {
     sheetName: table.name,
     sheetNames,
+    suggestedCollection: findBetterCollection(collection, table.headers),
     columns,
     fields: listFields(collection),
     columnIndexes,

@@ -12,7 +12,7 @@ export function RefundField({ form }) {
       control={form.control}
       name="refund"
       label="Refund"
-      hint="Totals count what you paid, less the refund."
+      hint="Totals count the amount less the refund."
       icon="cash-refund"
       placeholder="0"
       inputMode="decimal"

@@ -35,7 +35,7 @@ export function MoreScreen({ navigation }) {
   const isScheduleOnly = useSelector(selectIsScheduleOnly);
   return (
     <ScrollScreen header={<PlayerHeader right={<ReminderBell />} />}>
-      <PlayerSection onOpenMeals={() => navigation.navigate('Meals')} />
+      {isScheduleOnly ? null : <PlayerSection onOpenMeals={() => navigation.navigate('Meals')} />}
       <Section title="Your family">
         <RowGroup>
           <ListRow

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { getPayerName, getPayerPercent } from '../../../../server/src/domain/sharedCosts.js';
-import { Avatar, IconSquare, ListRow, Text, WaitingToSync } from '../../../components';
+import { Avatar, Badge, IconSquare, ListRow, Text, WaitingToSync } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -14,6 +15,7 @@ import {
   formatPlayerNames,
   getPurchaseTitle,
 } from '../ledgerText';
+import { selectDuplicateRepaymentIds } from '../selectors';
 
 const LEADING_SIZE = 32;
 // Lilac and peach, which a family's first two players do not start with.
@@ -53,6 +55,7 @@ function describeRepaymentRow({ repayment, payer, date, isSettled }, viewpoint) 
 export const LedgerRow = memo(function LedgerRow({ entry, viewpoint, players, tournaments }) {
   const navigation = useNavigation();
   const { id, currency, purchase } = entry;
+  const isDuplicate = useSelector((state) => selectDuplicateRepaymentIds(state).has(id));
   const cents = getBalanceChange(entry, viewpoint.payer);
   const describeRow = purchase ? describePurchaseRow : describeRepaymentRow;
   const route = purchase
@@ -68,9 +71,10 @@ export const LedgerRow = memo(function LedgerRow({ entry, viewpoint, players, to
       }
       onPress={() => navigation.navigate(...route)}
     >
+      {isDuplicate ? <Badge label="Recorded twice?" tone="warning" style={styles.badge} /> : null}
       <WaitingToSync id={id} style={styles.badge} />
     </ListRow>
   );
 });
 
-const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start', marginTop: spacing.xs } });

@@ -216,6 +216,12 @@ describe('a repayment', () => {
     expectError('Enter an amount above 0');
   });
 
+  it('is marked when both payers recorded it', async () => {
+    await renderRoute('SharedCosts', { repayments: [buildRepayment(), buildRepayment()] });
+
+    expect(screen.getByText('Recorded twice?')).toBeOnTheScreen();
+  });
+
   it('is deleted after a confirmation', async () => {
     const { api, user } = await renderRoute('SharedCosts', { repayments: [buildRepayment()] });
 

@@ -44,6 +44,7 @@ function ColumnRow({ column: { title, sample, field }, onPress }) {
 
 export function ColumnsStep({ flow }) {
   const { preview } = flow;
+  const { suggestedCollection } = preview;
   const [columnIndexes, setColumnIndexes] = useState(preview.columnIndexes);
   const [editedColumn, setEditedColumn] = useState(null);
   const missingLabels = listMissingFields(preview.fields, columnIndexes).map(({ name }) =>
@@ -68,6 +69,16 @@ export function ColumnsStep({ flow }) {
           options={preview.sheetNames.map((name) => ({ value: name, label: name }))}
           value={preview.sheetName}
           onChange={flow.selectSheet}
+        />
+      ) : null}
+      {suggestedCollection ? (
+        <Banner
+          tone="warning"
+          message={`These look like ${suggestedCollection}, not ${flow.collection}.`}
+          action={{
+            label: `Import as ${suggestedCollection}`,
+            onPress: () => flow.switchCollection(suggestedCollection),
+          }}
         />
       ) : null}
       {missingLabels.length > 0 ? (

@@ -69,6 +69,15 @@ export function useImportFlow(initialCollection) {
 
   const openSheet = (source, sheetName) => loadPreview(source, { sheetName }, () => 'columns');
 
+  async function switchCollection(collection) {
+    const choices = { sheetName: state.preview.sheetName };
+    const preview = await dispatch(
+      previewImport(state.source, { ...target, collection, ...choices }),
+    );
+    setTarget({ ...target, collection });
+    setState({ ...state, choices, preview, previewId: generateId() });
+  }
+
   const applyChoices = (choices) =>
     loadPreview(state.source, { ...state.choices, ...choices }, (preview) =>
       hasOpenQuestions(preview) ? 'questions' : 'preview',
@@ -109,6 +118,7 @@ export function useImportFlow(initialCollection) {
     pickFile: () => call.startCall(pickFile),
     submitText: (text) => call.startCall(() => openSheet({ text })),
     selectSheet: (sheetName) => call.startCall(() => openSheet(state.source, sheetName)),
+    switchCollection: (collection) => call.startCall(() => switchCollection(collection)),
     applyChoices: (choices) => call.startCall(() => applyChoices(choices)),
     confirm: (selection, records) => call.startCall(() => confirm(selection, records)),
   };

@@ -29,6 +29,7 @@ function buildPreview(overrides) {
   return {
     sheetName: '',
     sheetNames: [''],
+    suggestedCollection: null,
     columns: [
       { header: 'When', sample: '3/4/26' },
       { header: 'Damage', sample: '86,40' },
@@ -308,4 +309,13 @@ describe('preview', () => {
     await press('Refresh');
     expect(await screen.findByRole('button', { name: 'Nothing to import' })).toBeDisabled();
   });
+});
+
+it('reads the same file as the collection that its headers fit better', async () => {
+  const app = await openColumns({ suggestedCollection: 'tournaments' });
+
+  await app.press('Import as tournaments');
+  await app.press('Continue');
+
+  expect(app.getLastOptions(PREVIEW_URL).collection).toBe('tournaments');
 });
