@@ -5,7 +5,7 @@ import { RECORD_TYPES } from './recordTypes';
 const ACTION_WORDS = { create: 'New', update: 'Change to', delete: 'Deleting' };
 
 const REASONS = {
-  forbidden: 'You no longer have access to change this.',
+  forbidden: 'You didn’t have access to change this when it was sent.',
   not_found: 'It, or something it belongs to, was deleted on another phone.',
   family_changed: 'It was made in a family that you’re no longer part of.',
   validation_failed: 'Some of its details weren’t accepted.',

@@ -312,7 +312,7 @@ describe('preview', () => {
 });
 
 it('reads the same file as the collection that its headers fit better', async () => {
-  const app = await openColumns({ suggestedCollection: 'tournaments' });
+  const app = await openColumns({ suggestedCollection: 'tournaments', rows: [] });
 
   await app.press('Import as tournaments');
   await app.press('Continue');
