@@ -1,3 +1,5 @@
+import { pickPlayedTournament } from '../tournaments/phase';
+
 /** @import { Expense, Tournament } from '../../api/types' */
 
 /**
@@ -16,9 +18,10 @@ const isPlayedOn = ({ status, startDate, endDate }, date) =>
 
 /** The tournament that `playerId` is playing on `date`, if any. */
 export function findCurrentTournament(tournaments, playerId, date) {
-  return Object.values(tournaments).find(
+  const candidates = Object.values(tournaments).filter(
     (tournament) => tournament.playerId === playerId && isPlayedOn(tournament, date),
   );
+  return pickPlayedTournament(candidates);
 }
 
 /**

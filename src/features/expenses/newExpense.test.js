@@ -20,6 +20,12 @@ describe('findCurrentTournament', () => {
     expect(findCurrentTournament({ tournament }, 'leo', '2027-06-12')).toBeUndefined();
   });
 
+  it('prefers the entered one of two on the same days', () => {
+    const entered = { ...tournament, status: 'entered' };
+
+    expect(findCurrentTournament({ tournament, entered }, 'maya', '2027-06-12')).toBe(entered);
+  });
+
   it('ignores a withdrawn tournament', () => {
     const withdrawn = { ...tournament, status: 'withdrawn' };
 

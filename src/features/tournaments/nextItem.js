@@ -2,7 +2,7 @@ import { getMatchInstant } from '../../../server/src/domain/match.js';
 import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { convertToInstant } from '../../utils/timezones';
 import { findEarliestDeadline, isActive } from './deadlines';
-import { getPhase } from './phase';
+import { getPhase, pickPlayedTournament } from './phase';
 
 /** @import { Match, Tournament, TravelItem } from '../../api/types' */
 
@@ -96,7 +96,7 @@ function findTodaysMatch(matches, { tournament, today, now }) {
 
 function findCurrentTournament(tournaments, today) {
   const current = tournaments.filter((tournament) => getPhase(tournament, today) === 'during');
-  const tournament = current.find(({ status }) => status === 'entered') ?? current[0];
+  const tournament = pickPlayedTournament(current);
   return tournament ? { kind: 'tournament', tournament } : null;
 }
 

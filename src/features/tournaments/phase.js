@@ -29,6 +29,14 @@ export function getPhase({ status, startDate, endDate }, today) {
 }
 
 /**
+ * Of `tournaments` on the same days, the one that the player most likely plays.
+ *
+ * @type {(tournaments: Tournament[]) => Tournament | undefined}
+ */
+export const pickPlayedTournament = (tournaments) =>
+  tournaments.find(({ status }) => status === 'entered') ?? tournaments[0];
+
+/**
  * @param {Tournament} tournament
  * @returns {string | null} "Day 2 of 3"; null unless the tournament is being played on `today`.
  */
