@@ -5,7 +5,6 @@ import { Icon } from './Icon';
 import { useBottomInset } from './screenInsets';
 import { Touchable } from './Touchable';
 
-const SLIDE_DISTANCE = sizes.addButton + 2 * spacing.lg;
 const SCROLL_THROTTLE_MS = 50;
 
 /**
@@ -14,6 +13,7 @@ const SCROLL_THROTTLE_MS = 50;
  */
 export function useAddButtonSlide() {
   const slideOffset = useSharedValue(0);
+  const slideDistance = useBottomInset() + sizes.addButton + 2 * spacing.lg;
   const scrollStateRef = useRef({ y: 0, isHidden: false });
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -24,7 +24,7 @@ export function useAddButtonSlide() {
     const isAtEnd = y + layoutMeasurement.height >= contentSize.height - sizes.addButton;
     const isHidden = y > 0 && y > scrollStateRef.current.y && !isAtEnd;
     if (isHidden !== scrollStateRef.current.isHidden) {
-      slideOffset.set(withTiming(isHidden ? SLIDE_DISTANCE : 0, { duration: durations.medium }));
+      slideOffset.set(withTiming(isHidden ? slideDistance : 0, { duration: durations.medium }));
     }
     scrollStateRef.current = { y, isHidden };
   }

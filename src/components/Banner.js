@@ -85,16 +85,19 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
   },
   title: { fontFamily: fonts.bold },
-  message: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 160,
-    minWidth: 0,
-    paddingVertical: spacing.md - 1,
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
+  // The touch target reaches into the padding, so that a wrapped action stays near the message.
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
   },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
+  actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginRight: -spacing.md },
 });
