@@ -41,6 +41,9 @@ test('calendar', async ({ page }) => {
   await launchApp(page, { account: await createAccount('dana@example.com') });
   await openCalendar(page);
   await captureScreen(page, 'calendar');
+
+  await page.getByRole('button', { name: /^Add tournament on/ }).click();
+  await captureScreen(page, 'tournament-form-player');
 });
 
 test('empty calendar', async ({ page, account }) => {

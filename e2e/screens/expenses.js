@@ -20,6 +20,10 @@ test('new expense', async ({ page }) => {
   await page.getByRole('button', { name: /^Choose Leo/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'expense-split');
 
+  await page.getByRole('button', { name: /^Choose Leo/ }).click();
+  await captureScreen(page, 'expense-sibling-tournament');
+
+  await page.getByRole('button', { name: 'Close' }).last().click();
   await fillExpenseForm(page, { amount: '1,000,000.01' });
   await page.getByRole('button', { name: 'Save expense' }).click();
   await captureScreen(page, 'expense-error');

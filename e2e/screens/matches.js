@@ -52,6 +52,10 @@ test('match form and results', async ({ page }) => {
     .click();
   await captureScreen(page, 'day-match-form');
 
+  await page.getByRole('button', { name: /^Played at another site/ }).click();
+  await page.getByRole('textbox', { name: 'Site address' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'day-match-form-site');
+
   await tapButton(page, 'Close');
   await page.getByRole('button', { name: /^Deadlines/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'day-detail-folded');
@@ -127,6 +131,24 @@ test('match with long text, offline', async ({ page, account }) => {
   await page.getByRole('checkbox', { name: 'Today' }).click();
   await saveMatch(page);
   await captureScreen(page, 'day-detail-long');
+});
+
+test('menu of a result', async ({ page }) => {
+  await launchDemo(page);
+  await openTournament(page, DEMO_NAME);
+  await page.getByRole('button', { name: /R\. Okafor/ }).click();
+  await captureScreen(page, 'day-result-menu');
+});
+
+test('match without a time', async ({ page, account }) => {
+  await createMatch(account, await createEvent(account), { round: 'round_of_16' });
+  await setEventTime(page, 1, '08:00');
+  await launchApp(page, { account });
+  await expect(page.getByRole('button', { name: 'Set time' })).toBeVisible();
+  await captureScreen(page, 'day-top-unannounced');
+
+  await tapButton(page, 'Set time');
+  await captureScreen(page, 'day-set-time');
 });
 
 test('meals between matches, offline', async ({ page, account }) => {

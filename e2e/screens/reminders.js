@@ -28,6 +28,14 @@ test('filled list and form', async ({ page }) => {
   await captureScreen(page, 'reminder-form-errors');
 });
 
+test('scrolled list', async ({ page }) => {
+  await openReminders(page, await createAccount('dana@example.com'));
+  await page.getByRole('radio', { name: /^Scheduled/ }).hover();
+  await page.mouse.wheel(0, 200);
+  await expect(page.getByRole('button', { name: 'Add reminder' })).not.toBeInViewport();
+  await captureScreen(page, 'reminders-scrolled');
+});
+
 test('empty', async ({ page, account }) => {
   await account.createPlayer();
   await openReminders(page, account);

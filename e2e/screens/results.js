@@ -1,3 +1,4 @@
+const { createAccount, getDateInDays } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { test } = require('../support/fixtures');
 const { addResults, launchOnResults } = require('../support/results');
@@ -32,6 +33,11 @@ test('a season of results', async ({ page, account }) => {
   }
   await launchOnResults(page, account, TODAY);
   await captureScreen(page, 'results-filled');
+});
+
+test('results of the demo family', async ({ page }) => {
+  await launchOnResults(page, await createAccount('dana@example.com'), getDateInDays(0));
+  await captureScreen(page, 'results-demo');
 });
 
 test('no results', async ({ page, account }) => {

@@ -25,14 +25,17 @@ test('first load', async ({ page, account }) => {
 });
 
 test('sync banners and rejected writes', async ({ page, context, account }) => {
+  await account.createPlayer({ name: 'Leo' });
+  await account.createPlayer({ name: 'Ana' });
   await launchOnPlayers(page, account);
+  // Each write renames another player, because a later write replaces a rejected one's fields.
   const rejections = [
-    ['Maximiliana Alexandrovna Featherstonhaug', { status: 422, code: 'validation_failed' }],
-    ['Mia', { status: 403, code: 'forbidden' }],
+    ['Leo', 'Maximiliana Alexandrovna Featherstonhaug', { status: 422, code: 'validation_failed' }],
+    ['Ana', 'Mia', { status: 403, code: 'forbidden' }],
   ];
-  for (const [index, [name, problem]] of rejections.entries()) {
+  for (const [index, [savedName, name, problem]] of rejections.entries()) {
     await rejectNextRequest(page, '**/v1/players/*', problem);
-    await renamePlayer(page, 'Maya', name);
+    await renamePlayer(page, savedName, name);
     await expect(getVisibleText(page, new RegExp(`^${index + 1} changes? couldn’t`))).toBeVisible();
   }
   await context.setOffline(true);
@@ -44,7 +47,7 @@ test('sync banners and rejected writes', async ({ page, context, account }) => {
   await expect(getVisibleText(page, /waiting to sync/i)).toHaveCount(0);
   await captureScreen(page, 'rejected-writes');
 
-  for (const [name] of rejections) {
+  for (const [, name] of rejections) {
     await page.getByRole('button', { name: `Discard: ${name}` }).click();
     await page.getByRole('button', { name: 'Yes, discard' }).click();
   }
