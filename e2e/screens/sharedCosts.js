@@ -1,4 +1,4 @@
-const { createAccount } = require('../support/api');
+const { createAccount, getDateInDays } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
 const { createExpense, launchOnSeason } = require('../support/expenses');
 const { addMember } = require('../support/family');
@@ -72,4 +72,27 @@ test('long names, two currencies and offline', async ({ page, context, account }
   await pressButton(page, 'Save repayment');
   await expect(page.getByText('Waiting to sync', { exact: true })).toBeVisible();
   await captureScreen(page, 'shared-long-text');
+});
+
+test('unlinked payer and a duplicate repayment', async ({ page, account }) => {
+  await account.createPlayer();
+  await account.createRecord('/v1/cost-agreements', {
+    firstPayerName: 'Dana',
+    secondPayerName: 'Sam',
+    firstPayerPercent: 60,
+  });
+  const repayment = {
+    fromPayer: 'second',
+    toPayer: 'first',
+    amountCents: 5000,
+    currency: 'USD',
+    date: getDateInDays(0),
+  };
+  await account.createRecord('/v1/repayments', repayment);
+  await account.createRecord('/v1/repayments', repayment);
+  await launchOnSeason(page, account);
+  await openSharedCosts(page);
+  await expect(page.getByRole('button', { name: 'That’s me' })).toBeVisible();
+  await expect(page.getByText('Recorded twice?').first()).toBeVisible();
+  await captureScreen(page, 'shared-unlinked-payer');
 });

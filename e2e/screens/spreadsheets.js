@@ -66,6 +66,14 @@ test('expense import with problems', async ({ page, account }) => {
   await captureScreen(page, 'import-saving');
 });
 
+test('expenses pasted as tournaments', async ({ page, account }) => {
+  await account.createPlayer();
+  await launchApp(page, { account });
+  await openSpreadsheetScreen(page, 'Import a spreadsheet');
+  await pasteRows(page, 'Date,Amount,Category,Tournament\n2026-03-14,50,Food,Hill Cup');
+  await captureWhenVisible(page, 'These look like expenses', 'import-suggested-collection');
+});
+
 test('questions about expenses', async ({ page, account }) => {
   await account.createPlayer();
   await launchApp(page, { account });
