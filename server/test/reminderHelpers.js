@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPushInbox } from '../dev/pushInbox.js';
-import { HOUR_MS } from '../src/domain/reminders.js';
+import { HOUR_MS } from '../src/domain/dates.js';
 import { createChannels } from '../src/features/reminders/channels.js';
 import { sendDeliveryBatch } from '../src/features/reminders/delivery.js';
 import { dispatchDueReminders } from '../src/features/reminders/dispatch.js';

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { createThemedStyles, durations, radius, useTheme } from '../theme';
+import { createThemedStyles, durations, radius } from '../theme';
 import { useTimedValue } from './useTimedValue';
 
 /** `progress` is clamped to the range 0 to 1. */
-export function ProgressBar({ progress, label, color = 'accentText', style }) {
+export function ProgressBar({ progress, label, style }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
   const animatedPercent = useTimedValue(percent, durations.long);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
@@ -20,7 +19,7 @@ export function ProgressBar({ progress, label, color = 'accentText', style }) {
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
+      <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   );
 }
@@ -32,5 +31,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.track,
   },
-  fill: { height: '100%', borderRadius: radius.full },
+  fill: { height: '100%', borderRadius: radius.full, backgroundColor: colors.accentText },
 }));

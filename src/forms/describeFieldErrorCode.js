@@ -16,3 +16,16 @@ const FIELD_ERROR_MESSAGES = {
 
 export const describeFieldErrorCode = (code) =>
   FIELD_ERROR_MESSAGES[code] ?? 'This wasn’t accepted';
+
+/**
+ * Returns a function that turns a domain error into a form error, with the form's own message
+ * where `messagesByField[field][code]` has one.
+ */
+export const createErrorDescriber =
+  (messagesByField) =>
+  ({ field, code }) => ({
+    name: field,
+    message: messagesByField[field]?.[code] ?? describeFieldErrorCode(code),
+  });
+
+export const describeFormError = createErrorDescriber({});

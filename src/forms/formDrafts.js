@@ -1,8 +1,9 @@
+import { DAY_MS } from '../../server/src/domain/dates.js';
 import { selectFamilyValue, setFamilyValue } from '../store';
 
 // A family value, so that the drafts are dropped when the family or the user's access changes.
 const VALUE_NAME = 'formDrafts';
-const DRAFT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const DRAFT_LIFETIME_MS = 7 * DAY_MS;
 
 const listDraftEntries = (state) =>
   Object.entries(selectFamilyValue(state, VALUE_NAME) ?? {}).filter(

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useConfirm } from '../components';
 
 /** Returns a function that resolves with whether changes may be dropped; it asks when `isDirty`. */
-export function useConfirmDiscard(isDirty) {
+function useConfirmDiscard(isDirty) {
   const confirm = useConfirm();
   return async () =>
     !isDirty ||

@@ -5,10 +5,10 @@ import { useStore } from 'react-redux';
 import { showToast, useBlockTouches } from '../components';
 import { useSaveWrites } from '../hooks/useSaveWrites';
 import { generateId, selectRecord, selectRejectedRecord, selectRejectedWrite } from '../store';
-import { describeFieldErrorCode } from './describeFieldErrorCode';
+import { describeFormError } from './describeFieldErrorCode';
 import { findDeletedParent } from './findDeletedParent';
 import { buildFormWrites } from './recordFormRules';
-import { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useFormDraft } from './useFormDraft';
 
 // Read once: a pull must change neither what is being typed nor what counts as changed.
@@ -23,8 +23,7 @@ function readSource(state, { collection, recordId, rejectedWriteKey, describeFie
     record: selectRejectedRecord(state, rejectedWriteKey) ?? savedRecord,
     rejectedFields: rejected?.write.fields ?? {},
     fieldErrors: (rejected?.problem.errors ?? []).map((error) => ({
-      name: error.field,
-      message: describeFieldErrorCode(error.code),
+      ...describeFormError(error),
       ...describeFieldError?.(error),
     })),
   };
@@ -68,7 +67,6 @@ export function useRecordForm(options) {
   const [draftKey] = useState(() => getDraftKey(options, source));
   const { draftOffer, removeDraft } = useFormDraft(form, { key: draftKey, defaultValues, isNew });
   const allowLeaving = useDiscardGuard(formState.isDirty, removeDraft);
-  const confirmDiscard = useConfirmDiscard(formState.isDirty);
   // Set by the first tap. It stays set after a save, while the form slides away.
   const isLockedRef = useRef(false);
 
@@ -115,7 +113,6 @@ export function useRecordForm(options) {
     isSaving: formState.isSubmitting,
     save: () => form.handleSubmit(saveValues)(),
     close,
-    confirmDiscard,
     draftOffer,
   };
 }

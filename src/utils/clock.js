@@ -1,9 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '../../server/src/domain/dates.js';
 import { useServices } from '../services/ServicesContext';
 import { getDateInZone } from './timezones';
-
-const MINUTE_MS = 60_000;
 
 const listeners = new Set();
 let snapshot = 0;

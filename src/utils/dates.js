@@ -1,10 +1,14 @@
 // List rows call these, so they work on strings and create no moment object.
 import moment from 'moment';
+import { HOUR_MS } from '../../server/src/domain/dates.js';
 import { convertToWallClock, getZoneAbbreviation } from './timezones';
 
-const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 const MONTH_NAMES = moment.monthsShort();
 const WEEKDAY_NAMES = moment.weekdaysShort();
+
+/** Where a time picker opens for an empty value. Nothing is saved until the user confirms. */
+export const INITIAL_PICKER_TIME = '12:00';
 
 /** @param {string} date `YYYY-MM-DD`. */
 export function getDateParts(date) {
@@ -30,6 +34,12 @@ export function formatDate(date) {
 export function formatFullDate(date) {
   const { year, monthName, day } = getDateParts(date);
   return `${monthName} ${day}, ${year}`;
+}
+
+/** `Jan 2027`. */
+export function formatShortMonth(date) {
+  const { year, monthName } = getDateParts(date);
+  return `${monthName} ${year}`;
 }
 
 /** `Sat`. */

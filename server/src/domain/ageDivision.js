@@ -1,13 +1,11 @@
 import { getAge } from './age.js';
-import { addDays } from './dates.js';
+import { addDays, getYear } from './dates.js';
 
 /** @import { Tournament } from './types.js' */
 
 const USTA_AGE_GROUPS = [10, 12, 14, 16, 18];
 const ITF_MIN_AGE = 13;
 const ITF_MAX_AGE = 18;
-
-const getYear = (date) => Number(date.slice(0, 4));
 
 /** A player leaves `ageGroup` on the first day of the month of the birthday that exceeds it. */
 function getUstaLastDate(birthDate, ageGroup) {

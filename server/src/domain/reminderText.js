@@ -1,7 +1,6 @@
+import { MINUTE_MS } from './dates.js';
 import { formatCourt } from './matchText.js';
 import { getVenueTimezone } from './tournament.js';
-
-const MINUTE_MS = 60_000;
 
 // Rounding to the minute first keeps a send that is seconds late from reading "71h".
 function formatTimeLeft(durationMs) {

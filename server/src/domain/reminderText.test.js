@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { HOUR_MS } from './reminders.js';
+import { HOUR_MS } from './dates.js';
 import { composeNotification, composeSummary } from './reminderText.js';
 
 const DEADLINE_AT = '2027-01-12T14:00:00.000Z';

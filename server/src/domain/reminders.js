@@ -1,3 +1,4 @@
+import { HOUR_MS } from './dates.js';
 import { createFieldError, validateRequired } from './fieldErrors.js';
 import { getMatchInstant } from './match.js';
 import { formatRound } from './matchText.js';
@@ -5,7 +6,6 @@ import { buildKey } from './reminderKeys.js';
 
 /** @import { Match, Reminder, Tournament, TravelItem } from './types.js' */
 
-export const HOUR_MS = 3_600_000;
 export const DEADLINE_LEAD_MS = 72 * HOUR_MS;
 const FINAL_LEAD_MS = 24 * HOUR_MS;
 const CANCELLATION_LEAD_MS = 24 * HOUR_MS;

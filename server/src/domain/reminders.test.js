@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { HOUR_MS } from './dates.js';
 import { isKeySuperseded } from './reminderKeys.js';
 import { applyPreferences } from './reminderRecipients.js';
 import {
-  HOUR_MS,
   isFinalRedundant,
   planBookingReminders,
   planMatchReminders,

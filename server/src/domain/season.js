@@ -1,8 +1,10 @@
+import { getYear } from './dates.js';
+
 /** @import { Expense, Tournament } from './types.js' */
 
 /** @param {Tournament} tournament */
 export function getTournamentSeason(tournament) {
-  return Number(tournament.startDate.slice(0, 4));
+  return getYear(tournament.startDate);
 }
 
 /**
@@ -12,7 +14,7 @@ export function getTournamentSeason(tournament) {
  * @param {Tournament} [tournament]
  */
 export function getExpenseSeason(expense, tournament) {
-  return tournament ? getTournamentSeason(tournament) : Number(expense.date.slice(0, 4));
+  return tournament ? getTournamentSeason(tournament) : getYear(expense.date);
 }
 
 /**

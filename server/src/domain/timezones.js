@@ -1,9 +1,8 @@
 // All zone arithmetic of the app and the server. It reads one generated table and never Intl, whose
 // rules are as old as the runtime, so both sides give the same time whatever Node or phone runs them.
+import { DAY_MS, MINUTE_MS } from './dates.js';
 import { ZONE_RULES } from './generated/timezoneData.js';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const NUMERIC_ABBREVIATION = /^([+-])(\d\d)(\d\d)?$/;
 

@@ -2,14 +2,11 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../utils/clock';
-import { formatInstant } from '../../utils/dates';
+import { formatInstant, INITIAL_PICKER_TIME } from '../../utils/dates';
 import { formatZoneLabel } from '../../utils/timezoneNames';
 import { convertToInstant } from '../../utils/timezones';
 import { useTimeFormat } from '../../utils/useTimeFormat';
 import { PickerField } from './PickerField';
-
-// Only where the picker opens. The field stays unchanged until the user confirms a time.
-const INITIAL_PICKER_TIME = '12:00';
 
 /**
  * Holds the wall clock `YYYY-MM-DDTHH:mm` in `timezone`, or null. Asks for the date, then the time.

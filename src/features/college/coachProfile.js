@@ -1,6 +1,6 @@
 import { formatLevel } from '../../../server/src/domain/circuits.js';
 import { addDays } from '../../../server/src/domain/dates.js';
-import { formatDateRange, formatFullDate, getDateParts } from '../../utils/dates';
+import { formatDateRange, formatFullDate, formatShortMonth } from '../../utils/dates';
 import { formatFinish } from '../matches/finish';
 import { getDecidedFinish } from '../matches/tournamentResults';
 import { describeWinLoss, wasStarted } from '../matches/winLoss';
@@ -37,8 +37,8 @@ function listBestFinishes(results, today) {
 }
 
 function formatFinishLine({ tournament, event, finish }) {
-  const { monthName, year } = getDateParts(tournament.startDate);
-  const details = joinParts([formatLevel(tournament), tournament.division, `${monthName} ${year}`]);
+  const month = formatShortMonth(tournament.startDate);
+  const details = joinParts([formatLevel(tournament), tournament.division, month]);
   return `${formatFinish(finish.label, event)}, ${tournament.name} (${details})`;
 }
 

@@ -1,6 +1,6 @@
 import { validateCoachContact } from '../../../server/src/domain/coachContact.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
-import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
+import { describeFormError } from '../../forms/describeFieldErrorCode';
 import { LOCKED_TEXT } from './ageGate';
 
 export function describeContactError({ field, code }) {
@@ -10,7 +10,7 @@ export function describeContactError({ field, code }) {
   if (field === 'school' && code === 'required') {
     return { name: field, message: 'Enter the school’s name' };
   }
-  return { name: field, message: describeFieldErrorCode(code) };
+  return describeFormError({ field, code });
 }
 
 export function toContactValues(contact) {

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
 import { formatDate } from '../../utils/dates';
+import { groupBy } from '../../utils/groupBy';
 
 /** @import { CoachContact } from '../../api/types' */
 
@@ -30,15 +31,9 @@ const compareNewestFirst = (a, b) =>
  * @param {CoachContact[]} contacts
  */
 export function groupBySchool(contacts) {
-  const schools = new Map();
-  for (const contact of [...contacts].sort(compareNewestFirst)) {
-    const key = normalizeSearchText(contact.school);
-    if (!schools.has(key)) {
-      schools.set(key, { key, name: contact.school, contacts: [] });
-    }
-    schools.get(key).contacts.push(contact);
-  }
-  return [...schools.values()];
+  const newestFirst = [...contacts].sort(compareNewestFirst);
+  const groups = groupBy(newestFirst, ({ school }) => normalizeSearchText(school));
+  return [...groups].map(([key, group]) => ({ key, name: group[0].school, contacts: group }));
 }
 
 /** The known schools that complete `text`. */

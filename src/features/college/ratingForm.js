@@ -7,7 +7,7 @@ import {
   validateRating,
 } from '../../../server/src/domain/ratings.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
-import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
+import { describeFormError } from '../../forms/describeFieldErrorCode';
 import { LOCKED_TEXT } from './ageGate';
 import { formatRatingValue } from './ratingLabels';
 
@@ -44,7 +44,7 @@ export function describeRatingError({ field, code }) {
   if (code === 'duplicate_date') {
     return { name: field, message: 'This day already has a rating. Edit it or pick another day.' };
   }
-  return { name: field, message: describeFieldErrorCode(code) };
+  return describeFormError({ field, code });
 }
 
 export function toRatingValues({ system, value = '', recordedOn }) {

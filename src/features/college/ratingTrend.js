@@ -1,12 +1,12 @@
+import { DAY_MS } from '../../../server/src/domain/dates.js';
 import { BLUE_CHIP, RATING_SYSTEMS } from '../../../server/src/domain/ratings.js';
-import { formatDate, getDateParts } from '../../utils/dates';
+import { formatDate, formatShortMonth } from '../../utils/dates';
 import { formatRatingValue, SYSTEM_LABELS } from './ratingLabels';
 
 /** @import { Rating } from '../../api/types' */
 
 // Every `ratings` parameter in this file is a non-empty array of one system, oldest first.
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MIN_MONTH_AXIS_DAYS = 120;
 
 /** A number that is higher for a better rating, in every system. */
@@ -51,11 +51,6 @@ export function getRatingChange(ratings) {
   return { isBetter: difference > 0, amount };
 }
 
-function formatMonth(date) {
-  const { monthName, year } = getDateParts(date);
-  return `${monthName} ${year}`;
-}
-
 /**
  * The labels of the date axis, evenly spaced from the first rating to the last.
  *
@@ -67,7 +62,7 @@ export function getAxisLabels(ratings) {
     return [formatDate(first.recordedOn), formatDate(last.recordedOn)];
   }
   const middleDate = new Date((getTime(first) + getTime(last)) / 2).toISOString().slice(0, 10);
-  return [first.recordedOn, middleDate, last.recordedOn].map(formatMonth);
+  return [first.recordedOn, middleDate, last.recordedOn].map(formatShortMonth);
 }
 
 const describePoint = (rating) =>

@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import { DAY_MS } from '../../../server/src/domain/dates.js';
 import { getDefaultDisplayName } from '../../../server/src/domain/email.js';
 import {
   formatInviteCode,
@@ -8,8 +9,6 @@ import {
 } from '../../../server/src/domain/invites.js';
 
 /** @import { Account, Invite, Member, User } from '../../api/types' */
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const inviteCodeSchema = object({
   code: string()

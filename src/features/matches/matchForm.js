@@ -1,6 +1,6 @@
 import { MATCH_DEFAULTS, validateMatch } from '../../../server/src/domain/match.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
-import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
+import { describeFormError } from '../../forms/describeFieldErrorCode';
 
 /** @import { Match, Tournament } from '../../api/types' */
 
@@ -29,7 +29,4 @@ export const toMatchFields = (values) => ({
 
 /** @param {{tournament: Tournament, previous?: Match}} context */
 export const buildMatchSchema = (context) =>
-  buildRecordSchema(
-    (values) => validateMatch(toMatchFields(values), context),
-    ({ field, code }) => ({ name: field, message: describeFieldErrorCode(code) }),
-  );
+  buildRecordSchema((values) => validateMatch(toMatchFields(values), context), describeFormError);

@@ -1,11 +1,10 @@
-import { addDays } from '../../../server/src/domain/dates.js';
+import { addDays, MINUTE_MS } from '../../../server/src/domain/dates.js';
 import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { convertToWallClock } from '../../utils/timezones';
 import { wasStarted } from './winLoss';
 
 /** @import { Match, Tournament } from '../../api/types' */
 
-const MINUTE_MS = 60_000;
 const DELAY_MINUTES = [30, 60];
 const ROUNDING_MS = 5 * MINUTE_MS;
 

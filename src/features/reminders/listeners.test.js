@@ -1,4 +1,3 @@
-import { HOUR_MS } from '../../../server/src/domain/reminders';
 import {
   buildAccount,
   buildMatch,
@@ -9,6 +8,7 @@ import {
 } from '../../../dev/jest/builders';
 import { createTestDevice } from '../../../dev/jest/createTestDevice';
 import { startTestStore } from '../../../dev/jest/startTestStore';
+import { HOUR_MS } from '../../../server/src/domain/dates.js';
 import { buildCreate, buildUpdate, clearSession, pullChanges, saveWrites } from '../../store';
 import { addReminderListeners } from './listeners';
 

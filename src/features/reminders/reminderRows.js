@@ -1,6 +1,7 @@
 import { getBookingName } from '../../../server/src/domain/reminderText';
 import { getKeySubjectId } from '../../../server/src/domain/reminderKeys';
 import { listRecords } from '../../store';
+import { joinDetails } from '../../utils/joinDetails';
 import { createNewestFirstComparator } from '../expenses/expenseFilter';
 import { getReminderContext, listPlannedReminders } from './plannedReminders';
 import { getSentTimes, isNextToSend } from './sentTimes';
@@ -29,7 +30,7 @@ const LABEL_BY_KINDS = {
 function describeContext({ player, tournament, travelItem }) {
   const bookingName = travelItem && getBookingName(travelItem);
   return {
-    subtitle: [player.name, tournament?.name, bookingName].filter(Boolean).join(' · '),
+    subtitle: joinDetails([player.name, tournament?.name, bookingName]),
     bookingName,
     tournamentId: tournament?.id ?? null,
   };

@@ -4,7 +4,7 @@ import {
   buildReminder,
   buildTournament,
 } from '../../../dev/jest/builders';
-import { HOUR_MS } from '../../../server/src/domain/reminders';
+import { HOUR_MS } from '../../../server/src/domain/dates.js';
 import { listScheduledRows, listSentRows } from './reminderRows';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');

@@ -5,6 +5,7 @@ import {
 } from '../../../server/src/domain/season.js';
 import { ENUMS } from '../../api/generated/constants';
 import { listRecords } from '../../store';
+import { groupBy } from '../../utils/groupBy';
 import { listMonths } from '../../utils/months';
 import {
   createNewestFirstComparator,
@@ -13,18 +14,6 @@ import {
 } from '../expenses/expenseFilter';
 
 /** @import { Expense, Tournament } from '../../api/types' */
-
-function groupExpenses(expenses, getKey) {
-  const groups = new Map();
-  for (const expense of expenses) {
-    const key = getKey(expense);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(expense);
-  }
-  return groups;
-}
 
 /**
  * Everything that the Season screens show. Each `totals` is a result of `sumByCurrency`.
@@ -38,9 +27,9 @@ export function summarizeSeason(records, { season, playerId }, familyCurrency) {
     .filter((tournament) => !playerId || tournament.playerId === playerId)
     .filter((tournament) => getTournamentSeason(tournament) === season)
     .sort(createNewestFirstComparator('startDate'));
-  const byCategory = groupExpenses(expenses, ({ category }) => category);
-  const byTournament = groupExpenses(expenses, ({ tournamentId }) => tournamentId);
-  const byMonth = groupExpenses(expenses, (expense) =>
+  const byCategory = groupBy(expenses, ({ category }) => category);
+  const byTournament = groupBy(expenses, ({ tournamentId }) => tournamentId);
+  const byMonth = groupBy(expenses, (expense) =>
     getExpenseMonth(expense, records.tournaments[expense.tournamentId]),
   );
   const sumGroup = (group = []) => sumByCurrency(group, familyCurrency);

@@ -1,6 +1,7 @@
 import { listTotals } from '../../../server/src/domain/season.js';
 import { getOtherPayer, getPayerPercent } from '../../../server/src/domain/sharedCosts.js';
 import { listRecords } from '../../store';
+import { groupBy } from '../../utils/groupBy';
 import { getMonth } from '../../utils/months';
 import { getUnitCents } from '../expenses/expenseSplit';
 import { mergeShares } from '../expenses/purchase';
@@ -33,11 +34,10 @@ function getOwedCents(purchase) {
 
 // Shares are rounded together, so that a split between players never changes the balance.
 function groupByPurchase(expenses) {
-  const splits = new Map();
-  for (const share of expenses.filter(({ splitId }) => splitId)) {
-    const key = `${share.splitId} ${share.payer} ${share.firstPayerPercent} ${share.currency}`;
-    splits.set(key, [...(splits.get(key) ?? []), share]);
-  }
+  const splits = groupBy(
+    expenses.filter(({ splitId }) => splitId),
+    (share) => `${share.splitId} ${share.payer} ${share.firstPayerPercent} ${share.currency}`,
+  );
   return [
     ...expenses.filter(({ splitId }) => !splitId).map((expense) => [expense]),
     ...splits.values(),

@@ -20,7 +20,7 @@ import { CATEGORY_LABELS, summarizeNote } from '../expenses/expenseLabels';
 const isReader = (viewpoint, payer) => viewpoint.isUser && viewpoint.payer === payer;
 
 /** `You` or `Sam`, to start a sentence. */
-export const formatSubject = (viewpoint, payer) =>
+const formatSubject = (viewpoint, payer) =>
   isReader(viewpoint, payer) ? 'You' : getPayerName(viewpoint.agreement, payer);
 
 const formatObject = (viewpoint, payer) =>

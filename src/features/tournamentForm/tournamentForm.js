@@ -1,6 +1,6 @@
 import { validateTournament } from '../../../server/src/domain/tournament.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
-import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
+import { createErrorDescriber } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
 
 const TEXT_FIELDS = [
@@ -34,9 +34,7 @@ const ERROR_MESSAGES = {
   sourceUrl: { invalid: 'Enter a web address, like playtennis.usta.com' },
 };
 
-export function describeTournamentError({ field, code }) {
-  return { name: field, message: ERROR_MESSAGES[field]?.[code] ?? describeFieldErrorCode(code) };
-}
+export const describeTournamentError = createErrorDescriber(ERROR_MESSAGES);
 
 const mapTextFields = (getText) =>
   Object.fromEntries(TEXT_FIELDS.map((name) => [name, getText(name)]));

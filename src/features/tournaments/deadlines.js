@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../server/src/domain/dates.js';
 import { getCountdown } from '../../utils/countdown';
 import { formatInstant, formatTime } from '../../utils/dates';
 import { convertToWallClock, getDateInZone, getZoneAbbreviation } from '../../utils/timezones';
@@ -5,7 +6,7 @@ import { convertToWallClock, getDateInZone, getZoneAbbreviation } from '../../ut
 /** @import { Tournament } from '../../api/types' */
 
 const INACTIVE_STATUSES = ['withdrawn', 'completed'];
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** Only an active tournament's deadlines are shown. */
 export const isActive = ({ status }) => !INACTIVE_STATUSES.includes(status);

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { ROUND_LABELS } from '../../../server/src/domain/matchText.js';
 import { listRecords, selectCollection } from '../../store';
+import { groupBy } from '../../utils/groupBy';
 
 /** @import { Match } from '../../api/types' */
 
@@ -44,13 +45,8 @@ export const sortMatches = (matches) =>
     .map(({ match }) => match);
 
 /** @type {<R extends {tournamentId: string}>(records: Record<string, R>) => Map<string, R[]>} */
-export function groupByTournament(records) {
-  const groups = new Map();
-  for (const record of listRecords(records)) {
-    groups.set(record.tournamentId, [...(groups.get(record.tournamentId) ?? []), record]);
-  }
-  return groups;
-}
+export const groupByTournament = (records) =>
+  groupBy(listRecords(records), ({ tournamentId }) => tournamentId);
 
 /** @type {(state: object) => Map<string, Match[]>} Each tournament's matches, by their start. */
 export const selectMatchesByTournament = createSelector(

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../server/src/domain/dates.js';
 import { getMatchInstant } from '../../../server/src/domain/match.js';
 import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { convertToInstant } from '../../utils/timezones';
@@ -15,7 +16,6 @@ import { getPhase, pickPlayedTournament } from './phase';
  * @property {{kind: string, closesAt: string}} [deadline]
  */
 
-const HOUR_MS = 3_600_000;
 const BOOKING_LEAD_MS = 24 * HOUR_MS;
 // The counter asks for the confirmation number, and a late flight delays the pick-up.
 const PICKUP_GRACE_MS = 2 * HOUR_MS;

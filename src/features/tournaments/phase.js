@@ -1,8 +1,7 @@
+import { DAY_MS } from '../../../server/src/domain/dates.js';
 import { isActive } from './deadlines';
 
 /** @import { Match, Tournament } from '../../api/types' */
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const countDays = (firstDate, lastDate) =>
   (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;

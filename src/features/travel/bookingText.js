@@ -1,11 +1,10 @@
+import { DAY_MS } from '../../../server/src/domain/dates.js';
 import { getCountdown } from '../../utils/countdown';
 import { formatDateRange, formatInstant, formatWeekdayDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { getDateInZone } from '../../utils/timezones';
 
 /** @import { TravelItem } from '../../api/types' */
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const BOOKING_TYPES = {
   flight: { label: 'Flight', icon: 'airplane' },

@@ -1,11 +1,9 @@
-import { addDays } from '../../../server/src/domain/dates.js';
+import { addDays, MINUTE_MS } from '../../../server/src/domain/dates.js';
 import { MAX_LEG_COUNT, TRAVEL_DEFAULTS_BY_TYPE } from '../../../server/src/domain/travelItem.js';
 import { convertToInstant, getDateInZone } from '../../utils/timezones';
 import { findAirportZone } from './airports';
 
 /** @import { TravelValues } from './travelForm' */
-
-const MINUTE_MS = 60_000;
 
 export const EMPTY_LEG = TRAVEL_DEFAULTS_BY_TYPE.flight;
 

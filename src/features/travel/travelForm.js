@@ -4,7 +4,7 @@ import {
   TRAVEL_DEFAULTS_BY_TYPE,
   validateTravelItem,
 } from '../../../server/src/domain/travelItem.js';
-import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
+import { createErrorDescriber } from '../../forms/describeFieldErrorCode';
 import { convertToInstant, convertToWallClock } from '../../utils/timezones';
 import { findAmountError } from '../expenses/amountRules';
 import { getLegFieldName, listLegs } from './flightLegs';
@@ -32,9 +32,7 @@ const ERROR_MESSAGES = {
   },
 };
 
-export function describeTravelError({ field, code }) {
-  return { name: field, message: ERROR_MESSAGES[field]?.[code] ?? describeFieldErrorCode(code) };
-}
+export const describeTravelError = createErrorDescriber(ERROR_MESSAGES);
 
 /**
  * The form's state: a booking's fields, with each instant as a wall clock. A zone is null until

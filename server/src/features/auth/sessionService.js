@@ -2,9 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 import { quoteColumns } from '../../database/identifiers.js';
 import { runStatement } from '../../database/preparedStatement.js';
 import { getAccess } from '../../access/policy.js';
+import { DAY_MS } from '../../domain/dates.js';
 import { FAMILY_FIELDS } from '../../sync/familyFields.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 

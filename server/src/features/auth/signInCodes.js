@@ -1,12 +1,12 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '../../domain/dates.js';
 import { computeKeyedHash } from '../../hash.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const CODE_LENGTH = 6;
 const MAX_ATTEMPT_COUNT = 5;
-const MINUTE_MS = 60 * 1000;
 // An expired code is retained so that a late attempt gets the outcome 'expired'.
-const EXPIRED_RETENTION_MS = 24 * 60 * MINUTE_MS;
+const EXPIRED_RETENTION_MS = DAY_MS;
 
 function hashCode(config, email, code) {
   return computeKeyedHash(config.authSecret, `${email} ${code}`);

@@ -1,9 +1,9 @@
 import { listAddressLines } from '../../domain/address.js';
 import { isWithdrawn, listCalendarDeadlines } from '../../domain/calendar.js';
-import { addDays } from '../../domain/dates.js';
+import { addDays, HOUR_MS } from '../../domain/dates.js';
 import { getMatchInstant } from '../../domain/match.js';
 import { formatCourt, formatRound } from '../../domain/matchText.js';
-import { DEADLINE_LEAD_MS, HOUR_MS } from '../../domain/reminders.js';
+import { DEADLINE_LEAD_MS } from '../../domain/reminders.js';
 
 // A match has no set end. This only gives its event a usual length.
 const MATCH_DURATION_MS = 1.5 * HOUR_MS;

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { REQUEST_MAIL_TIMEOUT_MS } from '../../adapters/mailer.js';
+import { DAY_MS } from '../../domain/dates.js';
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -22,7 +23,7 @@ import {
 import { refreshInvitees } from './refreshInvitees.js';
 
 export const MAX_MEMBER_COUNT = 20;
-const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
+const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 const AS_OWNER = { permission: 'owner' };
 
 function generateCode() {

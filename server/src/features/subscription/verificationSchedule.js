@@ -1,5 +1,5 @@
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '../../domain/dates.js';
+
 // Stores renew ahead of the expiry. Verifying early prevents a gap in the members' access.
 const LEAD_MS = 10 * MINUTE_MS;
 // Stores retry a failed payment for weeks.

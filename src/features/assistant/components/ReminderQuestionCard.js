@@ -5,12 +5,10 @@ import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { useServices } from '../../../services/ServicesContext';
 import { buildCreate, selectRecord } from '../../../store';
 import { useNow, useToday } from '../../../utils/clock';
-import { formatTime, formatWeekdayDate } from '../../../utils/dates';
+import { formatTime, formatWeekdayDate, INITIAL_PICKER_TIME } from '../../../utils/dates';
 import { convertToInstant, convertToWallClock } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { ReminderCard } from './ReminderCard';
-
-const INITIAL_PICKER_TIME = '12:00';
 
 /** Asks for the date, then the time, starting from the wall clock `initialValue` if there is one. */
 function ReminderTimePicker({ initialValue, onConfirm, onDismiss }) {

@@ -6,7 +6,7 @@ import {
   buildTournament,
 } from '../../../../dev/jest/builders';
 import { renderComponent } from '../../../../dev/jest/render';
-import { HOUR_MS } from '../../../../server/src/domain/reminders';
+import { HOUR_MS } from '../../../../server/src/domain/dates.js';
 import { RemindersScreen } from './RemindersScreen';
 
 const player = buildPlayer();

@@ -7,7 +7,7 @@ import { Button, Pill, PillGroup, PillRow, TimezoneSheet } from '../../../compon
 import { useServices } from '../../../services/ServicesContext';
 import { selectPlayers } from '../../../store';
 import { useToday } from '../../../utils/clock';
-import { formatClockTime, getDateParts } from '../../../utils/dates';
+import { formatClockTime, getDateParts, INITIAL_PICKER_TIME } from '../../../utils/dates';
 import { getZoneName } from '../../../utils/timezoneNames';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { selectCostAgreement } from '../../expenses/selectors';
@@ -16,9 +16,6 @@ const YEAR_OFFSETS = [-3, -2, -1, 0, 1];
 const MONTH_OPTIONS = moment
   .monthsShort()
   .map((label, index) => ({ value: `${index + 1}`, label }));
-
-// Only where the picker opens. The question stays open until the user confirms a time.
-const INITIAL_PICKER_TIME = '12:00';
 
 export function YearAnswer(props) {
   const { year } = getDateParts(useToday());

@@ -2,14 +2,11 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { PickerField, Pill, PillRow } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { formatClockTime, formatWeekdayDate } from '../../../utils/dates';
+import { formatClockTime, formatWeekdayDate, INITIAL_PICKER_TIME } from '../../../utils/dates';
 import { formatZoneLabel, getZoneName } from '../../../utils/timezoneNames';
 import { convertToInstant } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { setFormValues } from '../draftValues';
-
-// Only where the picker opens. The deadline has no time until the user confirms one.
-const INITIAL_PICKER_TIME = '12:00';
 
 function TimePills({ label, current, offers, onSelect, onOpenPicker }) {
   const { is24Hour } = useTimeFormat();

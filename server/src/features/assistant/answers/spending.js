@@ -1,3 +1,4 @@
+import { getYear } from '../../../domain/dates.js';
 import { getExpenseSeason, sumByCurrency } from '../../../domain/season.js';
 import { joinLines } from './format.js';
 import { buildLinkAction } from './links.js';
@@ -67,7 +68,7 @@ async function composeReply(turn, { category, year, tournament: query }, db) {
     .where({ familyId: turn.family.id, ...(category && { category }) })
     .select('playerId', 'tournamentId', 'date', 'currency', 'amountCents', 'refundCents');
   if (!query) {
-    const season = year ?? Number(turn.today.slice(0, 4));
+    const season = year ?? getYear(turn.today);
     return describeSeason(turn, expenses, { season, category });
   }
   const matches = searchTournaments(turn, query);
