@@ -2,6 +2,7 @@ export async function up(knex) {
   await knex.schema.alterTable('reminderDeliveries', (table) => {
     table.integer('turn').notNullable().defaultTo(1).comment("Position in its family's backlog.");
     table.integer('failureCount').notNullable().defaultTo(0);
+    table.boolean('isLeased').notNullable().defaultTo(false);
     table.index(['channel', 'turn', 'id']);
     table.dropIndex(['channel', 'availableAt']);
   });
@@ -18,7 +19,7 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.schema.dropTable('mailUsages');
   await knex.schema.alterTable('reminderDeliveries', (table) => {
-    table.dropColumns('turn', 'failureCount');
+    table.dropColumns('turn', 'failureCount', 'isLeased');
     table.index(['channel', 'availableAt']);
   });
 }

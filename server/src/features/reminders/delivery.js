@@ -1,4 +1,5 @@
 import pRetry from 'p-retry';
+import { HOUR_MS } from '../../domain/reminders.js';
 import { composeMessage, isSuspended } from './deliveryMessage.js';
 import { claimDeliveries, deleteDelivery, updateDelivery } from './deliveryQueries.js';
 import { getRetryDelayMs } from './retryDelay.js';
@@ -7,19 +8,29 @@ import { getRetryDelayMs } from './retryDelay.js';
 export const DELIVERY_BATCH_SIZE = 5;
 const LEASE_MS = 30_000;
 const LEASE_RENEWAL_INTERVAL_MS = 10_000;
+const EXPIRED_LEASE_GRACE_MS = 10_000;
 const SUSPENSION_POLL_INTERVAL_MS = 60_000;
-const ACKNOWLEDGE_RETRY_OPTIONS = { retries: 120, minTimeout: 500, factor: 1 };
+const ACKNOWLEDGE_RETRY_OPTIONS = {
+  forever: true,
+  maxRetryTime: HOUR_MS,
+  minTimeout: 500,
+  factor: 1,
+};
 
 function postponeDelivery({ db, clock }, { id, failureCount }, delayMs) {
   const availableAt = new Date(clock.now().getTime() + delayMs);
-  return updateDelivery(db, id, { availableAt, failureCount });
+  return updateDelivery(db, id, { availableAt, failureCount, isLeased: false });
+}
+
+function renewLease({ db, clock }, { id }) {
+  return updateDelivery(db, id, { availableAt: new Date(clock.now().getTime() + LEASE_MS) });
 }
 
 /** Renews the lease until the send has ended, so that no other sender repeats a slow one. */
 async function sendUnderLease(dependencies, channel, delivery, message) {
   const logFailure = (error) => dependencies.logger.warn({ err: error }, 'Lease renewal failed');
   const interval = setInterval(
-    () => postponeDelivery(dependencies, delivery, LEASE_MS).catch(logFailure),
+    () => renewLease(dependencies, delivery).catch(logFailure),
     LEASE_RENEWAL_INTERVAL_MS,
   );
   try {
@@ -89,6 +100,7 @@ export async function sendDeliveryBatch(dependencies, channel, signal) {
     batchSize: DELIVERY_BATCH_SIZE,
     now,
     leaseEnd: new Date(now.getTime() + LEASE_MS),
+    graceEnd: new Date(now.getTime() + EXPIRED_LEASE_GRACE_MS),
   });
   const results = await Promise.allSettled(
     deliveries.map((delivery) => processDelivery(dependencies, channel, delivery, signal)),

@@ -1,9 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { createReminderHelpers } from '../../../test/reminderHelpers.js';
 import { useTestServer } from '../../../test/useTestServer.js';
 import { claimDeliveries } from './deliveryQueries.js';
 
 const LEASE_MS = 30_000;
+const EXPIRED_LEASE_GRACE_MS = 10_000;
 const FIRST_RETRY_DELAY_MS = 10_000;
 const server = useTestServer();
 const helpers = createReminderHelpers(server);
@@ -237,19 +238,47 @@ describe('failures', () => {
     expect(listMail(owner)).toHaveLength(expectedCount);
   });
 
-  it('sends a claimed delivery only once its lease has expired', async () => {
-    const { owner } = await arrangeDueReminder();
-    await dispatch();
-    const now = server.clock.now();
-    const leaseEnd = new Date(now.getTime() + LEASE_MS);
-    await claimDeliveries(server.db, { channelName: 'email', batchSize: 100, now, leaseEnd });
+  describe('a delivery that another sender has claimed', () => {
+    afterEach(() => server.db('reminderDeliveries').delete());
 
-    await deliver();
-    const countDuringLease = listMail(owner).length;
-    server.clock.advance(LEASE_MS);
-    await deliver();
+    async function arrangeClaimedDelivery() {
+      const { owner } = await arrangeDueReminder();
+      await dispatch();
+      const now = server.clock.now();
+      const leaseEnd = new Date(now.getTime() + LEASE_MS);
+      const claim = { channelName: 'email', batchSize: 100, now, leaseEnd, graceEnd: now };
+      await claimDeliveries(server.db, claim);
+      return owner;
+    }
 
-    expect([countDuringLease, listMail(owner).length]).toEqual([0, 1]);
+    it('is not sent during its lease', async () => {
+      const owner = await arrangeClaimedDelivery();
+
+      await deliver();
+
+      expect(listMail(owner)).toEqual([]);
+    });
+
+    it('is left to that sender when an outage has outlasted its lease', async () => {
+      const owner = await arrangeClaimedDelivery();
+
+      server.clock.advance(10 * LEASE_MS);
+      await deliver();
+      await deliver();
+
+      expect(listMail(owner)).toEqual([]);
+    });
+
+    it('is sent after its lease and the grace period', async () => {
+      const owner = await arrangeClaimedDelivery();
+      server.clock.advance(LEASE_MS);
+      await deliver();
+
+      server.clock.advance(EXPIRED_LEASE_GRACE_MS);
+      await deliver();
+
+      expect(listMail(owner)).toHaveLength(1);
+    });
   });
 
   it('sends nothing once the deadline has passed', async () => {

@@ -25,9 +25,13 @@ const INSERT_DELIVERIES = `
   where reminders.id = any(:reminderIds) and channel = any(:channelNames)`;
 
 // One statement leases the rows and reads everything that decides whether they are still sent.
+// An expired lease is only released, and claimed after `graceEnd`: it may have expired during a
+// database outage, and its sender then needs that time to record that the message was sent.
 const CLAIM_DELIVERIES = `
   with claimed as (
-    update reminder_deliveries set available_at = :leaseEnd
+    update reminder_deliveries set
+      is_leased = not is_leased,
+      available_at = case when is_leased then :graceEnd::timestamptz else :leaseEnd end
     where id = any(array(
       select id from reminder_deliveries
       where channel = :channelName and available_at <= :now
@@ -88,7 +92,8 @@ const CLAIM_DELIVERIES = `
       ) from matches where id = reminders.match_id
     ) as match
   from claimed
-  join reminders on reminders.id = claimed.reminder_id`;
+  join reminders on reminders.id = claimed.reminder_id
+  where claimed.is_leased`;
 
 /**
  * Queues a delivery for each reminder, member and channel.
@@ -105,7 +110,7 @@ export const insertDeliveries = (trx, batch) => trx.raw(INSERT_DELIVERIES, batch
 /**
  * `membership` is null when the recipient has left the family, `pushToken` when its session ended.
  *
- * @param {{channelName: string, batchSize: number, now: Date, leaseEnd: Date}} claim
+ * @param {{channelName: string, batchSize: number, now: Date, leaseEnd: Date, graceEnd: Date}} claim
  */
 export async function claimDeliveries(db, claim) {
   // Not prepared: a plan that was cached while the queue was empty would scan it once it is full.
