@@ -62,6 +62,20 @@ test('swiping an item deletes it', async ({ page, account }) => {
   await expect.poll(() => listLabels(account)).not.toContain('Car booked');
 });
 
+test('Back works under the Undo toast on a narrow phone', async ({ page, account }) => {
+  await page.setViewportSize({ width: 320, height: 693 });
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await swipeItem(page, 'Entry confirmed');
+  await page.getByRole('button', { name: 'Delete Entry confirmed' }).click();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).last().click();
+
+  await expect(page.getByRole('button', { name: /^Open checklist/ })).toBeVisible();
+  expect(await page.getByRole('button', { name: 'Undo' }).isVisible()).toBe(true);
+});
+
 test('swiping a second item closes the first', async ({ page, account }) => {
   await launchOnTournament(page, account);
   await openChecklist(page);

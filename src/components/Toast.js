@@ -13,14 +13,16 @@ const LONG_DURATION_MS = 6000;
 function ToastCard({ message, isError, action }) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, !action && styles.touchTransparent]}>
-      <Icon
-        name={isError ? 'alert-circle' : 'check-circle'}
-        color={isError ? 'danger' : 'accent'}
-      />
-      <Text variant="label" style={styles.message}>
-        {message}
-      </Text>
+    <View style={styles.card}>
+      <View style={styles.content}>
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color={isError ? 'danger' : 'accent'}
+        />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action ? (
         <Button
           variant="text"
@@ -78,7 +80,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
     boxShadow: `0 4px 16px ${colors.shadow}`,
+    pointerEvents: 'box-none',
   },
-  touchTransparent: { pointerEvents: 'none' },
+  // Only the action takes a touch, so that the header's Back button works under a toast.
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 }));
