@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../theme';
+import { PLAYER_PALETTE, radius } from '../theme';
 import { getInitial } from '../utils/getInitial';
 import { Text } from './Text';
 
 export function Avatar({ name, colorIndex, size = 40 }) {
-  const { playerColors } = useTheme();
-  const { fill } = playerColors[colorIndex % playerColors.length];
+  const { fill } = PLAYER_PALETTE[colorIndex % PLAYER_PALETTE.length];
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: fill }]}>
       <Text

@@ -1,12 +1,11 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { darkColors, lightColors, PLAYER_PALETTE } from './colors';
+import { darkColors, lightColors } from './colors';
 
-function buildTheme(colors, isDark) {
-  return { isDark, colors, playerColors: PLAYER_PALETTE };
-}
-
-const THEMES = { light: buildTheme(lightColors, false), dark: buildTheme(darkColors, true) };
+const THEMES = {
+  light: { isDark: false, colors: lightColors },
+  dark: { isDark: true, colors: darkColors },
+};
 
 const ThemeContext = createContext(THEMES.light);
 

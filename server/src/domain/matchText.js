@@ -1,3 +1,5 @@
+import { capitalize } from './capitalize.js';
+
 /** @import { Match, MatchResult } from './types.js' */
 
 export const ROUND_LABELS = {
@@ -27,7 +29,7 @@ export function formatRound({ event, round, isConsolation }) {
   ]
     .filter(Boolean)
     .join(' ');
-  return text[0].toUpperCase() + text.slice(1);
+  return capitalize(text);
 }
 
 const COURT_NUMBER_PATTERN = /^(\d.*|[a-z]\d*)$/i;

@@ -1,6 +1,7 @@
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
+import { toOptions } from '../../utils/toOptions';
 import { STATUS_LABELS } from '../tournaments/tournamentLabels';
 
 /** @import { Expense, Tournament } from '../../api/types' */
@@ -23,10 +24,7 @@ export const CATEGORY_ICONS = {
   other: 'receipt-text-outline',
 };
 
-export const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
-  value,
-  label,
-}));
+export const CATEGORY_OPTIONS = toOptions(CATEGORY_LABELS);
 
 /** `$80 + €30`, from the result of `sumByCurrency`. */
 export function formatTotals(totals, familyCurrency, separator = ' + ') {

@@ -1,3 +1,4 @@
+import { capitalize } from '../../../server/src/domain/capitalize.js';
 import { ENUMS } from '../../api/generated/constants';
 
 /** @import { MealSuggestion, Player } from '../../api/types' */
@@ -96,7 +97,4 @@ export const listAvoidanceLabels = (allergies) =>
     ? [`Avoids all ${allergies.length} allergens`]
     : [...new Set(allergies.map(formatAvoidance))];
 
-export function formatIngredients(ingredients) {
-  const text = ingredients.join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
+export const formatIngredients = (ingredients) => capitalize(ingredients.join(', '));

@@ -1,9 +1,7 @@
-import { getDateParts } from '../../utils/dates';
+import { getYear } from '../../../server/src/domain/dates.js';
 import { getRatingChange } from '../college/ratingTrend';
 
 /** @import { Rating } from '../../api/types' */
-
-const getYear = ({ recordedOn }) => getDateParts(recordedOn).year;
 
 /**
  * The rating at the end of `season`, and its change from the rating that the season began with.
@@ -12,10 +10,11 @@ const getYear = ({ recordedOn }) => getDateParts(recordedOn).year;
  * @returns {{rating: Rating, change: {isBetter: boolean, amount: string} | null} | null}
  */
 export function getSeasonRating(ratings, season) {
-  const rating = ratings.findLast((candidate) => getYear(candidate) <= season);
+  const rating = ratings.findLast(({ recordedOn }) => getYear(recordedOn) <= season);
   if (!rating) {
     return null;
   }
-  const initialRating = ratings.findLast((candidate) => getYear(candidate) < season) ?? ratings[0];
+  const initialRating =
+    ratings.findLast(({ recordedOn }) => getYear(recordedOn) < season) ?? ratings[0];
   return { rating, change: getRatingChange([initialRating, rating]) };
 }

@@ -1,3 +1,4 @@
+import { capitalize } from '../../domain/capitalize.js';
 import { findPhrases } from './time/phrases.js';
 import { extractRequestedTime } from './time/requestedTime.js';
 
@@ -50,7 +51,7 @@ function cleanTitle(text) {
     .replace(/ (?=[,.])/g, '')
     .replace(TITLE_START, '')
     .replace(TITLE_END, '');
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return capitalize(title);
 }
 
 const isQuestionOrCancellation = (text) => QUESTION.test(text) || CANCELLATION.test(text);

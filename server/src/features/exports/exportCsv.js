@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { DateTime } from 'luxon';
+import { capitalize } from '../../domain/capitalize.js';
 import { getZone } from '../../timezones.js';
 import { CIRCUIT_LABELS } from '../../domain/circuits.js';
 import { formatPlainAmount } from '../../domain/money.js';
@@ -8,9 +9,7 @@ import { escapeFormula } from './formulaEscaping.js';
 
 const WALL_CLOCK_FORMAT = 'yyyy-MM-dd HH:mm';
 
-function formatKeyword(keyword) {
-  return keyword[0].toUpperCase() + keyword.slice(1).replace('_', ' ');
-}
+const formatKeyword = (keyword) => capitalize(keyword.replace('_', ' '));
 
 /** Wall-clock time in `zone`, or ISO 8601 where that would lose seconds or a repeated DST hour. */
 function formatDeadline(instant, zone) {

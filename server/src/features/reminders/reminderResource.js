@@ -31,13 +31,13 @@ function assertCustom(reminder) {
   }
 }
 
-const isMoved = (reminder, previous) =>
+const isRescheduled = (reminder, previous) =>
   Date.parse(reminder.fireAt) !== Date.parse(previous?.fireAt);
 
 function applyPatch(reminder, patch) {
   assertCustom(reminder);
   const patched = { ...reminder, ...patch };
-  return patched.status === 'sent' && isMoved(patched, reminder)
+  return patched.status === 'sent' && isRescheduled(patched, reminder)
     ? { ...patched, status: 'scheduled', sentAt: null }
     : patched;
 }
@@ -52,7 +52,7 @@ function validateTournamentOwner({ playerId }, tournament) {
 
 function validate(reminder, { write, parents, previous }) {
   // A write that was queued offline may arrive after its fireAt; it is then sent at once.
-  const earliestTime = isMoved(reminder, previous)
+  const earliestTime = isRescheduled(reminder, previous)
     ? write.now.getTime() - CUSTOM_GRACE_MS
     : -Infinity;
   return [

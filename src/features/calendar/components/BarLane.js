@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
-import { spacing, useTheme } from '../../../theme';
+import { PLAYER_PALETTE, spacing } from '../../../theme';
 import { getInitial } from '../../../utils/getInitial';
 
 const toWidth = (columnCount) => `${(100 * columnCount) / 7}%`;
 
 /** @param {{bars: import('../weekBars').Bar[]}} props */
 export function BarLane({ bars, players }) {
-  const { playerColors } = useTheme();
   return (
     <View style={styles.lane}>
       {bars.map(({ tournament, firstColumn, lastColumn }, index) => {
@@ -17,7 +16,7 @@ export function BarLane({ bars, players }) {
           marginLeft: toWidth(firstColumn - previousColumn - 1),
           width: toWidth(lastColumn - firstColumn + 1),
         };
-        const backgroundColor = playerColors[colorIndex % playerColors.length].fill;
+        const backgroundColor = PLAYER_PALETTE[colorIndex % PLAYER_PALETTE.length].fill;
         return (
           <View key={index} style={[styles.slot, position]}>
             <View style={[styles.bar, { backgroundColor }]}>

@@ -11,14 +11,13 @@ import {
   SwitchField,
   TextField,
 } from '../../../components';
+import { toOptions } from '../../../utils/toOptions';
 import { VenueTimezoneField } from '../../venue/components/VenueTimezoneField';
 import { useMatchForm } from '../hooks/useMatchForm';
 import { EVENT_LABELS, MATCH_LIMIT_MESSAGE } from '../matchLabels';
 import { OpponentField } from './OpponentField';
 import { SiteFields } from './SiteFields';
 import { StartFields } from './StartFields';
-
-const toOptions = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const EVENT_OPTIONS = toOptions(EVENT_LABELS);
 const ROUND_OPTIONS = [...toOptions(ROUND_LABELS), { value: null, label: 'Not set' }];

@@ -5,13 +5,14 @@ import { formatRound } from '../../../../server/src/domain/matchText.js';
 import { Banner, Button, PillGroup, SheetScreen, Text } from '../../../components';
 import { selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
+import { toOptions } from '../../../utils/toOptions';
 import { useScoreForm } from '../hooks/useScoreForm';
 import { ENDING_LABELS } from '../matchLabels';
 import { typeDigit } from '../scoreEntry';
 import { Keypad } from './Keypad';
 import { ScoreGrid } from './ScoreGrid';
 
-const ENDING_OPTIONS = Object.entries(ENDING_LABELS).map(([value, label]) => ({ value, label }));
+const ENDING_OPTIONS = toOptions(ENDING_LABELS);
 
 function getKeypadHint({ isAppending, isTwoDigit }) {
   if (isAppending) {

@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
+import { capitalize } from '../../../../server/src/domain/capitalize.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Field, IconButton, Input, Pill, PillRow } from '../../../components';
 import { addAllergy, COMMON_ALLERGIES } from '../allergies';
-
-const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 
 export function AllergyField({ control }) {
   const { field, fieldState } = useController({ control, name: 'allergies' });

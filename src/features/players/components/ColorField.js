@@ -1,16 +1,15 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Field, Icon, Touchable } from '../../../components';
-import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, PLAYER_PALETTE, radius, sizes, spacing } from '../../../theme';
 
 export function ColorField({ control }) {
   const styles = useStyles();
-  const { playerColors } = useTheme();
   const { field } = useController({ control, name: 'colorIndex' });
   return (
     <Field label="Color">
       <View role="radiogroup" aria-label="Color" style={styles.row}>
-        {playerColors.map(({ name, fill }, index) => {
+        {PLAYER_PALETTE.map(({ name, fill }, index) => {
           const isSelected = index === field.value;
           return (
             <Touchable

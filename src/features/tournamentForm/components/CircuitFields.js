@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { CIRCUIT_LABELS, CIRCUIT_LEVELS } from '../../../../server/src/domain/circuits.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Field, PillGroup, TextField } from '../../../components';
+import { toOptions } from '../../../utils/toOptions';
 import { setFormValues } from '../draftValues';
 
-const CIRCUIT_OPTIONS = Object.entries(CIRCUIT_LABELS).map(([value, label]) => ({ value, label }));
+const CIRCUIT_OPTIONS = toOptions(CIRCUIT_LABELS);
 
 function LevelPills({ control, levels }) {
   const { value, onChange } = useController({ control, name: 'level' }).field;

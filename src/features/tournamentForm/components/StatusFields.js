@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, SwitchField } from '../../../components';
+import { toOptions } from '../../../utils/toOptions';
 import { STATUS_LABELS } from '../../tournaments/tournamentLabels';
 
-const STATUS_OPTIONS = Object.entries(STATUS_LABELS).map(([value, label]) => ({ value, label }));
+const STATUS_OPTIONS = toOptions(STATUS_LABELS);
 
 export function StatusFields({ control }) {
   const status = useWatch({ control, name: 'status' });

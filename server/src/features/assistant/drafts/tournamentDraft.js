@@ -10,7 +10,7 @@ import { createSourceVerifier, omitUndefined } from './sourceText.js';
 const MAX_LENGTHS = getMaxLengths('tournaments.yaml', 'Tournament');
 const MAX_QUOTE_LENGTH = 200;
 const TEXT_FIELDS = ['name', 'venueName', 'address', 'city', 'division'];
-const DEADLINE_LABELS = {
+const DEADLINE_LABEL_PATTERNS = {
   entryDeadline: /entr(?:y|ies)|regist|sign.?up|closing/i,
   withdrawalDeadline: /withdr/i,
 };
@@ -58,9 +58,9 @@ function parseDeadline(quote, endDate) {
 function buildDeadlineFields(report, verifier, endDate) {
   const fields = {};
   const unresolvedQuotes = new Set();
-  for (const [field, label] of Object.entries(DEADLINE_LABELS)) {
+  for (const [field, labelPattern] of Object.entries(DEADLINE_LABEL_PATTERNS)) {
     const quote = verifier.verifyText(report[field], MAX_QUOTE_LENGTH);
-    if (!quote || !label.test(quote)) {
+    if (!quote || !labelPattern.test(quote)) {
       continue;
     }
     const deadline = parseDeadline(quote, endDate);

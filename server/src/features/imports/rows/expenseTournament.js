@@ -1,8 +1,8 @@
-import { addDays } from '../../../domain/dates.js';
+import { addDays, DAY_MS } from '../../../domain/dates.js';
 import { shortenText, toMatchKey } from '../cells/text.js';
 
 // Beyond half a year, another year's edition of the tournament is meant.
-const MAX_DISTANCE_MS = 183 * 86_400_000;
+const MAX_DISTANCE_MS = 183 * DAY_MS;
 const TRAVEL_DAY_COUNT = 3;
 
 function preferMatches(tournaments, isMatch) {
