@@ -1,5 +1,5 @@
 import pRetry from 'p-retry';
-import { HOUR_MS } from '../../domain/reminders.js';
+import { HOUR_MS } from '../../domain/dates.js';
 import { composeMessage, isSuspended } from './deliveryMessage.js';
 import { claimDeliveries, deleteDelivery, updateDelivery } from './deliveryQueries.js';
 import { getRetryDelayMs } from './retryDelay.js';
