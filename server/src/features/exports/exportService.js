@@ -4,10 +4,10 @@ import { Problem } from '../../problem.js';
 import { assertPermission } from '../../access/policy.js';
 import { readSnapshot } from '../../sync/snapshot.js';
 import { createCsvFormatter } from './exportCsv.js';
-import { loadSeasonData } from './seasonData.js';
+import { loadExportData } from './seasonData.js';
 
-// Other requests run between pages, and a page with the longest notes has 200 kB.
-const PAGE_SIZE = 40;
+// Other requests run between pages, and a page with the longest notes has 100 kB.
+const PAGE_SIZE = 20;
 
 function listSeasonRecords(seasonData, { collection, season, playerId }) {
   const tournamentsById = new Map(seasonData.tournaments.map((record) => [record.id, record]));
@@ -36,7 +36,7 @@ export async function exportSeason(dependencies, auth, request) {
   const { collection, season } = request;
   const seasonData = await readSnapshot(dependencies, auth, (trx, reader) => {
     assertPermission(reader, 'full');
-    return loadSeasonData(trx, reader.family, collection);
+    return loadExportData(trx, reader.family);
   });
   const records = listSeasonRecords(seasonData, request);
   if (records.length === 0) {

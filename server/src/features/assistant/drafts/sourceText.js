@@ -18,17 +18,18 @@ const UNRELATED_YEARS = [
 const removeUnrelatedYears = (text) =>
   UNRELATED_YEARS.reduce((result, pattern) => result.replace(pattern, ';'), text);
 
-const WRITTEN_DATE_PARSER = /SlashDate|YearMonthDay|Endian/;
-
 // chrono's other parsers read times and durations, in quadratic time over a run such as "1 day 1 day".
-function keepWrittenDateParsers(chrono) {
+function keepParsers(chrono, namePattern) {
   const copy = chrono.clone();
-  copy.parsers = copy.parsers.filter((parser) => WRITTEN_DATE_PARSER.test(parser.constructor.name));
+  copy.parsers = copy.parsers.filter((parser) => namePattern.test(parser.constructor.name));
   return copy;
 }
 
 // Numeric dates are parsed in both orders, since only the page's country tells them apart.
-const DATE_PARSERS = [en.strict, en.GB].map(keepWrittenDateParsers);
+const DATE_PARSERS = [
+  keepParsers(en.strict, /SlashDate|YearMonthDay|Endian/),
+  keepParsers(en.GB, /SlashDate/),
+];
 
 const normalizeWords = (text) =>
   ` ${text
