@@ -54,7 +54,12 @@ function TimeBadge({ instant, state }) {
   if (state === 'sent') {
     return <Badge label={`Sent ${formatDate(date)} · ${time}`} icon="check" tone="neutral" />;
   }
-  return <Badge label={state === 'due' ? 'Due now' : `${formatWeekdayDate(date)} · ${time}`} tone="accent" />;
+  return (
+    <Badge
+      label={state === 'due' ? 'Due now' : `${formatWeekdayDate(date)} · ${time}`}
+      tone="accent"
+    />
+  );
 }
 
 /** Takes the fields of a `ReminderRow`. Without `tournamentId`, a deadline's row opens nothing. */
