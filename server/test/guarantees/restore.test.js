@@ -110,7 +110,9 @@ describe.runIf(await hasPostgresProgram('pg_dump'))('a restored database', () =>
     const user = await restored.signIn(OWNER);
     const pages = await user.pullPages();
     const { cursor } = pages.at(-1);
-    const [updated, deleted] = pages[0].changes.expenses;
+    const [updated, deleted] = pages
+      .flatMap(({ changes }) => changes.expenses ?? [])
+      .filter(({ splitId }) => !splitId);
 
     await user.patch(`/v1/expenses/${updated.id}`, { note: 'Parking' }).expect(200);
     await user.delete(`/v1/expenses/${deleted.id}`).expect(204);
