@@ -32,11 +32,7 @@ export function ListRow({
       <Text variant="bodyStrong" color={titleColor}>
         {title}
       </Text>
-      {subtitle ? (
-        <Text variant="secondary" color="textMuted">
-          {subtitle}
-        </Text>
-      ) : null}
+      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       {children}
     </View>
   );

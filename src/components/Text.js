@@ -3,10 +3,11 @@ import { createThemedStyles, fonts, typography } from '../theme';
 
 // Text that is already large grows less with the system's text size, as in the system's own styles.
 const MAX_FONT_SCALES = { display: 1.3, hero: 1.3, title: 1.5 };
+const DEFAULT_COLORS = { secondary: 'textMuted', caption: 'textMuted', overline: 'textMuted' };
 
 export function Text({
   variant = 'body',
-  color = 'text',
+  color = DEFAULT_COLORS[variant] ?? 'text',
   weight,
   align,
   isTabular = false,

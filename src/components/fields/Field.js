@@ -34,11 +34,7 @@ export function Field({ ref, label, hint, error, children }) {
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <Text variant="secondary" color="textMuted">
-          {hint}
-        </Text>
-      ) : null}
+      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function TimezoneField({ control, name, label = 'Times are in', date, def
     <Field ref={field.ref} error={fieldState.error?.message}>
       <View style={styles.row}>
         <Icon name="earth" size={16} color="textMuted" />
-        <Text variant="secondary" color="textMuted" style={styles.label}>
+        <Text variant="secondary" style={styles.label}>
           {label}
         </Text>
         <Button

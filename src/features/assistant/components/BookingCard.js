@@ -39,7 +39,7 @@ function AddBookingButton({ booking }) {
   }
   return (
     <>
-      {match ? <Text variant="secondary" color="textMuted">{`For ${match.name}`}</Text> : null}
+      {match ? <Text variant="secondary">{`For ${match.name}`}</Text> : null}
       <Button
         isCompact
         label="Add this booking"
@@ -73,11 +73,9 @@ export function BookingCard({ booking }) {
   );
   return (
     <Card style={styles.card}>
-      <Text variant="overline" color="textMuted">
-        {savedItem ? 'Saved' : 'Draft · Check before saving'}
-      </Text>
+      <Text variant="overline">{savedItem ? 'Saved' : 'Draft · Check before saving'}</Text>
       <Text variant="heading">{getBookingTitle(booking) || BOOKING_TYPES[type].label}</Text>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         {joinDetails([
           startDate ? formatDateRange(startDate, endDate) : 'Dates not found',
           confirmation,

@@ -30,7 +30,7 @@ export function Composer({
   return (
     <>
       {disabledReason ? (
-        <Text variant="secondary" color="textMuted" align="center">
+        <Text variant="secondary" align="center">
           {disabledReason}
         </Text>
       ) : null}

@@ -34,12 +34,10 @@ export function DraftCard({ draft, playerId }) {
   const listed = findListedTournament(tournaments, draft, useToday());
   return (
     <Card style={styles.card}>
-      <Text variant="overline" color="textMuted">
-        {listed ? 'On the list' : 'Draft · Check before saving'}
-      </Text>
+      <Text variant="overline">{listed ? 'On the list' : 'Draft · Check before saving'}</Text>
       <Text variant="heading">{draft.name}</Text>
       {listDraftLines(draft, timeFormat).map((line) => (
-        <Text key={line} variant="secondary" color="textMuted">
+        <Text key={line} variant="secondary">
           {line}
         </Text>
       ))}

@@ -35,7 +35,7 @@ export function EmergencySigns() {
           <Text aria-hidden variant="secondary" weight="bold" color="danger">
             •
           </Text>
-          <Text variant="secondary" weight="medium" style={styles.signText}>
+          <Text variant="secondary" color="text" weight="medium" style={styles.signText}>
             {sign}
           </Text>
         </View>

@@ -77,7 +77,7 @@ export function SignInScreen({ navigation }) {
           onSubmitEditing={submit}
         />
         <Button label="Sign in" isLoading={isRunning} isDisabled={isOffline} onPress={submit} />
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" align="center">
           We send you a code. No password needed.
         </Text>
       </KeyboardAwareScrollView>

@@ -31,7 +31,7 @@ export function DayMarks({ day }) {
       ) : null}
       {day.deadlines.length > 0 ? <DeadlineDot /> : null}
       {hiddenCount > 0 ? (
-        <Text variant="caption" weight="semiBold" color="textMuted" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" weight="semiBold" maxFontSizeMultiplier={1.2}>
           +{hiddenCount}
         </Text>
       ) : null}

@@ -55,7 +55,7 @@ export function FamilyFeed() {
           onPress={copyUrl}
         />
       </RowGroup>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         Anyone with the link can see this calendar, so keep it private. Calendar apps can take up to
         a day to show a change.
       </Text>

@@ -9,7 +9,7 @@ function LegendItem({ label, children }) {
   return (
     <View style={styles.item}>
       {children}
-      <Text variant="caption" color="textMuted" style={styles.label}>
+      <Text variant="caption" style={styles.label}>
         {label}
       </Text>
     </View>

@@ -20,7 +20,7 @@ function WeekdayInitials({ firstWeekday }) {
   return (
     <View aria-hidden style={styles.row}>
       {listWeekdayNames(firstWeekday).map((name) => (
-        <Text key={name} variant="caption" color="textMuted" align="center" style={styles.initial}>
+        <Text key={name} variant="caption" align="center" style={styles.initial}>
           {name[0]}
         </Text>
       ))}

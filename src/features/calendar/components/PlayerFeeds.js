@@ -64,7 +64,7 @@ export function PlayerFeeds() {
   const players = useSelector(selectPlayers);
   return players.length === 0 ? null : (
     <Section title="For a coach">
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         A link with one player’s tournaments and deadlines only. The coach needs no account.
       </Text>
       <RowGroup>

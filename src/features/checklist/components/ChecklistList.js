@@ -37,9 +37,7 @@ const renderRow = ({ item: id, index, section }) => (
 
 const renderEmptyNote = ({ section }) =>
   section.data.length === 0 ? (
-    <Text variant="secondary" color="textMuted">
-      Nothing here. Add what you need.
-    </Text>
+    <Text variant="secondary">Nothing here. Add what you need.</Text>
   ) : null;
 
 function CategoryHeader({ tournamentId, category }) {
@@ -63,7 +61,7 @@ function CategoryHeader({ tournamentId, category }) {
 function Footer() {
   return (
     <View style={styles.footer}>
-      <Text variant="secondary" color="textMuted" align="center">
+      <Text variant="secondary" align="center">
         Swipe an item to the left to delete it.
       </Text>
       <TemplatesSection />

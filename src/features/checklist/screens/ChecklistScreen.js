@@ -16,7 +16,7 @@ function ChecklistTotals({ tournamentId, children }) {
     <>
       <View style={styles.titleRow}>
         {children}
-        <Text variant="secondary" color="textMuted" isTabular>
+        <Text variant="secondary" isTabular>
           {countDone(items)} of {items.length} done
         </Text>
       </View>

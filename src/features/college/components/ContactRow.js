@@ -15,7 +15,7 @@ export const ContactRow = memo(function ContactRow({ item: contact }) {
       onPress={() => navigation.navigate('CoachContactForm', { contactId: contact.id })}
     >
       {contact.notes ? (
-        <Text variant="secondary" numberOfLines={MAX_NOTE_LINES}>
+        <Text variant="secondary" color="text" numberOfLines={MAX_NOTE_LINES}>
           {contact.notes}
         </Text>
       ) : null}

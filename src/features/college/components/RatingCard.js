@@ -31,9 +31,7 @@ export function RatingCard({ history: { systems, system, ratings }, children }) 
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.summary}>
-          <Text variant="overline" color="textMuted">
-            {SYSTEM_LABELS[system]}
-          </Text>
+          <Text variant="overline">{SYSTEM_LABELS[system]}</Text>
           <View style={styles.valueRow}>
             <Text variant="hero" isTabular>
               {formatRatingValue(latest)}
@@ -54,14 +52,12 @@ export function RatingCard({ history: { systems, system, ratings }, children }) 
       {ratings.length > 1 ? (
         <RatingChart ratings={ratings} />
       ) : (
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary">
           {`As of ${formatDate(latest.recordedOn)}. Add another to see the trend.`}
         </Text>
       )}
       {ratings.length > 1 && !RATING_SYSTEMS[system].isHigherBetter ? (
-        <Text variant="secondary" color="textMuted">
-          Up is better: a lower number draws higher.
-        </Text>
+        <Text variant="secondary">Up is better: a lower number draws higher.</Text>
       ) : null}
       <WaitingToSync id={latest.id} />
       {children}

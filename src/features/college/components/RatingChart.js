@@ -48,7 +48,7 @@ export function RatingChart({ ratings }) {
       </View>
       <View style={styles.axis}>
         {getAxisLabels(ratings).map((label, index) => (
-          <Text key={index} variant="caption" color="textMuted" style={styles.label}>
+          <Text key={index} variant="caption" style={styles.label}>
             {label}
           </Text>
         ))}

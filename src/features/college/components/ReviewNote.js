@@ -4,7 +4,7 @@ import { REVIEW_DATE } from '../stepCatalog';
 
 export function ReviewNote() {
   return (
-    <Text variant="secondary" color="textMuted">
+    <Text variant="secondary">
       {`Reviewed ${formatFullDate(REVIEW_DATE)}. Rules change, so check the official page before you decide.`}
     </Text>
   );

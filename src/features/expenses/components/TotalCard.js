@@ -16,9 +16,7 @@ export function TotalCard({ label, totals, children }) {
         role="heading"
         aria-label={`${label}, ${formatTotals(totals, familyCurrency)}`}
       >
-        <Text variant="overline" color="textMuted">
-          {label}
-        </Text>
+        <Text variant="overline">{label}</Text>
         <HeadlineAmount text={mainText} />
         {totals.length > 1 ? (
           <Text variant="headline" color="accentText" isTabular>

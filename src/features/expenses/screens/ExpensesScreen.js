@@ -45,9 +45,7 @@ export function ExpensesScreen({ navigation, route }) {
   );
   const totalCard = (
     <TotalCard label="Total" totals={totals}>
-      <Text variant="secondary" color="textMuted">
-        {`${scope} · ${formatCount(expenses.length, 'expenses')}`}
-      </Text>
+      <Text variant="secondary">{`${scope} · ${formatCount(expenses.length, 'expenses')}`}</Text>
     </TotalCard>
   );
 

@@ -37,13 +37,11 @@ export function InviteResult({ invite }) {
     <ScrollScreen header={<ScreenHeader leading="close" />} footer={footer}>
       <EmptyState {...describeOutcome(invite)}>
         <Card style={styles.card}>
-          <Text variant="overline" color="textMuted">
-            Invite code
-          </Text>
+          <Text variant="overline">Invite code</Text>
           <Text selectable variant="headline" align="center">
             {formatInviteCode(invite.code)}
           </Text>
-          <Text variant="secondary" color="textMuted" align="center">
+          <Text variant="secondary" align="center">
             {formatExpiry(invite, now)}
           </Text>
         </Card>

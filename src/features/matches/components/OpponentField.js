@@ -19,7 +19,7 @@ function EarlierMeetings({ meetings }) {
   const tournaments = useSelector((state) => selectCollection(state, 'tournaments'));
   return (
     <>
-      <Text variant="overline" color="textMuted">
+      <Text variant="overline">
         Played {meetings.length === 1 ? 'once' : `${meetings.length} times`} before
       </Text>
       <RowGroup>

@@ -46,9 +46,7 @@ export function ScoreSheet({ match }) {
       onClose={() => navigation.goBack()}
       footer={<SaveButtons {...saveProps} />}
     >
-      <Text variant="secondary" color="textMuted">
-        {getKeypadHint(entry) ?? tournament.name}
-      </Text>
+      <Text variant="secondary">{getKeypadHint(entry) ?? tournament.name}</Text>
       {error ? <Banner tone="danger" message={error} /> : null}
       <ScoreGrid
         entry={entry}

@@ -41,7 +41,7 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
         onPress={canEdit ? openForm : undefined}
       >
         {notes ? (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" color="text" numberOfLines={2}>
             {notes}
           </Text>
         ) : null}

@@ -23,7 +23,7 @@ function UnresolvedAllergyCard({ allergy, onReword, onMarkNonFood }) {
       <Text role="alert" variant="subheading" color="danger">
         We don’t recognize “{allergy}”
       </Text>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         Meals are on hold, because we can’t check them against it. Reword it as a food, such as
         “kiwi”, or tell us that it isn’t one.
       </Text>

@@ -20,15 +20,13 @@ const renderRow = ({ item, index, section }) => (
 const renderTimingHeader = ({ section }) => (
   <View style={styles.timingHeader}>
     <SectionHeader title={TIMING_DISPLAYS[section.key].title} style={styles.timingTitle} />
-    <Text variant="secondary" color="textMuted">
-      {TIMING_DISPLAYS[section.key].advice}
-    </Text>
+    <Text variant="secondary">{TIMING_DISPLAYS[section.key].advice}</Text>
   </View>
 );
 
 function SwipeHint() {
   return (
-    <Text variant="secondary" color="textMuted" align="center" style={styles.hint}>
+    <Text variant="secondary" align="center" style={styles.hint}>
       Swipe a meal to the left to delete it.
     </Text>
   );

@@ -19,7 +19,7 @@ function GapAdvice({ player }) {
             <ListRow key={row.title} {...row} />
           ))}
         </RowGroup>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary">
           Count from the end of the last match, and keep to foods that {player.name} has eaten
           safely before. Meals that you get with a connection stay here for the courts.
         </Text>

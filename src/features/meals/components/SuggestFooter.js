@@ -7,7 +7,7 @@ export function SuggestFooter({ request, onSuggest }) {
   return (
     <>
       {isDisabled ? (
-        <Text variant="secondary" color="textMuted" align="center">
+        <Text variant="secondary" align="center">
           {isOffline ? 'Suggestions need a connection.' : 'Sort out the allergy above first.'}
         </Text>
       ) : null}

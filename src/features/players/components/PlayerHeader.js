@@ -54,11 +54,7 @@ export function PlayerHeader({ right }) {
               </Text>
               <Icon name="chevron-down" size={18} />
             </View>
-            {ageLabel ? (
-              <Text variant="secondary" color="textMuted">
-                {ageLabel}
-              </Text>
-            ) : null}
+            {ageLabel ? <Text variant="secondary">{ageLabel}</Text> : null}
           </View>
         </Touchable>
       </View>

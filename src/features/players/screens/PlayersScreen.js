@@ -31,9 +31,7 @@ function PlayerRow({ player, onPress }) {
       onPress={onPress}
     >
       {player.allergies.length > 0 ? (
-        <Text variant="secondary" color="textMuted">
-          Allergies: {player.allergies.join(', ')}
-        </Text>
+        <Text variant="secondary">Allergies: {player.allergies.join(', ')}</Text>
       ) : null}
       <WaitingToSync id={player.id} style={styles.badge} />
     </ListRow>
@@ -70,7 +68,7 @@ export function PlayersScreen({ navigation }) {
           />
         ))}
       </RowGroup>
-      <Text variant="secondary" color="textMuted" align="center">
+      <Text variant="secondary" align="center">
         Each player has their own tournaments and season.
       </Text>
     </ScrollScreen>

@@ -15,9 +15,7 @@ export function RecentForm({ form, event }) {
       aria-label={`${title}, oldest first: ${spokenForm}`}
       style={styles.form}
     >
-      <Text variant="secondary" color="textMuted">
-        {title}
-      </Text>
+      <Text variant="secondary">{title}</Text>
       <View style={styles.row}>
         {form.map((isWin, index) => (
           <View key={index} style={styles.slot}>

@@ -9,7 +9,7 @@ import { RecentForm } from './RecentForm';
 function WinLoss({ event, winLoss, align, ...figureProps }) {
   return (
     <View accessible>
-      <Text variant="overline" color="textMuted" align={align}>
+      <Text variant="overline" align={align}>
         {EVENT_LABELS[event]}
       </Text>
       <Text align={align} isTabular {...figureProps}>

@@ -6,10 +6,10 @@ import { sizes, spacing, useTheme } from '../../../theme';
 function Cell({ text, longestText, ...textProps }) {
   return (
     <View>
-      <Text variant="secondary" {...textProps}>
+      <Text variant="secondary" color="text" {...textProps}>
         {text}
       </Text>
-      <Text variant="secondary" aria-hidden style={styles.spacer} {...textProps}>
+      <Text variant="secondary" color="text" aria-hidden style={styles.spacer} {...textProps}>
         {longestText}
       </Text>
     </View>

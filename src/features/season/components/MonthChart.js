@@ -19,7 +19,7 @@ function MonthBar({ monthName, totalText, ratio, isHighlighted, onPress }) {
       <View style={styles.track}>
         <View style={[styles.bar, { backgroundColor, height }]} />
       </View>
-      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.5}>
         {monthName[0]}
       </Text>
     </Touchable>

@@ -26,12 +26,12 @@ export function SeasonTotalCard({ summary, budget, filter }) {
           </Text>
           <Icon name={status ? 'pencil-outline' : 'chevron-right'} size={16} color={buttonColor} />
         </Touchable>
-        <Text variant="secondary" color="textMuted" style={styles.text}>
+        <Text variant="secondary" style={styles.text}>
           {formatCount(summary.tournamentCount, 'tournaments')}
         </Text>
       </View>
       {status?.hasOtherCurrencies ? (
-        <Text variant="caption" color="textMuted" style={styles.note}>
+        <Text variant="caption" style={styles.note}>
           {`The budget counts spending in ${budget.currency} only.`}
         </Text>
       ) : null}

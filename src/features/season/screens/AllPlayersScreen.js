@@ -44,7 +44,7 @@ export function AllPlayersScreen({ route }) {
   return (
     <ScrollScreen header={<ScreenHeader title="All players" />}>
       <TotalCard label={`${season} family total`} totals={summary.totals}>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary">
           {`${formatCount(players.length, 'players')} · ${formatCount(summary.tournamentCount, 'tournaments')}`}
         </Text>
         {summary.totals.length > 0 ? <MonthChart summary={summary} filter={{ season }} /> : null}

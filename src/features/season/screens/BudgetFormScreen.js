@@ -42,7 +42,7 @@ export function BudgetFormScreen({ navigation, route }) {
       onClose={() => navigation.goBack()}
     >
       <AmountField control={form.control} label="Budget" autoFocus={isNew} />
-      <Text variant="secondary" color="textMuted" align="center">
+      <Text variant="secondary" align="center">
         {`What you plan to spend on ${playerName ?? 'this player'}’s season.`}
       </Text>
       <PillRow style={styles.pills}>

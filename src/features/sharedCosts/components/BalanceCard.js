@@ -20,9 +20,7 @@ export function BalanceCard({ viewpoint }) {
   return (
     <SummaryCard>
       <View accessible role="heading" aria-label={describeBalances(viewpoint, balances)}>
-        <Text variant="overline" color="textMuted">
-          {balance ? describeDebt(viewpoint, balance) : 'Settled up'}
-        </Text>
+        <Text variant="overline">{balance ? describeDebt(viewpoint, balance) : 'Settled up'}</Text>
         <HeadlineAmount
           text={balance ? formatDebt(balance) : formatMoney(0, familyCurrency)}
           color={balance ? 'accentText' : 'text'}
@@ -34,7 +32,7 @@ export function BalanceCard({ viewpoint }) {
         ))}
       </View>
       <Touchable onPress={() => navigation.navigate('CostAgreementForm')} style={styles.terms}>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary">
           {`${terms} · `}
           <Text variant="label">Change</Text>
         </Text>

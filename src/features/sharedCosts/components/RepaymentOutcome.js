@@ -13,7 +13,7 @@ export function RepaymentOutcome({ control, repaymentId, viewpoint }) {
   const otherEntries = entries.filter(({ id }) => id !== repaymentId);
   const balances = listBalancesAfter(values, otherEntries, viewpoint.payer);
   return (
-    <Text variant="secondary" color="textMuted" style={styles.text}>
+    <Text variant="secondary" style={styles.text}>
       {`After this: ${describeBalances(viewpoint, balances)}`}
     </Text>
   );

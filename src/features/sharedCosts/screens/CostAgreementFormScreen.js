@@ -63,7 +63,7 @@ export function CostAgreementFormScreen({ route }) {
         firstName={firstName.trim() || 'First payer'}
         secondName={secondName.trim() || 'the second payer'}
       />
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         The percentage applies to expenses logged from now on. Earlier ones stay as they are.
       </Text>
       {isNew ? null : (

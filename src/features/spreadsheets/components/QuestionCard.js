@@ -122,9 +122,7 @@ export function QuestionCard({ question, value, onChange }) {
       <Text role="heading" variant="subheading">
         {title}
       </Text>
-      <Text variant="secondary" color="textMuted">
-        {description}
-      </Text>
+      <Text variant="secondary">{description}</Text>
       <Control label={title} value={value} onChange={onChange} {...controlProps} />
     </Card>
   );

@@ -11,9 +11,7 @@ export function RecordSummary({ label, collection, records, entryFees = [] }) {
   const totals = sumByCurrency(collection === 'expenses' ? records : entryFees, familyCurrency);
   return (
     <SummaryCard>
-      <Text variant="overline" color="textMuted">
-        {label}
-      </Text>
+      <Text variant="overline">{label}</Text>
       <Text variant="title">{formatCount(records.length, collection)}</Text>
       {totals.length > 0 ? (
         <Text variant="subheading" color="accentText" isTabular>

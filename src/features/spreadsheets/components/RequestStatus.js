@@ -6,7 +6,7 @@ export function RequestStatus({ errorMessage, isOffline, action }) {
     return <Banner tone="danger" message={errorMessage} action={action} />;
   }
   return isOffline ? (
-    <Text variant="secondary" color="textMuted" align="center">
+    <Text variant="secondary" align="center">
       Spreadsheets need a connection.
     </Text>
   ) : null;

@@ -74,7 +74,7 @@ function ExportForm() {
         value={season}
         onChange={setSeason}
       />
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         {records.length > 0
           ? 'The file opens in Excel, Numbers and Google Sheets, and you can import it again.'
           : `There are no ${collection} in ${season} yet. Choose another season, or add some first.`}

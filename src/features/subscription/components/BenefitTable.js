@@ -36,7 +36,7 @@ export function BenefitTable() {
           aria-label={`${label}: ${isAlwaysIncluded ? 'always free' : 'with the subscription'}`}
           style={styles.row}
         >
-          <Text variant="secondary" style={styles.label}>
+          <Text variant="secondary" color="text" style={styles.label}>
             {label}
           </Text>
           <View style={styles.cell}>

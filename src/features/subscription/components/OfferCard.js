@@ -11,9 +11,7 @@ export function OfferCard({ offer }) {
         <Text variant="heading" isTabular>
           {offer.price} a {offer.period}
         </Text>
-        <Text variant="secondary" color="textMuted">
-          Renews every {offer.period} until you cancel in the store.
-        </Text>
+        <Text variant="secondary">Renews every {offer.period} until you cancel in the store.</Text>
       </View>
     </Card>
   );

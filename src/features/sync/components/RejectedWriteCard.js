@@ -78,8 +78,8 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
       {values.length > 0 ? (
         <View style={styles.values}>
           {values.map(({ label, text }) => (
-            <Text key={label} selectable variant="secondary">
-              <Text variant="secondary" color="textMuted">{`${label}: `}</Text>
+            <Text key={label} selectable variant="secondary" color="text">
+              <Text variant="secondary">{`${label}: `}</Text>
               {text}
             </Text>
           ))}
@@ -87,9 +87,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
       ) : null}
       <Banner tone="danger" message={reason} />
       {dependents.length > 0 ? (
-        <Text variant="secondary" color="textMuted">
-          Also on hold: {dependentTitles.join(', ')}
-        </Text>
+        <Text variant="secondary">Also on hold: {dependentTitles.join(', ')}</Text>
       ) : null}
       <View style={styles.buttons}>
         {isEditable

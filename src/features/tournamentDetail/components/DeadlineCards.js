@@ -26,12 +26,10 @@ function Countdown({ deadline, tournament }) {
       <Text variant="title" color={getCountdownColor(countdown, tournament)} isTabular>
         {countdown.text}
       </Text>
-      <Text variant="caption">{formatInstant(deadline, { ...timeFormat, isShort: true })}</Text>
-      {organizerTime ? (
-        <Text variant="caption" color="textMuted">
-          {organizerTime}
-        </Text>
-      ) : null}
+      <Text variant="caption" color="text">
+        {formatInstant(deadline, { ...timeFormat, isShort: true })}
+      </Text>
+      {organizerTime ? <Text variant="caption">{organizerTime}</Text> : null}
     </>
   );
 }
@@ -40,7 +38,7 @@ function DeadlineCard({ label, deadline, tournament, onEdit }) {
   const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card accessible onPress={deadline ? undefined : onEdit} style={[styles.card, { flexBasis }]}>
-      <Text variant="overline" color="textMuted" style={styles.label}>
+      <Text variant="overline" style={styles.label}>
         {label}
       </Text>
       {deadline ? (

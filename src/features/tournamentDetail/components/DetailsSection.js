@@ -34,9 +34,7 @@ export function DetailsSection({ tournament }) {
         {hasDirections ? null : addressRow}
         {notes ? (
           <View style={styles.notes}>
-            <Text variant="overline" color="textMuted">
-              Notes
-            </Text>
+            <Text variant="overline">Notes</Text>
             <Text selectable>{notes}</Text>
           </View>
         ) : null}

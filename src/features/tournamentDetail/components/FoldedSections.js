@@ -39,7 +39,7 @@ function FoldedRow({
     />
   );
   const summaryText = summary && (
-    <Text variant="secondary" color="textMuted" isTabular>
+    <Text variant="secondary" isTabular>
       {summary}
     </Text>
   );
@@ -150,7 +150,7 @@ function DetailsRow({ tournament }) {
       textsStyle={null}
     >
       {tournament.notes ? (
-        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={1}>
           {tournament.notes}
         </Text>
       ) : null}

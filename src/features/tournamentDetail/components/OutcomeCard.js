@@ -20,9 +20,7 @@ export function OutcomeCard({ tournament }) {
   }
   return (
     <SummaryCard accessible>
-      <Text variant="overline" color="textMuted">
-        {headline.label}
-      </Text>
+      <Text variant="overline">{headline.label}</Text>
       <Text variant="hero" color="accentText">
         {headline.value}
       </Text>

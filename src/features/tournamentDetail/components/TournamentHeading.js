@@ -14,7 +14,7 @@ export function TournamentHeading({ tournament, hasFullAccess }) {
       <Text role="heading" variant="title">
         {name}
       </Text>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         {joinDetails([formatDateRange(startDate, endDate), venueName, city])}
       </Text>
       <TournamentChips tournament={tournament} hasFullAccess={hasFullAccess} />

@@ -12,7 +12,7 @@ export function DivisionField({ control, playerId, lastDivision }) {
     name: ['circuit', 'division', 'startDate'],
   });
   const note = (
-    <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.note}>
+    <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.note}>
       As last time
     </Text>
   );

@@ -64,7 +64,7 @@ export function RangeCalendar({ range, today, onSelect }) {
       </View>
       <View aria-hidden style={styles.week}>
         {listWeekdayNames(firstWeekday).map((name) => (
-          <Text key={name} variant="caption" color="textMuted" align="center" style={styles.fill}>
+          <Text key={name} variant="caption" align="center" style={styles.fill}>
             {name[0]}
           </Text>
         ))}

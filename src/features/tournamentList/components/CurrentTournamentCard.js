@@ -61,11 +61,7 @@ export function CurrentTournamentCard({ tournament }) {
       <Text variant="bodyStrong">
         {describeProgress({ tournament, openMatch, lastResult }, dayFormat)}
       </Text>
-      {details ? (
-        <Text variant="secondary" color="textMuted">
-          {details}
-        </Text>
-      ) : null}
+      {details ? <Text variant="secondary">{details}</Text> : null}
     </MomentCard>
   );
 }

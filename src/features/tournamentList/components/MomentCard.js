@@ -19,7 +19,7 @@ export function MomentCard({ tournament, overline, tag, actions, children }) {
         onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}
       >
         <View style={styles.header}>
-          <Text variant="overline" color="textMuted" numberOfLines={2} style={styles.overline}>
+          <Text variant="overline" numberOfLines={2} style={styles.overline}>
             {overline}
           </Text>
           {tag ? (

@@ -124,7 +124,7 @@ export function NextBookingCard({ booking, tournament }) {
     >
       <Headline booking={booking} />
       {details ? (
-        <Text variant="secondary" color="textMuted" style={styles.details}>
+        <Text variant="secondary" style={styles.details}>
           {details}
         </Text>
       ) : null}

@@ -17,16 +17,14 @@ export function NextDeadlineCard({ deadline }) {
     <SummaryCard
       onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}
     >
-      <Text variant="overline" color="textMuted">
-        Next deadline
-      </Text>
+      <Text variant="overline">Next deadline</Text>
       <Text variant="display" color={countdown.isUrgent ? 'danger' : 'accentText'} isTabular>
         {countdown.text}
       </Text>
       <Text variant="bodyStrong">
         {getDeadlineLabel(kind)} · {tournament.name}
       </Text>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary">
         {formatInstant(closesAt, timeFormat)}
         {organizerTime ? ` (${organizerTime})` : null}
       </Text>

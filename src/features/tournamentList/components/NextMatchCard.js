@@ -88,7 +88,7 @@ export function NextMatchCard({ match, tournament }) {
             opponentName && `vs. ${opponentName}`,
           ])}
         </Text>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary">
           {joinDetails([
             describeWait(instant, { now, timezone, is24Hour }),
             siteName && `at ${siteName}`,

@@ -22,9 +22,7 @@ const MIN_INDENTED_WIDTH = 360;
 function DateTile({ date }) {
   return (
     <View aria-hidden style={styles.tile}>
-      <Text variant="overline" color="textMuted">
-        {getWeekdayName(date)}
-      </Text>
+      <Text variant="overline">{getWeekdayName(date)}</Text>
       <Text variant="headline" isTabular>
         {getDateParts(date).day}
       </Text>
@@ -71,7 +69,7 @@ export const TournamentRow = memo(function TournamentRowContent({ tournament, he
   return (
     <>
       {heading ? (
-        <Text role="heading" variant="overline" color="textMuted" style={styles.heading}>
+        <Text role="heading" variant="overline" style={styles.heading}>
           {heading}
         </Text>
       ) : null}
@@ -84,7 +82,7 @@ export const TournamentRow = memo(function TournamentRowContent({ tournament, he
             <DateTile date={startDate} />
             <View style={styles.details}>
               <Text variant="subheading">{name}</Text>
-              <Text variant="secondary" color="textMuted">
+              <Text variant="secondary">
                 {joinDetails([formatDateRange(startDate, endDate), formatLevel(tournament), city])}
               </Text>
               {isIndented ? <Badges tournament={tournament} /> : null}

@@ -12,7 +12,7 @@ export function BookingStatus({ item }) {
   return (
     <View style={styles.row}>
       {cancellation ? (
-        <Text variant="secondary" color="textMuted" style={styles.text}>
+        <Text variant="secondary" style={styles.text}>
           {cancellation.text}
         </Text>
       ) : null}

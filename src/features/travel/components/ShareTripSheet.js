@@ -47,7 +47,7 @@ export function ShareTripSheet({ tournament, onClose }) {
         </RowGroup>
       ) : null}
       <Card>
-        <Text selectable variant="secondary">
+        <Text selectable variant="secondary" color="text">
           {message}
         </Text>
       </Card>

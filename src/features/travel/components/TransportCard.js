@@ -15,7 +15,7 @@ export function TransportCard({ item, onPress }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="secondary" color="textMuted" style={styles.title}>
+        <Text variant="secondary" style={styles.title}>
           {joinDetails([formatBookingDates(item), title])}
         </Text>
         <ConfirmationButton confirmation={item.confirmation} />

@@ -43,7 +43,7 @@ function EndpointTime({ instant, timezone, color, align }) {
 
 function EndpointLabel({ label, instant, timezone, ...textProps }) {
   return (
-    <Text variant="caption" color="textMuted" {...textProps}>
+    <Text variant="caption" {...textProps}>
       {joinDetails([label, getZoneAbbreviation(timezone, instant)])}
     </Text>
   );

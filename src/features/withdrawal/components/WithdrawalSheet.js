@@ -59,7 +59,7 @@ export function WithdrawalSheet({ tournament, onConfirm, onClose }) {
             targetTournamentId={targetTournamentId}
             onChange={setTargetTournamentId}
           />
-          <Text variant="secondary" color="textMuted">
+          <Text variant="secondary">
             Check off each booking that you’ve cancelled with the company.
           </Text>
           <RowGroup>
