@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { createThemedStyles, durations, radius, sizes, spacing } from '../theme';
+import { createThemedStyles, durations, layout, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { useBottomInset } from './screenInsets';
 import { Touchable } from './Touchable';
@@ -50,10 +50,9 @@ export function AddButton({ label, slideOffset, onPress }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   position: { position: 'absolute', right: spacing.lg },
   button: {
+    ...layout.center,
     width: sizes.addButton,
     height: sizes.addButton,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.full,
     backgroundColor: colors.accent,
     boxShadow: `0 6px 14px ${colors.shadow}`,

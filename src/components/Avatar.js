@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PLAYER_PALETTE, radius } from '../theme';
+import { layout, PLAYER_PALETTE, radius } from '../theme';
 import { getInitial } from '../utils/getInitial';
 import { Text } from './Text';
 
@@ -20,5 +20,5 @@ export function Avatar({ name, colorIndex, size = 40 }) {
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  circle: { ...layout.center, borderRadius: radius.full },
 });

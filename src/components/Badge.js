@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, TONES, useTheme } from '../theme';
+import { layout, radius, spacing, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -24,8 +24,7 @@ export function BadgeRow({ style, children }) {
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: spacing.xs,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm + 2,

@@ -1,5 +1,5 @@
 import { Text as NativeText, ActivityIndicator, StyleSheet, View } from 'react-native';
-import { fonts, radius, sizes, spacing, TONES, useTheme } from '../theme';
+import { fonts, layout, radius, sizes, spacing, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -73,17 +73,14 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.input,
   },
   content: {
+    ...layout.wrapRow,
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     columnGap: spacing.md,
     rowGap: spacing.xs,
     paddingVertical: spacing.md,

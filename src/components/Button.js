@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { createThemedStyles, radius, sizes, spacing, useTheme } from '../theme';
+import { createThemedStyles, layout, radius, sizes, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -59,8 +59,7 @@ export function Button({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.button,

@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useRef, useState } from 'react'
 import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { createThemedStyles, radius, spacing } from '../theme';
+import { createThemedStyles, layout, radius, spacing } from '../theme';
 import { Button } from './Button';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Scrim } from './Scrim';
@@ -101,7 +101,7 @@ export function useConfirm() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  container: { ...layout.center, flex: 1, padding: spacing.xxl },
   dialog: {
     flexShrink: 1,
     width: '100%',

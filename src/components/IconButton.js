@@ -1,4 +1,4 @@
-import { createThemedStyles, radius, sizes } from '../theme';
+import { createThemedStyles, layout, radius, sizes } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -28,12 +28,7 @@ export function IconButton({
 const useStyles = createThemedStyles(({ colors }) => {
   const outline = { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border };
   return {
-    button: {
-      width: sizes.touchTarget,
-      height: sizes.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
+    button: { ...layout.center, width: sizes.touchTarget, height: sizes.touchTarget },
     square: { ...outline, borderRadius: radius.input },
     round: { ...outline, borderRadius: radius.full },
     accent: { backgroundColor: colors.accent, borderRadius: radius.full },

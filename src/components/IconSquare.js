@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, TONES, useTheme } from '../theme';
+import { layout, radius, TONES, useTheme } from '../theme';
 import { Icon } from './Icon';
 
 export function IconSquare({ icon, tone = 'accent', size = 36 }) {
@@ -15,5 +15,5 @@ export function IconSquare({ icon, tone = 'accent', size = 36 }) {
 }
 
 const styles = StyleSheet.create({
-  square: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.iconSquare },
+  square: { ...layout.center, borderRadius: radius.iconSquare },
 });

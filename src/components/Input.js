@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { createThemedStyles, fonts, radius, sizes, spacing, typography, useTheme } from '../theme';
+import {
+  createThemedStyles,
+  fonts,
+  layout,
+  radius,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../theme';
 import { Icon } from './Icon';
 
 /** The outline that text inputs and picker buttons share. */
@@ -43,8 +52,7 @@ export function Input({ icon, trailing, hasError, frameStyle, style, onFocus, on
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     borderRadius: radius.input,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { layout, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
@@ -71,10 +71,9 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: layout.row,
   main: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: spacing.md,
     minHeight: 56,
     paddingHorizontal: spacing.lg,
@@ -82,14 +81,7 @@ const styles = StyleSheet.create({
   },
   mainBeforeAction: { flex: 1, paddingRight: spacing.xs },
   // A wide value wraps below the title when the title would get less than its `flexBasis`.
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
+  columns: { ...layout.wrapRow, flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
-  action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  action: { ...layout.row, paddingRight: spacing.md },
 });

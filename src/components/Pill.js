@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createThemedStyles, radius, sizes, spacing } from '../theme';
+import { createThemedStyles, layout, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -65,9 +65,8 @@ export function PillGroup({ label, options, value, onChange, style }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', paddingVertical: 3 },
   pill: {
+    ...layout.row,
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { layout, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -50,8 +50,7 @@ export function TitleHeader({ title, right }) {
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: spacing.sm,
     minHeight: sizes.touchTarget + 2 * spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { layout, sizes, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -22,9 +22,7 @@ export function SectionHeader({ title, detail, action, style }) {
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...layout.wrapRow,
     alignContent: 'center',
     columnGap: spacing.md,
     minHeight: sizes.touchTarget,

@@ -13,7 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, durations, radius, spacing } from '../theme';
+import { createThemedStyles, durations, layout, radius, spacing } from '../theme';
 import { DoubleTapShield } from './DoubleTapShield';
 import { IconButton } from './IconButton';
 import { Scrim } from './Scrim';
@@ -149,7 +149,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.border,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  titleRow: { ...layout.row, paddingVertical: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

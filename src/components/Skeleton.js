@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { createThemedStyles, radius, spacing } from '../theme';
+import { createThemedStyles, layout, radius, spacing } from '../theme';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
@@ -45,7 +45,7 @@ export function Skeleton({ rowCount = 3, hasSummary = false, style }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: spacing.md },
   summary: { height: 140, borderRadius: radius.card, backgroundColor: colors.track },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { ...layout.row, gap: spacing.md },
   square: { width: 52, height: 52, borderRadius: radius.input, backgroundColor: colors.track },
   lines: { flex: 1, gap: spacing.md },
   line: { width: '80%', height: 14, borderRadius: radius.full, backgroundColor: colors.track },

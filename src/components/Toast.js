@@ -2,7 +2,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
-import { createThemedStyles, radius, sizes, spacing, ThemeProvider } from '../theme';
+import { createThemedStyles, layout, radius, sizes, spacing, ThemeProvider } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -69,8 +69,7 @@ export function showToast(message, { isError = false, action } = {}) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     maxWidth: '92%',
@@ -83,12 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   // Only the action takes a touch, so that the header's Back button works under a toast.
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexShrink: 1,
-    gap: spacing.sm,
-    pointerEvents: 'none',
-  },
+  content: { ...layout.row, flexShrink: 1, gap: spacing.sm, pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 }));

@@ -1,6 +1,6 @@
 import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
@@ -55,7 +55,7 @@ export function FieldRow({ children: [first, second] }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },
-  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  error: { ...layout.row, gap: spacing.xs },
   message: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
   column: { flexGrow: 1, flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { Keyboard, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { layout, sizes, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { InputFrame } from '../Input';
@@ -61,9 +61,8 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   button: {
+    ...layout.row,
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.input - 2,
     paddingHorizontal: spacing.md + 2,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { formatZoneLabel } from '../../utils/timezoneNames';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -51,13 +51,7 @@ export function TimezoneField({ control, name, label = 'Times are in', date, def
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-    marginVertical: -spacing.sm,
-  },
+  row: { ...layout.wrapRow, columnGap: spacing.xs, marginVertical: -spacing.sm },
   label: { flexGrow: 1 },
   button: { maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { findListedTournament } from '../../../../server/src/domain/tournamentMatch';
 import { Button, Card, Icon, Text, Touchable, useOpenUrl } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { layout, sizes, spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getHost } from '../../../utils/urls';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
@@ -59,12 +59,7 @@ export function DraftCard({ draft, playerId }) {
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-  },
+  link: { ...layout.row, gap: spacing.xs, minHeight: sizes.touchTarget },
   host: { flexShrink: 1 },
   button: { marginTop: spacing.md },
 });

@@ -6,7 +6,7 @@ import {
 } from '../../../../server/src/domain/emergencySigns';
 import { Button, Sheet, Text, useOpenUrl } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { getEmergencyNumber } from '../emergencyNumber';
 
 export function EmergencyCallButton(buttonProps) {
@@ -73,11 +73,5 @@ const styles = StyleSheet.create({
   signs: { gap: spacing.xs },
   sign: { flexDirection: 'row', gap: spacing.sm },
   signText: { flex: 1 },
-  offer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  offer: { ...layout.wrapRow, justifyContent: 'space-between', columnGap: spacing.md },
 });

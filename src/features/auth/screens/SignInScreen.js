@@ -8,7 +8,7 @@ import { useDispatch } from 'react-redux';
 import { BallLogo, Button, CourtLines, Text, TextField } from '../../../components';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { requestSignInCode } from '../../../store';
-import { createThemedStyles, sizes, spacing } from '../../../theme';
+import { createThemedStyles, layout, sizes, spacing } from '../../../theme';
 import { SessionEndBanner } from '../components/SessionEndBanner';
 import { SignInBanner } from '../components/SignInBanner';
 import { buildEmailSchema, SIGN_IN_MESSAGES } from '../signInRules';
@@ -89,6 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   court: { left: -56 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xxl },
-  logo: { flexGrow: 1, minHeight: 120, alignItems: 'center', justifyContent: 'center' },
+  logo: { ...layout.center, flexGrow: 1, minHeight: 120 },
   introduction: { marginBottom: spacing.md },
 }));

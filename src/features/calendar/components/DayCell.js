@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
-import { createThemedStyles, radius } from '../../../theme';
+import { createThemedStyles, layout, radius } from '../../../theme';
 import { getDateParts } from '../../../utils/dates';
 import { describeDay } from '../dayLabels';
 import { DayMarks, hasMarks } from './DayMarks';
@@ -49,9 +49,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The week draws its bars between the number and the marks.
   cellWithBars: { justifyContent: 'space-between' },
   circle: {
+    ...layout.center,
     alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
     minWidth: CIRCLE_SIZE,
     minHeight: CIRCLE_SIZE,
     marginVertical: CIRCLE_MARGIN,

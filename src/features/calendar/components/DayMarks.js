@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, spacing } from '../../../theme';
 import { BOOKING_TYPES } from '../../travel/bookingText';
 
 export const MARKS_HEIGHT = 16;
@@ -40,12 +40,6 @@ export function DayMarks({ day }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  marks: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs / 2,
-    height: MARKS_HEIGHT,
-  },
+  marks: { ...layout.row, justifyContent: 'center', gap: spacing.xs / 2, height: MARKS_HEIGHT },
   dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.textMuted },
 }));

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Avatar, Text } from '../../../components';
 import { selectPlayers } from '../../../store';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { DeadlineDot } from './DayMarks';
 
 function LegendItem({ label, children }) {
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.sm,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  item: { ...layout.row, gap: spacing.xs, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RATING_SYSTEMS } from '../../../../server/src/domain/ratings.js';
 import { Badge, Card, PillGroup, Text, WaitingToSync } from '../../../components';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatRatingValue, SYSTEM_LABELS, toSystemOption } from '../ratingLabels';
 import { getRatingChange } from '../ratingTrend';
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   summary: { flexShrink: 1 },
-  valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  valueRow: { ...layout.wrapRow, columnGap: spacing.sm },
   pills: { flexShrink: 1 },
 });

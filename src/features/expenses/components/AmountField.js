@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { findCurrencyLabel, parseAmount } from '../../../../server/src/domain/money.js';
 import { FieldError, Text } from '../../../components';
-import { spacing, typography, useTheme } from '../../../theme';
+import { layout, spacing, typography, useTheme } from '../../../theme';
 import { formatMoney, getCurrencySymbol } from '../../../utils/money';
 import { findAmountError } from '../amountRules';
 
@@ -95,8 +95,7 @@ export function AmountField({ control, label, autoFocus = true }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...layout.row,
     justifyContent: 'center',
     minHeight: typography.display.lineHeight + spacing.xs,
     overflow: 'hidden',

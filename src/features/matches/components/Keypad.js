@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text, Touchable } from '../../../components';
-import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, sizes, spacing } from '../../../theme';
 
 const DIGIT_ROWS = ['01234', '56789'];
 
@@ -33,10 +33,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   disabled: { opacity: 0.4 },
   row: { flexDirection: 'row', gap: spacing.xs + 2 },
   key: {
+    ...layout.center,
     flex: 1,
     minHeight: sizes.input,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.input,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
-import { radius, TONES, useTheme } from '../../../theme';
+import { layout, radius, TONES, useTheme } from '../../../theme';
 
 /** "W" or "L". Decorative: the row around it says who won. */
 export function ResultSquare({ isWin }) {
@@ -16,11 +16,5 @@ export function ResultSquare({ isWin }) {
 }
 
 const styles = StyleSheet.create({
-  square: {
-    minWidth: 36,
-    minHeight: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.iconSquare,
-  },
+  square: { ...layout.center, minWidth: 36, minHeight: 36, borderRadius: radius.iconSquare },
 });

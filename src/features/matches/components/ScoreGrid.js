@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Badge, Icon, IconButton, Pill, Text, Touchable } from '../../../components';
-import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, sizes, spacing } from '../../../theme';
 import {
   eraseCell,
   getWinner,
@@ -154,31 +154,24 @@ export function ScoreGrid({ entry, onChange, names }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { gap: spacing.xs + 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  row: { ...layout.row, gap: spacing.xs + 2 },
+  side: { ...layout.row, flex: 1, gap: spacing.xs + 2 },
   name: { flexShrink: 1 },
-  heading: {
-    width: CELL_SIZE,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  tiebreakMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
+  heading: { ...layout.center, width: CELL_SIZE, minHeight: sizes.touchTarget },
+  tiebreakMark: { ...layout.row, gap: spacing.xs / 2 },
   key: {
+    ...layout.center,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.input,
     borderWidth: 1,
     borderColor: colors.border,
   },
   disabled: { opacity: 0.4 },
   cell: {
+    ...layout.center,
     width: CELL_SIZE,
     minHeight: CELL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radius.input,
     borderWidth: 2,
     borderColor: colors.surfaceMuted,

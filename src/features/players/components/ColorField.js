@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Field, Icon, Touchable } from '../../../components';
-import { createThemedStyles, PLAYER_PALETTE, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, layout, PLAYER_PALETTE, radius, sizes, spacing } from '../../../theme';
 
 export function ColorField({ control }) {
   const styles = useStyles();
@@ -42,5 +42,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.background,
   },
   selected: { borderColor: colors.text },
-  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  swatch: { ...layout.center, flex: 1, borderRadius: radius.full },
 }));

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Avatar, HeaderBar, Icon, Text, TitleHeader, Touchable } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { selectActivePlayer } from '../../../store';
-import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, sizes, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useDivisionLabel } from '../hooks/useDivisionLabel';
 import { useHasSiblingDeadline } from '../hooks/useHasSiblingDeadline';
@@ -66,15 +66,9 @@ export function PlayerHeader({ right }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   slot: { flex: 1, flexDirection: 'row' },
-  switcher: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
+  switcher: { ...layout.row, flexShrink: 1, gap: spacing.md, minHeight: sizes.touchTarget },
   shrink: { flexShrink: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  nameRow: { ...layout.row, gap: spacing.xs },
   dot: {
     position: 'absolute',
     top: -2,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, spacing } from '../../../theme';
 import { RECENT_MATCH_COUNT } from '../seasonResults';
 
 /** @param {{form: boolean[], event: string}} props Whether each match was won, oldest first. */
@@ -41,8 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', marginHorizontal: -2 },
   slot: { width: `${100 / RECENT_MATCH_COUNT}%`, paddingHorizontal: 2 },
   square: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...layout.center,
     minHeight: 26,
     borderRadius: radius.iconSquare - 2,
     backgroundColor: colors.track,

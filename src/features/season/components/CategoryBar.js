@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../components';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { layout, sizes, spacing, useTheme } from '../../../theme';
 
 /** An invisible copy of the column's `longestText` gives every row's cell the same width. */
 function Cell({ text, longestText, ...textProps }) {
@@ -41,9 +41,7 @@ export function CategoryBar({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...layout.wrapRow,
     alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.md,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, PillGroup, Text } from '../../../components';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { CATEGORY_LABELS } from '../../expenses/expenseLabels';
 import { getCents } from '../seasonSummary';
@@ -56,12 +56,6 @@ export function CategoryChart({ summary, filter }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  header: { ...layout.wrapRow, justifyContent: 'space-between', columnGap: spacing.md },
   currencies: { flexShrink: 1 },
 });

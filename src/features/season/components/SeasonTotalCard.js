@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable, WaitingToSync } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { layout, sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { TotalCard } from '../../expenses/components/TotalCard';
 import { getBudgetStatus } from '../budgetRules';
@@ -45,17 +45,10 @@ export function SeasonTotalCard({ summary, budget, filter }) {
 const TARGET_OVERHANG = spacing.md;
 
 const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  details: { ...layout.wrapRow, justifyContent: 'space-between', columnGap: spacing.md },
   budgetButton: {
+    ...layout.row,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     marginVertical: -TARGET_OVERHANG,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PillGroup, Screen, ScrollScreen, ViewOnlyState } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getDateParts } from '../../../utils/dates';
 import { AddExpenseButton } from '../../expenses/components/AddExpenseButton';
@@ -63,12 +63,6 @@ export function SeasonScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
+  toolbar: { ...layout.wrapRow, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  controls: { ...layout.row, gap: spacing.sm, marginLeft: 'auto' },
 });

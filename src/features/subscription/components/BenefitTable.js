@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Card, Icon, Text } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, spacing } from '../../../theme';
 
 const BENEFITS = [
   { label: 'Calendar, matches and reminders', isAlwaysIncluded: true },
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.input,
     backgroundColor: colors.accentSurface,
   },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 36, paddingVertical: spacing.xs },
+  row: { ...layout.row, minHeight: 36, paddingVertical: spacing.xs },
   label: { flex: 1 },
   cell: { width: COLUMN_WIDTH, alignItems: 'center' },
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Card, Icon, Text } from '../../../components';
-import { createThemedStyles, spacing } from '../../../theme';
+import { createThemedStyles, layout, spacing } from '../../../theme';
 
 export function OfferCard({ offer }) {
   const styles = useStyles();
@@ -18,12 +18,6 @@ export function OfferCard({ offer }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    borderWidth: 2,
-    borderColor: colors.accentText,
-  },
+  card: { ...layout.row, gap: spacing.md, borderWidth: 2, borderColor: colors.accentText },
   texts: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListRow, RowGroup, Section } from '../../../components';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { useClockValue } from '../../../utils/clock';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
@@ -70,7 +70,7 @@ export function NextBookingSection({ tournament }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  row: { ...layout.wrapRow, justifyContent: 'flex-end' },
   summary: { flexGrow: 1, flexShrink: 1 },
   confirmation: { paddingRight: spacing.md },
 });

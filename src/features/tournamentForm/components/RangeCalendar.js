@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton, Text, Touchable } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
-import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, sizes, spacing } from '../../../theme';
 import { getDateParts } from '../../../utils/dates';
 import { addMonths, formatMonth, getMonth } from '../../../utils/months';
 import { formatDayInFull, listWeekdayNames, listWeeks } from '../../calendar/months';
@@ -89,14 +89,14 @@ export function RangeCalendar({ range, today, onSelect }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  header: { ...layout.row, gap: spacing.sm, marginBottom: spacing.sm },
   // Reaches into the sheet's padding, so that a day is a full touch target on the narrowest phone.
   week: { flexDirection: 'row', marginHorizontal: -spacing.md, marginTop: 2 },
   cell: { flex: 1, height: sizes.touchTarget },
   inRange: { backgroundColor: colors.accentSurface },
   rangeStart: { borderTopLeftRadius: radius.input, borderBottomLeftRadius: radius.input },
   rangeEnd: { borderTopRightRadius: radius.input, borderBottomRightRadius: radius.input },
-  day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.input },
+  day: { ...layout.center, flex: 1, borderRadius: radius.input },
   today: { borderWidth: 1, borderColor: colors.textMuted },
   bound: { borderWidth: 0, backgroundColor: colors.accent },
 }));

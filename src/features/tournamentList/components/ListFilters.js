@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton, PillGroup, SearchField } from '../../../components';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 
 /** `query` is null while the search field is closed. */
 export function ListFilters({ groups, period, onPeriodChange, query, onQueryChange }) {
@@ -39,6 +39,6 @@ export function ListFilters({ groups, period, onPeriodChange, query, onQueryChan
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { ...layout.row, gap: spacing.sm },
   pills: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, SummaryCard, Text, Touchable } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, layout, radius, spacing } from '../../../theme';
 
 const MAX_ACTION_COUNT = 3;
 
@@ -53,7 +53,7 @@ export function MomentCard({ tournament, overline, tag, actions, children }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md, padding: spacing.lg },
   summary: { gap: spacing.xs / 2 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  header: { ...layout.wrapRow, gap: spacing.sm },
   overline: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   tag: {
     paddingHorizontal: spacing.sm + 2,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, Text } from '../../../components';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
 import { formatTime } from '../../../utils/dates';
@@ -133,12 +133,7 @@ export function NextBookingCard({ booking, tournament }) {
 }
 
 const styles = StyleSheet.create({
-  flight: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  flight: { ...layout.row, justifyContent: 'space-between', gap: spacing.xs },
   endpoint: { flexShrink: 1, marginTop: spacing.xs },
   // The glyph points up and to the right.
   airplane: { transform: [{ rotate: '45deg' }] },

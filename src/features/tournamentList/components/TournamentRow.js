@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatLevel } from '../../../../server/src/domain/circuits.js';
 import { Badge, BadgeRow, GroupedRow, Text, Touchable, WaitingToSync } from '../../../components';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { useNow, useToday } from '../../../utils/clock';
 import { formatDateRange, getDateParts, getWeekdayName } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -98,7 +98,7 @@ export const TournamentRow = memo(function TournamentRowContent({ tournament, he
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
   row: { gap: spacing.xs, padding: spacing.md + 2 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { ...layout.row, gap: spacing.md },
   tile: { alignItems: 'center', minWidth: 38 },
   details: { flex: 1, gap: spacing.xs / 2 },
   badges: { marginTop: spacing.xs },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Avatar, Text } from '../../../components';
 import { selectPlayers } from '../../../store';
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 
 /** Names the player of a tournament, in a family that has more than one. */
 export function PlayerLabel({ playerId }) {
@@ -22,6 +22,6 @@ export function PlayerLabel({ playerId }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { ...layout.row, gap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Text, Touchable } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { layout, sizes, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { formatBookingDates, formatBookingTimes, getBookingTitle } from '../bookingText';
@@ -33,12 +33,6 @@ export function TransportCard({ item, onPress }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: spacing.sm + 2 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    minHeight: sizes.touchTarget,
-  },
+  header: { ...layout.wrapRow, columnGap: spacing.sm, minHeight: sizes.touchTarget },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.sm },
 });

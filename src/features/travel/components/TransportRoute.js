@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Icon, Text } from '../../../components';
-import { sizes, spacing, useTheme } from '../../../theme';
+import { layout, sizes, spacing, useTheme } from '../../../theme';
 import { formatTime, formatWeekdayDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getDateInZone, getZoneAbbreviation } from '../../../utils/timezones';
@@ -86,7 +86,7 @@ export function TransportRoute({ item }) {
 
 const styles = StyleSheet.create({
   route: { minHeight: sizes.touchTarget },
-  times: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  times: { ...layout.row, gap: spacing.sm },
   time: { flexShrink: 1 },
   line: { flex: 1 },
   // The glyph points up and to the right.
