@@ -61,7 +61,7 @@ test('a Tucson trip with an Eastern deadline stays right when the phone changes 
   await expect(page.getByRole('button', { name: /^(Southwest|Sunway|Foothills)/ })).toHaveText([
     /4:10 PM.*6:25 PM/,
     /7:00 PM.*5:00 PM/,
-    /6:00 PM MST/,
+    /6:00\sPM MST/,
   ]);
   await expect
     .poll(() => account.listRecords('travelItems'))

@@ -105,7 +105,7 @@ test('a fact sheet’s Tuesday at 14:00 GMT reads 6 a.m. in Los Angeles', async 
   await saveTournament(page);
 
   await expect(getVisibleText(page, 'Jan 19, 6:00 AM PST')).toBeVisible();
-  await expect(getVisibleText(page, /^2:00 PM GMT$/)).toBeVisible();
+  await expect(getVisibleText(page, /^2:00\sPM GMT$/)).toBeVisible();
   await expect(getVisibleText(page, /^8d 20h$/)).toBeVisible();
   await expect
     .poll(() => account.listRecords('tournaments'))

@@ -28,7 +28,7 @@ const LIST_COUNTDOWN_TEXTS = [
   'Next deadline',
   '10d 6h',
   'Entry closes · Desert Open',
-  'Wed, Jan 20 · 10:30 AM PST',
+  'Wed, Jan 20 · 10:30\u00a0AM PST',
   'Entry closes in 10d 6h',
 ];
 
@@ -63,7 +63,7 @@ it("renders only the countdowns of a tournament on a minute's tick", async () =>
 
   const texts = await listRenderedTexts(advanceMinute);
 
-  expect(texts).toEqual([...LIST_COUNTDOWN_TEXTS, 'Jan 20, 10:30 AM PST']);
+  expect(texts).toEqual([...LIST_COUNTDOWN_TEXTS, 'Jan 20, 10:30\u00a0AM PST']);
 });
 
 it('renders nothing after an unchanged pull', async () => {

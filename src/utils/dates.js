@@ -1,6 +1,7 @@
 // List rows call these, so they work on strings and create no moment object.
 import moment from 'moment';
 import { HOUR_MS } from '../../server/src/domain/dates.js';
+import { NO_BREAK_SPACE } from './spaces';
 import { convertToWallClock, getZoneAbbreviation } from './timezones';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
@@ -67,13 +68,14 @@ export function formatDateRange(startDate, endDate) {
   return `${startText}–${end.day}${formatYearSuffix(end.year)}`;
 }
 
-/** `3:59 PM` or `15:59`, from `HH:mm`. */
+/** `3:59 PM`, with a no-break space, or `15:59`, from `HH:mm`. */
 export function formatClockTime(time, is24Hour) {
   if (is24Hour) {
     return time;
   }
   const [hours, minutes] = time.split(':');
-  return `${Number(hours) % 12 || 12}:${minutes} ${Number(hours) < 12 ? 'AM' : 'PM'}`;
+  const period = Number(hours) < 12 ? 'AM' : 'PM';
+  return `${Number(hours) % 12 || 12}:${minutes}${NO_BREAK_SPACE}${period}`;
 }
 
 /** `3:59 PM`. */

@@ -30,16 +30,16 @@ test.each([
 });
 
 test.each([
-  ['00:05', '12:05 AM'],
-  ['11:59', '11:59 AM'],
-  ['12:00', '12:00 PM'],
-  ['23:59', '11:59 PM'],
+  ['00:05', '12:05\u00a0AM'],
+  ['11:59', '11:59\u00a0AM'],
+  ['12:00', '12:00\u00a0PM'],
+  ['23:59', '11:59\u00a0PM'],
 ])('formats %s as %s on a 12-hour clock', (time, expectedText) => {
   expect(formatClockTime(time, false)).toBe(expectedText);
 });
 
 test('shows a 14:00 GMT deadline in the local time of Los Angeles', () => {
-  expect(formatInstant('2027-01-19T14:00:00Z', LOS_ANGELES)).toBe('Tue, Jan 19 · 6:00 AM PST');
+  expect(formatInstant('2027-01-19T14:00:00Z', LOS_ANGELES)).toBe('Tue, Jan 19 · 6:00\u00a0AM PST');
 });
 
 test('follows a 24-hour clock', () => {

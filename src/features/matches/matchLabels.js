@@ -2,6 +2,7 @@ import { getMatchInstant, MAX_MATCHES_PER_TOURNAMENT } from '../../../server/src
 import { formatCourt, formatRound, formatScore } from '../../../server/src/domain/matchText.js';
 import { getVenueTimezone } from '../../../server/src/domain/tournament.js';
 import { formatWeekdayDate } from '../../utils/dates';
+import { replaceNoBreakSpaces } from '../../utils/spaces';
 import { getZoneAbbreviation } from '../../utils/timezones';
 import { formatMatchTime } from '../tournaments/scheduleText';
 import { getAddressLocation } from '../venue/addressLocation';
@@ -43,7 +44,7 @@ export function formatShareLine(match, context) {
     return `${subject}: ${formatResult(match.result)}`;
   }
   const details = [
-    formatSharedStart(match, context),
+    replaceNoBreakSpaces(formatSharedStart(match, context)),
     formatCourt(match.court),
     match.siteName || (match.siteAddress ? '' : tournament.venueName),
     match.siteAddress,

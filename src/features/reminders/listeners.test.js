@@ -91,7 +91,7 @@ describe('a match, without a push token', () => {
 
     await dispatch(pullChanges());
 
-    expect(listDisplayedBodies(device)).toEqual(['Match in 45m (Sun, Jan 10 · 5:45 AM MST).']);
+    expect(listDisplayedBodies(device)).toEqual(['Match in 45m (Sun, Jan 10 · 5:45\u00a0AM MST).']);
   });
 });
 
@@ -201,7 +201,7 @@ describe('without a push token', () => {
     await launchApp(device);
 
     expect(listDisplayedBodies(device)).toEqual([
-      'Entry closes in 48h (Tue, Jan 12 · 4:00 AM PST).',
+      'Entry closes in 48h (Tue, Jan 12 · 4:00\u00a0AM PST).',
     ]);
   });
 

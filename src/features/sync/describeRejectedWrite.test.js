@@ -21,9 +21,9 @@ it("lists a new booking's values in its own time zones", () => {
   expect(listLines({ ...write, label: 'Southwest' })).toEqual([
     'Flight number: WN 1482',
     'From: SAN',
-    'Departs: Fri, Jan 22 · 4:10 PM PST',
+    'Departs: Fri, Jan 22 · 4:10\u00a0PM PST',
     'To: TUS',
-    'Arrives: Fri, Jan 22 · 6:25 PM MST',
+    'Arrives: Fri, Jan 22 · 6:25\u00a0PM MST',
     'Confirmation: K7Q2PD',
   ]);
 });

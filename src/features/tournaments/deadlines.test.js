@@ -60,12 +60,12 @@ describe('formatOrganizerTime', () => {
   const phone = { timezone: 'America/Los_Angeles', is24Hour: false };
 
   it('gives the time in the tournament’s zone', () => {
-    expect(formatOrganizerTime('2020-05-12T14:00:00Z', 'UTC', phone)).toBe('2:00 PM GMT');
+    expect(formatOrganizerTime('2020-05-12T14:00:00Z', 'UTC', phone)).toBe('2:00\u00a0PM GMT');
   });
 
   it('adds the date when it differs from the phone’s', () => {
     expect(formatOrganizerTime('2020-05-12T02:00:00Z', 'UTC', phone)).toBe(
-      'May 12, 2020, 2:00 AM GMT',
+      'May 12, 2020, 2:00\u00a0AM GMT',
     );
   });
 

@@ -6,8 +6,8 @@ afterEach(() => jest.useRealTimers());
 
 it('shows each end of a flight in its own local time', () => {
   expect(formatBookingTimes(buildFlight(), false)).toEqual([
-    'Departs SAN: Fri, Jan 22 · 4:10 PM PST',
-    'Arrives TUS: Fri, Jan 22 · 6:25 PM MST',
+    'Departs SAN: Fri, Jan 22 · 4:10\u00a0PM PST',
+    'Arrives TUS: Fri, Jan 22 · 6:25\u00a0PM MST',
   ]);
 });
 
@@ -29,7 +29,7 @@ describe('describeFreeCancellation', () => {
 
   it('counts down to the deadline in the booking’s zone', () => {
     expect(describeAt('2027-01-16T19:00:00Z')).toEqual({
-      text: 'Free to cancel until Jan 20, 6:00 PM MST',
+      text: 'Free to cancel until Jan 20, 6:00\u00a0PM MST',
       badge: { label: '4d 6h left', tone: 'accent' },
     });
   });
@@ -43,7 +43,7 @@ describe('describeFreeCancellation', () => {
 
   it('says when the deadline has passed', () => {
     expect(describeAt('2027-01-21T01:00:00Z')).toEqual({
-      text: 'Free cancellation ended Jan 20, 6:00 PM MST',
+      text: 'Free cancellation ended Jan 20, 6:00\u00a0PM MST',
       badge: null,
     });
   });

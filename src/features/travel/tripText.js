@@ -1,6 +1,7 @@
 import { listAddressLines } from '../../../server/src/domain/address.js';
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
+import { replaceNoBreakSpaces } from '../../utils/spaces';
 import { buildDirectionsUrl, getPin } from '../venue/directions';
 import { BOOKING_TYPES, formatBookingTimes, getBookingTitle } from './bookingText';
 import { getAddressLocation } from '../venue/addressLocation';
@@ -22,7 +23,7 @@ function listVenueLines(tournament) {
 const listBookingLines = (item, tournament, is24Hour) => [
   `${BOOKING_TYPES[item.type].label}: ${getBookingTitle(item)}`,
   listAddressLines(getAddressLocation(item, tournament)).join(', '),
-  ...formatBookingTimes(item, is24Hour),
+  ...formatBookingTimes(item, is24Hour).map(replaceNoBreakSpaces),
   item.confirmation && `Confirmation: ${item.confirmation}`,
 ];
 

@@ -7,6 +7,7 @@ import { Avatar, Badge, IconSquare, ListRow, Text, WaitingToSync } from '../../.
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
+import { NO_BREAK_SPACE } from '../../../utils/spaces';
 import { getBalanceChange } from '../ledger';
 import {
   describePayment,
@@ -21,7 +22,7 @@ const LEADING_SIZE = 32;
 // Lilac and peach, which a family's first two players do not start with.
 const PAYER_COLOR_INDEXES = { first: 4, second: 2 };
 
-const formatUnbreakableDate = (date) => formatDate(date).replaceAll(' ', '\u00a0');
+const formatUnbreakableDate = (date) => formatDate(date).replaceAll(' ', NO_BREAK_SPACE);
 
 function describePurchaseRow(
   { purchase, shares, payer, date },

@@ -4,6 +4,7 @@ import { Icon, Text } from '../../../components';
 import { layout, sizes, spacing, useTheme } from '../../../theme';
 import { formatTime, formatWeekdayDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
+import { replaceNoBreakSpaces } from '../../../utils/spaces';
 import { getDateInZone, getZoneAbbreviation } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { BOOKING_TYPES } from '../bookingText';
@@ -32,11 +33,12 @@ function DottedLine() {
   );
 }
 
+// With large text the two times fit side by side only if each can wrap.
 function EndpointTime({ instant, timezone, color, align }) {
   const { is24Hour } = useTimeFormat();
   return (
     <Text variant="heading" color={color} align={align} isTabular style={styles.time}>
-      {formatTime(instant, { timezone, is24Hour })}
+      {replaceNoBreakSpaces(formatTime(instant, { timezone, is24Hour }))}
     </Text>
   );
 }
