@@ -35,7 +35,7 @@ export { TabBar } from './TabBar';
 export { Text } from './Text';
 export { ToastHost, showToast } from './Toast';
 export { Touchable } from './Touchable';
-export { useViewOnlyMessage, ViewOnlyState } from './ViewOnlyState';
+export { useViewOnlyMessage, ViewOnlyScreen } from './ViewOnlyScreen';
 export { WaitingToSync } from './WaitingToSync';
 export { useListContentStyle } from './screenInsets';
 export { useOpenUrl } from './useOpenUrl';

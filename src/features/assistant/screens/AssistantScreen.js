@@ -1,25 +1,18 @@
 import { useSelector } from 'react-redux';
-import { ScrollScreen, ViewOnlyState } from '../../../components';
+import { ViewOnlyScreen } from '../../../components';
 import { selectAccess, selectActivePlayerId, selectPlayers } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { Chat } from '../components/Chat';
 
-export function AssistantScreen({ navigation }) {
+export function AssistantScreen() {
   const access = useSelector(selectAccess);
   const players = useSelector(selectPlayers);
   const activePlayerId = useSelector(selectActivePlayerId);
   const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (access !== 'full') {
-    return (
-      <ScrollScreen header={header}>
-        <ViewOnlyState
-          subject="the assistant"
-          onOpenCalendar={() => navigation.navigate('Calendar')}
-        />
-      </ScrollScreen>
-    );
+    return <ViewOnlyScreen header={header} subject="the assistant" />;
   }
   return players.map((player) => (
     <Chat key={player.id} header={header} player={player} isActive={player.id === activePlayerId} />

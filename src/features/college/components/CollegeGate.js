@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, ScreenHeader, ScrollScreen, ViewOnlyState } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  ScreenHeader,
+  ScrollScreen,
+  ViewOnlyScreen,
+} from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
 import { formatFullDate } from '../../../utils/dates';
 import { getUnlockDate, LOCKED_TEXT } from '../ageGate';
@@ -26,23 +32,20 @@ function LockedState({ player }) {
 
 /** Renders `children` for a user with full access whose active player is old enough. */
 export function CollegeGate({ children }) {
-  const navigation = useNavigation();
   const player = useSelector(selectActivePlayer);
   const isViewOnly = useSelector(selectAccess) !== 'full';
   const isLocked = useIsCollegeLocked(player);
-  if (!isViewOnly && !isLocked) {
-    return player ? children : null;
+  const header = <ScreenHeader title="College path" />;
+
+  if (isViewOnly) {
+    return <ViewOnlyScreen header={header} subject="the college path" />;
   }
-  return (
-    <ScrollScreen header={<ScreenHeader title="College path" />}>
-      {isViewOnly ? (
-        <ViewOnlyState
-          subject="the college path"
-          onOpenCalendar={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
-        />
-      ) : (
+  if (isLocked) {
+    return (
+      <ScrollScreen header={header}>
         <LockedState player={player} />
-      )}
-    </ScrollScreen>
-  );
+      </ScrollScreen>
+    );
+  }
+  return player ? children : null;
 }

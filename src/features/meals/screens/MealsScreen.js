@@ -7,9 +7,8 @@ import {
   PillGroup,
   Screen,
   ScreenHeader,
-  ScrollScreen,
   Skeleton,
-  ViewOnlyState,
+  ViewOnlyScreen,
 } from '../../../components';
 import { selectAccess, selectActivePlayerId, selectRecord } from '../../../store';
 import { spacing } from '../../../theme';
@@ -90,19 +89,12 @@ function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
   );
 }
 
-export function MealsScreen({ navigation, route: { params = {} } }) {
+export function MealsScreen({ route: { params = {} } }) {
   const playerId = useSelector((state) => params.playerId ?? selectActivePlayerId(state));
   const player = useSelector((state) => selectRecord(state, 'players', playerId));
   const access = useSelector(selectAccess);
   if (access !== 'full') {
-    return (
-      <ScrollScreen header={HEADER}>
-        <ViewOnlyState
-          subject="match-day meals"
-          onOpenCalendar={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
-        />
-      </ScrollScreen>
-    );
+    return <ViewOnlyScreen header={HEADER} subject="match-day meals" />;
   }
   // The key discards one player's request state when another becomes active.
   return player ? (

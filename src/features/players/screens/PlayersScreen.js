@@ -7,7 +7,7 @@ import {
   ScreenHeader,
   ScrollScreen,
   Text,
-  ViewOnlyState,
+  ViewOnlyScreen,
   WaitingToSync,
 } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
@@ -44,14 +44,7 @@ export function PlayersScreen({ navigation }) {
   const header = <ScreenHeader title="Players" />;
 
   if (!hasFullAccess) {
-    return (
-      <ScrollScreen header={header}>
-        <ViewOnlyState
-          subject="player profiles"
-          onOpenCalendar={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
-        />
-      </ScrollScreen>
-    );
+    return <ViewOnlyScreen header={header} subject="player profiles" />;
   }
 
   return (

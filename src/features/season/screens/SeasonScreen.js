@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { PillGroup, Screen, ScrollScreen, ViewOnlyState } from '../../../components';
+import { PillGroup, Screen, ViewOnlyScreen } from '../../../components';
 import { selectAccess, selectActivePlayer } from '../../../store';
 import { layout, spacing } from '../../../theme';
 import { useToday } from '../../../utils/clock';
@@ -30,14 +30,7 @@ export function SeasonScreen({ navigation, route }) {
   const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (isViewOnly) {
-    return (
-      <ScrollScreen header={header}>
-        <ViewOnlyState
-          subject="season costs"
-          onOpenCalendar={() => navigation.navigate('Calendar')}
-        />
-      </ScrollScreen>
-    );
+    return <ViewOnlyScreen header={header} subject="season costs" />;
   }
 
   if (!player) {

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, Screen, ScrollScreen, ViewOnlyState } from '../../../components';
+import { Button, EmptyState, Screen, ScrollScreen, ViewOnlyScreen } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccess, selectActivePlayer } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
@@ -17,12 +17,11 @@ export function TournamentsScreen({ navigation }) {
 
   if (!hasFullAccess) {
     return (
-      <ScrollScreen header={header} refreshControl={refreshControl}>
-        <ViewOnlyState
-          subject="checklists, travel and notes"
-          onOpenCalendar={() => navigation.navigate('Calendar')}
-        />
-      </ScrollScreen>
+      <ViewOnlyScreen
+        header={header}
+        refreshControl={refreshControl}
+        subject="checklists, travel and notes"
+      />
     );
   }
 
