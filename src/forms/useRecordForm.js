@@ -3,8 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { showToast, useBlockTouches } from '../components';
+import { useConfirmedSave } from '../hooks/useConfirmedSave';
 import { useSaveWrites } from '../hooks/useSaveWrites';
-import { generateId, selectRecord, selectRejectedRecord, selectRejectedWrite } from '../store';
+import {
+  buildDelete,
+  generateId,
+  selectRecord,
+  selectRejectedRecord,
+  selectRejectedWrite,
+} from '../store';
 import { describeFormError } from './describeFieldErrorCode';
 import { findDeletedParent } from './findDeletedParent';
 import { buildFormWrites } from './recordFormRules';
@@ -59,6 +66,7 @@ export function useRecordForm(options) {
   const navigation = useNavigation();
   const blockTouches = useBlockTouches();
   const saveWrites = useSaveWrites();
+  const confirmAndSave = useConfirmedSave();
   const [source] = useState(() => readSource(store.getState(), options));
   const [defaultValues] = useState(() => options.toValues(source.record));
   const form = useForm({ defaultValues, resolver: options.resolver });
@@ -78,6 +86,14 @@ export function useRecordForm(options) {
     allowLeaving();
     if (navigation.isFocused() && navigation.canGoBack()) {
       navigation.goBack();
+    }
+  }
+
+  /** Asks first, with `title` and `message`. Then shows `toast` and closes the form. */
+  async function deleteRecord({ title, message, toast }) {
+    if (await confirmAndSave({ title, message }, [buildDelete(options.collection, id)])) {
+      showToast(toast);
+      close();
     }
   }
 
@@ -113,6 +129,7 @@ export function useRecordForm(options) {
     isSaving: formState.isSubmitting,
     save: () => form.handleSubmit(saveValues)(),
     close,
+    deleteRecord,
     draftOffer,
   };
 }

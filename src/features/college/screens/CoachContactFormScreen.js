@@ -24,7 +24,7 @@ export function CoachContactFormScreen({ route }) {
   const { contactId, rejectedWriteKey, draft } = route.params ?? {};
   const today = useToday();
   const playerId = useFormPlayerId(rejectedWriteKey);
-  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+  const { form, isNew, save, isSaving, deleteRecord } = useRecordForm({
     collection: 'coachContacts',
     recordId: contactId,
     rejectedWriteKey,
@@ -71,9 +71,7 @@ export function CoachContactFormScreen({ route }) {
         multiline
         maxLength={MAX_LENGTHS.CoachContact.notes}
       />
-      {isNew ? null : (
-        <DeleteButton collection="coachContacts" id={id} noun="contact" onDeleted={close} />
-      )}
+      {isNew ? null : <DeleteButton noun="contact" deleteRecord={deleteRecord} />}
     </FormScreen>
   );
 }

@@ -31,7 +31,7 @@ export function RatingFormScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+  const { form, isNew, save, isSaving, deleteRecord } = useRecordForm({
     collection: 'ratings',
     recordId: ratingId,
     rejectedWriteKey,
@@ -52,7 +52,7 @@ export function RatingFormScreen({ navigation, route }) {
     >
       <RatingFields form={form} />
       <DateField control={form.control} name="recordedOn" label="Date" maximumDate={today} />
-      {isNew ? null : <DeleteButton collection="ratings" id={id} noun="rating" onDeleted={close} />}
+      {isNew ? null : <DeleteButton noun="rating" deleteRecord={deleteRecord} />}
     </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatRound, formatScore } from '../../../../server/src/domain/matchText.js';
-import { ActionSheet, ListRow, useConfirm, WaitingToSync } from '../../../components';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { ActionSheet, ListRow, WaitingToSync } from '../../../components';
+import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
 import { buildUpdate } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -11,24 +11,20 @@ import { useShareMatch } from '../hooks/useShareMatch';
 import { formatResult } from '../matchLabels';
 import { ResultSquare } from './ResultSquare';
 
+const REMOVAL_DIALOG = {
+  title: 'Remove this score?',
+  message: 'The match stays, as not played yet.',
+  confirmLabel: 'Remove',
+};
+
 function ResultMenu({ match, tournament, canEdit, onClose }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
+  const confirmAndSave = useConfirmedSave();
   const shareMatch = useShareMatch(match, tournament);
   const { id: matchId, tournamentId } = match;
 
-  async function removeScore() {
-    const isConfirmed = await confirm({
-      title: 'Remove this score?',
-      message: 'The match stays, as not played yet.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveWrites([buildUpdate('matches', matchId, { result: null })]);
-    }
-  }
+  const removeScore = () =>
+    confirmAndSave(REMOVAL_DIALOG, [buildUpdate('matches', matchId, { result: null })]);
 
   const editActions = [
     {

@@ -1,9 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
-import { showToast, useConfirm } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildDelete, selectRecord } from '../../../store';
+import { selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { selectTournamentMatches } from '../../tournaments/matchSelectors';
 import { buildVenueTimezoneWrites, selectVenueTimezone } from '../../venue/venueTimezone';
@@ -12,8 +10,6 @@ import { buildMatchDraft, canAddMatch } from '../nextMatch';
 
 /** `useRecordForm` for a match of `tournament`, plus `changeEvent` and `deleteMatch`. */
 export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
   const today = useToday();
   const matches = useSelector((state) => selectTournamentMatches(state, tournament.id));
   const previous = useSelector((state) => selectRecord(state, 'matches', matchId));
@@ -52,18 +48,12 @@ export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
     }
   }
 
-  async function deleteMatch() {
-    const isConfirmed = await confirm({
+  const deleteMatch = () =>
+    recordForm.deleteRecord({
       title: 'Delete this match?',
       message: `This removes it${previous?.result ? ' and its score' : ''} for the whole family.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      toast: 'Match deleted',
     });
-    if (isConfirmed && (await saveWrites([buildDelete('matches', id)]))) {
-      showToast('Match deleted');
-      recordForm.close();
-    }
-  }
 
   const isOverLimit = isNew && !canAddMatch(matches.filter((match) => match.id !== id));
   return { ...recordForm, isOverLimit, changeEvent, deleteMatch };

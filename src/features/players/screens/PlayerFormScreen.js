@@ -7,15 +7,12 @@ import {
   ChoiceField,
   FormScreen,
   SectionHeader,
-  showToast,
   Text,
   TextField,
-  useConfirm,
 } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildDelete, selectPlayers, setActivePlayerId } from '../../../store';
+import { selectPlayers, setActivePlayerId } from '../../../store';
 import { FormerFamilyNotice } from '../../family/components/FormerFamilyNotice';
 import { JoinFamilyButton } from '../../family/components/JoinFamilyButton';
 import { ReceivedInvites } from '../../family/components/ReceivedInvites';
@@ -45,8 +42,6 @@ export function PlayerFormScreen({ navigation, route }) {
   } = route.params ?? {};
   const dispatch = useDispatch();
   const store = useStore();
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
   const players = useSelector(selectPlayers);
   const today = useFamilyToday();
 
@@ -63,7 +58,7 @@ export function PlayerFormScreen({ navigation, route }) {
     }
   }
 
-  const { form, record, isNew, save, isSaving, close } = useRecordForm({
+  const { form, record, isNew, save, isSaving, deleteRecord } = useRecordForm({
     collection: 'players',
     recordId: playerId,
     rejectedWriteKey,
@@ -82,8 +77,8 @@ export function PlayerFormScreen({ navigation, route }) {
   });
   const { control } = form;
 
-  async function handleDelete() {
-    const isConfirmed = await confirm({
+  const handleDelete = () =>
+    deleteRecord({
       title: `Delete ${record.name}?`,
       message: [
         'Their tournaments, travel, expenses and all their other records are deleted for the whole family.',
@@ -92,14 +87,8 @@ export function PlayerFormScreen({ navigation, route }) {
       ]
         .filter(Boolean)
         .join(' '),
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      toast: `${record.name} deleted`,
     });
-    if (isConfirmed && (await saveWrites([buildDelete('players', record.id)]))) {
-      showToast(`${record.name} deleted`);
-      close();
-    }
-  }
 
   return (
     <FormScreen

@@ -1,15 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Badge,
-  BadgeRow,
-  IconButton,
-  ListRow,
-  useConfirm,
-  WaitingToSync,
-} from '../../../components';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { Badge, BadgeRow, IconButton, ListRow, WaitingToSync } from '../../../components';
+import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
 import { buildUpdate } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatDate, formatTime, formatWeekdayDate } from '../../../utils/dates';
@@ -26,21 +19,16 @@ const ICON_BY_KIND = {
 };
 
 function CancelButton({ reminderId, title }) {
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
+  const confirmAndSave = useConfirmedSave();
 
-  async function cancelReminder() {
-    const isConfirmed = await confirm({
-      title: 'Cancel this reminder?',
-      message: `Nobody in your family will be reminded of “${title}”.`,
-      confirmLabel: 'Cancel reminder',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveWrites([buildUpdate('reminders', reminderId, { status: 'cancelled' })]);
-    }
-  }
+  const dialog = {
+    title: 'Cancel this reminder?',
+    message: `Nobody in your family will be reminded of “${title}”.`,
+    confirmLabel: 'Cancel reminder',
+    cancelLabel: 'Keep it',
+  };
+  const cancelReminder = () =>
+    confirmAndSave(dialog, [buildUpdate('reminders', reminderId, { status: 'cancelled' })]);
 
   return (
     <IconButton icon="close" variant="plain" label={`Cancel ${title}`} onPress={cancelReminder} />

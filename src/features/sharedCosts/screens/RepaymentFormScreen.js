@@ -2,18 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { PAYERS } from '../../../../server/src/domain/sharedCosts.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import {
-  Button,
-  ChoiceField,
-  PillRow,
-  SheetScreen,
-  showToast,
-  TextField,
-  useConfirm,
-} from '../../../components';
+import { Button, ChoiceField, PillRow, SheetScreen, TextField } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildDelete } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { AMOUNT_SCHEMA, toAmountText } from '../../expenses/amountRules';
 import { AmountField } from '../../expenses/components/AmountField';
@@ -27,13 +17,17 @@ import { buildDefaultRepayment, toRepaymentFields, toRepaymentValues } from '../
 import { selectBalances, selectViewpoint } from '../selectors';
 import { SharedCostsScreen } from './SharedCostsScreen';
 
+const DELETION_TEXTS = {
+  title: 'Delete this repayment?',
+  message: 'It’s taken out of the balance for both payers.',
+  toast: 'Repayment deleted',
+};
+
 function RepaymentForm({ navigation, params, viewpoint }) {
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
   const today = useToday();
   const balances = useSelector(selectBalances);
   const familyCurrency = useSelector(selectFamilyCurrency);
-  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+  const { form, id, isNew, save, isSaving, deleteRecord } = useRecordForm({
     collection: 'repayments',
     recordId: params.repaymentId,
     rejectedWriteKey: params.rejectedWriteKey,
@@ -60,19 +54,6 @@ function RepaymentForm({ navigation, params, viewpoint }) {
       );
       form.setValue('amount', amount);
       form.setValue('fromPayer', fromPayer);
-    }
-  }
-
-  async function handleDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this repayment?',
-      message: 'It’s taken out of the balance for both payers.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await saveWrites([buildDelete('repayments', id)]))) {
-      showToast('Repayment deleted');
-      close();
     }
   }
 
@@ -111,7 +92,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
           variant="danger"
           icon="trash-can-outline"
           isCompact
-          onPress={handleDelete}
+          onPress={() => deleteRecord(DELETION_TEXTS)}
         />
       )}
     </SheetScreen>

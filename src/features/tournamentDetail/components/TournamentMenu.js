@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { ActionSheet, IconButton, showToast, useConfirm } from '../../../components';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { ActionSheet, IconButton, showToast } from '../../../components';
+import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
 import { buildDelete } from '../../../store';
 import { formatCount } from '../../../utils/formatCount';
 import { selectSeasonMoveNote } from '../../expenses/selectors';
@@ -24,8 +24,7 @@ function describeDeletion(matches) {
 export function TournamentMenu({ tournament }) {
   const navigation = useNavigation();
   const store = useStore();
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
+  const confirmAndSave = useConfirmedSave();
   const copyActions = useCopyActions(tournament);
   const matches = useSelector((state) => selectTournamentMatches(state, tournament.id));
   const [isOpen, setIsOpen] = useState(false);
@@ -33,13 +32,11 @@ export function TournamentMenu({ tournament }) {
 
   async function deleteTournament() {
     const seasonNote = selectSeasonMoveNote(store.getState(), tournament.id);
-    const isConfirmed = await confirm({
+    const dialog = {
       title: `Delete ${tournament.name}?`,
       message: [describeDeletion(matches), seasonNote].filter(Boolean).join(' '),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await saveWrites([buildDelete('tournaments', tournament.id)]))) {
+    };
+    if (await confirmAndSave(dialog, [buildDelete('tournaments', tournament.id)])) {
       showToast('Tournament deleted');
       navigation.goBack();
     }

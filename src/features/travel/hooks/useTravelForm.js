@@ -1,10 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
-import { showToast, useConfirm } from '../../../components';
 import { buildRecordSchema } from '../../../forms/buildRecordSchema';
 import { useRecordForm } from '../../../forms/useRecordForm';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildCreate, buildDelete, generateId, selectAccount } from '../../../store';
+import { buildCreate, generateId, selectAccount } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { selectChecklistItems } from '../../checklist/selectors';
 import { buildBookedWrites } from '../../checklist/tripRules';
@@ -26,8 +24,6 @@ import { useItinerary } from './useItinerary';
 /** `useRecordForm` for a booking of `tournament`, plus `deleteBooking`, which asks first. */
 export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
   const tournamentId = tournament.id;
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
   const today = useToday();
   const findExpense = useExpenseLookup();
   const family = useSelector((state) => selectAccount(state).family);
@@ -80,18 +76,13 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
     describeFieldError: describeTravelError,
   });
 
-  async function deleteBooking() {
+  function deleteBooking() {
     const expenseNote = findExpense(recordForm.record) ? ' Its expense stays.' : '';
-    const isConfirmed = await confirm({
+    recordForm.deleteRecord({
       title: `Delete ${getBookingTitle(recordForm.record)}?`,
       message: `This removes it for the whole family. It doesn’t cancel the booking itself.${expenseNote}`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      toast: 'Booking deleted',
     });
-    if (isConfirmed && (await saveWrites([buildDelete('travelItems', recordForm.id)]))) {
-      showToast('Booking deleted');
-      recordForm.close();
-    }
   }
 
   return { ...recordForm, hasOtherFlight, deleteBooking };
