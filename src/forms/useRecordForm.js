@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -50,7 +51,7 @@ function getDraftKey({ collection, draftScope, rejectedWriteKey }, { id, isNew }
  * @param {string} [options.rejectedWriteKey]
  * @param {string} [options.draftScope] The ID of a new record's parent. With it, unsaved values
  *   outlive the process, and the form renders the returned `draftOffer` in a `DraftBanner`.
- * @param {import('react-hook-form').Resolver} options.resolver
+ * @param {import('yup').ISchema} options.schema
  * @param {(record?: object) => object} options.toValues Without a record, returns the defaults.
  * @param {(values: object) => object} options.toFields Returns the API's fields.
  * @param {(id: string) => object} [options.buildCreateFields] Fields that only a create carries.
@@ -69,7 +70,7 @@ export function useRecordForm(options) {
   const confirmAndSave = useConfirmedSave();
   const [source] = useState(() => readSource(store.getState(), options));
   const [defaultValues] = useState(() => options.toValues(source.record));
-  const form = useForm({ defaultValues, resolver: options.resolver });
+  const form = useForm({ defaultValues, resolver: yupResolver(options.schema) });
   const { setError, formState } = form;
   const { id, isNew, record } = source;
   const [draftKey] = useState(() => getDraftKey(options, source));

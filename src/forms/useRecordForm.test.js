@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { object, string } from 'yup';
 import { buildExpense, buildPlayer, buildTournament } from '../../dev/jest/builders';
@@ -17,7 +16,7 @@ function Form(props) {
   const { form, save } = useRecordForm({
     ...props,
     collection: 'tournaments',
-    resolver: yupResolver(object({ name: string().required('Enter a name') })),
+    schema: object({ name: string().required('Enter a name') }),
     toValues: (record) => ({ name: record?.name ?? '', city: record?.city ?? '' }),
     toFields: (values) => values,
     buildCreateFields: () => ({ playerId: player.id }),

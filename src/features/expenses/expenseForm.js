@@ -101,8 +101,5 @@ function listErrors(values, tournaments) {
 }
 
 export function buildExpenseSchema(tournaments) {
-  return buildRecordSchema(
-    (values) => listErrors(values, tournaments),
-    (error) => error,
-  );
+  return buildRecordSchema((values) => listErrors(values, tournaments));
 }

@@ -66,4 +66,4 @@ const listErrors = (values) =>
     { name: 'firstPayerPercent', message: findPercentError(values.firstPayerPercent) },
   ].filter(({ message }) => message);
 
-export const AGREEMENT_SCHEMA = buildRecordSchema(listErrors, (error) => error);
+export const AGREEMENT_SCHEMA = buildRecordSchema(listErrors);

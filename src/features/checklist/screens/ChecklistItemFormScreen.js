@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Button, SheetScreen, SwitchField, TextField } from '../../../components';
@@ -14,7 +13,7 @@ export function ChecklistItemFormScreen({ navigation, route }) {
   const { hasTemplate } = useChecklistTemplates();
   const { form, save, isSaving } = useRecordForm({
     collection: 'checklistItems',
-    resolver: yupResolver(buildItemSchema(items)),
+    schema: buildItemSchema(items),
     toValues: () => ({ category, label: '', shouldCreateTemplate: false }),
     toFields: toItemFields,
     buildCreateFields: () => ({ tournamentId, done: false, sortOrder: getNextSortOrder(items) }),

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { ChoiceField, DateField, FormScreen, TextField } from '../../../components';
 import { useFormPlayerId } from '../../../forms/useFormPlayerId';
@@ -28,7 +27,7 @@ export function CoachContactFormScreen({ route }) {
     collection: 'coachContacts',
     recordId: contactId,
     rejectedWriteKey,
-    resolver: yupResolver(CONTACT_SCHEMA),
+    schema: CONTACT_SCHEMA,
     toValues: (contact) => toContactValues(contact ?? { ...draft, contactedOn: today }),
     toFields: toContactFields,
     buildCreateFields: () => ({ playerId }),

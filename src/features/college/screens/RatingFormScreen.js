@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useDispatch, useSelector } from 'react-redux';
 import { DateField, FormScreen } from '../../../components';
 import { useFormPlayerId } from '../../../forms/useFormPlayerId';
@@ -35,7 +34,7 @@ export function RatingFormScreen({ navigation, route }) {
     collection: 'ratings',
     recordId: ratingId,
     rejectedWriteKey,
-    resolver: yupResolver(buildRatingSchema(otherRatings)),
+    schema: buildRatingSchema(otherRatings),
     toValues: (rating) => toRatingValues(rating ?? { system, recordedOn: today }),
     toFields: toRatingFields,
     buildCreateFields: () => ({ playerId }),

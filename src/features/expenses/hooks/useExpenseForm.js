@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { getExpenseSeason } from '../../../../server/src/domain/season.js';
@@ -76,7 +75,7 @@ export function useExpenseForm(params) {
     collection: 'expenses',
     recordId: params.expenseId,
     rejectedWriteKey: params.rejectedWriteKey,
-    resolver: yupResolver(buildExpenseSchema(tournaments)),
+    schema: buildExpenseSchema(tournaments),
     toValues: (expense) => toExpenseValues([expense ?? firstShare, ...otherShares], agreement),
     toFields,
     buildCreateFields: () => ({ playerId }),

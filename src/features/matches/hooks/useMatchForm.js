@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { selectRecord } from '../../../store';
@@ -22,7 +21,7 @@ export function useMatchForm({ tournament, matchId, event, rejectedWriteKey }) {
     collection: 'matches',
     recordId: matchId,
     rejectedWriteKey,
-    resolver: yupResolver(buildMatchSchema({ tournament, previous })),
+    schema: buildMatchSchema({ tournament, previous }),
     toValues: (match) => toMatchValues(match ?? buildDraft(event), timezone),
     toFields: toMatchFields,
     buildCreateFields: () => ({ tournamentId: tournament.id }),

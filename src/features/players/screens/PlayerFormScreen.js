@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
@@ -62,7 +61,7 @@ export function PlayerFormScreen({ navigation, route }) {
     collection: 'players',
     recordId: playerId,
     rejectedWriteKey,
-    resolver: yupResolver(buildPlayerSchema(today)),
+    schema: buildPlayerSchema(today),
     toValues: (player) =>
       toPlayerValues(player ?? { name: initialName }, chooseColorIndex(players)),
     toFields: toPlayerFields,

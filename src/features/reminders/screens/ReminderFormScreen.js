@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
@@ -30,7 +29,7 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
     collection: 'reminders',
     recordId: params.reminderId,
     rejectedWriteKey: params.rejectedWriteKey,
-    resolver: yupResolver(buildSchema(timezone)),
+    schema: buildSchema(timezone),
     describeFieldError,
     toValues: (reminder) => ({
       ...convertToValues(reminder, timezone),

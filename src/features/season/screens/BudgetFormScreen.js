@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Pill, PillRow, SheetScreen, showToast, Text } from '../../../components';
@@ -22,7 +21,7 @@ export function BudgetFormScreen({ navigation, route }) {
     collection: 'budgets',
     recordId: savedId ?? getBudgetId(playerId, season),
     rejectedWriteKey,
-    resolver: yupResolver(AMOUNT_SCHEMA),
+    schema: AMOUNT_SCHEMA,
     toValues: (budget) => toBudgetValues(budget, familyCurrency),
     toFields: toBudgetFields,
     buildCreateFields: () => ({ playerId, season }),

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { FormScreen, SwitchField, Text } from '../../../components';
@@ -23,7 +22,7 @@ export function CostAgreementFormScreen({ route }) {
     collection: 'costAgreements',
     recordId: savedId ?? getAgreementId(account.family.id),
     rejectedWriteKey: route.params?.rejectedWriteKey,
-    resolver: yupResolver(AGREEMENT_SCHEMA),
+    schema: AGREEMENT_SCHEMA,
     toValues: (agreement) => toAgreementValues(agreement ?? buildDefaultAgreement(account)),
     toFields: toAgreementFields,
   });

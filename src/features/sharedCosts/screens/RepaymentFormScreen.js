@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { PAYERS } from '../../../../server/src/domain/sharedCosts.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
@@ -31,7 +30,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
     collection: 'repayments',
     recordId: params.repaymentId,
     rejectedWriteKey: params.rejectedWriteKey,
-    resolver: yupResolver(AMOUNT_SCHEMA),
+    schema: AMOUNT_SCHEMA,
     toValues: (repayment) =>
       toRepaymentValues(
         repayment ?? buildDefaultRepayment(viewpoint, balances, { familyCurrency, today }),

@@ -1,8 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector, useStore } from 'react-redux';
+import { lazy } from 'yup';
 import { buildChecklistItems } from '../../../../server/src/domain/checklist.js';
 import { useFormPlayerId } from '../../../forms/useFormPlayerId';
 import { useRecordForm } from '../../../forms/useRecordForm';
@@ -45,7 +45,7 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
     recordId: tournamentId,
     rejectedWriteKey,
     draftScope: newPlayerId,
-    resolver: resolveValues,
+    schema: lazy(() => buildTournamentSchema(selectRecord(store.getState(), 'tournaments', id))),
     toValues: (tournament) => ({
       ...toTournamentValues(tournament ?? newTournament, familyTimezone),
       playerId: tournament?.playerId ?? newPlayerId,
@@ -61,11 +61,6 @@ export function useTournamentForm({ tournamentId, rejectedWriteKey, draft = {}, 
   const playerId = useWatch({ control: form.control, name: 'playerId' });
   const previousStatus = record?.status ?? 'planned';
   const isEntering = ({ status }) => status === 'entered' && previousStatus !== 'entered';
-
-  function resolveValues(...args) {
-    const savedTournament = selectRecord(store.getState(), 'tournaments', id);
-    return yupResolver(buildTournamentSchema(savedTournament))(...args);
-  }
 
   // The defaults follow the player, unless the user has replaced them or chosen a level.
   function changePlayer(chosenPlayerId) {

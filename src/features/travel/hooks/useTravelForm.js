@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useSelector } from 'react-redux';
 import { buildRecordSchema } from '../../../forms/buildRecordSchema';
 import { useRecordForm } from '../../../forms/useRecordForm';
@@ -59,16 +58,12 @@ export function useTravelForm({ tournament, travelItemId, rejectedWriteKey }) {
     ];
   }
 
-  const schema = buildRecordSchema(
-    (values) => listTravelErrors(applyPrice(values)),
-    (error) => error,
-  );
   const recordForm = useRecordForm({
     collection: 'travelItems',
     recordId: travelItemId,
     rejectedWriteKey,
     draftScope: tournamentId,
-    resolver: yupResolver(schema),
+    schema: buildRecordSchema((values) => listTravelErrors(applyPrice(values))),
     toValues: (item) => toTravelValues(item, trip),
     toFields: (values) => toTravelFields(applyPrice(values)),
     toWrites: addRelatedWrites,
