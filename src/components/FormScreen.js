@@ -2,8 +2,8 @@ import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createThemedStyles, spacing } from '../theme';
-import { Button } from './Button';
 import { ScrollToFieldContext } from './fields/Field';
+import { SaveButton } from './SaveButton';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset } from './screenInsets';
@@ -48,11 +48,11 @@ export function FormScreen({
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom }]}
         >
-          <Button
+          <SaveButton
             label={saveLabel}
-            isLoading={isSaving}
+            isSaving={isSaving}
             isDisabled={isSaveDisabled}
-            onPress={() => onSave()}
+            onSave={onSave}
           />
         </View>
       </KeyboardStickyView>

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { showToast, useBlockTouches } from '../components';
 import { useConfirmedSave } from '../hooks/useConfirmedSave';
@@ -17,6 +16,7 @@ import { describeFormError } from './describeFieldErrorCode';
 import { findDeletedParent } from './findDeletedParent';
 import { buildFormWrites } from './recordFormRules';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useFormControl } from './useFormControl';
 import { useFormDraft } from './useFormDraft';
 
 // Read once: a pull must change neither what is being typed nor what counts as changed.
@@ -70,7 +70,7 @@ export function useRecordForm(options) {
   const confirmAndSave = useConfirmedSave();
   const [source] = useState(() => readSource(store.getState(), options));
   const [defaultValues] = useState(() => options.toValues(source.record));
-  const form = useForm({ defaultValues, resolver: yupResolver(options.schema) });
+  const form = useFormControl({ defaultValues, resolver: yupResolver(options.schema) });
   const { setError, formState } = form;
   const { id, isNew, record } = source;
   const [draftKey] = useState(() => getDraftKey(options, source));
@@ -127,7 +127,6 @@ export function useRecordForm(options) {
     id,
     isNew,
     record,
-    isSaving: formState.isSubmitting,
     save: () => form.handleSubmit(saveValues)(),
     close,
     deleteRecord,

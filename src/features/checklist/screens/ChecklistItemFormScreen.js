@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { Button, SheetScreen, SwitchField, TextField } from '../../../components';
+import { SaveButton, SheetScreen, SwitchField, TextField } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { buildTemplateCreate, CATEGORY_LABELS, getNextSortOrder } from '../checklistRules';
 import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
@@ -11,7 +11,7 @@ export function ChecklistItemFormScreen({ navigation, route }) {
   const { tournamentId, category } = route.params;
   const items = useSelector((state) => selectChecklistItems(state, tournamentId));
   const { hasTemplate } = useChecklistTemplates();
-  const { form, save, isSaving } = useRecordForm({
+  const { form, save } = useRecordForm({
     collection: 'checklistItems',
     schema: buildItemSchema(items),
     toValues: () => ({ category, label: '', shouldCreateTemplate: false }),
@@ -26,7 +26,7 @@ export function ChecklistItemFormScreen({ navigation, route }) {
   return (
     <SheetScreen
       title={`Add to ${CATEGORY_LABELS[category]}`}
-      footer={<Button label="Add item" isLoading={isSaving} onPress={save} />}
+      footer={<SaveButton label="Add item" onSave={save} />}
       onClose={() => navigation.goBack()}
     >
       <TextField

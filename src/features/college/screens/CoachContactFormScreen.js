@@ -23,7 +23,7 @@ export function CoachContactFormScreen({ route }) {
   const { contactId, rejectedWriteKey, draft } = route.params ?? {};
   const today = useToday();
   const playerId = useFormPlayerId(rejectedWriteKey);
-  const { form, isNew, save, isSaving, deleteRecord } = useRecordForm({
+  const { form, isNew, save, deleteRecord } = useRecordForm({
     collection: 'coachContacts',
     recordId: contactId,
     rejectedWriteKey,
@@ -39,7 +39,6 @@ export function CoachContactFormScreen({ route }) {
     <FormScreen
       title={isNew ? 'New coach contact' : 'Edit coach contact'}
       saveLabel="Save contact"
-      isSaving={isSaving}
       onSave={save}
     >
       <TextField

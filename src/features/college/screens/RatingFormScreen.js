@@ -30,7 +30,7 @@ export function RatingFormScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const { form, isNew, save, isSaving, deleteRecord } = useRecordForm({
+  const { form, isNew, save, deleteRecord } = useRecordForm({
     collection: 'ratings',
     recordId: ratingId,
     rejectedWriteKey,
@@ -43,12 +43,7 @@ export function RatingFormScreen({ navigation, route }) {
   });
 
   return (
-    <FormScreen
-      title={isNew ? 'New rating' : 'Edit rating'}
-      saveLabel="Save rating"
-      isSaving={isSaving}
-      onSave={save}
-    >
+    <FormScreen title={isNew ? 'New rating' : 'Edit rating'} saveLabel="Save rating" onSave={save}>
       <RatingFields form={form} />
       <DateField control={form.control} name="recordedOn" label="Date" maximumDate={today} />
       {isNew ? null : <DeleteButton noun="rating" deleteRecord={deleteRecord} />}

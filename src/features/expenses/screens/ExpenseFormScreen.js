@@ -1,5 +1,5 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { Button, FieldRow, SheetScreen, TextField } from '../../../components';
+import { Button, FieldRow, SaveButton, SheetScreen, TextField } from '../../../components';
 import { AmountField } from '../components/AmountField';
 import { CategoryField } from '../components/CategoryField';
 import { ExpenseExtras } from '../components/ExpenseExtras';
@@ -10,15 +10,14 @@ import { TournamentField } from '../components/TournamentField';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 
 export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
-  const { form, id, isNew, playerId, savedShares, save, isSaving, deletePurchase } =
-    useExpenseForm(params);
+  const { form, id, isNew, playerId, savedShares, save, deletePurchase } = useExpenseForm(params);
   const { control } = form;
   const shouldFocusAmount = isNew && !params.repeatedExpenseId;
 
   return (
     <SheetScreen
       title={isNew ? 'Add expense' : 'Edit expense'}
-      footer={<Button label="Save expense" isLoading={isSaving} onPress={save} />}
+      footer={<SaveButton label="Save expense" onSave={save} />}
       onClose={() => navigation.goBack()}
     >
       <AmountField control={control} label="Amount" autoFocus={shouldFocusAmount} />

@@ -24,8 +24,7 @@ const ROUND_OPTIONS = [...toOptions(ROUND_LABELS), { value: null, label: 'Not se
 
 export function MatchForm(props) {
   const { tournament } = props;
-  const { form, id, isNew, isOverLimit, save, isSaving, changeEvent, deleteMatch } =
-    useMatchForm(props);
+  const { form, id, isNew, isOverLimit, save, changeEvent, deleteMatch } = useMatchForm(props);
   const { control } = form;
   const event = useWatch({ control, name: 'event' });
 
@@ -43,7 +42,6 @@ export function MatchForm(props) {
       title={isNew ? 'New match' : 'Edit match'}
       right={isNew ? null : deleteButton}
       saveLabel="Save match"
-      isSaving={isSaving}
       isSaveDisabled={isOverLimit}
       onSave={save}
     >

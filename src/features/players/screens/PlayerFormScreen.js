@@ -57,7 +57,7 @@ export function PlayerFormScreen({ navigation, route }) {
     }
   }
 
-  const { form, record, isNew, save, isSaving, deleteRecord } = useRecordForm({
+  const { form, record, isNew, save, deleteRecord } = useRecordForm({
     collection: 'players',
     recordId: playerId,
     rejectedWriteKey,
@@ -95,7 +95,6 @@ export function PlayerFormScreen({ navigation, route }) {
       leading={isFirstPlayer ? 'none' : 'close'}
       right={isFirstPlayer ? <SettingsButton /> : null}
       saveLabel="Save player"
-      isSaving={isSaving}
       onSave={save}
     >
       {isFirstPlayer ? (

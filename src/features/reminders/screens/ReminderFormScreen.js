@@ -25,7 +25,7 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
     selectRecord(state, 'tournaments', params.tournamentId),
   );
 
-  const { form, record, isNew, save, isSaving } = useRecordForm({
+  const { form, record, isNew, save } = useRecordForm({
     collection: 'reminders',
     recordId: params.reminderId,
     rejectedWriteKey: params.rejectedWriteKey,
@@ -53,7 +53,6 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
       title={isNew ? 'New reminder' : 'Edit reminder'}
       saveLabel="Save reminder"
       onSave={save}
-      isSaving={isSaving}
     >
       <TextField
         control={form.control}

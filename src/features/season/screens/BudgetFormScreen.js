@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, Pill, PillRow, SheetScreen, showToast, Text } from '../../../components';
+import { Pill, PillRow, SaveButton, SheetScreen, showToast, Text } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectRecord } from '../../../store';
@@ -17,7 +17,7 @@ export function BudgetFormScreen({ navigation, route }) {
   const familyCurrency = useSelector(selectFamilyCurrency);
   const playerName = useSelector((state) => selectRecord(state, 'players', playerId)?.name);
   const savedId = useSelector((state) => selectBudget(state, playerId, season)?.id);
-  const { form, id, isNew, save, isSaving, close } = useRecordForm({
+  const { form, id, isNew, save, close } = useRecordForm({
     collection: 'budgets',
     recordId: savedId ?? getBudgetId(playerId, season),
     rejectedWriteKey,
@@ -37,7 +37,7 @@ export function BudgetFormScreen({ navigation, route }) {
   return (
     <SheetScreen
       title={`${season} budget`}
-      footer={<Button label="Save budget" isLoading={isSaving} onPress={save} />}
+      footer={<SaveButton label="Save budget" onSave={save} />}
       onClose={() => navigation.goBack()}
     >
       <AmountField control={form.control} label="Budget" autoFocus={isNew} />

@@ -18,7 +18,7 @@ import { PayerFields } from '../components/PayerFields';
 export function CostAgreementFormScreen({ route }) {
   const account = useSelector(selectAccount);
   const savedId = useSelector((state) => selectCostAgreement(state)?.id);
-  const { form, isNew, save, isSaving } = useRecordForm({
+  const { form, isNew, save } = useRecordForm({
     collection: 'costAgreements',
     recordId: savedId ?? getAgreementId(account.family.id),
     rejectedWriteKey: route.params?.rejectedWriteKey,
@@ -40,7 +40,6 @@ export function CostAgreementFormScreen({ route }) {
     <FormScreen
       title="Who shares the costs?"
       saveLabel={isNew ? 'Turn on shared costs' : 'Save changes'}
-      isSaving={isSaving}
       onSave={save}
     >
       <PayerFields

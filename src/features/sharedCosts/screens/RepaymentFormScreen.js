@@ -1,7 +1,14 @@
 import { useSelector } from 'react-redux';
 import { PAYERS } from '../../../../server/src/domain/sharedCosts.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { Button, ChoiceField, PillRow, SheetScreen, TextField } from '../../../components';
+import {
+  Button,
+  ChoiceField,
+  PillRow,
+  SaveButton,
+  SheetScreen,
+  TextField,
+} from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useToday } from '../../../utils/clock';
 import { AMOUNT_SCHEMA, toAmountText } from '../../expenses/amountRules';
@@ -26,7 +33,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
   const today = useToday();
   const balances = useSelector(selectBalances);
   const familyCurrency = useSelector(selectFamilyCurrency);
-  const { form, id, isNew, save, isSaving, deleteRecord } = useRecordForm({
+  const { form, id, isNew, save, deleteRecord } = useRecordForm({
     collection: 'repayments',
     recordId: params.repaymentId,
     rejectedWriteKey: params.rejectedWriteKey,
@@ -59,7 +66,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
   return (
     <SheetScreen
       title={isNew ? 'Record a repayment' : 'Edit repayment'}
-      footer={<Button label="Save repayment" isLoading={isSaving} onPress={save} />}
+      footer={<SaveButton label="Save repayment" onSave={save} />}
       onClose={() => navigation.goBack()}
     >
       <AmountField control={control} label="Amount" autoFocus={form.getValues('amount') === ''} />

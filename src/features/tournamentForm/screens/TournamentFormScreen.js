@@ -25,7 +25,6 @@ export function TournamentFormScreen({ route: { params = {} } }) {
     lastDivision,
     isNew,
     save,
-    isSaving,
     withdrawalSheet,
     draftOffer,
   } = useTournamentForm(params);
@@ -36,7 +35,6 @@ export function TournamentFormScreen({ route: { params = {} } }) {
     <FormScreen
       title={isNew ? 'New tournament' : 'Edit tournament'}
       saveLabel="Save tournament"
-      isSaving={isSaving}
       spaceBelowFocus={SPACE_BELOW_FOCUS}
       onSave={save}
     >

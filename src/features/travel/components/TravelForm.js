@@ -16,7 +16,7 @@ const TYPE_OPTIONS = Object.entries(BOOKING_TYPES).map(([value, type]) => ({ val
 const FIELDS_BY_TYPE = { flight: FlightFields, hotel: HotelFields, car: CarFields };
 
 export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }) {
-  const { form, isNew, save, isSaving, hasOtherFlight, deleteBooking, draftOffer } = useTravelForm({
+  const { form, isNew, save, hasOtherFlight, deleteBooking, draftOffer } = useTravelForm({
     tournament,
     travelItemId,
     rejectedWriteKey,
@@ -41,7 +41,6 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
       title={isNew ? 'New booking' : `Edit ${noun}`}
       right={isNew ? null : deleteButton}
       saveLabel={legCount > 1 ? `Save ${legCount} flights` : `Save ${noun}`}
-      isSaving={isSaving}
       onSave={save}
     >
       <DraftBanner offer={draftOffer} />
