@@ -1,5 +1,4 @@
-import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, spacing } from '../theme';
@@ -24,7 +23,7 @@ const TAB_ICONS = {
   More: { active: 'dots-horizontal-circle', inactive: 'dots-horizontal-circle-outline' },
 };
 
-function Tab({ name, routeKey, isActive, navigation }) {
+function TabContent({ name, routeKey, isActive, navigation }) {
   const styles = useStyles();
   const color = isActive ? 'tabActive' : 'textMuted';
   const scale = useTimedValue(isActive ? 1 : 0, durations.medium);
@@ -69,14 +68,14 @@ function Tab({ name, routeKey, isActive, navigation }) {
   );
 }
 
+// The navigator renders the bar twice on each change of tab.
+const Tab = memo(TabContent);
+
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-
   return (
     <View
       {...ROLE_PROPS}
-      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {state.routes.map((route, index) => (
