@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { object } from 'yup';
 import { buildAccount, buildPlayer, buildTournament } from '../../dev/jest/builders';
 import { renderComponent } from '../../dev/jest/render';
 import { FormScreen, TextField } from '../components';
@@ -14,6 +15,7 @@ function Form(props) {
   const { form, save, draftOffer } = useRecordForm({
     collection: 'tournaments',
     draftScope: player.id,
+    schema: object(),
     toValues: (record) => ({ name: record?.name ?? '', city: record?.city ?? '' }),
     toFields: (values) => values,
     buildCreateFields: () => ({ playerId: player.id }),
