@@ -1,6 +1,19 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./e2e/support/chromium');
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start two more renderer processes for each test, which no page uses.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, which also prevents the browser's own network requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 module.exports = defineConfig({
   testDir: 'e2e',
   projects: [
@@ -20,6 +33,9 @@ module.exports = defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
   },
 });
