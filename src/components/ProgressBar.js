@@ -1,14 +1,13 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { createThemedStyles, durations, radius } from '../theme';
-import { useTimedValue } from './useTimedValue';
+import { useTransitionStyle } from './useTransitionStyle';
 
 /** `progress` is clamped to the range 0 to 1. */
 export function ProgressBar({ progress, label, style }) {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
-  const animatedPercent = useTimedValue(percent, durations.long);
-  const fillStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
+  const transition = useTransitionStyle('width', durations.long);
   return (
     <View
       accessible
@@ -19,7 +18,7 @@ export function ProgressBar({ progress, label, style }) {
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
+      <Animated.View style={[styles.fill, { width: `${percent}%` }, transition]} />
     </View>
   );
 }

@@ -1,19 +1,16 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { createThemedStyles, durations, radius } from '../theme';
 import { ListRow } from './ListRow';
-import { useTimedValue } from './useTimedValue';
-
-const THUMB_MAX_OFFSET = 20;
+import { useTransitionStyle } from './useTransitionStyle';
 
 // Drawn, because the whole row is the control and a native Switch inside it would be a second one.
 function SwitchIndicator({ isOn }) {
   const styles = useStyles();
-  const offset = useTimedValue(isOn ? THUMB_MAX_OFFSET : 0, durations.short);
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const transition = useTransitionStyle('transform', durations.short);
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, transition]} />
     </View>
   );
 }
@@ -33,6 +30,12 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { width: 50, padding: 4, borderRadius: radius.full, backgroundColor: colors.track },
   trackOn: { backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: radius.full, backgroundColor: colors.textMuted },
-  thumbOn: { backgroundColor: colors.onAccent },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.full,
+    backgroundColor: colors.textMuted,
+    transform: [{ translateX: 0 }],
+  },
+  thumbOn: { backgroundColor: colors.onAccent, transform: [{ translateX: 20 }] },
 }));

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { createThemedStyles, durations, radius, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useTimedValue } from './useTimedValue';
+import { useTransitionStyle } from './useTransitionStyle';
 
 const ICON_SIZE = 24;
 
@@ -26,8 +26,7 @@ const TAB_ICONS = {
 function TabContent({ name, routeKey, isActive, navigation }) {
   const styles = useStyles();
   const color = isActive ? 'tabActive' : 'textMuted';
-  const scale = useTimedValue(isActive ? 1 : 0, durations.medium);
-  const indicatorStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scale.get() }] }));
+  const transition = useTransitionStyle('transform', durations.medium);
 
   function handlePress() {
     const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
@@ -51,7 +50,9 @@ function TabContent({ name, routeKey, isActive, navigation }) {
         size={ICON_SIZE}
         color={color}
       />
-      <Animated.View style={[styles.indicator, indicatorStyle]} />
+      <Animated.View
+        style={[styles.indicator, { transform: [{ scaleX: isActive ? 1 : 0 }] }, transition]}
+      />
       <Text
         variant="caption"
         weight={isActive ? 'bold' : 'medium'}
