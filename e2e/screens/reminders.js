@@ -120,7 +120,7 @@ test('settings', async ({ page, account }) => {
   await launchApp(page, { account });
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Settings/ }).click();
-  await page.getByText('Custom reminders').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /^Kinds of reminder/ }).click();
   await captureScreen(page, 'reminders-settings');
 });
 

@@ -8,6 +8,9 @@ import { ReminderSettings } from './components/ReminderSettings';
 const renderSettings = (account) =>
   renderScreen('Settings', { account, records: { players: [buildPlayer()] } });
 
+const renderReminderSettings = (account = buildAccount()) =>
+  renderComponent(<ReminderSettings account={account} />, { account });
+
 const getButton = (name) => screen.getByRole('button', { name });
 
 const expectPatch = (api, url, data) =>
@@ -16,6 +19,15 @@ const expectPatch = (api, url, data) =>
 it.each([
   ['Notifications', 'notifyByPush'],
   ['E-mail', 'notifyByEmail'],
+])('switches the channel %s off', async (title, field) => {
+  const { api, user } = await renderReminderSettings();
+
+  await user.press(screen.getByText(title));
+
+  await expectPatch(api, '/v1/me', { [field]: false });
+});
+
+it.each([
   ['Entry deadlines', 'remindEntry'],
   ['Withdrawal deadlines', 'remindWithdrawal'],
   ['Final reminder', 'remindFinal'],
@@ -23,13 +35,19 @@ it.each([
   ['Schedule changes', 'remindChanges'],
   ['Free cancellation', 'remindCancellation'],
   ['Custom reminders', 'remindCustom'],
-])('switches %s off', async (title, field) => {
-  const account = buildAccount();
-  const { api, user } = await renderComponent(<ReminderSettings account={account} />, { account });
+])('switches the kind %s off', async (title, field) => {
+  const { api, user } = await renderReminderSettings();
+  await user.press(screen.getByText('Kinds of reminder'));
 
   await user.press(screen.getByText(title));
 
   await expectPatch(api, '/v1/me', { [field]: false });
+});
+
+it('names the kinds of reminder that are off', async () => {
+  await renderReminderSettings(buildAccount({ user: { remindEntry: false, remindMatch: false } }));
+
+  expect(screen.getByText('Off: Entry deadlines, Matches')).toBeOnTheScreen();
 });
 
 it('switches AI features off', async () => {

@@ -1,4 +1,5 @@
-import { Banner, RowGroup, Section, SwitchRow } from '../../../components';
+import { useState } from 'react';
+import { Banner, ListRow, RowGroup, Section, Sheet, SwitchRow } from '../../../components';
 import { PermissionBanner } from '../../reminders/components/PermissionBanner';
 import { useSaveSetting } from '../hooks/useSaveSetting';
 
@@ -35,8 +36,15 @@ const KINDS = [
   },
 ];
 
+/** Names the `kinds` that are off, since those are the ones that can let a deadline slip. */
+function describeKinds(kinds, user) {
+  const offTitles = kinds.filter(({ field }) => !user[field]).map(({ title }) => title);
+  return offTitles.length === 0 ? `All ${kinds.length} are on` : `Off: ${offTitles.join(', ')}`;
+}
+
 export function ReminderSettings({ account: { user, access } }) {
   const saveSetting = useSaveSetting('user');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const kinds = KINDS.filter(({ isFullAccessOnly }) => access === 'full' || !isFullAccessOnly);
 
   const renderSwitch = ({ field, title, subtitle, icon }) => (
@@ -53,11 +61,21 @@ export function ReminderSettings({ account: { user, access } }) {
   return (
     <Section title="Reminders">
       <PermissionBanner />
-      <RowGroup>{CHANNELS.map(renderSwitch)}</RowGroup>
+      <RowGroup>
+        {CHANNELS.map(renderSwitch)}
+        <ListRow
+          icon="format-list-checks"
+          title="Kinds of reminder"
+          subtitle={describeKinds(kinds, user)}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
       {user.notifyByPush || user.notifyByEmail ? null : (
         <Banner tone="warning" message="With both off, you won’t get any reminders." />
       )}
-      <RowGroup>{kinds.map(renderSwitch)}</RowGroup>
+      <Sheet isOpen={isSheetOpen} title="Kinds of reminder" onClose={() => setIsSheetOpen(false)}>
+        <RowGroup>{kinds.map(renderSwitch)}</RowGroup>
+      </Sheet>
     </Section>
   );
 }
