@@ -28,16 +28,17 @@ function RangeDay({ date, range: { startDate, endDate }, isToday, isInMonth, onS
         date === endDate && styles.rangeEnd,
       ]}
     >
-      <View style={[styles.day, isToday && styles.today, isBound && styles.bound]}>
-        <Text
-          isTabular
-          weight={isInMonth ? 'semiBold' : 'regular'}
-          color={isBound ? 'onAccent' : textColor}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
-        >
-          {getDateParts(date).day}
-        </Text>
-      </View>
+      {isBound || isToday ? (
+        <View style={[styles.mark, isBound ? styles.bound : styles.today]} />
+      ) : null}
+      <Text
+        isTabular
+        weight={isInMonth ? 'semiBold' : 'regular'}
+        color={isBound ? 'onAccent' : textColor}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+      >
+        {getDateParts(date).day}
+      </Text>
     </Touchable>
   );
 }
@@ -92,11 +93,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { ...layout.row, gap: spacing.sm, marginBottom: spacing.sm },
   // Reaches into the sheet's padding, so that a day is a full touch target on the narrowest phone.
   week: { flexDirection: 'row', marginHorizontal: -spacing.md, marginTop: 2 },
-  cell: { flex: 1, height: sizes.touchTarget },
+  cell: { ...layout.center, flex: 1, height: sizes.touchTarget },
   inRange: { backgroundColor: colors.accentSurface },
   rangeStart: { borderTopLeftRadius: radius.input, borderBottomLeftRadius: radius.input },
   rangeEnd: { borderTopRightRadius: radius.input, borderBottomRightRadius: radius.input },
-  day: { ...layout.center, flex: 1, borderRadius: radius.input },
+  mark: { position: 'absolute', inset: 0, borderRadius: radius.input },
   today: { borderWidth: 1, borderColor: colors.textMuted },
-  bound: { borderWidth: 0, backgroundColor: colors.accent },
+  bound: { backgroundColor: colors.accent },
 }));
