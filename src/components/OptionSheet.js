@@ -5,6 +5,8 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 const MAX_UNVIRTUALIZED_OPTIONS = 12;
+// In screen heights. Every mounted row renders again on each letter of a search.
+const LIST_WINDOW_SIZE = 3;
 
 export function OptionRow({ isSelected, ...rowProps }) {
   return (
@@ -44,6 +46,7 @@ export function OptionSheet({ options, value, onSelect, header, ...sheetProps })
           data={options}
           initialNumToRender={MAX_UNVIRTUALIZED_OPTIONS}
           keyExtractor={(option) => String(option.value)}
+          windowSize={LIST_WINDOW_SIZE}
           keyboardShouldPersistTaps="handled"
           renderItem={({ item }) => renderOption(item)}
         />

@@ -72,8 +72,18 @@ export function formatZoneLabel(timezone, instant) {
     : `${name} (${getZoneAbbreviation(timezone, instant)})`;
 }
 
-/** @returns {{timezone: string, region: string}[]} The US zones and GMT first, then by city. */
-export function searchZones(query) {
+/**
+ * The US zones and GMT first, then the others by city. An empty `query` lists only the former,
+ * after `selectedTimezone` if that is another.
+ *
+ * @returns {{timezone: string, region?: string}[]}
+ */
+export function searchZones(query, selectedTimezone) {
+  if (query.trim() === '') {
+    const selectedZone = { timezone: selectedTimezone, region: COUNTRY_BY_ZONE[selectedTimezone] };
+    const isListed = !selectedTimezone || FEATURED_NAMES.has(selectedTimezone);
+    return isListed ? FEATURED_ZONES : [selectedZone, ...FEATURED_ZONES];
+  }
   const otherZones = Object.entries(COUNTRY_BY_ZONE)
     .filter(([timezone]) => !FEATURED_NAMES.has(timezone))
     .map(([timezone, region]) => ({ timezone, name: getZoneName(timezone), region, keywords: '' }))

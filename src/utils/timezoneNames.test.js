@@ -1,9 +1,9 @@
 import { formatZoneLabel, getZoneName, searchZones } from './timezoneNames';
 
-test('lists the US zones and GMT first', () => {
+test('lists the US zones and GMT for an empty query', () => {
   const names = searchZones('').map(({ timezone }) => getZoneName(timezone));
 
-  expect(names.slice(0, 8)).toEqual([
+  expect(names).toEqual([
     'Eastern',
     'Central',
     'Mountain',
@@ -13,6 +13,13 @@ test('lists the US zones and GMT first', () => {
     'Hawaii',
     'GMT (UTC)',
   ]);
+});
+
+test('lists a selected zone outside the US first for an empty query', () => {
+  expect(searchZones('', 'Europe/Madrid')[0]).toEqual({
+    timezone: 'Europe/Madrid',
+    region: 'Spain',
+  });
 });
 
 test.each([

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 
 function ZoneSearchSheet({ instant, ...sheetProps }) {
   const [query, setQuery] = useState('');
-  const options = searchZones(query).map(({ timezone, region }) => ({
+  const options = searchZones(query, sheetProps.value).map(({ timezone, region }) => ({
     value: timezone,
     label: formatZoneLabel(timezone, instant ?? Date.now()),
     description: region,
