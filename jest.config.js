@@ -19,6 +19,29 @@ const PLATFORM_TESTS = [
   'src/features/**/{CalendarFeedScreen,subscription,venue}.test.js',
 ].map((pattern) => `<rootDir>/${pattern}`);
 
+// `lazy` loads a library's files on first use, as Metro does.
+const createSwcTransformer = (parser) => [
+  '@swc/jest',
+  {
+    jsc: { parser, transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false } },
+    module: { lazy: { patterns: ['^\\.'] }, strictMode: false },
+  },
+];
+
+// SWC compiles the libraries, which take Babel a minute. The preset's Babel compiles the app.
+const TRANSFORMS = {
+  // It needs the worklets plugin.
+  'node_modules/.+/ReanimatedSwipeable/': 'babel-jest',
+  'node_modules/.+\\.tsx?$': createSwcTransformer({ syntax: 'typescript', tsx: true }),
+  'node_modules/.+\\.js$': createSwcTransformer({
+    syntax: 'flow',
+    all: true,
+    components: true,
+    enums: true,
+    jsx: true,
+  }),
+};
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -26,6 +49,7 @@ const createProject = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/jest/setupMocks.js'],
+  transform: TRANSFORMS,
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   modulePaths: ['<rootDir>/node_modules'],
 });

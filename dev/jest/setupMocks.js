@@ -16,3 +16,6 @@ jest.mock(
 
 // React's development build captures a stack for each element. Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+
+// React Native's preset makes this a mock function, which records each of React's many calls.
+performance.now = Date.now;
