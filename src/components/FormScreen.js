@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { createThemedStyles, spacing } from '../theme';
@@ -8,8 +9,12 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { useBottomInset } from './screenInsets';
 
-/** `spaceBelowFocus` stays visible between the focused input and the keyboard, as for suggestions. */
+/**
+ * Provides `form` to the fields among its children. `spaceBelowFocus` stays visible between the
+ * focused input and the keyboard, as for suggestions.
+ */
 export function FormScreen({
+  form,
   title,
   leading = 'close',
   right,
@@ -40,7 +45,9 @@ export function FormScreen({
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+          <ScrollToFieldContext value={scrollToField}>
+            <FormProvider {...form}>{children}</FormProvider>
+          </ScrollToFieldContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>

@@ -11,6 +11,7 @@ export { CourtLines } from './CourtLines';
 export { DoubleTapProvider, useBlockTouches } from './DoubleTapShield';
 export { EmptyState } from './EmptyState';
 export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconSquare } from './IconSquare';

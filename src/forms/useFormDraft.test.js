@@ -22,10 +22,10 @@ function Form(props) {
     ...props,
   });
   return (
-    <FormScreen saveLabel="Save" onSave={save}>
+    <FormScreen form={form} saveLabel="Save" onSave={save}>
       <DraftBanner offer={draftOffer} />
-      <TextField control={form.control} name="name" label="Name" />
-      <TextField control={form.control} name="city" label="City" />
+      <TextField name="name" label="Name" />
+      <TextField name="city" label="City" />
     </FormScreen>
   );
 }

@@ -22,9 +22,9 @@ function Form(props) {
     buildCreateFields: () => ({ playerId: player.id }),
   });
   return (
-    <FormScreen saveLabel="Save" onSave={save}>
-      <TextField control={form.control} name="name" label="Name" />
-      <TextField control={form.control} name="city" label="City" />
+    <FormScreen form={form} saveLabel="Save" onSave={save}>
+      <TextField name="name" label="Name" />
+      <TextField name="city" label="City" />
     </FormScreen>
   );
 }

@@ -7,9 +7,9 @@ import { useTimeFormat } from '../../utils/useTimeFormat';
 import { PickerField } from './PickerField';
 
 /** While the field is empty, the picker opens on `pickerProps.value`. */
-function DatePickerField({ control, name, formatValue, pickerProps, ...fieldProps }) {
+function DatePickerField({ name, formatValue, pickerProps, ...fieldProps }) {
   const { DatePicker } = useServices();
-  const controller = useController({ control, name });
+  const controller = useController({ name });
   const { value, onChange } = controller.field;
   const [isOpen, setIsOpen] = useState(false);
 

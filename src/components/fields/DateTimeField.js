@@ -13,7 +13,6 @@ import { PickerField } from './PickerField';
  * With `getDateForTime`, an empty field asks only for the time.
  */
 export function DateTimeField({
-  control,
   name,
   timezone,
   initialDate,
@@ -24,7 +23,7 @@ export function DateTimeField({
   const { DatePicker } = useServices();
   const today = useToday(timezone);
   const { is24Hour } = useTimeFormat();
-  const controller = useController({ control, name });
+  const controller = useController({ name });
   const { value, onChange } = controller.field;
   const [savedDate, savedTime = INITIAL_PICKER_TIME] = value ? value.split('T') : [];
   const [isOpen, setIsOpen] = useState(false);

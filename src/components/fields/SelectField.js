@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { OptionSheet } from '../OptionSheet';
 import { PickerField } from './PickerField';
 
-export function SelectField({ control, name, options, placeholder = 'Choose', ...fieldProps }) {
-  const controller = useController({ control, name });
+export function SelectField({ name, options, placeholder = 'Choose', ...fieldProps }) {
+  const controller = useController({ name });
   const { value, onChange } = controller.field;
   const [isOpen, setIsOpen] = useState(false);
   return (

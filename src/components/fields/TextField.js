@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { Input } from '../Input';
 import { Field } from './Field';
 
-export function TextField({ control, name, label, hint, onChangeText, ...inputProps }) {
-  const { field, fieldState } = useController({ control, name });
+export function TextField({ name, label, hint, onChangeText, ...inputProps }) {
+  const { field, fieldState } = useController({ name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Input

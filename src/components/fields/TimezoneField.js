@@ -13,8 +13,8 @@ import { TimezoneSheet } from './TimezoneSheet';
  * Holds an IANA name, or null while `defaultTimezone` applies. `date` (`YYYY-MM-DD`) selects
  * between abbreviations such as PST and PDT.
  */
-export function TimezoneField({ control, name, label = 'Times are in', date, defaultTimezone }) {
-  const { field, fieldState } = useController({ control, name });
+export function TimezoneField({ name, label = 'Times are in', date, defaultTimezone }) {
+  const { field, fieldState } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
   const instant = date ? `${date}T12:00:00Z` : undefined;
   const timezone = field.value ?? defaultTimezone;

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { FakeDatePicker, pickDate } from '../../../dev/jest/FakeDatePicker';
 import { renderComponent } from '../../../dev/jest/render';
 import { DateTimeField } from './DateTimeField';
@@ -11,7 +11,11 @@ async function renderField(FieldComponent, { defaultValue, ...fieldProps }) {
   let form;
   function Form() {
     form = useForm({ defaultValues: { value: defaultValue } });
-    return <FieldComponent control={form.control} name="value" {...fieldProps} />;
+    return (
+      <FormProvider {...form}>
+        <FieldComponent name="value" {...fieldProps} />
+      </FormProvider>
+    );
   }
   const { user } = await renderComponent(<Form />);
   return { user, form, getValue: () => form.getValues('value') };

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }) {
   const { top, bottom } = useSafeAreaInsets();
   const [logoAreaHeight, setLogoAreaHeight] = useState(0);
   const dispatch = useDispatch();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { email: '' },
     resolver: yupResolver(emailSchema),
   });
@@ -32,7 +32,7 @@ export function SignInScreen({ navigation }) {
     },
     { messages: SIGN_IN_MESSAGES },
   );
-  const submit = () => handleSubmit(startCall)();
+  const submit = () => form.handleSubmit(startCall)();
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
@@ -63,19 +63,20 @@ export function SignInScreen({ navigation }) {
         </Text>
         <SessionEndBanner />
         <SignInBanner errorMessage={errorMessage} />
-        <TextField
-          control={control}
-          name="email"
-          label="E-mail"
-          icon="email-outline"
-          placeholder="you@example.com"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
+        <FormProvider {...form}>
+          <TextField
+            name="email"
+            label="E-mail"
+            icon="email-outline"
+            placeholder="you@example.com"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        </FormProvider>
         <Button label="Sign in" isLoading={isRunning} isDisabled={isOffline} onPress={submit} />
         <Text variant="caption" align="center">
           We send you a code. No password needed.

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { SaveButton, SheetScreen, SwitchField, TextField } from '../../../components';
+import { FormSheet, SwitchField, TextField } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { buildTemplateCreate, CATEGORY_LABELS, getNextSortOrder } from '../checklistRules';
 import { useChecklistTemplates } from '../hooks/useChecklistTemplates';
 import { buildItemSchema, toItemFields } from '../itemForm';
 import { selectChecklistItems } from '../selectors';
 
-export function ChecklistItemFormScreen({ navigation, route }) {
+export function ChecklistItemFormScreen({ route }) {
   const { tournamentId, category } = route.params;
   const items = useSelector((state) => selectChecklistItems(state, tournamentId));
   const { hasTemplate } = useChecklistTemplates();
@@ -24,13 +24,13 @@ export function ChecklistItemFormScreen({ navigation, route }) {
   });
 
   return (
-    <SheetScreen
+    <FormSheet
+      form={form}
       title={`Add to ${CATEGORY_LABELS[category]}`}
-      footer={<SaveButton label="Add item" onSave={save} />}
-      onClose={() => navigation.goBack()}
+      saveLabel="Add item"
+      onSave={save}
     >
       <TextField
-        control={form.control}
         name="label"
         label="Item"
         placeholder="Something to pack or do"
@@ -40,11 +40,10 @@ export function ChecklistItemFormScreen({ navigation, route }) {
         onSubmitEditing={save}
       />
       <SwitchField
-        control={form.control}
         name="shouldCreateTemplate"
         label="Keep for future tournaments"
         hint="Every tournament you add will have it"
       />
-    </SheetScreen>
+    </FormSheet>
   );
 }

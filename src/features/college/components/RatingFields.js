@@ -7,8 +7,8 @@ import { toSystemOption } from '../ratingLabels';
 
 const SYSTEM_OPTIONS = ENUMS.Rating.system.map(toSystemOption);
 
-export function RatingFields({ form: { control, setValue, clearErrors } }) {
-  const { field, fieldState } = useController({ control, name: 'system' });
+export function RatingFields({ form: { setValue, clearErrors } }) {
+  const { field, fieldState } = useController({ name: 'system' });
   const isStarRating = field.value === 'tennis_recruiting';
 
   function changeSystem(system) {
@@ -31,10 +31,9 @@ export function RatingFields({ form: { control, setValue, clearErrors } }) {
         />
       </Field>
       {isStarRating ? (
-        <ChoiceField control={control} name="value" label="Rating" options={STAR_OPTIONS} />
+        <ChoiceField name="value" label="Rating" options={STAR_OPTIONS} />
       ) : (
         <TextField
-          control={control}
           name="value"
           label="Rating"
           hint={getValueHint(field.value)}

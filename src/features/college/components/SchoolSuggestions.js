@@ -5,8 +5,8 @@ import { listSchoolSuggestions } from '../contactRules';
 import { selectSchools } from '../selectors';
 
 /** Offers the schools already logged, so that a second spelling does not split a school's contacts. */
-export function SchoolSuggestions({ form: { control, setValue } }) {
-  const text = useWatch({ control, name: 'school' });
+export function SchoolSuggestions({ form: { setValue } }) {
+  const text = useWatch({ name: 'school' });
   const suggestions = listSchoolSuggestions(useSelector(selectSchools), text);
   return suggestions.length > 0 ? (
     <PillRow>

@@ -33,16 +33,15 @@ export function CoachContactFormScreen({ route }) {
     buildCreateFields: () => ({ playerId }),
     describeFieldError: describeContactError,
   });
-  const { control } = form;
 
   return (
     <FormScreen
+      form={form}
       title={isNew ? 'New coach contact' : 'Edit coach contact'}
       saveLabel="Save contact"
       onSave={save}
     >
       <TextField
-        control={control}
         name="school"
         label="School"
         placeholder="College or university"
@@ -51,7 +50,6 @@ export function CoachContactFormScreen({ route }) {
       />
       <SchoolSuggestions form={form} />
       <TextField
-        control={control}
         name="coachName"
         label="Coach"
         placeholder="Optional"
@@ -59,10 +57,9 @@ export function CoachContactFormScreen({ route }) {
         autoCorrect={false}
         maxLength={MAX_LENGTHS.CoachContact.coachName}
       />
-      <ChoiceField control={control} name="method" label="How" options={METHOD_OPTIONS} />
-      <DateField control={control} name="contactedOn" label="Date" maximumDate={today} />
+      <ChoiceField name="method" label="How" options={METHOD_OPTIONS} />
+      <DateField name="contactedOn" label="Date" maximumDate={today} />
       <TextField
-        control={control}
         name="notes"
         label="Notes"
         placeholder="What was said, and what comes next"

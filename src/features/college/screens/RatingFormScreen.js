@@ -43,9 +43,14 @@ export function RatingFormScreen({ navigation, route }) {
   });
 
   return (
-    <FormScreen title={isNew ? 'New rating' : 'Edit rating'} saveLabel="Save rating" onSave={save}>
+    <FormScreen
+      form={form}
+      title={isNew ? 'New rating' : 'Edit rating'}
+      saveLabel="Save rating"
+      onSave={save}
+    >
       <RatingFields form={form} />
-      <DateField control={form.control} name="recordedOn" label="Date" maximumDate={today} />
+      <DateField name="recordedOn" label="Date" maximumDate={today} />
       {isNew ? null : <DeleteButton noun="rating" deleteRecord={deleteRecord} />}
     </FormScreen>
   );

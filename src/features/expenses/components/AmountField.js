@@ -21,10 +21,10 @@ function chooseVariant(characterCount) {
 }
 
 /** The large, focused input of a form that has the values `amount` and `currency`. */
-export function AmountField({ control, label, autoFocus = true }) {
+export function AmountField({ label, autoFocus = true }) {
   const { colors, isDark } = useTheme();
-  const { field, fieldState } = useController({ control, name: 'amount' });
-  const currency = useWatch({ control, name: 'currency' });
+  const { field, fieldState } = useController({ name: 'amount' });
+  const currency = useWatch({ name: 'currency' });
   const [isFocused, setIsFocused] = useState(autoFocus);
   // Separators are only drawn, never put in the input: deleting a digit of 12,000 would give 12,00.
   const isFormatted = !isFocused && !findAmountError(field.value, currency);

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { PillGroup } from '../../../components';
 import { CATEGORY_OPTIONS } from '../expenseLabels';
 
-export function CategoryField({ control }) {
-  const { field } = useController({ control, name: 'category' });
+export function CategoryField() {
+  const { field } = useController({ name: 'category' });
   return (
     <PillGroup
       label="Category"

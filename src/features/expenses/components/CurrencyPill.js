@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import { CurrencySheet, Pill } from '../../../components';
 
 /** Shows and changes the form's `currency`. `onChange` is called after a change. */
-export function CurrencyPill({ control, onChange }) {
-  const { field } = useController({ control, name: 'currency' });
+export function CurrencyPill({ onChange }) {
+  const { field } = useController({ name: 'currency' });
   const [isOpen, setIsOpen] = useState(false);
 
   function handleOpen() {

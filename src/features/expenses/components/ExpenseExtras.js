@@ -26,7 +26,7 @@ export function ExpenseExtras({ form, savedShares, isNew, canSplit, onRepeat }) 
       {isSplitShown ? <SplitField form={form} players={players} savedShares={savedShares} /> : null}
       {isRefundShown ? <RefundField form={form} /> : null}
       <PillRow>
-        <CurrencyPill control={form.control} />
+        <CurrencyPill />
         {isNew ? null : <Pill label="Log again" icon="repeat" onPress={onRepeat} />}
         {isNew || isRefundShown ? null : (
           <Pill label="Add a refund" icon="cash-refund" onPress={() => setIsRefundShown(true)} />

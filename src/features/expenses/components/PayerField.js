@@ -20,11 +20,11 @@ function describeSharing(isShared, percentText) {
 }
 
 /** Asks who paid while shared costs are on, and for an expense that already has a payer. */
-export function PayerField({ form: { control, setValue, getValues } }) {
+export function PayerField({ form: { setValue, getValues } }) {
   const agreement = useSelector(selectCostAgreement);
   const linkablePayer = useSelector(selectLinkablePayer);
-  const { field, fieldState } = useController({ control, name: 'payer' });
-  const [isShared, percentText] = useWatch({ control, name: ['isShared', 'firstPayerPercent'] });
+  const { field, fieldState } = useController({ name: 'payer' });
+  const [isShared, percentText] = useWatch({ name: ['isShared', 'firstPayerPercent'] });
   const [isExpanded, setIsExpanded] = useState(false);
   if (!agreement || !(agreement.isEnabled || field.value)) {
     return null;
@@ -67,19 +67,10 @@ export function PayerField({ form: { control, setValue, getValues } }) {
       </Field>
       {field.value === linkablePayer ? <PayerLinkOffer /> : null}
       {isExpanded ? (
-        <ChoiceField
-          control={control}
-          name="isShared"
-          label="This expense is"
-          options={SHARED_OPTIONS}
-        />
+        <ChoiceField name="isShared" label="This expense is" options={SHARED_OPTIONS} />
       ) : null}
       {isExpanded && isShared ? (
-        <PercentField
-          control={control}
-          firstName={agreement.firstPayerName}
-          secondName={agreement.secondPayerName}
-        />
+        <PercentField firstName={agreement.firstPayerName} secondName={agreement.secondPayerName} />
       ) : null}
     </>
   );

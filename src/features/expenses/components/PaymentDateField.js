@@ -2,7 +2,7 @@ import { DateField } from '../../../components';
 import { useToday } from '../../../utils/clock';
 import { formatDate, formatWeekdayDate } from '../../../utils/dates';
 
-export function PaymentDateField({ control }) {
+export function PaymentDateField() {
   const today = useToday();
 
   // The field is half a row wide, which fits the weekday or the year but not both.
@@ -13,5 +13,5 @@ export function PaymentDateField({ control }) {
     return date.slice(0, 4) === today.slice(0, 4) ? formatWeekdayDate(date) : formatDate(date);
   }
 
-  return <DateField control={control} name="date" label="Date" formatValue={formatValue} />;
+  return <DateField name="date" label="Date" formatValue={formatValue} />;
 }

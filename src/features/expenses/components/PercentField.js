@@ -3,11 +3,10 @@ import { TextField } from '../../../components';
 import { parsePercent } from '../percentRules';
 
 /** Edits the form's `firstPayerPercent`, and shows what that leaves for the second payer. */
-export function PercentField({ control, firstName, secondName }) {
-  const percent = parsePercent(useWatch({ control, name: 'firstPayerPercent' }));
+export function PercentField({ firstName, secondName }) {
+  const percent = parsePercent(useWatch({ name: 'firstPayerPercent' }));
   return (
     <TextField
-      control={control}
       name="firstPayerPercent"
       label={`${firstName}’s percentage`}
       hint={

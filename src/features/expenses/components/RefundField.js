@@ -9,7 +9,6 @@ export function RefundField({ form }) {
 
   return (
     <TextField
-      control={form.control}
       name="refund"
       label="Refund"
       hint="Totals count the amount less the refund."

@@ -8,8 +8,8 @@ import { describeSeasons } from '../seasonNotes';
 import { selectTournamentsById } from '../selectors';
 
 /** `shownSeason` is the season of the screen that opened the expense form. */
-export function SeasonNote({ control, shownSeason }) {
-  const values = useWatch({ control });
+export function SeasonNote({ shownSeason }) {
+  const values = useWatch();
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
   const shares = listShareTargets(values, tournaments).map(({ playerId, tournamentId }) => ({

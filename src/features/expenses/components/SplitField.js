@@ -11,7 +11,7 @@ import { SiblingTournamentButton } from './SiblingTournamentButton';
 /** Chooses the siblings who share the expense and their tournaments, and shows each share. */
 export function SplitField({ form, players, savedShares }) {
   const tournaments = useSelector(selectTournamentsById);
-  const values = useWatch({ control: form.control });
+  const values = useWatch();
   const { playerId, currency, siblingIds, siblingTournamentIds } = values;
   const targets = listShareTargets(values, tournaments);
   const amountCents = parseAmount(values.amount).cents ?? 0;

@@ -1,11 +1,10 @@
 import { SelectField } from '../../../components';
 import { useTournamentOptions } from '../hooks/useTournamentOptions';
 
-export function TournamentField({ control, playerId }) {
+export function TournamentField({ playerId }) {
   const options = useTournamentOptions(playerId);
   return (
     <SelectField
-      control={control}
       name="tournamentId"
       label="Tournament"
       icon="trophy-outline"

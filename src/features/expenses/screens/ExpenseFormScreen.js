@@ -1,5 +1,5 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { Button, FieldRow, SaveButton, SheetScreen, TextField } from '../../../components';
+import { Button, FieldRow, FormSheet, TextField } from '../../../components';
 import { AmountField } from '../components/AmountField';
 import { CategoryField } from '../components/CategoryField';
 import { ExpenseExtras } from '../components/ExpenseExtras';
@@ -11,24 +11,23 @@ import { useExpenseForm } from '../hooks/useExpenseForm';
 
 export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
   const { form, id, isNew, playerId, savedShares, save, deletePurchase } = useExpenseForm(params);
-  const { control } = form;
   const shouldFocusAmount = isNew && !params.repeatedExpenseId;
 
   return (
-    <SheetScreen
+    <FormSheet
+      form={form}
       title={isNew ? 'Add expense' : 'Edit expense'}
-      footer={<SaveButton label="Save expense" onSave={save} />}
-      onClose={() => navigation.goBack()}
+      saveLabel="Save expense"
+      onSave={save}
     >
-      <AmountField control={control} label="Amount" autoFocus={shouldFocusAmount} />
-      <SeasonNote control={control} shownSeason={params.season} />
-      <CategoryField control={control} />
+      <AmountField label="Amount" autoFocus={shouldFocusAmount} />
+      <SeasonNote shownSeason={params.season} />
+      <CategoryField />
       <FieldRow>
-        <PaymentDateField control={control} />
-        <TournamentField control={control} playerId={playerId} />
+        <PaymentDateField />
+        <TournamentField playerId={playerId} />
       </FieldRow>
       <TextField
-        control={control}
         name="note"
         label="Note"
         placeholder="What was it for?"
@@ -51,6 +50,6 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
           onPress={deletePurchase}
         />
       )}
-    </SheetScreen>
+    </FormSheet>
   );
 }

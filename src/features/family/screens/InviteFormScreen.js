@@ -27,10 +27,11 @@ function InviteForm({ initialEmail = '', onCreated }) {
   const dispatch = useDispatch();
   const { family, invites, user } = useSelector(selectAccount);
   const [isNameNeeded] = useState(hasDefaultName(user));
-  const { control, formState, handleSubmit, setError, setValue } = useForm({
+  const form = useForm({
     defaultValues: { email: initialEmail, isScheduleOnly: false, displayName: '' },
     resolver: yupResolver(isNameNeeded ? schemaWithName : emailSchema),
   });
+  const { control, formState, handleSubmit, setError, setValue } = form;
   const [email, isScheduleOnly] = useWatch({ control, name: ['email', 'isScheduleOnly'] });
   const wasScheduleOnly = invites.some(
     (invite) => invite.email === normalizeEmail(email) && invite.isScheduleOnly,
@@ -56,6 +57,7 @@ function InviteForm({ initialEmail = '', onCreated }) {
 
   return (
     <FormScreen
+      form={form}
       title="Invite someone"
       saveLabel="Send invite"
       isSaving={isRunning}
@@ -64,7 +66,6 @@ function InviteForm({ initialEmail = '', onCreated }) {
     >
       {isNameNeeded ? (
         <TextField
-          control={control}
           name="displayName"
           label="Your name"
           hint="So they know who the invite is from."
@@ -75,7 +76,6 @@ function InviteForm({ initialEmail = '', onCreated }) {
         />
       ) : null}
       <TextField
-        control={control}
         name="email"
         label="Their e-mail"
         hint={`The invite works for ${INVITE_LIFETIME_DAYS} days, and only for this address.`}
@@ -88,7 +88,6 @@ function InviteForm({ initialEmail = '', onCreated }) {
         enterKeyHint="done"
       />
       <SwitchField
-        control={control}
         name="isScheduleOnly"
         label="Schedule only"
         hint="For a coach or a hitting partner"

@@ -8,16 +8,17 @@ import { useJoinFamily } from '../hooks/useJoinFamily';
 
 export function JoinFamilyScreen({ route }) {
   const linkCode = route.params?.code;
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     // Unlike `defaultValues`, these follow a second link that arrives while the screen is open.
     values: { code: linkCode ? formatInviteCode(linkCode) : '' },
     resolver: yupResolver(inviteCodeSchema),
   });
   const { startCall, isRunning, isOffline, error, errorMessage } = useJoinFamily();
-  const submit = handleSubmit(({ code }) => startCall(parseInviteCode(code)));
+  const submit = form.handleSubmit(({ code }) => startCall(parseInviteCode(code)));
 
   return (
     <FormScreen
+      form={form}
       title="Join a family"
       saveLabel="Join family"
       isSaving={isRunning}
@@ -28,7 +29,6 @@ export function JoinFamilyScreen({ route }) {
         The code is in the e-mail or message that invited you. You can paste the link too.
       </Text>
       <TextField
-        control={control}
         name="code"
         label="Invite code"
         icon="ticket-confirmation-outline"

@@ -25,8 +25,7 @@ const ROUND_OPTIONS = [...toOptions(ROUND_LABELS), { value: null, label: 'Not se
 export function MatchForm(props) {
   const { tournament } = props;
   const { form, id, isNew, isOverLimit, save, changeEvent, deleteMatch } = useMatchForm(props);
-  const { control } = form;
-  const event = useWatch({ control, name: 'event' });
+  const event = useWatch({ control: form.control, name: 'event' });
 
   const deleteButton = (
     <IconButton
@@ -39,6 +38,7 @@ export function MatchForm(props) {
 
   return (
     <FormScreen
+      form={form}
       title={isNew ? 'New match' : 'Edit match'}
       right={isNew ? null : deleteButton}
       saveLabel="Save match"
@@ -47,12 +47,11 @@ export function MatchForm(props) {
     >
       {isOverLimit ? <Banner tone="warning" message={MATCH_LIMIT_MESSAGE} /> : null}
       <PillGroup label="Event" options={EVENT_OPTIONS} value={event} onChange={changeEvent} />
-      <StartFields control={control} tournament={tournament} />
-      <VenueTimezoneField control={control} tournament={tournament} />
+      <StartFields tournament={tournament} />
+      <VenueTimezoneField tournament={tournament} />
       <FieldRow>
-        <SelectField control={control} name="round" label="Round" options={ROUND_OPTIONS} />
+        <SelectField name="round" label="Round" options={ROUND_OPTIONS} />
         <TextField
-          control={control}
           name="court"
           label="Court"
           placeholder="Number or name"
@@ -60,14 +59,12 @@ export function MatchForm(props) {
         />
       </FieldRow>
       <OpponentField
-        control={control}
         label={event === 'doubles' ? 'Opponents' : 'Opponent'}
         playerId={tournament.playerId}
         matchId={id}
       />
       {event === 'doubles' ? (
         <TextField
-          control={control}
           name="partnerName"
           label="Partner"
           autoCapitalize="words"
@@ -75,15 +72,9 @@ export function MatchForm(props) {
           maxLength={MAX_LENGTHS.Match.partnerName}
         />
       ) : null}
-      <SwitchField control={control} name="isConsolation" label="Consolation draw" />
+      <SwitchField name="isConsolation" label="Consolation draw" />
       <SiteFields form={form} />
-      <TextField
-        control={control}
-        name="notes"
-        label="Notes"
-        multiline
-        maxLength={MAX_LENGTHS.Match.notes}
-      />
+      <TextField name="notes" label="Notes" multiline maxLength={MAX_LENGTHS.Match.notes} />
     </FormScreen>
   );
 }

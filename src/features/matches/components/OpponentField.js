@@ -37,8 +37,8 @@ function EarlierMeetings({ meetings }) {
 }
 
 /** Offers the player's earlier opponents while a name is typed, then lists the meetings. */
-export function OpponentField({ control, label, playerId, matchId }) {
-  const { field } = useController({ control, name: 'opponentName' });
+export function OpponentField({ label, playerId, matchId }) {
+  const { field } = useController({ name: 'opponentName' });
   const matches = useSelector((state) => selectPlayerMatches(state, playerId));
   const resultsByOpponent = useMemo(
     () => groupResultsByOpponent(matches.filter(({ id }) => id !== matchId)),
@@ -49,7 +49,6 @@ export function OpponentField({ control, label, playerId, matchId }) {
   return (
     <View style={styles.field}>
       <TextField
-        control={control}
         name="opponentName"
         label={label}
         placeholder="As on the draw"

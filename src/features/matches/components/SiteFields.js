@@ -3,7 +3,7 @@ import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { ListRow, RowGroup, TextField } from '../../../components';
 
 /** One row until the match is played somewhere other than the venue. */
-export function SiteFields({ form: { control, getValues } }) {
+export function SiteFields({ form: { getValues } }) {
   const [isOpen, setIsOpen] = useState(() => getValues(['siteName', 'siteAddress']).some(Boolean));
   if (!isOpen) {
     return (
@@ -20,14 +20,12 @@ export function SiteFields({ form: { control, getValues } }) {
   return (
     <>
       <TextField
-        control={control}
         name="siteName"
         label="Site"
         autoCapitalize="words"
         maxLength={MAX_LENGTHS.Match.siteName}
       />
       <TextField
-        control={control}
         name="siteAddress"
         label="Site address"
         autoCapitalize="words"

@@ -7,22 +7,17 @@ import { useToday } from '../../../utils/clock';
 import { formatRelativeDay } from '../../tournaments/scheduleText';
 
 /** The date and the time at the venue. While the tournament is on, a day takes one tap. */
-export function StartFields({ control, tournament: { startDate, endDate } }) {
+export function StartFields({ tournament: { startDate, endDate } }) {
   const today = useToday();
-  const time = useWatch({ control, name: 'time' });
-  const { field: date } = useController({ control, name: 'date' });
-  const { field: notBefore } = useController({ control, name: 'isNotBefore' });
+  const time = useWatch({ name: 'time' });
+  const { field: date } = useController({ name: 'date' });
+  const { field: notBefore } = useController({ name: 'isNotBefore' });
   const nearDates = [today, addDays(today, 1)].filter((day) => day >= startDate && day <= endDate);
   return (
     <View style={styles.fields}>
       <FieldRow>
-        <DateField control={control} name="date" label="Date" />
-        <TimeField
-          control={control}
-          name="time"
-          label="Time at the venue"
-          placeholder="Not announced"
-        />
+        <DateField name="date" label="Date" />
+        <TimeField name="time" label="Time at the venue" placeholder="Not announced" />
       </FieldRow>
       <PillRow>
         {nearDates.map((nearDate) => (

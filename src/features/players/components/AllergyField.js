@@ -4,9 +4,9 @@ import { MAX_LENGTHS } from '../../../api/generated/constants';
 import { Field, IconButton, Input, Pill, PillRow } from '../../../components';
 import { addAllergy, COMMON_ALLERGIES } from '../allergies';
 
-export function AllergyField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'allergies' });
-  const { field: typedField } = useController({ control, name: 'typedAllergy' });
+export function AllergyField() {
+  const { field, fieldState } = useController({ name: 'allergies' });
+  const { field: typedField } = useController({ name: 'typedAllergy' });
   const allergies = field.value;
 
   function removeAllergy(allergy) {

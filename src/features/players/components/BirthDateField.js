@@ -6,11 +6,10 @@ import { useDivisionLabel } from '../hooks/useDivisionLabel';
 // The picker opens near a junior's birth year, not on today.
 const TYPICAL_AGE = 12;
 
-export function BirthDateField({ control, today }) {
-  const divisionLabel = useDivisionLabel(useWatch({ control, name: 'birthDate' }));
+export function BirthDateField({ today }) {
+  const divisionLabel = useDivisionLabel(useWatch({ name: 'birthDate' }));
   return (
     <DateField
-      control={control}
       name="birthDate"
       label="Date of birth"
       hint={divisionLabel ? `USTA ${divisionLabel}` : undefined}

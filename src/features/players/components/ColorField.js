@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Field, Icon, Touchable } from '../../../components';
 import { createThemedStyles, layout, PLAYER_PALETTE, radius, sizes, spacing } from '../../../theme';
 
-export function ColorField({ control }) {
+export function ColorField() {
   const styles = useStyles();
-  const { field } = useController({ control, name: 'colorIndex' });
+  const { field } = useController({ name: 'colorIndex' });
   return (
     <Field label="Color">
       <View role="radiogroup" aria-label="Color" style={styles.row}>

@@ -74,7 +74,6 @@ export function PlayerFormScreen({ navigation, route }) {
     describeFieldError: describePlayerError,
     onSaved: handleSaved,
   });
-  const { control } = form;
 
   const handleDelete = () =>
     deleteRecord({
@@ -91,6 +90,7 @@ export function PlayerFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      form={form}
       title={isNew ? 'New player' : 'Edit player'}
       leading={isFirstPlayer ? 'none' : 'close'}
       right={isFirstPlayer ? <SettingsButton /> : null}
@@ -112,7 +112,6 @@ export function PlayerFormScreen({ navigation, route }) {
         </>
       ) : null}
       <TextField
-        control={control}
         name="name"
         label="Name"
         placeholder="First name or nickname"
@@ -120,18 +119,13 @@ export function PlayerFormScreen({ navigation, route }) {
         autoCorrect={false}
         maxLength={MAX_LENGTHS.Player.name}
       />
-      <BirthDateField control={control} today={today} />
+      <BirthDateField today={today} />
       {isFirstPlayer ? <JoinFamilyButton /> : null}
       {isNew ? <SectionHeader title="Optional, now or later" /> : null}
-      <AllergyField control={control} />
-      <ChoiceField
-        control={control}
-        name="playStyle"
-        label="Playing style"
-        options={PLAY_STYLE_OPTIONS}
-      />
-      <ChoiceField control={control} name="hand" label="Dominant hand" options={HAND_OPTIONS} />
-      <ColorField control={control} />
+      <AllergyField />
+      <ChoiceField name="playStyle" label="Playing style" options={PLAY_STYLE_OPTIONS} />
+      <ChoiceField name="hand" label="Dominant hand" options={HAND_OPTIONS} />
+      <ColorField />
       {record && !isNew ? (
         <Button
           label="Delete player"

@@ -50,12 +50,12 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
 
   return (
     <FormScreen
+      form={form}
       title={isNew ? 'New reminder' : 'Edit reminder'}
       saveLabel="Save reminder"
       onSave={save}
     >
       <TextField
-        control={form.control}
         name="title"
         label="Remind us to"
         placeholder="Restring the racquets"
@@ -64,7 +64,6 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
         returnKeyType="done"
       />
       <DateTimeField
-        control={form.control}
         name="fireAt"
         label="When"
         timezone={timezone}
@@ -73,7 +72,6 @@ export function ReminderFormScreen({ navigation, route: { params = {} } }) {
       />
       {hasPlayerChoice ? (
         <ChoiceField
-          control={form.control}
           name="playerId"
           label="Player"
           options={players.map(({ id, name }) => ({ value: id, label: name }))}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Pill, PillRow, SaveButton, SheetScreen, showToast, Text } from '../../../components';
+import { FormSheet, Pill, PillRow, showToast, Text } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectRecord } from '../../../store';
@@ -11,7 +11,7 @@ import { selectFamilyCurrency } from '../../expenses/selectors';
 import { getBudgetId, toBudgetFields, toBudgetValues } from '../budgetRules';
 import { selectBudget } from '../selectors';
 
-export function BudgetFormScreen({ navigation, route }) {
+export function BudgetFormScreen({ route }) {
   const { playerId, season, rejectedWriteKey } = route.params;
   const saveWrites = useSaveWrites();
   const familyCurrency = useSelector(selectFamilyCurrency);
@@ -35,22 +35,18 @@ export function BudgetFormScreen({ navigation, route }) {
   }
 
   return (
-    <SheetScreen
-      title={`${season} budget`}
-      footer={<SaveButton label="Save budget" onSave={save} />}
-      onClose={() => navigation.goBack()}
-    >
-      <AmountField control={form.control} label="Budget" autoFocus={isNew} />
+    <FormSheet form={form} title={`${season} budget`} saveLabel="Save budget" onSave={save}>
+      <AmountField label="Budget" autoFocus={isNew} />
       <Text variant="secondary" align="center">
         {`What you plan to spend on ${playerName ?? 'this player'}’s season.`}
       </Text>
       <PillRow style={styles.pills}>
-        <CurrencyPill control={form.control} />
+        <CurrencyPill />
         {isNew ? null : (
           <Pill label="Remove budget" icon="trash-can-outline" onPress={handleRemove} />
         )}
       </PillRow>
-    </SheetScreen>
+    </FormSheet>
   );
 }
 

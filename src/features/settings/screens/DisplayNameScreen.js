@@ -13,13 +13,13 @@ const resolver = yupResolver(object({ displayName: string().trim().required('Ent
 export function DisplayNameScreen({ navigation }) {
   const { user } = useSelector(selectAccount);
   const saveSetting = useSaveSetting('user');
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues: { displayName: user.displayName },
     resolver,
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const submit = handleSubmit(async (fields) => {
+  const submit = form.handleSubmit(async (fields) => {
     if (await saveSetting(fields)) {
       allowLeaving();
       navigation.popTo('Settings');
@@ -28,13 +28,13 @@ export function DisplayNameScreen({ navigation }) {
 
   return (
     <FormScreen
+      form={form}
       title="Your name"
       saveLabel="Save name"
-      isSaving={formState.isSubmitting}
+      isSaving={form.formState.isSubmitting}
       onSave={submit}
     >
       <TextField
-        control={control}
         name="displayName"
         label="Name"
         hint="Your family sees it, and so does anyone you invite."

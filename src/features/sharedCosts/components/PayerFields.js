@@ -7,10 +7,7 @@ const NO_MEMBER_OPTION = { value: null, label: 'No one' };
 /** A payer's name and, when there are `members`, the member whose expenses default to that payer. */
 export function PayerFields({ form, payer, label, hint, members }) {
   const nameField = `${payer}PayerName`;
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: `${payer}PayerUserId`,
-  });
+  const { field, fieldState } = useController({ name: `${payer}PayerUserId` });
   const options = members.map(({ userId, displayName }) => ({ value: userId, label: displayName }));
   const getMemberName = (userId) => options.find(({ value }) => value === userId)?.label;
 
@@ -28,7 +25,6 @@ export function PayerFields({ form, payer, label, hint, members }) {
   return (
     <>
       <TextField
-        control={form.control}
         name={nameField}
         label={label}
         hint={hint}

@@ -7,9 +7,9 @@ import { listBalancesAfter } from '../repaymentForm';
 import { selectLedgerEntries } from '../selectors';
 
 /** The balance that saving the form leaves, which follows what the other payer records meanwhile. */
-export function RepaymentOutcome({ control, repaymentId, viewpoint }) {
+export function RepaymentOutcome({ repaymentId, viewpoint }) {
   const entries = useSelector(selectLedgerEntries);
-  const values = useWatch({ control });
+  const values = useWatch();
   const otherEntries = entries.filter(({ id }) => id !== repaymentId);
   const balances = listBalancesAfter(values, otherEntries, viewpoint.payer);
   return (

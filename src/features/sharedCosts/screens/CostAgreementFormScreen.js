@@ -26,9 +26,8 @@ export function CostAgreementFormScreen({ route }) {
     toValues: (agreement) => toAgreementValues(agreement ?? buildDefaultAgreement(account)),
     toFields: toAgreementFields,
   });
-  const { control } = form;
   const [firstName, secondName, firstUserId, secondUserId] = useWatch({
-    control,
+    control: form.control,
     name: ['firstPayerName', 'secondPayerName', 'firstPayerUserId', 'secondPayerUserId'],
   });
   const ownerHint =
@@ -38,6 +37,7 @@ export function CostAgreementFormScreen({ route }) {
 
   return (
     <FormScreen
+      form={form}
       title="Who shares the costs?"
       saveLabel={isNew ? 'Turn on shared costs' : 'Save changes'}
       onSave={save}
@@ -57,7 +57,6 @@ export function CostAgreementFormScreen({ route }) {
         members={listMembersExcept(firstUserId)}
       />
       <PercentField
-        control={control}
         firstName={firstName.trim() || 'First payer'}
         secondName={secondName.trim() || 'the second payer'}
       />
@@ -66,7 +65,6 @@ export function CostAgreementFormScreen({ route }) {
       </Text>
       {isNew ? null : (
         <SwitchField
-          control={control}
           name="isEnabled"
           label="Ask who paid"
           hint="When this is off, new expenses aren’t shared. The balance stays."

@@ -1,14 +1,7 @@
 import { useSelector } from 'react-redux';
 import { PAYERS } from '../../../../server/src/domain/sharedCosts.js';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import {
-  Button,
-  ChoiceField,
-  PillRow,
-  SaveButton,
-  SheetScreen,
-  TextField,
-} from '../../../components';
+import { Button, ChoiceField, FormSheet, PillRow, TextField } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useToday } from '../../../utils/clock';
 import { AMOUNT_SCHEMA, toAmountText } from '../../expenses/amountRules';
@@ -29,7 +22,7 @@ const DELETION_TEXTS = {
   toast: 'Repayment deleted',
 };
 
-function RepaymentForm({ navigation, params, viewpoint }) {
+function RepaymentForm({ params, viewpoint }) {
   const today = useToday();
   const balances = useSelector(selectBalances);
   const familyCurrency = useSelector(selectFamilyCurrency);
@@ -45,7 +38,6 @@ function RepaymentForm({ navigation, params, viewpoint }) {
     toFields: toRepaymentFields,
     describeFieldError: describeExpenseError,
   });
-  const { control } = form;
 
   // The suggested amount and direction belong to one currency. A typed amount stays.
   function handleCurrencyChange(currency) {
@@ -64,15 +56,15 @@ function RepaymentForm({ navigation, params, viewpoint }) {
   }
 
   return (
-    <SheetScreen
+    <FormSheet
+      form={form}
       title={isNew ? 'Record a repayment' : 'Edit repayment'}
-      footer={<SaveButton label="Save repayment" onSave={save} />}
-      onClose={() => navigation.goBack()}
+      saveLabel="Save repayment"
+      onSave={save}
     >
-      <AmountField control={control} label="Amount" autoFocus={form.getValues('amount') === ''} />
-      <RepaymentOutcome control={control} repaymentId={id} viewpoint={viewpoint} />
+      <AmountField label="Amount" autoFocus={form.getValues('amount') === ''} />
+      <RepaymentOutcome repaymentId={id} viewpoint={viewpoint} />
       <ChoiceField
-        control={control}
         name="fromPayer"
         label="Who repaid"
         hint="Changeover only keeps the record. It moves no money."
@@ -81,16 +73,15 @@ function RepaymentForm({ navigation, params, viewpoint }) {
           label: describeRepayment(viewpoint, payer),
         }))}
       />
-      <PaymentDateField control={control} />
+      <PaymentDateField />
       <TextField
-        control={control}
         name="note"
         label="Note"
         placeholder="Bank transfer, cash…"
         maxLength={MAX_LENGTHS.Repayment.note}
       />
       <PillRow>
-        <CurrencyPill control={control} onChange={handleCurrencyChange} />
+        <CurrencyPill onChange={handleCurrencyChange} />
       </PillRow>
       {isNew ? null : (
         <Button
@@ -101,7 +92,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
           onPress={() => deleteRecord(DELETION_TEXTS)}
         />
       )}
-    </SheetScreen>
+    </FormSheet>
   );
 }
 
@@ -109,7 +100,7 @@ function RepaymentForm({ navigation, params, viewpoint }) {
 export function RepaymentFormScreen({ navigation, route: { params = {} } }) {
   const viewpoint = useSelector(selectViewpoint);
   return viewpoint ? (
-    <RepaymentForm navigation={navigation} params={params} viewpoint={viewpoint} />
+    <RepaymentForm params={params} viewpoint={viewpoint} />
   ) : (
     <SharedCostsScreen navigation={navigation} />
   );

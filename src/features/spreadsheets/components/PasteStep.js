@@ -5,35 +5,39 @@ import { RequestStatus } from './RequestStatus';
 
 export function PasteStep({ flow }) {
   const { clipboard } = useServices();
-  const { control, handleSubmit, setValue, setError } = useForm({
+  const form = useForm({
     defaultValues: { text: flow.source?.text ?? '' },
   });
 
   async function pasteClipboardText() {
     const text = await clipboard.getText();
     if (text.trim()) {
-      setValue('text', text, { shouldValidate: true });
+      form.setValue('text', text, { shouldValidate: true });
     } else {
-      setError('text', { message: 'Nothing is copied. Copy the rows in your spreadsheet first' });
+      form.setError('text', {
+        message: 'Nothing is copied. Copy the rows in your spreadsheet first',
+      });
     }
   }
 
   function submitText({ text }) {
-    return text.trim() ? flow.submitText(text) : setError('text', { message: 'Paste some rows' });
+    return text.trim()
+      ? flow.submitText(text)
+      : form.setError('text', { message: 'Paste some rows' });
   }
 
   return (
     <FormScreen
+      form={form}
       title="Paste rows"
       leading="back"
       saveLabel="Continue"
       isSaving={flow.isRunning}
       isSaveDisabled={flow.isOffline}
-      onSave={handleSubmit(submitText)}
+      onSave={form.handleSubmit(submitText)}
     >
       <RequestStatus errorMessage={flow.errorMessage} isOffline={flow.isOffline} />
       <TextField
-        control={control}
         name="text"
         label="Rows"
         hint="Copy them from Excel, Numbers or Google Sheets, with the header row if there is one."

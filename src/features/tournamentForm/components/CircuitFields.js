@@ -9,8 +9,8 @@ import { setFormValues } from '../draftValues';
 
 const CIRCUIT_OPTIONS = toOptions(CIRCUIT_LABELS);
 
-function LevelPills({ control, levels }) {
-  const { value, onChange } = useController({ control, name: 'level' }).field;
+function LevelPills({ levels }) {
+  const { value, onChange } = useController({ name: 'level' }).field;
   // An imported level can be outside the circuit's set.
   const shownLevels = value && !levels.includes(value) ? [...levels, value] : levels;
   return (
@@ -25,8 +25,7 @@ function LevelPills({ control, levels }) {
 
 /** Both are optional, so a tap on the chosen pill clears it. */
 export function CircuitFields({ form }) {
-  const { control } = form;
-  const circuit = useWatch({ control, name: 'circuit' });
+  const circuit = useWatch({ name: 'circuit' });
   const [hasInitialLevel] = useState(() => Boolean(form.getValues('level')));
   const levels = CIRCUIT_LEVELS[circuit];
 
@@ -42,11 +41,10 @@ export function CircuitFields({ form }) {
           value={circuit}
           onChange={selectCircuit}
         />
-        {levels ? <LevelPills control={control} levels={levels} /> : null}
+        {levels ? <LevelPills levels={levels} /> : null}
       </View>
       {!levels && (circuit || hasInitialLevel) ? (
         <TextField
-          control={control}
           name="level"
           aria-label="Level"
           placeholder="Level, if it has one"

@@ -6,11 +6,10 @@ import { listTournamentConflicts } from '../../tournaments/conflicts';
 import { selectTournaments } from '../../tournaments/selectors';
 
 /** The conflicts of `kind` that the form's current values would have. They never block a save. */
-export function ConflictWarnings({ control, id, playerId, kind }) {
+export function ConflictWarnings({ id, playerId, kind }) {
   const tournaments = useSelector(selectTournaments);
   const hasPlayer = useSelector((state) => Boolean(selectRecord(state, 'players', playerId)));
   const [name, startDate, endDate, city, address, chaperoneName, status] = useWatch({
-    control,
     name: ['name', 'startDate', 'endDate', 'city', 'address', 'chaperoneName', 'status'],
   });
   // Another phone can delete the player while the form is open.

@@ -12,8 +12,8 @@ function formatDates({ startDate, endDate }) {
 
 /** Holds the form's `startDate` and `endDate`. */
 export function DatesField({ form }) {
-  const start = useController({ control: form.control, name: 'startDate' });
-  const end = useController({ control: form.control, name: 'endDate' });
+  const start = useController({ name: 'startDate' });
+  const end = useController({ name: 'endDate' });
   const [isOpen, setIsOpen] = useState(false);
   const range = { startDate: start.field.value, endDate: end.field.value };
   return (

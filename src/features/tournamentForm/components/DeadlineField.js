@@ -42,7 +42,7 @@ function TimePills({ label, current, offers, onSelect, onOpenPicker }) {
  */
 export function DeadlineField({ form, name, label, timezone, offers, initialDate, children }) {
   const { DatePicker } = useServices();
-  const controller = useController({ control: form.control, name });
+  const controller = useController({ name });
   const [date, time] = controller.field.value?.split('T') ?? [];
   const [pickerMode, setPickerMode] = useState(null);
 

@@ -14,9 +14,7 @@ import { hasTime, toDeadlineFields } from '../tournamentForm';
 import { DeadlineField } from './DeadlineField';
 
 export function DeadlineFields({ form, id }) {
-  const { control } = form;
   const [entryDeadline, withdrawalDeadline, timezone, status, startDate, circuit] = useWatch({
-    control,
     name: ['entryDeadline', 'withdrawalDeadline', 'timezone', 'status', 'startDate', 'circuit'],
   });
   useRevalidation(form, { name: 'entryDeadline', dependency: timezone });
@@ -37,7 +35,7 @@ export function DeadlineFields({ form, id }) {
 
   return (
     <Card style={styles.card}>
-      <TimezoneField control={control} name="timezone" date={entryDate} />
+      <TimezoneField name="timezone" date={entryDate} />
       <DeadlineField
         form={form}
         name="entryDeadline"

@@ -6,11 +6,8 @@ import { spacing } from '../../../theme';
 import { AgeWarning } from '../../tournaments/components/AgeWarning';
 
 /** `lastDivision` is the default that a new tournament took from the player's last one. */
-export function DivisionField({ control, playerId, lastDivision }) {
-  const [circuit, division, startDate] = useWatch({
-    control,
-    name: ['circuit', 'division', 'startDate'],
-  });
+export function DivisionField({ playerId, lastDivision }) {
+  const [circuit, division, startDate] = useWatch({ name: ['circuit', 'division', 'startDate'] });
   const note = (
     <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.note}>
       As last time
@@ -19,7 +16,6 @@ export function DivisionField({ control, playerId, lastDivision }) {
   return (
     <>
       <TextField
-        control={control}
         name="division"
         label="Division"
         placeholder="Like Girls 14 singles"

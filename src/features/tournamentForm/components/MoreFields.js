@@ -7,9 +7,9 @@ import { PinField } from '../../venue/components/PinField';
 import { getCurrentPin } from '../tournamentForm';
 import { StatusFields } from './StatusFields';
 
-function VenuePinField({ control }) {
-  const [address, city] = useWatch({ control, name: ['address', 'city'] });
-  const { value, onChange } = useController({ control, name: 'pin' }).field;
+function VenuePinField() {
+  const [address, city] = useWatch({ name: ['address', 'city'] });
+  const { value, onChange } = useController({ name: 'pin' }).field;
   return (
     <PinField
       pin={getCurrentPin({ pin: value, address, city })}
@@ -19,11 +19,8 @@ function VenuePinField({ control }) {
 }
 
 /** The rarely used fields. They unfold once one of them has a value, so none is saved unseen. */
-export function MoreFields({ control, isNew }) {
-  const [status, ...texts] = useWatch({
-    control,
-    name: ['status', 'chaperoneName', 'sourceUrl', 'notes'],
-  });
+export function MoreFields({ isNew }) {
+  const [status, ...texts] = useWatch({ name: ['status', 'chaperoneName', 'sourceUrl', 'notes'] });
   const [isOpen, setIsOpen] = useState(!isNew);
   if (!isOpen && (status !== 'planned' || texts.some(Boolean))) {
     setIsOpen(true);
@@ -46,11 +43,10 @@ export function MoreFields({ control, isNew }) {
 
   return (
     <>
-      <VenuePinField control={control} />
-      <StatusFields control={control} />
-      <ChaperoneField control={control} />
+      <VenuePinField />
+      <StatusFields />
+      <ChaperoneField />
       <TextField
-        control={control}
         name="sourceUrl"
         label="Tournament page"
         icon="link-variant"
@@ -61,7 +57,6 @@ export function MoreFields({ control, isNew }) {
         maxLength={MAX_LENGTHS.Tournament.sourceUrl}
       />
       <TextField
-        control={control}
         name="notes"
         label="Notes"
         placeholder="Doubles partner, check-in time, parking"

@@ -5,14 +5,13 @@ import { STATUS_LABELS } from '../../tournaments/tournamentLabels';
 
 const STATUS_OPTIONS = toOptions(STATUS_LABELS);
 
-export function StatusFields({ control }) {
-  const status = useWatch({ control, name: 'status' });
+export function StatusFields() {
+  const status = useWatch({ name: 'status' });
   return (
     <>
-      <ChoiceField control={control} name="status" label="Status" options={STATUS_OPTIONS} />
+      <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
       {status === 'entered' ? (
         <SwitchField
-          control={control}
           name="isAlternate"
           label="On the alternate list"
           hint="Waiting for a spot in the draw"

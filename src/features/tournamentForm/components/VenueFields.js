@@ -31,9 +31,7 @@ function VenueOffers({ query, onSelect }) {
 }
 
 export function VenueFields({ form }) {
-  const { control } = form;
   const [venueName, address, city, pin] = useWatch({
-    control,
     name: ['venueName', 'address', 'city', 'pin'],
   });
   const [query, setQuery] = useState('');
@@ -48,7 +46,6 @@ export function VenueFields({ form }) {
   return (
     <>
       <TextField
-        control={control}
         name="venueName"
         label="Venue"
         icon="map-marker-outline"
@@ -60,7 +57,6 @@ export function VenueFields({ form }) {
       />
       <VenueOffers query={query} onSelect={selectVenue} />
       <TextField
-        control={control}
         name="address"
         label="Address"
         placeholder="For directions on the day"
@@ -69,7 +65,6 @@ export function VenueFields({ form }) {
         maxLength={MAX_LENGTHS.Tournament.address}
       />
       <TextField
-        control={control}
         name="city"
         label="City"
         placeholder="Like Tucson, AZ"
@@ -78,7 +73,7 @@ export function VenueFields({ form }) {
         maxLength={MAX_LENGTHS.Tournament.city}
       />
       {/* Another venue brings its own zone, which its city's likeliest zone must not replace. */}
-      <SavedTimezoneField key={venueName} control={control} />
+      <SavedTimezoneField key={venueName} />
     </>
   );
 }

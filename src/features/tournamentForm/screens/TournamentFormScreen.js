@@ -28,11 +28,11 @@ export function TournamentFormScreen({ route: { params = {} } }) {
     withdrawalSheet,
     draftOffer,
   } = useTournamentForm(params);
-  const { control } = form;
   const isBlank = isNew && !params.draft;
 
   return (
     <FormScreen
+      form={form}
       title={isNew ? 'New tournament' : 'Edit tournament'}
       saveLabel="Save tournament"
       spaceBelowFocus={SPACE_BELOW_FOCUS}
@@ -47,7 +47,6 @@ export function TournamentFormScreen({ route: { params = {} } }) {
       {params.notice ? <Banner message={params.notice} /> : null}
       {isBlank ? <DraftSources form={form} playerId={playerId} /> : null}
       <TextField
-        control={control}
         name="name"
         label="Name"
         placeholder="As on the tournament’s page"
@@ -55,13 +54,13 @@ export function TournamentFormScreen({ route: { params = {} } }) {
         maxLength={MAX_LENGTHS.Tournament.name}
       />
       <DatesField form={form} />
-      <ConflictWarnings control={control} id={id} playerId={playerId} kind="overlap" />
+      <ConflictWarnings id={id} playerId={playerId} kind="overlap" />
       <CircuitFields form={form} />
-      <DivisionField control={control} playerId={playerId} lastDivision={lastDivision} />
+      <DivisionField playerId={playerId} lastDivision={lastDivision} />
       <DeadlineFields form={form} id={id} />
       <VenueFields form={form} />
-      <ConflictWarnings control={control} id={id} playerId={playerId} kind="different_cities" />
-      <MoreFields control={control} isNew={isNew} />
+      <ConflictWarnings id={id} playerId={playerId} kind="different_cities" />
+      <MoreFields isNew={isNew} />
       {withdrawalSheet}
     </FormScreen>
   );

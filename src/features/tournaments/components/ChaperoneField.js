@@ -6,8 +6,8 @@ import { spacing } from '../../../theme';
 import { selectChaperoneNames } from '../chaperones';
 
 /** Any name, with the members and earlier chaperones one tap away. `onPick` follows that tap. */
-export function ChaperoneField({ control, name = 'chaperoneName', label = 'Going with', onPick }) {
-  const { field } = useController({ control, name });
+export function ChaperoneField({ name = 'chaperoneName', label = 'Going with', onPick }) {
+  const { field } = useController({ name });
   const chaperoneNames = useSelector(selectChaperoneNames);
 
   function pickName(chaperoneName) {
@@ -18,7 +18,6 @@ export function ChaperoneField({ control, name = 'chaperoneName', label = 'Going
   return (
     <View style={styles.field}>
       <TextField
-        control={control}
         name={name}
         label={label}
         placeholder="An adult’s name"

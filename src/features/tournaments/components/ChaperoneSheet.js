@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { Button, Sheet } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
@@ -14,15 +14,15 @@ import { ChaperoneField } from './ChaperoneField';
 export function ChaperoneSheet({ tournaments, onClose }) {
   const players = useSelector((state) => selectCollection(state, 'players'));
   const saveWrites = useSaveWrites();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     defaultValues: Object.fromEntries(
       tournaments.map(({ id, chaperoneName }) => [id, chaperoneName]),
     ),
   });
 
-  const saveNames = handleSubmit(async (nameById) => {
+  const saveNames = form.handleSubmit(async (nameById) => {
     const writes = Object.entries(nameById)
-      .filter(([id, name]) => name.trim() !== formState.defaultValues[id])
+      .filter(([id, name]) => name.trim() !== form.formState.defaultValues[id])
       .map(([id, name]) => buildUpdate('tournaments', id, { chaperoneName: name.trim() }));
     if (writes.length === 0 || (await saveWrites(writes))) {
       onClose();
@@ -36,15 +36,17 @@ export function ChaperoneSheet({ tournaments, onClose }) {
       onClose={onClose}
       footer={<Button label="Save" onPress={() => saveNames()} />}
     >
-      {tournaments.map(({ id, name, playerId }) => (
-        <ChaperoneField
-          key={id}
-          control={control}
-          name={id}
-          label={`With ${players[playerId].name} at ${name}`}
-          onPick={tournaments.length === 1 ? saveNames : undefined}
-        />
-      ))}
+      <FormProvider {...form}>
+        {tournaments.map(({ id, name, playerId }) => (
+          <ChaperoneField
+            key={id}
+
+            name={id}
+            label={`With ${players[playerId].name} at ${name}`}
+            onPick={tournaments.length === 1 ? saveNames : undefined}
+          />
+        ))}
+      </FormProvider>
     </Sheet>
   );
 }

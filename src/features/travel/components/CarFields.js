@@ -5,16 +5,13 @@ import { useRevalidation } from '../../../forms/useRevalidation';
 import { VenueTimeCard } from './VenueTimeCard';
 
 export function CarFields({ form, tournament }) {
-  const { control } = form;
   const dependencies = useWatch({
-    control,
     name: ['pickupAt', 'pickupTimezone', 'dropoffTimezone', 'venueTimezone'],
   });
   useRevalidation(form, { name: 'dropoffAt', dependency: dependencies.join() });
   return (
     <>
       <TextField
-        control={control}
         name="company"
         label="Rental company"
         placeholder="Who you’re renting from"
@@ -22,7 +19,6 @@ export function CarFields({ form, tournament }) {
         maxLength={MAX_LENGTHS.TravelItem.company}
       />
       <VenueTimeCard
-        control={control}
         name="pickupAt"
         label="Pick-up"
         timezoneLabel="Pick-up time is in"
@@ -30,7 +26,6 @@ export function CarFields({ form, tournament }) {
         isClearable={false}
       />
       <VenueTimeCard
-        control={control}
         name="dropoffAt"
         label="Drop-off"
         timezoneLabel="Drop-off time is in"

@@ -14,10 +14,9 @@ import { FlightLegCard } from './FlightLegCard';
 /** A flight and the later legs of its confirmation. `hasOtherFlight` means one saved on this trip. */
 export function FlightFields({ form, tournament, hasOtherFlight }) {
   const { startDate, endDate } = tournament;
-  const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: 'laterLegs' });
+  const { fields, append, remove } = useFieldArray({ name: 'laterLegs' });
   // Subscribes to every value. They are read from the form, which is never behind `fields`.
-  useWatch({ control });
+  useWatch();
   const values = form.getValues();
   const legs = listLegs(values);
   useAirportZoneOffer(form, { tournament, airport: getVenueAirport(values, startDate) });

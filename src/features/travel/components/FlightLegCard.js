@@ -11,7 +11,6 @@ const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false };
 
 /** The fields of the form's flight at `index`. `leg` is its entry in `listLegs`. */
 export function FlightLegCard({ form, leg, index, initialDate }) {
-  const { control } = form;
   const { departAt, departTimezone, arriveAt, arriveTimezone } = leg;
   const getName = (field) => getLegFieldName(index, field);
   useRevalidation(form, {
@@ -20,7 +19,6 @@ export function FlightLegCard({ form, leg, index, initialDate }) {
   });
 
   const getTextProps = (field, nextField) => ({
-    control,
     name: getName(field),
     maxLength: MAX_LENGTHS.TravelItem[field],
     ...(nextField && {
@@ -72,7 +70,6 @@ export function FlightLegCard({ form, leg, index, initialDate }) {
         />
       </FieldRow>
       <LocalTimeFields
-        control={control}
         name={getName('departAt')}
         label="Departs"
         wallClock={departAt}
@@ -83,7 +80,6 @@ export function FlightLegCard({ form, leg, index, initialDate }) {
         isClearable={false}
       />
       <LocalTimeFields
-        control={control}
         name={getName('arriveAt')}
         label="Arrives"
         hint={describeFlightTime(leg)}

@@ -4,12 +4,10 @@ import { DateField, FieldRow, TextField } from '../../../components';
 import { useRevalidation } from '../../../forms/useRevalidation';
 
 export function HotelFields({ form, tournament: { startDate, endDate } }) {
-  const { control } = form;
-  useRevalidation(form, { name: 'checkOut', dependency: useWatch({ control, name: 'checkIn' }) });
+  useRevalidation(form, { name: 'checkOut', dependency: useWatch({ name: 'checkIn' }) });
   return (
     <>
       <TextField
-        control={control}
         name="name"
         label="Hotel name"
         placeholder="Where you’re staying"
@@ -17,7 +15,6 @@ export function HotelFields({ form, tournament: { startDate, endDate } }) {
         maxLength={MAX_LENGTHS.TravelItem.name}
       />
       <TextField
-        control={control}
         name="address"
         label="Hotel address"
         icon="map-marker-outline"
@@ -27,8 +24,8 @@ export function HotelFields({ form, tournament: { startDate, endDate } }) {
         maxLength={MAX_LENGTHS.TravelItem.address}
       />
       <FieldRow>
-        <DateField control={control} name="checkIn" label="Check-in" initialDate={startDate} />
-        <DateField control={control} name="checkOut" label="Check-out" initialDate={endDate} />
+        <DateField name="checkIn" label="Check-in" initialDate={startDate} />
+        <DateField name="checkOut" label="Check-out" initialDate={endDate} />
       </FieldRow>
     </>
   );

@@ -5,12 +5,11 @@ import { DateTimeField, TimezoneField } from '../../../components';
  * `timezone` is the zone in effect, which is a default while that field is null.
  */
 export function LocalTimeFields({ timezoneName, timezoneLabel, wallClock, ...dateTimeProps }) {
-  const { control, timezone, initialDate } = dateTimeProps;
+  const { timezone, initialDate } = dateTimeProps;
   return (
     <>
       <DateTimeField {...dateTimeProps} />
       <TimezoneField
-        control={control}
         name={timezoneName}
         label={timezoneLabel}
         defaultTimezone={timezone}

@@ -11,11 +11,9 @@ import { useExpenseLookup } from '../hooks/useExpenseLookup';
 
 /** Takes the booking's price, or opens the expense that already holds it. */
 export function PriceField({ form }) {
-  const { control } = form;
   const navigation = useNavigation();
   const findExpense = useExpenseLookup();
   const [type, confirmation, expenseId, currency] = useWatch({
-    control,
     name: ['type', 'confirmation', 'expenseId', 'currency'],
   });
   useRevalidation(form, { name: 'price', dependency: currency });
@@ -35,7 +33,6 @@ export function PriceField({ form }) {
   }
   return (
     <TextField
-      control={control}
       name="price"
       label="Total price"
       hint="Optional. It’s added to Expenses, once for this confirmation."
@@ -44,7 +41,7 @@ export function PriceField({ form }) {
       maxLength={MAX_LENGTHS.BookingDraft.price}
       trailing={
         <View style={styles.currency}>
-          <CurrencyPill control={control} />
+          <CurrencyPill />
         </View>
       }
     />

@@ -21,8 +21,7 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
     travelItemId,
     rejectedWriteKey,
   });
-  const { control } = form;
-  const [type, laterLegs] = useWatch({ control, name: ['type', 'laterLegs'] });
+  const [type, laterLegs] = useWatch({ control: form.control, name: ['type', 'laterLegs'] });
   const TypeFields = FIELDS_BY_TYPE[type];
   const noun = BOOKING_TYPES[type].label.toLowerCase();
   const legCount = type === 'flight' ? laterLegs.length + 1 : 1;
@@ -38,6 +37,7 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
 
   return (
     <FormScreen
+      form={form}
       title={isNew ? 'New booking' : `Edit ${noun}`}
       right={isNew ? null : deleteButton}
       saveLabel={legCount > 1 ? `Save ${legCount} flights` : `Save ${noun}`}
@@ -47,13 +47,12 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
       {isNew ? (
         <>
           <PasteBooking form={form} tournament={tournament} initialDraft={draft} />
-          <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+          <ChoiceField name="type" label="Type" options={TYPE_OPTIONS} />
         </>
       ) : null}
-      <VenueTimezoneField control={control} tournament={tournament} />
+      <VenueTimezoneField tournament={tournament} />
       <TypeFields form={form} tournament={tournament} hasOtherFlight={hasOtherFlight} />
       <TextField
-        control={control}
         name="confirmation"
         label="Confirmation number"
         placeholder="As on the booking"
@@ -64,7 +63,6 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
       <PriceField form={form} />
       {type === 'flight' ? null : (
         <VenueTimeCard
-          control={control}
           name="freeCancelUntil"
           label="Free to cancel until"
           hint="Optional. We’ll remind you a day before."
@@ -74,7 +72,6 @@ export function TravelForm({ tournament, travelItemId, rejectedWriteKey, draft }
       )}
       {isNew ? null : (
         <SwitchField
-          control={control}
           name="isCancelled"
           label="Cancelled"
           hint="Turn on once you’ve cancelled this booking"

@@ -6,16 +6,14 @@ import { spacing } from '../../../theme';
 import { LocalTimeFields } from './LocalTimeFields';
 
 /** The instant field `name` of a hotel or a car. It is in the venue's zone unless another is set. */
-export function VenueTimeCard({ control, name, ...fieldProps }) {
+export function VenueTimeCard({ name, ...fieldProps }) {
   const timezoneName = TIMEZONE_FIELDS_BY_INSTANT[name];
   const [wallClock, timezone, venueTimezone] = useWatch({
-    control,
     name: [name, timezoneName, 'venueTimezone'],
   });
   return (
     <Card style={styles.card}>
       <LocalTimeFields
-        control={control}
         name={name}
         timezoneName={timezoneName}
         wallClock={wallClock}

@@ -7,9 +7,9 @@ import { guessCityTimezone } from '../cityTimezone';
  * Corrects the tournament form's `venueTimezone`, and renders nothing until a booking or a match
  * has set it. The zone follows a change of `city` to one in another zone.
  */
-export function SavedTimezoneField({ control }) {
-  const [city, startDate] = useWatch({ control, name: ['city', 'startDate'] });
-  const { value, onChange } = useController({ control, name: 'venueTimezone' }).field;
+export function SavedTimezoneField() {
+  const [city, startDate] = useWatch({ name: ['city', 'startDate'] });
+  const { value, onChange } = useController({ name: 'venueTimezone' }).field;
   const cityZone = guessCityTimezone(city);
   const [initial] = useState({ cityZone, value });
   const newZone = cityZone === initial.cityZone ? undefined : cityZone;
@@ -24,11 +24,6 @@ export function SavedTimezoneField({ control }) {
   }, [initial, newZone, onChange, value]);
 
   return value ? (
-    <TimezoneField
-      control={control}
-      name="venueTimezone"
-      label="The venue is in"
-      date={startDate}
-    />
+    <TimezoneField name="venueTimezone" label="The venue is in" date={startDate} />
   ) : null;
 }

@@ -1,18 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { renderComponent } from '../../../../dev/jest/render';
 import { TextField } from '../../../components';
 import { SavedTimezoneField } from './SavedTimezoneField';
 
 function VenueForm({ venueTimezone }) {
-  const { control } = useForm({
+  const form = useForm({
     defaultValues: { city: 'Tucson, AZ', startDate: '2027-01-23', venueTimezone },
   });
   return (
-    <>
-      <TextField control={control} name="city" label="City" />
-      <SavedTimezoneField control={control} />
-    </>
+    <FormProvider {...form}>
+      <TextField name="city" label="City" />
+      <SavedTimezoneField />
+    </FormProvider>
   );
 }
 

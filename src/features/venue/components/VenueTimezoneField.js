@@ -10,7 +10,7 @@ import { selectVenueTimezone } from '../venueTimezone';
  *
  * @param {{control: object, tournament: import('../../../api/types').Tournament}} props
  */
-export function VenueTimezoneField({ control, tournament }) {
+export function VenueTimezoneField({ tournament }) {
   const { isKnown } = useSelector((state) => selectVenueTimezone(state, tournament));
   if (isKnown) {
     return null;
@@ -20,12 +20,7 @@ export function VenueTimezoneField({ control, tournament }) {
       <Text variant="label">
         {`What time zone is ${tournament.city.split(',')[0].trim() || 'the venue'} in?`}
       </Text>
-      <TimezoneField
-        control={control}
-        name="venueTimezone"
-        label="The venue is in"
-        date={tournament.startDate}
-      />
+      <TimezoneField name="venueTimezone" label="The venue is in" date={tournament.startDate} />
     </Card>
   );
 }
