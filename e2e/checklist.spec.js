@@ -86,6 +86,19 @@ test('swiping a second item closes the first', async ({ page, account }) => {
   await expect(page.getByRole('button', { name: /^Delete / })).toHaveCount(1);
 });
 
+test('tapping a swiped item closes it without checking it', async ({ page, account }) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await swipeItem(page, 'Car booked');
+  await expect(page.getByRole('button', { name: 'Delete Car booked' })).toBeVisible();
+  const { x, y, width, height } = await getItem(page, 'Car booked').boundingBox();
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(page.getByRole('button', { name: 'Delete Car booked' })).toBeHidden();
+  await expect(getItem(page, 'Car booked')).not.toBeChecked();
+});
+
 test('adding an item closes a swiped one', async ({ page, account }) => {
   await launchOnTournament(page, account);
   await openChecklist(page);

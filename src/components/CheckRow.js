@@ -1,23 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { durations } from '../theme';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { useTimedValue } from './useTimedValue';
 
-const MARK_SIZE = 28;
+const CHECKED_MARK = <Icon name="check-circle" size={28} color="accentText" />;
+const UNCHECKED_MARK = <Icon name="circle-outline" size={28} color="textMuted" />;
 
+function GrowingMark() {
+  const scale = useTimedValue(1, durations.short, 0.5);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return <Animated.View style={scaleStyle}>{CHECKED_MARK}</Animated.View>;
+}
+
+/** Only a mark that appears after the mount is animated, so opening a list mounts no animation. */
 function CheckMark({ isChecked }) {
-  const scale = useTimedValue(isChecked ? 1 : 0.5, durations.short);
-  const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return (
-    <View style={styles.mark}>
-      {isChecked ? null : <Icon name="circle-outline" size={MARK_SIZE} color="textMuted" />}
-      <Animated.View style={markStyle}>
-        {isChecked ? <Icon name="check-circle" size={MARK_SIZE} color="accentText" /> : null}
-      </Animated.View>
-    </View>
-  );
+  const [wasUnchecked, setWasUnchecked] = useState(!isChecked);
+  if (!isChecked && !wasUnchecked) {
+    setWasUnchecked(true);
+  }
+  if (!isChecked) {
+    return UNCHECKED_MARK;
+  }
+  return wasUnchecked ? <GrowingMark /> : CHECKED_MARK;
 }
 
 export function CheckRow({ isChecked, onChange, ...rowProps }) {
@@ -32,5 +38,3 @@ export function CheckRow({ isChecked, onChange, ...rowProps }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ mark: { width: MARK_SIZE, justifyContent: 'center' } });
