@@ -91,6 +91,7 @@ function TravelRow({ tournament }) {
       icon="bag-suitcase-outline"
       title="Travel"
       summary={bookingCount > 0 ? formatCount(bookingCount, 'bookings') : 'None'}
+      form={bookingCount > 0 ? null : { label: 'Add travel', route: 'TravelForm' }}
     />
   );
 }

@@ -2,15 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListRow, RowGroup, Section } from '../../../components';
 import { layout, spacing } from '../../../theme';
-import { useClockValue } from '../../../utils/clock';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
-import { listPendingBookings } from '../../tournaments/nextItem';
 import { describeBookingStart } from '../../tournaments/scheduleText';
 import { getBookingTitle } from '../../travel/bookingText';
 import { ConfirmationButton } from '../../travel/components/ConfirmationButton';
-import { TravelSection } from '../../travel/components/TravelSection';
-import { useItinerary } from '../../travel/hooks/useItinerary';
 
 // With less room than this, the confirmation number moves below the booking.
 const MIN_SUMMARY_WIDTH = 220;
@@ -40,30 +36,18 @@ function BookingRow({ booking }) {
 }
 
 /** Travel while the tournament is being played: the next booking, with the others a tap away. */
-export function NextBookingSection({ tournament }) {
+export function NextBookingSection({ booking, bookingCount }) {
   const navigation = useNavigation();
-  const itinerary = useItinerary(tournament);
-  const bookingId = useClockValue(
-    (now) => listPendingBookings(itinerary, { tournament, now })[0]?.booking.id,
-  );
-  if (itinerary.length === 0) {
-    return <TravelSection tournament={tournament} />;
-  }
-  const booking = itinerary.find(({ id }) => id === bookingId);
+  const { tournamentId } = booking;
   const allAction = {
-    label: `All ${itinerary.length}`,
+    label: `All ${bookingCount}`,
     'aria-label': 'All bookings',
-    onPress: () =>
-      navigation.navigate('TournamentSection', { tournamentId: tournament.id, section: 'travel' }),
+    onPress: () => navigation.navigate('TournamentSection', { tournamentId, section: 'travel' }),
   };
   return (
     <Section title="Travel" action={allAction}>
       <RowGroup>
-        {booking ? (
-          <BookingRow booking={booking} />
-        ) : (
-          <ListRow icon="bag-suitcase-outline" tone="neutral" title="No more bookings ahead" />
-        )}
+        <BookingRow booking={booking} />
       </RowGroup>
     </Section>
   );

@@ -4,7 +4,6 @@ import { TournamentReminders } from '../../reminders/components/TournamentRemind
 import { TravelSection } from '../../travel/components/TravelSection';
 import { DeadlineCards } from './DeadlineCards';
 import { DetailsSection } from './DetailsSection';
-import { NextBookingSection } from './NextBookingSection';
 import { OutcomeCard } from './OutcomeCard';
 
 const SECTIONS = {
@@ -12,7 +11,6 @@ const SECTIONS = {
   deadlines: DeadlineCards,
   details: DetailsSection,
   matches: MatchesSection,
-  nextBooking: NextBookingSection,
   outcome: OutcomeCard,
   reminders: TournamentReminders,
   travel: TravelSection,

@@ -1,5 +1,4 @@
 import { useSelector } from 'react-redux';
-import { addDays } from '../../../../server/src/domain/dates.js';
 import {
   Banner,
   IconButton,
@@ -15,14 +14,10 @@ import { CompletionOffer } from '../../matches/components/CompletionOffer';
 import { AgeWarning } from '../../tournaments/components/AgeWarning';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
 import { isActive } from '../../tournaments/deadlines';
-import { selectTournamentMatches } from '../../tournaments/matchSelectors';
-import { getPhase } from '../../tournaments/phase';
-import { FoldedSections } from '../components/FoldedSections';
-import { OpenSection } from '../components/OpenSection';
 import { OverlapWarnings } from '../components/OverlapWarnings';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
-import { getLayout } from '../sections';
+import { TournamentSections } from '../components/TournamentSections';
 
 function HeaderButtons({ tournament }) {
   const openUrl = useOpenUrl();
@@ -45,9 +40,6 @@ function HeaderButtons({ tournament }) {
 export function TournamentDetailScreen({ route }) {
   const { tournamentId } = route.params;
   const tournament = useSelector((state) => selectRecord(state, 'tournaments', tournamentId));
-  const hasMatches = useSelector(
-    (state) => selectTournamentMatches(state, tournamentId).length > 0,
-  );
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const refreshControl = useRefreshControl();
   const viewOnlyMessage = useViewOnlyMessage('travel, the checklist and expenses');
@@ -56,9 +48,6 @@ export function TournamentDetailScreen({ route }) {
     return <MissingTournament />;
   }
 
-  const isDrawOut =
-    hasMatches || (isActive(tournament) && tournament.startDate === addDays(today, 1));
-  const { open, folded } = getLayout(getPhase(tournament, today), { hasFullAccess, isDrawOut });
   const buttons = hasFullAccess ? <HeaderButtons tournament={tournament} /> : null;
   return (
     <ScrollScreen header={<ScreenHeader right={buttons} />} refreshControl={refreshControl}>
@@ -70,10 +59,7 @@ export function TournamentDetailScreen({ route }) {
           <OverlapWarnings tournament={tournament} />
         </>
       ) : null}
-      {open.map((name) => (
-        <OpenSection key={name} name={name} tournament={tournament} />
-      ))}
-      <FoldedSections names={folded} tournament={tournament} />
+      <TournamentSections tournament={tournament} hasFullAccess={hasFullAccess} />
       {hasFullAccess ? null : (
         <Banner icon="lock-outline" title="View only" message={viewOnlyMessage} />
       )}

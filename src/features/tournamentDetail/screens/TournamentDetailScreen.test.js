@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAccount,
   buildExpense,
+  buildFlight,
   buildMatch,
   buildPlayer,
   buildTournament,
@@ -174,6 +175,39 @@ it('opens the matches on the day before the tournament', async () => {
   await renderDetail();
 
   expect(screen.getByText('No matches yet')).toBeOnTheScreen();
+});
+
+describe('travel during the tournament', () => {
+  const flight = buildFlight({
+    tournamentId: tournament.id,
+    departAt: '2027-01-24T00:10:00.000Z',
+    arriveAt: '2027-01-24T01:25:00.000Z',
+  });
+  const records = { players: [player], tournaments: [tournament], travelItems: [flight] };
+
+  beforeEach(() => jest.setSystemTime(Date.parse('2027-01-23T20:00:00Z')));
+
+  it('shows the next booking', async () => {
+    await renderDetail({ records });
+
+    expect(screen.getByRole('button', { name: /SAN to TUS/ })).toBeOnTheScreen();
+  });
+
+  it('folds into a row once the last booking is over', async () => {
+    jest.setSystemTime(Date.parse(flight.arriveAt));
+
+    await renderDetail({ records });
+
+    expect(screen.getByRole('button', { name: '1 booking' })).toBeOnTheScreen();
+  });
+
+  it('adds the first booking from its row', async () => {
+    const { user } = await renderDetail();
+
+    await user.press(screen.getByRole('button', { name: 'Add travel' }));
+
+    expect(await screen.findByRole('radio', { name: 'Hotel' })).toBeOnTheScreen();
+  });
 });
 
 it('sets who is going from its chip', async () => {
