@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildChecklistItem, buildPlayer, buildTournament } from '../dev/jest/builders';
+import { buildChecklistItem, buildMatch, buildPlayer, buildTournament } from '../dev/jest/builders';
 import { renderScreen } from '../dev/jest/render';
 import * as textModule from './components/Text';
 import { pullChanges, setActivePlayerId } from './store';
@@ -82,6 +82,33 @@ it('renders one row and the progress when an item is checked', async () => {
   );
 
   expect(texts).toEqual(['1 of 3 done', 'Shoes']);
+});
+
+it('does not render the top card again when the period changes', async () => {
+  const { user } = await renderScreen('Tournaments', { records });
+
+  const texts = await listRenderedTexts(() =>
+    user.press(screen.getByRole('radio', { name: 'Past 0' })),
+  );
+
+  expect(texts).not.toContain('Next deadline');
+});
+
+it('does not render the keypad again when a score is saved', async () => {
+  const match = buildMatch({ tournamentId: tournament.id });
+  const { user } = await renderScreen('MatchScore', {
+    records: { ...records, matches: [match] },
+    params: { matchId: match.id },
+  });
+  for (const digit of '6364') {
+    await user.press(screen.getAllByRole('button', { name: digit }).at(-1));
+  }
+
+  const texts = await listRenderedTexts(() =>
+    user.press(screen.getByRole('button', { name: 'Save score' })),
+  );
+
+  expect(texts).not.toContain('10+');
 });
 
 it('does not render a tab that was never opened when the player is switched', async () => {

@@ -13,13 +13,12 @@ function formatHeading(month, today) {
  * The list's rows. A month's first row has the month's `heading`, and its last row closes the card.
  *
  * @param {Tournament[]} tournaments In display order.
- * @returns {{key: string, tournament: Tournament, heading: string | null, isLast: boolean}[]}
+ * @returns {{tournament: Tournament, heading: string | null, isLast: boolean}[]}
  */
 export const buildListItems = (tournaments, today) =>
   tournaments.map((tournament, index) => {
     const month = getStartMonth(tournament);
     return {
-      key: tournament.id,
       tournament,
       heading: month === getStartMonth(tournaments[index - 1]) ? null : formatHeading(month, today),
       isLast: month !== getStartMonth(tournaments[index + 1]),

@@ -36,16 +36,34 @@ function EarlierMeetings({ meetings }) {
   );
 }
 
-/** Offers the player's earlier opponents while a name is typed, then lists the meetings. */
-export function OpponentField({ label, playerId, matchId }) {
-  const { field } = useController({ name: 'opponentName' });
+/** Offers the player's earlier opponents while `name` is being typed, then lists the meetings. */
+function OpponentHistory({ name, onSelect, playerId, matchId }) {
   const matches = useSelector((state) => selectPlayerMatches(state, playerId));
   const resultsByOpponent = useMemo(
     () => groupResultsByOpponent(matches.filter(({ id }) => id !== matchId)),
     [matchId, matches],
   );
-  const meetings = listMeetings(resultsByOpponent, field.value);
-  const suggestions = meetings.length > 0 ? [] : suggestOpponents(resultsByOpponent, field.value);
+  const meetings = listMeetings(resultsByOpponent, name);
+  if (meetings.length > 0) {
+    return <EarlierMeetings meetings={meetings} />;
+  }
+  const suggestions = suggestOpponents(resultsByOpponent, name);
+  return suggestions.length > 0 ? (
+    <PillRow>
+      {suggestions.map((suggestion) => (
+        <Pill
+          key={suggestion}
+          icon="history"
+          label={suggestion}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </PillRow>
+  ) : null;
+}
+
+export function OpponentField({ label, ...historyProps }) {
+  const { field } = useController({ name: 'opponentName' });
   return (
     <View style={styles.field}>
       <TextField
@@ -56,14 +74,9 @@ export function OpponentField({ label, playerId, matchId }) {
         autoCorrect={false}
         maxLength={MAX_LENGTHS.Match.opponentName}
       />
-      {suggestions.length > 0 ? (
-        <PillRow>
-          {suggestions.map((name) => (
-            <Pill key={name} icon="history" label={name} onPress={() => field.onChange(name)} />
-          ))}
-        </PillRow>
+      {field.value ? (
+        <OpponentHistory name={field.value} onSelect={field.onChange} {...historyProps} />
       ) : null}
-      {meetings.length > 0 ? <EarlierMeetings meetings={meetings} /> : null}
     </View>
   );
 }

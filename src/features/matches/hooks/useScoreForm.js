@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useDiscardGuard } from '../../../forms/useDiscardGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
@@ -18,9 +18,10 @@ import { selectPlayerMatches } from '../selectors';
 export function useScoreForm(match, playerId) {
   const navigation = useNavigation();
   const saveWrites = useSaveWrites();
-  const matches = useSelector((state) => selectTournamentMatches(state, match.tournamentId));
-  const playerMatches = useSelector((state) => selectPlayerMatches(state, playerId));
-  const [initialEntry] = useState(() => createScoreEntry(match.result, playerMatches));
+  const store = useStore();
+  const [initialEntry] = useState(() =>
+    createScoreEntry(match.result, selectPlayerMatches(store.getState(), playerId)),
+  );
   const [entry, setEntry] = useState(initialEntry);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const allowLeaving = useDiscardGuard(entry.cells.join() !== initialEntry.cells.join());
@@ -28,6 +29,15 @@ export function useScoreForm(match, playerId) {
   const isLockedRef = useRef(false);
   const missingInput = describeMissingInput(entry);
   const { isWin } = getWinner(entry);
+  const { tournamentId, event } = match;
+  const followingMatch = useSelector((state) =>
+    isWin === null
+      ? null
+      : describeFollowingMatch(match, {
+          isWin,
+          matches: selectTournamentMatches(state, tournamentId),
+        }),
+  );
 
   async function saveResult(closeSheet) {
     if (missingInput) {
@@ -46,12 +56,11 @@ export function useScoreForm(match, playerId) {
     }
   }
 
-  const { tournamentId, event } = match;
   return {
     entry,
     setEntry,
     error: isSubmitted ? missingInput : null,
-    followingMatch: isWin === null ? null : describeFollowingMatch(match, { isWin, matches }),
+    followingMatch,
     save: () => saveResult(() => navigation.goBack()),
     saveAndAdd: () => saveResult(() => navigation.replace('MatchForm', { tournamentId, event })),
   };

@@ -7,19 +7,21 @@ import { groupByPeriod, searchTournaments } from '../../tournaments/tournamentLi
 import { buildListItems } from '../listItems';
 import { EmptyPeriod } from './EmptyPeriod';
 import { ListFilters } from './ListFilters';
-import { RecentCompletionOffer } from './RecentCompletionOffer';
-import { TopCard } from './TopCard';
 import { TournamentRow } from './TournamentRow';
 
 const ROWS_PER_SCREEN = 5;
-// FlatList's default of 21 would keep several seasons mounted, and a search would replace them all.
-const LIST_WINDOW_SIZE = 5;
+// One screen above and one below. A change of period or query renders every mounted row again.
+const LIST_WINDOW_SIZE = 3;
+
+// Rows have no state, so a change of period or query reuses their views.
+const getRowKey = (_item, index) => String(index);
 
 const renderRow = ({ item: { tournament, heading, isLast } }) => (
   <TournamentRow tournament={tournament} heading={heading} isLast={isLast} />
 );
 
-export function TournamentList({ tournaments, refreshControl, onAdd }) {
+/** `summary` leads the list, except during a search. */
+export function TournamentList({ tournaments, summary, refreshControl, onAdd }) {
   const { slideOffset, scrollProps } = useAddButtonSlide();
   const today = useFamilyToday();
   const contentStyle = useListContentStyle({ hasAddButton: true });
@@ -37,6 +39,7 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
     <>
       <FlatList
         data={items}
+        keyExtractor={getRowKey}
         renderItem={renderRow}
         initialNumToRender={ROWS_PER_SCREEN}
         windowSize={LIST_WINDOW_SIZE}
@@ -47,12 +50,7 @@ export function TournamentList({ tournaments, refreshControl, onAdd }) {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
-            {query === null ? (
-              <>
-                <TopCard tournaments={tournaments} />
-                <RecentCompletionOffer tournaments={tournaments} />
-              </>
-            ) : null}
+            {query === null ? summary : null}
             <ListFilters {...filterProps} onQueryChange={setQuery} />
           </View>
         }

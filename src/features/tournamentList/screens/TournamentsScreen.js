@@ -5,6 +5,8 @@ import { selectAccess, selectActivePlayer } from '../../../store';
 import { PlayerHeader } from '../../players/components/PlayerHeader';
 import { ReminderBell } from '../../reminders/components/ReminderBell';
 import { selectActivePlayerTournaments } from '../../tournaments/selectors';
+import { RecentCompletionOffer } from '../components/RecentCompletionOffer';
+import { TopCard } from '../components/TopCard';
 import { TournamentList } from '../components/TournamentList';
 
 export function TournamentsScreen({ navigation }) {
@@ -55,6 +57,12 @@ export function TournamentsScreen({ navigation }) {
       <TournamentList
         key={player.id}
         tournaments={tournaments}
+        summary={
+          <>
+            <TopCard tournaments={tournaments} />
+            <RecentCompletionOffer tournaments={tournaments} />
+          </>
+        }
         refreshControl={refreshControl}
         onAdd={openForm}
       />
