@@ -86,6 +86,12 @@ test('calendar on a tournament weekend', async ({ page, account }) => {
     time: '09:00',
     round: 'round_of_32',
   });
+  await account.createRecord('/v1/matches', {
+    tournamentId,
+    event: 'singles',
+    date: '2027-02-16',
+    round: 'final',
+  });
   for (const booking of [
     { type: 'hotel', name: 'Foothills Inn', checkIn: '2027-02-12', checkOut: '2027-02-15' },
     {

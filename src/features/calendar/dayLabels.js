@@ -73,6 +73,10 @@ export function describeDay(day, { players, isToday, hasConflict }) {
     hasConflict && 'Schedule conflict',
     ...describeFirstItems(day.tournaments, describeTournament),
     ...describeFirstItems(
+      day.outlyingTournaments,
+      (tournament) => `Match for ${describeTournament(tournament)}`,
+    ),
+    ...describeFirstItems(
       day.deadlines,
       ({ label, tournament }) => `${label} for ${describeTournament(tournament)}`,
     ),

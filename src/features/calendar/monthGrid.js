@@ -1,10 +1,11 @@
 import { isWithdrawn, listCalendarDeadlines } from '../../../server/src/domain/calendar.js';
 import { addDays } from '../../../server/src/domain/dates.js';
+import { compareKeys } from '../../utils/compareKeys';
 import { getMonth } from '../../utils/months';
 import { getDateInZone } from '../../utils/timezones';
 import { listConflicts } from '../tournaments/conflicts';
 import { listWeeks } from './months';
-import { getApproximateRange, listTravelEvents } from './travelEvents';
+import { listEndpoints, listTravelEvents } from './travelEvents';
 import { assignLanes, countBars } from './weekBars';
 
 /** @import { Tournament, TravelItem } from '../../api/types' */
@@ -14,6 +15,7 @@ import { assignLanes, countBars } from './weekBars';
  * @property {string} date
  * @property {Tournament[]} tournaments Without the withdrawn ones.
  * @property {number} barCount How many of `tournaments` have a bar.
+ * @property {Tournament[]} outlyingTournaments Those with a match on this day, outside their dates.
  * @property {{kind: string, label: string, closesAt: string, tournament: Tournament}[]} deadlines
  * @property {import('./travelEvents').TravelEvent[]} travelEvents
  * @property {import('../tournaments/conflicts').Conflict[]} conflicts
@@ -44,16 +46,17 @@ function listTimedEvents({ tournaments, bookings, timezone }, firstDate, lastDat
     )
     .sort((first, second) => Date.parse(first.closesAt) - Date.parse(second.closesAt));
   const travelEvents = bookings
-    .filter((booking) => {
-      const { startDate, endDate } = getApproximateRange(booking);
-      return isNear(startDate) || isNear(endDate);
-    })
+    .filter((booking) => listEndpoints(booking).some(isNear))
     .flatMap(listTravelEvents)
-    .sort((first, second) => first.sortKey.localeCompare(second.sortKey));
+    .sort((first, second) => compareKeys(first.sortKey, second.sortKey));
   return { deadlines, travelEvents };
 }
 
-function buildWeek(dates, { tournaments, conflicts, deadlines, travelEvents }) {
+const listTournamentsOn = (matches, date) => [
+  ...new Set(matches.filter((match) => match.date === date).map(({ tournament }) => tournament)),
+];
+
+function buildWeek(dates, { tournaments, outlyingMatches, conflicts, deadlines, travelEvents }) {
   const weekTournaments = filterByRange(tournaments, dates[0], dates.at(-1));
   const weekConflicts = filterByRange(conflicts, dates[0], dates.at(-1));
   const lanes = assignLanes(dates, weekTournaments);
@@ -61,6 +64,7 @@ function buildWeek(dates, { tournaments, conflicts, deadlines, travelEvents }) {
     date,
     tournaments: filterByRange(weekTournaments, date, date),
     barCount: countBars(lanes, column),
+    outlyingTournaments: listTournamentsOn(outlyingMatches, date),
     deadlines: deadlines.filter((deadline) => deadline.date === date),
     travelEvents: travelEvents.filter((event) => event.date === date),
     conflicts: filterByRange(weekConflicts, date, date),
@@ -73,11 +77,12 @@ function buildWeek(dates, { tournaments, conflicts, deadlines, travelEvents }) {
  * @param {string} options.month
  * @param {number} options.firstWeekday
  * @param {Tournament[]} options.tournaments Sorted by start date.
+ * @param {{date: string, tournament: Tournament}[]} [options.outlyingMatches]
  * @param {TravelItem[]} options.bookings
  * @param {string} options.timezone The zone whose dates the deadlines fall on.
  * @returns {{days: Day[], lanes: import('./weekBars').Bar[][]}[]} The weeks.
  */
-export function buildMonthGrid({ month, firstWeekday, ...records }) {
+export function buildMonthGrid({ month, firstWeekday, outlyingMatches = [], ...records }) {
   const weeks = listWeeks(month, firstWeekday).filter(([date]) => getMonth(date) <= month);
   const [firstDate, lastDate] = [weeks[0][0], weeks.at(-1).at(-1)];
   const tournaments = filterByRange(records.tournaments, firstDate, lastDate).filter(
@@ -85,6 +90,7 @@ export function buildMonthGrid({ month, firstWeekday, ...records }) {
   );
   const events = {
     tournaments,
+    outlyingMatches,
     conflicts: listConflicts(tournaments),
     ...listTimedEvents(records, firstDate, lastDate),
   };

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isWithdrawn } from '../../../server/src/domain/calendar.js';
 import { listRecords, selectAccess, selectCollection } from '../../store';
+import { selectMatchesByTournament } from '../tournaments/matchSelectors';
+import { selectTournaments } from '../tournaments/selectors';
 
 /** The bookings that the family will use. Travel is not calendar data, so it needs full access. */
 export const selectCalendarBookings = createSelector(
@@ -15,4 +17,17 @@ export const selectCalendarBookings = createSelector(
           (booking) => !booking.isCancelled && !isWithdrawn(tournaments[booking.tournamentId]),
         )
       : [],
+);
+
+/** `{ date, tournament }` for each match that no bar covers, as in qualifying or after rain. */
+export const selectOutlyingMatches = createSelector(
+  [selectTournaments, selectMatchesByTournament],
+  (tournaments, matchesByTournament) =>
+    tournaments
+      .filter((tournament) => !isWithdrawn(tournament))
+      .flatMap((tournament) =>
+        (matchesByTournament.get(tournament.id) ?? [])
+          .filter(({ date }) => date < tournament.startDate || date > tournament.endDate)
+          .map(({ date }) => ({ date, tournament })),
+      ),
 );

@@ -51,11 +51,11 @@ export const listTravelEvents = (booking) =>
   EVENT_LISTERS[booking.type](booking).map((event) => ({ ...event, booking }));
 
 /**
- * The booking's first and last date, read without a conversion. Each can be a day off the local one.
+ * The booking's start and end as stored: each a UTC instant or, for a hotel, a date.
  *
  * @param {TravelItem} booking
  */
-export const getApproximateRange = (booking) => ({
-  startDate: (booking.departAt ?? booking.pickupAt ?? booking.checkIn).slice(0, 10),
-  endDate: (booking.arriveAt ?? booking.dropoffAt ?? booking.checkOut).slice(0, 10),
-});
+export const listEndpoints = (booking) => [
+  booking.departAt ?? booking.pickupAt ?? booking.checkIn,
+  booking.arriveAt ?? booking.dropoffAt ?? booking.checkOut,
+];

@@ -8,7 +8,7 @@ const toWidth = (columnCount) => `${(100 * columnCount) / 7}%`;
 /** @param {{bars: import('../weekBars').Bar[]}} props */
 export function BarLane({ bars, players }) {
   return (
-    <View style={styles.lane}>
+    <View aria-hidden style={styles.lane}>
       {bars.map(({ tournament, firstColumn, lastColumn }, index) => {
         const { name, colorIndex } = players[tournament.playerId];
         const previousColumn = bars[index - 1]?.lastColumn ?? -1;
@@ -19,17 +19,16 @@ export function BarLane({ bars, players }) {
         const backgroundColor = PLAYER_PALETTE[colorIndex % PLAYER_PALETTE.length].fill;
         return (
           <View key={index} style={[styles.slot, position]}>
-            <View style={[styles.bar, { backgroundColor }]}>
-              <Text
-                variant="caption"
-                weight="semiBold"
-                color="onAccent"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {`${getInitial(name)} ${tournament.name}`}
-              </Text>
-            </View>
+            <Text
+              variant="caption"
+              weight="semiBold"
+              color="onAccent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={[styles.bar, { backgroundColor }]}
+            >
+              {`${getInitial(name)} ${tournament.name}`}
+            </Text>
           </View>
         );
       })}
@@ -38,7 +37,7 @@ export function BarLane({ bars, players }) {
 }
 
 const styles = StyleSheet.create({
-  lane: { flexDirection: 'row', paddingBottom: 2 },
+  lane: { flexDirection: 'row', paddingBottom: 2, pointerEvents: 'none' },
   slot: { paddingHorizontal: 1 },
-  bar: { paddingLeft: spacing.xs, borderRadius: 5 },
+  bar: { overflow: 'hidden', paddingLeft: spacing.xs, borderRadius: 5 },
 });

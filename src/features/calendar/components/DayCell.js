@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { createThemedStyles, layout, radius } from '../../../theme';
@@ -20,7 +21,35 @@ function getNumberStyle({ isSelected, isInMonth }) {
     : { color: 'textMuted', weight: 'regular' };
 }
 
-export function DayCell({ day, players, isInMonth, isToday, isSelected, hasConflict, onSelect }) {
+function DayNumber({ date, isInMonth, isToday, isSelected }) {
+  const styles = useStyles();
+  const isCircled = isToday || isSelected;
+  const number = (
+    <Text
+      variant="label"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={isCircled ? null : styles.number}
+      {...getNumberStyle({ isSelected, isInMonth })}
+    >
+      {getDateParts(date).day}
+    </Text>
+  );
+  return isCircled ? (
+    <View style={[styles.number, styles.circle, isSelected && styles.selected]}>{number}</View>
+  ) : (
+    number
+  );
+}
+
+export const DayCell = memo(function DayCell({
+  day,
+  players,
+  isInMonth,
+  isToday,
+  isSelected,
+  hasConflict,
+  onSelect,
+}) {
   const styles = useStyles();
   return (
     <Touchable
@@ -29,34 +58,32 @@ export function DayCell({ day, players, isInMonth, isToday, isSelected, hasConfl
       style={[styles.cell, day.barCount > 0 && styles.cellWithBars]}
       onPress={() => onSelect(day.date)}
     >
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
-        <Text
-          variant="label"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          {...getNumberStyle({ isSelected, isInMonth })}
-        >
-          {getDateParts(day.date).day}
-        </Text>
-      </View>
+      <DayNumber date={day.date} isInMonth={isInMonth} isToday={isToday} isSelected={isSelected} />
       {hasMarks(day) ? <DayMarks day={day} /> : null}
       {hasConflict ? <Icon name="alert" size={11} color="warning" style={styles.conflict} /> : null}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flex: 1 },
+  cell: { flex: 1, paddingTop: NUMBER_HEIGHT },
   // The week draws its bars between the number and the marks.
-  cellWithBars: { justifyContent: 'space-between' },
+  cellWithBars: { justifyContent: 'flex-end' },
+  // Centered in the cell's top padding, at any text size.
+  number: {
+    position: 'absolute',
+    top: NUMBER_HEIGHT / 2,
+    alignSelf: 'center',
+    transform: [{ translateY: '-50%' }],
+  },
   circle: {
     ...layout.center,
-    alignSelf: 'center',
     minWidth: CIRCLE_SIZE,
     minHeight: CIRCLE_SIZE,
-    marginVertical: CIRCLE_MARGIN,
     borderRadius: radius.full,
+    borderWidth: 1.5,
+    borderColor: colors.text,
   },
-  today: { borderWidth: 1.5, borderColor: colors.text },
   selected: { backgroundColor: colors.text },
   conflict: { position: 'absolute', top: CIRCLE_MARGIN, left: '50%', marginLeft: 12 },
 }));

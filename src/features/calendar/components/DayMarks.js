@@ -9,7 +9,10 @@ const countHidden = ({ tournaments, barCount }) => tournaments.length - barCount
 
 /** @param {import('../monthGrid').Day} day */
 export const hasMarks = (day) =>
-  day.deadlines.length > 0 || day.travelEvents.length > 0 || countHidden(day) > 0;
+  day.outlyingTournaments.length > 0 ||
+  day.deadlines.length > 0 ||
+  day.travelEvents.length > 0 ||
+  countHidden(day) > 0;
 
 function getTravelIcon(travelEvents) {
   const hasFlight = travelEvents.some(({ booking }) => booking.type === 'flight');
@@ -20,12 +23,13 @@ export function DeadlineDot() {
   return <View style={useStyles().dot} />;
 }
 
-/** What a day has besides its bars: travel, a deadline, and the tournaments that found no lane. */
+/** What a day has besides its bars: a match outside them, travel, a deadline, and hidden tournaments. */
 export function DayMarks({ day }) {
   const styles = useStyles();
   const hiddenCount = countHidden(day);
   return (
     <View style={styles.marks}>
+      {day.outlyingTournaments.length > 0 ? <Icon name="tennis-ball" size={14} /> : null}
       {day.travelEvents.length > 0 ? (
         <Icon name={getTravelIcon(day.travelEvents)} size={14} />
       ) : null}

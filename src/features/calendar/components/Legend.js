@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Avatar, Text } from '../../../components';
@@ -17,7 +18,7 @@ function LegendItem({ label, children }) {
 }
 
 /** Hidden from screen readers: each day's label already names its players. */
-export function Legend() {
+export const Legend = memo(function Legend() {
   const players = useSelector(selectPlayers);
   return (
     <View aria-hidden style={styles.legend}>
@@ -31,7 +32,7 @@ export function Legend() {
       </LegendItem>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

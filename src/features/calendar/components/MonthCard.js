@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -16,7 +17,7 @@ import { WeekRow } from './WeekRow';
 // Below this height, tighter rows keep the top of the day's list on the screen.
 const MIN_TALL_SCREEN_HEIGHT = 760;
 
-function WeekdayInitials({ firstWeekday }) {
+const WeekdayInitials = memo(function WeekdayInitials({ firstWeekday }) {
   return (
     <View aria-hidden style={styles.row}>
       {listWeekdayNames(firstWeekday).map((name) => (
@@ -26,20 +27,23 @@ function WeekdayInitials({ firstWeekday }) {
       ))}
     </View>
   );
-}
+});
 
 export function MonthCard({ weeks, firstWeekday, today, selectedDate, onSelect, onStep }) {
   const players = useSelector((state) => selectCollection(state, 'players'));
   const { isDismissed } = useConflictDismissals();
   const month = getMonth(selectedDate);
   const minHeight = useWindowDimensions().height < MIN_TALL_SCREEN_HEIGHT ? 51 : 60;
-  const { gesture, offsetStyle, isSliding } = useMonthSwipe(month, onStep);
+  const { gesture, offset, offsetStyle } = useMonthSwipe(month, onStep);
   // The grid moves with the pointer, so the release that ends a swipe lands on the pressed day.
-  function selectDate(date) {
-    if (!isSliding()) {
-      onSelect(date);
-    }
-  }
+  const selectDate = useCallback(
+    (date) => {
+      if (offset.get() === 0) {
+        onSelect(date);
+      }
+    },
+    [offset, onSelect],
+  );
 
   // Keyed by position, so that a change of month updates the cells instead of mounting them.
   return (

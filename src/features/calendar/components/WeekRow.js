@@ -9,20 +9,17 @@ export function WeekRow({ week: { days, lanes }, players, minHeight, children })
   const styles = useStyles();
   const hasMarksBelowBars = days.some((day) => day.barCount > 0 && hasMarks(day));
   return (
-    <View style={[styles.week, { minHeight }]}>
+    <View style={[styles.week, hasMarksBelowBars && styles.weekWithMarks, { minHeight }]}>
       <View style={[StyleSheet.absoluteFill, styles.days]}>{children}</View>
-      <View aria-hidden style={[styles.lanes, hasMarksBelowBars && styles.lanesAboveMarks]}>
-        {lanes.map((bars, index) => (
-          <BarLane key={index} bars={bars} players={players} />
-        ))}
-      </View>
+      {lanes.map((bars, index) => (
+        <BarLane key={index} bars={bars} players={players} />
+      ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  week: { borderTopWidth: 1, borderColor: colors.border },
+  week: { paddingTop: NUMBER_HEIGHT, borderTopWidth: 1, borderColor: colors.border },
+  weekWithMarks: { paddingBottom: MARKS_HEIGHT },
   days: { flexDirection: 'row' },
-  lanes: { paddingTop: NUMBER_HEIGHT, pointerEvents: 'none' },
-  lanesAboveMarks: { paddingBottom: MARKS_HEIGHT },
 }));

@@ -11,7 +11,7 @@ const PROJECTION_SECONDS = 0.1;
 const SLIDE_IN_DISTANCE = 64;
 const TIMING = { duration: durations.short };
 
-/** `offsetStyle` follows a sideways drag, which calls `onStep(1 | -1)`, and slides each month in. */
+/** `offset` follows a sideways drag, which calls `onStep(1 | -1)`, and slides each month in. */
 export function useMonthSwipe(month, onStep) {
   const offset = useSharedValue(0);
   const previousMonth = useRef(month);
@@ -42,7 +42,6 @@ export function useMonthSwipe(month, onStep) {
     },
   });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const isSliding = () => offset.get() !== 0;
 
-  return { gesture, offsetStyle, isSliding };
+  return { gesture, offset, offsetStyle };
 }

@@ -160,6 +160,27 @@ it("lists a day's match under its tournament", async () => {
   expect(screen.getByText('9:00 AM, Round of 32 · Court 4')).toBeVisible();
 });
 
+describe('a match outside its tournament’s dates', () => {
+  const buildMatchOn = (date) => buildMatch({ tournamentId: desertOpen.id, date });
+
+  it.each([
+    ['2027-01-22', 'Friday, January 22'],
+    ['2027-01-26', 'Tuesday, January 26'],
+  ])('marks %s once', async (date, dayName) => {
+    await renderCalendar([desertOpen], { records: { matches: [date, date].map(buildMatchOn) } });
+
+    expect(getButton(`${dayName}. Match for Maya: Desert Open`)).toBeVisible();
+  });
+
+  it('marks no day after a withdrawal', async () => {
+    const records = { matches: [buildMatchOn('2027-01-22')] };
+
+    await renderCalendar([{ ...desertOpen, status: 'withdrawn' }], { records });
+
+    expect(getButton('Friday, January 22')).toBeVisible();
+  });
+});
+
 describe('a flight', () => {
   const flight = buildFlight({ tournamentId: desertOpen.id });
 
