@@ -23,7 +23,7 @@ import {
  */
 export function summarizeSeason(records, { season, playerId }, familyCurrency) {
   const expenses = filterExpenses(records, { season, playerId });
-  const tournaments = Object.values(records.tournaments)
+  const tournaments = listRecords(records.tournaments)
     .filter((tournament) => !playerId || tournament.playerId === playerId)
     .filter((tournament) => getTournamentSeason(tournament) === season)
     .sort(createNewestFirstComparator('startDate'));
@@ -60,12 +60,12 @@ export const getCents = (totals, currency) =>
 
 /** The years in which the family has a tournament or an expense, and `extraSeasons`; newest first. */
 export function listSeasons({ expenses, tournaments }, extraSeasons) {
-  const seasons = new Set([
-    ...extraSeasons,
-    ...Object.values(tournaments).map(getTournamentSeason),
-    ...listRecords(expenses).map((expense) =>
-      getExpenseSeason(expense, tournaments[expense.tournamentId]),
-    ),
-  ]);
+  const seasons = new Set([...extraSeasons, ...listRecords(tournaments).map(getTournamentSeason)]);
+  for (const expense of listRecords(expenses)) {
+    // An expense on a tournament is in that tournament's season.
+    if (!expense.tournamentId) {
+      seasons.add(getExpenseSeason(expense));
+    }
+  }
   return [...seasons].sort((first, second) => second - first);
 }

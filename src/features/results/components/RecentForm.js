@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { createThemedStyles, layout, radius, spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 import { RECENT_MATCH_COUNT } from '../seasonResults';
 
 /** @param {{form: boolean[], event: string}} props Whether each match was won, oldest first. */
@@ -18,18 +18,17 @@ export function RecentForm({ form, event }) {
       <Text variant="secondary">{title}</Text>
       <View style={styles.row}>
         {form.map((isWin, index) => (
-          <View key={index} style={styles.slot}>
-            <View style={[styles.square, isWin && styles.win]}>
-              <Text
-                variant="caption"
-                weight="bold"
-                color={isWin ? 'onAccent' : 'text'}
-                maxFontSizeMultiplier={1.4}
-              >
-                {isWin ? 'W' : 'L'}
-              </Text>
-            </View>
-          </View>
+          <Text
+            key={index}
+            variant="caption"
+            weight="bold"
+            color={isWin ? 'onAccent' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={[styles.square, isWin && styles.win]}
+          >
+            {isWin ? 'W' : 'L'}
+          </Text>
         ))}
       </View>
     </View>
@@ -38,11 +37,12 @@ export function RecentForm({ form, event }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   form: { gap: spacing.sm, marginTop: spacing.xs },
-  row: { flexDirection: 'row', marginHorizontal: -2 },
-  slot: { width: `${100 / RECENT_MATCH_COUNT}%`, paddingHorizontal: 2 },
+  row: { flexDirection: 'row', gap: spacing.xs },
   square: {
-    ...layout.center,
-    minHeight: 26,
+    flex: 1,
+    maxWidth: `${100 / RECENT_MATCH_COUNT}%`,
+    overflow: 'hidden',
+    paddingVertical: spacing.xs + 1,
     borderRadius: radius.iconSquare - 2,
     backgroundColor: colors.track,
   },

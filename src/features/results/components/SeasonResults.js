@@ -10,6 +10,9 @@ import { SeasonRatingRow } from './SeasonRatingRow';
 import { TournamentResultRow } from './TournamentResultRow';
 import { WinLossCard } from './WinLossCard';
 
+// As many one-line rows as the tallest phone shows below the record.
+const INITIAL_ROW_COUNT = 8;
+
 /** The Results view of the Season tab. */
 export function SeasonResults({ player, season }) {
   const navigation = useNavigation();
@@ -18,6 +21,7 @@ export function SeasonResults({ player, season }) {
   return (
     <GroupedList
       data={results}
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyExtractor={({ tournament }) => tournament.id}
       RowComponent={TournamentResultRow}
       ListHeaderComponent={

@@ -1,40 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../../components';
 import { layout, sizes, spacing, useTheme } from '../../../theme';
 
-/** An invisible copy of the column's `longestText` gives every row's cell the same width. */
-function Cell({ text, longestText, ...textProps }) {
-  return (
-    <View>
-      <Text variant="secondary" color="text" {...textProps}>
-        {text}
-      </Text>
-      <Text variant="secondary" color="text" aria-hidden style={styles.spacer} {...textProps}>
-        {longestText}
-      </Text>
-    </View>
-  );
-}
+// At the default text size: the longest category's name, and one tabular digit.
+const LABEL_WIDTH = 70;
+const DIGIT_WIDTH = 8;
 
-/** `ratio` is the bar's amount over the largest one in the chart. */
-export function CategoryBar({
-  label,
-  longestLabel,
-  amount,
-  longestAmount,
-  ratio,
-  ...touchableProps
-}) {
+/** `ratio` is the bar's amount over the largest one in the chart, which reads `longestAmount`. */
+export function CategoryBar({ label, amount, longestAmount, ratio, ...touchableProps }) {
+  const { fontScale } = useWindowDimensions();
   const { colors } = useTheme();
   const backgroundColor = ratio === 1 ? colors.accentText : colors.chartMuted;
+  const amountWidth = longestAmount.length * DIGIT_WIDTH * fontScale;
 
   return (
     <Touchable style={styles.row} {...touchableProps}>
-      <Cell text={label} longestText={longestLabel} />
+      <Text variant="secondary" color="text" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+        {label}
+      </Text>
       <View style={styles.track}>
         <View style={[styles.bar, { backgroundColor, width: `${ratio * 100}%` }]} />
       </View>
-      <Cell text={amount} longestText={longestAmount} weight="bold" align="right" isTabular />
+      <Text variant="label" weight="bold" align="right" isTabular style={{ minWidth: amountWidth }}>
+        {amount}
+      </Text>
     </Touchable>
   );
 }
@@ -47,7 +36,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  spacer: { height: 0, opacity: 0, overflow: 'hidden' },
   track: { flexGrow: 1, flexBasis: 40 },
   bar: { height: 14, minWidth: 4, borderRadius: 5 },
 });

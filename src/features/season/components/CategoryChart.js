@@ -21,6 +21,7 @@ export function CategoryChart({ summary, filter }) {
     .map(({ category, totals }) => ({ category, cents: getCents(totals, currency) }))
     .sort((first, second) => second.cents - first.cents);
   const maxCents = bars[0].cents;
+  const longestAmount = formatRounded(maxCents, currency);
 
   return (
     <Card style={styles.card}>
@@ -43,9 +44,8 @@ export function CategoryChart({ summary, filter }) {
           key={category}
           aria-label={`${CATEGORY_LABELS[category]}, ${formatMoney(cents, currency)}`}
           label={CATEGORY_LABELS[category]}
-          longestLabel={CATEGORY_LABELS.equipment}
           amount={formatRounded(cents, currency)}
-          longestAmount={formatRounded(maxCents, currency)}
+          longestAmount={longestAmount}
           ratio={cents / Math.max(maxCents, 1)}
           onPress={() => navigation.navigate('Expenses', { ...filter, category })}
         />

@@ -16,9 +16,7 @@ function MonthBar({ monthName, totalText, ratio, isHighlighted, onPress }) {
   const backgroundColor = isHighlighted ? colors.accent : colors.chartMuted;
   return (
     <Touchable aria-label={`${monthName}, ${totalText}`} onPress={onPress} style={styles.column}>
-      <View style={styles.track}>
-        <View style={[styles.bar, { backgroundColor, height }]} />
-      </View>
+      <View style={[styles.bar, { backgroundColor, height }]} />
       <Text variant="caption" align="center" maxFontSizeMultiplier={1.5}>
         {monthName[0]}
       </Text>
@@ -43,7 +41,7 @@ export function MonthChart({ summary: { totals, months }, filter }) {
     <View style={styles.chart}>
       {months.map(({ month, totals: monthTotals }, index) => (
         <MonthBar
-          key={month}
+          key={index}
           monthName={getMonthParts(month).monthName}
           totalText={formatTotals(monthTotals, currency)}
           ratio={amounts[index] / maxCents}
@@ -59,7 +57,6 @@ const BAR_INSET = 3;
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', marginTop: spacing.md, marginHorizontal: -BAR_INSET },
-  column: { flex: 1, gap: spacing.xs },
-  track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end', paddingHorizontal: BAR_INSET },
-  bar: { borderRadius: 6 },
+  column: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  bar: { marginHorizontal: BAR_INSET, borderRadius: 6 },
 });

@@ -16,9 +16,22 @@ import { EmptySeason } from './EmptySeason';
 import { SeasonTotalCard } from './SeasonTotalCard';
 import { TournamentTotalRow } from './TournamentTotalRow';
 
-const COLLAPSED_TOURNAMENT_COUNT = 4;
+const COLLAPSED_ROW_COUNT = 4;
 // The charts fill a phone's screen, so the first section is enough: its rows, header and footer.
-const INITIAL_CELL_COUNT = COLLAPSED_TOURNAMENT_COUNT + 2;
+const INITIAL_CELL_COUNT = COLLAPSED_ROW_COUNT + 2;
+
+/** The `data` and the header's `action` of a section that starts with the first of its `rows`. */
+function useCollapsibleRows(rows) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const action = {
+    label: isExpanded ? 'Show fewer' : 'See all',
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  return {
+    data: isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT),
+    action: rows.length > COLLAPSED_ROW_COUNT ? action : null,
+  };
+}
 
 export function SeasonOverview({ player, season }) {
   const summary = useSeasonSummary({ playerId: player.id, season });
@@ -27,7 +40,8 @@ export function SeasonOverview({ player, season }) {
   const familyCurrency = useSelector(selectFamilyCurrency);
   const isSharing = useSelector((state) => selectCostAgreement(state)?.isEnabled);
   const refreshControl = useRefreshControl();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const tournamentRows = useCollapsibleRows(summary.tournaments);
+  const unassignedRows = useCollapsibleRows(summary.unassigned.expenses);
   const hasExpenses = summary.totals.length > 0;
   const isEmpty = !hasExpenses && !budget;
   const contentStyle = useListContentStyle();
@@ -44,18 +58,11 @@ export function SeasonOverview({ player, season }) {
     );
   }
 
-  const expandAction = {
-    label: isExpanded ? 'Show fewer' : 'See all',
-    onPress: () => setIsExpanded(!isExpanded),
-  };
   const sections = [
     {
       key: 'tournaments',
       title: 'By tournament',
-      action: summary.tournaments.length > COLLAPSED_TOURNAMENT_COUNT ? expandAction : null,
-      data: isExpanded
-        ? summary.tournaments
-        : summary.tournaments.slice(0, COLLAPSED_TOURNAMENT_COUNT),
+      ...tournamentRows,
       keyExtractor: ({ tournament }) => tournament.id,
       renderRow: ({ tournament, totals }) => (
         <TournamentTotalRow
@@ -68,7 +75,7 @@ export function SeasonOverview({ player, season }) {
       key: 'unassigned',
       title: 'No tournament',
       detail: formatTotals(summary.unassigned.totals, familyCurrency),
-      data: summary.unassigned.expenses,
+      ...unassignedRows,
       renderRow: (expense) => <ExpenseRow expense={expense} />,
     },
   ].filter(({ data }) => data.length > 0);

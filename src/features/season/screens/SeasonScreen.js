@@ -14,6 +14,8 @@ import { ShareResultsButton } from '../../results/components/ShareResultsButton'
 import { SeasonOverview } from '../components/SeasonOverview';
 import { SeasonPicker } from '../components/SeasonPicker';
 
+const HEADER = <PlayerHeader right={<ReminderBell />} />;
+
 // `Content` and `Action`, the button at the end of the toolbar, both take `player` and `season`.
 const VIEWS = [
   { value: 'costs', label: 'Costs', Content: SeasonOverview, Action: AddExpenseButton },
@@ -27,18 +29,17 @@ export function SeasonScreen({ navigation, route }) {
   const season = route.params?.season ?? currentSeason;
   const [viewValue, setViewValue] = useState(VIEWS[0].value);
   const { Content, Action } = VIEWS.find(({ value }) => value === viewValue);
-  const header = <PlayerHeader right={<ReminderBell />} />;
 
   if (isViewOnly) {
-    return <ViewOnlyScreen header={header} subject="season costs" />;
+    return <ViewOnlyScreen header={HEADER} subject="season costs" />;
   }
 
   if (!player) {
-    return <Screen header={header} />;
+    return <Screen header={HEADER} />;
   }
 
   return (
-    <Screen header={header}>
+    <Screen header={HEADER}>
       <View style={styles.toolbar}>
         <PillGroup label="View" options={VIEWS} value={viewValue} onChange={setViewValue} />
         <View style={styles.controls}>
@@ -50,7 +51,7 @@ export function SeasonScreen({ navigation, route }) {
           <Action player={player} season={season} />
         </View>
       </View>
-      <Content key={`${player.id} ${season}`} player={player} season={season} />
+      <Content key={player.id} player={player} season={season} />
     </Screen>
   );
 }

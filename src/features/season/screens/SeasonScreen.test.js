@@ -124,10 +124,23 @@ it('lists every tournament after See all', async () => {
   expect(screen.getAllByRole('button', { name: /Open \d/ })).toHaveLength(5);
 });
 
+it('lists the four latest expenses without a tournament', async () => {
+  const expenses = [1, 2, 3, 4, 5].map((day) =>
+    buildMayaExpense({ note: `Lesson ${day}`, date: `${YEAR}-01-0${day}` }),
+  );
+
+  await renderSeason({ expenses });
+
+  expect(screen.getAllByText(/Lesson [2-5]/)).toHaveLength(4);
+  expect(screen.queryByText('Lesson 1')).toBeNull();
+});
+
 it('renders only the first rows of 4,000 expenses', async () => {
   const expenses = Array.from({ length: 4000 }, () => buildMayaExpense({ note: 'Lesson' }));
 
-  await renderSeason({ expenses });
+  const { user } = await renderSeason({ expenses });
+
+  await user.press(getButton('See all'));
 
   expect(getHeading('Season total, $200,000')).toBeOnTheScreen();
   expect(screen.getAllByText('Lesson').length).toBeLessThan(100);
