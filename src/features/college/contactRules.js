@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../../../server/src/domain/searchText.js';
+import { compareKeys } from '../../utils/compareKeys';
 import { formatDate } from '../../utils/dates';
 import { groupBy } from '../../utils/groupBy';
 
@@ -22,7 +23,7 @@ export const formatContact = ({ method, contactedOn }) =>
   `${CONTACT_METHODS[method].label} · ${formatDate(contactedOn)}`;
 
 const compareNewestFirst = (a, b) =>
-  b.contactedOn.localeCompare(a.contactedOn) || a.id.localeCompare(b.id);
+  compareKeys(b.contactedOn, a.contactedOn) || compareKeys(a.id, b.id);
 
 /**
  * Returns `{ key, name, contacts }` for each school. Schools and their contacts are newest first.

@@ -1,4 +1,5 @@
 import { BLUE_CHIP, RATING_SYSTEMS } from '../../../server/src/domain/ratings.js';
+import { formatNumber } from '../../utils/formatCount';
 import { formatCount } from '../../utils/formatCount';
 
 /** @import { Rating } from '../../api/types' */
@@ -27,7 +28,7 @@ export function formatRatingValue({ system, value }) {
   if (system === 'tennis_recruiting') {
     return value === BLUE_CHIP ? BLUE_CHIP_LABEL : formatCount(Number(value), 'stars');
   }
-  return RATING_SYSTEMS[system].decimalCount === 0 ? `#${Number(value).toLocaleString()}` : value;
+  return RATING_SYSTEMS[system].decimalCount === 0 ? `#${formatNumber(Number(value))}` : value;
 }
 
 /** `UTR 6.42` or `USTA ranking #1,204`. */

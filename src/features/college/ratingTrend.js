@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../../server/src/domain/dates.js';
 import { BLUE_CHIP, RATING_SYSTEMS } from '../../../server/src/domain/ratings.js';
 import { formatDate, formatShortMonth } from '../../utils/dates';
+import { formatNumber } from '../../utils/formatCount';
 import { formatRatingValue, SYSTEM_LABELS } from './ratingLabels';
 
 /** @import { Rating } from '../../api/types' */
@@ -47,7 +48,7 @@ export function getRatingChange(ratings) {
   }
   const { decimalCount } = RATING_SYSTEMS[ratings[0].system];
   const distance = Math.abs(difference);
-  const amount = decimalCount > 0 ? distance.toFixed(decimalCount) : distance.toLocaleString();
+  const amount = decimalCount > 0 ? distance.toFixed(decimalCount) : formatNumber(distance);
   return { isBetter: difference > 0, amount };
 }
 

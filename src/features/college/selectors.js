@@ -7,6 +7,7 @@ import {
   setFamilyValue,
   STABLE_RESULT,
 } from '../../store';
+import { compareKeys } from '../../utils/compareKeys';
 import { groupBySchool } from './contactRules';
 import { STEPS } from './stepCatalog';
 
@@ -30,7 +31,7 @@ export const selectDoneStepKeys = createSelector(
 );
 
 const compareOldestFirst = (a, b) =>
-  a.recordedOn.localeCompare(b.recordedOn) || a.id.localeCompare(b.id);
+  compareKeys(a.recordedOn, b.recordedOn) || compareKeys(a.id, b.id);
 
 export const setRatingSystem = (system) => setFamilyValue(RATING_SYSTEM_VALUE, system);
 

@@ -1,4 +1,5 @@
 import { addDays } from '../../../server/src/domain/dates.js';
+import { compareKeys } from '../../utils/compareKeys';
 
 // Two payers in different zones, or a transfer that takes a weekend, give different dates.
 const MAX_DAY_COUNT = 3;
@@ -13,8 +14,8 @@ const getPaymentKey = ({ fromPayer, amountCents, currency }) =>
  * @returns {Set<string>}
  */
 export function findDuplicateRepaymentIds(repayments) {
-  const oldestFirst = [...repayments].sort((first, second) =>
-    first.date + first.id < second.date + second.id ? -1 : 1,
+  const oldestFirst = [...repayments].sort(
+    (first, second) => compareKeys(first.date, second.date) || compareKeys(first.id, second.id),
   );
   const lastDates = new Map();
   const ids = new Set();

@@ -1,6 +1,7 @@
 import { listTotals } from '../../../server/src/domain/season.js';
 import { getOtherPayer, getPayerPercent } from '../../../server/src/domain/sharedCosts.js';
 import { listRecords } from '../../store';
+import { compareKeys } from '../../utils/compareKeys';
 import { groupBy } from '../../utils/groupBy';
 import { getMonth } from '../../utils/months';
 import { getUnitCents } from '../expenses/expenseSplit';
@@ -17,6 +18,7 @@ import { mergeShares } from '../expenses/purchase';
  * @property {string} currency
  * @property {Payer} payer
  * @property {number} owedCents
+ * @property {boolean} isSettled Set by `groupByMonth`.
  * @property {Expense} [purchase] With the amount and the refund of all its `shares`.
  * @property {Expense[]} [shares]
  * @property {Repayment} [repayment]
@@ -47,12 +49,21 @@ function groupByPurchase(expenses) {
 function toPurchaseEntry(shares) {
   const purchase = shares.length > 1 ? mergeShares(shares) : shares[0];
   const { id, date, currency, payer } = purchase;
-  return { id, date, currency, payer, owedCents: getOwedCents(purchase), purchase, shares };
+  const owedCents = getOwedCents(purchase);
+  return { id, date, currency, payer, owedCents, isSettled: false, purchase, shares };
 }
 
 function toRepaymentEntry(repayment) {
   const { id, date, currency, fromPayer, amountCents } = repayment;
-  return { id, date, currency, payer: fromPayer, owedCents: amountCents, repayment };
+  return {
+    id,
+    date,
+    currency,
+    payer: fromPayer,
+    owedCents: amountCents,
+    isSettled: false,
+    repayment,
+  };
 }
 
 /**
@@ -93,29 +104,32 @@ export function listBalances(entries, payer, familyCurrency) {
 }
 
 // A day's repayments follow its purchases, which they usually settle.
-const getSortKey = ({ date, repayment, id }) => `${date} ${repayment ? 1 : 0} ${id}`;
+const compareOldestFirst = (first, second) =>
+  compareKeys(first.date, second.date) ||
+  Boolean(first.repayment) - Boolean(second.repayment) ||
+  compareKeys(first.id, second.id);
 
 /**
- * Groups `entries` by month, the months and their entries newest first. An entry gains
- * `isSettled`, which is true when it leaves its currency's balance at zero.
+ * Groups `entries` by month, the months and their entries newest first. An entry that leaves its
+ * currency's balance at zero has `isSettled` set.
  *
  * @param {LedgerEntry[]} entries
- * @returns {{month: string, entries: (LedgerEntry & {isSettled: boolean})[]}[]}
+ * @returns {{month: string, entries: LedgerEntry[]}[]}
  */
 export function groupByMonth(entries) {
-  const oldestFirst = entries
-    .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
   const centsByCurrency = {};
-  const groups = [];
-  for (const { entry } of oldestFirst) {
-    const { currency, date } = entry;
-    centsByCurrency[currency] = (centsByCurrency[currency] ?? 0) + getBalanceChange(entry, 'first');
-    const month = getMonth(date);
-    if (groups.at(-1)?.month !== month) {
-      groups.push({ month, entries: [] });
-    }
-    groups.at(-1).entries.push({ ...entry, isSettled: centsByCurrency[currency] === 0 });
+  function applyEntry(entry) {
+    const cents = (centsByCurrency[entry.currency] ?? 0) + getBalanceChange(entry, 'first');
+    centsByCurrency[entry.currency] = cents;
+    return cents === 0 ? { ...entry, isSettled: true } : entry;
   }
-  return groups.map((group) => ({ ...group, entries: group.entries.reverse() })).reverse();
+  // Sorting each month by itself takes a third of the comparisons of sorting ten seasons.
+  const entriesByMonth = groupBy(entries, ({ date }) => getMonth(date));
+  return [...entriesByMonth.keys()]
+    .sort()
+    .map((month) => ({
+      month,
+      entries: entriesByMonth.get(month).sort(compareOldestFirst).map(applyEntry).reverse(),
+    }))
+    .reverse();
 }
