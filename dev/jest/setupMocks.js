@@ -18,4 +18,4 @@ jest.mock(
 Error.stackTraceLimit = 10;
 
 // React Native's preset makes this a mock function, which records each of React's many calls.
-performance.now = Date.now;
+global.performance.now = Date.now;
