@@ -36,9 +36,12 @@ export function getReadableResources(resources, access) {
   return access === 'full' ? resources : resources.filter((resource) => resource.calendarFields);
 }
 
+export function getReadableFields(resource, access) {
+  return access === 'full' ? resource.fields : resource.calendarFields;
+}
+
 /** Restricts `query` to the fields and rows of `resource` that `access` may read. */
 export function selectReadable(query, resource, access) {
-  return access === 'full'
-    ? query.select(resource.fields)
-    : query.select(resource.calendarFields).modify(resource.calendarFilter);
+  query.select(getReadableFields(resource, access));
+  return access === 'full' ? query : query.modify(resource.calendarFilter);
 }

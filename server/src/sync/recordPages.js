@@ -1,3 +1,4 @@
+import { getReadableFields } from '../access/policy.js';
 import { listRecords } from './listRecords.js';
 
 /** @import { Resource } from '../records/resource.js' */
@@ -17,21 +18,34 @@ const BATCH_ROW_COUNT = 500;
 // A page ends with the batch that takes the text of its values past this length.
 const PAGE_LENGTH = 1_000_000;
 
-const selectRevision = (trx, collection, id) => trx(collection).where({ id }).select('revision');
+const addTextLength = (length, value) => length + (typeof value === 'string' ? value.length : 0);
 
-const getValueLength = (records) =>
-  records.reduce((length, record) => length + Object.values(record).join().length, 0);
+function buildRecords(fields, rows) {
+  // Copying a template is faster than adding each field to an empty object.
+  const template = Object.fromEntries(fields.map((field) => [field, null]));
+  return rows.map((row) => {
+    const record = { ...template };
+    fields.forEach((field, index) => (record[field] = row[index]));
+    return record;
+  });
+}
 
-/** Records have no `revision` field, so that of the previous batch's last record is looked up. */
-function readBatch(trx, resource, scope, previous) {
+/** Reads the records after `previousKey`. Each row is an array: the fields, then the revision. */
+async function readBatch(trx, resource, scope, previousKey) {
   const query = listRecords(trx, resource, scope)
+    .select('revision')
     .orderBy(['revision', 'id'])
     .limit(BATCH_ROW_COUNT);
-  if (!previous) {
-    return query;
+  if (previousKey) {
+    query.whereRaw('(revision, id) > (?, ?)', [previousKey.revision, previousKey.id]);
   }
-  const { id, revision = selectRevision(trx, resource.collection, id) } = previous;
-  return query.whereRaw('(revision, id) > (?, ?)', [revision, id]);
+  const rows = await query.options({ rowMode: 'array' });
+  const records = buildRecords(getReadableFields(resource, scope.access), rows);
+  return {
+    records,
+    textLength: rows.reduce((length, row) => row.reduce(addTextLength, length), 0),
+    lastKey: { revision: rows.at(-1)?.at(-1), id: records.at(-1)?.id },
+  };
 }
 
 /**
@@ -54,22 +68,20 @@ export async function readRecordPage(trx, resources, { family, access }, start) 
 
   for (const resource of resources.slice(firstIndex)) {
     const { collection } = resource;
-    let previous = collection === start.collection ? start : undefined;
-    let records;
+    let previousKey = collection === start.collection ? start : undefined;
+    let batch;
     do {
-      records = await readBatch(trx, resource, scope, previous);
-      if (records.length === 0) {
+      batch = await readBatch(trx, resource, scope, previousKey);
+      if (batch.records.length === 0) {
         break;
       }
-      (changes[collection] ??= []).push(...records);
-      length += getValueLength(records);
-      const { id } = records.at(-1);
+      (changes[collection] ??= []).push(...batch.records);
+      length += batch.textLength;
       if (length > PAGE_LENGTH) {
-        const [{ revision }] = await selectRevision(trx, collection, id);
-        return { changes, position: { sinceRevision, collection, revision, id } };
+        return { changes, position: { sinceRevision, collection, ...batch.lastKey } };
       }
-      previous = { id };
-    } while (records.length === BATCH_ROW_COUNT);
+      previousKey = batch.lastKey;
+    } while (batch.records.length === BATCH_ROW_COUNT);
   }
   return { changes };
 }
