@@ -11,6 +11,7 @@ const STALL_TIMEOUT_MS = 120_000;
 export function startPollingLoop({ name, step, intervalMs, logger }) {
   const abortController = new AbortController();
   const { signal } = abortController;
+  let pauseController;
   let lastSuccessTime = performance.now();
 
   async function runStep() {
@@ -26,9 +27,10 @@ export function startPollingLoop({ name, step, intervalMs, logger }) {
 
   async function runUntilAborted() {
     while (!signal.aborted) {
+      pauseController = new AbortController();
       if ((await runStep()) === 0) {
-        // The delay rejects only on abort, which ends the loop.
-        await delay(intervalMs, undefined, { signal }).catch(() => {});
+        // The delay rejects only on abort, which ends the pause.
+        await delay(intervalMs, undefined, { signal: pauseController.signal }).catch(() => {});
       }
     }
   }
@@ -38,9 +40,13 @@ export function startPollingLoop({ name, step, intervalMs, logger }) {
   return {
     isRunning: () => !signal.aborted && performance.now() - lastSuccessTime < STALL_TIMEOUT_MS,
 
+    /** Ends the current pause, or skips the one after the step in progress. */
+    resume: () => pauseController.abort(),
+
     /** Resolves once the step in progress has finished. */
     stop() {
       abortController.abort();
+      pauseController.abort();
       return completion;
     },
   };

@@ -1,12 +1,13 @@
 import { afterEach, expect, it, vi } from 'vitest';
+import { HOUR_MS } from '../domain/dates.js';
 import { createLogger } from '../logger.js';
 import { startPollingLoop } from './pollingLoop.js';
 
-const startLoop = (step) =>
+const startLoop = (step, intervalMs = 1) =>
   startPollingLoop({
     name: 'test',
     step,
-    intervalMs: 1,
+    intervalMs,
     logger: createLogger({ level: 'silent' }),
   });
 
@@ -19,6 +20,16 @@ it('keeps polling after a step fails', async () => {
   await vi.waitUntil(() => step.mock.calls.length > 1, { timeout: 10_000 });
 
   expect(loop.isRunning()).toBe(true);
+  await loop.stop();
+});
+
+it('runs the next step before the interval ends when it is resumed', async () => {
+  const step = vi.fn().mockResolvedValue(0);
+  const loop = startLoop(step, HOUR_MS);
+
+  loop.resume();
+
+  await expect.poll(() => step.mock.calls.length, { timeout: 10_000 }).toBe(2);
   await loop.stop();
 });
 

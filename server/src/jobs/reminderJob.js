@@ -19,14 +19,21 @@ export function startReminderJob(dependencies) {
   const startLoop = (name, step) =>
     startPollingLoop({ name, step, intervalMs: POLL_INTERVAL_MS, logger: dependencies.logger });
 
-  const loops = [
-    startLoop('dispatch', () => dispatchDueReminders(dependencies, channelNames)),
-    ...channels.flatMap((channel) =>
-      Array.from({ length: SENDERS_PER_CHANNEL }, () =>
-        startLoop(channel.name, (signal) => sendDeliveryBatch(dependencies, channel, signal)),
-      ),
+  const senders = channels.flatMap((channel) =>
+    Array.from({ length: SENDERS_PER_CHANNEL }, () =>
+      startLoop(channel.name, (signal) => sendDeliveryBatch(dependencies, channel, signal)),
     ),
-  ];
+  );
+
+  async function dispatchAndResumeSenders() {
+    const reminderCount = await dispatchDueReminders(dependencies, channelNames);
+    if (reminderCount > 0) {
+      senders.forEach((sender) => sender.resume());
+    }
+    return reminderCount;
+  }
+
+  const loops = [startLoop('dispatch', dispatchAndResumeSenders), ...senders];
 
   return {
     isRunning: () => loops.every((loop) => loop.isRunning()),

@@ -1,7 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import pRetry from 'p-retry';
 import { HOUR_MS } from '../../domain/dates.js';
 import { composeMessage, isSuspended } from './deliveryMessage.js';
-import { claimDeliveries, deleteDelivery, updateDelivery } from './deliveryQueries.js';
+import { claimDeliveries, deleteDeliveries, updateDelivery } from './deliveryQueries.js';
 import { getRetryDelayMs } from './retryDelay.js';
 
 /** A whole batch is sent at once, so no claimed delivery waits while its check goes stale. */
@@ -66,9 +67,23 @@ async function attemptDelivery(dependencies, channel, delivery) {
   }
 }
 
-async function processDelivery(dependencies, channel, delivery, signal) {
-  const { db, clock } = dependencies;
-  if (isSuspended(delivery, clock.now().getTime())) {
+/** Returns a function that deletes a delivery, with the others that end in the same loop iteration. */
+function createAcknowledger(db, signal) {
+  const retryOptions = { ...ACKNOWLEDGE_RETRY_OPTIONS, shouldRetry: () => !signal?.aborted };
+  const pendingIds = [];
+  return async function acknowledgeDelivery({ id }) {
+    pendingIds.push(id);
+    await setImmediate();
+    const ids = pendingIds.splice(0);
+    if (ids.length > 0) {
+      // A sent message repeats unless its row is deleted, so the delete outlasts a database restart.
+      await pRetry(() => deleteDeliveries(db, ids), retryOptions);
+    }
+  };
+}
+
+async function processDelivery(dependencies, channel, delivery, acknowledgeDelivery) {
+  if (isSuspended(delivery, dependencies.clock.now().getTime())) {
     await postponeDelivery(dependencies, delivery, SUSPENSION_POLL_INTERVAL_MS);
     return;
   }
@@ -79,11 +94,7 @@ async function processDelivery(dependencies, channel, delivery, signal) {
     await postponeDelivery(dependencies, { ...delivery, failureCount }, delayMs);
     return;
   }
-  // A sent message repeats unless its row is deleted, so the delete outlasts a database restart.
-  await pRetry(() => deleteDelivery(db, delivery.id), {
-    ...ACKNOWLEDGE_RETRY_OPTIONS,
-    shouldRetry: () => !signal?.aborted,
-  });
+  await acknowledgeDelivery(delivery);
 }
 
 /**
@@ -102,8 +113,11 @@ export async function sendDeliveryBatch(dependencies, channel, signal) {
     leaseEnd: new Date(now.getTime() + LEASE_MS),
     graceEnd: new Date(now.getTime() + EXPIRED_LEASE_GRACE_MS),
   });
+  const acknowledgeDelivery = createAcknowledger(dependencies.db, signal);
   const results = await Promise.allSettled(
-    deliveries.map((delivery) => processDelivery(dependencies, channel, delivery, signal)),
+    deliveries.map((delivery) =>
+      processDelivery(dependencies, channel, delivery, acknowledgeDelivery),
+    ),
   );
   const failure = results.find(({ status }) => status === 'rejected');
   if (failure) {

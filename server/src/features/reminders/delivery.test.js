@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { afterEach, describe, expect, it } from 'vitest';
 import { createReminderHelpers } from '../../../test/reminderHelpers.js';
 import { useTestServer } from '../../../test/useTestServer.js';
@@ -236,6 +237,24 @@ describe('failures', () => {
     await deliver();
 
     expect(listMail(owner)).toHaveLength(expectedCount);
+  });
+
+  it('deletes a sent delivery while another of its batch is still being sent', async () => {
+    const { owner: slowRecipient } = await arrangeDueReminder();
+    const { owner } = await arrangeDueReminder();
+    const relay = new EventEmitter();
+    const send = async ({ to }) => to === slowRecipient.email && once(relay, 'accept');
+    const listQueuedUserIds = () =>
+      server
+        .db('reminderDeliveries')
+        .whereIn('userId', [slowRecipient.userId, owner.userId])
+        .pluck('user_id');
+
+    const completion = deliver({ reminderMailer: { send } });
+
+    await expect.poll(listQueuedUserIds, { timeout: 10_000 }).toEqual([slowRecipient.userId]);
+    relay.emit('accept');
+    await completion;
   });
 
   describe('a delivery that another sender has claimed', () => {

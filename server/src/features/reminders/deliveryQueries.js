@@ -118,7 +118,7 @@ export async function claimDeliveries(db, claim) {
   return rows;
 }
 
-export const deleteDelivery = (db, id) => db('reminderDeliveries').where({ id }).delete();
+export const deleteDeliveries = (db, ids) => db('reminderDeliveries').whereIn('id', ids).delete();
 
 export const updateDelivery = (db, id, fields) =>
   db('reminderDeliveries').where({ id }).update(fields);
