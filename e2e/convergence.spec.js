@@ -137,7 +137,7 @@ test('three devices converge with the server and lose no write under faults', as
   const { savedEdits, refusedEdits, eventCounts } = simulation;
   const appliedEdits = savedEdits.filter(({ write }) => appliedKeys.has(write.key));
   expect(new Set(appliedEdits.map(({ write }) => write.collection))).toEqual(
-    new Set(EDITED_COLLECTIONS),
+    new Set([...EDITED_COLLECTIONS, 'purchases']),
   );
   const editCounts = {
     saved: savedEdits.length,

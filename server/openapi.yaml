@@ -86,6 +86,10 @@ paths:
     $ref: './openapi/expenses.yaml#/paths/~1v1~1expenses'
   /v1/expenses/{id}:
     $ref: './openapi/expenses.yaml#/paths/~1v1~1expenses~1{id}'
+  /v1/purchases:
+    $ref: './openapi/purchases.yaml#/paths/~1v1~1purchases'
+  /v1/purchases/{id}:
+    $ref: './openapi/purchases.yaml#/paths/~1v1~1purchases~1{id}'
   /v1/budgets:
     $ref: './openapi/budgets.yaml#/paths/~1v1~1budgets'
   /v1/budgets/{id}:

@@ -1,5 +1,7 @@
 import { AxiosError } from 'axios';
-import { COLLECTIONS, SETTINGS_PATHS } from '../../src/store/collections';
+import { getPurchaseId } from '../../server/src/domain/purchase.js';
+import { COLLECTIONS, SETTINGS_PATHS, WRITE_TARGETS } from '../../src/store/collections';
+import { applyPurchaseWrite } from '../../src/store/expenseOverlay';
 import { expandWrite } from '../../src/store/overlay';
 import { applyUpdate } from '../../src/store/writes';
 
@@ -55,12 +57,25 @@ export function createFakeApi({ account: initialAccount, records = {} }) {
     return accountRevision > afterRevision ? { ...body, account } : body;
   }
 
+  function writePurchase(write) {
+    const shares = api.list('expenses').filter((expense) => getPurchaseId(expense) === write.id);
+    if (write.type === 'update' && shares.length === 0) {
+      throw createProblem(404, 'not_found');
+    }
+    shares.forEach(({ id }) => api.remove('expenses', id));
+    applyPurchaseWrite(write, ...shares).forEach((share) => api.put('expenses', share));
+  }
+
   function writeRecord({ method, url, data = {} }) {
-    const collection = Object.keys(COLLECTIONS).find((name) =>
-      url.startsWith(COLLECTIONS[name].path),
+    const collection = Object.keys(WRITE_TARGETS).find((name) =>
+      url.startsWith(WRITE_TARGETS[name].path),
     );
     const type = WRITE_TYPES[method];
     const id = type === 'create' ? data.id : url.split('/')[3];
+    if (collection === 'purchases') {
+      writePurchase({ type, id, fields: data });
+      return;
+    }
     if (!collection || !id || (type === 'update' && !entries.get(id)?.record)) {
       throw createProblem(404, 'not_found');
     }

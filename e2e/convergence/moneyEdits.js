@@ -1,9 +1,8 @@
 const {
+  buildPurchaseDeletion,
   buildPurchaseWrites,
-  buildShareDeletions,
   listShares,
   mergeShares,
-  toUnsplitPatch,
 } = require('../../src/features/expenses/purchase');
 const { getAgreementId } = require('../../src/features/sharedCosts/agreementForm');
 const { buildCreate, buildDelete, buildUpdate, generateId } = require('../../src/store');
@@ -42,10 +41,7 @@ function buildNewPurchase(context, tournament) {
     note: '',
     ...pickSharing(context),
   };
-  const targets = pickTargets(context, expense);
-  return targets.length > 1
-    ? buildPurchaseWrites(expense, { targets, savedShares: [] })
-    : buildCreate('expenses', expense);
+  return buildPurchaseWrites(expense, { targets: pickTargets(context, expense), savedShares: [] });
 }
 
 function buildPurchaseEdits(context, expense) {
@@ -57,15 +53,14 @@ function buildPurchaseEdits(context, expense) {
     tournamentId,
   }));
   const buildWrites = (fields, targets = savedTargets) =>
-    targets.length > 1 || savedShares.length > 1
-      ? buildPurchaseWrites({ ...purchase, ...fields }, { targets, savedShares })
-      : buildUpdate('expenses', expense.id, toUnsplitPatch(fields));
+    buildPurchaseWrites({ ...purchase, ...fields }, { targets, savedShares });
   return [
     buildWrites({ amountCents: purchase.refundCents + pickAmount(random) }),
     buildWrites({ refundCents: random.nextInteger(purchase.amountCents) }),
     buildWrites({ note: text }, pickTargets(context, expense)),
     buildWrites(pickSharing(context)),
-    random.nextBoolean(0.5) && buildShareDeletions(savedShares),
+    buildUpdate('expenses', expense.id, { refundCents: random.nextInteger(expense.amountCents) }),
+    random.nextBoolean(0.5) && buildPurchaseDeletion(savedShares),
   ];
 }
 

@@ -21,32 +21,59 @@ function updateRecord(record, { addAllergies = [], removeAllergies = [], ...fiel
   }
 }
 
-const PURCHASE_FIELDS = ['currency', 'category', 'date', 'note', 'payer', 'firstPayerPercent'];
+const sumField = (shares, field) => shares.reduce((sum, share) => sum + share[field], 0);
 
-const listOtherShares = (records, { id, splitId }) =>
-  splitId
-    ? [...records.values()].filter((other) => other.splitId === splitId && other.id !== id)
-    : [];
+const listShares = (records, purchaseId) =>
+  [...records.values()].filter((record) => (record.splitId ?? record.id) === purchaseId);
 
-const copyPurchaseFields = (source, target) =>
-  PURCHASE_FIELDS.forEach((field) => (target[field] = source[field]));
+/** Equal parts, with the odd cents on the share that has the purchase's ID and then by player. */
+function divideAmount(shares, amountCents) {
+  shares.forEach((share, index) => {
+    share.amountCents = Math.ceil((amountCents - index) / shares.length);
+  });
+}
 
-function updateExpense(records, expense, fields) {
-  if (fields.splitId === null) {
-    for (const share of listOtherShares(records, expense)) {
-      expense.refundCents = Math.min(expense.refundCents + share.refundCents, fields.amountCents);
-      records.delete(share.id);
-    }
+function divideRefund(shares, refundCents) {
+  shares.forEach((share, index) => {
+    const remainingCents = refundCents - sumField(shares.slice(0, index), 'refundCents');
+    const fraction = share.amountCents / sumField(shares.slice(index), 'amountCents');
+    share.refundCents = Math.round(remainingCents * fraction);
+  });
+}
+
+function savePurchase(records, purchaseId, patch) {
+  const savedShares = listShares(records, purchaseId);
+  const {
+    amountCents = sumField(savedShares, 'amountCents'),
+    refundCents = sumField(savedShares, 'refundCents'),
+    shares: targets = savedShares,
+    shareTournaments = [],
+    ...fields
+  } = patch;
+  const findByPlayer = (list, { playerId }) => list.find((item) => item.playerId === playerId);
+  const getSortKey = ({ id, playerId }) => (id === purchaseId ? '' : playerId);
+  const shares = targets
+    .map((target) => findByPlayer(savedShares, target) ?? { ...savedShares[0], ...target })
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  const hasOtherPlayers =
+    shares.length !== savedShares.length || shares.some((share) => !savedShares.includes(share));
+
+  if (hasOtherPlayers || amountCents !== sumField(shares, 'amountCents')) {
+    divideAmount(shares, amountCents);
   }
-  Object.assign(expense, fields);
-  listOtherShares(records, expense).forEach((share) => copyPurchaseFields(expense, share));
+  const isRefundTooLarge = shares.some((share) => share.refundCents > share.amountCents);
+  if (hasOtherPlayers || isRefundTooLarge || refundCents !== sumField(shares, 'refundCents')) {
+    divideRefund(shares, refundCents);
+  }
+  const splitId = shares.length === 1 && shares[0].id === purchaseId ? null : purchaseId;
+  savedShares.forEach(({ id }) => records.delete(id));
+  for (const share of shares) {
+    const { id } = share;
+    records.set(id, { ...share, ...fields, ...findByPlayer(shareTournaments, share), id, splitId });
+  }
 }
 
 function createRecord(records, { checklistItems = [], ...record }) {
-  const [otherShare] = listOtherShares(records, record);
-  if (otherShare) {
-    copyPurchaseFields(otherShare, record);
-  }
   [record, ...checklistItems].forEach((created) => records.set(created.id, { ...created }));
 }
 
@@ -54,13 +81,15 @@ function createRecord(records, { checklistItems = [], ...record }) {
 function replayWrites(writes) {
   const records = new Map();
   for (const { type, collection, id, fields } of writes) {
-    // Two devices derive one ID for an agreement or a share, and the second create updates it.
-    if (type === 'create' && !records.has(id)) {
+    if (collection === 'purchases' && type === 'delete') {
+      listShares(records, id).forEach((share) => records.delete(share.id));
+    } else if (collection === 'purchases') {
+      savePurchase(records, id, fields);
+    } else if (type === 'create' && !records.has(id)) {
+      // Two devices derive one ID for an agreement, and the second create updates it.
       createRecord(records, fields);
     } else if (type === 'delete') {
       deleteRecord(records, id);
-    } else if (collection === 'expenses') {
-      updateExpense(records, records.get(id), fields);
     } else {
       updateRecord(records.get(id), fields);
     }

@@ -6,6 +6,7 @@ import { getAccount } from './features/accountSummary/getAccount.js';
 import { createAssistantRouter } from './features/assistant/assistantRoutes.js';
 import { createAuthRouter } from './features/auth/authRoutes.js';
 import { createCalendarFeedRouter } from './features/calendarFeeds/feedRoutes.js';
+import { createPurchaseRouter } from './features/expenses/purchaseRoutes.js';
 import { createExportRouter } from './features/exports/exportRoutes.js';
 import { createHealthRouter } from './features/health/healthRoutes.js';
 import { createImportRouter } from './features/imports/importRoutes.js';
@@ -40,6 +41,7 @@ export function createApp(dependencies) {
 
   app.use(createSyncRouter(dependencies, { resources: RESOURCES, getAccount }));
   app.use(createRecordRouter(dependencies, RESOURCES));
+  app.use(createPurchaseRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createInviteRouter(dependencies));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { issueCode } from '../src/features/auth/signInCodes.js';
 import { buildUnsubscribeUrl } from '../src/features/reminders/unsubscribe.js';
-import { buildCostAgreement, buildPlayer, buildTournament } from './builders.js';
+import { buildCostAgreement, buildPlayer, buildPurchase, buildTournament } from './builders.js';
 import { buildChatMessage, buildRecords } from './populateFamily.js';
 
 export const CALLERS = [
@@ -61,6 +61,11 @@ function defineRecordRows(name, route, patch, options = {}) {
 function buildImportFields(playerId, previewHash) {
   const options = JSON.stringify({ collection: 'expenses', playerId, previewHash });
   return { options, text: 'Date,Amount\n2027-01-02,50' };
+}
+
+async function createPurchase(family) {
+  const [{ id }] = await family.owner.create('/v1/purchases', buildPurchase([family]));
+  return { id };
 }
 
 function buildUnsubscribeRequest({ owner }, { dependencies }) {
@@ -153,6 +158,15 @@ export const ACCESS_TABLE = {
   ...defineRecordRows('CollegeStep', '/v1/college-steps', { done: false }),
   ...defineRecordRows('Rating', '/v1/ratings', { value: '7' }),
   ...defineRecordRows('CoachContact', '/v1/coach-contacts', { notes: 'Replied' }),
+
+  createPurchase: defineRow(FULL_RECORD, (family) => ({ body: buildPurchase([family]) })),
+  updatePurchase: defineRow(FULL_RECORD, async (family) => ({
+    params: await createPurchase(family),
+    body: { amountCents: 100, shares: buildPurchase([family]).shares },
+  })),
+  deletePurchase: defineRow(FULL_RECORD, async (family) => ({
+    params: await createPurchase(family),
+  })),
 
   listCostAgreements: defineRow(FULL),
   createCostAgreement: defineRow(FULL_UPSERT_RECORD, ({ ids }) => ({

@@ -73,3 +73,14 @@ export const buildCoachContact = defineBuilder({
   contactedOn: '2027-01-04',
   method: 'email',
 });
+
+/** A purchase with a share for each of `targets`. The first share has the purchase's id. */
+export function buildPurchase(targets, fields) {
+  const shares = targets.map(({ playerId, tournamentId = null }) => ({
+    id: randomUUID(),
+    playerId,
+    tournamentId,
+  }));
+  const defaults = { amountCents: 12_000, category: 'travel', date: '2027-01-10' };
+  return { id: shares[0].id, ...defaults, shares, ...fields };
+}

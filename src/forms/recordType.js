@@ -18,7 +18,15 @@ import { formatMoney } from '../utils/money';
  *   user enters, in display order.
  */
 
-/** @typedef {(value: any, context: {fields: object, timeFormat: object}) => string} FieldFormatter */
+/**
+ * @typedef {object} FormatContext
+ * @property {object} timeFormat
+ * @property {Record<string, import('../api/types').Player>} players
+ * @property {Record<string, import('../api/types').Tournament>} tournaments
+ * @property {import('../api/types').CostAgreement} [agreement]
+ *
+ * @typedef {(value: any, context: FormatContext & {fields: object}) => string} FieldFormatter
+ */
 
 export const formatList = (values) => values.join(', ');
 export const formatYesNo = (isTrue) => (isTrue ? 'Yes' : 'No');

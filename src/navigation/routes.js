@@ -55,7 +55,7 @@ import { TravelFormScreen } from '../features/travel/screens/TravelFormScreen';
  * @property {undefined} CollegeSteps
  * @property {FormParams} CostAgreementForm
  * @property {undefined} DisplayName
- * @property {FormParams & {expenseId?: string, repeatedExpenseId?: string, tournamentId?: string, season?: number, category?: string}} ExpenseForm
+ * @property {FormParams & {expenseId?: string, repeatedExpenseId?: string, tournamentId?: string, season?: number, category?: string, isOfferedFee?: boolean}} ExpenseForm
  * @property {{playerId?: string, tournamentId?: string, season?: number, month?: string, category?: string}} Expenses
  * @property {undefined} Export
  * @property {undefined} Family

@@ -14,7 +14,7 @@ export {
   selectRejectedWrite,
   selectRejectedWrites,
 } from './queueSlice';
-export { selectRejectedRecord } from './selectRejectedRecord';
+export { selectRejectedRecord, selectRejectedShares } from './selectRejectedRecord';
 export * from './selectors';
 export {
   selectSessionEndReason,

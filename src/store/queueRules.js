@@ -12,7 +12,10 @@ import { applyUpdate, generateId } from './writes';
  * @typedef {{pending: import('./writes').Write[], rejected: RejectedWrite[]}} Queue
  */
 
-const getReferencedIds = ({ id, fields }) => [id, fields.playerId, fields.tournamentId];
+function getReferencedIds({ id, fields }) {
+  const children = [fields, ...(fields.shares ?? []), ...(fields.shareTournaments ?? [])];
+  return [id, ...children.flatMap(({ playerId, tournamentId }) => [playerId, tournamentId])];
+}
 
 const getCreatedIds = ({ type, id, fields }) =>
   type === 'create' ? [id, ...(fields.checklistItems ?? []).map((item) => item.id)] : [];
@@ -35,7 +38,8 @@ export function rejectWrite(queue, key, problem) {
   const write = queue.pending[index];
   const dependents = findDependents(write, queue.pending.slice(index + 1));
   // Later edits of the record are merged into it. Sent afterwards, they would undo a correction.
-  const isEdit = ({ type, id }) => type === 'update' && id === write.id;
+  const isEdit = ({ type, collection, id }) =>
+    type === 'update' && collection === write.collection && id === write.id;
   const fields = dependents.filter(isEdit).reduce(applyUpdate, write.fields);
   const movedWrites = new Set([write, ...dependents]);
   const pending = queue.pending.filter((pendingWrite) => !movedWrites.has(pendingWrite));

@@ -1,6 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { getPurchaseId } from '../../server/src/domain/purchase.js';
 import { selectUserValue, setUserValue } from './cacheReducer';
 import { COLLECTIONS } from './collections';
+import { applyExpenseWrites, isExpenseWrite } from './expenseOverlay';
+import { listRecords } from './listRecords';
 import { applyWrite, applyWrites, expandWrite, resolveOrphans } from './overlay';
 import { selectIsSyncBlocked } from './syncSlice';
 import { isWriteForFamily } from './writes';
@@ -35,10 +38,13 @@ const selectVisibleWrites = createSelector(
       .flatMap((write) => expandWrite(write)),
 );
 
+const isWriteTo = (collection, write) =>
+  collection === 'expenses' ? isExpenseWrite(write) : write.collection === collection;
+
 const createWritesSelector = (collection) =>
   createSelector(
     [selectVisibleWrites],
-    (writes) => writes.filter((write) => write.collection === collection),
+    (writes) => writes.filter((write) => isWriteTo(collection, write)),
     STABLE_RESULT,
   );
 
@@ -51,7 +57,7 @@ function createCollectionSelector(collection) {
     [
       createSelector(
         [(state) => state.cache[collection], createWritesSelector(collection)],
-        applyWrites,
+        collection === 'expenses' ? applyExpenseWrites : applyWrites,
       ),
       ...relations.map(([, parent]) => collectionSelectors[parent]),
     ],
@@ -83,6 +89,15 @@ export const selectCollection = (state, collection) => collectionSelectors[colle
 /** @type {<C extends CollectionName>(state: object, collection: C, id: string) => RecordOf<C> | undefined} */
 export const selectRecord = (state, collection, id) => selectCollection(state, collection)[id];
 
+export const selectShares = (state, purchaseId) =>
+  listRecords(selectCollection(state, 'expenses')).filter(
+    (expense) => getPurchaseId(expense) === purchaseId,
+  );
+
+export const selectParentName = (state, record) =>
+  selectRecord(state, 'tournaments', record?.tournamentId)?.name ??
+  selectRecord(state, 'players', record?.playerId)?.name;
+
 const applySettingsWrites = (settings, writes) =>
   writes.reduce((result, write) => applyWrite(result, write), settings);
 
@@ -113,7 +128,10 @@ const selectPendingIds = createSelector(
   (writes) => new Set(writes.map((write) => write.id)),
 );
 
-export const selectIsPending = (state, id) => selectPendingIds(state).has(id);
+/** The share of a split is also pending while its purchase is. */
+export const selectIsPending = (state, id) =>
+  selectPendingIds(state).has(id) ||
+  selectPendingIds(state).has(selectRecord(state, 'expenses', id)?.splitId);
 
 /** A write in flight is pending, but it is not marked until sending fails or is slow. */
 export const selectIsWaitingToSync = (state, id) =>

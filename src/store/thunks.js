@@ -1,15 +1,16 @@
-import { COLLECTIONS } from './collections';
+import { WRITE_TARGETS } from './collections';
 import { appendWrites, removeRejectedWrite, requeueRejectedWrite } from './queueRules';
-import { selectRecord } from './selectors';
+import { selectParentName, selectRecord, selectShares } from './selectors';
 
-function getLabel(state, { collection, id, fields }) {
-  if (!COLLECTIONS[collection]?.labelFields) {
-    return '';
+function getLabels(state, { collection, id, fields }) {
+  const getLabel = WRITE_TARGETS[collection]?.getLabel;
+  if (!getLabel) {
+    return { label: '' };
   }
-  const record = { ...selectRecord(state, collection, id), ...fields };
-  return String(
-    COLLECTIONS[collection].labelFields.map((name) => record[name]).find(Boolean) ?? '',
-  );
+  const savedRecord =
+    collection === 'purchases' ? selectShares(state, id)[0] : selectRecord(state, collection, id);
+  const record = { ...savedRecord, ...fields };
+  return { label: String(getLabel(record) ?? ''), parentName: selectParentName(state, record) };
 }
 
 /**
@@ -23,7 +24,7 @@ export const saveWrites =
   async (_dispatch, getState, { sessionManager }) => {
     const state = getState();
     const familyId = state.cache.account.family.id;
-    const queued = writes.map((write) => ({ ...write, familyId, label: getLabel(state, write) }));
+    const queued = writes.map((write) => ({ ...write, familyId, ...getLabels(state, write) }));
     await sessionManager.updateQueue((queue) => appendWrites(queue, queued, replacedKey));
   };
 

@@ -1,6 +1,6 @@
 // Version 7 IDs sort by creation time, which orders the records of one day.
 import { v7 as generateId } from 'uuid';
-import { COLLECTIONS, SETTINGS_PATHS } from './collections';
+import { SETTINGS_PATHS, WRITE_TARGETS } from './collections';
 
 /** @import { CollectionName, RecordOf } from '../api/types' */
 
@@ -8,12 +8,13 @@ import { COLLECTIONS, SETTINGS_PATHS } from './collections';
  * @typedef {object} Write
  * @property {string} key The idempotency key.
  * @property {'create' | 'update' | 'delete'} type
- * @property {CollectionName | 'user' | 'family'} collection
+ * @property {CollectionName | 'purchases' | 'user' | 'family'} collection
  * @property {string} id The record's ID.
  * @property {object} fields The request body.
  * @property {string} createdAt
  * @property {string} [familyId] Set when the write is queued.
- * @property {string} [label] Set when the write is queued.
+ * @property {string} [label] Set when the write is queued, because its record may be deleted.
+ * @property {string} [parentName] The same for the record's tournament or player.
  */
 
 const HTTP_METHODS = { create: 'post', update: 'patch', delete: 'delete' };
@@ -21,7 +22,7 @@ const HTTP_METHODS = { create: 'post', update: 'patch', delete: 'delete' };
 export { generateId };
 
 function buildWrite(type, collection, id, fields) {
-  if (!COLLECTIONS[collection] && !SETTINGS_PATHS[collection]) {
+  if (!WRITE_TARGETS[collection] && !SETTINGS_PATHS[collection]) {
     throw new Error(`collection (${collection}) is not synchronized`);
   }
   return { key: generateId(), type, collection, id, fields, createdAt: new Date().toISOString() };
@@ -38,7 +39,7 @@ export const buildDelete = (collection, id) => buildWrite('delete', collection, 
 
 /** Returns `record` as it is after the server has applied the write's fields. */
 export const applyUpdate = (record, { collection, fields }) =>
-  COLLECTIONS[collection]?.applyPatch?.(record, fields) ?? { ...record, ...fields };
+  WRITE_TARGETS[collection]?.applyPatch?.(record, fields) ?? { ...record, ...fields };
 
 /** A user's own settings follow the user into another family; every other write stays behind. */
 export const isWriteForFamily = (write, familyId) =>
@@ -48,7 +49,7 @@ function getUrl({ type, collection, id }) {
   if (SETTINGS_PATHS[collection]) {
     return SETTINGS_PATHS[collection];
   }
-  const { path } = COLLECTIONS[collection];
+  const { path } = WRITE_TARGETS[collection];
   return type === 'create' ? path : `${path}/${id}`;
 }
 

@@ -8,15 +8,6 @@ const CURRENCIES = ISO_CURRENCIES.filter(({ countries }) => !countries[0].starts
   ({ code, currency, countries }) => ({ code, name: currency, countries }),
 );
 
-const WHOLE_UNIT_CODES = new Set(
-  ISO_CURRENCIES.filter(({ digits }) => digits === 0).map(({ code }) => code),
-);
-
-/** The smallest amount of `currency`, in hundredths: 1 for the dollar, 100 for the yen. */
-export function getSmallestUnitCents(currency) {
-  return WHOLE_UNIT_CODES.has(currency) ? 100 : 1;
-}
-
 function getRank({ code }) {
   return COMMON_CODES.includes(code) ? COMMON_CODES.indexOf(code) : COMMON_CODES.length;
 }

@@ -1,4 +1,4 @@
-import { getSmallestUnitCents } from './currencies';
+import { getSmallestUnitCents } from '../../server/src/domain/moneySplit.js';
 
 // Constructing a formatter is slow in Hermes, and list rows call this.
 const formatters = new Map();

@@ -13,6 +13,8 @@
 /** @typedef {Schemas['ChecklistItem']} ChecklistItem */
 /** @typedef {Schemas['ChecklistTemplate']} ChecklistTemplate */
 /** @typedef {Schemas['Expense']} Expense */
+/** @typedef {Schemas['PurchaseCreate']} PurchaseCreate */
+/** @typedef {Schemas['PurchasePatch']} PurchasePatch */
 /** @typedef {Schemas['Payer']} Payer */
 /** @typedef {Schemas['CostAgreement']} CostAgreement */
 /** @typedef {Schemas['Repayment']} Repayment */

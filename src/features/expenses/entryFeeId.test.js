@@ -20,7 +20,9 @@ it.each([{ amountCents: 3000 }, { note: 'Doubles' }, { tournamentId: generateId(
 );
 
 it('is undefined for a second fee that equals a logged one', () => {
-  expect(deriveEntryFeeId(fee, { ...context, expenses: { [feeId]: fee } })).toBeUndefined();
+  expect(
+    deriveEntryFeeId(fee, { ...context, expenses: { [feeId]: { ...fee, id: feeId } } }),
+  ).toBeUndefined();
 });
 
 it('is undefined for another category', () => {

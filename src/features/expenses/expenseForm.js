@@ -1,9 +1,9 @@
 import { validateExpense } from '../../../server/src/domain/expense.js';
 import { parseAmount } from '../../../server/src/domain/money.js';
+import { splitCents } from '../../../server/src/domain/moneySplit.js';
 import { buildRecordSchema } from '../../forms/buildRecordSchema';
 import { describeFieldErrorCode } from '../../forms/describeFieldErrorCode';
 import { findAmountError, toAmountText } from './amountRules';
-import { splitCents } from './expenseSplit';
 import { findPercentError, parsePercent } from './percentRules';
 import { mergeShares } from './purchase';
 

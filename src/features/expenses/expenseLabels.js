@@ -1,3 +1,4 @@
+import { getPayerName, getPayerPercent, PAYERS } from '../../../server/src/domain/sharedCosts.js';
 import { formatDateRange } from '../../utils/dates';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
@@ -69,5 +70,12 @@ export function summarizeNote(note) {
 
 export const formatPercent = (percent) => `${percent}%`;
 
-/** For a rejected write, which may outlive the agreement that names its payer. */
-export const formatPayer = (payer) => `The ${payer} payer`;
+/** For a rejected write, which may outlive the `agreement` that names its payer. */
+export const formatPayer = (payer, { agreement }) =>
+  agreement ? getPayerName(agreement, payer) : `The ${payer} payer`;
+
+/** `Dana 60%, Sam 40%`, for a rejected write. */
+export const formatSharing = (firstPayerPercent, context) =>
+  PAYERS.map(
+    (payer) => `${formatPayer(payer, context)} ${getPayerPercent({ firstPayerPercent }, payer)}%`,
+  ).join(', ');

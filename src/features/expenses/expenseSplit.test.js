@@ -1,7 +1,13 @@
+import ISO_CURRENCIES from 'currency-codes/data';
 import fc from 'fast-check';
 import { buildTournament } from '../../../dev/jest/builders';
 import { MAX_AMOUNT_CENTS } from '../../../server/src/domain/money.js';
-import { listShareTargets, splitCents, splitRefund } from './expenseSplit';
+import {
+  getSmallestUnitCents,
+  splitCents,
+  splitRefund,
+} from '../../../server/src/domain/moneySplit.js';
+import { listShareTargets } from './expenseSplit';
 
 const SEED = 20270110;
 
@@ -17,6 +23,15 @@ function assertForEverySplit(check) {
     { seed: SEED },
   );
 }
+
+it('knows every ISO 4217 currency that has no minor unit', () => {
+  // The pseudo-countries of metals and test codes start with "Zz".
+  const currencies = ISO_CURRENCIES.filter(({ countries }) => !countries[0].startsWith('Zz'));
+
+  expect(currencies.filter(({ code }) => getSmallestUnitCents(code) === 100)).toEqual(
+    currencies.filter(({ digits }) => digits === 0),
+  );
+});
 
 describe('splitCents', () => {
   it('gives the odd cents to the first shares', () => {

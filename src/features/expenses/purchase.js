@@ -1,14 +1,22 @@
-// A purchase is one expense, or the expenses with one `splitId`: a share for each player.
-import { v5 as deriveId } from 'uuid';
+// The writes of a purchase: one expense, or a share for each player of a split.
+import { v5 as deriveId, NIL as NIL_ID } from 'uuid';
+import {
+  applyPurchasePatch,
+  findShare,
+  getPurchaseId,
+  pickPurchaseFields,
+  sumField,
+} from '../../../server/src/domain/purchase.js';
+import { getChangedFields } from '../../forms/recordFormRules';
 import { buildCreate, buildDelete, buildUpdate, listRecords } from '../../store';
-import { splitCents, splitRefund } from './expenseSplit';
 
 /** @import { Expense } from '../../api/types' */
-/** @typedef {Pick<Expense, 'playerId' | 'tournamentId'>} ShareTarget */
 
-const sumField = (shares, field) => shares.reduce((sum, share) => sum + share[field], 0);
-
-const findShare = (shares, { playerId }) => shares.find((share) => share.playerId === playerId);
+/**
+ * @typedef {object} Split
+ * @property {Pick<Expense, 'playerId' | 'tournamentId'>[]} targets One for each share to save.
+ * @property {Expense[]} savedShares Empty for a new purchase.
+ */
 
 /**
  * The shares of the purchase that `expense` belongs to, itself first.
@@ -17,8 +25,9 @@ const findShare = (shares, { playerId }) => shares.find((share) => share.playerI
  * @param {Expense} expense
  */
 export function listShares(expenses, expense) {
-  const isOtherShare = ({ id, splitId }) => splitId === expense.splitId && id !== expense.id;
-  return [expense, ...(expense.splitId ? listRecords(expenses).filter(isOtherShare) : [])];
+  const isOtherShare = (share) =>
+    getPurchaseId(share) === getPurchaseId(expense) && share.id !== expense.id;
+  return [expense, ...listRecords(expenses).filter(isOtherShare)];
 }
 
 /**
@@ -32,87 +41,70 @@ export const mergeShares = (shares) => ({
   refundCents: sumField(shares, 'refundCents'),
 });
 
-/**
- * The amount of each target's share. Saved shares keep theirs while the total and the players are
- * the same, so that an odd cent does not move to whichever share was opened.
- *
- * @param {Pick<Expense, 'amountCents' | 'currency'>} purchase
- * @param {{targets: ShareTarget[], savedShares: Expense[]}} split
- */
-export function listShareAmounts({ amountCents, currency }, { targets, savedShares }) {
-  const keptShares = targets.map((target) => findShare(savedShares, target));
-  const isUnchanged =
-    keptShares.every(Boolean) && sumField(keptShares, 'amountCents') === amountCents;
-  return isUnchanged
-    ? keptShares.map((share) => share.amountCents)
-    : splitCents(amountCents, targets.length, currency);
-}
+const toRequestFields = (purchase) => ({
+  amountCents: purchase.amountCents,
+  refundCents: purchase.refundCents,
+  ...pickPurchaseFields(purchase),
+});
 
-function buildShares(purchase, split) {
-  const { targets, savedShares } = split;
-  const splitId = savedShares[0]?.splitId ?? purchase.id;
-  const amounts = listShareAmounts(purchase, split);
-  const isRefundUnchanged =
-    purchase.refundCents === sumField(savedShares, 'refundCents') &&
-    targets.every(
-      (target, index) => findShare(savedShares, target)?.amountCents === amounts[index],
-    ) &&
-    targets.length === savedShares.length;
-  const refunds = isRefundUnchanged
-    ? targets.map((target) => findShare(savedShares, target).refundCents)
-    : splitRefund(purchase.refundCents, amounts, purchase.currency);
-  return targets.map((target, index) => ({
-    ...purchase,
+function buildCreateFields(purchase, targets) {
+  const shares = targets.map((target, index) => ({
     ...target,
-    // Derived, so that two phones that add the same sibling cannot both add a share.
-    id:
-      index === 0
-        ? purchase.id
-        : (findShare(savedShares, target)?.id ?? deriveId(target.playerId, splitId)),
-    splitId,
-    amountCents: amounts[index],
-    refundCents: refunds[index],
+    id: index === 0 ? purchase.id : deriveId(target.playerId, purchase.id),
   }));
+  return { id: purchase.id, ...toRequestFields(purchase), shares };
+}
+
+/** Only what changed, so that another parent's edit of anything else stays. */
+function buildPatch(purchase, { targets, savedShares }) {
+  const purchaseId = getPurchaseId(savedShares[0]);
+  const hasSamePlayers =
+    targets.length === savedShares.length &&
+    targets.every((target) => findShare(savedShares, target));
+  const shares = targets.map((target) => ({
+    ...target,
+    id: findShare(savedShares, target)?.id ?? deriveId(target.playerId, purchaseId),
+  }));
+  const shareTournaments = targets.filter(
+    (target) => target.tournamentId !== findShare(savedShares, target)?.tournamentId,
+  );
+  return {
+    ...getChangedFields(toRequestFields(purchase), mergeShares(savedShares)),
+    ...(!hasSamePlayers && { shares }),
+    ...(shareTournaments.length > 0 && { shareTournaments }),
+  };
 }
 
 /**
- * Returns the writes that turn `savedShares` into one share of `purchase` for each of `targets`.
- * A field that changes in one share is sent for all, so that the later of two edits wins whole.
+ * Returns the one write that saves `purchase`, or none when nothing changed.
  *
- * @param {Omit<Expense, 'playerId' | 'splitId'>} purchase Its `id` is that of the first share.
- * @param {{targets: ShareTarget[], savedShares: Expense[]}} split
+ * @param {Partial<Expense>} purchase With the totals of all shares. Only a new one needs an `id`.
+ * @param {Split} split
  */
 export function buildPurchaseWrites(purchase, split) {
-  const shares = buildShares(purchase, split);
-  const getSaved = ({ id }) => split.savedShares.find((saved) => saved.id === id);
-  const keptShares = shares.filter(getSaved);
-  const hasChanged = (share, field) => share[field] !== getSaved(share)[field];
-  const shouldSend = (share, field) =>
-    field === 'tournamentId'
-      ? hasChanged(share, field)
-      : keptShares.some((keptShare) => hasChanged(keptShare, field));
-
-  const updates = keptShares.map((share) => {
-    const changedEntries = Object.entries(share).filter(([field]) => shouldSend(share, field));
-    return buildUpdate('expenses', share.id, Object.fromEntries(changedEntries));
-  });
-  return [
-    ...updates.filter(({ fields }) => Object.keys(fields).length > 0),
-    ...shares.filter((share) => !getSaved(share)).map((share) => buildCreate('expenses', share)),
-    ...buildShareDeletions(
-      split.savedShares.filter(({ id }) => !shares.some((share) => share.id === id)),
-    ),
-  ];
+  const { targets, savedShares } = split;
+  if (savedShares.length === 0) {
+    return [buildCreate('purchases', buildCreateFields(purchase, targets))];
+  }
+  const patch = buildPatch(purchase, split);
+  return Object.keys(patch).length > 0
+    ? [buildUpdate('purchases', getPurchaseId(savedShares[0]), patch)]
+    : [];
 }
 
-/**
- * The patch for the `changedFields` of an expense that is not split. Its amount is that of the whole
- * purchase, so a new one also undoes a split that another phone made in the meantime.
- *
- * @param {Partial<Expense>} changedFields
- */
-export const toUnsplitPatch = (changedFields) =>
-  'amountCents' in changedFields ? { ...changedFields, splitId: null } : changedFields;
-
 /** @param {Expense[]} shares */
-export const buildShareDeletions = (shares) => shares.map(({ id }) => buildDelete('expenses', id));
+export const buildPurchaseDeletion = ([share]) => buildDelete('purchases', getPurchaseId(share));
+
+/**
+ * The amount that saving would give each target's share.
+ *
+ * @param {Pick<Expense, 'amountCents' | 'currency'>} purchase
+ * @param {Split} split
+ */
+export function listShareAmounts(purchase, split) {
+  const [write] = buildPurchaseWrites({ ...purchase, id: NIL_ID, refundCents: 0 }, split);
+  const shares = write
+    ? applyPurchasePatch(write.id, split.savedShares, write.fields)
+    : split.savedShares;
+  return split.targets.map((target) => findShare(shares, target).amountCents);
+}

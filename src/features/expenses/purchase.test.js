@@ -1,5 +1,5 @@
-import { buildExpense, buildPlayer } from '../../../dev/jest/builders';
-import { buildPurchaseWrites } from './purchase';
+import { buildExpense, buildPlayer, buildTournament } from '../../../dev/jest/builders';
+import { buildPurchaseWrites, listShareAmounts } from './purchase';
 
 const [maya, leo] = [buildPlayer(), buildPlayer()].map(({ id }) => ({
   playerId: id,
@@ -22,45 +22,39 @@ it('writes nothing for an unchanged purchase, wherever its odd cent is', () => {
   expect(listWrites({})).toEqual([]);
 });
 
-it('sends only the changed field, to every share', () => {
-  expect(listWrites({ note: 'Inn' })).toEqual([
-    ['update', { note: 'Inn' }],
-    ['update', { note: 'Inn' }],
-  ]);
-});
+it.each([{ note: 'Inn' }, { amountCents: 10_000 }, { refundCents: 500 }])(
+  'sends only the change %j, in one write',
+  (fields) => {
+    expect(listWrites(fields)).toEqual([['update', fields]]);
+  },
+);
 
-it('sends a new amount to a share whose own amount stays the same', () => {
-  expect(listWrites({ amountCents: 10_000 })).toEqual([
-    ['update', { amountCents: 5000 }],
-    ['update', { amountCents: 5000 }],
-  ]);
-});
-
-it("gives a removed sibling's share back to the others", () => {
+it('sends only the remaining share when a sibling is removed', () => {
   expect(listWrites({}, { targets: [maya], savedShares })).toEqual([
-    ['update', { amountCents: 10_001 }],
-    ['delete', {}],
+    ['update', { shares: [{ ...maya, id: expense.id }] }],
   ]);
 });
 
-it('leaves a refund of one share with that share', () => {
-  const shares = [{ ...savedShares[0], refundCents: 5000 }, savedShares[1]];
+it("sends a share's new tournament without the players", () => {
+  const movedLeo = { ...leo, tournamentId: buildTournament().id };
 
-  expect(listWrites({ refundCents: 5000 }, { targets: [maya, leo], savedShares: shares })).toEqual(
-    [],
-  );
-});
-
-it('links the shares when a saved expense is split', () => {
-  expect(listWrites({}, { targets: [maya, leo], savedShares: [expense] })).toMatchObject([
-    ['update', { splitId: expense.id, amountCents: 5001 }],
-    ['create', { splitId: expense.id, amountCents: 5000, playerId: leo.playerId }],
+  expect(listWrites({}, { targets: [maya, movedLeo], savedShares })).toEqual([
+    ['update', { shareTournaments: [movedLeo] }],
   ]);
 });
 
 it('gives the share the same ID on two phones that add the same sibling', () => {
   const getShareId = () =>
-    listWrites({}, { targets: [maya, leo], savedShares: [expense] })[1][1].id;
+    listWrites({}, { targets: [maya, leo], savedShares: [expense] })[0][1].shares[1].id;
 
   expect(getShareId()).toBe(getShareId());
+});
+
+it.each([
+  [10_001, [5001, 5000]],
+  [10_003, [5001, 5002]],
+])('previews an amount of %d in the order of the targets', (amountCents, expectedAmounts) => {
+  const split = { targets: [leo, maya], savedShares };
+
+  expect(listShareAmounts({ amountCents, currency: 'USD' }, split)).toEqual(expectedAmounts);
 });

@@ -10,6 +10,9 @@ import {
   selectActivePlayerId,
   selectCollection,
   selectRejectedRecord,
+  selectRejectedShares,
+  selectRejectedWrite,
+  selectShares,
 } from '../../store';
 import { buildNewExpense, buildRepeatedExpense } from './newExpense';
 import { listShares } from './purchase';
@@ -84,13 +87,19 @@ function selectNewShares(state, params, today) {
 }
 
 /**
- * The shares that the form starts with for the route's `params`, and those of them that are saved.
- * A rejected write is corrected by itself, without the other shares of its purchase.
+ * The shares that the form starts with for the route's `params`, and those that are saved.
+ * With `isSingleShare` it corrects a rejected write of one share, without the rest of its purchase.
  */
 export function selectFormShares(state, params, today) {
   const rejectedExpense = selectRejectedRecord(state, params.rejectedWriteKey);
   if (rejectedExpense) {
-    return { initialShares: [rejectedExpense], savedShares: [] };
+    const { write } = selectRejectedWrite(state, params.rejectedWriteKey);
+    return write.collection === 'purchases'
+      ? {
+          initialShares: selectRejectedShares(state, write),
+          savedShares: selectShares(state, write.id),
+        }
+      : { initialShares: [rejectedExpense], savedShares: [], isSingleShare: true };
   }
   const expenses = selectExpensesById(state);
   const expense = expenses[params.expenseId];

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { buildExpense, buildPlayer, buildRepayment } from '../../../dev/jest/builders';
+import { getPurchaseId } from '../../../server/src/domain/purchase.js';
 import { getOtherPayer, PAYERS } from '../../../server/src/domain/sharedCosts.js';
 import { buildCreate, buildDelete } from '../../store';
+import { applyExpenseWrites, isExpenseWrite } from '../../store/expenseOverlay';
 import { applyWrites } from '../../store/overlay';
 import {
+  buildPurchaseDeletion,
   buildPurchaseWrites,
-  buildShareDeletions,
   listShares,
   mergeShares,
 } from '../expenses/purchase';
@@ -95,28 +97,24 @@ const WRITE_BUILDERS = {
   ],
   deleteExpense({ expenses }, { index }) {
     const expense = pickRecord(expenses, index);
-    return expense ? buildShareDeletions(listShares(expenses, expense)) : [];
+    return expense ? [buildPurchaseDeletion([expense])] : [];
   },
   deleteRepayment({ repayments }, { index }) {
     const repayment = pickRecord(repayments, index);
     return repayment ? [buildDelete('repayments', repayment.id)] : [];
   },
   deletePlayer: ({ expenses }, { index }) =>
-    buildShareDeletions(
-      Object.values(expenses).filter(({ playerId }) => playerId === pickRecord(PLAYER_IDS, index)),
-    ),
+    Object.values(expenses)
+      .filter(({ playerId }) => playerId === pickRecord(PLAYER_IDS, index))
+      .map(({ id }) => buildDelete('expenses', id)),
 };
 
 function applyStep(family, step) {
   const writes = WRITE_BUILDERS[step.type](family, step);
-  const applyTo = (name) =>
-    applyWrites(
-      family[name],
-      writes.filter(({ collection }) => collection === name),
-    );
+  const repaymentWrites = writes.filter(({ collection }) => collection === 'repayments');
   return {
-    expenses: applyTo('expenses'),
-    repayments: applyTo('repayments'),
+    expenses: applyExpenseWrites(family.expenses, writes.filter(isExpenseWrite)),
+    repayments: applyWrites(family.repayments, repaymentWrites),
     firstPayerPercent: step.type === 'setFamilyPercent' ? step.percent : family.firstPayerPercent,
   };
 }
@@ -167,8 +165,7 @@ it.each(PAYERS)(
   'owes the %s payer what they paid beyond their part, to one unit a purchase',
   (payer) => {
     assertForEveryCurrency((family, currency) => {
-      const purchaseCount = new Set(Object.values(family.expenses).map(({ splitId }) => splitId))
-        .size;
+      const purchaseCount = new Set(Object.values(family.expenses).map(getPurchaseId)).size;
       const difference =
         getBalance(family, payer, currency) - getUnroundedBalance(family, payer, currency);
 

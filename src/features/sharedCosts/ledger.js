@@ -1,10 +1,10 @@
+import { getUnitCents } from '../../../server/src/domain/moneySplit.js';
 import { listTotals } from '../../../server/src/domain/season.js';
 import { getOtherPayer, getPayerPercent } from '../../../server/src/domain/sharedCosts.js';
 import { listRecords } from '../../store';
 import { compareKeys } from '../../utils/compareKeys';
 import { groupBy } from '../../utils/groupBy';
 import { getMonth } from '../../utils/months';
-import { getUnitCents } from '../expenses/expenseSplit';
 import { mergeShares } from '../expenses/purchase';
 
 /** @import { Expense, Payer, Repayment } from '../../api/types' */

@@ -51,13 +51,13 @@ const isEmpty = (value) => value === null || value.length === 0;
  * Returns `{ label, text }` for each field of a write that the user entered, so that it can be
  * read and copied even when its record is deleted. A create omits its empty and default fields.
  */
-function listFieldValues({ collection, fields }, { isNew, timeFormat }) {
+function listFieldValues({ collection, fields }, { isNew, context }) {
   const isListed = (value) => (isNew ? value && !isEmpty(value) : value !== undefined);
   return Object.entries(RECORD_TYPES[collection].fields ?? {})
     .filter(([name]) => isListed(fields[name]))
     .map(([name, { label, format = String }]) => ({
       label,
-      text: isEmpty(fields[name]) ? 'None' : format(fields[name], { fields, timeFormat }),
+      text: isEmpty(fields[name]) ? 'None' : format(fields[name], { ...context, fields }),
     }))
     .filter(({ text }) => text);
 }
@@ -66,16 +66,19 @@ function listFieldValues({ collection, fields }, { isNew, timeFormat }) {
  * Returns the user's words for a rejected write.
  *
  * @param {import('../../store/queueRules').RejectedWrite} rejected
- * @param {{parentName?: string, timeFormat: object}} context
+ * @param {import('../../forms/recordType').FormatContext & {parentName?: string}} context
  */
-export function describeRejectedWrite({ write, problem, dependents }, { parentName, timeFormat }) {
+export function describeRejectedWrite({ write, problem, dependents }, context) {
   const title = getTitle(write);
   const isNew = getType(write) === 'create';
   return {
     icon: RECORD_TYPES[write.collection].icon,
     title,
-    subtitle: joinDetails([write.label && describeAction(write), parentName]),
-    values: listFieldValues(write, { isNew, timeFormat }).filter(
+    subtitle: joinDetails([
+      write.label && describeAction(write),
+      context.parentName ?? write.parentName,
+    ]),
+    values: listFieldValues(write, { isNew, context }).filter(
       ({ text }) => !(isNew && text === title),
     ),
     reason: describeReason(problem, write.collection),

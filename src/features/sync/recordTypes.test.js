@@ -1,8 +1,8 @@
-import { COLLECTION_NAMES, SETTINGS_PATHS } from '../../store/collections';
+import { SETTINGS_PATHS, WRITE_TARGETS } from '../../store/collections';
 import { RECORD_TYPES } from './recordTypes';
 
 it('has a record type for everything that the queue can hold', () => {
-  const expectedNames = [...COLLECTION_NAMES, ...Object.keys(SETTINGS_PATHS)].sort();
+  const expectedNames = Object.keys({ ...WRITE_TARGETS, ...SETTINGS_PATHS }).sort();
 
   expect(Object.keys(RECORD_TYPES).sort()).toEqual(expectedNames);
 });

@@ -72,10 +72,11 @@ export function buildExpenseWrites(values, { tournament, today, sharing }) {
   }
   const { carrier, name, company, confirmation } = toTravelFields(values);
   return [
-    buildCreate('expenses', {
+    buildCreate('purchases', {
       id: values.expenseId,
-      playerId: tournament.playerId,
-      tournamentId: tournament.id,
+      shares: [
+        { id: values.expenseId, playerId: tournament.playerId, tournamentId: tournament.id },
+      ],
       amountCents: parseAmount(values.price).cents,
       refundCents: 0,
       currency: values.currency,

@@ -1,8 +1,9 @@
 import { parseAmount } from '../../../server/src/domain/money.js';
+import { splitRefund } from '../../../server/src/domain/moneySplit.js';
+import { getPurchaseId } from '../../../server/src/domain/purchase.js';
 import { buildUpdate } from '../../store';
 import { formatMoney } from '../../utils/money';
 import { findAmountError } from '../expenses/amountRules';
-import { splitRefund } from '../expenses/expenseSplit';
 import { mergeShares } from '../expenses/purchase';
 
 /** @import { Expense } from '../../api/types' */
@@ -30,15 +31,18 @@ export function findRefundError(shares, { choice, text }) {
 }
 
 /**
- * @param {Expense[]} shares
+ * @param {import('./refundableFee').RefundableFee} fee
  * @param {RefundAnswer} answer One without an error.
  */
-export function buildRefundWrites(shares, { choice, text }) {
+export function buildRefundWrites({ shares, isWholePurchase }, { choice, text }) {
   if (choice === 'none') {
     return [];
   }
   const { amountCents, currency } = mergeShares(shares);
   const refundCents = choice === 'full' ? amountCents : parseAmount(text).cents;
+  if (isWholePurchase) {
+    return [buildUpdate('purchases', getPurchaseId(shares[0]), { refundCents })];
+  }
   const amounts = shares.map((share) => share.amountCents);
   return splitRefund(refundCents, amounts, currency).map((cents, index) =>
     buildUpdate('expenses', shares[index].id, { refundCents: cents }),

@@ -8,7 +8,7 @@ it.each([
   ['full', '', [12000]],
   ['part', '86,40', [8640]],
 ])('turns the answer %s %s into its refund', (choice, text, expectedCents) => {
-  const writes = buildRefundWrites([fee], { choice, text });
+  const writes = buildRefundWrites({ shares: [fee], isWholePurchase: true }, { choice, text });
 
   expect(writes.map(({ fields }) => fields.refundCents)).toEqual(expectedCents);
 });
@@ -21,10 +21,23 @@ it.each([
 });
 
 it('divides a refund between the shares of a split fee', () => {
-  const writes = buildRefundWrites([fee, buildExpense({ amountCents: 12000 })], {
-    choice: 'part',
-    text: '150',
-  });
+  const writes = buildRefundWrites(
+    { shares: [fee, buildExpense({ amountCents: 12000 })] },
+    {
+      choice: 'part',
+      text: '150',
+    },
+  );
 
   expect(writes.map(({ fields }) => fields.refundCents)).toEqual([7500, 7500]);
+});
+
+it('refunds a whole split fee in one write', () => {
+  const shares = [buildExpense({ amountCents: 6000, splitId: fee.id }), fee];
+
+  const writes = buildRefundWrites({ shares, isWholePurchase: true }, { choice: 'full' });
+
+  expect(writes).toMatchObject([
+    { collection: 'purchases', id: fee.id, fields: { refundCents: 18_000 } },
+  ]);
 });

@@ -6,6 +6,7 @@ import { listShares, mergeShares } from '../expenses/purchase';
 /**
  * @typedef {object} RefundableFee
  * @property {Expense[]} shares Those that the refund applies to, the withdrawn player's first.
+ * @property {boolean} [isWholePurchase] No share is left out.
  * @property {string} [note] For a split fee, the user's words for whose shares they are.
  */
 
@@ -21,7 +22,7 @@ import { listShares, mergeShares } from '../expenses/purchase';
 export function getRefundableFee(fee, { expenses, tournaments, players }) {
   const allShares = listShares(expenses, fee);
   if (allShares.length === 1) {
-    return { shares: allShares };
+    return { shares: allShares, isWholePurchase: true };
   }
   const isPlaying = ({ id, tournamentId }) =>
     id !== fee.id && Boolean(tournamentId) && tournaments[tournamentId].status !== 'withdrawn';
@@ -29,7 +30,8 @@ export function getRefundableFee(fee, { expenses, tournaments, players }) {
 
   const shares = allShares.filter((share) => share.refundCents === 0 && !isPlaying(share));
   if (shares.length === allShares.length) {
-    return { shares, note: `${joinNames(shares)} split this fee, so they split its refund.` };
+    const note = `${joinNames(shares)} split this fee, so they split its refund.`;
+    return { shares, isWholePurchase: true, note };
   }
   const total = formatMoney(mergeShares(allShares).amountCents, fee.currency);
   const playingShares = allShares.filter(isPlaying);

@@ -22,8 +22,8 @@ export const expenseResource = defineResource({
     'firstPayerPercent',
   ],
   parents: { playerId: 'players', tournamentId: 'tournaments' },
-  // Two phones can log one fee or booking. The first stays, because it may since have been split or
-  // refunded. A share of a split is replaced, so that it agrees with the shares sent with it.
+  // Earlier releases can create one fee or booking twice. The first stays, because it may since
+  // have been changed. A share of a split is replaced, to agree with the shares sent with it.
   isUpsert: true,
   toUpsertPatch: (input) => (input.splitId ? input : {}),
   getDefaults: ({ family }) => ({

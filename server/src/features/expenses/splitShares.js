@@ -1,9 +1,7 @@
-// A phone writes to the shares that it knows of, while another phone may have added one. These
-// `afterSave` hooks keep the shares one purchase, whichever phone's writes arrive first.
+// `/v1/expenses` writes one share at a time, as earlier releases of the app do for a split. These
+// `afterSave` hooks keep the shares one purchase.
 import { PURCHASE_FIELDS } from '../../domain/expense.js';
-
-const pickPurchaseFields = (share) =>
-  Object.fromEntries(PURCHASE_FIELDS.map((field) => [field, share[field]]));
+import { pickPurchaseFields } from '../../domain/purchase.js';
 
 const selectExpenses = ({ trx, family }) => trx('expenses').where({ familyId: family.id });
 

@@ -19,7 +19,11 @@ export function useEntry() {
       ({ amountCents, refundCents }) => refundCents < amountCents,
     );
     const openForm = () =>
-      navigation.navigate('ExpenseForm', { tournamentId, category: 'entry_fee' });
+      navigation.navigate('ExpenseForm', {
+        tournamentId,
+        category: 'entry_fee',
+        isOfferedFee: true,
+      });
     showToast('Marked as entered', {
       action: hasFee ? undefined : { label: 'Log the fee', onPress: openForm },
     });

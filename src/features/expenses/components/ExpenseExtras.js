@@ -27,7 +27,9 @@ export function ExpenseExtras({ form, savedShares, isNew, canSplit, onRepeat }) 
       {isRefundShown ? <RefundField form={form} /> : null}
       <PillRow>
         <CurrencyPill />
-        {isNew ? null : <Pill label="Log again" icon="repeat" onPress={onRepeat} />}
+        {savedShares.length === 0 ? null : (
+          <Pill label="Log again" icon="repeat" onPress={onRepeat} />
+        )}
         {isNew || isRefundShown ? null : (
           <Pill label="Add a refund" icon="cash-refund" onPress={() => setIsRefundShown(true)} />
         )}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { getExpenseSeason } from '../../../../server/src/domain/season.js';
-import { showToast, useConfirm } from '../../../components';
+import { showToast } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
-import { buildCreate, buildDelete, selectCollection } from '../../../store';
+import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
+import { selectCollection } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { deriveEntryFeeId } from '../entryFeeId';
 import {
@@ -14,7 +14,7 @@ import {
   toExpenseValues,
 } from '../expenseForm';
 import { listShareTargets } from '../expenseSplit';
-import { buildPurchaseWrites, buildShareDeletions, toUnsplitPatch } from '../purchase';
+import { buildPurchaseDeletion, buildPurchaseWrites } from '../purchase';
 import {
   selectCostAgreement,
   selectExpensesById,
@@ -25,13 +25,12 @@ import {
 /** `useRecordForm` for a purchase, plus its `savedShares` and `deletePurchase`, which asks first. */
 export function useExpenseForm(params) {
   const store = useStore();
-  const confirm = useConfirm();
-  const saveWrites = useSaveWrites();
+  const confirmAndSave = useConfirmedSave();
   const today = useToday();
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
   const agreement = useSelector(selectCostAgreement);
-  const [{ initialShares, savedShares }] = useState(() =>
+  const [{ initialShares, savedShares, isSingleShare }] = useState(() =>
     selectFormShares(store.getState(), params, today),
   );
   const [firstShare, ...otherShares] = initialShares;
@@ -41,23 +40,16 @@ export function useExpenseForm(params) {
   const toFields = (values) =>
     toExpenseFields({ ...values, tournamentId: tournaments[values.tournamentId]?.id ?? null });
 
-  // A rejected write keeps its ID, which the writes that wait for it refer to.
-  const findFeeId = (fields, siblingIds) =>
-    recordForm.isNew && !params.rejectedWriteKey
-      ? deriveEntryFeeId(fields, { siblingIds, expenses: selectExpensesById(store.getState()) })
-      : undefined;
-
-  function toWrites(writes, values) {
+  function toPurchaseWrites(_writes, values) {
     const fields = toFields(values);
-    const feeId = findFeeId(fields, values.siblingIds);
-    const targets = listShareTargets(values, tournaments);
-    if (targets.length > 1 || savedShares.length > 1) {
-      return buildPurchaseWrites(
-        { ...fields, id: feeId ?? recordForm.id },
-        { targets, savedShares },
-      );
-    }
-    return feeId ? [buildCreate('expenses', { ...fields, playerId, id: feeId })] : writes;
+    const expenses = selectExpensesById(store.getState());
+    const feeId = params.isOfferedFee
+      ? deriveEntryFeeId(fields, { siblingIds: values.siblingIds, expenses })
+      : undefined;
+    return buildPurchaseWrites(
+      { ...fields, id: feeId ?? recordForm.id },
+      { targets: listShareTargets(values, tournaments), savedShares },
+    );
   }
 
   function handleSaved({ fields }) {
@@ -79,33 +71,25 @@ export function useExpenseForm(params) {
     toValues: (expense) => toExpenseValues([expense ?? firstShare, ...otherShares], agreement),
     toFields,
     buildCreateFields: () => ({ playerId }),
-    // A rejected write has no `savedShares`, and its amount may be that of one share.
-    toPatch: savedShares.length === 1 ? toUnsplitPatch : undefined,
-    toWrites,
+    toWrites: isSingleShare ? undefined : toPurchaseWrites,
     describeFieldError: describeExpenseError,
     onSaved: handleSaved,
   });
 
   async function deletePurchase() {
     const names = savedShares.map((share) => players[share.playerId]?.name).join(' and ');
-    const isConfirmed = await confirm({
-      title: 'Delete this expense?',
-      message:
-        savedShares.length > 1
-          ? `It’s split between ${names}. Every share is taken out of the totals for the whole family.`
-          : 'It’s taken out of the totals for the whole family.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    const writes = [
-      buildDelete('expenses', recordForm.id),
-      ...buildShareDeletions(savedShares.slice(1)),
-    ];
-    if (isConfirmed && (await saveWrites(writes))) {
+    const message =
+      savedShares.length > 1
+        ? `It’s split between ${names}. Every share is taken out of the totals for the whole family.`
+        : 'It’s taken out of the totals for the whole family.';
+    const writes = [buildPurchaseDeletion(savedShares)];
+    if (await confirmAndSave({ title: 'Delete this expense?', message }, writes)) {
       showToast('Expense deleted');
       recordForm.close();
     }
   }
 
-  return { ...recordForm, playerId, savedShares, deletePurchase };
+  // A purchase outlives the share that has its ID.
+  const isNew = recordForm.isNew && savedShares.length === 0;
+  return { ...recordForm, isNew, playerId, savedShares, canSplit: !isSingleShare, deletePurchase };
 }

@@ -10,7 +10,8 @@ import { TournamentField } from '../components/TournamentField';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 
 export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
-  const { form, id, isNew, playerId, savedShares, save, deletePurchase } = useExpenseForm(params);
+  const { form, isNew, playerId, savedShares, canSplit, save, deletePurchase } =
+    useExpenseForm(params);
   const shouldFocusAmount = isNew && !params.repeatedExpenseId;
 
   return (
@@ -38,10 +39,10 @@ export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
         form={form}
         savedShares={savedShares}
         isNew={isNew}
-        canSplit={!params.rejectedWriteKey}
-        onRepeat={() => navigation.replace('ExpenseForm', { repeatedExpenseId: id })}
+        canSplit={canSplit}
+        onRepeat={() => navigation.replace('ExpenseForm', { repeatedExpenseId: savedShares[0].id })}
       />
-      {isNew ? null : (
+      {savedShares.length === 0 ? null : (
         <Button
           label="Delete expense"
           variant="danger"

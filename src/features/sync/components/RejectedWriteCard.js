@@ -8,12 +8,14 @@ import {
   discardRejectedWrite,
   retryRejectedWrite,
   selectAccess,
-  selectRecord,
+  selectCollection,
+  selectParentName,
   selectRejectedRecord,
 } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
+import { selectCostAgreement } from '../../expenses/selectors';
 import { describeRejectedWrite } from '../describeRejectedWrite';
 import { getFormRoute, hasForm } from '../formRoute';
 
@@ -26,10 +28,6 @@ const FINAL_CODES = [
   'duplicate_id',
 ];
 
-const selectParentName = (state, record) =>
-  selectRecord(state, 'tournaments', record?.tournamentId)?.name ??
-  selectRecord(state, 'players', record?.playerId)?.name;
-
 export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const { write, problem, dependents } = rejected;
   const navigation = useNavigation();
@@ -37,13 +35,18 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const confirm = useConfirm();
   const hasFullAccess = useSelector(selectAccess) === 'full';
   const record = useSelector((state) => selectRejectedRecord(state, write.key), shallowEqual);
-  const parentName = useSelector((state) => selectParentName(state, record));
+  const agreement = useSelector(selectCostAgreement);
+  const context = {
+    parentName: useSelector((state) => selectParentName(state, record)),
+    timeFormat: useTimeFormat(),
+    players: useSelector((state) => selectCollection(state, 'players')),
+    tournaments: useSelector((state) => selectCollection(state, 'tournaments')),
+    // Another family has other payers.
+    agreement: problem.code === 'family_changed' ? undefined : agreement,
+  };
   const { icon, title, subtitle, values, reason, dependentTitles } = describeRejectedWrite(
     rejected,
-    {
-      parentName,
-      timeFormat: useTimeFormat(),
-    },
+    context,
   );
   const isEditable = hasFullAccess && Boolean(record) && hasForm(write.collection);
   const relatedText = `${formatCount(dependents.length, 'changes')} made after it`;

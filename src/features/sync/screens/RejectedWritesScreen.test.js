@@ -1,5 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildExpense, buildPlayer, buildTournament } from '../../../../dev/jest/builders';
+import {
+  buildCostAgreement,
+  buildExpense,
+  buildMatch,
+  buildPlayer,
+  buildTournament,
+} from '../../../../dev/jest/builders';
 import { createProblem } from '../../../../dev/jest/createFakeApi';
 import { renderScreen } from '../../../../dev/jest/render';
 import { buildCreate, buildUpdate, pullChanges, saveWrites } from '../../../store';
@@ -11,8 +17,14 @@ const FORBIDDEN = createProblem(403, 'forbidden');
 
 const getButton = (name) => screen.getByRole('button', { name });
 
-async function renderRejected(problem, writes = [buildCreate('tournaments', tournament)]) {
-  const context = await renderScreen('RejectedWrites', { records: { players: [player] } });
+async function renderRejected(
+  problem,
+  writes = [buildCreate('tournaments', tournament)],
+  records = {},
+) {
+  const context = await renderScreen('RejectedWrites', {
+    records: { players: [player], ...records },
+  });
   context.api.failNext(writes[0].type === 'create' ? 'post' : 'patch', '/v1/', problem);
   await act(async () => {
     await context.store.dispatch(saveWrites(writes));
@@ -33,6 +45,40 @@ it('shows the amount of a rejected expense', async () => {
   await renderRejected(FORBIDDEN, [buildCreate('expenses', { ...expense, amountCents: 8640 })]);
 
   expect(screen.getByText('Amount: $86.40')).toBeOnTheScreen();
+});
+
+it('names the payers of a rejected expense', async () => {
+  const write = buildCreate('expenses', { ...expense, payer: 'second', firstPayerPercent: 60 });
+  const agreement = buildCostAgreement({ firstPayerName: 'Dana', secondPayerName: 'Sam' });
+
+  await renderRejected(FORBIDDEN, [write], { costAgreements: [agreement] });
+
+  expect(screen.getByText('Paid by: Sam')).toBeOnTheScreen();
+  expect(screen.getByText('Shared: Dana 60%, Sam 40%')).toBeOnTheScreen();
+});
+
+it('shows the match and the score when their tournament was deleted', async () => {
+  const match = buildMatch({
+    tournamentId: tournament.id,
+    round: 'final',
+    opponentName: 'R. Diaz',
+  });
+  const sets = [{ playerScore: 6, opponentScore: 3, isMatchTiebreak: false }];
+  const result = { isWin: true, ending: 'played_out', sets };
+  const { api, store } = await renderScreen('RejectedWrites', {
+    records: { players: [player], tournaments: [tournament], matches: [match] },
+  });
+  api.remove('tournaments', tournament.id);
+  api.remove('matches', match.id);
+
+  await act(async () => {
+    await store.dispatch(saveWrites([buildUpdate('matches', match.id, { result })]));
+    await store.dispatch(pullChanges());
+  });
+
+  expect(screen.getByText('Final vs. R. Diaz')).toBeOnTheScreen();
+  expect(screen.getByText('Change to match · Spring Cup')).toBeOnTheScreen();
+  expect(screen.getByText('Score: Won 6–3')).toBeOnTheScreen();
 });
 
 it('sends the change again on request', async () => {

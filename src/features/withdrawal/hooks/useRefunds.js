@@ -21,13 +21,12 @@ export function useRefunds(tournamentId) {
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const refundQuestions = fees.map((fee) => {
-    const { shares, note } = getRefundableFee(fee, { ...records, players });
+    const refundableFee = getRefundableFee(fee, { ...records, players });
     const answer = answers[fee.id] ?? NO_REFUND;
     return {
-      shares,
-      note,
+      ...refundableFee,
       answer,
-      error: isSubmitted ? findRefundError(shares, answer) : undefined,
+      error: isSubmitted ? findRefundError(refundableFee.shares, answer) : undefined,
       onChange: (newAnswer) => setAnswers({ ...answers, [fee.id]: newAnswer }),
     };
   });
@@ -36,7 +35,7 @@ export function useRefunds(tournamentId) {
     setIsSubmitted(true);
     return refundQuestions.some(({ shares, answer }) => findRefundError(shares, answer))
       ? null
-      : refundQuestions.flatMap(({ shares, answer }) => buildRefundWrites(shares, answer));
+      : refundQuestions.flatMap(({ answer, ...fee }) => buildRefundWrites(fee, answer));
   }
 
   return { refundQuestions, submitRefunds };

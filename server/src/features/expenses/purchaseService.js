@@ -1,0 +1,63 @@
+import { applyPurchasePatch, validatePurchase } from '../../domain/purchase.js';
+import { assertValid } from '../../problem.js';
+import { createNotFoundProblem } from '../../records/recordQueries.js';
+import { createRecords, deleteRecord, updateRecord } from '../../records/recordService.js';
+import { expenseResource } from './expenseResource.js';
+
+/** @import { Expense, PurchaseCreate, PurchasePatch } from '../../domain/types.js' */
+/** @import { Write } from '../../sync/types.js' */
+
+const selectShares = ({ trx, family }, purchaseId) =>
+  trx('expenses')
+    .where({ familyId: family.id })
+    .whereRaw('coalesce(split_id, id) = ?', [purchaseId]);
+
+const listShares = (write, purchaseId) =>
+  selectShares(write, purchaseId).select(expenseResource.fields);
+
+const includesId = (shares, { id }) => shares.some((share) => share.id === id);
+
+async function saveShares(write, { purchaseId, savedShares }, patch) {
+  const shares = applyPurchasePatch(purchaseId, savedShares, patch);
+  assertValid(validatePurchase(shares, patch));
+
+  for (const { id } of savedShares.filter((share) => !includesId(shares, share))) {
+    await deleteRecord(write, expenseResource, id);
+  }
+  const keptShares = [];
+  for (const share of shares.filter((keptShare) => includesId(savedShares, keptShare))) {
+    keptShares.push(await updateRecord(write, expenseResource, share.id, share));
+  }
+  const newShares = shares.filter((share) => !includesId(savedShares, share));
+  return [...keptShares, ...(await createRecords(write, expenseResource, newShares))];
+}
+
+/**
+ * Two phones can log one entry fee. The first stays, because it may since have been changed.
+ *
+ * @type {(write: Write, purchase: PurchaseCreate) => Promise<Expense[]>}
+ */
+export async function createPurchase(write, { id, ...fields }) {
+  const savedShares = await listShares(write, id);
+  if (savedShares.length > 0) {
+    return savedShares;
+  }
+  const patch = { currency: write.family.currency, ...fields };
+  return saveShares(write, { purchaseId: id, savedShares }, patch);
+}
+
+/** @type {(write: Write, purchaseId: string, patch: PurchasePatch) => Promise<Expense[]>} */
+export async function updatePurchase(write, purchaseId, patch) {
+  const savedShares = await listShares(write, purchaseId);
+  if (savedShares.length === 0) {
+    throw createNotFoundProblem('purchases', purchaseId);
+  }
+  return saveShares(write, { purchaseId, savedShares }, patch);
+}
+
+/** @type {(write: Write, purchaseId: string) => Promise<void>} */
+export async function deletePurchase(write, purchaseId) {
+  if ((await selectShares(write, purchaseId).delete()) === 0) {
+    throw createNotFoundProblem('purchases', purchaseId);
+  }
+}
