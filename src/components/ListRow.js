@@ -1,13 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { layout, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MIN_TEXTS_WIDTH = 110;
+const TITLE_LETTER_WIDTH = 9;
+// The row's padding, and a leading icon or avatar with its gap.
+const LEADING_WIDTH = 72;
+const WORD_BOUNDARY = /[\s-]/;
+
+/** An estimate, because React Native's layout has no `min-content`. */
+function getLongestWordWidth(title) {
+  const wordLengths = String(title)
+    .split(WORD_BOUNDARY)
+    .map((word) => word.length);
+  return Math.max(...wordLengths) * TITLE_LETTER_WIDTH * PixelRatio.getFontScale();
+}
+
 /**
  * `trailing` is display-only content inside the row. `action` is a second control, rendered beside
- * the row because screen readers cannot reach a control that is nested in another.
+ * the row because screen readers cannot reach a control that is nested in another. Either moves
+ * below the title when a word of the title would otherwise break.
  */
 export function ListRow({
   title,
@@ -27,8 +42,10 @@ export function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
+  const wordWidth = value || trailing || action ? getLongestWordWidth(title) : 0;
+  const hasLongWord = wordWidth > MIN_TEXTS_WIDTH;
   const texts = (
-    <View style={[styles.texts, textsStyle]}>
+    <View style={[styles.texts, hasLongWord && { flexBasis: wordWidth }, textsStyle]}>
       <Text variant="bodyStrong" color={titleColor}>
         {title}
       </Text>
@@ -39,7 +56,12 @@ export function ListRow({
   const main = (
     <Container
       onPress={onPress}
-      style={[styles.main, action && styles.mainBeforeAction, style]}
+      style={[
+        styles.main,
+        action && styles.mainBeforeAction,
+        action && hasLongWord && { flexBasis: LEADING_WIDTH + wordWidth },
+        style,
+      ]}
       {...containerProps}
     >
       {leading}
@@ -71,7 +93,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: layout.row,
+  row: { ...layout.wrapRow, justifyContent: 'flex-end' },
   main: {
     ...layout.row,
     gap: spacing.md,
@@ -79,9 +101,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md - 1,
   },
-  mainBeforeAction: { flex: 1, paddingRight: spacing.xs },
+  mainBeforeAction: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingRight: spacing.xs },
   // A wide value wraps below the title when the title would get less than its `flexBasis`.
   columns: { ...layout.wrapRow, flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH, minWidth: 0 },
   action: { ...layout.row, paddingRight: spacing.md },
 });
