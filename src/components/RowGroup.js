@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../theme';
+import { ListRow } from './ListRow';
 
 /** One row's slice of a card, so that a virtualized list can draw a group row by row. */
 export function GroupedRow({ isFirst, isLast, children }) {
@@ -28,6 +29,15 @@ export function RowGroup({ children }) {
           {row}
         </Fragment>
       ))}
+    </GroupedRow>
+  );
+}
+
+/** A `ListRow` in a card of its own. */
+export function RowCard(rowProps) {
+  return (
+    <GroupedRow isFirst isLast>
+      <ListRow {...rowProps} />
     </GroupedRow>
   );
 }

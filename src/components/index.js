@@ -21,7 +21,7 @@ export { OfflineNote } from './OfflineNote';
 export { ActionSheet, OptionRow, OptionSheet } from './OptionSheet';
 export { Pill, PillGroup, PillRow } from './Pill';
 export { ProgressBar } from './ProgressBar';
-export { GroupedRow, RowGroup } from './RowGroup';
+export { GroupedRow, RowCard, RowGroup } from './RowGroup';
 export { SaveButton } from './SaveButton';
 export { Screen, ScreenBannerContext, ScrollScreen } from './Screen';
 export { HeaderBar, ScreenHeader, TitleHeader } from './ScreenHeader';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Button, ListRow, RowGroup, WaitingToSync } from '../../../components';
+import { Button, RowCard, WaitingToSync } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate, selectRecord } from '../../../store';
 import { formatInstant } from '../../../utils/dates';
@@ -30,14 +30,12 @@ export function ReminderCard({ reminder: createdReminder }) {
   );
 
   return (
-    <RowGroup>
-      <ListRow
-        {...(APPEARANCE_BY_STATUS[status] ?? UNKNOWN_APPEARANCE)}
-        subtitle={`${title}\n${formatInstant(fireAt, timeFormat)}`}
-        action={status === 'scheduled' ? undoButton : null}
-      >
-        <WaitingToSync id={id} />
-      </ListRow>
-    </RowGroup>
+    <RowCard
+      {...(APPEARANCE_BY_STATUS[status] ?? UNKNOWN_APPEARANCE)}
+      subtitle={`${title}\n${formatInstant(fireAt, timeFormat)}`}
+      action={status === 'scheduled' ? undoButton : null}
+    >
+      <WaitingToSync id={id} />
+    </RowCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ListRow, RowGroup, Text } from '../../../components';
+import { RowCard, RowGroup, Text } from '../../../components';
 import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
 import { selectTournaments } from '../../tournaments/selectors';
@@ -14,13 +14,11 @@ export function EmptyDay({ date }) {
 
   if (nextTournaments.length === 0) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="calendar-blank-outline"
-          title="Nothing on this day"
-          subtitle="Tournaments and deadlines show up here as your family adds them."
-        />
-      </RowGroup>
+      <RowCard
+        icon="calendar-blank-outline"
+        title="Nothing on this day"
+        subtitle="Tournaments and deadlines show up here as your family adds them."
+      />
     );
   }
 

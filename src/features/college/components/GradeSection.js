@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Icon, ListRow, RowGroup, Section } from '../../../components';
+import { Icon, RowCard, RowGroup, Section } from '../../../components';
 import { joinDetails } from '../../../utils/joinDetails';
 import { STEPS } from '../stepCatalog';
 import { formatOpeningDate, formatSchoolYear } from '../stepRules';
@@ -13,16 +13,14 @@ export function GradeSection({ grade, player, doneKeys }) {
 
   if (isFolded) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="check"
-          title={`Grade ${grade}`}
-          subtitle={joinDetails([schoolYear, 'All done'])}
-          aria-expanded={false}
-          trailing={<Icon name="chevron-down" color="textMuted" />}
-          onPress={() => setIsFolded(false)}
-        />
-      </RowGroup>
+      <RowCard
+        icon="check"
+        title={`Grade ${grade}`}
+        subtitle={joinDetails([schoolYear, 'All done'])}
+        aria-expanded={false}
+        trailing={<Icon name="chevron-down" color="textMuted" />}
+        onPress={() => setIsFolded(false)}
+      />
     );
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, ListRow, RowGroup } from '../../../components';
+import { Button, RowCard } from '../../../components';
 import { spacing } from '../../../theme';
 import { selectRatingHistory } from '../selectors';
 import { RatingCard } from './RatingCard';
@@ -13,22 +13,14 @@ export function RatingsOverview({ player }) {
 
   if (history.ratings.length === 0) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="trending-up"
-          title="No ratings yet"
-          subtitle={`Add ${player.name}’s UTR, WTN or ranking and watch the trend.`}
-          action={
-            <Button
-              label="Add"
-              aria-label="Add rating"
-              variant="text"
-              isCompact
-              onPress={openForm}
-            />
-          }
-        />
-      </RowGroup>
+      <RowCard
+        icon="trending-up"
+        title="No ratings yet"
+        subtitle={`Add ${player.name}’s UTR, WTN or ranking and watch the trend.`}
+        action={
+          <Button label="Add" aria-label="Add rating" variant="text" isCompact onPress={openForm} />
+        }
+      />
     );
   }
 

@@ -1,13 +1,4 @@
-import {
-  Badge,
-  BadgeRow,
-  Button,
-  ListRow,
-  RowGroup,
-  Sheet,
-  Text,
-  useOpenUrl,
-} from '../../../components';
+import { Badge, BadgeRow, Button, RowCard, Sheet, Text, useOpenUrl } from '../../../components';
 import { getHost } from '../../../utils/urls';
 import { formatStepTiming } from '../stepRules';
 import { ReviewNote } from './ReviewNote';
@@ -41,15 +32,13 @@ export function StepSheet({ step, graduationYear, isDone, onChange, onClose }) {
         />
       </BadgeRow>
       <Text>{step.explanation}</Text>
-      <RowGroup>
-        <ListRow
-          role="link"
-          icon="open-in-new"
-          title={step.link.label}
-          subtitle={getHost(step.link.url)}
-          onPress={() => openUrl(step.link.url)}
-        />
-      </RowGroup>
+      <RowCard
+        role="link"
+        icon="open-in-new"
+        title={step.link.label}
+        subtitle={getHost(step.link.url)}
+        onPress={() => openUrl(step.link.url)}
+      />
       <ReviewNote />
     </Sheet>
   );

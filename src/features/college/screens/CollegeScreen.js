@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ListRow, RowGroup, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import { RowCard, Screen, ScreenHeader, SectionHeader } from '../../../components';
 import { selectActivePlayer } from '../../../store';
 import { spacing } from '../../../theme';
 import { CoachProfileSheet } from '../components/CoachProfileSheet';
@@ -27,14 +27,12 @@ function CollegeOverview() {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <RatingsOverview player={player} />
-            <RowGroup>
-              <ListRow
-                icon="share-variant-outline"
-                title="Profile for a coach"
-                subtitle="Ratings, results and schedule"
-                onPress={() => setIsProfileOpen(true)}
-              />
-            </RowGroup>
+            <RowCard
+              icon="share-variant-outline"
+              title="Profile for a coach"
+              subtitle="Ratings, results and schedule"
+              onPress={() => setIsProfileOpen(true)}
+            />
             <StepsOverview player={player} />
             <SectionHeader
               title="Coach contacts"
@@ -44,15 +42,13 @@ function CollegeOverview() {
           </View>
         }
         ListEmptyComponent={
-          <RowGroup>
-            <ListRow
-              icon="email-outline"
-              tone="neutral"
-              title="No contacts yet"
-              subtitle="Log e-mails, calls, camps and visits."
-              onPress={openContactForm}
-            />
-          </RowGroup>
+          <RowCard
+            icon="email-outline"
+            tone="neutral"
+            title="No contacts yet"
+            subtitle="Log e-mails, calls, camps and visits."
+            onPress={openContactForm}
+          />
         }
       />
       {isProfileOpen ? (

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow, RowGroup } from '../../../components';
+import { RowCard } from '../../../components';
 
 export function CalendarFeedRow() {
   const navigation = useNavigation();
   return (
-    <RowGroup>
-      <ListRow
-        icon="calendar-sync-outline"
-        title="Add to your phone’s calendar"
-        subtitle="Stays up to date on its own"
-        onPress={() => navigation.navigate('CalendarFeed')}
-      />
-    </RowGroup>
+    <RowCard
+      icon="calendar-sync-outline"
+      title="Add to your phone’s calendar"
+      subtitle="Stays up to date on its own"
+      onPress={() => navigation.navigate('CalendarFeed')}
+    />
   );
 }

@@ -1,16 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getAge } from '../../../../server/src/domain/age';
-import {
-  Avatar,
-  Banner,
-  Button,
-  Card,
-  ListRow,
-  RowGroup,
-  Text,
-  WaitingToSync,
-} from '../../../components';
+import { Avatar, Banner, Button, Card, RowCard, Text, WaitingToSync } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
@@ -61,23 +52,21 @@ export function AllergySummary({ player, unresolvedAllergies }) {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
-          title={`${player.name}, ${age}`}
-          subtitle={allergyList ? `Allergies: ${allergyList}` : 'No allergies recorded'}
-          action={
-            <Button
-              label="Edit"
-              aria-label={`Edit ${player.name}’s allergies`}
-              variant="text"
-              onPress={editPlayer}
-            />
-          }
-        >
-          <WaitingToSync id={player.id} style={styles.syncBadge} />
-        </ListRow>
-      </RowGroup>
+      <RowCard
+        leading={<Avatar name={player.name} colorIndex={player.colorIndex} />}
+        title={`${player.name}, ${age}`}
+        subtitle={allergyList ? `Allergies: ${allergyList}` : 'No allergies recorded'}
+        action={
+          <Button
+            label="Edit"
+            aria-label={`Edit ${player.name}’s allergies`}
+            variant="text"
+            onPress={editPlayer}
+          />
+        }
+      >
+        <WaitingToSync id={player.id} style={styles.syncBadge} />
+      </RowCard>
       {unresolvedAllergies.map((allergy) => (
         <UnresolvedAllergyCard
           key={allergy}

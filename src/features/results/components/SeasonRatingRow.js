@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { ListRow, RowGroup } from '../../../components';
+import { RowCard } from '../../../components';
 import { formatDate } from '../../../utils/dates';
 import { useIsCollegeLocked } from '../../college/hooks/useIsCollegeLocked';
 import { formatRating } from '../../college/ratingLabels';
@@ -26,12 +26,10 @@ export function SeasonRatingRow({ player, season }) {
     return null;
   }
   return (
-    <RowGroup>
-      <ListRow
-        title={formatRating(seasonRating.rating)}
-        {...describeChange(seasonRating)}
-        onPress={() => navigation.navigate('Ratings')}
-      />
-    </RowGroup>
+    <RowCard
+      title={formatRating(seasonRating.rating)}
+      {...describeChange(seasonRating)}
+      onPress={() => navigation.navigate('Ratings')}
+    />
   );
 }

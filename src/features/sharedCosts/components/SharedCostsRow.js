@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { ListRow, RowGroup } from '../../../components';
+import { RowCard } from '../../../components';
 import { describeBalances } from '../ledgerText';
 import { selectBalances, selectViewpoint } from '../selectors';
 
@@ -11,13 +11,11 @@ export function SharedCostsRow() {
   const balances = useSelector(selectBalances);
   const hasBalance = Boolean(viewpoint) && (viewpoint.agreement.isEnabled || balances.length > 0);
   return (
-    <RowGroup>
-      <ListRow
-        icon="scale-balance"
-        title={hasBalance ? describeBalances(viewpoint, balances) : 'Shared costs'}
-        subtitle={hasBalance ? 'Shared costs, all players' : 'Track who paid and who owes'}
-        onPress={() => navigation.navigate('SharedCosts')}
-      />
-    </RowGroup>
+    <RowCard
+      icon="scale-balance"
+      title={hasBalance ? describeBalances(viewpoint, balances) : 'Shared costs'}
+      subtitle={hasBalance ? 'Shared costs, all players' : 'Track who paid and who owes'}
+      onPress={() => navigation.navigate('SharedCosts')}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { ListRow, RowGroup, TextField } from '../../../components';
+import { RowCard, TextField } from '../../../components';
 import { ChaperoneField } from '../../tournaments/components/ChaperoneField';
 import { PinField } from '../../venue/components/PinField';
 import { getCurrentPin } from '../tournamentForm';
@@ -28,16 +28,14 @@ export function MoreFields({ isNew }) {
 
   if (!isOpen) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="plus"
-          title="More details"
-          subtitle="Status, going with, map pin, link and notes"
-          aria-expanded={false}
-          hasChevron={false}
-          onPress={() => setIsOpen(true)}
-        />
-      </RowGroup>
+      <RowCard
+        icon="plus"
+        title="More details"
+        subtitle="Status, going with, map pin, link and notes"
+        aria-expanded={false}
+        hasChevron={false}
+        onPress={() => setIsOpen(true)}
+      />
     );
   }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow, RowGroup } from '../../../components';
+import { RowCard } from '../../../components';
 import { useNow } from '../../../utils/clock';
 import { getCountdown } from '../../../utils/countdown';
 import { findEarliestDeadline, getDeadlineLabel } from '../../tournaments/deadlines';
@@ -26,16 +26,14 @@ function NextDeadlineRow({ tournaments }) {
   const { kind, closesAt, tournament } = deadline;
   const { text, isUrgent } = getCountdown(closesAt, now);
   return (
-    <RowGroup>
-      <ListRow
-        icon="timer-outline"
-        tone={isUrgent ? 'danger' : 'accent'}
-        title={`${getDeadlineLabel(kind)} in ${text}`}
-        titleColor={isUrgent ? 'danger' : 'text'}
-        subtitle={tournament.name}
-        onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}
-      />
-    </RowGroup>
+    <RowCard
+      icon="timer-outline"
+      tone={isUrgent ? 'danger' : 'accent'}
+      title={`${getDeadlineLabel(kind)} in ${text}`}
+      titleColor={isUrgent ? 'danger' : 'text'}
+      subtitle={tournament.name}
+      onPress={() => navigation.navigate('TournamentDetail', { tournamentId: tournament.id })}
+    />
   );
 }
 

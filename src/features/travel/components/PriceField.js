@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { ListRow, RowGroup, TextField } from '../../../components';
+import { RowCard, TextField } from '../../../components';
 import { useRevalidation } from '../../../forms/useRevalidation';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
@@ -21,14 +21,12 @@ export function PriceField({ form }) {
 
   if (expense) {
     return (
-      <RowGroup>
-        <ListRow
-          icon="receipt-text-outline"
-          title={formatMoney(expense.amountCents, expense.currency)}
-          subtitle="Already in Expenses"
-          onPress={() => navigation.navigate('ExpenseForm', { expenseId: expense.id })}
-        />
-      </RowGroup>
+      <RowCard
+        icon="receipt-text-outline"
+        title={formatMoney(expense.amountCents, expense.currency)}
+        subtitle="Already in Expenses"
+        onPress={() => navigation.navigate('ExpenseForm', { expenseId: expense.id })}
+      />
     );
   }
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner, ListRow, RowGroup, Section } from '../../../components';
+import { Banner, RowCard, Section } from '../../../components';
 import { useItinerary } from '../hooks/useItinerary';
 import { omitCancelled } from '../itinerary';
 import { HotelCard } from './HotelCard';
@@ -37,15 +37,13 @@ export function TravelSection({ tournament }) {
         );
       })}
       {itinerary.length === 0 ? (
-        <RowGroup>
-          <ListRow
-            icon="bag-suitcase-outline"
-            tone="neutral"
-            title="No bookings yet"
-            subtitle="Add a flight, hotel or car"
-            onPress={() => openForm()}
-          />
-        </RowGroup>
+        <RowCard
+          icon="bag-suitcase-outline"
+          tone="neutral"
+          title="No bookings yet"
+          subtitle="Add a flight, hotel or car"
+          onPress={() => openForm()}
+        />
       ) : null}
     </Section>
   );
