@@ -30,6 +30,7 @@ export { Section } from './Section';
 export { SectionHeader } from './SectionHeader';
 export { Sheet, SHEET_SCREEN_OPTIONS, SheetScreen } from './Sheet';
 export { Skeleton } from './Skeleton';
+export { Stack } from './Stack';
 export { SummaryCard } from './SummaryCard';
 export { closeSwipedRow, SwipeToDelete } from './SwipeToDelete';
 export { SwitchRow } from './SwitchRow';

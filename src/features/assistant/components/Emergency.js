@@ -4,7 +4,7 @@ import {
   EMERGENCY_SIGNS,
   EMERGENCY_SIGNS_TITLE,
 } from '../../../../server/src/domain/emergencySigns';
-import { Button, Sheet, Text, useOpenUrl } from '../../../components';
+import { Button, Sheet, Stack, Text, useOpenUrl } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { layout, spacing } from '../../../theme';
 import { getEmergencyNumber } from '../emergencyNumber';
@@ -26,7 +26,7 @@ export function EmergencyCallButton(buttonProps) {
 
 export function EmergencySigns() {
   return (
-    <View style={styles.signs}>
+    <Stack gap="xs">
       <Text role="heading" variant="bodyStrong" weight="bold" color="danger">
         {EMERGENCY_SIGNS_TITLE}
       </Text>
@@ -40,7 +40,7 @@ export function EmergencySigns() {
           </Text>
         </View>
       ))}
-    </View>
+    </Stack>
   );
 }
 
@@ -70,7 +70,6 @@ export function EmergencyOffer() {
 }
 
 const styles = StyleSheet.create({
-  signs: { gap: spacing.xs },
   sign: { flexDirection: 'row', gap: spacing.sm },
   signText: { flex: 1 },
   offer: { ...layout.wrapRow, justifyContent: 'space-between', columnGap: spacing.md },

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Banner, Button } from '../../../components';
+import { Banner, Button, Stack } from '../../../components';
 import { spacing } from '../../../theme';
 import { isReferral } from '../chatPages';
 import { ChatMessage, UserMessage } from './ChatMessage';
@@ -24,10 +24,10 @@ function EarlierMessagesButton({ olderCall: { startCall, isRunning, isOffline, e
 
 function PendingExchange({ text }) {
   return (
-    <View style={styles.pending}>
+    <Stack gap="md">
       <UserMessage text={text} />
       <TypingIndicator />
-    </View>
+    </Stack>
   );
 }
 
@@ -78,5 +78,4 @@ export function MessageList({ history, pendingText, playerName, olderCall }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  pending: { gap: spacing.md },
 });

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ListRow, RowGroup, Text, useListContentStyle } from '../../../components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ListRow, RowGroup, Stack, Text, useListContentStyle } from '../../../components';
 import { spacing } from '../../../theme';
 
 // A prompt with a `prefix` starts a message for the parent to finish; the others are sent as they are.
@@ -28,7 +28,7 @@ export function StarterPrompts({ playerName, onStart, onSend }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.content]}
     >
-      <View style={styles.intro}>
+      <Stack gap="sm">
         <Text role="heading" variant="title">
           How can I help?
         </Text>
@@ -36,7 +36,7 @@ export function StarterPrompts({ playerName, onStart, onSend }) {
           I can look up tournaments, set reminders, find your bookings and costs, and give tips that
           suit {playerName}’s age and game.
         </Text>
-      </View>
+      </Stack>
       <RowGroup>
         {PROMPTS.map(({ prefix, ...row }) => (
           <ListRow
@@ -50,7 +50,4 @@ export function StarterPrompts({ playerName, onStart, onSend }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xl },
-  intro: { gap: spacing.sm },
-});
+const styles = StyleSheet.create({ content: { justifyContent: 'center', gap: spacing.xl } });

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { OfflineNote, ScreenHeader, ScrollScreen, Text } from '../../../components';
+import { OfflineNote, ScreenHeader, ScrollScreen, Stack, Text } from '../../../components';
 import { selectAccount } from '../../../store';
-import { spacing } from '../../../theme';
 import { FamilyFeed } from '../components/FamilyFeed';
 import { PlayerFeeds } from '../components/PlayerFeeds';
 
@@ -10,7 +8,7 @@ export function CalendarFeedScreen() {
   const { role } = useSelector(selectAccount);
   return (
     <ScrollScreen header={<ScreenHeader title="Calendar links" />}>
-      <View style={styles.introduction}>
+      <Stack gap="xs">
         <Text role="heading" variant="headline">
           Tennis, next to the rest of your week
         </Text>
@@ -18,12 +16,10 @@ export function CalendarFeedScreen() {
           See every tournament and deadline in the calendar you already use. Notes, bookings and
           costs stay in Changeover.
         </Text>
-      </View>
+      </Stack>
       <OfflineNote action="create or turn off a link" />
       <FamilyFeed />
       {role === 'owner' ? <PlayerFeeds /> : null}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { gap: spacing.xs } });

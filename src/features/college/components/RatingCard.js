@@ -28,7 +28,7 @@ export function RatingCard({ history: { systems, system, ratings }, children }) 
   const dispatch = useDispatch();
   const latest = ratings.at(-1);
   return (
-    <Card style={styles.card}>
+    <Card gap="sm">
       <View style={styles.header}>
         <View style={styles.summary}>
           <Text variant="overline">{SYSTEM_LABELS[system]}</Text>
@@ -66,7 +66,6 @@ export function RatingCard({ history: { systems, system, ratings }, children }) 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
   // With `wrap-reverse`, pills that do not fit beside the value wrap above it and keep their position.
   header: {
     flexDirection: 'row',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { RowCard, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import { RowCard, Screen, ScreenHeader, SectionHeader, Stack } from '../../../components';
 import { selectActivePlayer } from '../../../store';
 import { spacing } from '../../../theme';
 import { CoachProfileSheet } from '../components/CoachProfileSheet';
@@ -25,7 +25,7 @@ function CollegeOverview() {
         data={schools}
         RowComponent={SchoolRow}
         ListHeaderComponent={
-          <View style={styles.listHeader}>
+          <Stack gap="md">
             <RatingsOverview player={player} />
             <RowCard
               icon="share-variant-outline"
@@ -39,7 +39,7 @@ function CollegeOverview() {
               action={{ label: 'Add', 'aria-label': 'Add contact', onPress: openContactForm }}
               style={styles.contactsHeader}
             />
-          </View>
+          </Stack>
         }
         ListEmptyComponent={
           <RowCard
@@ -66,7 +66,4 @@ export function CollegeScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  listHeader: { gap: spacing.md },
-  contactsHeader: { marginTop: -spacing.sm },
-});
+const styles = StyleSheet.create({ contactsHeader: { marginTop: -spacing.sm } });

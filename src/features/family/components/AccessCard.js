@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Button, Card, ListRow } from '../../../components';
 import { selectIsScheduleOnly } from '../../../store';
-import { spacing } from '../../../theme';
 import { describeSubscribedAccess, getOwnerName } from '../familyRules';
 
 const CALENDAR_ACCESS = 'You see tournaments, matches and deadlines, and get their reminders.';
@@ -26,7 +25,7 @@ export function AccessCard({ account }) {
     );
   }
   return (
-    <Card style={styles.card}>
+    <Card gap="md">
       <ListRow
         icon="star-four-points-outline"
         title="Members have view-only access until you subscribe"
@@ -43,6 +42,5 @@ export function AccessCard({ account }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -1,8 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../../../server/src/domain/dates.js';
-import { DateField, FieldRow, Pill, PillRow, TimeField } from '../../../components';
-import { spacing } from '../../../theme';
+import { DateField, FieldRow, Pill, PillRow, Stack, TimeField } from '../../../components';
 import { useToday } from '../../../utils/clock';
 import { formatRelativeDay } from '../../tournaments/scheduleText';
 
@@ -14,7 +12,7 @@ export function StartFields({ tournament: { startDate, endDate } }) {
   const { field: notBefore } = useController({ name: 'isNotBefore' });
   const nearDates = [today, addDays(today, 1)].filter((day) => day >= startDate && day <= endDate);
   return (
-    <View style={styles.fields}>
+    <Stack gap="xs">
       <FieldRow>
         <DateField name="date" label="Date" />
         <TimeField name="time" label="Time at the venue" placeholder="Not announced" />
@@ -39,8 +37,6 @@ export function StartFields({ tournament: { startDate, endDate } }) {
           />
         ) : null}
       </PillRow>
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: spacing.xs } });

@@ -10,7 +10,7 @@ import { formatAllergy, isMarkedNonFood } from '../mealRules';
 
 function UnresolvedAllergyCard({ allergy, onReword, onMarkNonFood }) {
   return (
-    <Card style={styles.unresolvedCard}>
+    <Card gap="xs">
       <Text role="alert" variant="subheading" color="danger">
         We don’t recognize “{allergy}”
       </Text>
@@ -92,6 +92,5 @@ export function AllergySummary({ player, unresolvedAllergies }) {
 
 const styles = StyleSheet.create({
   syncBadge: { marginTop: spacing.xs },
-  unresolvedCard: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
 });

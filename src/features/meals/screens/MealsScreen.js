@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Banner,
@@ -8,10 +7,10 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  Stack,
   ViewOnlyScreen,
 } from '../../../components';
 import { selectAccess, selectActivePlayerId, selectRecord } from '../../../store';
-import { spacing } from '../../../theme';
 import { AllergySummary } from '../components/AllergySummary';
 import { MealList } from '../components/MealList';
 import { NoMeals } from '../components/NoMeals';
@@ -45,14 +44,14 @@ function PlayerMeals({ player, initialTiming = ALL_TIMINGS }) {
   }
 
   const listHeader = (
-    <View style={styles.listHeader}>
+    <Stack gap="md">
       <AllergySummary player={player} unresolvedAllergies={request.unresolvedAllergies} />
       <Banner tone="warning" message="Always check labels. Brands and kitchens differ." />
       {checkedMeals.length > 0 ? (
         <PillGroup label="Timing" options={TIMING_OPTIONS} value={timing} onChange={setTiming} />
       ) : null}
       {request.isRunning ? <Skeleton rowCount={2} /> : null}
-    </View>
+    </Stack>
   );
   const aiButton = (
     <Button
@@ -101,5 +100,3 @@ export function MealsScreen({ route: { params = {} } }) {
     <PlayerMeals key={player.id} player={player} initialTiming={params.timing} />
   ) : null;
 }
-
-const styles = StyleSheet.create({ listHeader: { gap: spacing.md } });

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
 import { Card, PillGroup, Text } from '../../../components';
-import { spacing } from '../../../theme';
 import {
   MonthAnswer,
   PayerAnswer,
@@ -118,7 +116,7 @@ export function QuestionCard({ question, value, onChange }) {
   const [type, subject] = question.id.split(/:(.*)/);
   const { title, description, Control, ...controlProps } = QUESTION_TYPES[type](question, subject);
   return (
-    <Card style={styles.card}>
+    <Card gap="sm">
       <Text role="heading" variant="subheading">
         {title}
       </Text>
@@ -127,5 +125,3 @@ export function QuestionCard({ question, value, onChange }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });

@@ -1,8 +1,14 @@
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, ListRow, RowGroup, ScreenHeader, ScrollScreen, Text } from '../../../components';
+import {
+  Button,
+  ListRow,
+  RowGroup,
+  ScreenHeader,
+  ScrollScreen,
+  Stack,
+  Text,
+} from '../../../components';
 import { selectPlayers } from '../../../store';
-import { spacing } from '../../../theme';
 import { COLLECTION_OPTIONS } from '../labels';
 import { LabeledPills } from './LabeledPills';
 import { StepFooter } from './StepFooter';
@@ -39,12 +45,12 @@ export function SourceStep({ flow }) {
   );
   return (
     <ScrollScreen header={<ScreenHeader title="Import" />} footer={footer}>
-      <View style={styles.introduction}>
+      <Stack gap="xs">
         <Text role="heading" variant="headline">
           Bring your season in
         </Text>
         <Text color="textMuted">You’ll see every row before anything is saved.</Text>
-      </View>
+      </Stack>
       <LabeledPills
         label="What’s in the sheet?"
         options={COLLECTION_OPTIONS}
@@ -69,5 +75,3 @@ export function SourceStep({ flow }) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { gap: spacing.xs } });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components';
+import { Stack, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -10,7 +10,7 @@ import { TournamentChips } from './TournamentChips';
 export function TournamentHeading({ tournament, hasFullAccess }) {
   const { name, startDate, endDate, venueName, city } = tournament;
   return (
-    <View style={styles.heading}>
+    <Stack gap="xs">
       <Text role="heading" variant="title">
         {name}
       </Text>
@@ -22,12 +22,11 @@ export function TournamentHeading({ tournament, hasFullAccess }) {
         <DirectionsButton tournament={tournament} style={styles.action} />
         {hasFullAccess ? <StatusButton tournament={tournament} style={styles.action} /> : null}
       </View>
-    </View>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,8 +1,6 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { PillGroup, TextField } from '../../../components';
-import { spacing } from '../../../theme';
+import { PillGroup, Stack, TextField } from '../../../components';
 import { selectChaperoneNames } from '../chaperones';
 
 /** Any name, with the members and earlier chaperones one tap away. `onPick` follows that tap. */
@@ -16,7 +14,7 @@ export function ChaperoneField({ name = 'chaperoneName', label = 'Going with', o
   }
 
   return (
-    <View style={styles.field}>
+    <Stack gap="xs">
       <TextField
         name={name}
         label={label}
@@ -30,8 +28,6 @@ export function ChaperoneField({ name = 'chaperoneName', label = 'Going with', o
         value={field.value}
         onChange={pickName}
       />
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: spacing.xs } });
