@@ -43,7 +43,7 @@ export { WaitingToSync } from './WaitingToSync';
 export { useListContentStyle } from './screenInsets';
 export { useOpenUrl } from './useOpenUrl';
 export { useShareText } from './useShareText';
-export { ChoiceField } from './fields/ChoiceField';
+export { ChoiceField, PillField } from './fields/ChoiceField';
 export { CurrencySheet } from './fields/CurrencySheet';
 export { DateField, TimeField } from './fields/DateField';
 export { DateTimeField } from './fields/DateTimeField';

@@ -4,6 +4,7 @@ import {
   Banner,
   ListRow,
   OptionSheet,
+  PillField,
   RowGroup,
   ScreenHeader,
   ScrollScreen,
@@ -11,7 +12,6 @@ import {
 } from '../../../components';
 import { assignColumn, listMissingFields } from '../importRules';
 import { FIELD_LABELS } from '../labels';
-import { LabeledPills } from './LabeledPills';
 import { StepFooter } from './StepFooter';
 
 const UNUSED_LABEL = 'Leave out';
@@ -64,7 +64,7 @@ export function ColumnsStep({ flow }) {
         Here’s how we read {flow.source.file?.name ?? 'your rows'}. Tap a column to change it.
       </Text>
       {preview.sheetNames.length > 1 ? (
-        <LabeledPills
+        <PillField
           label="Sheet"
           options={preview.sheetNames.map((name) => ({ value: name, label: name }))}
           value={preview.sheetName}

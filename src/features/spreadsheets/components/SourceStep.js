@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import {
   Button,
   ListRow,
+  PillField,
   RowGroup,
   ScreenHeader,
   ScrollScreen,
@@ -10,7 +11,6 @@ import {
 } from '../../../components';
 import { selectPlayers } from '../../../store';
 import { COLLECTION_OPTIONS } from '../labels';
-import { LabeledPills } from './LabeledPills';
 import { StepFooter } from './StepFooter';
 
 const COLUMN_HINTS = {
@@ -51,13 +51,13 @@ export function SourceStep({ flow }) {
         </Text>
         <Text color="textMuted">You’ll see every row before anything is saved.</Text>
       </Stack>
-      <LabeledPills
+      <PillField
         label="What’s in the sheet?"
         options={COLLECTION_OPTIONS}
         value={flow.collection}
         onChange={(collection) => flow.changeTarget({ collection })}
       />
-      <LabeledPills
+      <PillField
         label="Whose season is it?"
         hint={players.length > 1 ? 'A row that names a player goes to that player.' : undefined}
         options={players.map(({ id, name }) => ({ value: id, label: name }))}

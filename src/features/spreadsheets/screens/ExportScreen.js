@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ScreenHeader, ScrollScreen, Text } from '../../../components';
+import { PillField, ScreenHeader, ScrollScreen, Text } from '../../../components';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { selectActivePlayerId, selectPlayers } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { getDateParts } from '../../../utils/dates';
 import { FullAccessGate } from '../components/FullAccessGate';
-import { LabeledPills } from '../components/LabeledPills';
 import { RecordSummary } from '../components/RecordSummary';
 import { StepFooter } from '../components/StepFooter';
 import { COLLECTION_OPTIONS } from '../labels';
@@ -51,14 +50,14 @@ function ExportForm() {
         collection={collection}
         records={records}
       />
-      <LabeledPills
+      <PillField
         label="What to export"
         options={COLLECTION_OPTIONS}
         value={collection}
         onChange={setCollection}
       />
       {players.length > 1 ? (
-        <LabeledPills
+        <PillField
           label="Player"
           options={[
             ...players.map(({ id, name }) => ({ value: id, label: name })),
@@ -68,7 +67,7 @@ function ExportForm() {
           onChange={setPlayerId}
         />
       ) : null}
-      <LabeledPills
+      <PillField
         label="Season"
         options={seasons.sort().map((value) => ({ value, label: String(value) }))}
         value={season}

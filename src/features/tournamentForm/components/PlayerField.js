@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Field, PillGroup } from '../../../components';
+import { PillField } from '../../../components';
 import { selectPlayers } from '../../../store';
 
 /** Chooses the player of a new tournament, in a family that has more than one. */
@@ -9,13 +9,11 @@ export function PlayerField({ playerId, onChange }) {
     return null;
   }
   return (
-    <Field label="Player">
-      <PillGroup
-        label="Player"
-        options={players.map(({ id, name }) => ({ value: id, label: name }))}
-        value={playerId}
-        onChange={onChange}
-      />
-    </Field>
+    <PillField
+      label="Player"
+      options={players.map(({ id, name }) => ({ value: id, label: name }))}
+      value={playerId}
+      onChange={onChange}
+    />
   );
 }
