@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
 import { billing } from './billing';
 import { clipboard } from './clipboard';
 import { connectivity } from './connectivity';
-import { DatePicker } from './DatePicker';
+import { DatePickerDialog } from './DatePickerDialog';
+import { DatePickerSheet } from './DatePickerSheet';
 import { filePicker } from './filePicker';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
@@ -30,7 +32,7 @@ export function createPhoneServices({ apiUrl, hasMapsKey, notifications }) {
     push,
     notifications,
     billing,
-    DatePicker,
+    DatePicker: Platform.select({ android: DatePickerDialog, ios: DatePickerSheet }),
     VenueMap: hasMapsKey ? VenueMap : null,
     share,
     clipboard,

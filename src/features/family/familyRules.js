@@ -7,6 +7,7 @@ import {
   isInviteExpired,
   parseInviteCode,
 } from '../../../server/src/domain/invites.js';
+import { formatCount } from '../../utils/formatCount';
 
 /** @import { Account, Invite, Member, User } from '../../api/types' */
 
@@ -58,12 +59,9 @@ export function formatExpiry(invite, now) {
     return 'Expired';
   }
   const dayCount = (new Date(invite.expiresAt) - now) / DAY_MS;
-  if (dayCount < 1) {
-    return 'Expires within a day';
-  }
-  return Math.round(dayCount) === 1
-    ? 'Expires in 1 day'
-    : `Expires in ${Math.round(dayCount)} days`;
+  return dayCount < 1
+    ? 'Expires within a day'
+    : `Expires in ${formatCount(Math.round(dayCount), 'days')}`;
 }
 
 /** @param {Invite} invite */

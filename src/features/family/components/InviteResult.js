@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { formatInviteCode } from '../../../../server/src/domain/invites.js';
-import { Button, Card, EmptyState, ScreenHeader, ScrollScreen, Text } from '../../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ScreenHeader,
+  ScrollScreen,
+  Text,
+  useShareText,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/clock';
-import { formatExpiry } from '../familyRules';
-import { useShareInvite } from '../hooks/useShareInvite';
+import { buildShareContent, formatExpiry } from '../familyRules';
 
 function describeOutcome({ email, isMailSent }) {
   return isMailSent
@@ -26,10 +33,14 @@ function describeOutcome({ email, isMailSent }) {
 export function InviteResult({ invite }) {
   const navigation = useNavigation();
   const now = useNow();
-  const shareInvite = useShareInvite();
+  const shareText = useShareText();
   const footer = (
     <>
-      <Button label="Share link" icon="export-variant" onPress={() => shareInvite(invite)} />
+      <Button
+        label="Share link"
+        icon="export-variant"
+        onPress={() => shareText(buildShareContent(invite))}
+      />
       <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
     </>
   );

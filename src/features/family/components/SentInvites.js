@@ -1,22 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { isInviteExpired } from '../../../../server/src/domain/invites.js';
-import { ActionSheet, IconButton, ListRow, RowGroup, Section } from '../../../components';
+import {
+  ActionSheet,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Section,
+  useShareText,
+} from '../../../components';
 import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { useNow } from '../../../utils/clock';
 import { joinDetails } from '../../../utils/joinDetails';
-import { formatExpiry } from '../familyRules';
-import { useShareInvite } from '../hooks/useShareInvite';
+import { buildShareContent, formatExpiry } from '../familyRules';
 import { INVITE_MESSAGES } from '../messages';
 import { revokeInvite } from '../requests';
 
 export function SentInvites({ invites }) {
   const navigation = useNavigation();
   const now = useNow();
-  const shareInvite = useShareInvite();
+  const shareText = useShareText();
   const [selectedInvite, setSelectedInvite] = useState(null);
   const { startCall, isRunning, isOffline } = useConfirmedCall({ messages: INVITE_MESSAGES });
 
+  const shareInvite = (invite) => shareText(buildShareContent(invite));
   const openForm = ({ email }) => navigation.navigate('InviteForm', { email });
 
   function confirmRevocation({ id, email }) {

@@ -1,9 +1,8 @@
 import { useSelector } from 'react-redux';
-import { Button, OfflineNote, ScreenHeader, ScrollScreen } from '../../../components';
+import { Button, OfflineNote, RowCard, ScreenHeader, ScrollScreen } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectAccount, selectIsOffline } from '../../../store';
 import { AccessCard } from '../components/AccessCard';
-import { CalendarFeedRow } from '../components/CalendarFeedRow';
 import { FormerFamilyNotice } from '../components/FormerFamilyNotice';
 import { JoinFamilyButton } from '../components/JoinFamilyButton';
 import { LeaveFamilyButton } from '../components/LeaveFamilyButton';
@@ -46,7 +45,12 @@ export function FamilyScreen({ navigation }) {
       <AccessCard account={account} />
       <MemberList account={account} />
       {account.invites.length > 0 ? <SentInvites invites={account.invites} /> : null}
-      <CalendarFeedRow />
+      <RowCard
+        icon="calendar-sync-outline"
+        title="Add to your phone’s calendar"
+        subtitle="Stays up to date on its own"
+        onPress={() => navigation.navigate('CalendarFeed')}
+      />
       {account.members.length === 1 ? <JoinFamilyButton /> : null}
     </ScrollScreen>
   );

@@ -5,6 +5,7 @@ import {
   Button,
   ChoiceField,
   FormScreen,
+  IconButton,
   SectionHeader,
   Text,
   TextField,
@@ -19,7 +20,6 @@ import { selectBalanceChangeNote } from '../../sharedCosts/selectors';
 import { AllergyField } from '../components/AllergyField';
 import { BirthDateField } from '../components/BirthDateField';
 import { ColorField } from '../components/ColorField';
-import { SettingsButton } from '../components/SettingsButton';
 import {
   buildPlayerSchema,
   chooseColorIndex,
@@ -75,6 +75,7 @@ export function PlayerFormScreen({ navigation, route }) {
     onSaved: handleSaved,
   });
 
+  const openSettings = () => navigation.navigate('Settings');
   const handleDelete = () =>
     deleteRecord({
       title: `Delete ${record.name}?`,
@@ -93,7 +94,11 @@ export function PlayerFormScreen({ navigation, route }) {
       form={form}
       title={isNew ? 'New player' : 'Edit player'}
       leading={isFirstPlayer ? 'none' : 'close'}
-      right={isFirstPlayer ? <SettingsButton /> : null}
+      right={
+        isFirstPlayer ? (
+          <IconButton icon="cog-outline" label="Settings" onPress={openSettings} />
+        ) : null
+      }
       saveLabel="Save player"
       onSave={save}
     >

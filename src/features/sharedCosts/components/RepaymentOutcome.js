@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Text } from '../../../components';
 import { describeBalances } from '../ledgerText';
@@ -13,10 +12,8 @@ export function RepaymentOutcome({ repaymentId, viewpoint }) {
   const otherEntries = entries.filter(({ id }) => id !== repaymentId);
   const balances = listBalancesAfter(values, otherEntries, viewpoint.payer);
   return (
-    <Text variant="secondary" style={styles.text}>
+    <Text variant="secondary" align="center">
       {`After this: ${describeBalances(viewpoint, balances)}`}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ text: { textAlign: 'center' } });
