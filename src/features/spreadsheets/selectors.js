@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectCollection } from '../../store';
+import { groupBy } from '../../utils/groupBy';
 import { getRecordSeason } from './importRules';
 
 /** The exportable records of `collection` by season. A null `playerId` means all players. */
@@ -10,15 +11,9 @@ export const selectRecordsBySeason = createSelector(
     (_state, collection) => collection,
     (_state, _collection, playerId) => playerId,
   ],
-  (records, tournaments, collection, playerId) => {
-    const recordsBySeason = {};
-    for (const record of Object.values(records)) {
-      if (playerId === null || record.playerId === playerId) {
-        const season = getRecordSeason(collection, record, tournaments);
-        recordsBySeason[season] ??= [];
-        recordsBySeason[season].push(record);
-      }
-    }
-    return recordsBySeason;
-  },
+  (records, tournaments, collection, playerId) =>
+    groupBy(
+      Object.values(records).filter((record) => playerId === null || record.playerId === playerId),
+      (record) => getRecordSeason(collection, record, tournaments),
+    ),
 );

@@ -1,6 +1,7 @@
 import { Card, PillGroup, Text } from '../../../components';
+import { toOptions } from '../../../utils/toOptions';
 import {
-  MonthAnswer,
+  MONTH_OPTIONS,
   PayerAnswer,
   PlayerAnswer,
   TimeAnswer,
@@ -8,34 +9,13 @@ import {
   ZoneAnswer,
 } from './answerControls';
 
-const DATE_ORDER_OPTIONS = [
-  { value: 'month_first', label: 'Month first' },
-  { value: 'day_first', label: 'Day first' },
-];
-const EMPTY_TOURNAMENT_OPTIONS = [
-  { value: 'above', label: 'Same tournament' },
-  { value: 'none', label: 'No tournament' },
-];
-const NEGATIVE_AMOUNT_OPTIONS = [
-  { value: 'spending', label: 'Money spent' },
-  { value: 'refunds', label: 'Money back' },
-];
-const DOT_OPTIONS = [
-  { value: 'thousands', label: 'Thousands' },
-  { value: 'decimals', label: 'Decimals' },
-];
-const MIDNIGHT_OPTIONS = [
-  { value: 'start', label: 'Start of that day' },
-  { value: 'end', label: 'End of that day' },
-];
 const ENTRY_FEE_LABELS = { entered: 'Only if entered', all: 'All of them', none: 'None' };
 
 const QUESTION_TYPES = {
   dateOrder: ({ example }) => ({
     title: 'Month or day first?',
     description: `The sheet has dates like “${example}”.`,
-    Control: PillGroup,
-    options: DATE_ORDER_OPTIONS,
+    options: toOptions({ month_first: 'Month first', day_first: 'Day first' }),
   }),
   year: ({ example }) => ({
     title: 'Which year?',
@@ -46,7 +26,7 @@ const QUESTION_TYPES = {
     title: 'Which month do those dates start in?',
     description:
       'Earlier months count as the following year. If it’s all one year, choose January.',
-    Control: MonthAnswer,
+    options: MONTH_OPTIONS,
   }),
   deadlineTime: ({ example }) => ({
     title: 'What time do deadlines fall?',
@@ -56,8 +36,7 @@ const QUESTION_TYPES = {
   midnight: ({ example }) => ({
     title: 'Which midnight?',
     description: `“${example}” could be either end of the day. The start is the safer one.`,
-    Control: PillGroup,
-    options: MIDNIGHT_OPTIONS,
+    options: toOptions({ start: 'Start of that day', end: 'End of that day' }),
   }),
   timezone: ({ example }, zoneName) => ({
     title: zoneName ? `Which time zone is ${zoneName}?` : 'Which time zone are deadlines in?',
@@ -72,31 +51,26 @@ const QUESTION_TYPES = {
   dotInAmounts: ({ example }) => ({
     title: 'What does the dot in amounts mean?',
     description: `The sheet has amounts like “${example}”.`,
-    Control: PillGroup,
-    options: DOT_OPTIONS,
+    options: toOptions({ thousands: 'Thousands', decimals: 'Decimals' }),
   }),
   currency: ({ example, choices }) => ({
     title: `Which currency is “${example}”?`,
     description: 'It could stand for more than one.',
-    Control: PillGroup,
     options: choices.map((code) => ({ value: code, label: code })),
   }),
   emptyTournament: ({ example }) => ({
     title: 'What does an empty Tournament cell mean?',
     description: `Rows below “${example}” fall on its dates, but name no tournament.`,
-    Control: PillGroup,
-    options: EMPTY_TOURNAMENT_OPTIONS,
+    options: toOptions({ above: 'Same tournament', none: 'No tournament' }),
   }),
   negativeAmounts: ({ example }) => ({
     title: 'What are the negative amounts?',
     description: `The sheet has amounts like “${example}”. Bank statements often show spending this way.`,
-    Control: PillGroup,
-    options: NEGATIVE_AMOUNT_OPTIONS,
+    options: toOptions({ spending: 'Money spent', refunds: 'Money back' }),
   }),
   entryFees: ({ example, choices }) => ({
     title: 'Log the entry fees as expenses?',
     description: `The sheet has fees like “${example}”. Any you don’t log go in the tournament’s notes.`,
-    Control: PillGroup,
     options: choices.map((value) => ({ value, label: ENTRY_FEE_LABELS[value] })),
   }),
   payer: ({ example }) => ({
@@ -114,7 +88,8 @@ const QUESTION_TYPES = {
 
 export function QuestionCard({ question, value, onChange }) {
   const [type, subject] = question.id.split(/:(.*)/);
-  const { title, description, Control, ...controlProps } = QUESTION_TYPES[type](question, subject);
+  const details = QUESTION_TYPES[type](question, subject);
+  const { title, description, Control = PillGroup, ...controlProps } = details;
   return (
     <Card gap="sm">
       <Text role="heading" variant="subheading">

@@ -13,7 +13,7 @@ import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { selectCostAgreement } from '../../expenses/selectors';
 
 const YEAR_OFFSETS = [-3, -2, -1, 0, 1];
-const MONTH_OPTIONS = moment
+export const MONTH_OPTIONS = moment
   .monthsShort()
   .map((label, index) => ({ value: `${index + 1}`, label }));
 
@@ -21,10 +21,6 @@ export function YearAnswer(props) {
   const { year } = getDateParts(useToday());
   const years = YEAR_OFFSETS.map((offset) => String(year + offset));
   return <PillGroup {...props} options={years.map((value) => ({ value, label: value }))} />;
-}
-
-export function MonthAnswer(props) {
-  return <PillGroup {...props} options={MONTH_OPTIONS} />;
 }
 
 export function PayerAnswer(props) {

@@ -12,7 +12,6 @@ import { COLLECTION_OPTIONS } from '../labels';
 import { shareExport } from '../requests';
 import { selectRecordsBySeason } from '../selectors';
 
-const NO_RECORDS = [];
 const MESSAGES = { nothing_to_export: 'There’s nothing in that season to export.' };
 
 function ExportForm() {
@@ -25,10 +24,8 @@ function ExportForm() {
   const recordsBySeason = useSelector((state) =>
     selectRecordsBySeason(state, collection, playerId),
   );
-  const records = recordsBySeason[season] ?? NO_RECORDS;
-  const seasons = [
-    ...new Set([...Object.keys(recordsBySeason).map(Number), currentSeason, season]),
-  ];
+  const records = recordsBySeason.get(season) ?? [];
+  const seasons = [...new Set([...recordsBySeason.keys(), currentSeason, season])];
   const player = players.find(({ id }) => id === playerId);
   const request = useServerCall(() => dispatch(shareExport({ collection, season, player })), {
     messages: MESSAGES,
