@@ -1,6 +1,5 @@
 import { validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { ChecklistItem, ChecklistTemplate } from './types.js' */
 
 /** The default item that a booking of each type checks. */
@@ -46,10 +45,7 @@ export function buildChecklistItems({ tournamentId, status, templates = [], gene
   }));
 }
 
-/**
- * @param {ChecklistItem | ChecklistTemplate} item
- * @returns {FieldError[]}
- */
+/** @param {ChecklistItem | ChecklistTemplate} item */
 export function validateChecklistItem(item) {
   return validateRequired(item, ['label']);
 }

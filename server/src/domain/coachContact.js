@@ -1,12 +1,8 @@
 import { validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { CoachContact } from './types.js' */
 
-/**
- * @param {CoachContact} contact
- * @returns {FieldError[]}
- */
+/** @param {CoachContact} contact */
 export function validateCoachContact(contact) {
   return validateRequired(contact, ['school', 'contactedOn', 'method']);
 }

@@ -1,6 +1,5 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { Expense, Tournament } from './types.js' */
 
 /** The fields that are the same on every share of a split. */
@@ -16,7 +15,6 @@ export const PURCHASE_FIELDS = [
 /**
  * @param {Expense} expense
  * @param {Tournament} [tournament] The record that `expense.tournamentId` references.
- * @returns {FieldError[]}
  */
 export function validateExpense(expense, tournament) {
   const { amountCents, refundCents, playerId } = expense;

@@ -9,6 +9,7 @@ function isBlank(value) {
   return value === null || value === undefined || String(value).trim() === '';
 }
 
+/** @returns {FieldError[]} */
 export function validateRequired(record, fields) {
   return fields
     .filter((field) => isBlank(record[field]))

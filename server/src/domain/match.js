@@ -3,7 +3,6 @@ import { createFieldError, validateRequired } from './fieldErrors.js';
 import { convertToInstant } from './timezones.js';
 import { getVenueTimezone } from './tournament.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { Match, MatchSet, Tournament } from './types.js' */
 
 export const MAX_MATCHES_PER_TOURNAMENT = 40;
@@ -72,7 +71,6 @@ function validateResult({ isWin, ending, sets }) {
  *
  * @param {Match} match
  * @param {{ tournament: Tournament, previous?: Match }} context
- * @returns {FieldError[]}
  */
 export function validateMatch(match, { tournament, previous }) {
   return [

@@ -1,6 +1,5 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { Player, PlayerPatch } from './types.js' */
 
 export const MAX_PLAYER_COUNT = 12;
@@ -9,7 +8,6 @@ export const MAX_ALLERGY_COUNT = 50;
 /**
  * @param {Player} player
  * @param {string} today A `YYYY-MM-DD` date.
- * @returns {FieldError[]}
  */
 export function validatePlayer(player, today) {
   const errors = validateRequired(player, ['name', 'birthDate']);

@@ -1,6 +1,5 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { Rating } from './types.js' */
 
 export const BLUE_CHIP = 'blue_chip';
@@ -40,10 +39,7 @@ export function normalizeRatingValue(system, value) {
   return number >= min && number <= max ? number.toFixed(decimalCount) : null;
 }
 
-/**
- * @param {Rating} rating
- * @returns {FieldError[]}
- */
+/** @param {Rating} rating */
 export function validateRating(rating) {
   const { system, value } = rating;
   const errors = validateRequired(rating, ['system', 'value', 'recordedOn']);

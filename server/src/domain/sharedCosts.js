@@ -1,6 +1,5 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { CostAgreement, Expense, Payer, Repayment } from './types.js' */
 
 /** @type {Payer[]} */
@@ -37,10 +36,7 @@ export function getDefaultSharing(agreement, userId) {
   return { payer, firstPayerPercent: payer && agreement.firstPayerPercent };
 }
 
-/**
- * @param {CostAgreement} agreement
- * @returns {FieldError[]}
- */
+/** @param {CostAgreement} agreement */
 export function validateCostAgreement(agreement) {
   const { firstPayerName, secondPayerName, firstPayerUserId, secondPayerUserId } = agreement;
   const errors = validateRequired(agreement, ['firstPayerName', 'secondPayerName']);
@@ -55,10 +51,7 @@ export function validateCostAgreement(agreement) {
   return errors;
 }
 
-/**
- * @param {Repayment} repayment
- * @returns {FieldError[]}
- */
+/** @param {Repayment} repayment */
 export function validateRepayment(repayment) {
   const errors = validateRequired(repayment, ['fromPayer', 'date']);
   if (repayment.fromPayer && repayment.fromPayer === repayment.toPayer) {

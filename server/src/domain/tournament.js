@@ -1,7 +1,6 @@
 import { getDateInZone } from './timezones.js';
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { Tournament, TournamentPatch } from './types.js' */
 
 const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
@@ -35,6 +34,7 @@ function validateCoordinates(tournament) {
   return hasCoordinate ? validateRequired(tournament, ['lat', 'lng']) : [];
 }
 
+/** @returns {import("./fieldErrors.js").FieldError[]} */
 const validateFields = (tournament, deadlineFields) => [
   ...validateRequired(tournament, ['name', 'startDate', 'endDate']),
   ...validateDates(tournament, deadlineFields),
@@ -47,7 +47,6 @@ const validateFields = (tournament, deadlineFields) => [
  * stored and queued such tournaments.
  *
  * @param {Tournament} tournament
- * @returns {FieldError[]}
  */
 export const validateStoredTournament = (tournament) =>
   validateFields(tournament, ['withdrawalDeadline']);
@@ -58,7 +57,6 @@ export const validateStoredTournament = (tournament) =>
  *
  * @param {Tournament} tournament
  * @param {{previous?: Tournament}} [context]
- * @returns {FieldError[]}
  */
 export function validateTournament(tournament, { previous } = {}) {
   const hasStoredLateEntry =

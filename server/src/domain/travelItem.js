@@ -1,6 +1,5 @@
 import { createFieldError, validateRequired } from './fieldErrors.js';
 
-/** @import { FieldError } from './fieldErrors.js' */
 /** @import { TravelItem } from './types.js' */
 
 /** The most flights that one paste or one form holds. */
@@ -55,10 +54,7 @@ const KEY_FIELDS_BY_TYPE = {
   car: { provider: 'company', start: 'pickupAt', end: 'dropoffAt' },
 };
 
-/**
- * @param {TravelItem} item
- * @returns {FieldError[]}
- */
+/** @param {TravelItem} item */
 export function validateTravelItem(item) {
   const { provider, start, end } = KEY_FIELDS_BY_TYPE[item.type];
   const errors = validateRequired(item, [provider, start, end]);
