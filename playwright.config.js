@@ -24,6 +24,7 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  workers: '100%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -31,6 +32,8 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
+    // Otherwise Vite compresses the bundle and the fonts again for each test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
