@@ -1,14 +1,7 @@
+const { createEvent, createMatch, getEventDate, setEventTime } = require('./support/event');
 const { addMember, subscribe } = require('./support/family');
 const { expect, test } = require('./support/fixtures');
-const {
-  createEvent,
-  createMatch,
-  getEventDate,
-  saveMatch,
-  setEventTime,
-  tapButton,
-  typeScore,
-} = require('./support/matches');
+const { saveMatch, tapButton, typeScore } = require('./support/matches');
 const { suggestMeals } = require('./support/meals');
 const {
   dispatchDeviceEvent,

@@ -1,16 +1,14 @@
 const { createAccount } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
-const { expect, test } = require('../support/fixtures');
 const {
   createEvent,
   createMatch,
   getEventDate,
   getEventInstant,
-  saveMatch,
   setEventTime,
-  tapButton,
-  typeScore,
-} = require('../support/matches');
+} = require('../support/event');
+const { expect, test } = require('../support/fixtures');
+const { saveMatch, tapButton, typeScore } = require('../support/matches');
 const { dispatchDeviceEvent, launchApp, setServerReachable } = require('../support/phone');
 const { openTournament, pickValues } = require('../support/tournamentForm');
 
