@@ -5,12 +5,15 @@ const MONTH_NAMES = moment.months();
 
 export const getMonth = (date) => date.slice(0, 'YYYY-MM'.length);
 
-export const addMonths = (month, monthCount) =>
-  moment.utc(month, 'YYYY-MM').add(monthCount, 'months').format('YYYY-MM');
-
 export function getMonthParts(month) {
   const [year, monthNumber] = month.split('-').map(Number);
   return { year, monthName: MONTH_NAMES[monthNumber - 1] };
+}
+
+export function addMonths(month, monthCount) {
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getMonth(date.toISOString());
 }
 
 /** `January 2027`. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../components';
-import { spacing, useTheme } from '../../../theme';
+import { sizes, spacing, useTheme } from '../../../theme';
 import { useToday } from '../../../utils/clock';
 import { getMonth, getMonthParts } from '../../../utils/months';
 import { formatTotals } from '../../expenses/expenseLabels';
@@ -57,6 +57,6 @@ const BAR_INSET = 3;
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', marginTop: spacing.md, marginHorizontal: -BAR_INSET },
-  column: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  column: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs, minHeight: sizes.touchTarget },
   bar: { marginHorizontal: BAR_INSET, borderRadius: 6 },
 });

@@ -22,6 +22,8 @@ import { StatementButton } from '../components/StatementButton';
 import { selectLedgerMonths, selectViewpoint } from '../selectors';
 
 const TITLE = 'Shared costs';
+// In screens. The default of 21 would mount about 200 rows of a long ledger after opening it.
+const WINDOW_SIZE = 7;
 
 export function SharedCostsScreen({ navigation }) {
   const viewpoint = useSelector(selectViewpoint);
@@ -54,6 +56,7 @@ export function SharedCostsScreen({ navigation }) {
     <Screen header={<ScreenHeader title={TITLE} right={shareButton} />}>
       <SectionList
         sections={months.map(({ month, entries }) => ({ key: month, data: entries }))}
+        windowSize={WINDOW_SIZE}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
