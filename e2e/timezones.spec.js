@@ -11,7 +11,7 @@ const CHICAGO = 'America/Chicago';
 const NEW_YORK = 'America/New_York';
 const WITHOUT_TOKEN = { pushMode: 'none' };
 
-const formatTime = (instant, timezone) => moment.tz(instant, timezone).format('h:mm A z');
+const formatTime = (instant, timezone) => moment.tz(instant, timezone).format('h:mm\u00a0A z');
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const listScheduled = async (page) => (await readDeviceState(page, 'scheduledNotifications')) ?? [];
 

@@ -20,6 +20,19 @@ test('filled', async ({ page }) => {
   await captureScreen(page, 'season-all-players');
 });
 
+test('expenses without a tournament', async ({ page, account }) => {
+  const player = await account.createPlayer();
+  for (const note of ['Lesson', 'Clinic', 'Fitness', 'Hitting session', 'Video analysis']) {
+    await createExpense(account, player, { category: 'coaching', note, amountCents: 24_550 });
+  }
+  await launchOnSeason(page, account);
+  await page
+    .getByRole('button', { name: /Coaching · / })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'season-no-tournament');
+});
+
 test('empty', async ({ page, account }) => {
   await account.createPlayer();
   await launchOnSeason(page, account);
