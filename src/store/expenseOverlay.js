@@ -34,21 +34,17 @@ function applyExpenseWrite(expenses, write) {
   return expenses.filter((expense) => !isWritten(expense)).concat(written ?? []);
 }
 
-/** `applyWrites` for the expenses, where one write can change several records. */
-export function applyExpenseWrites(expenses, writes) {
+/** `getWrittenRecords` for the expenses, where one write can change several records. */
+export function getWrittenExpenses(expenses, writes) {
   if (writes.length === 0) {
-    return expenses;
+    return {};
   }
   const writtenIds = new Set(writes.map(({ id }) => id));
-  const written = listRecords(expenses).filter(
+  const cachedExpenses = listRecords(expenses).filter(
     ({ id, splitId }) => writtenIds.has(id) || writtenIds.has(splitId),
   );
-  const result = { ...expenses };
-  for (const { id } of written) {
-    delete result[id];
-  }
-  for (const expense of writes.reduce(applyExpenseWrite, written)) {
-    result[expense.id] = expense;
-  }
-  return result;
+  return Object.fromEntries([
+    ...cachedExpenses.map(({ id }) => [id, null]),
+    ...writes.reduce(applyExpenseWrite, cachedExpenses).map((expense) => [expense.id, expense]),
+  ]);
 }

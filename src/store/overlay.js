@@ -1,8 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { COLLECTIONS } from './collections';
 import { completeRecord } from './completeRecord';
-import { listRecords } from './listRecords';
 import { applyUpdate } from './writes';
+
+/** @typedef {Record<string, object | null>} Changes Records by ID, with null for a removed one. */
 
 // These three are memoized by identity, so that a record that a new write does not touch keeps its
 // identity and its row does not render again.
@@ -32,36 +33,54 @@ export const applyWrite = weakMapMemoize((record, write) => {
 
 const clearForeignKey = weakMapMemoize((record, foreignKey) => ({ ...record, [foreignKey]: null }));
 
-export function applyWrites(records, writes) {
-  if (writes.length === 0) {
-    return records;
-  }
-  const result = { ...records };
+/** @returns {Changes} What `writes` make of the records that they address. */
+export function getWrittenRecords(records, writes) {
+  const changes = {};
   for (const write of writes) {
-    const record = applyWrite(result[write.id], write);
-    if (record) {
-      result[write.id] = record;
-    } else {
-      delete result[write.id];
+    const record = write.id in changes ? changes[write.id] : records[write.id];
+    changes[write.id] = applyWrite(record, write) ?? null;
+  }
+  return changes;
+}
+
+/** The foreign keys of `collection`, each with the collection that it references. */
+export function listRelations(collection) {
+  const { parents, optionalParents = {} } = COLLECTIONS[collection];
+  return Object.entries({ ...parents, ...optionalParents }).map(([foreignKey, parent]) => ({
+    foreignKey,
+    parent,
+    isOptional: foreignKey in optionalParents,
+  }));
+}
+
+/**
+ * Returns null for a record whose required parent is missing, and clears the key of an optional one.
+ *
+ * @param {object[]} parentRecords The parents by ID, for each of `relations`.
+ */
+export function resolveParents(record, relations, parentRecords) {
+  let result = record;
+  for (let index = 0; result && index < relations.length; index += 1) {
+    const { foreignKey, isOptional } = relations[index];
+    if (result[foreignKey] && !parentRecords[index][result[foreignKey]]) {
+      result = isOptional ? clearForeignKey(result, foreignKey) : null;
     }
   }
   return result;
 }
 
-/** Hides or detaches the records whose `foreignKey` is not in `parents`. */
-export function resolveOrphans(records, parents, { foreignKey, isOptional }) {
-  const orphans = listRecords(records).filter(
-    (record) => record[foreignKey] && !parents[record[foreignKey]],
-  );
-  if (orphans.length === 0) {
+/** @param {Changes} changes */
+export function applyChanges(records, changes) {
+  const entries = Object.entries(changes);
+  if (entries.length === 0) {
     return records;
   }
   const result = { ...records };
-  for (const orphan of orphans) {
-    if (isOptional) {
-      result[orphan.id] = clearForeignKey(orphan, foreignKey);
+  for (const [id, record] of entries) {
+    if (record) {
+      result[id] = record;
     } else {
-      delete result[orphan.id];
+      delete result[id];
     }
   }
   return result;

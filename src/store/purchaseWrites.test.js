@@ -1,5 +1,6 @@
 import { buildExpense, buildPlayer } from '../../dev/jest/builders';
-import { applyExpenseWrites } from './expenseOverlay';
+import { getWrittenExpenses } from './expenseOverlay';
+import { applyChanges } from './overlay';
 import { rejectWrite } from './queueRules';
 import { buildCreate, buildDelete, buildUpdate, generateId } from './writes';
 
@@ -18,7 +19,9 @@ const creation = buildCreate('purchases', {
 const newAmount = buildUpdate('purchases', id, { amountCents: 7000 });
 
 const listAmounts = (records, writes) =>
-  Object.values(applyExpenseWrites(records, writes)).map(({ amountCents }) => amountCents);
+  Object.values(applyChanges(records, getWrittenExpenses(records, writes))).map(
+    ({ amountCents }) => amountCents,
+  );
 
 describe('while they are queued', () => {
   it.each([
@@ -39,8 +42,8 @@ describe('while they are queued', () => {
   it('keeps the identity of a changed share when another write is queued', () => {
     const laterWrite = buildCreate('expenses', buildExpense({ playerId: maya.id }));
 
-    expect(applyExpenseWrites(expenses, [newAmount, laterWrite])[id]).toBe(
-      applyExpenseWrites(expenses, [newAmount])[id],
+    expect(getWrittenExpenses(expenses, [newAmount, laterWrite])[id]).toBe(
+      getWrittenExpenses(expenses, [newAmount])[id],
     );
   });
 });

@@ -1,21 +1,14 @@
-import { COLLECTIONS, WRITE_TARGETS } from './collections';
+import { WRITE_TARGETS } from './collections';
 import { applyPurchaseWrite } from './expenseOverlay';
-import { applyWrite, expandWrite } from './overlay';
+import { applyWrite, expandWrite, listRelations, resolveParents } from './overlay';
 import { selectRejectedWrite } from './queueSlice';
-import { selectRecord, selectShares } from './selectors';
+import { selectCollection, selectRecord, selectShares } from './selectors';
 import { isWriteForFamily } from './writes';
 
-/** Undefined when a required parent of `record` is gone. A missing optional one reads as null. */
-function resolveParents(state, collection, record) {
-  const { parents = {}, optionalParents = {} } = COLLECTIONS[collection];
-  const isMissing = ([foreignKey, parentCollection]) =>
-    record[foreignKey] && !selectRecord(state, parentCollection, record[foreignKey]);
-  if (!record || Object.entries(parents).some(isMissing)) {
-    return undefined;
-  }
-  return Object.entries(optionalParents)
-    .filter(isMissing)
-    .reduce((result, [foreignKey]) => ({ ...result, [foreignKey]: null }), record);
+function selectWithParents(state, collection, record) {
+  const relations = listRelations(collection);
+  const parentRecords = relations.map(({ parent }) => selectCollection(state, parent));
+  return resolveParents(record, relations, parentRecords) ?? undefined;
 }
 
 /** The shares that a rejected write of a purchase gives the players who still exist. */
@@ -28,7 +21,7 @@ export function selectRejectedShares(state, write) {
   }
   const correctedWrite = { ...write, fields: { ...write.fields, shares } };
   return applyPurchaseWrite(correctedWrite, ...selectShares(state, write.id)).map((share) =>
-    resolveParents(state, 'expenses', share),
+    selectWithParents(state, 'expenses', share),
   );
 }
 
@@ -49,5 +42,5 @@ export function selectRejectedRecord(state, key) {
     return selectRejectedShares(state, write)[0];
   }
   const record = applyWrite(selectRecord(state, write.collection, write.id), expandWrite(write)[0]);
-  return resolveParents(state, write.collection, record);
+  return selectWithParents(state, write.collection, record);
 }

@@ -2,9 +2,16 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { getPurchaseId } from '../../server/src/domain/purchase.js';
 import { selectUserValue, setUserValue } from './cacheReducer';
 import { COLLECTIONS } from './collections';
-import { applyExpenseWrites, isExpenseWrite } from './expenseOverlay';
+import { getWrittenExpenses, isExpenseWrite } from './expenseOverlay';
 import { listRecords } from './listRecords';
-import { applyWrite, applyWrites, expandWrite, resolveOrphans } from './overlay';
+import {
+  applyChanges,
+  applyWrite,
+  expandWrite,
+  getWrittenRecords,
+  listRelations,
+  resolveParents,
+} from './overlay';
 import { selectIsSyncBlocked } from './syncSlice';
 import { isWriteForFamily } from './writes';
 
@@ -50,27 +57,38 @@ const createWritesSelector = (collection) =>
 
 const collectionSelectors = {};
 
+// The orphans and the written records are few, and are selected apart, so that a save neither scans
+// nor compares the collection, and a parent's change does not copy it.
 function createCollectionSelector(collection) {
-  const { parents, optionalParents = {} } = COLLECTIONS[collection];
-  const relations = Object.entries({ ...parents, ...optionalParents });
-  return createSelector(
-    [
-      createSelector(
-        [(state) => state.cache[collection], createWritesSelector(collection)],
-        collection === 'expenses' ? applyExpenseWrites : applyWrites,
-      ),
-      ...relations.map(([, parent]) => collectionSelectors[parent]),
-    ],
-    (records, ...parentRecords) =>
-      relations.reduce(
-        (result, [foreignKey], index) =>
-          resolveOrphans(result, parentRecords[index], {
-            foreignKey,
-            isOptional: foreignKey in optionalParents,
-          }),
-        records,
+  const relations = listRelations(collection);
+  const parentSelectors = relations.map(({ parent }) => collectionSelectors[parent]);
+  const selectCachedRecords = (state) => state.cache[collection];
+
+  const selectOrphans = createSelector(
+    [selectCachedRecords, ...parentSelectors],
+    (records, ...parentRecords) => {
+      const resolve = (record) => resolveParents(record, relations, parentRecords);
+      const orphans = listRecords(records).filter((record) => resolve(record) !== record);
+      return Object.fromEntries(orphans.map((orphan) => [orphan.id, resolve(orphan)]));
+    },
+    STABLE_RESULT,
+  );
+  const getWritten = collection === 'expenses' ? getWrittenExpenses : getWrittenRecords;
+  const selectWrittenRecords = createSelector(
+    [selectCachedRecords, createWritesSelector(collection), ...parentSelectors],
+    (records, writes, ...parentRecords) =>
+      Object.fromEntries(
+        Object.entries(getWritten(records, writes)).map(([id, record]) => [
+          id,
+          resolveParents(record, relations, parentRecords),
+        ]),
       ),
     STABLE_RESULT,
+  );
+  return createSelector(
+    [selectCachedRecords, selectOrphans, selectWrittenRecords],
+    (records, orphans, written) => applyChanges(records, { ...orphans, ...written }),
+    { devModeChecks: STABLE_RESULT.devModeChecks },
   );
 }
 

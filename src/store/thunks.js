@@ -2,14 +2,18 @@ import { WRITE_TARGETS } from './collections';
 import { appendWrites, removeRejectedWrite, requeueRejectedWrite } from './queueRules';
 import { selectParentName, selectRecord, selectShares } from './selectors';
 
-function getLabels(state, { collection, id, fields }) {
-  const getLabel = WRITE_TARGETS[collection]?.getLabel;
+const selectSavedRecord = (state, { collection, id }) =>
+  collection === 'purchases' ? selectShares(state, id)[0] : selectRecord(state, collection, id);
+
+function getLabels(state, write) {
+  const getLabel = WRITE_TARGETS[write.collection]?.getLabel;
   if (!getLabel) {
     return { label: '' };
   }
-  const savedRecord =
-    collection === 'purchases' ? selectShares(state, id)[0] : selectRecord(state, collection, id);
-  const record = { ...savedRecord, ...fields };
+  const record = {
+    ...(write.type !== 'create' && selectSavedRecord(state, write)),
+    ...write.fields,
+  };
   return { label: String(getLabel(record) ?? ''), parentName: selectParentName(state, record) };
 }
 

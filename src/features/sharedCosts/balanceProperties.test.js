@@ -3,8 +3,8 @@ import { buildExpense, buildPlayer, buildRepayment } from '../../../dev/jest/bui
 import { getPurchaseId } from '../../../server/src/domain/purchase.js';
 import { getOtherPayer, PAYERS } from '../../../server/src/domain/sharedCosts.js';
 import { buildCreate, buildDelete } from '../../store';
-import { applyExpenseWrites, isExpenseWrite } from '../../store/expenseOverlay';
-import { applyWrites } from '../../store/overlay';
+import { getWrittenExpenses, isExpenseWrite } from '../../store/expenseOverlay';
+import { applyChanges, getWrittenRecords } from '../../store/overlay';
 import {
   buildPurchaseDeletion,
   buildPurchaseWrites,
@@ -111,10 +111,11 @@ const WRITE_BUILDERS = {
 
 function applyStep(family, step) {
   const writes = WRITE_BUILDERS[step.type](family, step);
+  const { expenses, repayments } = family;
   const repaymentWrites = writes.filter(({ collection }) => collection === 'repayments');
   return {
-    expenses: applyExpenseWrites(family.expenses, writes.filter(isExpenseWrite)),
-    repayments: applyWrites(family.repayments, repaymentWrites),
+    expenses: applyChanges(expenses, getWrittenExpenses(expenses, writes.filter(isExpenseWrite))),
+    repayments: applyChanges(repayments, getWrittenRecords(repayments, repaymentWrites)),
     firstPayerPercent: step.type === 'setFamilyPercent' ? step.percent : family.firstPayerPercent,
   };
 }
