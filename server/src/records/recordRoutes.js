@@ -1,30 +1,26 @@
 import { Router } from 'express';
-import { createWriteHandler } from '../sync/familyWrite.js';
+import { createWriteHandlerFactory } from '../sync/familyWrite.js';
 import { createListHandler } from './listHandler.js';
 import { createRecord, deleteRecord, updateRecord } from './recordService.js';
 
 function addRoutes(router, dependencies, resource) {
+  const handleWrite = createWriteHandlerFactory(dependencies);
+
   router.get(resource.path, createListHandler(dependencies, resource));
 
   router.post(
     resource.path,
-    createWriteHandler(dependencies, { permission: 'full', status: 201 }, (write, req) =>
-      createRecord(write, resource, req.body),
-    ),
+    handleWrite('full', (write, req) => createRecord(write, resource, req.body)),
   );
 
   router.patch(
     `${resource.path}/:id`,
-    createWriteHandler(dependencies, { permission: 'full' }, (write, req) =>
-      updateRecord(write, resource, req.params.id, req.body),
-    ),
+    handleWrite('full', (write, req) => updateRecord(write, resource, req.params.id, req.body)),
   );
 
   router.delete(
     `${resource.path}/:id`,
-    createWriteHandler(dependencies, { permission: 'full' }, (write, req) =>
-      deleteRecord(write, resource, req.params.id),
-    ),
+    handleWrite('full', (write, req) => deleteRecord(write, resource, req.params.id)),
   );
 }
 

@@ -97,13 +97,14 @@ export async function writeAsUser({ db, clock }, auth, options, applyWrite) {
 }
 
 /**
- * An Express handler that responds with the result of `applyWrite`, or 204 when there is none.
+ * Returns a function that makes an Express handler of `applyWrite`. The handler responds with the
+ * result (201 to a POST), or with 204 when there is none.
  *
- * @param {{permission: Permission, status?: number}} options
- * @param {(write: Write, req: import('express').Request) => Promise<unknown>} applyWrite
+ * @returns {(permission: Permission,
+ *   applyWrite: (write: Write, req: import('express').Request) => Promise<unknown>) => Function}
  */
-export function createWriteHandler(dependencies, { permission, status = 200 }, applyWrite) {
-  return async function handleWrite(req, res) {
+export function createWriteHandlerFactory(dependencies) {
+  return (permission, applyWrite) => async (req, res) => {
     const options = {
       permission,
       idempotencyKey: req.get('Idempotency-Key'),
@@ -115,7 +116,7 @@ export function createWriteHandler(dependencies, { permission, status = 200 }, a
     if (result === undefined) {
       res.status(204).end();
     } else {
-      res.status(status).json(result);
+      res.status(req.method === 'POST' ? 201 : 200).json(result);
     }
   };
 }

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { createRateLimiter } from '../../rateLimiter.js';
-import { createWriteHandler } from '../../sync/familyWrite.js';
+import { createWriteHandlerFactory } from '../../sync/familyWrite.js';
 import { getFeed, readFeedContent } from './feedContent.js';
 import { serializeFeed } from './feedQueries.js';
 import { findOrCreateFeed, revokeFeed } from './feedService.js';
@@ -10,6 +10,7 @@ const HOURLY_DOWNLOAD_LIMIT = 120;
 
 export function createCalendarFeedRouter(dependencies) {
   const router = Router();
+  const handleWrite = createWriteHandlerFactory(dependencies);
   const downloadLimiter = createRateLimiter(dependencies, {
     name: 'feedDownloads',
     points: HOURLY_DOWNLOAD_LIMIT,
@@ -21,23 +22,17 @@ export function createCalendarFeedRouter(dependencies) {
 
   router.post(
     '/v1/calendar-feeds',
-    createWriteHandler(dependencies, { permission: 'calendar', status: 201 }, (write) =>
-      issueFeed(write, null),
-    ),
+    handleWrite('calendar', (write) => issueFeed(write, null)),
   );
 
   router.post(
     '/v1/players/:id/calendar-feed',
-    createWriteHandler(dependencies, { permission: 'owner', status: 201 }, (write, req) =>
-      issueFeed(write, req.params.id),
-    ),
+    handleWrite('owner', (write, req) => issueFeed(write, req.params.id)),
   );
 
   router.delete(
     '/v1/calendar-feeds/:id',
-    createWriteHandler(dependencies, { permission: 'calendar' }, (write, req) =>
-      revokeFeed(write, req.params.id),
-    ),
+    handleWrite('calendar', (write, req) => revokeFeed(write, req.params.id)),
   );
 
   router.get('/calendars/:secret/changeover.ics', async (req, res) => {

@@ -1,30 +1,25 @@
 import { Router } from 'express';
-import { createWriteHandler } from '../../sync/familyWrite.js';
+import { createWriteHandlerFactory } from '../../sync/familyWrite.js';
 import { deleteAccount } from './deleteAccount.js';
 import { removeMember, updateMember } from './memberService.js';
 
 export function createMemberRouter(dependencies) {
   const router = Router();
+  const handleWrite = createWriteHandlerFactory(dependencies);
 
   router.patch(
     '/v1/members/:id',
-    createWriteHandler(dependencies, { permission: 'owner' }, (write, req) =>
-      updateMember(write, req.params.id, req.body),
-    ),
+    handleWrite('owner', (write, req) => updateMember(write, req.params.id, req.body)),
   );
 
   router.delete(
     '/v1/members/:id',
-    createWriteHandler(dependencies, { permission: 'owner' }, (write, req) =>
-      removeMember(write, req.params.id),
-    ),
+    handleWrite('owner', (write, req) => removeMember(write, req.params.id)),
   );
 
   router.delete(
     '/v1/me/membership',
-    createWriteHandler(dependencies, { permission: 'calendar' }, (write) =>
-      removeMember(write, write.actor.userId),
-    ),
+    handleWrite('calendar', (write) => removeMember(write, write.actor.userId)),
   );
 
   router.delete('/v1/me', async (req, res) => {
