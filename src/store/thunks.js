@@ -2,6 +2,11 @@ import { WRITE_TARGETS } from './collections';
 import { appendWrites, removeRejectedWrite, requeueRejectedWrite } from './queueRules';
 import { selectParentName, selectRecord, selectShares } from './selectors';
 
+const callSession =
+  (callback) =>
+  (_dispatch, _getState, { sessionManager }) =>
+    callback(sessionManager);
+
 const selectSavedRecord = (state, { collection, id }) =>
   collection === 'purchases' ? selectShares(state, id)[0] : selectRecord(state, collection, id);
 
@@ -32,21 +37,14 @@ export const saveWrites =
     await sessionManager.updateQueue((queue) => appendWrites(queue, queued, replacedKey));
   };
 
-export const retryRejectedWrite =
-  (key) =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.updateQueue((queue) => requeueRejectedWrite(queue, key));
+export const retryRejectedWrite = (key) =>
+  callSession((session) => session.updateQueue((queue) => requeueRejectedWrite(queue, key)));
 
-export const discardRejectedWrite =
-  (key) =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.updateQueue((queue) => removeRejectedWrite(queue, key));
+export const discardRejectedWrite = (key) =>
+  callSession((session) => session.updateQueue((queue) => removeRejectedWrite(queue, key)));
 
 /** Sends the pending writes and pulls. Resolves with whether that succeeded; never rejects. */
-export const pullChanges =
-  () =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.synchronize();
+export const pullChanges = () => callSession((session) => session.synchronize());
 
 /**
  * Sends a request outside the queue. Resolves with the body, or rejects with an `ApiError`.
@@ -70,10 +68,7 @@ export const callAndPull = (request) => async (dispatch) => {
   }
 };
 
-export const restoreSession =
-  () =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.restoreSession();
+export const restoreSession = () => callSession((session) => session.restoreSession());
 
 export const requestSignInCode = (email) =>
   callApi({ method: 'post', url: '/v1/auth/codes', data: { email } });
@@ -91,23 +86,11 @@ export const signIn =
   };
 
 /** Clears the phone's data, unsent writes included, without calling the server. */
-export const clearSession =
-  () =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.endSession();
+export const clearSession = () => callSession((session) => session.endSession());
 
 /** Resolves with the number of unsent writes that expired sessions left on this phone. */
-export const countKeptWrites =
-  () =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.countKeptWrites();
+export const countKeptWrites = () => callSession((session) => session.countKeptWrites());
 
-export const discardKeptWrites =
-  () =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.discardKeptWrites();
+export const discardKeptWrites = () => callSession((session) => session.discardKeptWrites());
 
-export const signOut =
-  () =>
-  (_dispatch, _getState, { sessionManager }) =>
-    sessionManager.signOut();
+export const signOut = () => callSession((session) => session.signOut());
