@@ -22,8 +22,18 @@ export function useQueueUpdate() {
   };
 }
 
-/** Returns a function that queues writes and resolves with whether they were stored. */
+/**
+ * Returns a function that queues writes and resolves with whether they were stored. Once they are,
+ * it shows `toast`, with an Undo button when there is an `onUndo`.
+ */
 export function useSaveWrites() {
   const updateQueue = useQueueUpdate();
-  return (writes, options) => updateQueue(saveWrites(writes, options));
+
+  return async function saveAndReport(writes, { replacedKey, toast, onUndo } = {}) {
+    const isStored = await updateQueue(saveWrites(writes, { replacedKey }));
+    if (isStored && toast) {
+      showToast(toast, { action: onUndo && { label: 'Undo', onPress: onUndo } });
+    }
+    return isStored;
+  };
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { isDefaultChecklistItem } from '../../../../server/src/domain/checklist.js';
-import { CheckRow, IconButton, showToast, SwipeToDelete, WaitingToSync } from '../../../components';
+import { CheckRow, IconButton, SwipeToDelete, WaitingToSync } from '../../../components';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildCreate, buildDelete, buildUpdate, generateId, selectRecord } from '../../../store';
@@ -46,11 +46,11 @@ export const ChecklistRow = memo(function ChecklistRowContent({ id }) {
     }
   }
 
-  async function deleteItem() {
-    if (await saveWrites([buildDelete('checklistItems', id)])) {
-      showToast(`${label} deleted`, { action: { label: 'Undo', onPress: restoreItem } });
-    }
-  }
+  const deleteItem = () =>
+    saveWrites([buildDelete('checklistItems', id)], {
+      toast: `${label} deleted`,
+      onUndo: restoreItem,
+    });
 
   return (
     <>

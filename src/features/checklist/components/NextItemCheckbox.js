@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Icon, showToast, Touchable } from '../../../components';
+import { Icon, Touchable } from '../../../components';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
@@ -8,13 +8,11 @@ import { sizes, spacing } from '../../../theme';
 /** Checks `item`. The following item takes its position at once, so a toast offers Undo. */
 export function NextItemCheckbox({ item: { id, label } }) {
   const saveWrites = useSaveWrites();
-  const saveDone = (done) => saveWrites([buildUpdate('checklistItems', id, { done })]);
-
-  const checkItem = useDoubleTapGuard(async () => {
-    if (await saveDone(true)) {
-      showToast(`${label} checked`, { action: { label: 'Undo', onPress: () => saveDone(false) } });
-    }
-  });
+  const buildWrites = (done) => [buildUpdate('checklistItems', id, { done })];
+  const onUndo = () => saveWrites(buildWrites(false));
+  const checkItem = useDoubleTapGuard(() =>
+    saveWrites(buildWrites(true), { toast: `${label} checked`, onUndo }),
+  );
 
   return (
     <Touchable

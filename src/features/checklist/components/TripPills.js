@@ -1,5 +1,5 @@
 import { useSelector, useStore } from 'react-redux';
-import { Pill, PillRow, showToast } from '../../../components';
+import { Pill, PillRow } from '../../../components';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { selectChecklistItems, selectChecklistTemplates } from '../selectors';
@@ -34,11 +34,10 @@ function TripPill({ option, tournamentId }) {
   const store = useStore();
   const saveWrites = useSaveWrites();
   const isOn = useSelector((state) => option.isOn(selectChecklist(state, tournamentId)));
-  const toggleOption = useDoubleTapGuard(async () => {
+  const toggleOption = useDoubleTapGuard(() => {
     const checklist = selectChecklist(store.getState(), tournamentId);
-    if (await saveWrites(option.buildWrites(checklist, !isOn))) {
-      showToast(isOn ? option.offMessage : option.onMessage);
-    }
+    const toast = isOn ? option.offMessage : option.onMessage;
+    saveWrites(option.buildWrites(checklist, !isOn), { toast });
   });
   return (
     <Pill

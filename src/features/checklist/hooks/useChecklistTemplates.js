@@ -1,5 +1,4 @@
 import { useSelector } from 'react-redux';
-import { showToast } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete } from '../../../store';
 import { buildTemplateCreate, isSameItem } from '../checklistRules';
@@ -12,17 +11,12 @@ export function useChecklistTemplates() {
   // Two phones can each have created a template for the same item.
   const findTemplates = (item) => templates.filter((template) => isSameItem(template, item));
 
-  async function createTemplate(item) {
-    if (await saveWrites([buildTemplateCreate(item)])) {
-      showToast(`New tournaments will have “${item.label}”`);
-    }
-  }
+  const createTemplate = (item) =>
+    saveWrites([buildTemplateCreate(item)], { toast: `New tournaments will have “${item.label}”` });
 
-  async function deleteTemplates(item) {
+  function deleteTemplates(item) {
     const writes = findTemplates(item).map(({ id }) => buildDelete('checklistTemplates', id));
-    if (await saveWrites(writes)) {
-      showToast(`New tournaments won’t have “${item.label}”`);
-    }
+    return saveWrites(writes, { toast: `New tournaments won’t have “${item.label}”` });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Banner, showToast } from '../../../components';
+import { Banner } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate } from '../../../store';
 import { useToday } from '../../../utils/clock';
@@ -16,12 +16,9 @@ export function CompletionOffer({ tournament }) {
     return null;
   }
 
-  async function markCompleted() {
-    if (
-      await saveWrites([buildUpdate('tournaments', tournament.id, toStatusFields('completed'))])
-    ) {
-      showToast('Marked completed');
-    }
+  function markCompleted() {
+    const write = buildUpdate('tournaments', tournament.id, toStatusFields('completed'));
+    saveWrites([write], { toast: 'Marked completed' });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionSheet, showToast } from '../../../components';
+import { ActionSheet } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { useServices } from '../../../services/ServicesContext';
 import { buildUpdate } from '../../../store';
@@ -22,12 +22,10 @@ export function RescheduleSheet({ match, tournament, isOpen, onClose }) {
   const dayFormat = useDayFormat();
   const [pickerDate, setPickerDate] = useState(null);
 
-  async function saveStart(patch, message) {
+  function saveStart(patch, toast) {
     const undoPatch = Object.fromEntries(Object.keys(patch).map((name) => [name, match[name]]));
-    const undo = () => saveWrites([buildUpdate('matches', match.id, undoPatch)]);
-    if (await saveWrites([buildUpdate('matches', match.id, patch)])) {
-      showToast(message, { action: { label: 'Undo', onPress: undo } });
-    }
+    const onUndo = () => saveWrites([buildUpdate('matches', match.id, undoPatch)]);
+    saveWrites([buildUpdate('matches', match.id, patch)], { toast, onUndo });
   }
 
   function savePickedTime(time) {

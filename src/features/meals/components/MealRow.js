@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Badge, BadgeRow, ListRow, showToast, SwipeToDelete } from '../../../components';
+import { Badge, BadgeRow, ListRow, SwipeToDelete } from '../../../components';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectPlayers } from '../../../store';
 import { spacing } from '../../../theme';
@@ -13,11 +13,8 @@ export const MealRow = memo(function MealRow({ meal }) {
     meal.unsafeSiblingIds.includes(id),
   );
 
-  async function deleteMeal() {
-    if (await saveWrites([buildDelete('mealSuggestions', meal.id)])) {
-      showToast(`${meal.title} deleted`);
-    }
-  }
+  const deleteMeal = () =>
+    saveWrites([buildDelete('mealSuggestions', meal.id)], { toast: `${meal.title} deleted` });
 
   return (
     <SwipeToDelete label={`Delete ${meal.title}`} onDelete={deleteMeal}>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FormSheet, Pill, PillRow, showToast, Text } from '../../../components';
+import { FormSheet, Pill, PillRow, Text } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildDelete, selectRecord } from '../../../store';
@@ -28,8 +28,7 @@ export function BudgetFormScreen({ route }) {
   });
 
   async function handleRemove() {
-    if (await saveWrites([buildDelete('budgets', id)])) {
-      showToast('Budget removed');
+    if (await saveWrites([buildDelete('budgets', id)], { toast: 'Budget removed' })) {
       close();
     }
   }
