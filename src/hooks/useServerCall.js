@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isConnectionError, reportUnlessApiError } from '../api/ApiError';
 import { describeApiError } from '../api/describeApiError';
+import { showToast } from '../components';
 import { useServices } from '../services/ServicesContext';
 import { pullChanges, selectIsOffline } from '../store';
 
@@ -10,9 +11,11 @@ import { pullChanges, selectIsOffline } from '../store';
  * call is running.
  *
  * @param {(...args: any[]) => Promise<any>} call
- * @param {{messages?: Record<string, string>}} [options] The user's words by error code.
+ * @param {object} [options]
+ * @param {Record<string, string>} [options.messages] The user's words by error code.
+ * @param {boolean} [options.hasErrorToast] Shows a failure in a toast.
  */
-export function useServerCall(call, { messages } = {}) {
+export function useServerCall(call, { messages, hasErrorToast = false } = {}) {
   const dispatch = useDispatch();
   const { reportError } = useServices();
   const isOffline = useSelector(selectIsOffline);
@@ -33,6 +36,9 @@ export function useServerCall(call, { messages } = {}) {
     } catch (callError) {
       reportUnlessApiError(callError, reportError);
       setError(callError);
+      if (hasErrorToast) {
+        showToast(describeApiError(callError, messages), { isError: true });
+      }
       if (isConnectionError(callError)) {
         // One slow call must not leave the app offline until the next poll.
         dispatch(pullChanges());

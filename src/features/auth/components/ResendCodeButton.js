@@ -1,5 +1,4 @@
 import { useDispatch } from 'react-redux';
-import { describeApiError } from '../../../api/describeApiError';
 import { Button, showToast } from '../../../components';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { requestSignInCode } from '../../../store';
@@ -11,20 +10,15 @@ const RESEND_COOLDOWN_SECONDS = 30;
 export function ResendCodeButton({ email, onSent }) {
   const dispatch = useDispatch();
   const { remainingSeconds, restart } = useCooldown(RESEND_COOLDOWN_SECONDS);
-  const { startCall, isRunning, isOffline } = useServerCall(() =>
-    dispatch(requestSignInCode(email)),
-  );
-
-  async function resend() {
-    const { isSuccess, error } = await startCall();
-    if (isSuccess) {
+  const { startCall, isRunning, isOffline } = useServerCall(
+    async () => {
+      await dispatch(requestSignInCode(email));
       restart();
       onSent();
       showToast('New code sent');
-    } else if (error) {
-      showToast(describeApiError(error, SIGN_IN_MESSAGES), { isError: true });
-    }
-  }
+    },
+    { messages: SIGN_IN_MESSAGES, hasErrorToast: true },
+  );
 
   return (
     <Button
@@ -32,7 +26,7 @@ export function ResendCodeButton({ email, onSent }) {
       label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds}s` : 'Send a new code'}
       isLoading={isRunning}
       isDisabled={isOffline || remainingSeconds > 0}
-      onPress={resend}
+      onPress={() => startCall()}
     />
   );
 }

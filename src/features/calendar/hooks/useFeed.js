@@ -1,6 +1,4 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { describeApiError } from '../../../api/describeApiError';
-import { showToast } from '../../../components';
 import { useConfirmedCall } from '../../../hooks/useConfirmedCall';
 import { useServerCall } from '../../../hooks/useServerCall';
 import { selectAccount } from '../../../store';
@@ -20,19 +18,12 @@ export function useFeed(playerId) {
   const dispatch = useDispatch();
   const { calendarFeeds } = useSelector(selectAccount);
   const feed = calendarFeeds.find((candidate) => candidate.playerId === playerId);
-  const creation = useServerCall(() => dispatch(createFeed(playerId)));
+  const creation = useServerCall(() => dispatch(createFeed(playerId)), { hasErrorToast: true });
   const revocation = useConfirmedCall({ messages: REVOKE_MESSAGES });
-
-  async function create() {
-    const { error } = await creation.startCall();
-    if (error) {
-      showToast(describeApiError(error), { isError: true });
-    }
-  }
 
   return {
     feed,
-    create,
+    create: () => creation.startCall(),
     revoke: () => revocation.startCall(REVOKE_DIALOG, revokeFeed(feed.id)),
     isRunning: creation.isRunning || revocation.isRunning,
     isOffline: creation.isOffline,
