@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { ListRow, Pill, PillRow, RowGroup, Text, TextField } from '../../../components';
+import { ListRow, Pill, PillRow, RowGroup, Stack, Text, TextField } from '../../../components';
 import { selectCollection } from '../../../store';
-import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatResult } from '../matchLabels';
@@ -65,7 +63,7 @@ function OpponentHistory({ name, onSelect, playerId, matchId }) {
 export function OpponentField({ label, ...historyProps }) {
   const { field } = useController({ name: 'opponentName' });
   return (
-    <View style={styles.field}>
+    <Stack gap="sm">
       <TextField
         name="opponentName"
         label={label}
@@ -77,8 +75,6 @@ export function OpponentField({ label, ...historyProps }) {
       {field.value ? (
         <OpponentHistory name={field.value} onSelect={field.onChange} {...historyProps} />
       ) : null}
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });

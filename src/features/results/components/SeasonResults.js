@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, SectionHeader } from '../../../components';
+import { Button, EmptyState, SectionHeader, Stack } from '../../../components';
 import { spacing } from '../../../theme';
 import { GroupedList } from '../../college/components/GroupedList';
 import { listMatches } from '../seasonResults';
@@ -25,11 +25,11 @@ export function SeasonResults({ player, season }) {
       keyExtractor={({ tournament }) => tournament.id}
       RowComponent={TournamentResultRow}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <Stack gap="md">
           {hasResults ? <WinLossCard matches={listMatches(results)} /> : null}
           <SeasonRatingRow player={player} season={season} />
           {hasResults ? <SectionHeader title="By tournament" style={styles.listTitle} /> : null}
-        </View>
+        </Stack>
       }
       ListEmptyComponent={
         <EmptyState
@@ -43,7 +43,4 @@ export function SeasonResults({ player, season }) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: spacing.md },
-  listTitle: { marginTop: -spacing.sm },
-});
+const styles = StyleSheet.create({ listTitle: { marginTop: -spacing.sm } });

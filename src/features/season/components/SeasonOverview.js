@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, SectionList, StyleSheet, View } from 'react-native';
+import { ScrollView, SectionList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { GroupedRow, SectionHeader, useListContentStyle } from '../../../components';
+import { GroupedRow, SectionHeader, Stack, useListContentStyle } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
@@ -50,10 +50,10 @@ export function SeasonOverview({ player, season }) {
     return (
       <ScrollView contentContainerStyle={contentStyle} refreshControl={refreshControl}>
         <EmptySeason player={player} season={season} />
-        <View style={styles.cards}>
+        <Stack gap="md">
           <SharedCostsRow />
           <AllPlayersRow season={season} />
-        </View>
+        </Stack>
       </ScrollView>
     );
   }
@@ -81,13 +81,13 @@ export function SeasonOverview({ player, season }) {
   ].filter(({ data }) => data.length > 0);
 
   const header = (
-    <View style={styles.cards}>
+    <Stack gap="md">
       <SeasonTotalCard summary={summary} budget={budget} filter={filter} />
       {isSharing ? <SharedCostsRow /> : null}
       {hasExpenses ? <CategoryChart summary={summary} filter={filter} /> : null}
       <AllPlayersRow season={season} />
       {isSharing ? null : <SharedCostsRow />}
-    </View>
+    </Stack>
   );
 
   return (
@@ -110,7 +110,4 @@ export function SeasonOverview({ player, season }) {
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
-  sectionHeader: { marginTop: spacing.sm },
-});
+const styles = StyleSheet.create({ sectionHeader: { marginTop: spacing.sm } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Banner, Button, Card, ListRow, Text, useConfirm } from '../../../components';
+import { Banner, Button, Card, ListRow, Stack, Text, useConfirm } from '../../../components';
 import { useQueueUpdate } from '../../../hooks/useSaveWrites';
 import {
   discardRejectedWrite,
@@ -79,14 +79,14 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
     <Card style={styles.card}>
       <ListRow icon={icon} tone="neutral" title={title} subtitle={subtitle} style={styles.row} />
       {values.length > 0 ? (
-        <View style={styles.values}>
+        <Stack gap="xs">
           {values.map(({ label, text }) => (
             <Text key={label} selectable variant="secondary" color="text">
               <Text variant="secondary">{`${label}: `}</Text>
               {text}
             </Text>
           ))}
-        </View>
+        </Stack>
       ) : null}
       <Banner tone="danger" message={reason} />
       {dependents.length > 0 ? (
@@ -112,7 +112,6 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md },
   row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
-  values: { gap: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { AddButton, useAddButtonSlide, useListContentStyle } from '../../../components';
+import { FlatList } from 'react-native';
+import { AddButton, Stack, useAddButtonSlide, useListContentStyle } from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
-import { spacing } from '../../../theme';
 import { groupByPeriod, searchTournaments } from '../../tournaments/tournamentList';
 import { buildListItems } from '../listItems';
 import { EmptyPeriod } from './EmptyPeriod';
@@ -49,10 +48,10 @@ export function TournamentList({ tournaments, summary, refreshControl, onAdd }) 
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <View style={styles.header}>
+          <Stack gap="md">
             {query === null ? summary : null}
             <ListFilters {...filterProps} onQueryChange={setQuery} />
-          </View>
+          </Stack>
         }
         ListEmptyComponent={<EmptyPeriod {...filterProps} />}
       />
@@ -60,5 +59,3 @@ export function TournamentList({ tournaments, summary, refreshControl, onAdd }) 
     </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md } });
