@@ -12,6 +12,7 @@ export { DoubleTapProvider, useBlockTouches } from './DoubleTapShield';
 export { EmptyState } from './EmptyState';
 export { FormScreen } from './FormScreen';
 export { FormSheet } from './FormSheet';
+export { GroupedList, GroupedSectionList } from './GroupedList';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconSquare } from './IconSquare';

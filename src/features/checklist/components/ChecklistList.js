@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import {
-  closeSwipedRow,
-  GroupedRow,
-  SectionHeader,
-  Text,
-  useListContentStyle,
-} from '../../../components';
+import { closeSwipedRow, GroupedSectionList, SectionHeader, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { CATEGORIES, CATEGORY_LABELS } from '../checklistRules';
 import { selectChecklistItems } from '../selectors';
@@ -28,12 +22,6 @@ const selectSections = (state, tournamentId) =>
 
 const hasSameIds = (firstSections, secondSections) =>
   firstSections.every(({ data }, index) => shallowEqual(data, secondSections[index].data));
-
-const renderRow = ({ item: id, index, section }) => (
-  <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-    <ChecklistRow id={id} />
-  </GroupedRow>
-);
 
 const renderEmptyNote = ({ section }) =>
   section.data.length === 0 ? (
@@ -71,21 +59,18 @@ function Footer() {
 
 export function ChecklistList({ tournamentId, header }) {
   const sections = useSelector((state) => selectSections(state, tournamentId), hasSameIds);
-  const contentStyle = useListContentStyle();
   return (
-    <SectionList
+    <GroupedSectionList
       sections={sections}
       initialNumToRender={INITIAL_CELL_COUNT}
       keyExtractor={(id) => id}
-      renderItem={renderRow}
+      renderRow={(id) => <ChecklistRow id={id} />}
       renderSectionHeader={({ section }) => (
         <CategoryHeader tournamentId={tournamentId} category={section.key} />
       )}
       renderSectionFooter={renderEmptyNote}
-      stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
       ListFooterComponent={Footer}
-      contentContainerStyle={contentStyle}
       onScrollBeginDrag={closeSwipedRow}
     />
   );

@@ -5,7 +5,7 @@ import { CONTACT_METHODS, formatContact } from '../contactRules';
 
 const MAX_NOTE_LINES = 4;
 
-export const ContactRow = memo(function ContactRow({ item: contact }) {
+export const ContactRow = memo(function ContactRow({ contact }) {
   const navigation = useNavigation();
   return (
     <ListRow

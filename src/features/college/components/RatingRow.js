@@ -4,7 +4,7 @@ import { ListRow, WaitingToSync } from '../../../components';
 import { formatDate } from '../../../utils/dates';
 import { formatRatingValue } from '../ratingLabels';
 
-export const RatingRow = memo(function RatingRow({ item: rating }) {
+export const RatingRow = memo(function RatingRow({ rating }) {
   const navigation = useNavigation();
   return (
     <ListRow

@@ -4,7 +4,7 @@ import { ListRow, WaitingToSync } from '../../../components';
 import { joinDetails } from '../../../utils/joinDetails';
 import { CONTACT_METHODS, formatContact } from '../contactRules';
 
-export const SchoolRow = memo(function SchoolRow({ item: { key, name, contacts } }) {
+export const SchoolRow = memo(function SchoolRow({ school: { key, name, contacts } }) {
   const navigation = useNavigation();
   const [latest] = contacts;
   return (

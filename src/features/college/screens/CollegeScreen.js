@@ -2,12 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { RowCard, Screen, ScreenHeader, SectionHeader, Stack } from '../../../components';
+import {
+  GroupedList,
+  RowCard,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  Stack,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectActivePlayer } from '../../../store';
 import { spacing } from '../../../theme';
 import { CoachProfileSheet } from '../components/CoachProfileSheet';
 import { CollegeGate } from '../components/CollegeGate';
-import { GroupedList } from '../components/GroupedList';
 import { RatingsOverview } from '../components/RatingsOverview';
 import { SchoolRow } from '../components/SchoolRow';
 import { StepsOverview } from '../components/StepsOverview';
@@ -17,13 +24,15 @@ function CollegeOverview() {
   const navigation = useNavigation();
   const player = useSelector(selectActivePlayer);
   const schools = useSelector(selectSchools);
+  const refreshControl = useRefreshControl();
   const [isProfileOpen, setIsProfileOpen] = useState(false);
   const openContactForm = () => navigation.navigate('CoachContactForm');
   return (
     <Screen header={<ScreenHeader title="College path" />}>
       <GroupedList
         data={schools}
-        RowComponent={SchoolRow}
+        renderRow={(school) => <SchoolRow school={school} />}
+        refreshControl={refreshControl}
         ListHeaderComponent={
           <Stack gap="md">
             <RatingsOverview player={player} />

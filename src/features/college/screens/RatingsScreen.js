@@ -1,16 +1,24 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { EmptyState, IconButton, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import {
+  EmptyState,
+  GroupedList,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+} from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { CollegeGate } from '../components/CollegeGate';
-import { GroupedList } from '../components/GroupedList';
 import { RatingCard } from '../components/RatingCard';
 import { RatingRow } from '../components/RatingRow';
 import { selectRatingHistory } from '../selectors';
 
 export function RatingsScreen({ navigation }) {
   const history = useSelector(selectRatingHistory);
+  const refreshControl = useRefreshControl();
   const ratings = [...history.ratings].reverse();
   const addButton = (
     <IconButton
@@ -25,7 +33,8 @@ export function RatingsScreen({ navigation }) {
       <Screen header={<ScreenHeader title="Ratings" right={addButton} />}>
         <GroupedList
           data={ratings}
-          RowComponent={RatingRow}
+          renderRow={(rating) => <RatingRow rating={rating} />}
+          refreshControl={refreshControl}
           ListHeaderComponent={
             ratings.length > 0 ? (
               <>

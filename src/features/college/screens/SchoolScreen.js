@@ -4,21 +4,23 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   AddButton,
+  GroupedList,
   Screen,
   ScreenHeader,
   SectionHeader,
   Text,
   useAddButtonSlide,
 } from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { CollegeGate } from '../components/CollegeGate';
 import { ContactRow } from '../components/ContactRow';
-import { GroupedList } from '../components/GroupedList';
 import { selectSchools } from '../selectors';
 
 export function SchoolScreen({ navigation, route }) {
   const school = useSelector(selectSchools).find(({ key }) => key === route.params.schoolKey);
+  const refreshControl = useRefreshControl();
   const isFocused = useIsFocused();
   const { slideOffset, scrollProps } = useAddButtonSlide();
 
@@ -43,7 +45,8 @@ export function SchoolScreen({ navigation, route }) {
       <Screen header={<ScreenHeader />}>
         <GroupedList
           data={school.contacts}
-          RowComponent={ContactRow}
+          renderRow={(contact) => <ContactRow contact={contact} />}
+          refreshControl={refreshControl}
           hasAddButton
           {...scrollProps}
           ListHeaderComponent={

@@ -1,13 +1,6 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import {
-  EmptyState,
-  GroupedRow,
-  Screen,
-  ScreenHeader,
-  Text,
-  useListContentStyle,
-} from '../../../components';
+import { EmptyState, GroupedList, Screen, ScreenHeader, Text } from '../../../components';
 import { selectCollection } from '../../../store';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
@@ -27,7 +20,6 @@ export function ExpensesScreen({ navigation, route }) {
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
   const isAllPlayers = !playerId && !tournamentId;
-  const contentStyle = useListContentStyle();
   const title = month ? formatMonth(month) : (CATEGORY_LABELS[category] ?? 'Expenses');
   const scope = tournamentId
     ? tournaments[tournamentId]?.name
@@ -57,9 +49,8 @@ export function ExpensesScreen({ navigation, route }) {
           onChange={(target) => navigation.setParams({ month: target })}
         />
       ) : null}
-      <FlatList
+      <GroupedList
         data={expenses}
-        contentContainerStyle={contentStyle}
         ListHeaderComponent={expenses.length > 0 ? totalCard : null}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
@@ -69,11 +60,7 @@ export function ExpensesScreen({ navigation, route }) {
             message="Expenses show up here with their total once you add them."
           />
         }
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === expenses.length - 1}>
-            <ExpenseRow expense={item} detail={describeExpense(item)} />
-          </GroupedRow>
-        )}
+        renderRow={(expense) => <ExpenseRow expense={expense} detail={describeExpense(expense)} />}
       />
     </Screen>
   );

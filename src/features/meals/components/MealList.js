@@ -1,21 +1,9 @@
-import { SectionList, StyleSheet, View } from 'react-native';
-import {
-  closeSwipedRow,
-  GroupedRow,
-  SectionHeader,
-  Text,
-  useListContentStyle,
-} from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { closeSwipedRow, GroupedSectionList, SectionHeader, Text } from '../../../components';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { spacing } from '../../../theme';
 import { TIMING_DISPLAYS } from '../mealRules';
 import { MealRow } from './MealRow';
-
-const renderRow = ({ item, index, section }) => (
-  <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-    <MealRow meal={item} />
-  </GroupedRow>
-);
 
 const renderTimingHeader = ({ section }) => (
   <View style={styles.timingHeader}>
@@ -34,15 +22,12 @@ function SwipeHint() {
 
 export function MealList({ listRef, sections, header, footer, emptyState }) {
   const { isRefreshing, refresh } = useRefresh();
-  const contentStyle = useListContentStyle();
   return (
-    <SectionList
+    <GroupedSectionList
       ref={listRef}
       sections={sections}
-      renderItem={renderRow}
+      renderRow={(meal) => <MealRow meal={meal} />}
       renderSectionHeader={renderTimingHeader}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={contentStyle}
       refreshing={isRefreshing}
       onRefresh={refresh}
       onScrollBeginDrag={closeSwipedRow}

@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   AddButton,
   Banner,
   EmptyState,
-  GroupedRow,
+  GroupedList,
   PillGroup,
   Screen,
   ScreenHeader,
   useAddButtonSlide,
-  useListContentStyle,
   useViewOnlyMessage,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -41,7 +40,6 @@ export function RemindersScreen({ navigation }) {
   const now = useNow();
   const refreshControl = useRefreshControl();
   const { slideOffset, scrollProps } = useAddButtonSlide();
-  const contentStyle = useListContentStyle({ hasAddButton });
 
   const scheduledRows = listScheduledRows(records, now);
   const rows = filter === 'scheduled' ? scheduledRows : listSentRows(records);
@@ -70,21 +68,15 @@ export function RemindersScreen({ navigation }) {
     </View>
   );
 
-  const renderRow = ({ item: { key: _key, ...row }, index }) => (
-    <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
-      <ReminderRow {...row} />
-    </GroupedRow>
-  );
-
   return (
     <Screen header={<ScreenHeader title="Reminders" leading="back" />}>
-      <FlatList
+      <GroupedList
         data={rows}
-        renderItem={renderRow}
+        renderRow={({ key: _key, ...row }) => <ReminderRow {...row} />}
+        hasAddButton={hasAddButton}
         initialNumToRender={ROWS_PER_SCREEN}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyState {...EMPTY_TEXT[filter]} />}
-        contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
         {...scrollProps}
       />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, SectionHeader, Stack } from '../../../components';
+import { Button, EmptyState, GroupedList, SectionHeader, Stack } from '../../../components';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
-import { GroupedList } from '../../college/components/GroupedList';
 import { listMatches } from '../seasonResults';
 import { selectSeasonResults } from '../selectors';
 import { SeasonRatingRow } from './SeasonRatingRow';
@@ -17,13 +17,15 @@ const INITIAL_ROW_COUNT = 8;
 export function SeasonResults({ player, season }) {
   const navigation = useNavigation();
   const results = useSelector((state) => selectSeasonResults(state, season));
+  const refreshControl = useRefreshControl();
   const hasResults = results.length > 0;
   return (
     <GroupedList
       data={results}
       initialNumToRender={INITIAL_ROW_COUNT}
       keyExtractor={({ tournament }) => tournament.id}
-      RowComponent={TournamentResultRow}
+      renderRow={(result) => <TournamentResultRow result={result} />}
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <Stack gap="md">
           {hasResults ? <WinLossCard matches={listMatches(results)} /> : null}

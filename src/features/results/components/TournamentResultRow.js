@@ -7,17 +7,17 @@ import { FinishBadge } from '../../matches/components/FinishBadge';
 import { formatTournamentDay } from '../../tournaments/phase';
 import { formatResultDetails, listFinishes } from '../seasonResults';
 
-/** @param {{item: import('../../matches/tournamentResults').TournamentResult}} props */
-export function TournamentResultRow({ item }) {
+/** @param {{result: import('../../matches/tournamentResults').TournamentResult}} props */
+export function TournamentResultRow({ result }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { tournament } = item;
-  const finishes = listFinishes(item, today);
+  const { tournament } = result;
+  const finishes = listFinishes(result, today);
   const dayLabel = finishes.length === 0 && formatTournamentDay(tournament, today);
   return (
     <ListRow
       title={tournament.name}
-      subtitle={formatResultDetails(item)}
+      subtitle={formatResultDetails(result)}
       textsStyle={styles.texts}
       trailing={
         <View style={styles.badges}>

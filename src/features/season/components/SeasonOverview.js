@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, SectionList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { GroupedRow, SectionHeader, Stack, useListContentStyle } from '../../../components';
+import { GroupedSectionList, SectionHeader, Stack, useListContentStyle } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
 import { ExpenseRow } from '../../expenses/components/ExpenseRow';
@@ -91,20 +91,13 @@ export function SeasonOverview({ player, season }) {
   );
 
   return (
-    <SectionList
+    <GroupedSectionList
       sections={sections}
       initialNumToRender={INITIAL_CELL_COUNT}
-      stickySectionHeadersEnabled={false}
       refreshControl={refreshControl}
-      contentContainerStyle={contentStyle}
       ListHeaderComponent={header}
       renderSectionHeader={({ section: { title, detail, action } }) => (
         <SectionHeader title={title} detail={detail} action={action} style={styles.sectionHeader} />
-      )}
-      renderItem={({ item, index, section }) => (
-        <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-          {section.renderRow(item)}
-        </GroupedRow>
       )}
     />
   );

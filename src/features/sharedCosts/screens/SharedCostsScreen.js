@@ -1,14 +1,13 @@
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Button,
   EmptyState,
-  GroupedRow,
+  GroupedSectionList,
   Screen,
   ScreenHeader,
   ScrollScreen,
   SectionHeader,
-  useListContentStyle,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { selectCollection } from '../../../store';
@@ -31,7 +30,6 @@ export function SharedCostsScreen({ navigation }) {
   const players = useSelector((state) => selectCollection(state, 'players'));
   const tournaments = useSelector(selectTournamentsById);
   const refreshControl = useRefreshControl();
-  const contentStyle = useListContentStyle();
 
   if (!viewpoint) {
     return (
@@ -54,12 +52,10 @@ export function SharedCostsScreen({ navigation }) {
     months.length > 0 ? <StatementButton agreement={viewpoint.agreement} /> : null;
   return (
     <Screen header={<ScreenHeader title={TITLE} right={shareButton} />}>
-      <SectionList
+      <GroupedSectionList
         sections={months.map(({ month, entries }) => ({ key: month, data: entries }))}
         windowSize={WINDOW_SIZE}
-        stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <>
             <PayerLinkOffer style={styles.offer} />
@@ -82,15 +78,13 @@ export function SharedCostsScreen({ navigation }) {
         renderSectionHeader={({ section }) => (
           <SectionHeader title={formatMonth(section.key)} style={styles.sectionHeader} />
         )}
-        renderItem={({ item, index, section }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <LedgerRow
-              entry={item}
-              viewpoint={viewpoint}
-              players={players}
-              tournaments={tournaments}
-            />
-          </GroupedRow>
+        renderRow={(entry) => (
+          <LedgerRow
+            entry={entry}
+            viewpoint={viewpoint}
+            players={players}
+            tournaments={tournaments}
+          />
         )}
       />
     </Screen>
