@@ -23,7 +23,6 @@ export { ActionSheet, OptionRow, OptionSheet } from './OptionSheet';
 export { Pill, PillGroup, PillRow } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { GroupedRow, RowCard, RowGroup } from './RowGroup';
-export { SaveButton } from './SaveButton';
 export { Screen, ScreenBannerContext, ScrollScreen } from './Screen';
 export { HeaderBar, ScreenHeader, TitleHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';

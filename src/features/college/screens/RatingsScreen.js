@@ -1,20 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   EmptyState,
   GroupedList,
   IconButton,
+  ListRow,
   Screen,
   ScreenHeader,
   SectionHeader,
+  WaitingToSync,
 } from '../../../components';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/formatCount';
 import { CollegeGate } from '../components/CollegeGate';
 import { RatingCard } from '../components/RatingCard';
-import { RatingRow } from '../components/RatingRow';
+import { formatRatingValue } from '../ratingLabels';
 import { selectRatingHistory } from '../selectors';
+
+const RatingRow = memo(function RatingRow({ rating }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={formatDate(rating.recordedOn)}
+      value={formatRatingValue(rating)}
+      hasChevron
+      onPress={() => navigation.navigate('RatingForm', { ratingId: rating.id })}
+    >
+      <WaitingToSync id={rating.id} />
+    </ListRow>
+  );
+});
 
 export function RatingsScreen({ navigation }) {
   const history = useSelector(selectRatingHistory);

@@ -1,13 +1,28 @@
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { Button, FieldRow, FormSheet, TextField } from '../../../components';
+import { Button, FieldRow, FormSheet, SelectField, TextField } from '../../../components';
 import { AmountField } from '../components/AmountField';
 import { CategoryField } from '../components/CategoryField';
 import { ExpenseExtras } from '../components/ExpenseExtras';
 import { PaymentDateField } from '../components/PaymentDateField';
 import { PayerField } from '../components/PayerField';
 import { SeasonNote } from '../components/SeasonNote';
-import { TournamentField } from '../components/TournamentField';
 import { useExpenseForm } from '../hooks/useExpenseForm';
+import { useTournamentOptions } from '../hooks/useTournamentOptions';
+
+function TournamentField({ playerId }) {
+  const options = useTournamentOptions(playerId);
+  return (
+    <SelectField
+      name="tournamentId"
+      label="Tournament"
+      icon="trophy-outline"
+      placeholder="None"
+      hasChevron={false}
+      numberOfLines={1}
+      options={options}
+    />
+  );
+}
 
 export function ExpenseFormScreen({ navigation, route: { params = {} } }) {
   const { form, isNew, playerId, savedShares, canSplit, save, deletePurchase } =

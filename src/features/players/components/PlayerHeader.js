@@ -5,11 +5,25 @@ import { Avatar, HeaderBar, Icon, Text, TitleHeader, Touchable } from '../../../
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { selectActivePlayer } from '../../../store';
 import { createThemedStyles, layout, radius, sizes, spacing } from '../../../theme';
+import { useClockValue } from '../../../utils/clock';
+import { getCountdown } from '../../../utils/countdown';
 import { joinDetails } from '../../../utils/joinDetails';
+import { findEarliestDeadline } from '../../tournaments/deadlines';
+import { selectTournaments } from '../../tournaments/selectors';
 import { useDivisionLabel } from '../hooks/useDivisionLabel';
-import { useHasSiblingDeadline } from '../hooks/useHasSiblingDeadline';
 import { formatAge } from '../playerLabels';
 import { PlayerSwitcherSheet } from './PlayerSwitcherSheet';
+
+/** Whether the next deadline of a player other than `playerId` is under 72 hours away. */
+function useHasSiblingDeadline(playerId) {
+  const tournaments = useSelector(selectTournaments).filter(
+    (tournament) => tournament.playerId !== playerId,
+  );
+  return useClockValue((now) => {
+    const deadline = findEarliestDeadline(tournaments, now);
+    return Boolean(deadline) && getCountdown(deadline.closesAt, now).isSoon;
+  });
+}
 
 export function PlayerHeader({ right }) {
   const styles = useStyles();

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { listAddressLines } from '../../../../server/src/domain/address.js';
 import { ListRow, RowGroup, Section, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { VenueMapCard } from '../../venue/components/VenueMapCard';
+import { MapPreview } from '../../venue/components/MapPreview';
+import { getPin } from '../../venue/directions';
 import { useDirections } from '../../venue/hooks/useDirections';
 import { useEditAction } from '../hooks/useEditAction';
 
@@ -11,7 +12,7 @@ export function DetailsSection({ tournament }) {
   const onEdit = useEditAction(tournament.id);
   const { venueName, notes } = tournament;
   const [venueTitle, ...venueLines] = [venueName, ...listAddressLines(tournament)].filter(Boolean);
-  const { hasDirections } = useDirections(tournament);
+  const { hasDirections, openDirections } = useDirections(tournament);
   const addressRow = onEdit ? (
     <ListRow
       icon="plus"
@@ -26,7 +27,7 @@ export function DetailsSection({ tournament }) {
   );
   return (
     <Section title="Details">
-      <VenueMapCard tournament={tournament} />
+      <MapPreview pin={getPin(tournament)} label="Open in maps" onPress={openDirections} />
       <RowGroup>
         {venueTitle ? (
           <ListRow icon="map-marker-outline" title={venueTitle} subtitle={venueLines.join('\n')} />

@@ -12,9 +12,11 @@ import { selectAccess, selectRecord } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { CompletionOffer } from '../../matches/components/CompletionOffer';
 import { AgeWarning } from '../../tournaments/components/AgeWarning';
+import { ConflictBanner } from '../../tournaments/components/ConflictBanner';
 import { MissingTournament } from '../../tournaments/components/MissingTournament';
+import { listTournamentConflicts } from '../../tournaments/conflicts';
 import { isActive } from '../../tournaments/deadlines';
-import { OverlapWarnings } from '../components/OverlapWarnings';
+import { selectTournaments } from '../../tournaments/selectors';
 import { TournamentHeading } from '../components/TournamentHeading';
 import { TournamentMenu } from '../components/TournamentMenu';
 import { TournamentSections } from '../components/TournamentSections';
@@ -35,6 +37,15 @@ function HeaderButtons({ tournament }) {
       <TournamentMenu tournament={tournament} />
     </>
   );
+}
+
+/** Names the player's other tournaments on the days of `tournament`. */
+function OverlapWarnings({ tournament }) {
+  const tournaments = useSelector(selectTournaments);
+  const ownTournaments = tournaments.filter(({ playerId }) => playerId === tournament.playerId);
+  return listTournamentConflicts(tournament, ownTournaments).map((conflict) => (
+    <ConflictBanner key={conflict.key} conflict={conflict} />
+  ));
 }
 
 export function TournamentDetailScreen({ route }) {

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { MAX_LENGTHS } from '../../../api/generated/constants';
-import { RowCard, TextField } from '../../../components';
+import { ChoiceField, RowCard, SwitchField, TextField } from '../../../components';
+import { toOptions } from '../../../utils/toOptions';
 import { ChaperoneField } from '../../tournaments/components/ChaperoneField';
+import { STATUS_LABELS } from '../../tournaments/tournamentLabels';
 import { PinField } from '../../venue/components/PinField';
 import { getCurrentPin } from '../tournamentForm';
-import { StatusFields } from './StatusFields';
 
 function VenuePinField() {
   const [address, city] = useWatch({ name: ['address', 'city'] });
@@ -15,6 +16,24 @@ function VenuePinField() {
       pin={getCurrentPin({ pin: value, address, city })}
       onChange={(pin) => onChange(pin && { ...pin, address, city })}
     />
+  );
+}
+
+const STATUS_OPTIONS = toOptions(STATUS_LABELS);
+
+function StatusFields() {
+  const status = useWatch({ name: 'status' });
+  return (
+    <>
+      <ChoiceField name="status" label="Status" options={STATUS_OPTIONS} />
+      {status === 'entered' ? (
+        <SwitchField
+          name="isAlternate"
+          label="On the alternate list"
+          hint="Waiting for a spot in the draw"
+        />
+      ) : null}
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
-import { ListRow, RowGroup } from '../../../components';
-import { TournamentPageRow } from '../../tournaments/components/TournamentPageRow';
+import { ListRow, RowGroup, useOpenUrl } from '../../../components';
+import { getHost } from '../../../utils/urls';
 
 const ENTERED_TEXTS = {
   title: 'Has the organizer been told?',
@@ -12,13 +12,22 @@ const PLANNED_TEXTS = {
 
 /** @param {{tournament: import('../../../api/types').Tournament}} props */
 export function OrganizerQuestion({ tournament: { status, sourceUrl } }) {
+  const openUrl = useOpenUrl();
   return (
     <RowGroup>
       <ListRow
         icon="bullhorn-outline"
         {...(status === 'planned' ? PLANNED_TEXTS : ENTERED_TEXTS)}
       />
-      {sourceUrl ? <TournamentPageRow sourceUrl={sourceUrl} /> : null}
+      {sourceUrl ? (
+        <ListRow
+          role="link"
+          icon="open-in-new"
+          title="Tournament page"
+          subtitle={getHost(sourceUrl)}
+          onPress={() => openUrl(sourceUrl)}
+        />
+      ) : null}
     </RowGroup>
   );
 }
