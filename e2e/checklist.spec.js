@@ -99,6 +99,22 @@ test('tapping a swiped item closes it without checking it', async ({ page, accou
   await expect(getItem(page, 'Car booked')).not.toBeChecked();
 });
 
+test('swiping an item back closes it', async ({ page, account }) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await swipeItem(page, 'Car booked');
+  const { x, y, height } = await page
+    .getByRole('button', { name: 'Delete Car booked' })
+    .boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Delete Car booked' })).toBeHidden();
+  await expect(getItem(page, 'Car booked')).not.toBeChecked();
+});
+
 test('adding an item closes a swiped one', async ({ page, account }) => {
   await launchOnTournament(page, account);
   await openChecklist(page);

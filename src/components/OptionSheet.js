@@ -2,11 +2,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { LIST_WINDOW_SIZE } from './listWindowSize';
 import { Sheet } from './Sheet';
 
 const MAX_UNVIRTUALIZED_OPTIONS = 12;
-// In screen heights. Every mounted row renders again on each letter of a search.
-const LIST_WINDOW_SIZE = 3;
 
 export function OptionRow({ isSelected, ...rowProps }) {
   return (

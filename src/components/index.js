@@ -18,6 +18,7 @@ export { IconButton } from './IconButton';
 export { IconSquare } from './IconSquare';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
+export { LIST_WINDOW_SIZE } from './listWindowSize';
 export { OfflineNote } from './OfflineNote';
 export { ActionSheet, OptionRow, OptionSheet } from './OptionSheet';
 export { Pill, PillGroup, PillRow } from './Pill';

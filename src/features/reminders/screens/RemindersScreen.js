@@ -6,6 +6,7 @@ import {
   Banner,
   EmptyState,
   GroupedList,
+  LIST_WINDOW_SIZE,
   PillGroup,
   Screen,
   ScreenHeader,
@@ -75,6 +76,7 @@ export function RemindersScreen({ navigation }) {
         renderRow={({ key: _key, ...row }) => <ReminderRow {...row} />}
         hasAddButton={hasAddButton}
         initialNumToRender={ROWS_PER_SCREEN}
+        windowSize={LIST_WINDOW_SIZE}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={<EmptyState {...EMPTY_TEXT[filter]} />}
         refreshControl={refreshControl}

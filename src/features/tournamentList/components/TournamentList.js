@@ -1,6 +1,12 @@
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { AddButton, Stack, useAddButtonSlide, useListContentStyle } from '../../../components';
+import {
+  AddButton,
+  LIST_WINDOW_SIZE,
+  Stack,
+  useAddButtonSlide,
+  useListContentStyle,
+} from '../../../components';
 import { useFamilyToday } from '../../../hooks/useFamilyToday';
 import { groupByPeriod, searchTournaments } from '../../tournaments/tournamentList';
 import { buildListItems } from '../listItems';
@@ -9,8 +15,6 @@ import { ListFilters } from './ListFilters';
 import { TournamentRow } from './TournamentRow';
 
 const ROWS_PER_SCREEN = 5;
-// One screen above and one below. A change of period or query renders every mounted row again.
-const LIST_WINDOW_SIZE = 3;
 
 // Rows have no state, so a change of period or query reuses their views.
 const getRowKey = (_item, index) => String(index);
