@@ -59,8 +59,8 @@ test('a Tucson trip with an Eastern deadline stays right when the phone changes 
   await expect(getShownText(formatTime(entryDeadline, CHICAGO))).toBeVisible();
   await expect(getShownText(formatTime(entryDeadline, NEW_YORK))).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Southwest|Sunway|Foothills)/ })).toHaveText([
-    /4:10 PM.*6:25 PM/,
-    /7:00 PM.*5:00 PM/,
+    /4:10\sPM.*6:25\sPM/,
+    /7:00\sPM.*5:00\sPM/,
     /6:00\sPM MST/,
   ]);
   await expect

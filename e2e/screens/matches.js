@@ -98,6 +98,32 @@ test('travel day to completion', async ({ page, account }) => {
   await captureScreen(page, 'day-completion');
 });
 
+test('tournament under way with no booking ahead', async ({ page, account }) => {
+  const { name } = await createEvent(account);
+  await setEventTime(page, 1, '08:00');
+  await launchApp(page, { account });
+  await openTournament(page, name);
+  await captureScreen(page, 'day-detail-arrived');
+});
+
+test('the widest times', async ({ page, account }) => {
+  const tournament = await createEvent(account);
+  const [flight] = (await account.listRecords('travelItems')).filter(
+    ({ type }) => type === 'flight',
+  );
+  await account.request('PATCH', `/v1/travel-items/${flight.id}`, {
+    departAt: getEventInstant(0, '11:00'),
+    arriveAt: getEventInstant(0, '12:40'),
+  });
+  await createMatch(account, tournament, { time: '10:00' });
+  await setEventTime(page, 0, '08:00');
+  await launchApp(page, { account });
+  await captureScreen(page, 'day-wide-flight');
+
+  await setEventTime(page, 1, '08:00');
+  await captureScreen(page, 'day-wide-match');
+});
+
 test('match with long text, offline', async ({ page, account }) => {
   const tournament = await createEvent(account, {
     name: 'Southern California Junior Sectional Level 3 Closed Doubles Championships',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, Text } from '../../../components';
 import { layout, spacing } from '../../../theme';
@@ -22,12 +22,14 @@ import { useCardActions } from '../hooks/useCardActions';
 import { MomentCard } from './MomentCard';
 
 const PACKED_CATEGORIES = ['equipment', 'documents'];
+// On a narrower screen a flight's two times fit side by side only in smaller type.
+const MIN_TITLE_WIDTH = 360;
 
-function Endpoint({ label, instant, timezone, color, align }) {
+function Endpoint({ label, instant, timezone, variant = 'title', color, align }) {
   const { is24Hour } = useTimeFormat();
   return (
-    <View style={styles.endpoint}>
-      <Text variant="title" color={color} align={align}>
+    <View style={[styles.endpoint, align === 'right' && styles.arrival]}>
+      <Text variant={variant} color={color} align={align}>
         {formatTime(instant, { timezone, is24Hour })}
       </Text>
       <Text variant="label" align={align}>
@@ -38,12 +40,14 @@ function Endpoint({ label, instant, timezone, color, align }) {
 }
 
 function FlightHeadline({ booking }) {
+  const variant = useWindowDimensions().width < MIN_TITLE_WIDTH ? 'headline' : 'title';
   return (
     <View style={styles.flight}>
       <Endpoint
         label={booking.departAirport}
         instant={booking.departAt}
         timezone={booking.departTimezone}
+        variant={variant}
         color="accentText"
       />
       <Icon name="airplane" size={24} style={styles.airplane} />
@@ -51,6 +55,7 @@ function FlightHeadline({ booking }) {
         label={booking.arriveAirport}
         instant={booking.arriveAt}
         timezone={booking.arriveTimezone}
+        variant={variant}
         align="right"
       />
     </View>
@@ -133,9 +138,11 @@ export function NextBookingCard({ booking, tournament }) {
 }
 
 const styles = StyleSheet.create({
-  flight: { ...layout.row, justifyContent: 'space-between', gap: spacing.xs },
+  // With large text the arrival takes a line of its own.
+  flight: { ...layout.wrapRow, columnGap: spacing.xs },
   endpoint: { flexShrink: 1, marginTop: spacing.xs },
+  arrival: { marginLeft: 'auto' },
   // The glyph points up and to the right.
-  airplane: { transform: [{ rotate: '45deg' }] },
+  airplane: { marginLeft: 'auto', transform: [{ rotate: '45deg' }] },
   details: { marginTop: spacing.xs },
 });

@@ -20,6 +20,8 @@ import { MomentCard } from './MomentCard';
 
 // Events differ, so the card words this as a suggestion.
 const CHECK_IN_LEAD_MS = 15 * 60_000;
+// At this scale "10:00 AM" still fits one line of a 320 pt screen.
+const MAX_TIME_FONT_SCALE = 1.2;
 
 function describeWait(instant, { now, ...timeFormat }) {
   if (!instant) {
@@ -41,7 +43,7 @@ function StartTime({ match, tournament }) {
   return (
     <>
       {match.isNotBefore ? <Text variant="label">Not before</Text> : null}
-      <Text variant="display" color="accentText">
+      <Text variant="display" color="accentText" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
         {formatClockTime(match.time, is24Hour)}
         {zoneLabel ? (
           <Text variant="heading" color="textMuted" style={styles.zone}>

@@ -4,7 +4,6 @@ import { Icon, Text } from '../../../components';
 import { layout, sizes, spacing, useTheme } from '../../../theme';
 import { formatTime, formatWeekdayDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/joinDetails';
-import { replaceNoBreakSpaces } from '../../../utils/spaces';
 import { getDateInZone, getZoneAbbreviation } from '../../../utils/timezones';
 import { useTimeFormat } from '../../../utils/useTimeFormat';
 import { BOOKING_TYPES } from '../bookingText';
@@ -33,12 +32,11 @@ function DottedLine() {
   );
 }
 
-// With large text the two times fit side by side only if each can wrap.
-function EndpointTime({ instant, timezone, color, align }) {
+function EndpointTime({ instant, timezone, color, style }) {
   const { is24Hour } = useTimeFormat();
   return (
-    <Text variant="heading" color={color} align={align} isTabular style={styles.time}>
-      {replaceNoBreakSpaces(formatTime(instant, { timezone, is24Hour }))}
+    <Text variant="heading" color={color} isTabular style={style}>
+      {formatTime(instant, { timezone, is24Hour })}
     </Text>
   );
 }
@@ -71,7 +69,7 @@ export function TransportRoute({ item }) {
           style={isFlight ? styles.airplane : null}
         />
         <DottedLine />
-        <EndpointTime {...end} color={color} align="right" />
+        <EndpointTime {...end} color={color} style={styles.endTime} />
       </View>
       <View style={styles.labels}>
         <EndpointLabel {...start} style={styles.startLabel} />
@@ -88,8 +86,9 @@ export function TransportRoute({ item }) {
 
 const styles = StyleSheet.create({
   route: { minHeight: sizes.touchTarget },
-  times: { ...layout.row, gap: spacing.sm },
-  time: { flexShrink: 1 },
+  // With large text the second time takes a line of its own.
+  times: { ...layout.wrapRow, columnGap: spacing.sm },
+  endTime: { marginLeft: 'auto' },
   line: { flex: 1 },
   // The glyph points up and to the right.
   airplane: { transform: [{ rotate: '45deg' }] },
