@@ -1,5 +1,11 @@
 const { getDateInDays } = require('../support/api');
 const { captureScreen } = require('../support/captureScreen');
+const {
+  fillExpenseForm,
+  launchOnSeason,
+  openExpenseForm,
+  saveExpense,
+} = require('../support/expenses');
 const { openFromMore } = require('../support/family');
 const { expect, test } = require('../support/fixtures');
 const { launchApp, setServerReachable } = require('../support/phone');
@@ -67,6 +73,26 @@ test('rejected booking of a deleted tournament', async ({ page, context, account
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByText('Changes not saved')).toBeVisible();
   await captureScreen(page, 'rejected-writes-values');
+});
+
+test('rejected split with a deleted player', async ({ page, context, account }) => {
+  await account.createPlayer();
+  const leo = await account.createPlayer({ name: 'Leo' });
+  await launchOnSeason(page, account);
+  await openExpenseForm(page);
+  await context.setOffline(true);
+  await fillExpenseForm(page, { amount: '468', category: 'Travel', note: 'Hotel' });
+  await page.getByRole('button', { name: 'Split between players' }).click();
+  await saveExpense(page);
+  await account.request('DELETE', `/v1/players/${leo.id}`);
+  await context.setOffline(false);
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('For: Maya and a deleted player')).toBeVisible();
+  await captureScreen(page, 'rejected-split');
+
+  await page.getByRole('button', { name: 'Edit: Hotel' }).click();
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('468');
+  await captureScreen(page, 'rejected-split-form');
 });
 
 test('failing server and sign-out with an unsent change', async ({ page, account }) => {

@@ -40,6 +40,10 @@ function buildRecord(collection) {
   return record;
 }
 
+it('caches every collection that a pull can hold', () => {
+  expect([...COLLECTION_NAMES].sort()).toEqual(Object.keys(schemas.Changes.properties).sort());
+});
+
 describe.each(COLLECTION_NAMES)('%s', (collection) => {
   it('has a builder whose record is valid', () => {
     expect(listErrors(getSchemaName(collection), buildRecord(collection))).toEqual([]);
