@@ -3,10 +3,15 @@ const { buildExpense, buildPlayer, buildTournament } = require('../dev/jest/buil
 const {
   buildPurchaseDeletion,
   buildPurchaseWrites,
-  listShares,
   mergeShares,
 } = require('../src/features/expenses/purchase');
-const { buildCreate, saveWrites, selectCollection, selectRejectedWrites } = require('../src/store');
+const {
+  buildCreate,
+  generateId,
+  saveWrites,
+  selectRejectedWrites,
+  selectShares,
+} = require('../src/store');
 const { connectDatabase } = require('./convergence/database');
 const { startSimulation } = require('./convergence/simulation');
 const { startApi } = require('./support/stack');
@@ -48,10 +53,8 @@ test.afterAll(async () => {
 async function createPurchase(targets) {
   const expense = buildExpense({ amountCents: 12_000, note: 'Hotel' });
   await saveAndSynchronize(owner, buildPurchaseWrites(expense, { targets, savedShares: [] }));
-  const selectExpenses = () => owner.select(selectCollection, 'expenses');
-  const savedShares = listShares(selectExpenses(), selectExpenses()[expense.id]);
-  const readShares = () =>
-    Object.values(selectExpenses()).filter(({ id, splitId }) => [id, splitId].includes(expense.id));
+  const readShares = () => owner.select(selectShares, expense.id);
+  const savedShares = readShares();
   const getName = ({ playerId }) => players.find(({ id }) => id === playerId).name;
 
   return {
@@ -142,4 +145,20 @@ test('rejects a split of a deleted expense whole', async () => {
 
   expect(readByName('amountCents')).toEqual({});
   expect(member.select(selectRejectedWrites).at(-1).write.key).toBe(split[0].key);
+});
+
+test('edits a split whose shares an earlier release queued one by one', async () => {
+  const splitId = generateId();
+  const savedShares = [maya, leo].map((target) => buildExpense({ ...target, splitId }));
+  const purchase = { ...mergeShares(savedShares), amountCents: 9000 };
+
+  await saveAndSynchronize(owner, [
+    ...savedShares.map((share) => buildCreate('expenses', share)),
+    ...buildPurchaseWrites(purchase, { targets: [maya, leo], savedShares }),
+  ]);
+
+  expect(member.select(selectShares, splitId)).toMatchObject([
+    { amountCents: 4500 },
+    { amountCents: 4500 },
+  ]);
 });
