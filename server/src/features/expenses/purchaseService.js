@@ -1,6 +1,6 @@
 import { applyPurchasePatch, validatePurchase } from '../../domain/purchase.js';
 import { assertValid } from '../../problem.js';
-import { createNotFoundProblem } from '../../records/recordQueries.js';
+import { createNotFoundProblem, hasTombstone } from '../../records/recordQueries.js';
 import { createRecords, deleteRecord, updateRecord } from '../../records/recordService.js';
 import { expenseResource } from './expenseResource.js';
 
@@ -55,9 +55,14 @@ export async function updatePurchase(write, purchaseId, patch) {
   return saveShares(write, { purchaseId, savedShares }, patch);
 }
 
-/** @type {(write: Write, purchaseId: string) => Promise<void>} */
+/**
+ * Deleting it again succeeds, because the share that had its id left a tombstone.
+ *
+ * @type {(write: Write, purchaseId: string) => Promise<void>}
+ */
 export async function deletePurchase(write, purchaseId) {
-  if ((await selectShares(write, purchaseId).delete()) === 0) {
+  const deletedCount = await selectShares(write, purchaseId).delete();
+  if (deletedCount === 0 && !(await hasTombstone(write, expenseResource, purchaseId))) {
     throw createNotFoundProblem('purchases', purchaseId);
   }
 }

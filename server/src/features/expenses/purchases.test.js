@@ -99,3 +99,9 @@ it("deletes its shares, and not another family's with the same splitId", async (
   await expectExpenses(owner, []);
   await expectExpenses(otherOwner, [otherExpense]);
 });
+
+it('accepts the same deletion from a second phone', async () => {
+  await owner.delete(`/v1/purchases/${purchase.id}`).expect(204);
+
+  await owner.delete(`/v1/purchases/${purchase.id}`).expect(204);
+});
