@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { issueCode } from '../src/features/auth/signInCodes.js';
 import { buildUnsubscribeUrl } from '../src/features/reminders/unsubscribe.js';
-import { buildCostAgreement, buildPlayer, buildPurchase, buildTournament } from './builders.js';
-import { buildChatMessage, buildRecords } from './populateFamily.js';
+import {
+  buildCostAgreement,
+  buildPlayer,
+  buildPurchase,
+  buildRecords,
+  buildTournament,
+} from './builders.js';
+import { buildChatMessage } from './populateFamily.js';
 
 export const CALLERS = [
   'signedOut',

@@ -1,45 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  buildBudget,
-  buildChecklistItem,
-  buildCoachContact,
-  buildCollegeStep,
-  buildCostAgreement,
-  buildExpense,
-  buildHotel,
-  buildMatch,
-  buildPlayer,
-  buildRating,
-  buildRepayment,
-  buildTournament,
-} from './builders.js';
-
-// Each expense of `buildRecords` is a share of one shared purchase.
-const SHARE_FIELDS = { splitId: randomUUID(), payer: 'first', firstPayerPercent: 60 };
-
-const buildReminder = (fields) => ({
-  id: randomUUID(),
-  title: 'Restring',
-  fireAt: '2027-01-15T02:00:00.000Z',
-  ...fields,
-});
-
-/** New records by route. No natural key repeats, so each can be created more than once. */
-export function buildRecords({ playerId, tournamentId }, { season = 2027 } = {}) {
-  return {
-    '/v1/checklist-items': buildChecklistItem({ tournamentId }),
-    '/v1/checklist-templates': buildChecklistItem({ label: `Towel ${season}` }),
-    '/v1/travel-items': buildHotel({ tournamentId }),
-    '/v1/matches': buildMatch({ tournamentId }),
-    '/v1/expenses': buildExpense({ playerId, tournamentId, ...SHARE_FIELDS }),
-    '/v1/budgets': buildBudget({ playerId, season }),
-    '/v1/repayments': buildRepayment(),
-    '/v1/reminders': buildReminder({ playerId }),
-    '/v1/college-steps': buildCollegeStep({ playerId, stepKey: `step_${season}` }),
-    '/v1/ratings': buildRating({ playerId }),
-    '/v1/coach-contacts': buildCoachContact({ playerId }),
-  };
-}
+import { buildCostAgreement, buildPlayer, buildRecords, buildTournament } from './builders.js';
 
 export const buildChatMessage = (playerId) => ({
   id: randomUUID(),
