@@ -38,7 +38,11 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+      args: [
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+        // A test's page closes before V8's optimizing compilers have repaid their time.
+        '--js-flags=--max-opt=1',
+      ],
     },
   },
 });

@@ -31,6 +31,9 @@ async function saveAndSynchronize(device, writes) {
   await simulation.synchronizeAll();
 }
 
+// In parallel, each worker would start a server of its own.
+test.describe.configure({ mode: 'default' });
+
 test.beforeAll(async () => {
   api = await startApi();
   database = await connectDatabase(api.databaseUrl);
