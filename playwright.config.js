@@ -17,7 +17,8 @@ const DISABLED_CHROMIUM_FEATURES = [
 module.exports = defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'e2e', testMatch: '*.spec.js' },
+    // The specs of gestures and sheets switch animations back on.
+    { name: 'e2e', testMatch: '*.spec.js', use: { reducedMotion: 'reduce' } },
     { name: 'screenshots', testMatch: 'screens/*.js', timeout: 600_000 },
     { name: 'release', testMatch: 'releases/record.js' },
   ],

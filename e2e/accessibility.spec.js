@@ -8,7 +8,7 @@ const TAB_NAMES = ['Tournaments', 'Season', 'Calendar', 'Assistant', 'More'];
 
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds nothing serious on the tabs in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.emulateMedia({ colorScheme });
     await launchApp(page, { account: await createAccount('dana@example.com') });
 
     for (const name of TAB_NAMES) {

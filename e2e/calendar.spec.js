@@ -3,6 +3,8 @@ const { addMember } = require('./support/family');
 const { expect, test } = require('./support/fixtures');
 const { readDeviceState } = require('./support/phone');
 
+test.use({ reducedMotion: 'no-preference' });
+
 const TODAY = '2027-06-02';
 const MESA_OPEN = { name: 'Mesa Open', startDate: '2027-06-11', endDate: '2027-06-13' };
 

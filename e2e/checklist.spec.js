@@ -4,6 +4,8 @@ const { launchApp } = require('./support/phone');
 const { addChecklistItem, openChecklist, swipeItem } = require('./support/checklist');
 const { launchOnTournament, openTournament } = require('./support/tournamentForm');
 
+test.use({ reducedMotion: 'no-preference' });
+
 const getItem = (page, name) => page.getByRole('checkbox', { name });
 const listLabels = async (account) =>
   (await account.listRecords('checklistItems')).map(({ label }) => label);

@@ -2,6 +2,8 @@ const { createExpense, launchOnSeason } = require('./support/expenses');
 const { expect, test } = require('./support/fixtures');
 const { buildFlight, launchOnTrip } = require('./support/travel');
 
+test.use({ reducedMotion: 'no-preference' });
+
 // Each press is held this long, so that the screen changes between the two.
 const DOUBLE_TAP = { delay: 60 };
 

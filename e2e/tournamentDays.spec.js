@@ -13,6 +13,8 @@ const {
 const { getVisibleText } = require('./support/sync');
 const { openTournament, pickValues } = require('./support/tournamentForm');
 
+test.use({ reducedMotion: 'no-preference' });
+
 // One tap opens the time picker and one confirms it.
 const TIME_TAP_COUNT = 2;
 
