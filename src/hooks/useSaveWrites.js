@@ -3,6 +3,10 @@ import { showToast } from '../components';
 import { useServices } from '../services/ServicesContext';
 import { saveWrites } from '../store';
 
+/** A `Sheet` repeats it in a `Banner`, because on Android it covers the toast. */
+export const SAVE_FAILURE_MESSAGE =
+  'Couldn’t save on this phone. Free up some space and try again.';
+
 /** Returns a function that dispatches a queue thunk and resolves with whether it was stored. */
 export function useQueueUpdate() {
   const dispatch = useDispatch();
@@ -14,9 +18,7 @@ export function useQueueUpdate() {
       return true;
     } catch (error) {
       reportError(error);
-      showToast('Couldn’t save on this phone. Free up some space and try again.', {
-        isError: true,
-      });
+      showToast(SAVE_FAILURE_MESSAGE, { isError: true });
       return false;
     }
   };

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { buildAccount, buildPlayer } from '../../../dev/jest/builders';
 import { createProblem } from '../../../dev/jest/createFakeApi';
 import { renderComponent, renderScreen } from '../../../dev/jest/render';
@@ -48,6 +48,17 @@ it('names the kinds of reminder that are off', async () => {
   await renderReminderSettings(buildAccount({ user: { remindEntry: false, remindMatch: false } }));
 
   expect(screen.getByText('Off: Entry deadlines, Matches')).toBeOnTheScreen();
+});
+
+it('shows a failed save inside the sheet of kinds', async () => {
+  const { services, user } = await renderReminderSettings();
+  await user.press(screen.getByText('Kinds of reminder'));
+  jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+  await user.press(screen.getByText('Matches'));
+
+  const sheet = within(screen.getByLabelText('Kinds of reminder'));
+  expect(sheet.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
 });
 
 it('switches AI features off', async () => {

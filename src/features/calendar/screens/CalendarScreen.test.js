@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   buildAccount,
@@ -134,6 +134,19 @@ it('saves an offered adult with one tap', async () => {
   await user.press(screen.getByRole('radio', { name: 'Nana' }));
 
   expect(api.list('tournaments')).toContainEqual({ ...harborCup, chaperoneName: 'Nana' });
+});
+
+it('shows a failed save of the adult inside the sheet', async () => {
+  const tournaments = [{ ...desertOpen, chaperoneName: 'Nana' }, harborCup];
+  const { services, user } = await renderCalendar(tournaments);
+  await user.press(getButton(/^Saturday, January 23/));
+  await user.press(getButton('Who’s going to Harbor Cup?'));
+  jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+  await user.press(screen.getByRole('radio', { name: 'Nana' }));
+
+  const sheet = within(screen.getByLabelText('Who’s going?'));
+  expect(sheet.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
 });
 
 it('tells a view-only member who is going, without asking', async () => {

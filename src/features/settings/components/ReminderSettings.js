@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Banner, ListRow, RowGroup, Section, Sheet, SwitchRow } from '../../../components';
+import { SAVE_FAILURE_MESSAGE } from '../../../hooks/useSaveWrites';
 import { PermissionBanner } from '../../reminders/components/PermissionBanner';
 import { useSaveSetting } from '../hooks/useSaveSetting';
 
@@ -42,27 +43,40 @@ function describeKinds(kinds, user) {
   return offTitles.length === 0 ? `All ${kinds.length} are on` : `Off: ${offTitles.join(', ')}`;
 }
 
-export function ReminderSettings({ account: { user, access } }) {
-  const saveSetting = useSaveSetting('user');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const kinds = KINDS.filter(({ isFullAccessOnly }) => access === 'full' || !isFullAccessOnly);
-
-  const renderSwitch = ({ field, title, subtitle, icon }) => (
+const renderSwitches = (settings, user, onSave) =>
+  settings.map(({ field, title, subtitle, icon }) => (
     <SwitchRow
       key={field}
       title={title}
       subtitle={subtitle}
       icon={icon}
       isOn={user[field]}
-      onChange={(isOn) => saveSetting({ [field]: isOn })}
+      onChange={(isOn) => onSave({ [field]: isOn })}
     />
+  ));
+
+function KindSwitches({ kinds, user }) {
+  const saveSetting = useSaveSetting('user');
+  const [hasFailed, setHasFailed] = useState(false);
+  const saveKind = async (fields) => setHasFailed(!(await saveSetting(fields)));
+  return (
+    <>
+      {hasFailed ? <Banner tone="danger" message={SAVE_FAILURE_MESSAGE} /> : null}
+      <RowGroup>{renderSwitches(kinds, user, saveKind)}</RowGroup>
+    </>
   );
+}
+
+export function ReminderSettings({ account: { user, access } }) {
+  const saveSetting = useSaveSetting('user');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const kinds = KINDS.filter(({ isFullAccessOnly }) => access === 'full' || !isFullAccessOnly);
 
   return (
     <Section title="Reminders">
       <PermissionBanner />
       <RowGroup>
-        {CHANNELS.map(renderSwitch)}
+        {renderSwitches(CHANNELS, user, saveSetting)}
         <ListRow
           icon="format-list-checks"
           title="Kinds of reminder"
@@ -74,7 +88,7 @@ export function ReminderSettings({ account: { user, access } }) {
         <Banner tone="warning" message="With both off, you won’t get any reminders." />
       )}
       <Sheet isOpen={isSheetOpen} title="Kinds of reminder" onClose={() => setIsSheetOpen(false)}>
-        <RowGroup>{kinds.map(renderSwitch)}</RowGroup>
+        <KindSwitches kinds={kinds} user={user} />
       </Sheet>
     </Section>
   );

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { Button, Sheet } from '../../../components';
-import { useSaveWrites } from '../../../hooks/useSaveWrites';
+import { Banner, Button, Sheet } from '../../../components';
+import { SAVE_FAILURE_MESSAGE, useSaveWrites } from '../../../hooks/useSaveWrites';
 import { buildUpdate, selectCollection } from '../../../store';
 import { ChaperoneField } from './ChaperoneField';
 
@@ -14,6 +15,7 @@ import { ChaperoneField } from './ChaperoneField';
 export function ChaperoneSheet({ tournaments, onClose }) {
   const players = useSelector((state) => selectCollection(state, 'players'));
   const saveWrites = useSaveWrites();
+  const [hasFailed, setHasFailed] = useState(false);
   const form = useForm({
     defaultValues: Object.fromEntries(
       tournaments.map(({ id, chaperoneName }) => [id, chaperoneName]),
@@ -26,6 +28,8 @@ export function ChaperoneSheet({ tournaments, onClose }) {
       .map(([id, name]) => buildUpdate('tournaments', id, { chaperoneName: name.trim() }));
     if (writes.length === 0 || (await saveWrites(writes))) {
       onClose();
+    } else {
+      setHasFailed(true);
     }
   });
 
@@ -36,11 +40,11 @@ export function ChaperoneSheet({ tournaments, onClose }) {
       onClose={onClose}
       footer={<Button label="Save" onPress={() => saveNames()} />}
     >
+      {hasFailed ? <Banner tone="danger" message={SAVE_FAILURE_MESSAGE} /> : null}
       <FormProvider {...form}>
         {tournaments.map(({ id, name, playerId }) => (
           <ChaperoneField
             key={id}
-
             name={id}
             label={`With ${players[playerId].name} at ${name}`}
             onPick={tournaments.length === 1 ? saveNames : undefined}
