@@ -1,5 +1,5 @@
 /**
- * The `windowSize` of a long list: the visible screen, one above and one below. Every mounted row
- * renders again when a filter or a search changes, and the default of 21 would mount hundreds.
+ * The `windowSize` of a long list: the visible screen, two above and two below. With fewer, a fast
+ * scroll outruns the rendering and shows a blank area. The default of 21 mounts hundreds of rows.
  */
-export const LIST_WINDOW_SIZE = 3;
+export const LIST_WINDOW_SIZE = 5;

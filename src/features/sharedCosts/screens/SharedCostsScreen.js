@@ -4,6 +4,7 @@ import {
   Button,
   EmptyState,
   GroupedSectionList,
+  LIST_WINDOW_SIZE,
   Screen,
   ScreenHeader,
   ScrollScreen,
@@ -21,8 +22,6 @@ import { StatementButton } from '../components/StatementButton';
 import { selectLedgerMonths, selectViewpoint } from '../selectors';
 
 const TITLE = 'Shared costs';
-// In screens. The default of 21 would mount about 200 rows of a long ledger after opening it.
-const WINDOW_SIZE = 7;
 
 export function SharedCostsScreen({ navigation }) {
   const viewpoint = useSelector(selectViewpoint);
@@ -54,7 +53,7 @@ export function SharedCostsScreen({ navigation }) {
     <Screen header={<ScreenHeader title={TITLE} right={shareButton} />}>
       <GroupedSectionList
         sections={months.map(({ month, entries }) => ({ key: month, data: entries }))}
-        windowSize={WINDOW_SIZE}
+        windowSize={LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <>
