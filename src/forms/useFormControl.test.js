@@ -31,3 +31,11 @@ it('validates with the resolver of the latest render', async () => {
 
   expect(result.current.getFieldState('name').error.message).toBe('Enter a name');
 });
+
+it('is submitted after a save that validation refused', async () => {
+  const { result } = renderHook(useFormControl, { initialProps: { ...options, resolver: reject } });
+
+  await act(() => result.current.handleSubmit(jest.fn())());
+
+  expect(result.current.formState.isSubmitted).toBe(true);
+});
