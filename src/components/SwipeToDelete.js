@@ -30,7 +30,7 @@ export function closeSwipedRow() {
 
 /**
  * One gesture and one animated style. The library's `Swipeable` mounts two gestures and six
- * animated views for each row, which was most of the cost of opening a list.
+ * animated views for each row, which makes a list slow to open.
  */
 function useSwipe() {
   const [isRevealed, setIsRevealed] = useState(false);

@@ -8,7 +8,7 @@ import { selectVenueTimezone } from '../venueTimezone';
  * Asks for the form's value `venueTimezone`, and renders nothing once the venue's zone is known.
  * The form starts that value from `selectVenueTimezone` and saves it with `buildVenueTimezoneWrites`.
  *
- * @param {{control: object, tournament: import('../../../api/types').Tournament}} props
+ * @param {{tournament: import('../../../api/types').Tournament}} props
  */
 export function VenueTimezoneField({ tournament }) {
   const { isKnown } = useSelector((state) => selectVenueTimezone(state, tournament));
