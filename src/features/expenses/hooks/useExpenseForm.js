@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { getExpenseSeason } from '../../../../server/src/domain/season.js';
 import { showToast } from '../../../components';
@@ -30,9 +30,9 @@ export function useExpenseForm(params) {
   const tournaments = useSelector(selectTournamentsById);
   const players = useSelector((state) => selectCollection(state, 'players'));
   const agreement = useSelector(selectCostAgreement);
-  const [{ initialShares, savedShares, isSingleShare }] = useState(() =>
-    selectFormShares(store.getState(), params, today),
-  );
+  const [source] = useState(() => selectFormShares(store.getState(), params, today));
+  const { initialShares, isSingleShare } = source;
+  const savedShares = source.savedShares.filter((share) => players[share.playerId]);
   const [firstShare, ...otherShares] = initialShares;
   const { playerId } = firstShare;
 
@@ -54,7 +54,7 @@ export function useExpenseForm(params) {
 
   function handleSaved({ fields }) {
     const season = getExpenseSeason(fields, tournaments[fields.tournamentId]);
-    const shareCount = recordForm.form.getValues('siblingIds').length + 1;
+    const shareCount = getValues('siblingIds').length + 1;
     showToast(
       shareCount > 1
         ? `${savedShares.length > 1 ? 'Saved for' : 'Split between'} ${shareCount} players`
@@ -76,8 +76,20 @@ export function useExpenseForm(params) {
     onSaved: handleSaved,
   });
 
+  // A sibling who is deleted while the form is open leaves the split.
+  const { getValues, setValue } = recordForm.form;
+  useEffect(() => {
+    const siblingIds = getValues('siblingIds');
+    if (siblingIds.some((id) => !players[id])) {
+      setValue(
+        'siblingIds',
+        siblingIds.filter((id) => players[id]),
+      );
+    }
+  }, [players, getValues, setValue]);
+
   async function deletePurchase() {
-    const names = savedShares.map((share) => players[share.playerId]?.name).join(' and ');
+    const names = savedShares.map((share) => players[share.playerId].name).join(' and ');
     const message =
       savedShares.length > 1
         ? `It’s split between ${names}. Every share is taken out of the totals for the whole family.`

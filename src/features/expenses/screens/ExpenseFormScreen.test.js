@@ -222,6 +222,17 @@ describe('a split', () => {
     await expectSaved(api, [{ playerId: maya.id, amountCents: 10_000 }]);
   });
 
+  it('leaves out a sibling who is deleted while the form is open', async () => {
+    const { api, store, user } = await renderForm();
+    await user.press(getButton('Split between players'));
+    api.remove('players', leo.id);
+    await act(() => store.dispatch(pullChanges()));
+
+    await saveAmount(user, '80');
+
+    await expectSaved(api, [{ playerId: maya.id, amountCents: 8000 }]);
+  });
+
   it('rejects an amount that leaves a player less than a cent', async () => {
     const { user } = await renderForm();
 
@@ -253,6 +264,18 @@ describe('a saved split', () => {
     await user.press(getButton('Save expense'));
 
     await expectSaved(api, [{ refundCents: 61_729 }, { refundCents: 61_728 }]);
+  });
+
+  it('saves the amount that it shows when a sibling is deleted while the form is open', async () => {
+    const { api, store, user } = await renderSplitForm();
+    api.remove('players', maya.id);
+    api.remove('expenses', shares[0].id);
+    await act(() => store.dispatch(pullChanges()));
+    expect(screen.getByText('Leo · $1,234.57')).toBeOnTheScreen();
+
+    await user.press(getButton('Save expense'));
+
+    await expectSaved(api, [{ playerId: leo.id, amountCents: 123_457 }]);
   });
 
   it('is deleted with every share', async () => {
