@@ -1,7 +1,9 @@
 import { v5 as deriveId } from 'uuid';
 import { parseAmount } from '../../../server/src/domain/money.js';
+import { getPurchaseId } from '../../../server/src/domain/purchase.js';
 import { buildCreate, listRecords } from '../../store';
 import { joinDetails } from '../../utils/joinDetails';
+import { mergeShares } from '../expenses/purchase';
 import { toTravelFields } from './travelForm';
 
 /** @import { Expense, Tournament, TravelItem } from '../../api/types' */
@@ -27,7 +29,7 @@ export function deriveExpenseId({ id, type, confirmation }, familyId) {
 
 /**
  * The expense that already holds a booking's price: its own, or that of any booking of the family
- * with the same type and confirmation number, even a deleted one.
+ * with the same type and confirmation number, even a deleted one. A split has the total of its shares.
  *
  * @param {Pick<TravelItem, 'type' | 'confirmation' | 'expenseId'>} booking
  * @param {{travelItems: Record<string, TravelItem>, expenses: Record<string, Expense>,
@@ -37,15 +39,18 @@ export function deriveExpenseId({ id, type, confirmation }, familyId) {
 export function findBookingExpense(booking, { travelItems, expenses, familyId }) {
   const { type, confirmation, expenseId } = booking;
   const number = normalizeConfirmation(confirmation);
-  if (expenses[expenseId] || number === '') {
-    return expenses[expenseId];
-  }
   const isSameConfirmation = (item) =>
     item.type === type && normalizeConfirmation(item.confirmation) === number;
-  const pricedItem = listRecords(travelItems).find(
-    (item) => expenses[item.expenseId] && isSameConfirmation(item),
-  );
-  return expenses[pricedItem?.expenseId ?? deriveExpenseId(booking, familyId)];
+  const purchaseIds = [expenseId];
+  if (number !== '') {
+    const bookings = listRecords(travelItems).filter(isSameConfirmation);
+    purchaseIds.push(...bookings.map((item) => item.expenseId), deriveExpenseId(booking, familyId));
+  }
+  const shares = purchaseIds
+    .filter(Boolean)
+    .map((id) => listRecords(expenses).filter((expense) => getPurchaseId(expense) === id))
+    .find(({ length }) => length > 0);
+  return shares && mergeShares(shares);
 }
 
 /**
@@ -57,7 +62,7 @@ export function findBookingExpense(booking, { travelItems, expenses, familyId })
  */
 export function linkExpense(values, { expense, newExpenseId }) {
   if (expense) {
-    return { ...values, price: '', expenseId: expense.id };
+    return { ...values, price: '', expenseId: getPurchaseId(expense) };
   }
   return values.price.trim() ? { ...values, expenseId: newExpenseId } : values;
 }
