@@ -15,7 +15,7 @@ const TOURNAMENT_CHILD = { tournamentId: 'tournaments' };
  * - `optionalParents`: the same, but the foreign key reads as null and the record stays.
  * - `getLabel`: names a record in the list of rejected writes.
  * - `applyPatch`: the server's rule for an update that is more than a merge.
- * - `deltaFields`: an update's fields that list items to add or remove, and replace no value.
+ * - `deltaFields`: an update's fields that list the items to change, and leave the other items.
  * - `getDefaults`: the fields that the server adds, for a record that it has not received yet.
  */
 export const COLLECTIONS = {
@@ -96,6 +96,7 @@ export const WRITE_TARGETS = {
     path: '/v1/purchases',
     getLabel: ({ note }) => note,
     applyPatch: combinePurchasePatches,
+    deltaFields: ['shareTournaments'],
   },
 };
 

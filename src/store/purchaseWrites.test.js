@@ -62,6 +62,27 @@ describe('after a rejection', () => {
     ]);
   });
 
+  it("holds the refund of a sibling's share back with the rejected create", () => {
+    const refund = buildUpdate('expenses', shares[1].id, { refundCents: 1000 });
+
+    expect(reject(creation, refund)[0].dependents).toEqual([refund]);
+  });
+
+  it('removes an update of the expense that a later update of the purchase replaces', () => {
+    expect(reject(buildUpdate('expenses', id, { amountCents: 9000 }), newAmount)).toEqual([]);
+  });
+
+  it("keeps one player's tournament when a later update moves only the other's share", () => {
+    const buildMove = (...players) =>
+      buildUpdate('purchases', id, {
+        shareTournaments: players.map((player) => ({ playerId: player.id, tournamentId: null })),
+      });
+
+    const [{ write }] = reject(buildMove(maya, leo), buildMove(maya));
+
+    expect(write.fields).toEqual(buildMove(leo).fields);
+  });
+
   it('holds an edit back with an expense that an earlier release queued', () => {
     expect(reject(buildCreate('expenses', shares[0]), newAmount)[0].dependents).toEqual([
       newAmount,

@@ -17,8 +17,10 @@ function getReferencedIds({ id, fields }) {
   return [id, ...children.flatMap(({ playerId, tournamentId }) => [playerId, tournamentId])];
 }
 
-const getCreatedIds = ({ type, id, fields }) =>
-  type === 'create' ? [id, ...(fields.checklistItems ?? []).map((item) => item.id)] : [];
+function getCreatedIds({ type, id, fields }) {
+  const children = fields.checklistItems ?? fields.shares ?? [];
+  return type === 'create' ? [id, ...children.map((child) => child.id)] : [];
+}
 
 function findDependents(write, laterWrites) {
   const missingIds = new Set(getCreatedIds(write));

@@ -1,26 +1,27 @@
-import { COLLECTIONS } from './collections';
+import { WRITE_TARGETS } from './collections';
 
 /** @import { Write } from './writes' */
 
+/** An item of a delta field is an allergy, or the tournament of one player's share. */
+const getItemKey = (item) => item.playerId ?? item;
+
 /** Returns the part of the update's `fields` that the later update's `laterFields` leaves in force. */
 function omitSupersededFields(collection, fields, laterFields) {
-  const deltaFields = COLLECTIONS[collection]?.deltaFields ?? [];
-  const laterItems = deltaFields.flatMap((name) => laterFields[name] ?? []);
+  const deltaFields = WRITE_TARGETS[collection]?.deltaFields ?? [];
+  const laterKeys = deltaFields.flatMap((name) => laterFields[name] ?? []).map(getItemKey);
   const entries = Object.entries(fields).flatMap(([name, value]) => {
     if (!deltaFields.includes(name)) {
       return name in laterFields ? [] : [[name, value]];
     }
-    const items = value.filter((item) => !laterItems.includes(item));
+    const items = value.filter((item) => !laterKeys.includes(getItemKey(item)));
     return items.length > 0 ? [[name, items]] : [];
   });
   return Object.fromEntries(entries);
 }
 
 function supersedeWrite(write, laterWrite) {
-  const isSameTarget = ['type', 'collection', 'id'].every(
-    (name) => write?.[name] === laterWrite[name],
-  );
-  if (!isSameTarget) {
+  // `collection` is not compared: one ID can be written as a purchase and as an expense.
+  if (write?.id !== laterWrite.id || write.type !== laterWrite.type) {
     return write;
   }
   if (write.type !== 'update') {

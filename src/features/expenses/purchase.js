@@ -65,9 +65,10 @@ function buildPatch(purchase, { targets, savedShares }) {
     ...target,
     id: findShare(savedShares, target)?.id ?? deriveId(target.playerId, purchaseId),
   }));
-  const shareTournaments = targets.filter(
-    (target) => target.tournamentId !== findShare(savedShares, target)?.tournamentId,
-  );
+  const shareTournaments = targets.filter((target) => {
+    const savedShare = findShare(savedShares, target);
+    return savedShare && savedShare.tournamentId !== target.tournamentId;
+  });
   return {
     ...getChangedFields(toRequestFields(purchase), mergeShares(savedShares)),
     ...(!hasSamePlayers && { shares }),

@@ -35,6 +35,12 @@ it('sends only the remaining share when a sibling is removed', () => {
   ]);
 });
 
+it("sends an added sibling's tournament only in the shares", () => {
+  const [[, fields]] = listWrites({}, { targets: [maya, leo], savedShares: [expense] });
+
+  expect(fields).toEqual({ shares: [maya, leo].map((target) => expect.objectContaining(target)) });
+});
+
 it("sends a share's new tournament without the players", () => {
   const movedLeo = { ...leo, tournamentId: buildTournament().id };
 
