@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { getPurchaseId } from '../../../../server/src/domain/purchase.js';
 import { getExpenseSeason } from '../../../../server/src/domain/season.js';
 import { showToast } from '../../../components';
 import { useRecordForm } from '../../../forms/useRecordForm';
 import { useConfirmedSave } from '../../../hooks/useConfirmedSave';
-import { selectCollection } from '../../../store';
+import { selectCollection, selectShares } from '../../../store';
 import { useToday } from '../../../utils/clock';
 import { deriveEntryFeeId } from '../entryFeeId';
 import {
@@ -41,6 +42,11 @@ export function useExpenseForm(params) {
     toExpenseFields({ ...values, tournamentId: tournaments[values.tournamentId]?.id ?? null });
 
   function toPurchaseWrites(_writes, values) {
+    const [savedShare] = savedShares;
+    if (savedShare && selectShares(store.getState(), getPurchaseId(savedShare)).length === 0) {
+      showToast('Not saved. This expense has been deleted.', { isError: true });
+      return null;
+    }
     const fields = toFields(values);
     const expenses = selectExpensesById(store.getState());
     const feeId = params.isOfferedFee

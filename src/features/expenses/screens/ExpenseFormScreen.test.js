@@ -369,6 +369,17 @@ describe('a saved expense', () => {
     await expectSaved(api, [{ amountCents: 25_000 }, { amountCents: 25_000 }]);
   });
 
+  it('says that it was deleted while the form was open, and queues nothing', async () => {
+    const { api, store, user } = await renderHotelForm();
+    api.remove('expenses', hotel.id);
+    await act(() => store.dispatch(pullChanges()));
+
+    await saveAmount(user, '150');
+
+    expect(await screen.findByText('Not saved. This expense has been deleted.')).toBeOnTheScreen();
+    expect(store.getState().queue).toMatchObject({ pending: [], rejected: [] });
+  });
+
   it('records a full refund', async () => {
     const { api, user } = await renderHotelForm();
 
