@@ -3,7 +3,7 @@ import { COLLECTION_NAMES } from './collections';
 import { sessionEnded } from './sessionSlice';
 import { CACHE_SCHEMA } from './upgradeCache';
 
-/** The payload is a response of `GET /v1/sync` that changes something. */
+/** The payload is a response of `GET /v1/sync` that changes something, plus `appliedKeys`. */
 export const changesPulled = createAction('cache/changesPulled');
 
 const prepareEntry = (name, value) => ({ payload: { [name]: value } });
@@ -20,6 +20,8 @@ const EMPTY_COLLECTIONS = Object.fromEntries(COLLECTION_NAMES.map((name) => [nam
 const initialState = {
   schema: CACHE_SCHEMA,
   cursor: null,
+  // The keys of the queued writes whose effect the records have. A second application can differ.
+  appliedKeys: [],
   account: null,
   ...EMPTY_COLLECTIONS,
   userValues: {},
@@ -37,8 +39,9 @@ function mergeRecords(records, changedRecords = [], deletedIds = []) {
   return merged;
 }
 
-function applyPull(state, { cursor, isReset, account = state.account, changes, deletions }) {
-  const next = { ...state, ...(isReset && EMPTY_COLLECTIONS), cursor, account };
+function applyPull(state, pull) {
+  const { cursor, isReset, account = state.account, changes, deletions, appliedKeys = [] } = pull;
+  const next = { ...state, ...(isReset && EMPTY_COLLECTIONS), cursor, account, appliedKeys };
   if (account.family.id !== state.account?.family.id || account.access !== state.account.access) {
     next.familyValues = initialState.familyValues;
   }

@@ -28,7 +28,7 @@ export function createSynchronizer({ store, api, queue, flushCache, isForeground
     const { cursor } = store.getState().cache;
     const data = await downloadPull(cursor);
     if (!isStopped && (data.cursor !== cursor || data.account)) {
-      store.dispatch(changesPulled(data));
+      store.dispatch(changesPulled({ ...data, appliedKeys: sender.listAcknowledgedKeys() }));
     }
   }
 

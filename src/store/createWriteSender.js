@@ -46,6 +46,8 @@ export function createWriteSender({ store, api, queue }) {
   return {
     hasUnsentWrites: () => Boolean(findUnsentWrite()),
 
+    listAcknowledgedKeys: () => [...acknowledgedKeys],
+
     async sendPendingWrites() {
       for (;;) {
         // Throws once the session has ended, so that the next session's queue is never read here.

@@ -3,6 +3,8 @@ import { buildExpense, buildPlayer } from '../../dev/jest/builders';
 import { startTestStore } from '../../dev/jest/startTestStore';
 import {
   buildCreate,
+  buildDelete,
+  buildUpdate,
   pullChanges,
   saveWrites,
   selectCollection,
@@ -111,6 +113,35 @@ it('keeps a sent write queued until the cache is stored', async () => {
   await store.dispatch(pullChanges());
 
   expect(selectPendingCount(store.getState())).toBe(0);
+});
+
+it('does not apply a queued write to a cache that already has its effect', async () => {
+  const sibling = buildPlayer();
+  const shares = [expense, buildExpense({ playerId: sibling.id })].map((share) => ({
+    ...share,
+    splitId: expense.id,
+  }));
+  const context = await startStore({ players: [player, sibling], expenses: shares });
+  const { api, device, services, store, stop } = context;
+  api.isReachable = false;
+  await store.dispatch(
+    saveWrites([
+      buildUpdate('purchases', expense.id, { amountCents: 7000 }),
+      buildDelete('players', sibling.id),
+    ]),
+  );
+  const setItem = failStorageWrites(services.storage, 'setItem', 'queue');
+  api.on('delete', `/v1/players/${sibling.id}`, () => api.remove('expenses', shares[1].id));
+  api.isReachable = true;
+  await store.dispatch(pullChanges());
+  await stop();
+  setItem.mockRestore();
+  api.isReachable = false;
+
+  const state = (await startTestStore({ device })).store.getState();
+
+  expect(selectPendingCount(state)).toBe(2);
+  expect(selectRecord(state, 'expenses', expense.id).amountCents).toBe(3500);
 });
 
 it('pulls a change again after a restart when it could not be stored', async () => {

@@ -38,10 +38,14 @@ export const STABLE_RESULT = {
 const selectCachedAccount = (state) => state.cache.account;
 
 const selectVisibleWrites = createSelector(
-  [(state) => state.queue.pending, (state) => selectCachedAccount(state)?.family.id],
-  (writes, familyId) =>
+  [
+    (state) => state.queue.pending,
+    (state) => state.cache.appliedKeys,
+    (state) => selectCachedAccount(state)?.family.id,
+  ],
+  (writes, appliedKeys, familyId) =>
     writes
-      .filter((write) => isWriteForFamily(write, familyId))
+      .filter((write) => !appliedKeys.includes(write.key) && isWriteForFamily(write, familyId))
       .flatMap((write) => expandWrite(write)),
 );
 
