@@ -1,5 +1,7 @@
+const { openChecklist, swipeItem } = require('./support/checklist');
 const { createExpense, launchOnSeason } = require('./support/expenses');
 const { expect, test } = require('./support/fixtures');
+const { launchOnTournament } = require('./support/tournamentForm');
 const { buildFlight, launchOnTrip } = require('./support/travel');
 
 test.use({ reducedMotion: 'no-preference' });
@@ -60,4 +62,20 @@ test("a double tap on a form's Save opens no booking beneath it", async ({ page,
     .poll(() => account.listRecords('travelItems'))
     .toContainEqual(expect.objectContaining({ carrier: 'Delta' }));
   await expect(getButton(page, 'Tournament options')).toBeVisible();
+});
+
+test("a double tap on a swiped row's Delete does not check the next row", async ({
+  page,
+  account,
+}) => {
+  await launchOnTournament(page, account);
+  await openChecklist(page);
+  await swipeItem(page, 'Hotel booked');
+
+  await getButton(page, 'Delete Hotel booked').dblclick(DOUBLE_TAP);
+
+  await expect(page.getByRole('checkbox', { name: 'Hotel booked' })).toBeHidden();
+  await page.getByRole('checkbox', { name: 'Grips' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Grips' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Car booked' })).not.toBeChecked();
 });

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durations, spacing } from '../theme';
+import { useBlockTouches } from './DoubleTapShield';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -83,8 +84,11 @@ function useSwipe() {
 export function SwipeToDelete({ label, onDelete, children }) {
   const styles = useStyles();
   const { gesture, offsetStyle, isRevealed, close } = useSwipe();
+  const blockTouches = useBlockTouches();
 
   function handleDelete() {
+    // The next row moves under the finger.
+    blockTouches();
     close();
     onDelete();
   }
