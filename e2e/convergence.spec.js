@@ -4,12 +4,15 @@ const { buildChecklistItem, buildPlayer, buildTournament } = require('../dev/jes
 const {
   buildCreate,
   buildUpdate,
+  pullChanges,
   saveWrites,
   selectCollection,
+  selectPendingCount,
   selectRecord,
 } = require('../src/store');
 const { connectDatabase } = require('./convergence/database');
-const { EDITED_COLLECTIONS } = require('./convergence/edits');
+const { EDITED_COLLECTIONS, buildRandomWrites } = require('./convergence/edits');
+const { createRandom } = require('./convergence/random');
 const { replayWrites } = require('./convergence/replayWrites');
 const { startSimulation } = require('./convergence/simulation');
 const { startApi } = require('./support/stack');
@@ -146,6 +149,26 @@ test('three devices converge with the server and lose no write under faults', as
     repaired: savedEdits.filter(({ replacedKey }) => replacedKey).length,
   };
   process.stdout.write(`${JSON.stringify({ seed: SEED, ...editCounts, ...eventCounts })}\n`);
+});
+
+test('a phone shows the expenses that the server stores once it accepts the edit', async () => {
+  const [owner] = simulation.devices;
+  const random = createRandom(SEED);
+  await simulation.synchronizeAll();
+
+  for (let editIndex = 0; editIndex < EDITS_PER_ROUND * 2; editIndex += 1) {
+    const writes = buildRandomWrites(owner, random, `Edit ${editIndex}`);
+    await owner.dispatch(saveWrites(writes));
+    const pendingExpenses = owner.select(selectCollection, 'expenses');
+
+    await owner.dispatch(pullChanges());
+
+    if (!writes.some(({ key }) => owner.shownRejections.has(key))) {
+      expect(owner.select(selectCollection, 'expenses')).toEqual(pendingExpenses);
+    }
+  }
+  expect(owner.select(selectPendingCount)).toBe(0);
+  expect(owner.select(selectCollection, 'expenses')).not.toEqual({});
 });
 
 test('an item that a member checks stays checked on both phones', async () => {

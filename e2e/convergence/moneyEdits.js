@@ -22,9 +22,14 @@ function pickSharing({ random, records }) {
 /** The target of `expense`, followed by those of a random choice of the other players. */
 function pickTargets({ random, records }, { playerId, tournamentId }) {
   const siblings = records.players.filter(({ id }) => id !== playerId && random.nextBoolean(0.4));
+  const pickTournamentId = (id) =>
+    random.pickItem([
+      null,
+      ...records.tournaments.filter((tournament) => tournament.playerId === id),
+    ])?.id ?? null;
   return [
     { playerId, tournamentId },
-    ...siblings.map(({ id }) => ({ playerId: id, tournamentId: null })),
+    ...siblings.map(({ id }) => ({ playerId: id, tournamentId: pickTournamentId(id) })),
   ];
 }
 
