@@ -16,6 +16,7 @@ import { buildCreate, buildDelete, buildUpdate, listRecords } from '../../store'
  * @typedef {object} Split
  * @property {Pick<Expense, 'playerId' | 'tournamentId'>[]} targets One for each share to save.
  * @property {Expense[]} savedShares Empty for a new purchase.
+ * @property {string} [firstShareId] Of a rejected create, whose held writes address its shares by ID.
  */
 
 /**
@@ -47,10 +48,10 @@ const toRequestFields = (purchase) => ({
   ...pickPurchaseFields(purchase),
 });
 
-function buildCreateFields(purchase, targets) {
+function buildCreateFields(purchase, { targets, firstShareId = purchase.id }) {
   const shares = targets.map((target, index) => ({
     ...target,
-    id: index === 0 ? purchase.id : deriveId(target.playerId, purchase.id),
+    id: index === 0 ? firstShareId : deriveId(target.playerId, purchase.id),
   }));
   return { id: purchase.id, ...toRequestFields(purchase), shares };
 }
@@ -83,9 +84,9 @@ function buildPatch(purchase, { targets, savedShares }) {
  * @param {Split} split
  */
 export function buildPurchaseWrites(purchase, split) {
-  const { targets, savedShares } = split;
+  const { savedShares } = split;
   if (savedShares.length === 0) {
-    return [buildCreate('purchases', buildCreateFields(purchase, targets))];
+    return [buildCreate('purchases', buildCreateFields(purchase, split))];
   }
   const patch = buildPatch(purchase, split);
   return Object.keys(patch).length > 0

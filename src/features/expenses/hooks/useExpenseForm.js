@@ -54,7 +54,11 @@ export function useExpenseForm(params) {
       : undefined;
     return buildPurchaseWrites(
       { ...fields, id: feeId ?? recordForm.id },
-      { targets: listShareTargets(values, tournaments), savedShares },
+      {
+        targets: listShareTargets(values, tournaments),
+        savedShares,
+        firstShareId: params.rejectedWriteKey && firstShare.id,
+      },
     );
   }
 

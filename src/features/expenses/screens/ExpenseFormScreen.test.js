@@ -10,6 +10,7 @@ import {
   selectRejectedWrites,
 } from '../../../store';
 import { deriveEntryFeeId } from '../entryFeeId';
+import { buildPurchaseWrites } from '../purchase';
 
 const PAST_DATES = { startDate: '2020-01-23', endDate: '2020-01-25' };
 const maya = buildPlayer();
@@ -323,6 +324,23 @@ describe('a rejected write', () => {
     await context.user.press(getButton('Save expense'));
 
     await expectSaved(context.api, [{ playerId: maya.id, amountCents: 10_000 }]);
+  });
+
+  it("sends a share's held refund after a new split loses its first player", async () => {
+    const context = await renderForm();
+    const targets = [maya, leo].map(({ id }) => ({ playerId: id, tournamentId: null }));
+    const [creation] = buildPurchaseWrites(hotel, { targets, savedShares: [] });
+    const refund = buildUpdate('expenses', creation.fields.shares[1].id, { refundCents: 5000 });
+    await context.user.press(getButton('Close'));
+    context.api.remove('players', maya.id);
+    context.api.failNext('post', '/v1/purchases', createProblem(404, 'not_found'));
+    await act(() => context.store.dispatch(saveWrites([creation, refund])));
+    await act(() => context.store.dispatch(pullChanges()));
+    await reopenRejectedWrite(context);
+
+    await context.user.press(getButton('Save expense'));
+
+    await expectSaved(context.api, [{ playerId: leo.id, amountCents: 46_800, refundCents: 5000 }]);
   });
 
   it('of one share is corrected in that share', async () => {
