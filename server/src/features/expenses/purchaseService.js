@@ -56,7 +56,7 @@ export async function updatePurchase(write, purchaseId, patch) {
 }
 
 /**
- * Deleting it again succeeds, because the share that had its id left a tombstone.
+ * Deleting it again succeeds if a share had its id, because that share left a tombstone.
  *
  * @type {(write: Write, purchaseId: string) => Promise<void>}
  */
