@@ -72,9 +72,15 @@ export function formatZoneLabel(timezone, instant) {
     : `${name} (${getZoneAbbreviation(timezone, instant)})`;
 }
 
+/** A zone's words, each with a space on both sides. */
+function getSearchText({ timezone, name, region, keywords }) {
+  const texts = [name, region, keywords, timezone, ...(NAMES_BY_ZONE[timezone] ?? [])];
+  return ` ${normalizeSearchText(texts.join(' '))} `;
+}
+
 /**
- * The US zones and GMT first, then the others by city. An empty `query` lists only the former,
- * after `selectedTimezone` if that is another.
+ * Matches of whole words first; within each rank the US zones and GMT, then the others by city. An
+ * empty `query` lists only the US zones and GMT, after `selectedTimezone` if that is another.
  *
  * @returns {{timezone: string, region?: string}[]}
  */
@@ -88,9 +94,9 @@ export function searchZones(query, selectedTimezone) {
     .filter(([timezone]) => !FEATURED_NAMES.has(timezone))
     .map(([timezone, region]) => ({ timezone, name: getZoneName(timezone), region, keywords: '' }))
     .sort((first, second) => (first.name < second.name ? -1 : 1));
-  const wordPrefix = ` ${normalizeSearchText(query)}`;
-  return [...FEATURED_ZONES, ...otherZones].filter(({ timezone, name, region, keywords }) => {
-    const words = [name, region, keywords, timezone, ...(NAMES_BY_ZONE[timezone] ?? [])];
-    return ` ${normalizeSearchText(words.join(' '))}`.includes(wordPrefix);
-  });
+  const zones = [...FEATURED_ZONES, ...otherZones];
+  const words = normalizeSearchText(query);
+  const prefixMatches = zones.filter((zone) => getSearchText(zone).includes(` ${words}`));
+  const wordMatches = prefixMatches.filter((zone) => getSearchText(zone).includes(` ${words} `));
+  return [...new Set([...wordMatches, ...prefixMatches])];
 }

@@ -28,6 +28,7 @@ test.each([
   ['st louis', 'America/Chicago'],
   ['São Paulo', 'America/Sao_Paulo'],
   ['france', 'Europe/Paris'],
+  ['india', 'Asia/Kolkata'],
   ['utc', 'UTC'],
 ])('ranks first for "%s" the zone %s', (query, expectedTimezone) => {
   expect(searchZones(query)[0].timezone).toBe(expectedTimezone);
