@@ -80,7 +80,9 @@ export function useRecordForm(options) {
   const isLockedRef = useRef(false);
 
   useEffect(() => {
-    source.fieldErrors.forEach(({ name, message }) => setError(name, { message }));
+    source.fieldErrors.forEach(({ name, message }, index) =>
+      setError(name, { message }, { shouldFocus: index === 0 }),
+    );
   }, [source, setError]);
 
   function close() {

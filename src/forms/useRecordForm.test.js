@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { object, string } from 'yup';
 import { buildExpense, buildPlayer, buildTournament } from '../../dev/jest/builders';
 import { createProblem } from '../../dev/jest/createFakeApi';
@@ -137,6 +138,14 @@ describe('a rejected write', () => {
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Long');
     expect(screen.getByText('This is too long')).toBeOnTheScreen();
+  });
+
+  it('focuses the field of its first error', async () => {
+    const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+    await reopenRejectedCreate();
+
+    expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Name']);
   });
 
   it('is replaced by the correction, which its dependents follow', async () => {
