@@ -5,6 +5,7 @@ import { formatCourt, formatRound } from '../../../../server/src/domain/matchTex
 import { ListRow, Pill, PillRow, Text, WaitingToSync } from '../../../components';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
+import { NO_BREAK_SPACE } from '../../../utils/spaces';
 import { useDayFormat } from '../../tournaments/hooks/useDayFormat';
 import { formatMatchStart } from '../../tournaments/scheduleText';
 import { useDirections } from '../../venue/hooks/useDirections';
@@ -20,6 +21,7 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
   const shareMatch = useShareMatch(match, tournament);
   const { openDirections } = useDirections(getMatchLocation(match, tournament));
   const { id: matchId, tournamentId, court, opponentName, partnerName, notes } = match;
+  const courtLabel = formatCourt(court).replace(' ', NO_BREAK_SPACE);
   const site = match.siteName || match.siteAddress;
   const openForm = () => navigation.navigate('MatchForm', { tournamentId, matchId });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -30,7 +32,7 @@ export function UnplayedMatchRow({ match, tournament, isNext, canEdit }) {
     <View>
       <ListRow
         icon="tennis-ball"
-        title={joinDetails([formatMatchStart(match, tournament, dayFormat), formatCourt(court)])}
+        title={joinDetails([formatMatchStart(match, tournament, dayFormat), courtLabel])}
         subtitle={joinDetails([
           formatRound(match),
           opponentName,
