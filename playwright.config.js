@@ -14,11 +14,23 @@ const DISABLED_CHROMIUM_FEATURES = [
   'PreconnectToSearch',
 ];
 
+// The phone benchmark launches Chromium with these too.
+const launchOptions = {
+  executablePath: findChromium(),
+  args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+};
+
+const e2eOptions = {
+  // The specs of gestures and sheets switch animations back on.
+  reducedMotion: 'reduce',
+  // A test's page closes before V8's optimizing compilers have repaid their time.
+  launchOptions: { ...launchOptions, args: [...launchOptions.args, '--js-flags=--max-opt=1'] },
+};
+
 module.exports = defineConfig({
   testDir: 'e2e',
   projects: [
-    // The specs of gestures and sheets switch animations back on.
-    { name: 'e2e', testMatch: '*.spec.js', use: { reducedMotion: 'reduce' } },
+    { name: 'e2e', testMatch: '*.spec.js', use: e2eOptions },
     { name: 'screenshots', testMatch: 'screens/*.js', timeout: 600_000 },
     { name: 'release', testMatch: 'releases/record.js' },
   ],
@@ -37,13 +49,6 @@ module.exports = defineConfig({
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
-        // A test's page closes before V8's optimizing compilers have repaid their time.
-        '--js-flags=--max-opt=1',
-      ],
-    },
+    launchOptions,
   },
 });
