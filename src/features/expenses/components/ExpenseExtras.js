@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Pill, PillRow } from '../../../components';
+import { useRevalidation } from '../../../forms/useRevalidation';
 import { selectPlayers } from '../../../store';
 import { CurrencyPill } from './CurrencyPill';
 import { RefundField } from './RefundField';
@@ -14,6 +16,8 @@ export function ExpenseExtras({ form, savedShares, isNew, canSplit, onRepeat }) 
   const [isRefundShown, setIsRefundShown] = useState(form.getValues('refund') !== '');
   const siblingIds = players.map(({ id }) => id).filter((id) => id !== form.getValues('playerId'));
   const isSplitOffered = canSplit && siblingIds.length > 0 && !isSplitShown;
+  const dependencies = useWatch({ name: ['currency', 'siblingIds'] });
+  useRevalidation(form, { name: 'amount', dependency: dependencies.join() });
 
   function handleSplit() {
     Keyboard.dismiss();

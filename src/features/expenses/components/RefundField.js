@@ -1,8 +1,13 @@
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button, TextField } from '../../../components';
+import { useRevalidation } from '../../../forms/useRevalidation';
 import { spacing } from '../../../theme';
 
 export function RefundField({ form }) {
+  const dependencies = useWatch({ name: ['amount', 'currency'] });
+  useRevalidation(form, { name: 'refund', dependency: dependencies.join() });
+
   function handleFullRefund() {
     form.setValue('refund', form.getValues('amount'), { shouldDirty: true, shouldValidate: true });
   }

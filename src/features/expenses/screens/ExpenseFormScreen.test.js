@@ -234,6 +234,17 @@ describe('a split', () => {
     await expectSaved(api, [{ playerId: maya.id, amountCents: 8000 }]);
   });
 
+  it("clears the amount's error when the sibling is unchecked", async () => {
+    const { user } = await renderForm();
+    await user.press(getButton('Split between players'));
+    await saveAmount(user, '0.01');
+    expectError('This amount is too small to split');
+
+    await user.press(screen.getByRole('checkbox', { name: /Leo/ }));
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+
   it('rejects an amount that leaves a player less than a cent', async () => {
     const { user } = await renderForm();
 
@@ -427,6 +438,16 @@ describe('a saved expense', () => {
     await saveAmount(user, '468.01', 'Refund');
 
     expectError('The refund can’t be more than the amount');
+  });
+
+  it("clears the refund's error when the amount is raised", async () => {
+    const { user } = await renderForm({ expenseId: hotel.id }, [{ ...hotel, refundCents: 9000 }]);
+    await saveAmount(user, '50');
+    expectError('The refund can’t be more than the amount');
+
+    await user.paste(screen.getByLabelText('Amount'), '100');
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
   });
 
   it('is deleted after a confirmation', async () => {
