@@ -13,7 +13,7 @@ import {
   selectRejectedWrite,
 } from '../store';
 import { describeFormError } from './describeFieldErrorCode';
-import { findDeletedParent } from './findDeletedParent';
+import { findDeletedNoun } from './findDeletedNoun';
 import { buildFormWrites } from './recordFormRules';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFormControl } from './useFormControl';
@@ -58,6 +58,8 @@ function getDraftKey({ collection, draftScope, rejectedWriteKey }, { id, isNew }
  * @param {(changedFields: object, initialFields: object) => object} [options.toPatch]
  * @param {(writes: object[], values: object) => object[] | Promise<?object[]>} [options.toWrites]
  *   Replaces the writes. It may ask the user first; null cancels the save.
+ * @param {(state: object) => boolean} [options.isDeleted] Whether what the form edits was deleted
+ *   since it opened, which refuses the save. By default, whether the record was.
  * @param {(error: {field: string, code: string}) => {name?: string, message?: string}} [options.describeFieldError]
  * @param {(saved: {id: string, isNew: boolean, fields: object}) => void} [options.onSaved]
  *   Must close the form, which saves only once. By default it goes back.
@@ -100,6 +102,8 @@ export function useRecordForm(options) {
     }
   }
 
+  const isRecordDeleted = (state) => !isNew && !selectRecord(state, options.collection, id);
+
   async function saveValues(values) {
     if (isLockedRef.current) {
       return;
@@ -107,10 +111,14 @@ export function useRecordForm(options) {
     isLockedRef.current = true;
     const fields = options.toFields(values);
     const writes = buildFormWrites(fields, source, options);
-    const newRecord = { ...source.savedRecord, ...writes[0]?.fields };
-    const parentNoun = findDeletedParent(store.getState(), options.collection, newRecord);
-    if (parentNoun) {
-      showToast(`Not saved. This ${parentNoun} has been deleted.`, { isError: true });
+    const state = store.getState();
+    const deletedNoun = findDeletedNoun(state, {
+      collection: options.collection,
+      record: { ...source.savedRecord, ...writes[0]?.fields },
+      isDeleted: (options.isDeleted ?? isRecordDeleted)(state),
+    });
+    if (deletedNoun) {
+      showToast(`Not saved. This ${deletedNoun} has been deleted.`, { isError: true });
       isLockedRef.current = false;
       return;
     }

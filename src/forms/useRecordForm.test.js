@@ -68,6 +68,19 @@ it('sends only the changed field, also when another one changed on the server', 
   expect(listWrites(api).map(({ data }) => data)).toEqual([{ name: 'Spring Cup' }]);
 });
 
+it('says that its record was deleted while it was open, and keeps the values', async () => {
+  const { api, store } = await renderComponent(<Form recordId={tournament.id} />, { records });
+  await enterName('Spring Cup');
+  api.remove('tournaments', tournament.id);
+  await act(() => store.dispatch(pullChanges()));
+
+  await press('Save');
+
+  expect(screen.getByText('Not saved. This tournament has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Spring Cup');
+  expect(listWrites(api)).toEqual([]);
+});
+
 it('sends nothing when nothing changed', async () => {
   const { api } = await renderComponent(<Form recordId={tournament.id} />, { records });
 

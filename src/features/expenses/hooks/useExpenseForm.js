@@ -41,12 +41,10 @@ export function useExpenseForm(params) {
   const toFields = (values) =>
     toExpenseFields({ ...values, tournamentId: tournaments[values.tournamentId]?.id ?? null });
 
+  const isPurchaseDeleted = (state) =>
+    savedShares.length > 0 && selectShares(state, getPurchaseId(savedShares[0])).length === 0;
+
   function toPurchaseWrites(_writes, values) {
-    const [savedShare] = savedShares;
-    if (savedShare && selectShares(store.getState(), getPurchaseId(savedShare)).length === 0) {
-      showToast('Not saved. This expense has been deleted.', { isError: true });
-      return null;
-    }
     const fields = toFields(values);
     const expenses = selectExpensesById(store.getState());
     const feeId = params.isOfferedFee
@@ -82,6 +80,7 @@ export function useExpenseForm(params) {
     toFields,
     buildCreateFields: () => ({ playerId }),
     toWrites: isSingleShare ? undefined : toPurchaseWrites,
+    isDeleted: isSingleShare ? undefined : isPurchaseDeleted,
     describeFieldError: describeExpenseError,
     onSaved: handleSaved,
   });
