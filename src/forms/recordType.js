@@ -21,6 +21,7 @@ import { formatMoney } from '../utils/money';
 /**
  * @typedef {object} FormatContext
  * @property {object} timeFormat
+ * @property {string} [recordCurrency] Undefined when the record has been deleted.
  * @property {Record<string, import('../api/types').Player>} players
  * @property {Record<string, import('../api/types').Tournament>} tournaments
  * @property {import('../api/types').CostAgreement} [agreement]
@@ -33,7 +34,7 @@ export const formatYesNo = (isTrue) => (isTrue ? 'Yes' : 'No');
 export const formatOnOff = (isOn) => (isOn ? 'On' : 'Off');
 
 // An update carries its currency only when that changed too.
-export const formatAmount = (cents, { fields: { currency } }) =>
+export const formatAmount = (cents, { recordCurrency, fields: { currency = recordCurrency } }) =>
   currency ? formatMoney(cents, currency) : formatPlainAmount(cents);
 
 export const createOptionFormatter = (options) => (value) =>

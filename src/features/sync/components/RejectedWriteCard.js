@@ -39,6 +39,7 @@ export const RejectedWriteCard = memo(function RejectedWriteCard({ rejected }) {
   const context = {
     parentName: useSelector((state) => selectParentName(state, record)),
     timeFormat: useTimeFormat(),
+    recordCurrency: record?.currency,
     players: useSelector((state) => selectCollection(state, 'players')),
     tournaments: useSelector((state) => selectCollection(state, 'tournaments')),
     // Another family has other payers.

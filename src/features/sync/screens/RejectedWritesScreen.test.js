@@ -47,6 +47,14 @@ it('shows the amount of a rejected expense', async () => {
   expect(screen.getByText('Amount: $86.40')).toBeOnTheScreen();
 });
 
+it("shows a rejected refund in its expense's currency", async () => {
+  const write = buildUpdate('purchases', expense.id, { refundCents: 1050 });
+
+  await renderRejected(FORBIDDEN, [write], { expenses: [{ ...expense, currency: 'EUR' }] });
+
+  expect(screen.getByText('Refund: €10.50')).toBeOnTheScreen();
+});
+
 it('names the payers of a rejected expense', async () => {
   const write = buildCreate('expenses', { ...expense, payer: 'second', firstPayerPercent: 60 });
   const agreement = buildCostAgreement({ firstPayerName: 'Dana', secondPayerName: 'Sam' });
