@@ -45,7 +45,7 @@ function isShownAsRejected({ write, device }) {
 }
 
 const listTargets = ({ fields: { addAllergies = [], removeAllergies = [], ...fields } }) => [
-  ...Object.keys(fields),
+  ...Object.keys(fields).filter((name) => name !== 'playerIds'),
   ...addAllergies,
   ...removeAllergies,
 ];

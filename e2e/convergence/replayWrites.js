@@ -48,6 +48,7 @@ function savePurchase(records, purchaseId, patch) {
     refundCents = sumField(savedShares, 'refundCents'),
     shares: targets = savedShares,
     shareTournaments = [],
+    playerIds: _playerIds,
     ...fields
   } = patch;
   const findByPlayer = (list, { playerId }) => list.find((item) => item.playerId === playerId);

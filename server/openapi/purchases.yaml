@@ -5,7 +5,7 @@ paths:
       description: >-
         A purchase is one expense, or the expenses with one splitId, and its id is that splitId or
         else the expense's id. These routes write all of its shares or none. Creating an existing id
-        returns the stored shares.
+        returns the stored shares, or a 409 when their total or currency differs.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
         - $ref: './common.yaml#/components/parameters/FamilyId'
@@ -83,6 +83,13 @@ components:
               id: { $ref: './common.yaml#/components/schemas/Uuid' }
               playerId: { $ref: './common.yaml#/components/schemas/Uuid' }
               tournamentId: { $ref: './common.yaml#/components/schemas/NullableUuid' }
+        playerIds:
+          description: >-
+            The players whose shares the totals include. An update is a 404 when one has been deleted,
+            because the others would take over that player's part.
+          type: array
+          maxItems: 12
+          items: { $ref: './common.yaml#/components/schemas/Uuid' }
         shareTournaments:
           description: Moves these players' shares to a tournament. A player without a share is ignored.
           type: array

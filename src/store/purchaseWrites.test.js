@@ -72,6 +72,12 @@ describe('after a rejection', () => {
     expect(reject(buildUpdate('expenses', id, { amountCents: 9000 }), newAmount)).toEqual([]);
   });
 
+  it("removes a split's amount that a later amount for one player replaces", () => {
+    const fields = { amountCents: 9000, playerIds: [maya.id, leo.id] };
+
+    expect(reject(buildUpdate('purchases', id, fields), newAmount)).toEqual([]);
+  });
+
   it("keeps one player's tournament when a later update moves only the other's share", () => {
     const buildMove = (...players) =>
       buildUpdate('purchases', id, {

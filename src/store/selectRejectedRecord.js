@@ -12,15 +12,19 @@ function selectWithParents(state, collection, record) {
 }
 
 /** The shares that a rejected write of a purchase gives the players who still exist. */
-export function selectRejectedShares(state, write) {
-  const shares = write.fields.shares?.filter(({ playerId }) =>
-    selectRecord(state, 'players', playerId),
-  );
+export function selectRejectedShares(state, { type, id, fields }) {
+  const savedShares = selectShares(state, id);
+  const shares = fields.shares?.filter(({ playerId }) => selectRecord(state, 'players', playerId));
   if (shares?.length === 0) {
     return [];
   }
-  const correctedWrite = { ...write, fields: { ...write.fields, shares } };
-  return applyPurchaseWrite(correctedWrite, ...selectShares(state, write.id)).map((share) =>
+  // Of a purchase that another phone created first, only the price is left to correct.
+  const { amountCents, currency } = fields;
+  const write =
+    type === 'create' && savedShares.length > 0
+      ? { type: 'update', id, fields: { amountCents, currency } }
+      : { type, id, fields: { ...fields, shares } };
+  return applyPurchaseWrite(write, ...savedShares).map((share) =>
     selectWithParents(state, 'expenses', share),
   );
 }

@@ -28,7 +28,8 @@ function supersedeWrite(write, laterWrite) {
     return null;
   }
   const fields = omitSupersededFields(write.collection, write.fields, laterWrite.fields);
-  return Object.keys(fields).length > 0 ? { ...write, fields } : null;
+  // A purchase's `playerIds` is a precondition, which changes nothing by itself.
+  return Object.keys(fields).some((name) => name !== 'playerIds') ? { ...write, fields } : null;
 }
 
 /**

@@ -56,6 +56,19 @@ function buildCreateFields(purchase, { targets, firstShareId = purchase.id }) {
   return { id: purchase.id, ...toRequestFields(purchase), shares };
 }
 
+/**
+ * Lists the players of a split in a `patch` that changes a total. The server then rejects it when
+ * one of them has been deleted.
+ *
+ * @param {Pick<Expense, 'playerId'>[]} shares
+ */
+export function addPlayerIds(patch, shares) {
+  const hasTotal = 'amountCents' in patch || 'refundCents' in patch;
+  return hasTotal && shares.length > 1
+    ? { ...patch, playerIds: shares.map(({ playerId }) => playerId) }
+    : patch;
+}
+
 /** Only what changed, so that another parent's edit of anything else stays. */
 function buildPatch(purchase, { targets, savedShares }) {
   const purchaseId = getPurchaseId(savedShares[0]);
@@ -70,8 +83,9 @@ function buildPatch(purchase, { targets, savedShares }) {
     const savedShare = findShare(savedShares, target);
     return savedShare && savedShare.tournamentId !== target.tournamentId;
   });
+  const changedFields = getChangedFields(toRequestFields(purchase), mergeShares(savedShares));
   return {
-    ...getChangedFields(toRequestFields(purchase), mergeShares(savedShares)),
+    ...addPlayerIds(changedFields, targets),
     ...(!hasSamePlayers && { shares }),
     ...(shareTournaments.length > 0 && { shareTournaments }),
   };

@@ -4,7 +4,7 @@ import { getPurchaseId } from '../../../server/src/domain/purchase.js';
 import { buildUpdate } from '../../store';
 import { formatMoney } from '../../utils/money';
 import { findAmountError } from '../expenses/amountRules';
-import { mergeShares } from '../expenses/purchase';
+import { addPlayerIds, mergeShares } from '../expenses/purchase';
 
 /** @import { Expense } from '../../api/types' */
 
@@ -41,7 +41,9 @@ export function buildRefundWrites({ shares, isWholePurchase }, { choice, text })
   const { amountCents, currency } = mergeShares(shares);
   const refundCents = choice === 'full' ? amountCents : parseAmount(text).cents;
   if (isWholePurchase) {
-    return [buildUpdate('purchases', getPurchaseId(shares[0]), { refundCents })];
+    return [
+      buildUpdate('purchases', getPurchaseId(shares[0]), addPlayerIds({ refundCents }, shares)),
+    ];
   }
   const amounts = shares.map((share) => share.amountCents);
   return splitRefund(refundCents, amounts, currency).map((cents, index) =>

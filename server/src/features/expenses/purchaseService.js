@@ -1,5 +1,5 @@
-import { applyPurchasePatch, validatePurchase } from '../../domain/purchase.js';
-import { assertValid } from '../../problem.js';
+import { applyPurchasePatch, sumField, validatePurchase } from '../../domain/purchase.js';
+import { assertValid, Problem } from '../../problem.js';
 import { createNotFoundProblem, hasTombstone } from '../../records/recordQueries.js';
 import { createRecords, deleteRecord, updateRecord } from '../../records/recordService.js';
 import { expenseResource } from './expenseResource.js';
@@ -17,6 +17,14 @@ const listShares = (write, purchaseId) =>
 
 const includesId = (shares, { id }) => shares.some((share) => share.id === id);
 
+async function assertPlayersExist({ trx, family }, playerIds) {
+  const storedIds = await trx('players').where({ familyId: family.id }).pluck('id');
+  const missingId = playerIds.find((id) => !storedIds.includes(id));
+  if (missingId) {
+    throw createNotFoundProblem('players', missingId);
+  }
+}
+
 async function saveShares(write, { purchaseId, savedShares }, patch) {
   const shares = applyPurchasePatch(purchaseId, savedShares, patch);
   assertValid(validatePurchase(shares, patch));
@@ -33,17 +41,26 @@ async function saveShares(write, { purchaseId, savedShares }, patch) {
 }
 
 /**
- * Two phones can log one entry fee. The first stays, because it may since have been changed.
+ * Two phones can log one entry fee or booking. The first stays, because it may since have been
+ * changed, and another price is rejected so that its user sees it.
  *
  * @type {(write: Write, purchase: PurchaseCreate) => Promise<Expense[]>}
  */
 export async function createPurchase(write, { id, ...fields }) {
   const savedShares = await listShares(write, id);
-  if (savedShares.length > 0) {
-    return savedShares;
-  }
   const patch = { currency: write.family.currency, ...fields };
-  return saveShares(write, { purchaseId: id, savedShares }, patch);
+  if (savedShares.length === 0) {
+    return saveShares(write, { purchaseId: id, savedShares }, patch);
+  }
+  const savedCents = sumField(savedShares, 'amountCents');
+  if (savedCents !== patch.amountCents || savedShares[0].currency !== patch.currency) {
+    throw new Problem(
+      409,
+      'duplicate_id',
+      `Purchase ${id} exists with another amountCents or currency`,
+    );
+  }
+  return savedShares;
 }
 
 /** @type {(write: Write, purchaseId: string, patch: PurchasePatch) => Promise<Expense[]>} */
@@ -51,6 +68,9 @@ export async function updatePurchase(write, purchaseId, patch) {
   const savedShares = await listShares(write, purchaseId);
   if (savedShares.length === 0) {
     throw createNotFoundProblem('purchases', purchaseId);
+  }
+  if (patch.playerIds) {
+    await assertPlayersExist(write, patch.playerIds);
   }
   return saveShares(write, { purchaseId, savedShares }, patch);
 }

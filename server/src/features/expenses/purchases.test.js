@@ -37,9 +37,28 @@ it("stores a linked share for each player, in the family's currency", () => {
 });
 
 it('keeps the first create of an id', async () => {
-  await owner.create('/v1/purchases', { ...purchase, amountCents: 9000 });
+  await owner.create('/v1/purchases', { ...purchase, note: 'Inn' });
 
   await expectExpenses(owner, shares);
+});
+
+it.each([{ amountCents: 9000 }, { currency: 'EUR' }])(
+  'rejects a second create with %j',
+  async (fields) => {
+    const { body } = await owner.post('/v1/purchases', { ...purchase, ...fields });
+
+    expect(body).toMatchObject({ status: 409, code: 'duplicate_id' });
+    await expectExpenses(owner, shares);
+  },
+);
+
+it("rejects a total that includes a deleted player's share", async () => {
+  const playerIds = shares.map(({ playerId }) => playerId);
+  await owner.delete(`/v1/players/${playerIds[1]}`).expect(204);
+
+  await updatePurchase({ amountCents: 12_200, playerIds }).expect(404);
+
+  await expectExpenses(owner, [shares[0]]);
 });
 
 it('becomes one expense when the sibling is removed', async () => {

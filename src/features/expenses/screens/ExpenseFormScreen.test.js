@@ -354,6 +354,23 @@ describe('a rejected write', () => {
     await expectSaved(context.api, [{ playerId: leo.id, amountCents: 46_800, refundCents: 5000 }]);
   });
 
+  it('changes only the price of a purchase that another phone created first', async () => {
+    const context = await renderForm({ expenseId: hotel.id }, shares);
+    await context.user.press(getButton('Close'));
+    context.api.failNext('post', '/v1/purchases', createProblem(409, 'duplicate_id'));
+    const writes = buildPurchaseWrites(
+      { ...hotel, amountCents: 45_500, note: 'Inn' },
+      { targets: [{ playerId: maya.id, tournamentId: null }], savedShares: [] },
+    );
+    await act(() => context.store.dispatch(saveWrites(writes)));
+    await reopenRejectedWrite(context);
+
+    await context.user.press(getButton('Save expense'));
+
+    const expectedShare = { amountCents: 22_750, note: 'Hotel' };
+    await expectSaved(context.api, [expectedShare, expectedShare]);
+  });
+
   it('of one share is corrected in that share', async () => {
     const context = await renderForm({ expenseId: hotel.id }, shares);
     await context.user.press(getButton('Close'));
