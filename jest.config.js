@@ -30,8 +30,6 @@ const createSwcTransformer = (parser) => [
 
 // SWC compiles the libraries, which take Babel a minute. The preset's Babel compiles the app.
 const TRANSFORMS = {
-  // It needs the worklets plugin.
-  'node_modules/.+/ReanimatedSwipeable/': 'babel-jest',
   'node_modules/.+\\.tsx?$': createSwcTransformer({ syntax: 'typescript', tsx: true }),
   'node_modules/.+\\.js$': createSwcTransformer({
     syntax: 'flow',
